@@ -1,0 +1,40 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#FAF9FB" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#130D19" media="(prefers-color-scheme: dark)" />
+    <meta name="description" content="Log a paycheck, split it four ways and see what is safe to spend." />
+    <title>Teen Budget Planner</title>
+    <style id="expo-reset">
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      /* The theme's page colours, shown until the script has loaded. */
+      html {
+        background: #faf9fb;
+      }
+      @media (prefers-color-scheme: dark) {
+        html {
+          background: #130d19;
+        }
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+        flex: 1;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Teen Budget Planner needs JavaScript. Turn it on, then reload this page.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
