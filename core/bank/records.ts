@@ -1,0 +1,1 @@
+export type BankTables = Record<never, never>;

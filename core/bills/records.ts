@@ -1,0 +1,32 @@
+import type { Id } from '@/core/ids';
+import type { Cents } from '@/core/money/formatMoney';
+import type { Day } from '@/core/time/day';
+
+export interface Bill {
+  id: Id;
+  name: string;
+  amountCents: Cents;
+  /** 1 to 28 */
+  dueDay: number;
+  recurring: boolean;
+  /** The first due date on or after the bill's creation. */
+  firstDueOn: Day;
+  lastPaidOn: Day | null;
+  matchMerchant: string | null;
+}
+
+export const PAYMENT_STATUSES = ['paid', 'skipped'] as const;
+
+/** Settles one due date. A bill has at most one a month, so changing its due day keeps them. */
+export interface BillPayment {
+  id: Id;
+  billId: Id;
+  dueOn: Day;
+  status: (typeof PAYMENT_STATUSES)[number];
+  transactionId: Id | null;
+}
+
+export interface BillTables {
+  bills: Bill;
+  billPayments: BillPayment;
+}

@@ -1,0 +1,3 @@
+import type { Story } from '@/core/sample/story';
+
+export function billSample(story: Story): void {}

@@ -1,0 +1,51 @@
+import { allocatedByDay } from '@/core/income/allocated';
+import { derive, type Ledger } from '@/core/ledger/ledger';
+import type { Cents } from '@/core/money/formatMoney';
+import { sweeps } from '@/core/period/periods';
+import { spentByDay } from '@/core/spending/spent';
+import type { Day } from '@/core/time/day';
+import { perBucket, type PerBucket } from './buckets';
+import { transferredByDay } from './transferred';
+
+/** What each bucket gained or lost on the days from `from` to `to`, both included. */
+export function netChange(ledger: Ledger, from: Day, to: Day): PerBucket<Cents> {
+  const within = (byDay: ReadonlyMap<Day, Cents>): Cents => {
+    let total = 0;
+    byDay.forEach((cents, day) => {
+      if (day >= from && day <= to) total += cents;
+    });
+    return total;
+  };
+  const net = perBucket(
+    (bucket) =>
+      within(allocatedByDay(ledger)[bucket].days) +
+      within(transferredByDay(ledger)[bucket].days) -
+      within(spentByDay(ledger)[bucket].days),
+  );
+  return withSweeps(
+    net,
+    sweeps(ledger).filter(({ date }) => date >= from && date <= to),
+  );
+}
+
+export const balances = derive(
+  ['incomes', 'transactions', 'transfers'],
+  (ledger): PerBucket<Cents> =>
+    withSweeps(
+      perBucket(
+        (bucket) =>
+          allocatedByDay(ledger)[bucket].total +
+          transferredByDay(ledger)[bucket].total -
+          spentByDay(ledger)[bucket].total,
+      ),
+      sweeps(ledger),
+    ),
+);
+
+function withSweeps(totals: PerBucket<Cents>, swept: ReturnType<typeof sweeps>): PerBucket<Cents> {
+  for (const { fromBucket, toBucket, amountCents } of swept) {
+    totals[fromBucket] -= amountCents;
+    totals[toBucket] += amountCents;
+  }
+  return totals;
+}

@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import type { Cents } from '@/core/money/formatMoney';
+import { BUCKETS, perBucket, type PerBucket, totalOf } from './buckets';
+
+/** Whole percentages that total 100. */
+export type Split = PerBucket;
+
+export const PERSONALITIES = ['spender', 'saver', 'balanced', 'goal_getter', 'custom'] as const;
+export type Personality = (typeof PERSONALITIES)[number];
+
+export const PRESET_SPLITS: Record<Exclude<Personality, 'custom'>, Split> = {
+  spender: { spend: 60, save: 15, invest: 10, goals: 15 },
+  saver: { spend: 30, save: 40, invest: 15, goals: 15 },
+  balanced: { spend: 50, save: 20, invest: 15, goals: 15 },
+  goal_getter: { spend: 35, save: 15, invest: 10, goals: 40 },
+};
+
+export const PERSONALITY_NAMES: Record<Personality, string> = {
+  spender: 'Spender',
+  saver: 'Saver',
+  balanced: 'Balanced',
+  goal_getter: 'Goal Getter',
+  custom: 'Custom',
+};
+
+const WHOLE_PERCENT = 'Use whole numbers from 0 to 100.';
+const percent = z.int(WHOLE_PERCENT).min(0, WHOLE_PERCENT).max(100, WHOLE_PERCENT);
+
+export const splitSchema = z.object(perBucket(() => percent)).superRefine((split, check) => {
+  const gap = 100 - totalOf(split);
+  if (gap === 0) return;
+  check.addIssue(`Your split must total 100. ${gap > 0 ? `Add ${gap} more.` : `Take away ${-gap}.`}`);
+});
+
+/** Why a split cannot be saved, or null when it can. */
+export function splitProblem(split: Split): string | null {
+  return splitSchema.safeParse(split).error?.issues[0]?.message ?? null;
+}
+
+/** Reads "40", " 40 % " or an empty field. Anything else is NaN, which `splitProblem` names. */
+export function parsePercent(typed: string): number {
+  const match = /^\s*(\d*)\s*%?\s*$/.exec(typed);
+  return match ? Number(match[1]) : NaN;
+}
+
+export function personalityOf(split: Split): Personality {
+  const matches = (preset: Split): boolean => BUCKETS.every((bucket) => preset[bucket] === split[bucket]);
+  return PERSONALITIES.find((name) => name !== 'custom' && matches(PRESET_SPLITS[name])) ?? 'custom';
+}
+
+/** "50/20/15/15" */
+export function formatSplit(split: Split): string {
+  return BUCKETS.map((bucket) => split[bucket]).join('/');
+}
+
+/** Each share is rounded down, and the leftover cents go to Save. */
+export function splitAmount(amountCents: Cents, split: Split): PerBucket<Cents> {
+  const shares = perBucket((bucket) => Math.floor((amountCents * split[bucket]) / 100));
+  return { ...shares, save: shares.save + amountCents - totalOf(shares) };
+}
+
+/** A split as rows store it. */
+export interface SplitColumns {
+  spendPct: number;
+  savePct: number;
+  investPct: number;
+  goalsPct: number;
+}
+
+export function splitOf(row: SplitColumns): Split {
+  return perBucket((bucket) => row[`${bucket}Pct`]);
+}
+
+export function splitColumns(split: Split): SplitColumns {
+  return { spendPct: split.spend, savePct: split.save, investPct: split.invest, goalsPct: split.goals };
+}

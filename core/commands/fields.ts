@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { BUCKETS } from '@/core/buckets/buckets';
+import { AMOUNT_MESSAGES, MAX_CENTS } from '@/core/money/parseAmount';
+import { cleanText } from '@/core/text/cleanText';
+import { type Day, FIRST_DAY, LAST_DAY } from '@/core/time/day';
+import { type Occasion, refuse } from './command';
+
+export const NAME_LIMIT = 80;
+
+// Lower case, as PostgreSQL returns them.
+export const idField = z.uuid().toLowerCase();
+
+export const bucketField = z.enum(BUCKETS, 'Pick a bucket.');
+
+const centsField = z.int(AMOUNT_MESSAGES.empty).max(MAX_CENTS, AMOUNT_MESSAGES.tooLarge);
+export const amountField = centsField.min(1, AMOUNT_MESSAGES.zero);
+export const amountOrZeroField = centsField.min(0, AMOUNT_MESSAGES.negative);
+
+export const dayField = z.iso
+  .date('Pick a date.')
+  .refine((day) => day >= FIRST_DAY && day <= LAST_DAY, 'Pick a date between 2000 and 2099.');
+
+/** A line of text that may be empty. */
+export function optionalTextField(limit = NAME_LIMIT): z.ZodString {
+  return z.string().overwrite(cleanText).max(limit, `Keep it to ${limit} characters or fewer.`);
+}
+
+export function textField(whenEmpty: string, limit = NAME_LIMIT): z.ZodString {
+  return optionalTextField(limit).min(1, whenEmpty);
+}
+
+export function refuseFuture(date: Day | undefined, { today }: Occasion, field = 'date'): void {
+  if (date && date > today) refuse(field, 'That date is in the future. Pick today or an earlier day.');
+}

@@ -1,0 +1,59 @@
+import type { Id } from '@/core/ids';
+import type { Change, RowSource, TableName } from '@/core/ledger/tables';
+import type { Command } from '@/core/sync/protocol';
+import { type Budget, type Occasion, type Refusal, refuse, Refused } from './command';
+import { createDraft, type Draft } from './draft';
+import { definitionOf } from './registry';
+
+export type CommandResult = { ok: true; changes: Change[] } | { ok: false; refusal: Refusal };
+
+/** The one path for every change a user makes. The phone and the server both call it. */
+export function runCommand(command: Command, userId: Id, rows: RowSource): CommandResult {
+  const draft = createDraft(rows);
+  try {
+    const definition = definitionOf(command.name) ?? refuse(null, 'Update the app to make this change.');
+    const parsed = definition.schema.safeParse(command.args);
+    const issue = parsed.error?.issues[0];
+    if (issue) refuse(issue.path[0]?.toString() ?? null, issue.message);
+    definition.run(parsed.data, budgetOver(draft, { userId, at: command.at, today: command.day }));
+    return { ok: true, changes: [...draft.changes.values()] };
+  } catch (error) {
+    if (error instanceof Refused) return { ok: false, refusal: error.refusal };
+    throw error;
+  }
+}
+
+export function budgetOver(draft: Draft, occasion: Occasion): Budget {
+  function setDeleted(table: TableName, id: Id, deleted: boolean): void {
+    const stored = draft.peek(table, id);
+    if (stored && stored.deleted !== deleted) draft.write({ ...stored, deleted });
+  }
+
+  const budget: Budget = {
+    ...occasion,
+    peek: draft.peek,
+    where: draft.where,
+    get(table, id) {
+      const stored = draft.peek(table, id);
+      return stored?.deleted ? undefined : stored?.row;
+    },
+    need: (table, id, noun) => budget.get(table, id) ?? refuse(null, `That ${noun} was deleted.`),
+    insert(table, row) {
+      if (draft.peek(table, row.id)) return false;
+      budget.put(table, row);
+      return true;
+    },
+    put: (table, row) => draft.write({ table, row, deleted: false }),
+    update(table, id, fields) {
+      const row = budget.get(table, id);
+      if (!row) return;
+      const changed = Object.entries(fields).filter(
+        ([field, value]) => value !== undefined && value !== row[field as keyof typeof row],
+      );
+      if (changed.length > 0) budget.put(table, { ...row, ...Object.fromEntries(changed) });
+    },
+    remove: (table, id) => setDeleted(table, id, true),
+    restore: (table, id) => setDeleted(table, id, false),
+  };
+  return budget;
+}

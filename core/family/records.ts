@@ -1,0 +1,1 @@
+export type FamilyTables = Record<never, never>;

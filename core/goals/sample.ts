@@ -1,0 +1,3 @@
+import type { Story } from '@/core/sample/story';
+
+export function goalSample(story: Story): void {}

@@ -1,0 +1,26 @@
+import { derive, type Ledger } from '@/core/ledger/ledger';
+import { oldestFirst } from '@/core/ledger/order';
+import type { Income } from './records';
+
+/** Split income, oldest first. */
+export const incomesInOrder = derive(['incomes'], (ledger): Income[] =>
+  ledger
+    .all('incomes')
+    .filter((income) => income.status === 'split')
+    .sort(oldestFirst),
+);
+
+/** Split paychecks, oldest first. */
+export const paychecksInOrder = derive(['incomes'], (ledger): Income[] =>
+  incomesInOrder(ledger).filter((income) => income.kind === 'paycheck'),
+);
+
+/** The latest income from each of the last few sources, newest first, to offer again. */
+export function recentIncomes(ledger: Ledger, paycheck: boolean, limit = 3): Income[] {
+  const bySource = new Map<string, Income>();
+  for (const income of incomesInOrder(ledger).slice(-40).reverse()) {
+    const source = income.source.toLowerCase();
+    if ((income.kind === 'paycheck') === paycheck && !bySource.has(source)) bySource.set(source, income);
+  }
+  return [...bySource.values()].slice(0, limit);
+}

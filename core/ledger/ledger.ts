@@ -1,0 +1,58 @@
+import type { Change, Field, RowSource, TableName, Tables } from './tables';
+
+/** One user's rows in memory, with the indexes and cached figures built on them. */
+export interface Ledger extends RowSource {
+  get<Table extends TableName>(table: Table, id: string): Tables[Table] | undefined;
+  /** The live rows, in no particular order. */
+  all<Table extends TableName>(table: Table): readonly Tables[Table][];
+  /** The values that a field has in live rows. */
+  valuesOf<Table extends TableName>(table: Table, field: Field<Table>): Iterable<string>;
+  running<Table extends TableName, State>(definition: Tally<Table, State>): State;
+  cached<Value>(key: object, tables: readonly TableName[], args: unknown[], compute: () => Value): Value;
+}
+
+export interface Tally<Table extends TableName, State> {
+  table: Table;
+  start: () => State;
+  count: (state: State, row: Tables[Table], sign: 1 | -1) => void;
+}
+
+/**
+ * A running total over one table, kept current row by row so that its cost does not grow with history.
+ * The state is changed in place: read from it, but do not hold it.
+ */
+export function tally<Table extends TableName, State>(
+  table: Table,
+  start: () => State,
+  count: Tally<Table, State>['count'],
+): (ledger: Ledger) => State {
+  const definition = { table, start, count };
+  return (ledger) => ledger.running(definition);
+}
+
+/** A figure that is worked out again only when one of `tables`, or an argument, has changed. */
+export function derive<Args extends unknown[], Value>(
+  tables: readonly TableName[],
+  compute: (ledger: Ledger, ...args: Args) => Value,
+): (ledger: Ledger, ...args: Args) => Value {
+  return (ledger, ...args) => ledger.cached(compute, tables, args, () => compute(ledger, ...args));
+}
+
+export type Groups<Row> = Map<string, Set<Row>>;
+
+/** Live rows grouped by a computed key. */
+export function grouping<Table extends TableName>(
+  table: Table,
+  keyOf: (row: Tables[Table]) => string,
+): (ledger: Ledger) => Groups<Tables[Table]> {
+  return tally(
+    table,
+    (): Groups<Tables[Table]> => new Map(),
+    (groups, row, sign) => {
+      const key = keyOf(row);
+      const group = groups.get(key) ?? new Set();
+      if (sign > 0) groups.set(key, group.add(row));
+      else if (group.delete(row) && group.size === 0) groups.delete(key);
+    },
+  );
+}

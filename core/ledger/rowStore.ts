@@ -1,0 +1,104 @@
+import { grouping, type Groups, type Ledger, type Tally } from './ledger';
+import type { Change, Field, TableName, Tables } from './tables';
+
+type Row = Tables[TableName];
+
+interface TableState {
+  rows: Map<string, Change>;
+  revision: number;
+  tallies: Map<Tally<TableName, unknown>, unknown>;
+  indexes: Map<string, (ledger: Ledger) => Groups<Row>>;
+}
+
+export interface RowStore {
+  ledger: Ledger;
+  put(change: Change): void;
+  /** Takes a row out altogether, leaving no tombstone. */
+  forget(table: TableName, id: string): void;
+}
+
+export function createRowStore(): RowStore {
+  const tables = new Map<TableName, TableState>();
+  const figures = new WeakMap<object, { inputs: unknown[]; value: unknown }>();
+
+  function stateOf(table: TableName): TableState {
+    let state = tables.get(table);
+    if (!state) {
+      state = { rows: new Map(), revision: 0, tallies: new Map(), indexes: new Map() };
+      tables.set(table, state);
+    }
+    return state;
+  }
+
+  function indexOf<Table extends TableName>(table: Table, field: Field<Table>): Groups<Tables[Table]> {
+    const { indexes } = stateOf(table);
+    if (!indexes.has(field)) {
+      indexes.set(
+        field,
+        grouping(table, (row) => row[field] as string),
+      );
+    }
+    return indexes.get(field)!(ledger) as Groups<Tables[Table]>;
+  }
+
+  function replace(table: TableName, id: string, next: Change | undefined): void {
+    const state = stateOf(table);
+    const previous = state.rows.get(id);
+    if (next) state.rows.set(id, next);
+    else state.rows.delete(id);
+    state.revision += 1;
+    state.tallies.forEach((running, { count }) => {
+      if (previous && !previous.deleted) count(running, previous.row, -1);
+      if (next && !next.deleted) count(running, next.row, 1);
+    });
+  }
+
+  const ledger: Ledger = {
+    peek: (table, id) => stateOf(table).rows.get(id) as Change<typeof table> | undefined,
+    get(table, id) {
+      const stored = ledger.peek(table, id);
+      return stored?.deleted ? undefined : stored?.row;
+    },
+    all(table) {
+      const state = stateOf(table);
+      return ledger.cached(state, [table], [], () => {
+        const live: Row[] = [];
+        state.rows.forEach(({ row, deleted }) => deleted || live.push(row));
+        return live as Tables[typeof table][];
+      });
+    },
+    where: (table, field, value) => [...(indexOf(table, field).get(value) ?? [])],
+    valuesOf: (table, field) => indexOf(table, field).keys(),
+    running<Table extends TableName, State>(definition: Tally<Table, State>) {
+      const tallies = stateOf(definition.table).tallies as Map<unknown, unknown>;
+      if (!tallies.has(definition)) {
+        const running = definition.start();
+        for (const row of ledger.all(definition.table)) definition.count(running, row, 1);
+        tallies.set(definition, running);
+      }
+      return tallies.get(definition) as State;
+    },
+    cached<Value>(key: object, names: readonly TableName[], args: unknown[], compute: () => Value) {
+      const inputs = [...names.map((name) => stateOf(name).revision), ...args];
+      const last = figures.get(key);
+      if (last?.inputs.length === inputs.length && last.inputs.every((input, at) => input === inputs[at])) {
+        return last.value as Value;
+      }
+      const value = compute();
+      figures.set(key, { inputs, value });
+      return value;
+    },
+  };
+
+  return {
+    ledger,
+    put: (change) => replace(change.table, change.row.id, change),
+    forget: (table, id) => replace(table, id, undefined),
+  };
+}
+
+export function ledgerOf(changes: Iterable<Change>): Ledger {
+  const store = createRowStore();
+  for (const change of changes) store.put(change);
+  return store.ledger;
+}

@@ -1,0 +1,78 @@
+import { type BillDue, unpaidBillsThrough } from '@/core/bills/unpaid';
+import { derive, type Ledger } from '@/core/ledger/ledger';
+import type { Cents } from '@/core/money/formatMoney';
+import { shareOf, sumCents } from '@/core/money/sum';
+import { settingOf } from '@/core/profile/profile';
+import { addDays, type Day, daysBetween } from '@/core/time/day';
+import { paydayAfter, type PaySchedule } from './nextPayday';
+import { type Period, periods } from './periods';
+
+export interface SafeToSpend {
+  /** Negative when over. */
+  cents: Cents;
+  period: Period;
+  /** False until there is any income, expense or starting balance. */
+  hasEntries: boolean;
+  /** Unpaid bills that are subtracted. */
+  bills: BillDue[];
+  billsCents: Cents;
+  /** Due on payday itself: named beside the figure, not subtracted. */
+  paydayBills: BillDue[];
+  /** Null before the first paycheck, unless the user has set it. */
+  nextPayday: Day | null;
+  /** 0 on payday, negative when it is late. */
+  daysToPayday: number | null;
+  /** Null when there is no day left to spread it over, or nothing to spread. */
+  perDayCents: Cents | null;
+  /** How much of this period's Spend money is still safe, from 0 to 1. */
+  shareLeft: number;
+}
+
+const USUAL_SCHEDULE: PaySchedule = { payFrequency: 'biweekly', semimonthlyDays: '15_and_last' };
+
+export const scheduleOf = (ledger: Ledger): PaySchedule => settingOf(ledger) ?? USUAL_SCHEDULE;
+
+function nextPaydayOf(ledger: Ledger, lastPaidOn: Day | null): Day | null {
+  const setting = settingOf(ledger);
+  if (setting?.correctedPayday && setting.correctedAfter === lastPaidOn) return setting.correctedPayday;
+  return lastPaidOn && paydayAfter(lastPaidOn, scheduleOf(ledger));
+}
+
+/** The one figure. Home, its arithmetic and the widgets all read it from here. */
+export const safeToSpend = derive(
+  ['incomes', 'transactions', 'transfers', 'bills', 'billPayments', 'splitSettings'],
+  (ledger, today: Day): SafeToSpend => {
+    const period = periods(ledger).at(-1)!;
+    const nextPayday = nextPaydayOf(ledger, period.start);
+    const daysToPayday = nextPayday === null ? null : daysBetween(today, nextPayday);
+
+    // With no payday known, bills are set aside for one pay cycle ahead.
+    const periodEnd = nextPayday ?? paydayAfter(today, scheduleOf(ledger));
+    const isLate = today > periodEnd;
+    const lastBillDay = isLate ? today : addDays(periodEnd, -1);
+    const unpaid = unpaidBillsThrough(ledger, isLate ? today : periodEnd);
+    const bills = unpaid.filter(({ dueOn }) => dueOn <= lastBillDay);
+    const billsCents = sumCents(bills);
+
+    const availableCents = period.keptCents + period.allocatedCents + period.transferredCents;
+    const cents = availableCents - period.spentCents - billsCents;
+    return {
+      cents,
+      period,
+      hasEntries: hasEntries(ledger),
+      bills,
+      billsCents,
+      paydayBills: nextPayday ? unpaid.filter(({ dueOn }) => dueOn > lastBillDay) : [],
+      nextPayday,
+      daysToPayday,
+      perDayCents: daysToPayday && daysToPayday > 0 && cents > 0 ? Math.floor(cents / daysToPayday) : null,
+      shareLeft: shareOf(cents, availableCents),
+    };
+  },
+);
+
+function hasEntries(ledger: Ledger): boolean {
+  const hasRows = (table: 'transactions' | 'transfers'): boolean =>
+    !ledger.valuesOf(table, 'date')[Symbol.iterator]().next().done;
+  return ledger.where('incomes', 'status', 'split').length > 0 || hasRows('transactions') || hasRows('transfers');
+}

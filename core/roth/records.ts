@@ -1,0 +1,1 @@
+export type RothTables = Record<never, never>;

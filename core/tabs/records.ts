@@ -1,0 +1,1 @@
+export type TabTables = Record<never, never>;

@@ -1,0 +1,70 @@
+import { PRESET_SPLITS } from '@/core/buckets/split';
+import { balances } from '@/core/buckets/balances';
+import { createDraft } from '@/core/commands/draft';
+import { budgetOver, runCommand } from '@/core/commands/runCommand';
+import { nameId } from '@/core/ids';
+import { createRowStore } from '@/core/ledger/rowStore';
+import { safeToSpend } from '@/core/period/safeToSpend';
+
+/** One user's budget in memory, driven by real commands. Set `today` to move the clock. */
+export function testBudget({ today = '2027-01-08', split = PRESET_SPLITS.balanced, ...setUp } = {}) {
+  const store = createRowStore();
+  const userId = nameId('test user');
+  const history = [];
+  let counter = 0;
+  const now = () => new Date(Date.parse(`${budget.today}T12:00:00Z`) + (counter += 1)).toISOString();
+
+  const budget = {
+    today,
+    userId,
+    ledger: store.ledger,
+    /** The commands that were accepted, to send to a server. */
+    history,
+    newId: () => nameId('test', (counter += 1)),
+    /** Answers the refusal, or null. */
+    attempt(name, args) {
+      const command = { id: budget.newId(), name, args, at: now(), day: budget.today };
+      const result = runCommand(command, userId, store.ledger);
+      if (!result.ok) return result.refusal;
+      result.changes.forEach(store.put);
+      history.push(command);
+      return null;
+    },
+    run(name, args) {
+      const refusal = budget.attempt(name, args);
+      if (refusal) throw new Error(`${name} was refused: ${refusal.message}`);
+      return args.id;
+    },
+    /** Runs a change that only the server can make. */
+    change(write) {
+      const draft = createDraft(store.ledger);
+      const result = write(budgetOver(draft, { userId, at: now(), today: budget.today }));
+      draft.changes.forEach((change) => store.put(change));
+      return result;
+    },
+    earn: (amountCents, fields = {}) =>
+      budget.run('income.log', {
+        id: budget.newId(),
+        amountCents,
+        date: budget.today,
+        kind: 'paycheck',
+        source: '',
+        split,
+        ...fields,
+      }),
+    spend: (amountCents, fields = {}) =>
+      budget.run('expense.add', {
+        id: budget.newId(),
+        amountCents,
+        date: budget.today,
+        merchant: 'Taco truck',
+        bucket: 'spend',
+        category: 'food',
+        ...fields,
+      }),
+    safe: () => safeToSpend(store.ledger, budget.today),
+    balances: () => balances(store.ledger),
+  };
+  budget.run('profile.setUp', { role: 'solo', split, payFrequency: 'biweekly', ...setUp });
+  return budget;
+}

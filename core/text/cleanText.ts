@@ -1,0 +1,15 @@
+// Control characters and lone surrogates arrive by paste, and PostgreSQL cannot store all of them.
+const UNPRINTABLE = /[\u0000-\u001f\u007f\u200b\u202a-\u202e\ufeff\ud800-\udfff]/gu;
+
+/** One line, as the user meant it. */
+export function cleanText(typed: string): string {
+  return typed.replace(UNPRINTABLE, ' ').replace(/\s+/g, ' ').trim().normalize('NFC');
+}
+
+/** What two spellings share when they differ only by case, accents, apostrophes or spacing. */
+export function foldText(typed: string): string {
+  return cleanText(typed)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’‘`]/g, '')
+    .toLowerCase();
+}
