@@ -1,0 +1,4 @@
+export { limitAttempts, refundAttempt } from './attempts';
+export { networkOf } from './network';
+export { createSession, requireUser } from './sessions';
+export { findOrCreateUserByEmail } from './users';

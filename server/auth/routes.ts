@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { emailSchema, sessionSchema, signInCodeSchema } from '@/core/auth/schemas';
+import type { Routes } from '../http/routes';
+import { networkOf } from './network';
+import { createSession, endSession } from './sessions';
+import { redeemSignInCode, sendSignInCode } from './signInCodes';
+import { findOrCreateUserByEmail } from './users';
+
+const okSchema = z.object({ ok: z.literal(true) });
+
+export const authRoutes: Routes = async (app, { services }) => {
+  app.post(
+    '/auth/code',
+    {
+      schema: {
+        summary: 'Send a sign-in code',
+        body: z.object({ email: emailSchema }),
+        response: { 200: okSchema },
+      },
+    },
+    async (request) => {
+      await sendSignInCode(services, request.body.email, networkOf(request));
+      return { ok: true } as const;
+    },
+  );
+
+  app.post(
+    '/auth/verify',
+    {
+      schema: {
+        summary: 'Trade a sign-in code for a session, making the account if it is new',
+        body: z.object({ email: emailSchema, code: signInCodeSchema }),
+        response: { 200: sessionSchema },
+      },
+    },
+    async (request) => {
+      const { email, code } = request.body;
+      await redeemSignInCode(services, email, code, networkOf(request));
+      const user = await findOrCreateUserByEmail(services, email);
+      return { token: await createSession(services, user.id), user };
+    },
+  );
+
+  app.post(
+    '/auth/sign-out',
+    {
+      schema: { summary: 'Revoke the bearer token', security: [{ bearer: [] }], response: { 200: okSchema } },
+    },
+    async (request) => {
+      await endSession(services, request);
+      return { ok: true } as const;
+    },
+  );
+};

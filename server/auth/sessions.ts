@@ -1,0 +1,44 @@
+import { randomBytes } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import type { Database } from '../db/database';
+import { sessions } from '../db/schema/accounts';
+import { HttpError } from '../http/errors';
+import type { Services } from '../services';
+import { sha256 } from './hash';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set by `requireUser`. */
+    userId: string;
+  }
+}
+
+/** Returns the bearer token. Only its hash is stored. */
+export async function createSession(
+  services: Services,
+  userId: string,
+  tx: Database = services.db,
+): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await tx.insert(sessions).values({ tokenHash: sha256(token), userId, createdAt: services.now() });
+  return token;
+}
+
+function bearerTokenHash(request: FastifyRequest): string {
+  return sha256(request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1] ?? '');
+}
+
+/** An `onRequest` hook that sets `request.userId`, or answers 401. */
+export async function requireUser(request: FastifyRequest): Promise<void> {
+  const [session] = await request.server.services.db
+    .select({ userId: sessions.userId })
+    .from(sessions)
+    .where(eq(sessions.tokenHash, bearerTokenHash(request)));
+  if (!session) throw new HttpError(401, 'Sign in to keep going.');
+  request.userId = session.userId;
+}
+
+export async function endSession({ db }: Services, request: FastifyRequest): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.tokenHash, bearerTokenHash(request)));
+}

@@ -1,0 +1,139 @@
+import { randomInt, scrypt } from 'node:crypto';
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { Transaction } from '../db/database';
+import { signInCodes } from '../db/schema/accounts';
+import { HttpError } from '../http/errors';
+import type { Services } from '../services';
+import { limitAttempts, refundAttempt } from './attempts';
+import { sha256 } from './hash';
+
+// Anyone can type anyone's address. So a code is tied to the network that asked for it: a stranger elsewhere
+// cannot replace it, and their guesses come out of a separate allowance.
+
+const CODE_LIFE_MS = 10 * millisecondsInMinute;
+const MAX_TRIES = 5;
+
+type StoredCode = typeof signInCodes.$inferSelect;
+
+/** Narrowest first, so that one network is stopped well before it uses up the address's allowance. */
+function sendLimits(email: string, network: string): { key: string; max: number; windowMs: number }[] {
+  return [
+    { key: `code-burst:${network}:${email}`, max: 5, windowMs: CODE_LIFE_MS },
+    { key: `code-daily:${network}:${email}`, max: 15, windowMs: millisecondsInDay },
+    { key: `code-network:${network}`, max: 1000, windowMs: millisecondsInHour },
+    { key: `code-email:${email}`, max: 50, windowMs: millisecondsInDay },
+  ];
+}
+
+async function refundSend(services: Services, email: string, network: string): Promise<void> {
+  for (const { key } of sendLimits(email, network)) await refundAttempt(services, key);
+}
+
+/** A slow hash, since a fast one of six digits is reversed at once. */
+function hashCode(email: string, code: string): Promise<string> {
+  return new Promise((resolve, reject) => {
+    scrypt(code, email, 32, { cost: 4096 }, (error, hash) =>
+      error ? reject(error) : resolve(hash.toString('base64url')),
+    );
+  });
+}
+
+async function lockAddress(tx: Transaction, emailHash: string): Promise<void> {
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${emailHash}))`);
+}
+
+export async function sendSignInCode(services: Services, email: string, network: string): Promise<void> {
+  for (const { key, max, windowMs } of sendLimits(email, network))
+    await limitAttempts(services, key, max, windowMs);
+
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const codeHash = await hashCode(email, code);
+  // Sent before it is stored, so a failed resend leaves the earlier code working.
+  try {
+    await services.mailer.sendSignInCode(email, code);
+  } catch (cause) {
+    await refundSend(services, email, network);
+    const message = 'We couldn’t send the email. Check the address, or try again in a minute.';
+    throw Object.assign(new HttpError(503, message, 'email'), { cause });
+  }
+
+  const emailHash = sha256(email);
+  const networkHash = sha256(network);
+  const expiresAt = new Date(services.now().getTime() + CODE_LIFE_MS);
+  await services.db.transaction(async (tx) => {
+    await lockAddress(tx, emailHash);
+    await tx
+      .update(signInCodes)
+      .set({ isReplaced: true })
+      .where(and(eq(signInCodes.emailHash, emailHash), eq(signInCodes.networkHash, networkHash)));
+    await tx.insert(signInCodes).values({ emailHash, networkHash, codeHash, expiresAt });
+  });
+}
+
+/** Spends one try. The refusal is returned, since throwing it would roll the count back. */
+async function tryCode(
+  tx: Transaction,
+  { emailHash, codeHash, networkHash }: Pick<StoredCode, 'emailHash' | 'codeHash' | 'networkHash'>,
+  now: Date,
+): Promise<HttpError | undefined> {
+  await lockAddress(tx, emailHash);
+  const forAddress = eq(signInCodes.emailHash, emailHash);
+  const stored = await tx.select().from(signInCodes).where(forAddress);
+  const live = stored.filter((code) => !code.isReplaced && code.expiresAt > now);
+  const open = live.filter(
+    (code) =>
+      (code.networkHash === networkHash ? code.triesFromNetwork : code.triesFromElsewhere) < MAX_TRIES,
+  );
+
+  if (live.length === 0)
+    return new HttpError(400, 'That code has expired or was already used. Ask for a new one.', 'code');
+  if (open.length === 0) {
+    return new HttpError(
+      429,
+      `That’s ${MAX_TRIES} wrong tries, the limit for one code. Ask for a new one.`,
+      'code',
+    );
+  }
+  if (open.some((code) => code.codeHash === codeHash)) {
+    await tx.delete(signInCodes).where(forAddress);
+    return undefined;
+  }
+
+  const isOwnNetwork = eq(signInCodes.networkHash, networkHash);
+  await tx
+    .update(signInCodes)
+    .set({
+      triesFromNetwork: sql`${signInCodes.triesFromNetwork} + (${isOwnNetwork})::int`,
+      triesFromElsewhere: sql`${signInCodes.triesFromElsewhere} + (not ${isOwnNetwork})::int`,
+    })
+    .where(
+      inArray(
+        signInCodes.id,
+        open.map((code) => code.id),
+      ),
+    );
+
+  const isFromOlderMail = stored.some((code) => code.codeHash === codeHash && !live.includes(code));
+  return isFromOlderMail
+    ? new HttpError(400, 'That code is from an older email. Use the newest one we sent.', 'code')
+    : new HttpError(400, 'That code isn’t right. Check it and try again.', 'code');
+}
+
+/** Uses up the code, or throws a refusal that says what to do next. */
+export async function redeemSignInCode(
+  services: Services,
+  email: string,
+  code: string,
+  network: string,
+): Promise<void> {
+  const attempt = {
+    emailHash: sha256(email),
+    codeHash: await hashCode(email, code),
+    networkHash: sha256(network),
+  };
+  const refusal = await services.db.transaction((tx) => tryCode(tx, attempt, services.now()));
+  if (refusal) throw refusal;
+  // A code that its owner used was no abuse.
+  await refundSend(services, email, network);
+}

@@ -1,0 +1,51 @@
+import { bigint, boolean, index, integer, pgEnum, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+
+export const plan = pgEnum('plan', ['free', 'solo', 'family']);
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  email: text().unique(),
+  plan: plan().notNull().default('free'),
+  planExpiresAt: timestamp({ withTimezone: true }),
+  isSample: boolean().notNull().default(false),
+  syncVersion: bigint({ mode: 'number' }).notNull().default(0),
+  createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
+});
+
+export type User = typeof users.$inferSelect;
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    tokenHash: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    createdAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+// Codes and counters exist before an account does, so they cannot cascade. They hold only hashes, and expire.
+
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    emailHash: text().notNull(),
+    codeHash: text().notNull(),
+    /** The network that asked for the code. */
+    networkHash: text().notNull(),
+    triesFromNetwork: integer().notNull().default(0),
+    triesFromElsewhere: integer().notNull().default(0),
+    isReplaced: boolean().notNull().default(false),
+    expiresAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [index().on(table.emailHash)],
+);
+
+export const attemptCounters = pgTable('attempt_counters', {
+  keyHash: text().primaryKey(),
+  attempts: integer().notNull(),
+  expiresAt: timestamp({ withTimezone: true }).notNull(),
+});

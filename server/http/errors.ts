@@ -1,0 +1,42 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+export const errorBodySchema = z.object({ message: z.string(), field: z.string().optional() });
+
+/** A refusal whose message is written for the user, to be shown beside `field` when there is one. */
+export class HttpError extends Error {
+  constructor(
+    readonly status: number,
+    message: string,
+    readonly field?: string,
+  ) {
+    super(message);
+  }
+}
+
+function asRefusal(error: FastifyError, request: FastifyRequest): HttpError | undefined {
+  if (error instanceof HttpError) return error;
+  const issue = hasZodFastifySchemaValidationErrors(error) ? error.validation[0] : undefined;
+  if (issue) {
+    const field = issue.instancePath.slice(1).replaceAll('/', '.');
+    return new HttpError(400, issue.message ?? 'That isn’t valid.', field || undefined);
+  }
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    const megabytes = Number((request.routeOptions.bodyLimit / 2 ** 20).toFixed(2));
+    return new HttpError(413, `That’s too much to send at once. The limit is ${megabytes} MB.`);
+  }
+  // Fastify's own refusals: broken JSON, a wrong content type, a malformed address.
+  if (error.statusCode && error.statusCode >= 400 && error.statusCode < 500) {
+    return new HttpError(error.statusCode, error.message);
+  }
+  return undefined;
+}
+
+export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, message, field } =
+    asRefusal(error, request) ??
+    new HttpError(500, 'Something went wrong on our side. Try again in a moment.');
+  if (status >= 500) request.log.error({ err: error }, 'request failed');
+  void reply.code(status).send({ message, field });
+}

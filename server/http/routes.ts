@@ -1,0 +1,11 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import type { Services } from '../services';
+
+/** A feature's routes. Hooks that it adds apply to its own routes alone. */
+export type Routes = FastifyPluginAsyncZod<{ services: Services }>;
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    services: Services;
+  }
+}

@@ -1,0 +1,31 @@
+import { sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Routes } from './routes';
+
+export const statusRoutes: Routes = async (app, { services }) => {
+  app.get(
+    '/health',
+    {
+      logLevel: 'warn',
+      schema: {
+        summary: 'Answers when the server and its database are ready',
+        response: { 200: z.object({ ok: z.literal(true) }) },
+      },
+    },
+    async () => {
+      await services.db.execute(sql`select 1`);
+      return { ok: true } as const;
+    },
+  );
+
+  app.get(
+    '/api/meta',
+    {
+      schema: {
+        summary: 'The mode that the server runs in',
+        response: { 200: z.object({ mode: z.enum(['local', 'production']) }) },
+      },
+    },
+    async () => ({ mode: services.config.mode }),
+  );
+};

@@ -1,0 +1,1 @@
+export { startTestServer, type TestClient, type TestServer, type TestUser } from './server';

@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import type { FastifyInstance, InjectOptions, LightMyRequestResponse } from 'fastify';
+import { buildApp } from '../app';
+import { createSession } from '../auth/sessions';
+import { findOrCreateUserByEmail } from '../auth/users';
+import { type Env, loadConfig } from '../config';
+import { createJobs } from '../jobs';
+import { createMailer } from '../mailer';
+import type { Services } from '../services';
+import { openTestDatabase } from './database';
+
+type Send = (url: string, body?: object) => Promise<LightMyRequestResponse>;
+
+export type TestClient = Record<'get' | 'post' | 'put' | 'patch' | 'delete', Send>;
+export type TestUser = TestClient & { userId: string; token: string; email: string };
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+function clientFor(app: FastifyInstance, token?: string): TestClient {
+  const headers = token ? { authorization: `Bearer ${token}` } : {};
+  const send =
+    (method: InjectOptions['method']): Send =>
+    (url, payload) =>
+      app.inject({ method, url, payload, headers });
+  return {
+    get: send('GET'),
+    post: send('POST'),
+    put: send('PUT'),
+    patch: send('PATCH'),
+    delete: send('DELETE'),
+  };
+}
+
+/** The real app on a fresh database, with a clock that stands still until a test moves it. */
+export async function startTestServer({
+  env = {},
+  now = '2026-03-02T15:00:00Z',
+}: { env?: Env; now?: Date | string } = {}) {
+  let time = new Date(now).getTime();
+  const clock = {
+    now: () => new Date(time),
+    set: (to: Date | string) => void (time = new Date(to).getTime()),
+    advance: (ms: number) => void (time += ms),
+  };
+
+  const config = loadConfig({ LOG_LEVEL: 'error', ...env });
+  const sentCodes: { email: string; code: string }[] = [];
+  const mailer = config.smtpUrl
+    ? createMailer(config)
+    : { sendSignInCode: async (email: string, code: string) => void sentCodes.push({ email, code }) };
+  const connection = await openTestDatabase();
+  const services: Services = {
+    config,
+    db: connection.db,
+    now: clock.now,
+    jobs: createJobs(connection),
+    mailer,
+  };
+  const app = await buildApp(services);
+
+  return {
+    app,
+    services,
+    clock,
+    /** Sign-in codes, oldest first, unless SMTP_URL is set. */
+    sentCodes,
+    anonymous: clientFor(app),
+    withToken: (token: string) => clientFor(app, token),
+    async signIn(email = `${randomUUID()}@example.com`): Promise<TestUser> {
+      const { id: userId } = await findOrCreateUserByEmail(services, email);
+      const token = await createSession(services, userId);
+      return { userId, token, email, ...clientFor(app, token) };
+    },
+    runJob: services.jobs.run,
+    async close() {
+      await app.close();
+      await connection.close();
+    },
+  };
+}
