@@ -1,18 +1,27 @@
+import compress from '@fastify/compress';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { authRoutes } from './auth/routes';
+import { scheduleHousekeeping } from './housekeeping';
 import { replyWithError } from './http/errors';
+import { loggerOptions, type LogStream } from './http/logging';
+import { describeApi } from './http/openApi';
+import { protect } from './http/protections';
 import { statusRoutes } from './http/statusRoutes';
 import { serveWebApp } from './http/webApp';
 import { featureRoutes } from './routes';
 import type { Services } from './services';
 
-export async function buildApp(services: Services): Promise<FastifyInstance> {
+export async function buildApp(services: Services, logStream?: LogStream): Promise<FastifyInstance> {
   const { config } = services;
   const app = Fastify({
-    logger: { level: config.logLevel },
+    logger: loggerOptions(config, logStream),
     bodyLimit: 2 ** 20,
+    requestTimeout: 60_000,
     trustProxy: config.trustedProxies,
+    frameworkErrors: replyWithError,
+    // The database outlives the listener, so a request that arrives during shutdown can still be served.
+    return503OnClosing: false,
   });
   app.decorate('services', services);
   app.decorateRequest('userId', '');
@@ -20,7 +29,11 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyWithError);
 
+  await protect(app, config);
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await describeApi(app);
   for (const routes of [statusRoutes, authRoutes, ...featureRoutes]) await app.register(routes, { services });
   await serveWebApp(app, config.webDir);
+  scheduleHousekeeping(services);
   return app;
 }

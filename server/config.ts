@@ -22,6 +22,8 @@ export interface Config {
   /** Requests a minute from one address; 0 is no limit. */
   rateLimit: number;
   logLevel: string;
+  /** Whether logs carry errors' own messages, which can quote users' data. */
+  logErrorText: boolean;
   /** The raw settings, from which features read their own with `parseSettings`. */
   env: Env;
 }
@@ -56,6 +58,7 @@ const settingsSchema = z.object({
     .default([]),
   RATE_LIMIT: z.coerce.number().int().min(0).optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).optional(),
+  LOG_ERROR_TEXT: z.stringbool().default(false),
 });
 
 /** Reads settings, taking an empty one as unset. A refusal names the setting but never repeats its value. */
@@ -91,6 +94,7 @@ export function loadConfig(env: Env): Config {
     trustedProxies: settings.TRUST_PROXY,
     rateLimit: settings.RATE_LIMIT ?? (isLocal ? 0 : 6000),
     logLevel: settings.LOG_LEVEL ?? (isLocal ? 'warn' : 'info'),
+    logErrorText: settings.LOG_ERROR_TEXT,
     env,
   };
 }

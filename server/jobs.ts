@@ -13,9 +13,9 @@ export interface Jobs {
   stop(): Promise<void>;
 }
 
-export function createJobs({ executeSql }: Connection): Jobs {
+export function createJobs({ executeSql }: Connection, tuning?: PgBoss.ConstructorOptions): Jobs {
   const jobs = new Map<string, { cron: string; handler: JobHandler }>();
-  const boss = new PgBoss({ db: { executeSql }, pollingIntervalSeconds: 10 });
+  const boss = new PgBoss({ db: { executeSql }, pollingIntervalSeconds: 10, ...tuning });
 
   return {
     every(name, cron, handler) {

@@ -1,12 +1,10 @@
 import { z } from 'zod';
 import { emailSchema, sessionSchema, signInCodeSchema } from '@/core/auth/schemas';
-import type { Routes } from '../http/routes';
+import { okSchema, type Routes } from '../http/routes';
 import { networkOf } from './network';
 import { createSession, endSession } from './sessions';
 import { redeemSignInCode, sendSignInCode } from './signInCodes';
 import { findOrCreateUserByEmail } from './users';
-
-const okSchema = z.object({ ok: z.literal(true) });
 
 export const authRoutes: Routes = async (app, { services }) => {
   app.post(
@@ -14,6 +12,7 @@ export const authRoutes: Routes = async (app, { services }) => {
     {
       schema: {
         summary: 'Send a sign-in code',
+        security: [],
         body: z.object({ email: emailSchema }),
         response: { 200: okSchema },
       },
@@ -29,6 +28,7 @@ export const authRoutes: Routes = async (app, { services }) => {
     {
       schema: {
         summary: 'Trade a sign-in code for a session, making the account if it is new',
+        security: [],
         body: z.object({ email: emailSchema, code: signInCodeSchema }),
         response: { 200: sessionSchema },
       },
@@ -44,7 +44,7 @@ export const authRoutes: Routes = async (app, { services }) => {
   app.post(
     '/auth/sign-out',
     {
-      schema: { summary: 'Revoke the bearer token', security: [{ bearer: [] }], response: { 200: okSchema } },
+      schema: { summary: 'Revoke the bearer token', response: { 200: okSchema } },
     },
     async (request) => {
       await endSession(services, request);

@@ -71,6 +71,10 @@ export async function sendSignInCode(services: Services, email: string, network:
   });
 }
 
+function refusal(status: number, message: string): HttpError {
+  return new HttpError(status, message, 'code');
+}
+
 /** Spends one try. The refusal is returned, since throwing it would roll the count back. */
 async function tryCode(
   tx: Transaction,
@@ -81,20 +85,12 @@ async function tryCode(
   const forAddress = eq(signInCodes.emailHash, emailHash);
   const stored = await tx.select().from(signInCodes).where(forAddress);
   const live = stored.filter((code) => !code.isReplaced && code.expiresAt > now);
+  const isOwn = (code: StoredCode): boolean => code.networkHash === networkHash;
   const open = live.filter(
-    (code) =>
-      (code.networkHash === networkHash ? code.triesFromNetwork : code.triesFromElsewhere) < MAX_TRIES,
+    (code) => (isOwn(code) ? code.triesFromNetwork : code.triesFromElsewhere) < MAX_TRIES,
   );
 
-  if (live.length === 0)
-    return new HttpError(400, 'That code has expired or was already used. Ask for a new one.', 'code');
-  if (open.length === 0) {
-    return new HttpError(
-      429,
-      `That’s ${MAX_TRIES} wrong tries, the limit for one code. Ask for a new one.`,
-      'code',
-    );
-  }
+  if (live.length === 0) return refusal(400, 'That code has expired or was already used. Ask for a new one.');
   if (open.some((code) => code.codeHash === codeHash)) {
     await tx.delete(signInCodes).where(forAddress);
     return undefined;
@@ -114,10 +110,13 @@ async function tryCode(
       ),
     );
 
-  const isFromOlderMail = stored.some((code) => code.codeHash === codeHash && !live.includes(code));
-  return isFromOlderMail
-    ? new HttpError(400, 'That code is from an older email. Use the newest one we sent.', 'code')
-    : new HttpError(400, 'That code isn’t right. Check it and try again.', 'code');
+  if (open.length === 0 || live.some((code) => isOwn(code) && !open.includes(code))) {
+    return refusal(429, `That’s ${MAX_TRIES} wrong tries, the limit for one code. Ask for a new one.`);
+  }
+  if (stored.some((code) => code.codeHash === codeHash && !live.includes(code))) {
+    return refusal(400, 'That code is from an older email. Use the newest one we sent.');
+  }
+  return refusal(400, 'That code isn’t right. Check it and try again.');
 }
 
 /** Uses up the code, or throws a refusal that says what to do next. */
@@ -132,8 +131,8 @@ export async function redeemSignInCode(
     codeHash: await hashCode(email, code),
     networkHash: sha256(network),
   };
-  const refusal = await services.db.transaction((tx) => tryCode(tx, attempt, services.now()));
-  if (refusal) throw refusal;
+  const refused = await services.db.transaction((tx) => tryCode(tx, attempt, services.now()));
+  if (refused) throw refused;
   // A code that its owner used was no abuse.
   await refundSend(services, email, network);
 }

@@ -15,6 +15,9 @@ export class HttpError extends Error {
   }
 }
 
+/** PostgreSQL's codes for a NUL character in text and in JSON. */
+const UNSTORABLE_TEXT: unknown[] = ['22021', '22P05'];
+
 function asRefusal(error: FastifyError, request: FastifyRequest): HttpError | undefined {
   if (error instanceof HttpError) return error;
   const issue = hasZodFastifySchemaValidationErrors(error) ? error.validation[0] : undefined;
@@ -25,6 +28,9 @@ function asRefusal(error: FastifyError, request: FastifyRequest): HttpError | un
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     const megabytes = Number((request.routeOptions.bodyLimit / 2 ** 20).toFixed(2));
     return new HttpError(413, `That’s too much to send at once. The limit is ${megabytes} MB.`);
+  }
+  if (UNSTORABLE_TEXT.includes((error.cause as { code?: unknown } | undefined)?.code)) {
+    return new HttpError(400, 'That text has a hidden character we can’t save. Try typing it again.');
   }
   // Fastify's own refusals: broken JSON, a wrong content type, a malformed address.
   if (error.statusCode && error.statusCode >= 400 && error.statusCode < 500) {

@@ -1,8 +1,11 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import type { Services } from '../services';
 
 /** A feature's routes. Hooks that it adds apply to its own routes alone. */
 export type Routes = FastifyPluginAsyncZod<{ services: Services }>;
+
+export const okSchema = z.object({ ok: z.literal(true) });
 
 declare module 'fastify' {
   interface FastifyInstance {

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
-import type { Routes } from './routes';
+import { okSchema, type Routes } from './routes';
 
 export const statusRoutes: Routes = async (app, { services }) => {
   app.get(
@@ -9,7 +9,8 @@ export const statusRoutes: Routes = async (app, { services }) => {
       logLevel: 'warn',
       schema: {
         summary: 'Answers when the server and its database are ready',
-        response: { 200: z.object({ ok: z.literal(true) }) },
+        security: [],
+        response: { 200: okSchema },
       },
     },
     async () => {
@@ -23,6 +24,7 @@ export const statusRoutes: Routes = async (app, { services }) => {
     {
       schema: {
         summary: 'The mode that the server runs in',
+        security: [],
         response: { 200: z.object({ mode: z.enum(['local', 'production']) }) },
       },
     },

@@ -4,6 +4,7 @@ import { buildApp } from '../app';
 import { createSession } from '../auth/sessions';
 import { findOrCreateUserByEmail } from '../auth/users';
 import { type Env, loadConfig } from '../config';
+import type { LogStream } from '../http/logging';
 import { createJobs } from '../jobs';
 import { createMailer } from '../mailer';
 import type { Services } from '../services';
@@ -34,7 +35,8 @@ function clientFor(app: FastifyInstance, token?: string): TestClient {
 export async function startTestServer({
   env = {},
   now = '2026-03-02T15:00:00Z',
-}: { env?: Env; now?: Date | string } = {}) {
+  logStream,
+}: { env?: Env; now?: Date | string; logStream?: LogStream } = {}) {
   let time = new Date(now).getTime();
   const clock = {
     now: () => new Date(time),
@@ -42,7 +44,7 @@ export async function startTestServer({
     advance: (ms: number) => void (time += ms),
   };
 
-  const config = loadConfig({ LOG_LEVEL: 'error', ...env });
+  const config = loadConfig({ LOG_LEVEL: 'error', LOG_ERROR_TEXT: '1', ...env });
   const sentCodes: { email: string; code: string }[] = [];
   const mailer = config.smtpUrl
     ? createMailer(config)
@@ -55,7 +57,7 @@ export async function startTestServer({
     jobs: createJobs(connection),
     mailer,
   };
-  const app = await buildApp(services);
+  const app = await buildApp(services, logStream);
 
   return {
     app,

@@ -1,16 +1,25 @@
+import { sql } from 'drizzle-orm';
 import { bigint, boolean, index, integer, pgEnum, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 export const plan = pgEnum('plan', ['free', 'solo', 'family']);
 
-export const users = pgTable('users', {
-  id: uuid().primaryKey().defaultRandom(),
-  email: text().unique(),
-  plan: plan().notNull().default('free'),
-  planExpiresAt: timestamp({ withTimezone: true }),
-  isSample: boolean().notNull().default(false),
-  syncVersion: bigint({ mode: 'number' }).notNull().default(0),
-  createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    email: text().unique(),
+    plan: plan().notNull().default('free'),
+    planExpiresAt: timestamp({ withTimezone: true }),
+    isSample: boolean().notNull().default(false),
+    syncVersion: bigint({ mode: 'number' }).notNull().default(0),
+    createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
+  },
+  (table) => [
+    index('users_samples_index')
+      .on(table.createdAt)
+      .where(sql`${table.isSample}`),
+  ],
+);
 
 export type User = typeof users.$inferSelect;
 
