@@ -6,6 +6,8 @@ import { openServices, type ServiceOverrides } from './openServices';
 import { OperatorError } from './operatorError';
 import type { Services } from './services';
 
+const DRAIN_MS = 5000;
+
 export interface RunningServer {
   url: string;
   app: FastifyInstance;
@@ -29,7 +31,10 @@ export async function serve({
   const { services, close: closeDatabase } = await openServices(config, overrides);
   let app: FastifyInstance | undefined;
   async function close(): Promise<void> {
+    // A browser's spare connection or a stalled upload would otherwise hold the server open.
+    const cutOff = setTimeout(() => app?.server.closeAllConnections(), DRAIN_MS);
     await Promise.all([app?.close(), services.jobs.stop()]);
+    clearTimeout(cutOff);
     await closeDatabase();
   }
 
@@ -44,6 +49,8 @@ export async function serve({
   }
 
   const url = httpAddress(config.host, (app.server.address() as AddressInfo).port);
+  // With PORT=0 the address is known only now.
+  if (!config.env.PUBLIC_URL) config.publicUrl = url;
   console.log(`Teen Budget Planner is running at ${url} (${config.mode} mode)`);
   return { url, app, services, close };
 }
