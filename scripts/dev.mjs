@@ -33,8 +33,15 @@ const children = [
   ),
 ];
 
-const stopAll = () => children.forEach((child) => child.kill());
-process.on('SIGINT', stopAll).on('SIGTERM', stopAll);
+// Each child gets one signal only: on a second, tsx kills the API before it has closed its database.
+let isStopping = false;
+function stopAll() {
+  if (!isStopping) children.forEach((child) => child.kill());
+  isStopping = true;
+}
+process.on('SIGTERM', stopAll);
+// The terminal has already sent Ctrl+C to both.
+process.on('SIGINT', () => (isStopping = true));
 for (const child of children) {
   child.on('exit', (status) => {
     process.exitCode ??= status ?? 0;
