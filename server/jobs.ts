@@ -13,7 +13,10 @@ export interface Jobs {
   stop(): Promise<void>;
 }
 
-export function createJobs({ executeSql }: Connection, tuning?: PgBoss.ConstructorOptions): Jobs {
+export function createJobs(
+  { executeSql, exclusively }: Connection,
+  tuning?: PgBoss.ConstructorOptions,
+): Jobs {
   const jobs = new Map<string, { cron: string; handler: JobHandler }>();
   const boss = new PgBoss({ db: { executeSql }, pollingIntervalSeconds: 10, ...tuning });
 
@@ -31,10 +34,14 @@ export function createJobs({ executeSql }: Connection, tuning?: PgBoss.Construct
 
     async start(log) {
       boss.on('error', (err) => log.error({ err }, 'job queue failed'));
-      await boss.start();
-      for (const [name, { cron, handler }] of jobs) {
+      // Each queue is a new table, and processes that make them at the same moment deadlock.
+      await exclusively(async () => {
+        await boss.start();
         // "stately" keeps a slow run from overlapping the next one, or a backlog from building up.
-        await boss.createQueue(name, { name, policy: 'stately', retryLimit: 0 });
+        for (const name of jobs.keys())
+          await boss.createQueue(name, { name, policy: 'stately', retryLimit: 0 });
+      });
+      for (const [name, { cron, handler }] of jobs) {
         await boss.schedule(name, cron);
         await boss.work(name, async () => {
           // Not rethrown: the queue would store the error, and its text can hold users' data.

@@ -21,6 +21,8 @@ export interface Connection {
   db: Database;
   /** Plain SQL, for the job queue. Without values it may hold several statements. */
   executeSql(text: string, values?: unknown[]): Promise<{ rows: unknown[] }>;
+  /** Runs start-up work that changes the schema, in one process at a time. */
+  exclusively(work: () => Promise<void>): Promise<void>;
   close(): Promise<void>;
 }
 

@@ -7,13 +7,13 @@ import { drizzleOptions, migrationOptions } from './options';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 
-async function migrateUnderLock(pool: pg.Pool): Promise<void> {
+async function underSchemaLock(pool: pg.Pool, work: () => Promise<void>): Promise<void> {
   const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
     throw new OperatorError(`Could not connect to DATABASE_URL: ${error.message || error.code}`);
   });
   try {
-    await client.query(`select pg_advisory_lock(hashtext('migrations'))`);
-    await migrate(drizzle(client), migrationOptions);
+    await client.query(`select pg_advisory_lock(hashtext('schema'))`);
+    await work();
   } finally {
     // Ending the connection frees the lock.
     client.release(true);
@@ -25,9 +25,11 @@ export async function openPostgres(connectionString: string): Promise<Connection
   // A lost connection fails its own queries and the pool replaces it. Unheard, its event would end the process.
   const ignore = (): void => {};
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  await migrateUnderLock(pool);
+  const db = drizzle(pool, drizzleOptions);
+  await underSchemaLock(pool, () => migrate(db, migrationOptions));
   return {
-    db: drizzle(pool, drizzleOptions),
+    db,
+    exclusively: (work) => underSchemaLock(pool, work),
     executeSql: (text, values) => pool.query(text, values),
     close: () => pool.end(),
   };
