@@ -117,6 +117,14 @@ describe('the web build', () => {
     expect((await local.anonymous.get(url)).headers['cache-control']).toContain('immutable');
   });
 
+  test.each(['/%00', '/..%2f..%2fetc/passwd', '//', '/assets/', '/index.html/x', `/${'a'.repeat(5000)}`])(
+    'odd address %# gets the app or a refusal',
+    async (url) => {
+      const { statusCode, body } = await local.anonymous.get(url);
+      expect(body === FILES['/index.html'] || (statusCode >= 400 && statusCode < 500)).toBe(true);
+    },
+  );
+
   test('scripts are compressed', async () => {
     const response = await local.app.inject({ url: SCRIPT, headers: { 'accept-encoding': 'gzip' } });
     expect(gunzipSync(response.rawPayload).toString()).toBe(FILES[SCRIPT]);

@@ -13,6 +13,9 @@ export async function serveWebApp(app: FastifyInstance, webDir: string): Promise
   await app.register(fastifyStatic, {
     root: webDir,
     cacheControl: false,
+    // Both come from a file's size and time, which two packaged builds' index.html can share.
+    etag: false,
+    lastModified: false,
     setHeaders(response, path) {
       response.setHeader(
         'cache-control',
