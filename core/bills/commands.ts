@@ -27,11 +27,18 @@ export const billCommands = {
     },
   ),
 
-  'bill.pay': command('Pay a bill', z.object({ billId: idField, dueOn: dayField }), ({ billId, dueOn }, budget) => {
-    const { name, amountCents } = budget.need('bills', billId, 'bill');
-    const id = paymentId(billId, dueOn);
-    if (budget.get('billPayments', id)?.status === 'paid' && budget.get('transactions', id)) return;
-    budget.put('transactions', newTransaction(budget, { id, amountCents, merchant: name, category: 'bills' }));
-    recordPayment(budget, billId, dueOn, id);
-  }),
+  'bill.pay': command(
+    'Pay a bill',
+    z.object({ billId: idField, dueOn: dayField }),
+    ({ billId, dueOn }, budget) => {
+      const { name, amountCents } = budget.need('bills', billId, 'bill');
+      const id = paymentId(billId, dueOn);
+      if (budget.get('billPayments', id)?.status === 'paid') return;
+      budget.put(
+        'transactions',
+        newTransaction(budget, { id, amountCents, merchant: name, category: 'bills' }),
+      );
+      recordPayment(budget, billId, dueOn, id);
+    },
+  ),
 };

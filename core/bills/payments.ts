@@ -6,14 +6,19 @@ export const paymentId = (billId: Id, dueOn: Day): Id => nameId('bill payment', 
 
 /** Records that a transaction paid one due date. */
 export function recordPayment(budget: Budget, billId: Id, dueOn: Day, transactionId: Id): void {
-  budget.put('billPayments', { id: paymentId(billId, dueOn), billId, dueOn, status: 'paid', transactionId });
+  const id = paymentId(billId, dueOn);
+  budget.put('billPayments', { id, billId, dueOn, status: 'paid', paidOn: null, transactionId });
   followTransaction(budget, transactionId);
 }
 
 /** Keeps a bill's paid state in step with the transaction that paid it. */
 export function followTransaction(budget: Budget, transactionId: Id): void {
-  const transaction = budget.get('transactions', transactionId);
-  for (const { billId } of budget.where('billPayments', 'transactionId', transactionId)) {
-    if (transaction) budget.update('bills', billId, { lastPaidOn: transaction.date });
+  const paidOn = budget.get('transactions', transactionId)?.date ?? null;
+  for (const { id, billId } of budget.where('billPayments', 'transactionId', transactionId)) {
+    budget.update('billPayments', id, { status: paidOn ? 'paid' : 'undone', paidOn });
+    const paidDays = budget
+      .where('billPayments', 'billId', billId)
+      .flatMap((payment) => payment.paidOn ?? []);
+    budget.update('bills', billId, { lastPaidOn: paidDays.sort().at(-1) ?? null });
   }
 }

@@ -15,7 +15,8 @@ export interface Bill {
   matchMerchant: string | null;
 }
 
-export const PAYMENT_STATUSES = ['paid', 'skipped'] as const;
+/** `undone` settles nothing. It keeps the link, so that bringing the transaction back pays the bill again. */
+export const PAYMENT_STATUSES = ['paid', 'skipped', 'undone'] as const;
 
 /** Settles one due date. A bill has at most one a month, so changing its due day keeps them. */
 export interface BillPayment {
@@ -23,6 +24,7 @@ export interface BillPayment {
   billId: Id;
   dueOn: Day;
   status: (typeof PAYMENT_STATUSES)[number];
+  paidOn: Day | null;
   transactionId: Id | null;
 }
 

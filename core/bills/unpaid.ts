@@ -16,7 +16,11 @@ export function firstDueOn(dueDay: number, today: Day): Day {
 
 export function dueDatesThrough(bill: Bill, lastDay: Day): Day[] {
   const dates: Day[] = [];
-  for (let dueOn = withDayOfMonth(bill.firstDueOn, bill.dueDay); dueOn <= lastDay; dueOn = addMonths(dueOn, 1)) {
+  for (
+    let dueOn = withDayOfMonth(bill.firstDueOn, bill.dueDay);
+    dueOn <= lastDay;
+    dueOn = addMonths(dueOn, 1)
+  ) {
     dates.push(dueOn);
     if (!bill.recurring) break;
   }
@@ -28,7 +32,10 @@ export const unpaidBillsThrough = derive(['bills', 'billPayments'], (ledger, las
   ledger
     .all('bills')
     .flatMap((bill) => {
-      const settled = new Set(ledger.where('billPayments', 'billId', bill.id).map(({ dueOn }) => monthOf(dueOn)));
+      const payments = ledger
+        .where('billPayments', 'billId', bill.id)
+        .filter(({ status }) => status !== 'undone');
+      const settled = new Set(payments.map(({ dueOn }) => monthOf(dueOn)));
       return dueDatesThrough(bill, lastDay)
         .filter((dueOn) => !settled.has(monthOf(dueOn)))
         .map((dueOn) => ({ bill, dueOn, amountCents: bill.amountCents }));

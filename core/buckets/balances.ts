@@ -28,18 +28,16 @@ export function netChange(ledger: Ledger, from: Day, to: Day): PerBucket<Cents> 
   );
 }
 
-export const balances = derive(
-  ['incomes', 'transactions', 'transfers'],
-  (ledger): PerBucket<Cents> =>
-    withSweeps(
-      perBucket(
-        (bucket) =>
-          allocatedByDay(ledger)[bucket].total +
-          transferredByDay(ledger)[bucket].total -
-          spentByDay(ledger)[bucket].total,
-      ),
-      sweeps(ledger),
+export const balances = derive(['incomes', 'transactions', 'transfers'], (ledger): PerBucket<Cents> =>
+  withSweeps(
+    perBucket(
+      (bucket) =>
+        allocatedByDay(ledger)[bucket].total +
+        transferredByDay(ledger)[bucket].total -
+        spentByDay(ledger)[bucket].total,
     ),
+    sweeps(ledger),
+  ),
 );
 
 function withSweeps(totals: PerBucket<Cents>, swept: ReturnType<typeof sweeps>): PerBucket<Cents> {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { BUCKETS } from '@/core/buckets/buckets';
 import { AMOUNT_MESSAGES, MAX_CENTS } from '@/core/money/parseAmount';
 import { cleanText } from '@/core/text/cleanText';
-import { type Day, FIRST_DAY, LAST_DAY } from '@/core/time/day';
+import { type Day, isInRange } from '@/core/time/day';
 import { type Occasion, refuse } from './command';
 
 export const NAME_LIMIT = 80;
@@ -16,9 +16,7 @@ const centsField = z.int(AMOUNT_MESSAGES.empty).max(MAX_CENTS, AMOUNT_MESSAGES.t
 export const amountField = centsField.min(1, AMOUNT_MESSAGES.zero);
 export const amountOrZeroField = centsField.min(0, AMOUNT_MESSAGES.negative);
 
-export const dayField = z.iso
-  .date('Pick a date.')
-  .refine((day) => day >= FIRST_DAY && day <= LAST_DAY, 'Pick a date between 2000 and 2099.');
+export const dayField = z.iso.date('Pick a date.').refine(isInRange, 'Pick a date between 2000 and 2099.');
 
 /** A line of text that may be empty. */
 export function optionalTextField(limit = NAME_LIMIT): z.ZodString {

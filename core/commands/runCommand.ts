@@ -1,6 +1,7 @@
 import type { Id } from '@/core/ids';
 import type { Change, RowSource, TableName } from '@/core/ledger/tables';
 import type { Command } from '@/core/sync/protocol';
+import { isInRange } from '@/core/time/day';
 import { type Budget, type Occasion, type Refusal, refuse, Refused } from './command';
 import { createDraft, type Draft } from './draft';
 import { definitionOf } from './registry';
@@ -11,6 +12,9 @@ export type CommandResult = { ok: true; changes: Change[] } | { ok: false; refus
 export function runCommand(command: Command, userId: Id, rows: RowSource): CommandResult {
   const draft = createDraft(rows);
   try {
+    if (![command.day, command.at.slice(0, 10)].every(isInRange)) {
+      refuse(null, "This device's date looks wrong. Fix it in your device's settings and try again.");
+    }
     const definition = definitionOf(command.name) ?? refuse(null, 'Update the app to make this change.');
     const parsed = definition.schema.safeParse(command.args);
     const issue = parsed.error?.issues[0];

@@ -21,7 +21,15 @@ export function allocate(budget: Budget, incomeId: Id): void {
   for (const bucket of BUCKETS) {
     const id = allocationId(incomeId, bucket);
     const amountCents = shares[bucket];
-    budget.insert('allocations', { id, incomeId, bucket, amountCents, moved: false, movedAt: null, movedOn: null });
+    budget.insert('allocations', {
+      id,
+      incomeId,
+      bucket,
+      amountCents,
+      moved: false,
+      movedAt: null,
+      movedOn: null,
+    });
     budget.update('allocations', id, { amountCents });
   }
 }

@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import { splitColumns, splitSchema } from '@/core/buckets/split';
 import { command } from '@/core/commands/command';
-import { amountField, bucketField, dayField, idField, optionalTextField, refuseFuture } from '@/core/commands/fields';
+import {
+  amountField,
+  bucketField,
+  dayField,
+  idField,
+  optionalTextField,
+  refuseFuture,
+} from '@/core/commands/fields';
 import { carryAnswerFields, rememberCarryAnswer } from '@/core/period/commands';
 import { addIncome, allocate, allocationId, setIncomeDeleted } from './allocate';
 import { INCOME_KINDS } from './records';
@@ -32,13 +39,17 @@ export const incomeCommands = {
     },
   ),
 
-  'income.edit': command('Edit income', details.partial().extend({ id: idField }), ({ id, ...fields }, budget) => {
-    const income = budget.need('incomes', id, 'income');
-    refuseFuture(fields.date, budget);
-    const isRefund = (fields.kind ?? income.kind) === 'refund';
-    budget.update('incomes', id, isRefund ? fields : { ...fields, returnedTo: null });
-    allocate(budget, id);
-  }),
+  'income.edit': command(
+    'Edit income',
+    details.partial().extend({ id: idField }),
+    ({ id, ...fields }, budget) => {
+      const income = budget.need('incomes', id, 'income');
+      refuseFuture(fields.date, budget);
+      const isRefund = (fields.kind ?? income.kind) === 'refund';
+      budget.update('incomes', id, isRefund ? fields : { ...fields, returnedTo: null });
+      allocate(budget, id);
+    },
+  ),
 
   'income.delete': command('Delete income', z.object({ id: idField }), ({ id }, budget) =>
     setIncomeDeleted(budget, id, true),

@@ -23,7 +23,9 @@ export const periodCommands = {
     'What was left at payday',
     z.object({ periodStart: dayField, ...carryAnswerFields }),
     ({ periodStart, ...answer }, budget) => {
-      const paychecks = budget.where('incomes', 'date', periodStart).filter(({ kind }) => kind === 'paycheck');
+      const paychecks = budget
+        .where('incomes', 'date', periodStart)
+        .filter(({ kind }) => kind === 'paycheck');
       if (paychecks.length === 0) refuse(null, 'That paycheck was changed or deleted.');
       for (const { id } of paychecks) budget.update('incomes', id, answer);
       rememberCarryAnswer(budget, answer);

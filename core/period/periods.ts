@@ -25,7 +25,7 @@ export interface Period {
   closingCents: Cents;
 }
 
-const paydays = derive(['incomes'], (ledger) => {
+export const paydays = derive(['incomes'], (ledger) => {
   const answers = new Map<Day, CarryAnswer>();
   for (const { date, leftoverChoice, overspendChoice } of paychecksInOrder(ledger)) {
     const earlier = answers.get(date);
@@ -76,7 +76,8 @@ export const periods = derive(['incomes', 'transactions', 'transfers'], (ledger)
       transferredCents: transferred[index]!,
       spentCents: spent[index]!,
     };
-    closingCents = (staysInSpend ? carriedCents : 0) + flow.allocatedCents + flow.transferredCents - flow.spentCents;
+    closingCents =
+      (staysInSpend ? carriedCents : 0) + flow.allocatedCents + flow.transferredCents - flow.spentCents;
     const keptCents = carriedTo === 'spend' ? carriedCents : 0;
     return { start, carriedCents, carriedTo, keptCents, ...flow, closingCents };
   });

@@ -74,5 +74,7 @@ export const safeToSpend = derive(
 function hasEntries(ledger: Ledger): boolean {
   const hasRows = (table: 'transactions' | 'transfers'): boolean =>
     !ledger.valuesOf(table, 'date')[Symbol.iterator]().next().done;
-  return ledger.where('incomes', 'status', 'split').length > 0 || hasRows('transactions') || hasRows('transfers');
+  return (
+    ledger.where('incomes', 'status', 'split').length > 0 || hasRows('transactions') || hasRows('transfers')
+  );
 }

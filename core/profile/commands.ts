@@ -55,6 +55,10 @@ export const profileCommands = {
   ),
 
   'schedule.set': command('Pay schedule', z.object(schedule), (paySchedule, budget) =>
-    budget.update('splitSettings', budget.userId, { ...paySchedule, correctedPayday: null, correctedAfter: null }),
+    budget.update('splitSettings', budget.userId, {
+      ...paySchedule,
+      correctedPayday: null,
+      correctedAfter: null,
+    }),
   ),
 };

@@ -36,7 +36,11 @@ export function everydaySample({ on, id, daysAgo }: Story): void {
     }
     for (const [after, merchant, category, usual] of HABITS.filter(([after]) => after <= age)) {
       const expense = { id: id('expense', index, after), merchant, category, date: daysAgo(age - after) };
-      on(expense.date, 'expense.add', { ...expense, bucket: 'spend', amountCents: usual + ((index * 85) % 310) });
+      on(expense.date, 'expense.add', {
+        ...expense,
+        bucket: 'spend',
+        amountCents: usual + ((index * 85) % 310),
+      });
     }
   });
 

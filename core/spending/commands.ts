@@ -19,11 +19,16 @@ export const spendingCommands = {
     budget.insert('transactions', newTransaction(budget, expense));
   }),
 
-  'expense.edit': command('Edit expense', details.partial().extend({ id: idField }), ({ id, ...fields }, budget) => {
-    budget.need('transactions', id, 'expense');
-    refuseFuture(fields.date, budget);
-    budget.update('transactions', id, fields);
-  }),
+  'expense.edit': command(
+    'Edit expense',
+    details.partial().extend({ id: idField }),
+    ({ id, ...fields }, budget) => {
+      budget.need('transactions', id, 'expense');
+      refuseFuture(fields.date, budget);
+      budget.update('transactions', id, fields);
+      followTransaction(budget, id);
+    },
+  ),
 
   'expense.delete': command('Delete expense', z.object({ id: idField }), ({ id }, budget) => {
     budget.remove('transactions', id);

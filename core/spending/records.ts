@@ -3,7 +3,17 @@ import type { Id } from '@/core/ids';
 import type { Cents } from '@/core/money/formatMoney';
 import type { Day, Instant } from '@/core/time/day';
 
-export const CATEGORIES = ['food', 'shopping', 'fun', 'transport', 'bills', 'school', 'care', 'gifts', 'other'] as const;
+export const CATEGORIES = [
+  'food',
+  'shopping',
+  'fun',
+  'transport',
+  'bills',
+  'school',
+  'care',
+  'gifts',
+  'other',
+] as const;
 export type Category = (typeof CATEGORIES)[number];
 
 export const CATEGORY_NAMES: Record<Category, string> = {

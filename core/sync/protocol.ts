@@ -20,7 +20,9 @@ export type Command = z.infer<typeof commandSchema>;
 export const syncRequestSchema = z.object({
   /** The newest change this device holds; 0 when it holds none. */
   cursor: z.int().min(0),
-  commands: z.array(commandSchema).max(COMMANDS_PER_SYNC, `Send at most ${COMMANDS_PER_SYNC} commands at a time.`),
+  commands: z
+    .array(commandSchema)
+    .max(COMMANDS_PER_SYNC, `Send at most ${COMMANDS_PER_SYNC} commands at a time.`),
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 

@@ -12,6 +12,8 @@ export type Instant = string;
 export const FIRST_DAY: Day = '2000-01-01';
 export const LAST_DAY: Day = '2099-12-31';
 
+export const isInRange = (day: Day): boolean => day >= FIRST_DAY && day <= LAST_DAY;
+
 const pad = (value: number, length = 2): string => String(value).padStart(length, '0');
 
 /** The day that `date` falls on in this device's time zone. */

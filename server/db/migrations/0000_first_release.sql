@@ -1,4 +1,16 @@
 CREATE TYPE "public"."plan" AS ENUM('free', 'solo', 'family');--> statement-breakpoint
+CREATE TYPE "public"."payment_status" AS ENUM('paid', 'skipped', 'undone');--> statement-breakpoint
+CREATE TYPE "public"."income_kind" AS ENUM('paycheck', 'gift', 'side_gig', 'refund');--> statement-breakpoint
+CREATE TYPE "public"."income_status" AS ENUM('pending_split', 'split');--> statement-breakpoint
+CREATE TYPE "public"."leftover_choice" AS ENUM('spend', 'save', 'goals');--> statement-breakpoint
+CREATE TYPE "public"."origin" AS ENUM('manual', 'bank');--> statement-breakpoint
+CREATE TYPE "public"."overspend_choice" AS ENUM('spend', 'save');--> statement-breakpoint
+CREATE TYPE "public"."pay_frequency" AS ENUM('weekly', 'biweekly', 'semimonthly', 'monthly');--> statement-breakpoint
+CREATE TYPE "public"."personality" AS ENUM('spender', 'saver', 'balanced', 'goal_getter', 'custom');--> statement-breakpoint
+CREATE TYPE "public"."user_role" AS ENUM('solo', 'teen', 'parent');--> statement-breakpoint
+CREATE TYPE "public"."semimonthly_days" AS ENUM('15_and_last', '1_and_15');--> statement-breakpoint
+CREATE TYPE "public"."theme" AS ENUM('system', 'light', 'dark');--> statement-breakpoint
+CREATE TYPE "public"."bucket" AS ENUM('spend', 'save', 'invest', 'goals');--> statement-breakpoint
 CREATE TABLE "attempt_counters" (
 	"key_hash" text PRIMARY KEY NOT NULL,
 	"attempts" integer NOT NULL,
@@ -33,7 +45,174 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "bill_payments" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"bill_id" uuid NOT NULL,
+	"due_on" date NOT NULL,
+	"status" "payment_status" NOT NULL,
+	"paid_on" date,
+	"transaction_id" uuid,
+	CONSTRAINT "bill_payments_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "bills" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"name" text NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"due_day" integer NOT NULL,
+	"recurring" boolean NOT NULL,
+	"first_due_on" date NOT NULL,
+	"last_paid_on" date,
+	"match_merchant" text,
+	CONSTRAINT "bills_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "bills_amount_range" CHECK ("bills"."amount_cents" between 1 and 100000000),
+	CONSTRAINT "bills_due_day_range" CHECK ("bills"."due_day" between 1 and 28)
+);
+--> statement-breakpoint
+CREATE TABLE "allocations" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"income_id" uuid NOT NULL,
+	"bucket" "bucket" NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"moved" boolean NOT NULL,
+	"moved_at" timestamp(3) with time zone,
+	"moved_on" date,
+	CONSTRAINT "allocations_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "allocations_amount_range" CHECK ("allocations"."amount_cents" between 0 and 100000000)
+);
+--> statement-breakpoint
+CREATE TABLE "incomes" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"spend_pct" integer NOT NULL,
+	"save_pct" integer NOT NULL,
+	"invest_pct" integer NOT NULL,
+	"goals_pct" integer NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"date" date NOT NULL,
+	"kind" "income_kind" NOT NULL,
+	"source" text NOT NULL,
+	"bank_txn_id" text,
+	"status" "income_status" NOT NULL,
+	"returned_to" "bucket",
+	"leftover_choice" "leftover_choice",
+	"overspend_choice" "overspend_choice",
+	"logged_on" date NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "incomes_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "incomes_amount_range" CHECK ("incomes"."amount_cents" between 1 and 100000000),
+	CONSTRAINT "incomes_split" CHECK ("incomes"."spend_pct" + "incomes"."save_pct" + "incomes"."invest_pct" + "incomes"."goals_pct" = 100 and least("incomes"."spend_pct", "incomes"."save_pct", "incomes"."invest_pct", "incomes"."goals_pct") >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"role" "user_role" NOT NULL,
+	"display_name" text NOT NULL,
+	"theme" "theme" NOT NULL,
+	"hide_amounts" boolean NOT NULL,
+	CONSTRAINT "profiles_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "split_settings" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"spend_pct" integer NOT NULL,
+	"save_pct" integer NOT NULL,
+	"invest_pct" integer NOT NULL,
+	"goals_pct" integer NOT NULL,
+	"personality" "personality" NOT NULL,
+	"set_by" uuid NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"pay_frequency" "pay_frequency" NOT NULL,
+	"semimonthly_days" "semimonthly_days" NOT NULL,
+	"corrected_payday" date,
+	"corrected_after" date,
+	"leftover_default" "leftover_choice",
+	"overspend_default" "overspend_choice",
+	CONSTRAINT "split_settings_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "split_settings_split" CHECK ("split_settings"."spend_pct" + "split_settings"."save_pct" + "split_settings"."invest_pct" + "split_settings"."goals_pct" = 100 and least("split_settings"."spend_pct", "split_settings"."save_pct", "split_settings"."invest_pct", "split_settings"."goals_pct") >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "transactions" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"merchant" text NOT NULL,
+	"date" date NOT NULL,
+	"bucket" "bucket" NOT NULL,
+	"category" text NOT NULL,
+	"origin" "origin" NOT NULL,
+	"bank_txn_id" text,
+	"bank_account_id" uuid,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "transactions_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "transactions_amount_range" CHECK ("transactions"."amount_cents" between 1 and 100000000)
+);
+--> statement-breakpoint
+CREATE TABLE "transfers" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"from_bucket" "bucket",
+	"to_bucket" "bucket" NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"date" date NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "transfers_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "transfers_amount_range" CHECK ("transfers"."amount_cents" between 1 and 100000000)
+);
+--> statement-breakpoint
+CREATE TABLE "command_outcomes" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"refusal" jsonb,
+	CONSTRAINT "command_outcomes_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bill_payments" ADD CONSTRAINT "bill_payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bill_payments" ADD CONSTRAINT "bill_payments_bill_key" FOREIGN KEY ("user_id","bill_id") REFERENCES "public"."bills"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bills" ADD CONSTRAINT "bills_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "allocations" ADD CONSTRAINT "allocations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "allocations" ADD CONSTRAINT "allocations_income_key" FOREIGN KEY ("user_id","income_id") REFERENCES "public"."incomes"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incomes" ADD CONSTRAINT "incomes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "split_settings" ADD CONSTRAINT "split_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transactions" ADD CONSTRAINT "transactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "command_outcomes" ADD CONSTRAINT "command_outcomes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_hash_index" ON "sign_in_codes" USING btree ("email_hash");--> statement-breakpoint
-CREATE INDEX "users_samples_index" ON "users" USING btree ("created_at") WHERE "users"."is_sample";
+CREATE INDEX "users_samples_index" ON "users" USING btree ("created_at") WHERE "users"."is_sample";--> statement-breakpoint
+CREATE INDEX "bill_payments_version_index" ON "bill_payments" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "bill_payments_bill_index" ON "bill_payments" USING btree ("user_id","bill_id");--> statement-breakpoint
+CREATE INDEX "bill_payments_transaction_index" ON "bill_payments" USING btree ("user_id","transaction_id");--> statement-breakpoint
+CREATE INDEX "bills_version_index" ON "bills" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "allocations_version_index" ON "allocations" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "allocations_income_index" ON "allocations" USING btree ("user_id","income_id");--> statement-breakpoint
+CREATE INDEX "incomes_version_index" ON "incomes" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "incomes_date_index" ON "incomes" USING btree ("user_id","date");--> statement-breakpoint
+CREATE INDEX "profiles_version_index" ON "profiles" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "split_settings_version_index" ON "split_settings" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "transactions_version_index" ON "transactions" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "transactions_date_index" ON "transactions" USING btree ("user_id","date");--> statement-breakpoint
+CREATE INDEX "transfers_version_index" ON "transfers" USING btree ("user_id","version");

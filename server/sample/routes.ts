@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { sessionSchema } from '@/core/auth/schemas';
+import { dayField } from '@/core/commands/fields';
+import { sampleCommands } from '@/core/sample/sampleCommands';
+import { createSession } from '../auth/sessions';
+import { users } from '../db/schema/accounts';
+import type { Routes } from '../http/routes';
+import { sync } from '../sync/sync';
+
+export const sampleRoutes: Routes = async (app, { services }) => {
+  if (services.config.mode !== 'local') return;
+
+  app.post(
+    '/auth/sample',
+    {
+      schema: {
+        summary: 'Open a throw-away account filled with sample data (local mode only)',
+        body: z.object({ day: dayField }),
+        response: { 200: sessionSchema },
+      },
+    },
+    (request) =>
+      services.db.transaction(async (tx) => {
+        const [user] = await tx
+          .insert(users)
+          .values({ isSample: true, createdAt: services.now() })
+          .returning();
+        await sync(tx, user!.id, { cursor: 0, commands: sampleCommands(request.body.day) });
+        return { token: await createSession(services, user!.id, tx), user: user! };
+      }),
+  );
+};

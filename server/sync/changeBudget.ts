@@ -1,0 +1,24 @@
+import type { Budget, Occasion } from '@/core/commands/command';
+import { createDraft } from '@/core/commands/draft';
+import { budgetOver } from '@/core/commands/runCommand';
+import type { Transaction } from '../db/database';
+import { withLookUps } from './lookUps';
+import { lockUser, writeChanges } from './writeChanges';
+
+/**
+ * A change that only the server may make, such as a bank import. Devices get it at their next sync.
+ * `rules` must be pure, as it runs more than once.
+ */
+export async function changeBudget<Result>(
+  tx: Transaction,
+  occasion: Occasion,
+  rules: (budget: Budget) => Result,
+): Promise<Result> {
+  const version = await lockUser(tx, occasion.userId);
+  const { draft, result } = await withLookUps(tx, occasion.userId, (rows) => {
+    const draft = createDraft(rows);
+    return { draft, result: rules(budgetOver(draft, occasion)) };
+  });
+  await writeChanges(tx, occasion.userId, version, [...draft.changes.values()]);
+  return result;
+}
