@@ -1,0 +1,24 @@
+import { PRESET_SPLITS, type Split, splitOf } from '@/core/buckets/split';
+import { type Cents, formatMoney } from '@/core/money/formatMoney';
+import { profileOf, settingOf } from '@/core/profile/profile';
+import type { Profile } from '@/core/profile/records';
+import { useBudget, useLedger } from './budget';
+
+export const HIDDEN_AMOUNT = '$••••';
+
+export const useProfile = (): Profile | undefined => useBudget(({ ledger }) => profileOf(ledger));
+
+export function useSplit(): Split {
+  const setting = settingOf(useLedger());
+  return setting ? splitOf(setting) : PRESET_SPLITS.balanced;
+}
+
+export type MoneyFormatter = (cents: Cents, format?: (cents: Cents) => string) => string;
+
+const shown: MoneyFormatter = (cents, format = formatMoney) => format(cents);
+const hidden: MoneyFormatter = () => HIDDEN_AMOUNT;
+
+/** Formats a stored amount for the screen, or masks it while the user hides amounts. */
+export function useMoney(): MoneyFormatter {
+  return useProfile()?.hideAmounts ? hidden : shown;
+}

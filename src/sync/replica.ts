@@ -1,0 +1,45 @@
+import { runCommand } from '@/core/commands/runCommand';
+import type { Id } from '@/core/ids';
+import type { Ledger } from '@/core/ledger/ledger';
+import { createRowStore } from '@/core/ledger/rowStore';
+import { type Change, changeKey } from '@/core/ledger/tables';
+import type { Command } from '@/core/sync/protocol';
+
+/** The server's rows with the unsent commands played on top. */
+export interface Replica {
+  ledger: Ledger;
+  overlay(changes: Change[]): void;
+  /** Takes the overlay off, applies the server's changes, and plays what is still unsent again. */
+  rebase(confirmed: Change[], unsent: Command[]): void;
+}
+
+export function createReplica(userId: Id): Replica {
+  const { ledger, put, forget } = createRowStore();
+  const undoSteps = new Map<string, () => void>();
+
+  function overlay(changes: Change[]): void {
+    for (const change of changes) {
+      const { table, row } = change;
+      if (!undoSteps.has(changeKey(change))) {
+        const confirmed = ledger.peek(table, row.id);
+        undoSteps.set(changeKey(change), () => (confirmed ? put(confirmed) : forget(table, row.id)));
+      }
+      put(change);
+    }
+  }
+
+  return {
+    ledger,
+    overlay,
+    rebase(confirmed, unsent) {
+      undoSteps.forEach((undo) => undo());
+      undoSteps.clear();
+      confirmed.forEach(put);
+      for (const command of unsent) {
+        // One that no longer applies stays in the outbox: refusing it is the server's decision.
+        const result = runCommand(command, userId, ledger);
+        if (result.ok) overlay(result.changes);
+      }
+    },
+  };
+}

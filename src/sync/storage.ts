@@ -1,0 +1,20 @@
+/** The device's key-value store. Only a write of one key is assumed to be atomic. */
+export interface Storage {
+  /** Every entry whose key starts with `prefix`. */
+  entries(prefix: string): Promise<[key: string, value: string][]>;
+  set(key: string, value: string): Promise<void>;
+  remove(keys: string[]): Promise<void>;
+}
+
+export async function removeAll(storage: Storage, prefix: string): Promise<void> {
+  await storage.remove((await storage.entries(prefix)).map(([key]) => key));
+}
+
+/** Undefined when the stored text is damaged. */
+export function parseStored(text: string | undefined): unknown {
+  try {
+    return JSON.parse(text ?? '');
+  } catch {
+    return undefined;
+  }
+}
