@@ -1,0 +1,3 @@
+export function AccountSettings(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BankMatch(props: { entryId: string }): null {
+  return null;
+}

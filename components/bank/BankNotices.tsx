@@ -1,0 +1,3 @@
+export function BankNotices(): null {
+  return null;
+}

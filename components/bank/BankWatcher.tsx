@@ -1,0 +1,3 @@
+export function BankWatcher(): null {
+  return null;
+}

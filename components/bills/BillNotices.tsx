@@ -1,0 +1,3 @@
+export function BillNotices(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FamilyNotices(): null {
+  return null;
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+import { Button } from '@/components/ui/Button';
+import { confirm } from '@/components/ui/Confirm';
+import { Problem } from '@/components/ui/Field';
+import { Screen, type ScreenProps } from '@/components/ui/Screen';
+import type { Form } from './useForm';
+
+type FormStatus = Pick<Form<object>, 'dirty' | 'busy' | 'problem' | 'isSaving'>;
+
+interface SubmitProps {
+  form: FormStatus;
+  submitLabel: string;
+  onSubmit: () => unknown;
+  disabled?: boolean;
+}
+
+/** A form's main button, under any refusal that has no field of its own. */
+export function Submit({ form, submitLabel, onSubmit, disabled }: SubmitProps): ReactElement {
+  return (
+    <>
+      <Problem>{form.problem}</Problem>
+      <Button
+        testID="submit"
+        label={submitLabel}
+        busy={form.busy}
+        disabled={disabled}
+        onPress={() => void onSubmit()}
+      />
+    </>
+  );
+}
+
+/** A screen with a sticky main button, which asks before Back drops what was typed. */
+export function FormScreen({
+  form,
+  submitLabel,
+  onSubmit,
+  disabled,
+  ...screen
+}: SubmitProps & Omit<ScreenProps, 'footer'>): ReactElement {
+  const navigation = useNavigation();
+  const { dirty, isSaving } = form;
+
+  useEffect(() => {
+    // iOS finishes a back swipe before it can be questioned.
+    navigation.setOptions({ gestureEnabled: !dirty });
+    if (!dirty) return;
+    return navigation.addListener('beforeRemove', (event) => {
+      if (isSaving() || event.data.action.type !== 'GO_BACK') return;
+      event.preventDefault();
+      void confirm({
+        title: 'Leave without saving?',
+        body: 'What you entered here will be lost.',
+        yes: 'Leave',
+        no: 'Keep editing',
+        danger: true,
+      }).then((leave) => leave && navigation.dispatch(event.data.action));
+    });
+  }, [navigation, dirty, isSaving]);
+
+  return (
+    <Screen
+      {...screen}
+      footer={<Submit form={form} submitLabel={submitLabel} onSubmit={onSubmit} disabled={disabled} />}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function GameLayer(): null {
+  return null;
+}

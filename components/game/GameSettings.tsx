@@ -1,0 +1,3 @@
+export function GameSettings(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OpenMoves(): null {
+  return null;
+}

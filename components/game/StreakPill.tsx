@@ -1,0 +1,3 @@
+export function StreakPill(): null {
+  return null;
+}

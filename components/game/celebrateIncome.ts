@@ -1,0 +1,1 @@
+export function celebrateIncome(incomeId: string): void {}

@@ -1,0 +1,3 @@
+export function PlanNotices(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PlanWatcher(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StoreSignIn(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RoommateBillWatcher(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SplitAction(props: { transactionId: string }): null {
+  return null;
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+import { create } from 'zustand';
+import { radius, space } from '@/src/theme/scales';
+import { themedStyles } from '@/src/theme/theme';
+import { Button } from './Button';
+import { Column } from './Layout';
+import { Heading, Text } from './Text';
+
+interface Question {
+  title: string;
+  body: string;
+  yes: string;
+  no?: string;
+  danger?: boolean;
+}
+
+const useQuestion = create<{ asked: (Question & { answer(yes: boolean): void }) | null }>(() => ({
+  asked: null,
+}));
+
+/** Asks before something that cannot be undone. Close any sheet first: iOS shows one modal at a time. */
+export function confirm(question: Question): Promise<boolean> {
+  return new Promise((resolve) => {
+    const answer = (yes: boolean): void => {
+      useQuestion.setState({ asked: null });
+      resolve(yes);
+    };
+    useQuestion.setState({ asked: { ...question, answer } });
+  });
+}
+
+export function ConfirmHost(): ReactElement | null {
+  const styles = useStyles();
+  const { asked } = useQuestion();
+  if (!asked) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={asked.title}
+      onRequestClose={() => asked.answer(false)}
+    >
+      <ScrollView contentContainerStyle={styles.scrim}>
+        <View style={styles.dialog}>
+          <Column gap="sm">
+            <Heading>{asked.title}</Heading>
+            <Text tone="muted">{asked.body}</Text>
+          </Column>
+          <Column gap="sm">
+            <Button
+              kind={asked.danger ? 'danger' : 'primary'}
+              label={asked.yes}
+              onPress={() => asked.answer(true)}
+            />
+            <Button kind="secondary" label={asked.no ?? 'Cancel'} onPress={() => asked.answer(false)} />
+          </Column>
+        </View>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.gutter,
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 360,
+    gap: space.gutter,
+    padding: space.gutter,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { LAST_DAY } from '@/core/time/day';
+import { fonts, radius, TOUCH_TARGET } from '@/src/theme/scales';
+import { useColors, useScheme } from '@/src/theme/theme';
+import type { DatePickerProps } from './DatePicker.types';
+
+export function DatePicker({
+  label,
+  value,
+  onChange,
+  min,
+  max = LAST_DAY,
+  chosen,
+}: DatePickerProps): ReactElement {
+  const colors = useColors();
+  const scheme = useScheme();
+  return (
+    <input
+      type="date"
+      aria-label={label}
+      value={value ?? ''}
+      min={min}
+      max={max}
+      onChange={(event) => onChange(event.target.value)}
+      style={{
+        boxSizing: 'border-box',
+        minHeight: TOUCH_TARGET,
+        padding: '0 12px',
+        borderRadius: radius.pill,
+        border: `1px solid ${chosen ? colors.accent : colors.border}`,
+        background: chosen ? colors.tint : colors.card,
+        color: colors.text,
+        colorScheme: scheme,
+        font: `13px ${fonts.semibold}`,
+      }}
+    />
+  );
+}

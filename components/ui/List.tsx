@@ -1,0 +1,130 @@
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { radius, space } from '@/src/theme/scales';
+import { themedStyles } from '@/src/theme/theme';
+import { Icon, IconBadge, type IconName } from './Icon';
+import { Text, type Tone } from './Text';
+import { Touchable } from './Touchable';
+
+export function Divider({ inset }: { inset?: boolean }): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.divider, inset && styles.inset]} />;
+}
+
+/** Rows inside one bordered card, with a divider between them. */
+export function ListCard({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.list}>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={isValidElement(row) ? row.key : index}>
+          {index > 0 && <Divider inset />}
+          {row}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+export interface ListRowProps {
+  /** An icon's name, or a badge of your own. */
+  icon: IconName | ReactElement;
+  title: string;
+  caption?: string;
+  captionTone?: Tone;
+  value?: string;
+  valueTone?: Tone;
+  /** A control of its own, at the right. It sits outside the row's press. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  testID?: string;
+}
+
+export function ListRow({
+  icon,
+  title,
+  caption,
+  captionTone = 'muted',
+  value,
+  valueTone,
+  trailing,
+  onPress,
+  testID,
+}: ListRowProps): ReactElement {
+  const styles = useStyles();
+  const content = (
+    <>
+      {typeof icon === 'string' ? <IconBadge name={icon} /> : icon}
+      <View style={styles.words}>
+        <Text variant="row" numberOfLines={2}>
+          {title}
+        </Text>
+        {caption !== undefined && (
+          <Text variant="caption" tone={captionTone}>
+            {caption}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text variant="amount" tone={valueTone}>
+          {value}
+        </Text>
+      )}
+      {onPress && value === undefined && !trailing && <Icon name="chevron-forward" size={18} tone="muted" />}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable
+          label={[title, caption, value].filter(Boolean).join(', ')}
+          onPress={onPress}
+          testID={testID}
+          style={styles.main}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View testID={testID} style={styles.main}>
+          {content}
+        </View>
+      )}
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+    </View>
+  );
+}
+
+/** A row that is its own card, and leads to another screen. */
+export function MenuRow({
+  icon,
+  ...props
+}: Omit<ListRowProps, 'icon'> & { icon: IconName; onPress: () => void }): ReactElement {
+  return (
+    <ListCard>
+      <ListRow icon={<IconBadge name={icon} size={44} round />} {...props} />
+    </ListCard>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  list: {
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  divider: { height: 1, backgroundColor: colors.border },
+  inset: { marginLeft: 68 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    minHeight: 70,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.card,
+    paddingVertical: space.md,
+  },
+  words: { flex: 1, gap: 2 },
+  trailing: { marginLeft: -space.sm, paddingRight: space.md },
+}));

@@ -1,0 +1,124 @@
+import { router } from 'expo-router';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space, TAB_BAR, TOUCH_TARGET } from '@/src/theme/scales';
+import { themedStyles, useColors } from '@/src/theme/theme';
+import { IconButton } from './Button';
+import { layout } from './Layout';
+import { Heading } from './Text';
+
+/** A screen opened by a link has nothing behind it, so Back goes Home. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** The room that a tab screen leaves at its end to scroll clear of the floating bar. */
+export function useTabBarClearance(): number {
+  return useSafeAreaInsets().bottom + TAB_BAR.height + 2 * space.gutter;
+}
+
+export interface ScreenProps {
+  /** Leave it out to draw your own header. */
+  title?: string;
+  /** One of the five tabs: a large title, no Back, and room for the tab bar. */
+  tab?: boolean;
+  action?: ReactNode;
+  onBack?: () => void;
+  /** Stays in view above the keyboard. */
+  footer?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  /** False when the content is a list that scrolls by itself. */
+  scroll?: boolean;
+  testID?: string;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  tab,
+  action,
+  onBack = goBack,
+  footer,
+  onRefresh,
+  scroll = true,
+  testID,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const tabBarClearance = useTabBarClearance();
+  const [refreshing, setRefreshing] = useState(false);
+  const paddingBottom = tab ? tabBarClearance : space.section + (footer ? 0 : insets.bottom);
+
+  const refresh = (): void => {
+    setRefreshing(true);
+    void onRefresh?.().finally(() => setRefreshing(false));
+  };
+
+  return (
+    <View
+      testID={testID}
+      style={[styles.screen, { paddingTop: insets.top, paddingBottom: footer ? insets.bottom : 0 }]}
+    >
+      {title !== undefined && tab && (
+        <View style={[styles.header, styles.tabHeader]}>
+          <Heading level={1} variant="title" style={layout.grow}>
+            {title}
+          </Heading>
+          {action}
+        </View>
+      )}
+      {title !== undefined && !tab && (
+        <View style={styles.header}>
+          <IconButton icon="chevron-back" label="Back" onPress={onBack} />
+          <Heading level={1} center numberOfLines={2} style={layout.grow}>
+            {title}
+          </Heading>
+          <View style={styles.action}>{action}</View>
+        </View>
+      )}
+      <KeyboardAvoidingView behavior="padding" style={layout.grow}>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom }]}
+            refreshControl={
+              onRefresh && (
+                <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colors.muted} />
+              )
+            }
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  header: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.sm,
+  },
+  tabHeader: { minHeight: 68, paddingHorizontal: space.gutter },
+  action: { minWidth: TOUCH_TARGET },
+  content: { flexGrow: 1, gap: space.section, paddingHorizontal: space.gutter, paddingTop: space.sm },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+}));

@@ -1,0 +1,91 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, radius, space } from '@/src/theme/scales';
+import { themedStyles } from '@/src/theme/theme';
+import { IconButton } from './Button';
+import { layout, Row } from './Layout';
+import { SheetInput } from './sheetInput';
+import { Heading } from './Text';
+import { InputContext } from './TextField';
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** While true, only Close and Back dismiss it, so a stray swipe loses nothing that was typed. */
+  dirty?: boolean;
+  children: ReactNode;
+}
+
+const SHEET_INPUT = { Input: SheetInput };
+
+export default function SheetPanel({ title, onClose, dirty, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.scrim}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={dirty ? undefined : onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View style={styles.column}>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            enablePanDownToClose={!dirty}
+            keyboardBlurBehavior="restore"
+            topInset={insets.top + space.section}
+            onClose={onClose}
+            backgroundComponent={({ style }) => <View style={[style, styles.background]} />}
+            handleComponent={Handle}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={[styles.content, { paddingBottom: insets.bottom + space.section }]}>
+                <Row>
+                  <Heading style={layout.grow}>{title}</Heading>
+                  <IconButton icon="close" label="Close" bordered onPress={onClose} />
+                </Row>
+                <InputContext value={SHEET_INPUT}>{children}</InputContext>
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function Handle(): ReactElement {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { flex: 1, alignItems: 'center', backgroundColor: colors.scrim },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, pointerEvents: 'box-none' },
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.page,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: 2,
+    backgroundColor: colors.border,
+  },
+  content: { gap: space.card, paddingHorizontal: space.gutter },
+}));

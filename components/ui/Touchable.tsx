@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'aria-label'> {
+  /** What a screen reader says. No control can be built without one. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Touchable({
+  label,
+  role = 'button',
+  style,
+  disabled,
+  ...props
+}: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.65 }, disabled: { opacity: 0.4 } });

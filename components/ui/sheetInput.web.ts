@@ -1,0 +1,1 @@
+export { TextInput as SheetInput } from 'react-native';

@@ -1,0 +1,3 @@
+export function WidgetOffer(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WidgetPublisher(): null {
+  return null;
+}
