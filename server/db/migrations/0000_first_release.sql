@@ -10,6 +10,8 @@ CREATE TYPE "public"."personality" AS ENUM('spender', 'saver', 'balanced', 'goal
 CREATE TYPE "public"."user_role" AS ENUM('solo', 'teen', 'parent');--> statement-breakpoint
 CREATE TYPE "public"."semimonthly_days" AS ENUM('15_and_last', '1_and_15');--> statement-breakpoint
 CREATE TYPE "public"."theme" AS ENUM('system', 'light', 'dark');--> statement-breakpoint
+CREATE TYPE "public"."goal_starting_source" AS ENUM('bucket', 'outside');--> statement-breakpoint
+CREATE TYPE "public"."goal_status" AS ENUM('active', 'completed', 'archived');--> statement-breakpoint
 CREATE TYPE "public"."bucket" AS ENUM('spend', 'save', 'invest', 'goals');--> statement-breakpoint
 CREATE TABLE "attempt_counters" (
 	"key_hash" text PRIMARY KEY NOT NULL,
@@ -181,11 +183,77 @@ CREATE TABLE "transfers" (
 	CONSTRAINT "transfers_amount_range" CHECK ("transfers"."amount_cents" between 1 and 100000000)
 );
 --> statement-breakpoint
+CREATE TABLE "goal_contributions" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"goal_id" uuid NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"date" date NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "goal_contributions_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "goal_contributions_amount_range" CHECK ("goal_contributions"."amount_cents" between -100000000 and 100000000)
+);
+--> statement-breakpoint
+CREATE TABLE "goals" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"name" text NOT NULL,
+	"target_cents" integer NOT NULL,
+	"starting_cents" integer NOT NULL,
+	"starting_source" "goal_starting_source" NOT NULL,
+	"target_date" date,
+	"icon" text NOT NULL,
+	"status" "goal_status" NOT NULL,
+	"completed_at" timestamp(3) with time zone,
+	"completed_on" date,
+	"created_on" date NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "goals_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "goals_target_amount_range" CHECK ("goals"."target_cents" between 1 and 100000000),
+	CONSTRAINT "goals_starting_amount_range" CHECK ("goals"."starting_cents" between 0 and 100000000)
+);
+--> statement-breakpoint
 CREATE TABLE "command_outcomes" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"refusal" jsonb,
 	CONSTRAINT "command_outcomes_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "annual_limits" (
+	"tax_year" integer PRIMARY KEY NOT NULL,
+	"roth_limit_cents" integer NOT NULL,
+	CONSTRAINT "annual_limits_amount_range" CHECK ("annual_limits"."roth_limit_cents" between 1 and 100000000)
+);
+--> statement-breakpoint
+CREATE TABLE "gross_incomes" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"tax_year" integer NOT NULL,
+	"amount_cents" integer NOT NULL,
+	CONSTRAINT "gross_incomes_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "gross_incomes_amount_range" CHECK ("gross_incomes"."amount_cents" between 0 and 100000000),
+	CONSTRAINT "gross_incomes_year_range" CHECK ("gross_incomes"."tax_year" between 1999 and 2099)
+);
+--> statement-breakpoint
+CREATE TABLE "roth_contributions" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"date" date NOT NULL,
+	"tax_year" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "roth_contributions_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "roth_contributions_amount_range" CHECK ("roth_contributions"."amount_cents" between 1 and 100000000),
+	CONSTRAINT "roth_contributions_year_range" CHECK ("roth_contributions"."tax_year" between 1999 and 2099)
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -199,7 +267,12 @@ ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "split_settings" ADD CONSTRAINT "split_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goal_contributions" ADD CONSTRAINT "goal_contributions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goal_contributions" ADD CONSTRAINT "goal_contributions_goal_key" FOREIGN KEY ("user_id","goal_id") REFERENCES "public"."goals"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goals" ADD CONSTRAINT "goals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "command_outcomes" ADD CONSTRAINT "command_outcomes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gross_incomes" ADD CONSTRAINT "gross_incomes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roth_contributions" ADD CONSTRAINT "roth_contributions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_hash_index" ON "sign_in_codes" USING btree ("email_hash");--> statement-breakpoint
 CREATE INDEX "users_samples_index" ON "users" USING btree ("created_at") WHERE "users"."is_sample";--> statement-breakpoint
@@ -215,4 +288,9 @@ CREATE INDEX "profiles_version_index" ON "profiles" USING btree ("user_id","vers
 CREATE INDEX "split_settings_version_index" ON "split_settings" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "transactions_version_index" ON "transactions" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "transactions_date_index" ON "transactions" USING btree ("user_id","date");--> statement-breakpoint
-CREATE INDEX "transfers_version_index" ON "transfers" USING btree ("user_id","version");
+CREATE INDEX "transfers_version_index" ON "transfers" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "goal_contributions_version_index" ON "goal_contributions" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "goal_contributions_goal_index" ON "goal_contributions" USING btree ("user_id","goal_id");--> statement-breakpoint
+CREATE INDEX "goals_version_index" ON "goals" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "gross_incomes_version_index" ON "gross_incomes" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "roth_contributions_version_index" ON "roth_contributions" USING btree ("user_id","version");

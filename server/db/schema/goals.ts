@@ -1,1 +1,48 @@
-export const goalTables = {};
+import { date, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { GOAL_ICONS, GOAL_STATUSES, STARTING_SOURCES } from '@/core/goals/records';
+import { MAX_CENTS } from '@/core/money/parseAmount';
+import { childOf, instant, syncedColumns, syncedKeys, validAmount } from './synced';
+
+export const goalStatus = pgEnum('goal_status', GOAL_STATUSES);
+export const goalStartingSource = pgEnum('goal_starting_source', STARTING_SOURCES);
+
+export const goals = pgTable(
+  'goals',
+  {
+    ...syncedColumns(),
+    name: text().notNull(),
+    targetCents: integer().notNull(),
+    startingCents: integer().notNull(),
+    startingSource: goalStartingSource().notNull(),
+    targetDate: date(),
+    icon: text({ enum: GOAL_ICONS }).notNull(),
+    status: goalStatus().notNull(),
+    completedAt: instant(),
+    completedOn: date(),
+    createdOn: date().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    ...syncedKeys('goals', table),
+    validAmount('goals_target', table.targetCents),
+    validAmount('goals_starting', table.startingCents, 0),
+  ],
+);
+
+export const goalContributions = pgTable(
+  'goal_contributions',
+  {
+    ...syncedColumns(),
+    goalId: uuid().notNull(),
+    amountCents: integer().notNull(),
+    date: date().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    ...syncedKeys('goal_contributions', table),
+    ...childOf('goal_contributions_goal', table, table.goalId, goals),
+    validAmount('goal_contributions', table.amountCents, -MAX_CENTS),
+  ],
+);
+
+export const goalTables = { goals, goalContributions };
