@@ -1,44 +1,115 @@
 import { z } from 'zod';
-import { command } from '@/core/commands/command';
-import { amountField, dayField, idField, textField } from '@/core/commands/fields';
+import { type Budget, command, refuse } from '@/core/commands/command';
+import { amountField, dayField, idField, optionalTextField, textField } from '@/core/commands/fields';
 import { newTransaction } from '@/core/spending/newTransaction';
-import { paymentId, recordPayment } from './payments';
-import { firstDueOn } from './unpaid';
+import { type Day, dayOfMonth, withDayOfMonth } from '@/core/time/day';
+import { addBill } from './addBill';
+import { ownsTransaction, paymentId, putPayment, recordPayment, settledPayments } from './payments';
+import type { Bill } from './records';
+import { dueDateIn, firstDueOn } from './unpaid';
 
-const DUE_DAY = 'Pick a day from 1 to 28.';
+const LAST_DUE_DAY = 28;
+const DUE_DAY = `Pick a day from 1 to ${LAST_DUE_DAY}.`;
+
+const details = z.object({
+  name: textField('Give the bill a name.'),
+  amountCents: amountField,
+  recurring: z.boolean(),
+  dueDay: z.int(DUE_DAY).min(1, DUE_DAY).max(LAST_DUE_DAY, DUE_DAY).optional(),
+  /** A one-off bill's date, in place of `dueDay`. */
+  dueOn: dayField.optional(),
+  matchMerchant: optionalTextField().optional(),
+});
+const dueDate = z.object({ billId: idField, dueOn: dayField });
+
+type Schedule = Pick<Bill, 'recurring' | 'dueDay' | 'firstDueOn'>;
+type Timing = Pick<z.output<typeof details>, 'recurring' | 'dueDay' | 'dueOn'>;
+
+function scheduleFrom({ recurring, dueDay, dueOn }: Timing, today: Day): Schedule {
+  if (!recurring && dueOn) {
+    return { recurring, dueDay: Math.min(dayOfMonth(dueOn), LAST_DUE_DAY), firstDueOn: dueOn };
+  }
+  if (!dueDay) refuse('dueDay', DUE_DAY);
+  return { recurring, dueDay, firstDueOn: firstDueOn(dueDay, today) };
+}
+
+/** Months that have already come due, or been settled, stay as they were. */
+function rescheduled(budget: Budget, bill: Bill, timing: Partial<Timing>): Partial<Schedule> {
+  const { recurring = bill.recurring, dueDay = bill.dueDay, dueOn = bill.firstDueOn } = timing;
+  const sameDate = recurring ? dueDay === bill.dueDay : dueOn === bill.firstDueOn;
+  if (recurring === bill.recurring && sameDate) return {};
+
+  const hasPayments = settledPayments(budget, bill.id).length > 0;
+  if (recurring && bill.recurring && (hasPayments || bill.firstDueOn < budget.today)) {
+    return { dueDay, firstDueOn: withDayOfMonth(bill.firstDueOn, dueDay) };
+  }
+  if (hasPayments) {
+    const field = recurring === bill.recurring ? 'dueOn' : 'recurring';
+    refuse(field, 'This bill has been paid or skipped. Undo that first, or add a new bill.');
+  }
+  return scheduleFrom({ recurring, dueDay, dueOn }, budget.today);
+}
+
+/** Another device may have moved the date since this one showed it. */
+function dueNamedBy({ billId, dueOn }: z.output<typeof dueDate>, budget: Budget) {
+  const bill = budget.need('bills', billId, 'bill');
+  const due = dueDateIn(bill, dueOn);
+  const id = paymentId(billId, due);
+  return { bill, id, dueOn: due, payment: budget.get('billPayments', id) };
+}
 
 export const billCommands = {
   'bill.add': command(
     'Bill',
-    z.object({
-      id: idField,
-      name: textField('Give the bill a name.'),
-      amountCents: amountField,
-      dueDay: z.int(DUE_DAY).min(1, DUE_DAY).max(28, DUE_DAY),
-      recurring: z.boolean(),
-    }),
-    (bill, budget) => {
-      budget.insert('bills', {
-        ...bill,
-        firstDueOn: firstDueOn(bill.dueDay, budget.today),
-        lastPaidOn: null,
-        matchMerchant: null,
+    details.extend({ id: idField }),
+    ({ id, name, amountCents, matchMerchant, ...timing }, budget) => {
+      addBill(budget, { id, name, amountCents, matchMerchant, ...scheduleFrom(timing, budget.today) });
+    },
+  ),
+
+  'bill.edit': command(
+    'Edit bill',
+    details.partial().extend({ id: idField }),
+    ({ id, name, amountCents, matchMerchant, ...timing }, budget) => {
+      const bill = budget.need('bills', id, 'bill');
+      budget.update('bills', id, {
+        name,
+        amountCents,
+        matchMerchant: matchMerchant === '' ? null : matchMerchant,
+        ...rescheduled(budget, bill, timing),
       });
     },
   ),
 
-  'bill.pay': command(
-    'Pay a bill',
-    z.object({ billId: idField, dueOn: dayField }),
-    ({ billId, dueOn }, budget) => {
-      const { name, amountCents } = budget.need('bills', billId, 'bill');
-      const id = paymentId(billId, dueOn);
-      if (budget.get('billPayments', id)?.status === 'paid') return;
-      budget.put(
-        'transactions',
-        newTransaction(budget, { id, amountCents, merchant: name, category: 'bills' }),
-      );
-      recordPayment(budget, billId, dueOn, id);
-    },
+  'bill.delete': command('Delete bill', z.object({ id: idField }), ({ id }, budget) =>
+    budget.remove('bills', id),
   ),
+
+  'bill.restore': command('Bring back bill', z.object({ id: idField }), ({ id }, budget) =>
+    budget.restore('bills', id),
+  ),
+
+  'bill.pay': command('Pay a bill', dueDate, (args, budget) => {
+    const { bill, id, dueOn, payment } = dueNamedBy(args, budget);
+    if (payment?.status === 'paid') return;
+    // One that is still there was joined by a bank charge, and outlived an undo.
+    if (!budget.get('transactions', id)) {
+      const expense = { id, amountCents: bill.amountCents, merchant: bill.name, category: 'bills' } as const;
+      budget.put('transactions', newTransaction(budget, expense));
+    }
+    recordPayment(budget, bill.id, dueOn, id);
+  }),
+
+  'bill.skip': command('Skip a bill', dueDate, (args, budget) => {
+    const { bill, id, dueOn, payment } = dueNamedBy(args, budget);
+    if (payment?.status === 'paid') return;
+    putPayment(budget, { id, billId: bill.id, dueOn, status: 'skipped', paidOn: null, transactionId: null });
+  }),
+
+  'bill.reopen': command('Mark a bill unpaid', dueDate, (args, budget) => {
+    const { id, payment } = dueNamedBy(args, budget);
+    if (!payment) return;
+    if (ownsTransaction(budget, payment)) budget.remove('transactions', id);
+    putPayment(budget, { ...payment, status: 'undone', paidOn: null, transactionId: null });
+  }),
 };

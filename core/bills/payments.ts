@@ -1,24 +1,52 @@
 import type { Budget } from '@/core/commands/command';
 import { type Id, nameId } from '@/core/ids';
+import type { RowSource } from '@/core/ledger/tables';
 import { type Day, monthOf } from '@/core/time/day';
+import type { BillPayment } from './records';
 
 export const paymentId = (billId: Id, dueOn: Day): Id => nameId('bill payment', billId, monthOf(dueOn));
 
+/** The due dates of a bill that were paid or skipped. */
+export function settledPayments(rows: RowSource, billId: Id): BillPayment[] {
+  return rows.where('billPayments', 'billId', billId).filter(({ status }) => status !== 'undone');
+}
+
+/** Writes a payment and keeps its bill's `lastPaidOn` true. */
+export function putPayment(budget: Budget, payment: BillPayment): void {
+  const { billId, paidOn } = payment;
+  const paidBefore = budget.get('billPayments', payment.id)?.paidOn;
+  budget.put('billPayments', payment);
+
+  // A deleted bill is kept true as well, in case it is brought back.
+  const stored = budget.peek('bills', billId);
+  if (!stored) return;
+  let { lastPaidOn } = stored.row;
+  if (paidOn && paidOn >= (lastPaidOn ?? '')) lastPaidOn = paidOn;
+  else if (paidBefore && paidBefore === lastPaidOn) {
+    const paidDays = settledPayments(budget, billId).flatMap((other) => other.paidOn ?? []);
+    lastPaidOn = paidDays.sort().at(-1) ?? null;
+  }
+  if (lastPaidOn === stored.row.lastPaidOn) return;
+  budget.put('bills', { ...stored.row, lastPaidOn });
+  if (stored.deleted) budget.remove('bills', billId);
+}
+
 /** Records that a transaction paid one due date. */
 export function recordPayment(budget: Budget, billId: Id, dueOn: Day, transactionId: Id): void {
-  const id = paymentId(billId, dueOn);
-  budget.put('billPayments', { id, billId, dueOn, status: 'paid', paidOn: null, transactionId });
-  followTransaction(budget, transactionId);
+  const paidOn = budget.get('transactions', transactionId)?.date ?? null;
+  const status = paidOn ? 'paid' : 'undone';
+  putPayment(budget, { id: paymentId(billId, dueOn), billId, dueOn, status, paidOn, transactionId });
 }
 
 /** Keeps a bill's paid state in step with the transaction that paid it. */
 export function followTransaction(budget: Budget, transactionId: Id): void {
-  const paidOn = budget.get('transactions', transactionId)?.date ?? null;
-  for (const { id, billId } of budget.where('billPayments', 'transactionId', transactionId)) {
-    budget.update('billPayments', id, { status: paidOn ? 'paid' : 'undone', paidOn });
-    const paidDays = budget
-      .where('billPayments', 'billId', billId)
-      .flatMap((payment) => payment.paidOn ?? []);
-    budget.update('bills', billId, { lastPaidOn: paidDays.sort().at(-1) ?? null });
+  for (const { billId, dueOn } of budget.where('billPayments', 'transactionId', transactionId)) {
+    recordPayment(budget, billId, dueOn, transactionId);
   }
+}
+
+/** The expense that "Mark paid" wrote, as long as no bank charge has joined it. */
+export function ownsTransaction(rows: RowSource, { id, transactionId }: BillPayment): boolean {
+  const transaction = transactionId === id && rows.peek('transactions', id)?.row;
+  return !!transaction && transaction.origin === 'manual' && transaction.bankTxnId === null;
 }

@@ -9,7 +9,7 @@ export interface Bill {
   /** 1 to 28 */
   dueDay: number;
   recurring: boolean;
-  /** The first due date on or after the bill's creation. */
+  /** The first due date on or after the bill's creation. For a one-off it is the only one, and may be any date. */
   firstDueOn: Day;
   lastPaidOn: Day | null;
   matchMerchant: string | null;

@@ -13,6 +13,7 @@ CREATE TYPE "public"."theme" AS ENUM('system', 'light', 'dark');--> statement-br
 CREATE TYPE "public"."goal_starting_source" AS ENUM('bucket', 'outside');--> statement-breakpoint
 CREATE TYPE "public"."goal_status" AS ENUM('active', 'completed', 'archived');--> statement-breakpoint
 CREATE TYPE "public"."bucket" AS ENUM('spend', 'save', 'invest', 'goals');--> statement-breakpoint
+CREATE TYPE "public"."payment_app" AS ENUM('venmo', 'cashapp', 'none');--> statement-breakpoint
 CREATE TABLE "attempt_counters" (
 	"key_hash" text PRIMARY KEY NOT NULL,
 	"attempts" integer NOT NULL,
@@ -256,6 +257,74 @@ CREATE TABLE "roth_contributions" (
 	CONSTRAINT "roth_contributions_year_range" CHECK ("roth_contributions"."tax_year" between 1999 and 2099)
 );
 --> statement-breakpoint
+CREATE TABLE "own_handles" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"venmo" text,
+	"cashapp" text,
+	CONSTRAINT "own_handles_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "people" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"name" text NOT NULL,
+	"payment_app" "payment_app" NOT NULL,
+	"payment_handle" text,
+	CONSTRAINT "people_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "recurring_splits" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"name" text NOT NULL,
+	"total_cents" integer NOT NULL,
+	"day_of_month" integer NOT NULL,
+	"shares" jsonb NOT NULL,
+	"started_on" date NOT NULL,
+	"last_run_on" date,
+	"ended_on" date,
+	CONSTRAINT "recurring_splits_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "recurring_splits_amount_range" CHECK ("recurring_splits"."total_cents" between 1 and 100000000),
+	CONSTRAINT "recurring_splits_day_range" CHECK ("recurring_splits"."day_of_month" between 1 and 31)
+);
+--> statement-breakpoint
+CREATE TABLE "repayments" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"person_id" uuid NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"date" date NOT NULL,
+	"routed_to_buckets" boolean NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "repayments_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "repayments_amount_range" CHECK ("repayments"."amount_cents" between 1 and 100000000)
+);
+--> statement-breakpoint
+CREATE TABLE "tab_items" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"person_id" uuid NOT NULL,
+	"description" text NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"date" date NOT NULL,
+	"source_txn_id" uuid,
+	"recurring_bill_id" uuid,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "tab_items_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "tab_items_amount_range" CHECK ("tab_items"."amount_cents" between 1 and 100000000)
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bill_payments" ADD CONSTRAINT "bill_payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bill_payments" ADD CONSTRAINT "bill_payments_bill_key" FOREIGN KEY ("user_id","bill_id") REFERENCES "public"."bills"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -273,6 +342,13 @@ ALTER TABLE "goals" ADD CONSTRAINT "goals_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "command_outcomes" ADD CONSTRAINT "command_outcomes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gross_incomes" ADD CONSTRAINT "gross_incomes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roth_contributions" ADD CONSTRAINT "roth_contributions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "own_handles" ADD CONSTRAINT "own_handles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "people" ADD CONSTRAINT "people_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recurring_splits" ADD CONSTRAINT "recurring_splits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "repayments" ADD CONSTRAINT "repayments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "repayments" ADD CONSTRAINT "repayments_person_key" FOREIGN KEY ("user_id","person_id") REFERENCES "public"."people"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tab_items" ADD CONSTRAINT "tab_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tab_items" ADD CONSTRAINT "tab_items_person_key" FOREIGN KEY ("user_id","person_id") REFERENCES "public"."people"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_hash_index" ON "sign_in_codes" USING btree ("email_hash");--> statement-breakpoint
 CREATE INDEX "users_samples_index" ON "users" USING btree ("created_at") WHERE "users"."is_sample";--> statement-breakpoint
@@ -293,4 +369,13 @@ CREATE INDEX "goal_contributions_version_index" ON "goal_contributions" USING bt
 CREATE INDEX "goal_contributions_goal_index" ON "goal_contributions" USING btree ("user_id","goal_id");--> statement-breakpoint
 CREATE INDEX "goals_version_index" ON "goals" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "gross_incomes_version_index" ON "gross_incomes" USING btree ("user_id","version");--> statement-breakpoint
-CREATE INDEX "roth_contributions_version_index" ON "roth_contributions" USING btree ("user_id","version");
+CREATE INDEX "roth_contributions_version_index" ON "roth_contributions" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "own_handles_version_index" ON "own_handles" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "people_version_index" ON "people" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "recurring_splits_version_index" ON "recurring_splits" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "repayments_version_index" ON "repayments" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "repayments_person_index" ON "repayments" USING btree ("user_id","person_id");--> statement-breakpoint
+CREATE INDEX "tab_items_version_index" ON "tab_items" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "tab_items_person_index" ON "tab_items" USING btree ("user_id","person_id");--> statement-breakpoint
+CREATE INDEX "tab_items_source_index" ON "tab_items" USING btree ("user_id","source_txn_id");--> statement-breakpoint
+CREATE INDEX "tab_items_recurring_index" ON "tab_items" USING btree ("user_id","recurring_bill_id");
