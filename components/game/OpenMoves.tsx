@@ -1,3 +1,57 @@
-export function OpenMoves(): null {
-  return null;
+import { router, useFocusEffect } from 'expo-router';
+import { type ReactElement, useCallback, useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ListCard, ListRow } from '@/components/ui/List';
+import { Text } from '@/components/ui/Text';
+import { finishedToday, openChecklists } from '@/core/game/moves';
+import type { Id } from '@/core/ids';
+import { incomeTitle } from '@/core/income/records';
+import { countOf } from '@/core/text/countOf';
+import { useLedger } from '@/src/store/budget';
+import { useToday } from '@/src/store/today';
+import { MovesCard } from './MovesCard';
+import { MovesRing } from './MovesRing';
+import { checklistTitle, NO_MONEY_MOVES } from './moveWords';
+
+export function OpenMoves(): ReactElement | null {
+  const ledger = useLedger();
+  const today = useToday();
+  const open = openChecklists(ledger, today);
+  const finished = finishedToday(ledger, today);
+
+  // A checklist stays in place after its last check until Home is left, so that a mis-tap can be undone.
+  const [touchedId, setTouchedId] = useState<Id | null>(null);
+  useFocusEffect(useCallback(() => () => setTouchedId(null), []));
+  const shown = finished.find(({ income }) => income.id === touchedId) ?? open.at(-1);
+  const others = open.filter((checklist) => checklist !== shown).length;
+  const lastFinished = finished.at(-1);
+
+  if (shown) {
+    return (
+      <MovesCard checklist={shown} onHome onCheck={() => setTouchedId(shown.income.id)}>
+        <Text variant="caption" tone="muted" center>
+          {NO_MONEY_MOVES}
+        </Text>
+        {others > 0 && (
+          <Button
+            kind="quiet"
+            small
+            label={`See ${countOf(others, 'more checklist')}`}
+            onPress={() => router.push('/moves')}
+          />
+        )}
+      </MovesCard>
+    );
+  }
+  if (!lastFinished) return null;
+  return (
+    <ListCard>
+      <ListRow
+        icon={<MovesRing checklist={lastFinished} />}
+        title={checklistTitle(lastFinished)}
+        caption={incomeTitle(lastFinished.income)}
+        onPress={() => router.push('/moves')}
+      />
+    </ListCard>
+  );
 }

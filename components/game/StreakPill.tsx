@@ -1,3 +1,50 @@
-export function StreakPill(): null {
-  return null;
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { streakOf } from '@/core/game/streak';
+import { countOf } from '@/core/text/countOf';
+import { useLedger } from '@/src/store/budget';
+import { useToday } from '@/src/store/today';
+import { radius, TOUCH_TARGET } from '@/src/theme/scales';
+import { themedStyles, useColors } from '@/src/theme/theme';
+import { FIRE } from './gameColors';
+import { Pop } from './Pop';
+
+export function StreakPill(): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const { current } = streakOf(useLedger(), useToday());
+  const isLit = current > 0;
+  return (
+    <Touchable
+      label={`Streak: ${countOf(current, 'payday')}`}
+      onPress={() => router.push('/streak')}
+      style={[styles.pill, isLit && styles.lit]}
+    >
+      <Pop on={current}>
+        <Icon name={isLit ? 'flame' : 'flame-outline'} color={isLit ? FIRE.outer : colors.muted} />
+      </Pop>
+      <Text variant="amount" color={isLit ? colors.buckets.spend.ink : colors.muted} testID="streak-count">
+        {current}
+      </Text>
+    </Touchable>
+  );
 }
+
+const useStyles = themedStyles((colors) => ({
+  pill: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    paddingLeft: 12,
+    paddingRight: 15,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  lit: { borderColor: colors.buckets.spend.tint, backgroundColor: colors.buckets.spend.tint },
+}));

@@ -12,9 +12,13 @@ export interface Checklist {
   moves: Allocation[];
   /** The last day on which a check counts. */
   deadline: Day;
+  /** The day of the last check, in time or not. Null while a move is unchecked. */
+  finishedOn: Day | null;
   /** `history` was logged after its deadline, and neither raises nor resets the streak. */
   status: 'done' | 'open' | 'missed' | 'history';
 }
+
+export const laterOf = (a: Day, b: Day): Day => (a > b ? a : b);
 
 export function checklistOf(ledger: Ledger, income: Income, today: Day): Checklist {
   const moves = ledger
@@ -22,10 +26,14 @@ export function checklistOf(ledger: Ledger, income: Income, today: Day): Checkli
     .filter(({ amountCents }) => amountCents > 0)
     .sort((a, b) => BUCKETS.indexOf(a.bucket) - BUCKETS.indexOf(b.bucket));
   const deadline = addDays(income.date, DAYS_TO_MOVE);
-  const doneInTime = moves.every(({ movedOn }) => movedOn !== null && movedOn <= deadline);
-  const unfinished = today <= deadline ? 'open' : 'missed';
+  const finishedOn = moves.reduce<Day | null>(
+    (latest, { movedOn }) => latest && movedOn && laterOf(latest, movedOn),
+    income.date,
+  );
+  const doneInTime = finishedOn !== null && finishedOn <= deadline;
+  const unfinished = finishedOn === null && today <= deadline ? 'open' : 'missed';
   const status = income.loggedOn > deadline ? 'history' : doneInTime ? 'done' : unfinished;
-  return { income, moves, deadline, status };
+  return { income, moves, deadline, finishedOn, status };
 }
 
 /** One for each income that was split, oldest first. */
@@ -35,6 +43,17 @@ export const checklists = derive(['incomes', 'allocations'], (ledger, today: Day
     .map((income) => checklistOf(ledger, income, today)),
 );
 
-export function openChecklists(ledger: Ledger, today: Day): Checklist[] {
-  return checklists(ledger, today).filter(({ status }) => status === 'open');
-}
+/** The checklists of paychecks, which are the ones that the streak counts. Oldest first. */
+export const paydayChecklists = derive(['incomes', 'allocations'], (ledger, today: Day): Checklist[] =>
+  checklists(ledger, today).filter(({ income }) => income.kind === 'paycheck'),
+);
+
+export const openChecklists = derive(['incomes', 'allocations'], (ledger, today: Day): Checklist[] =>
+  checklists(ledger, today).filter(({ status }) => status === 'open'),
+);
+
+export const finishedToday = derive(['incomes', 'allocations'], (ledger, today: Day): Checklist[] =>
+  checklists(ledger, today).filter(({ finishedOn }) => finishedOn === today),
+);
+
+export const checkedCount = ({ moves }: Checklist): number => moves.filter(({ moved }) => moved).length;

@@ -10,6 +10,7 @@ CREATE TYPE "public"."personality" AS ENUM('spender', 'saver', 'balanced', 'goal
 CREATE TYPE "public"."user_role" AS ENUM('solo', 'teen', 'parent');--> statement-breakpoint
 CREATE TYPE "public"."semimonthly_days" AS ENUM('15_and_last', '1_and_15');--> statement-breakpoint
 CREATE TYPE "public"."theme" AS ENUM('system', 'light', 'dark');--> statement-breakpoint
+CREATE TYPE "public"."celebration_style" AS ENUM('full', 'still', 'off');--> statement-breakpoint
 CREATE TYPE "public"."goal_starting_source" AS ENUM('bucket', 'outside');--> statement-breakpoint
 CREATE TYPE "public"."goal_status" AS ENUM('active', 'completed', 'archived');--> statement-breakpoint
 CREATE TYPE "public"."bucket" AS ENUM('spend', 'save', 'invest', 'goals');--> statement-breakpoint
@@ -184,6 +185,38 @@ CREATE TABLE "transfers" (
 	CONSTRAINT "transfers_amount_range" CHECK ("transfers"."amount_cents" between 1 and 100000000)
 );
 --> statement-breakpoint
+CREATE TABLE "achievements" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"code" text NOT NULL,
+	"earned_on" date NOT NULL,
+	"earned_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "achievements_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "game_settings" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"celebrations" "celebration_style" NOT NULL,
+	"haptics" boolean NOT NULL,
+	"payday_reminder" boolean NOT NULL,
+	"deadline_reminder" boolean NOT NULL,
+	CONSTRAINT "game_settings_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "played_celebrations" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"played_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "played_celebrations_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "goal_contributions" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -336,6 +369,9 @@ ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "split_settings" ADD CONSTRAINT "split_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "achievements" ADD CONSTRAINT "achievements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "game_settings" ADD CONSTRAINT "game_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "played_celebrations" ADD CONSTRAINT "played_celebrations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goal_contributions" ADD CONSTRAINT "goal_contributions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goal_contributions" ADD CONSTRAINT "goal_contributions_goal_key" FOREIGN KEY ("user_id","goal_id") REFERENCES "public"."goals"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goals" ADD CONSTRAINT "goals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -365,6 +401,9 @@ CREATE INDEX "split_settings_version_index" ON "split_settings" USING btree ("us
 CREATE INDEX "transactions_version_index" ON "transactions" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "transactions_date_index" ON "transactions" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "transfers_version_index" ON "transfers" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "achievements_version_index" ON "achievements" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "game_settings_version_index" ON "game_settings" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "played_celebrations_version_index" ON "played_celebrations" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "goal_contributions_version_index" ON "goal_contributions" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "goal_contributions_goal_index" ON "goal_contributions" USING btree ("user_id","goal_id");--> statement-breakpoint
 CREATE INDEX "goals_version_index" ON "goals" USING btree ("user_id","version");--> statement-breakpoint

@@ -1,0 +1,28 @@
+import type { PerBucket } from '@/core/buckets/buckets';
+import { checkedCount, type Checklist } from '@/core/game/moves';
+import { INCOME_KIND_NAMES } from '@/core/income/records';
+import { countOf } from '@/core/text/countOf';
+import { type Day, daysBetween } from '@/core/time/day';
+
+/** What to do with each bucket's money, in the words before and after its amount. */
+export const MOVE_WORDS: PerBucket<[string, string]> = {
+  spend: ['Keep', 'for spending'],
+  save: ['Move', 'to savings'],
+  invest: ['Set aside', 'to invest'],
+  goals: ['Put', 'toward your goals'],
+};
+
+export const NO_MONEY_MOVES = 'You move the money. The app only keeps track.';
+
+export function timeLeft(deadline: Day, today: Day): string {
+  const days = daysBetween(today, deadline);
+  return days === 0 ? 'Last day' : `${countOf(days, 'day')} left`;
+}
+
+export function checklistTitle({ income, finishedOn }: Checklist): string {
+  if (finishedOn) return 'All moves done';
+  return income.kind === 'paycheck' ? 'Payday moves' : `${INCOME_KIND_NAMES[income.kind]} moves`;
+}
+
+export const checkedWords = (checklist: Checklist): string =>
+  `${checkedCount(checklist)} of ${checklist.moves.length}`;

@@ -1,0 +1,1 @@
+export type Haptics = Record<'tick' | 'thump' | 'success', () => Promise<void>>;
