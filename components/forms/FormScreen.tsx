@@ -13,18 +13,20 @@ interface SubmitProps {
   submitLabel: string;
   onSubmit: () => unknown;
   disabled?: boolean;
+  /** Turns the button off, and says why above it. */
+  blockedBy?: string | null;
 }
 
 /** A form's main button, under any refusal that has no field of its own. */
-export function Submit({ form, submitLabel, onSubmit, disabled }: SubmitProps): ReactElement {
+export function Submit({ form, submitLabel, onSubmit, disabled, blockedBy }: SubmitProps): ReactElement {
   return (
     <>
-      <Problem>{form.problem}</Problem>
+      <Problem>{blockedBy ?? form.problem}</Problem>
       <Button
         testID="submit"
         label={submitLabel}
         busy={form.busy}
-        disabled={disabled}
+        disabled={disabled || !!blockedBy}
         onPress={() => void onSubmit()}
       />
     </>
@@ -37,6 +39,7 @@ export function FormScreen({
   submitLabel,
   onSubmit,
   disabled,
+  blockedBy,
   ...screen
 }: SubmitProps & Omit<ScreenProps, 'footer'>): ReactElement {
   const navigation = useNavigation();
@@ -62,7 +65,15 @@ export function FormScreen({
   return (
     <Screen
       {...screen}
-      footer={<Submit form={form} submitLabel={submitLabel} onSubmit={onSubmit} disabled={disabled} />}
+      footer={
+        <Submit
+          form={form}
+          submitLabel={submitLabel}
+          onSubmit={onSubmit}
+          disabled={disabled}
+          blockedBy={blockedBy}
+        />
+      }
     />
   );
 }

@@ -22,10 +22,13 @@ export interface Form<Values> {
   isSaving(): boolean;
 }
 
-export function useForm<Values extends object>(startingValues: Values): Form<Values> {
+export function useForm<Values extends object>(
+  startingValues: Values,
+  refused: Refusal | null = null,
+): Form<Values> {
   const [initial] = useState(startingValues);
   const [values, setValues] = useState(initial);
-  const [refusal, setRefusal] = useState<Refusal | null>(null);
+  const [refusal, setRefusal] = useState(refused);
   const [busy, setBusy] = useState(false);
   const saving = useRef(false);
 
@@ -40,7 +43,7 @@ export function useForm<Values extends object>(startingValues: Values): Form<Val
     set,
     field: (name) => ({
       value: values[name],
-      onChange: (value) => set(Object.fromEntries([[name, value]]) as Partial<Values>),
+      onChange: (value) => set(Object.fromEntries<unknown>([[name, value]]) as Partial<Values>),
       error: refusal?.field === name ? refusal.message : undefined,
     }),
     changed: Object.fromEntries(changed) as Partial<Values>,

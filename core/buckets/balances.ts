@@ -1,10 +1,11 @@
 import { allocatedByDay } from '@/core/income/allocated';
 import { derive, type Ledger } from '@/core/ledger/ledger';
 import type { Cents } from '@/core/money/formatMoney';
+import { shareOf } from '@/core/money/sum';
 import { sweeps } from '@/core/period/periods';
 import { spentByDay } from '@/core/spending/spent';
 import type { Day } from '@/core/time/day';
-import { perBucket, type PerBucket } from './buckets';
+import { type Bucket, perBucket, type PerBucket, totalOf } from './buckets';
 import { transferredByDay } from './transferred';
 
 /** What each bucket gained or lost on the days from `from` to `to`, both included. */
@@ -39,6 +40,11 @@ export const balances = derive(['incomes', 'transactions', 'transfers'], (ledger
     sweeps(ledger),
   ),
 );
+
+/** One bucket's part of all the money there is, from 0 to 1. */
+export function shareOfAll(held: PerBucket<Cents>, bucket: Bucket): number {
+  return shareOf(held[bucket], totalOf(perBucket((each) => Math.max(0, held[each]))));
+}
 
 function withSweeps(totals: PerBucket<Cents>, swept: ReturnType<typeof sweeps>): PerBucket<Cents> {
   for (const { fromBucket, toBucket, amountCents } of swept) {

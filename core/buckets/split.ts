@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Cents } from '@/core/money/formatMoney';
-import { BUCKETS, perBucket, type PerBucket, totalOf } from './buckets';
+import { type Bucket, BUCKETS, perBucket, type PerBucket, totalOf } from './buckets';
 
 /** Whole percentages that total 100. */
 export type Split = PerBucket;
@@ -52,6 +52,8 @@ export function personalityOf(split: Split): Personality {
 export function formatSplit(split: Split): string {
   return BUCKETS.map((bucket) => split[bucket]).join('/');
 }
+
+export const allTo = (only: Bucket): Split => perBucket((bucket) => (bucket === only ? 100 : 0));
 
 /** Each share is rounded down, and the leftover cents go to Save. */
 export function splitAmount(amountCents: Cents, split: Split): PerBucket<Cents> {

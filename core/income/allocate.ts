@@ -1,5 +1,5 @@
-import { type Bucket, BUCKETS, perBucket, type PerBucket } from '@/core/buckets/buckets';
-import { splitAmount, splitOf } from '@/core/buckets/split';
+import { type Bucket, BUCKETS, type PerBucket } from '@/core/buckets/buckets';
+import { allTo, splitAmount, splitOf } from '@/core/buckets/split';
 import type { Budget } from '@/core/commands/command';
 import { type Id, nameId } from '@/core/ids';
 import type { Cents } from '@/core/money/formatMoney';
@@ -8,9 +8,7 @@ import type { Income } from './records';
 export const allocationId = (incomeId: Id, bucket: Bucket): Id => nameId('allocation', incomeId, bucket);
 
 export function sharesOf(income: Income): PerBucket<Cents> {
-  const { returnedTo } = income;
-  const split = returnedTo ? perBucket((bucket) => (bucket === returnedTo ? 100 : 0)) : splitOf(income);
-  return splitAmount(income.amountCents, split);
+  return splitAmount(income.amountCents, income.returnedTo ? allTo(income.returnedTo) : splitOf(income));
 }
 
 /** Makes an income's four allocations match it, keeping the checks already made. */

@@ -18,6 +18,8 @@ export interface PaySchedule {
   semimonthlyDays: SemimonthlyDays;
 }
 
+export const USUAL_SCHEDULE: PaySchedule = { payFrequency: 'biweekly', semimonthlyDays: '15_and_last' };
+
 /** Employers pay ahead of a weekend or holiday, and that still is the scheduled payday. */
 const DAYS_PAID_EARLY = 3;
 

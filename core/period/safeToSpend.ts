@@ -4,7 +4,7 @@ import type { Cents } from '@/core/money/formatMoney';
 import { shareOf, sumCents } from '@/core/money/sum';
 import { settingOf } from '@/core/profile/profile';
 import { addDays, type Day, daysBetween } from '@/core/time/day';
-import { paydayAfter, type PaySchedule } from './nextPayday';
+import { paydayAfter, type PaySchedule, USUAL_SCHEDULE } from './nextPayday';
 import { type Period, periods } from './periods';
 
 export interface SafeToSpend {
@@ -27,8 +27,6 @@ export interface SafeToSpend {
   /** How much of this period's Spend money is still safe, from 0 to 1. */
   shareLeft: number;
 }
-
-const USUAL_SCHEDULE: PaySchedule = { payFrequency: 'biweekly', semimonthlyDays: '15_and_last' };
 
 export const scheduleOf = (ledger: Ledger): PaySchedule => settingOf(ledger) ?? USUAL_SCHEDULE;
 

@@ -14,6 +14,7 @@ export const sampleRoutes: Routes = async (app, { services }) => {
     '/auth/sample',
     {
       schema: {
+        security: [],
         summary: 'Open a throw-away account filled with sample data (local mode only)',
         body: z.object({ day: dayField }),
         response: { 200: sessionSchema },

@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { EntryList } from '@/components/activity/EntryList';
+import { Button, IconButton } from '@/components/ui/Button';
+import { optionsOf, SegmentField } from '@/components/ui/Chips';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { TextField } from '@/components/ui/TextField';
+import { type Bucket, BUCKET_NAMES, BUCKETS } from '@/core/buckets/buckets';
+import { space } from '@/src/theme/scales';
+
+const FILTERS = [{ value: null, label: 'All' }, ...optionsOf(BUCKETS, BUCKET_NAMES)];
+
+export default function Activity(): ReactElement {
+  const [search, setSearch] = useState('');
+  const [bucket, setBucket] = useState<Bucket | null>(null);
+
+  const empty =
+    search || bucket ? (
+      <EmptyState
+        icon="search-outline"
+        title="Nothing matches"
+        body="Try a place, a category or an amount, or look in all buckets."
+      />
+    ) : (
+      <EmptyState
+        icon="receipt-outline"
+        title="Nothing here yet"
+        body="Paychecks and expenses show up here, day by day."
+      >
+        <Button small label="Log a paycheck" onPress={() => router.navigate('/log-income')} />
+      </EmptyState>
+    );
+
+  return (
+    <Screen
+      tab
+      title="Activity"
+      scroll={false}
+      action={
+        <Button
+          small
+          icon="add"
+          text="Add"
+          label="Add an expense"
+          onPress={() => router.navigate('/add-expense')}
+        />
+      }
+    >
+      <Column gap="sm" style={styles.filters}>
+        <TextField
+          label="Search activity"
+          hideLabel
+          icon="search-outline"
+          placeholder="Search a place or amount"
+          value={search}
+          onChange={setSearch}
+          autoCorrect={false}
+          enterKeyHint="search"
+          suffix={
+            search ? (
+              <IconButton
+                icon="close-circle-outline"
+                tone="muted"
+                label="Clear search"
+                onPress={() => setSearch('')}
+              />
+            ) : null
+          }
+        />
+        <SegmentField label="Bucket" hideLabel options={FILTERS} value={bucket} onChange={setBucket} />
+      </Column>
+      <EntryList search={search} bucket={bucket} empty={empty} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ filters: { paddingHorizontal: space.gutter, paddingBottom: space.xs } });

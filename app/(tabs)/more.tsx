@@ -1,0 +1,73 @@
+import { type Href, router } from 'expo-router';
+import type { ReactElement } from 'react';
+import type { IconName } from '@/components/ui/Icon';
+import { Column } from '@/components/ui/Layout';
+import { MenuRow } from '@/components/ui/List';
+import { Screen } from '@/components/ui/Screen';
+import { Heading } from '@/components/ui/Text';
+
+const MENU: Record<string, { icon: IconName; title: string; caption: string; href: Href }[]> = {
+  'Your money': [
+    {
+      icon: 'calendar-outline',
+      title: 'Bills & Subscriptions',
+      caption: 'What’s due, and what’s paid',
+      href: '/bills',
+    },
+    {
+      icon: 'analytics-outline',
+      title: 'Projections',
+      caption: 'Where you could be by year end',
+      href: '/projections',
+    },
+    {
+      icon: 'leaf-outline',
+      title: 'Roth IRA',
+      caption: 'This year’s contributions and limit',
+      href: '/roth',
+    },
+    { icon: 'link-outline', title: 'Bank', caption: 'Log paychecks and purchases for you', href: '/bank' },
+  ],
+  'Your habits': [
+    { icon: 'flame-outline', title: 'Streak', caption: 'Every payday you’ve finished', href: '/streak' },
+    {
+      icon: 'ribbon-outline',
+      title: 'Achievements',
+      caption: 'Badges and your level',
+      href: '/achievements',
+    },
+    { icon: 'apps-outline', title: 'Widgets', caption: 'Safe to Spend at a glance', href: '/widgets' },
+  ],
+  'Your account': [
+    {
+      icon: 'people-circle-outline',
+      title: 'Family',
+      caption: 'Parents can guide, never control',
+      href: '/family',
+    },
+    { icon: 'diamond-outline', title: 'My plan', caption: 'Free, Solo or Family', href: '/plan' },
+    {
+      icon: 'settings-outline',
+      title: 'Settings',
+      caption: 'Your split, theme, reminders and data',
+      href: '/settings',
+    },
+  ],
+};
+
+export default function More(): ReactElement {
+  return (
+    <Screen tab title="More">
+      {Object.entries(MENU).map(([group, rows]) => (
+        <Column key={group} gap="sm">
+          <Heading variant="overline" tone="muted">
+            {group}
+          </Heading>
+          {rows.map(({ href, ...row }) => (
+            <MenuRow key={row.title} {...row} onPress={() => router.push(href)} />
+          ))}
+        </Column>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
+import { useFonts } from 'expo-font';
+import { SplashScreen, Stack } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+import { Platform } from 'react-native';
+import { Gate } from '@/components/shell/Gate';
+import { ThemedFrame } from '@/components/shell/ThemedFrame';
+import { ConfirmHost } from '@/components/ui/Confirm';
+import { ToastHost } from '@/components/ui/Toast';
+import { WidgetPublisher } from '@/components/widgets/WidgetPublisher';
+import { restoreSession, useSession } from '@/src/store/session';
+import { watchToday } from '@/src/store/today';
+import { fontFiles } from '@/src/theme/fontFiles';
+import { useColors, useScheme } from '@/src/theme/theme';
+
+export { Crashed as ErrorBoundary } from '@/components/shell/Crashed';
+
+/** A screen opened by a link has Home behind it. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+void SplashScreen.preventAutoHideAsync();
+
+export default function RootLayout(): ReactElement | null {
+  const [fontsLoaded] = useFonts(fontFiles);
+  // A browser redraws text when its font arrives. A phone does not, so it waits.
+  const canDraw = useSession((state) => state.loaded) && (fontsLoaded || Platform.OS === 'web');
+
+  useEffect(() => {
+    void restoreSession();
+    return watchToday();
+  }, []);
+
+  useEffect(() => {
+    if (canDraw) void SplashScreen.hideAsync();
+  }, [canDraw]);
+
+  if (!canDraw) return null;
+  return (
+    <ThemedFrame>
+      <Gate>
+        <Screens />
+      </Gate>
+      <WidgetPublisher />
+      <ToastHost />
+      <ConfirmHost />
+    </ThemedFrame>
+  );
+}
+
+function Screens(): ReactElement {
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const { page } = useColors();
+  return (
+    <ThemeProvider value={{ ...base, colors: { ...base.colors, background: page } }}>
+      <Stack screenOptions={{ headerShown: false }} />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ExpenseForm } from '@/components/activity/ExpenseForm';
+import { isBucket } from '@/core/buckets/buckets';
+
+export default function AddExpense(): ReactElement {
+  const { bucket } = useLocalSearchParams();
+  return <ExpenseForm bucket={isBucket(bucket) ? bucket : undefined} />;
+}

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { ExpenseForm } from '@/components/activity/ExpenseForm';
+import { Gone } from '@/components/forms/Gone';
+import { useOpenedRow } from '@/components/forms/useOpenedRow';
+
+export default function EditExpense(): ReactElement {
+  const expense = useOpenedRow('transactions');
+  return expense ? <ExpenseForm expense={expense} /> : <Gone title="Edit expense" />;
+}

@@ -1,0 +1,39 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { readAmount, useForm } from '@/components/forms/useForm';
+import { goBack } from '@/components/ui/Screen';
+import { MoneyField } from '@/components/ui/TextField';
+import { BUCKET_NAMES, isBucket } from '@/core/buckets/buckets';
+import { startingBalanceId } from '@/core/buckets/commands';
+import { formatForInput } from '@/core/money/formatMoney';
+import { run, useLedger } from '@/src/store/budget';
+
+export default function StartingBalance(): ReactElement {
+  const params = useLocalSearchParams();
+  const bucket = isBucket(params.bucket) ? params.bucket : 'save';
+  const current = useLedger().get('transfers', startingBalanceId(bucket));
+  const form = useForm({ amountCents: current ? formatForInput(current.amountCents) : '' });
+
+  const save = form.submit(async (values) => {
+    await run('bucket.setStartingBalance', {
+      bucket,
+      amountCents: readAmount(values.amountCents, 'amountCents', { allowZero: true }),
+    });
+    goBack();
+  });
+
+  return (
+    <FormScreen title="Starting balance" form={form} submitLabel="Save" onSubmit={save}>
+      <MoneyField
+        testID="amount"
+        label={`What did you already have for ${BUCKET_NAMES[bucket]}?`}
+        hint="Money from before you used this app. It isn’t income, so it isn’t split. Enter 0 to remove it."
+        large
+        autoFocus
+        onSubmitEditing={save}
+        {...form.field('amountCents')}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { DeleteEntry } from '@/components/activity/DeleteEntry';
+import { Gone } from '@/components/forms/Gone';
+import { useOpenedRow } from '@/components/forms/useOpenedRow';
+import { HeroCard } from '@/components/ui/Card';
+import { goBack, Screen } from '@/components/ui/Screen';
+import { transferEntry } from '@/core/activity/entries';
+import { friendlyDate } from '@/core/time/dayLabels';
+import { useMoney } from '@/src/store/profile';
+import { useToday } from '@/src/store/today';
+
+export default function TransferDetails(): ReactElement {
+  const transfer = useOpenedRow('transfers');
+  const today = useToday();
+  const money = useMoney();
+  const entry = transfer && transferEntry(transfer, null);
+  if (!entry) return <Gone title="Moved money" />;
+  return (
+    <Screen title={entry.title}>
+      <HeroCard
+        overline={entry.caption}
+        figure={money(entry.cents)}
+        caption={friendlyDate(entry.date, today)}
+      />
+      <DeleteEntry kind="transfer" id={entry.id} onDeleted={goBack} />
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { SplitAction } from '@/components/tabs/SplitAction';
+import { Divider } from '@/components/ui/List';
+import { useTabBarClearance } from '@/components/ui/Screen';
+import { Heading } from '@/components/ui/Text';
+import { activity, type ActivityFilter } from '@/core/activity/activity';
+import type { Entry } from '@/core/activity/entries';
+import { friendlyDate } from '@/core/time/dayLabels';
+import { useLedger } from '@/src/store/budget';
+import { useToday } from '@/src/store/today';
+import { radius, space } from '@/src/theme/scales';
+import { themedStyles } from '@/src/theme/theme';
+import { EntryRow } from './EntryRow';
+
+const PAGE = 60;
+
+interface Item {
+  entry: Entry;
+  opensDay: boolean;
+  closesDay: boolean;
+}
+
+interface EntryListProps extends Omit<ActivityFilter, 'limit'> {
+  header?: ReactElement;
+  empty: ReactElement;
+}
+
+/** History by day, read a page at a time as it is scrolled. */
+export function EntryList({ search, bucket, header, empty }: EntryListProps): ReactElement {
+  const [limit, setLimit] = useState(PAGE);
+  const { entries, more } = activity(useLedger(), { search, bucket, limit });
+  const items = entries.map((entry, index): Item => ({
+    entry,
+    opensDay: entries[index - 1]?.date !== entry.date,
+    closesDay: entries[index + 1]?.date !== entry.date,
+  }));
+  return (
+    <FlashList
+      data={items}
+      renderItem={({ item }) => <DayItem {...item} />}
+      keyExtractor={({ entry }) => `${entry.kind} ${entry.id}`}
+      getItemType={({ opensDay }) => (opensDay ? 'with heading' : 'row')}
+      onEndReached={() => more && setLimit(limit * 2)}
+      onEndReachedThreshold={2}
+      // A new entry arrives at the top, and should be seen.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      contentContainerStyle={{ paddingHorizontal: space.gutter, paddingBottom: useTabBarClearance() }}
+    />
+  );
+}
+
+function DayItem({ entry, opensDay, closesDay }: Item): ReactElement {
+  const styles = useStyles();
+  const today = useToday();
+  return (
+    <>
+      {opensDay && (
+        <Heading variant="overline" tone="muted" style={styles.day}>
+          {friendlyDate(entry.date, today)}
+        </Heading>
+      )}
+      <View style={[styles.row, opensDay && styles.first, closesDay && styles.last]}>
+        {!opensDay && <Divider inset />}
+        <EntryRow
+          entry={entry}
+          trailing={
+            entry.kind === 'expense' ? <SplitAction key={entry.id} transactionId={entry.id} /> : undefined
+          }
+        />
+      </View>
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  day: { paddingTop: space.gutter, paddingBottom: space.sm },
+  row: { borderLeftWidth: 1, borderRightWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+}));

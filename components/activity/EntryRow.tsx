@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { BucketBadge } from '@/components/buckets/bucketLook';
+import { IconBadge } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/List';
+import { type Entry, signedCents } from '@/core/activity/entries';
+import { formatMoney, formatMoneySigned } from '@/core/money/formatMoney';
+import { friendlyDate } from '@/core/time/dayLabels';
+import { useMoney } from '@/src/store/profile';
+import { useToday } from '@/src/store/today';
+import { useColors } from '@/src/theme/theme';
+import { CATEGORY_ICONS } from './categoryIcons';
+
+function opener({ kind, id, bucket }: Entry): (() => void) | undefined {
+  if (kind === 'sweep') return undefined;
+  return () => router.push(kind === 'start' ? `/starting-balance?bucket=${bucket}` : `/${kind}/${id}`);
+}
+
+export function EntryRow({
+  entry,
+  dated,
+  trailing,
+}: {
+  entry: Entry;
+  dated?: boolean;
+  trailing?: ReactNode;
+}): ReactElement {
+  const money = useMoney();
+  const today = useToday();
+  const colors = useColors();
+  const { kind, bucket, category, direction } = entry;
+  const icon =
+    kind === 'income' || !bucket ? (
+      <IconBadge name="arrow-down-outline" ink={colors.onPrimary} tint={colors.primary} />
+    ) : (
+      <BucketBadge bucket={bucket} name={category ? CATEGORY_ICONS[category] : 'swap-horizontal-outline'} />
+    );
+  return (
+    <ListRow
+      icon={icon}
+      title={entry.title}
+      caption={
+        dated ? `${friendlyDate(entry.date, today)} · ${entry.caption.split(' · ')[0]}` : entry.caption
+      }
+      value={money(signedCents(entry), direction === 'across' ? formatMoney : formatMoneySigned)}
+      valueTone={direction === 'in' ? 'good' : direction === 'out' ? 'text' : 'muted'}
+      onPress={opener(entry)}
+      trailing={trailing}
+    />
+  );
+}

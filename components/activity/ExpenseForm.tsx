@@ -1,0 +1,118 @@
+import { type ReactElement, useState } from 'react';
+import { BankMatch } from '@/components/bank/BankMatch';
+import { BucketField } from '@/components/buckets/bucketLook';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { readAmount, useForm } from '@/components/forms/useForm';
+import { SplitAction } from '@/components/tabs/SplitAction';
+import { Chip, ChipField, optionsOf } from '@/components/ui/Chips';
+import { DateField } from '@/components/ui/DateField';
+import { Column, Row } from '@/components/ui/Layout';
+import { goBack } from '@/components/ui/Screen';
+import { MoneyField, TextField } from '@/components/ui/TextField';
+import type { Bucket } from '@/core/buckets/buckets';
+import { formatForInput } from '@/core/money/formatMoney';
+import { parseAmount } from '@/core/money/parseAmount';
+import { safeAfterSpending } from '@/core/period/safeAfterSpending';
+import { rememberedCategory, suggestMerchants } from '@/core/spending/merchants';
+import { CATEGORIES, type Category, CATEGORY_NAMES, type Transaction } from '@/core/spending/records';
+import { newId } from '@/src/platform/newId';
+import { run, useLedger } from '@/src/store/budget';
+import { useMoney } from '@/src/store/profile';
+import { useToday } from '@/src/store/today';
+import { CATEGORY_ICONS } from './categoryIcons';
+import { DeleteEntry } from './DeleteEntry';
+
+const CATEGORY_OPTIONS = optionsOf(CATEGORIES, CATEGORY_NAMES, CATEGORY_ICONS);
+
+export function ExpenseForm({
+  expense,
+  bucket = 'spend',
+}: {
+  expense?: Transaction;
+  bucket?: Bucket;
+}): ReactElement {
+  const ledger = useLedger();
+  const today = useToday();
+  const money = useMoney();
+  // Made once, so a second tap on Save names the same row.
+  const [id] = useState(() => expense?.id ?? newId());
+  const form = useForm({
+    amountCents: expense ? formatForInput(expense.amountCents) : '',
+    merchant: expense?.merchant ?? '',
+    category: expense?.category as Category | undefined,
+    bucket: expense?.bucket ?? bucket,
+    date: expense?.date,
+  });
+  const { values, changed } = form;
+  const date = values.date ?? today;
+  const category = values.category ?? rememberedCategory(ledger, values.merchant) ?? 'other';
+  const suggestions = expense && !changed.merchant ? [] : suggestMerchants(ledger, values.merchant, 3);
+
+  const typed = parseAmount(values.amountCents);
+  const left =
+    !expense && typed.ok
+      ? safeAfterSpending(ledger, today, { ...values, date, amountCents: typed.cents })
+      : null;
+
+  const save = form.submit(async () => {
+    const amountCents = readAmount(values.amountCents);
+    if (!expense) await run('expense.add', { ...values, id, amountCents, category, date });
+    else if (form.dirty)
+      await run('expense.edit', {
+        ...changed,
+        id,
+        amountCents: 'amountCents' in changed ? amountCents : undefined,
+      });
+    goBack();
+  });
+
+  return (
+    <FormScreen
+      title={expense ? 'Edit expense' : 'Add expense'}
+      action={expense && <SplitAction transactionId={id} />}
+      form={form}
+      submitLabel="Save expense"
+      onSubmit={save}
+    >
+      <MoneyField
+        testID="amount"
+        label="How much?"
+        large
+        autoFocus={!expense}
+        hint={
+          left === null
+            ? undefined
+            : left < 0
+              ? `This puts you over by ${money(-left)}.`
+              : `That leaves ${money(left)} safe to spend.`
+        }
+        onSubmitEditing={save}
+        {...form.field('amountCents')}
+      />
+      <Column gap="sm">
+        <TextField
+          testID="merchant"
+          label="Where?"
+          icon="storefront-outline"
+          placeholder="Store, app or person"
+          autoCapitalize="words"
+          enterKeyHint="done"
+          onSubmitEditing={save}
+          {...form.field('merchant')}
+        />
+        {suggestions.length > 0 && (
+          <Row wrap gap="sm">
+            {suggestions.map((merchant) => (
+              <Chip key={merchant} label={merchant} onPress={() => form.set({ merchant })} />
+            ))}
+          </Row>
+        )}
+      </Column>
+      <BucketField label="From which bucket?" {...form.field('bucket')} />
+      <ChipField label="Category" options={CATEGORY_OPTIONS} {...form.field('category')} value={category} />
+      <DateField label="Date" today={today} {...form.field('date')} value={date} />
+      {expense && <BankMatch entryId={id} />}
+      {expense && <DeleteEntry kind="expense" id={id} onDeleted={form.submit(async () => goBack())} />}
+    </FormScreen>
+  );
+}

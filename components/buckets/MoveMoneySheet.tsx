@@ -1,0 +1,50 @@
+import { type ReactElement, useState } from 'react';
+import { act } from '@/components/forms/act';
+import { Submit } from '@/components/forms/FormScreen';
+import { readAmount, useForm } from '@/components/forms/useForm';
+import { Footnote } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { MoneyField } from '@/components/ui/TextField';
+import { showToast } from '@/components/ui/Toast';
+import { balances } from '@/core/buckets/balances';
+import { type Bucket, BUCKET_NAMES, BUCKETS } from '@/core/buckets/buckets';
+import { refuse } from '@/core/commands/command';
+import { newId } from '@/src/platform/newId';
+import { run, useLedger } from '@/src/store/budget';
+import { useMoney } from '@/src/store/profile';
+import { BucketField } from './bucketLook';
+
+export function MoveMoneySheet({ from, onClose }: { from: Bucket; onClose: () => void }): ReactElement {
+  const held = balances(useLedger())[from];
+  const money = useMoney();
+  const others = BUCKETS.filter((bucket) => bucket !== from);
+  const [id] = useState(newId);
+  const form = useForm({ amountCents: '', toBucket: others[0]! });
+  const available = `${BUCKET_NAMES[from]} has ${money(held)}.`;
+
+  const save = form.submit(async (values) => {
+    const amountCents = readAmount(values.amountCents);
+    if (amountCents > held) refuse('amountCents', `That’s more than there is. ${available}`);
+    await run('transfer.add', { ...values, id, fromBucket: from, amountCents });
+    onClose();
+    showToast(`Moved ${money(amountCents)} to ${BUCKET_NAMES[values.toBucket]}.`, () =>
+      act('transfer.delete', { id }),
+    );
+  });
+
+  return (
+    <Sheet title={`Move from ${BUCKET_NAMES[from]}`} onClose={onClose} dirty={form.dirty}>
+      <MoneyField
+        testID="amount"
+        label="How much?"
+        large
+        hint={available}
+        onSubmitEditing={save}
+        {...form.field('amountCents')}
+      />
+      <BucketField label="To" buckets={others} {...form.field('toBucket')} />
+      <Footnote>This changes your plan. The app never moves real money.</Footnote>
+      <Submit form={form} submitLabel="Move it" onSubmit={save} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { safeToSpend } from '@/core/period/safeToSpend';
+import { countOf } from '@/core/text/countOf';
+import { useLedger } from '@/src/store/budget';
+import { useToday } from '@/src/store/today';
+
+/** Asks for a paycheck: the first one, today's, or one that is late. */
+export function PaydayNotice(): ReactElement | null {
+  const { period, daysToPayday } = safeToSpend(useLedger(), useToday());
+  const log = (): void => router.navigate('/log-income');
+
+  if (period.start === null) {
+    return (
+      <Notice
+        icon="sparkles-outline"
+        title="Log your first paycheck"
+        body="Type the amount and watch it split into your four buckets. It takes a few seconds."
+      >
+        <Button small label="Start now" onPress={log} />
+      </Notice>
+    );
+  }
+  if (daysToPayday === null || daysToPayday > 0) return null;
+  return (
+    <Notice
+      icon={daysToPayday === 0 ? 'sunny-outline' : 'time-outline'}
+      title={daysToPayday === 0 ? 'It’s payday' : `Payday is ${countOf(-daysToPayday, 'day')} late`}
+      body="Log it when it lands. Until then, your figure keeps counting from your last paycheck."
+    >
+      <Button small label="I got paid" onPress={log} />
+      <Button small kind="secondary" label="Change payday" onPress={() => router.push('/next-payday')} />
+    </Notice>
+  );
+}

@@ -1,0 +1,86 @@
+import { lazy, type ReactElement, Suspense, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { layout, Row } from '@/components/ui/Layout';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { safeToSpend } from '@/core/period/safeToSpend';
+import { useLedger } from '@/src/store/budget';
+import { useMoney } from '@/src/store/profile';
+import { useToday } from '@/src/store/today';
+import { COLUMN_WIDTH, space, type } from '@/src/theme/scales';
+import { useColors } from '@/src/theme/theme';
+import { asideLines, outlookLine } from './figureWords';
+
+const ArithmeticSheet = lazy(() => import('./ArithmeticSheet'));
+
+/** The widest a bold tabular character gets, as a share of the font size. */
+const CHARACTER_WIDTH = 0.62;
+
+export function SafeFigure(): ReactElement {
+  const today = useToday();
+  const figure = safeToSpend(useLedger(), today);
+  const money = useMoney();
+  const colors = useColors();
+  const { width } = useWindowDimensions();
+  const [explaining, setExplaining] = useState(false);
+
+  const isOver = figure.cents < 0;
+  const amount = money(Math.abs(figure.cents));
+  const outlook = outlookLine(figure, today, money);
+  const asides = asideLines(figure, money);
+  const room = Math.min(width, COLUMN_WIDTH) - 2 * space.gutter;
+  const fontSize = Math.min(type.hero.fontSize, room / (amount.length * CHARACTER_WIDTH));
+
+  return (
+    <>
+      <Touchable
+        label={[`Safe to Spend: ${isOver ? 'over by ' : ''}${amount}`, outlook, ...asides].join('. ')}
+        accessibilityHint="Shows how it adds up"
+        onPress={() => setExplaining(true)}
+        style={styles.figure}
+      >
+        <Row gap="xs">
+          <Text variant="overline" tone="link">
+            Safe to Spend
+          </Text>
+          <Icon name="information-circle-outline" size={14} tone="link" />
+        </Row>
+        <Text
+          testID="safe-to-spend"
+          variant="hero"
+          center
+          color={isOver ? colors.danger : undefined}
+          style={{ fontSize }}
+        >
+          {isOver && (
+            <Text variant="title" tone="danger">
+              {'over by '}
+            </Text>
+          )}
+          {amount}
+        </Text>
+        {figure.hasEntries && (
+          <View aria-hidden style={styles.bar}>
+            <ProgressBar share={figure.shareLeft} label="Share of Spend left" />
+          </View>
+        )}
+        <Text tone="muted" center style={layout.shrink}>
+          {outlook}
+        </Text>
+        {asides.map((line) => (
+          <Text key={line} variant="caption" tone="muted" center>
+            {line}
+          </Text>
+        ))}
+      </Touchable>
+      <Suspense>{explaining && <ArithmeticSheet onClose={() => setExplaining(false)} />}</Suspense>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { alignItems: 'center', gap: 6, paddingTop: space.sm },
+  bar: { width: 132, marginBottom: 6 },
+});

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { DeleteEntry } from '@/components/activity/DeleteEntry';
+import { BankMatch } from '@/components/bank/BankMatch';
+import { act } from '@/components/forms/act';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { readAmount, useForm } from '@/components/forms/useForm';
+import { goBack } from '@/components/ui/Screen';
+import { splitOf } from '@/core/buckets/split';
+import type { Income } from '@/core/income/records';
+import { formatForInput } from '@/core/money/formatMoney';
+import { periods } from '@/core/period/periods';
+import { run, useLedger } from '@/src/store/budget';
+import { CarryField } from './CarryField';
+import { IncomeFields, type IncomeValues } from './IncomeFields';
+
+export function EditIncome({ income }: { income: Income }): ReactElement {
+  const { id, kind, source, date, returnedTo } = income;
+  const form = useForm<IncomeValues>({
+    amountCents: formatForInput(income.amountCents),
+    kind,
+    source,
+    date,
+    returnedTo,
+  });
+  const period = periods(useLedger()).find(({ start }) => kind === 'paycheck' && start === date);
+
+  const save = form.submit(async (values) => {
+    const amountCents = 'amountCents' in form.changed ? readAmount(values.amountCents) : undefined;
+    if (form.dirty) await run('income.edit', { ...form.changed, id, amountCents });
+    goBack();
+  });
+
+  return (
+    <FormScreen title="Edit income" form={form} submitLabel="Save changes" onSubmit={save}>
+      <IncomeFields form={form} split={splitOf(income)} onSubmit={save}>
+        {period && (
+          <CarryField
+            cents={period.carriedCents}
+            chosen={period.carriedTo}
+            onAnswer={(answer) => void act('period.answerCarry', { periodStart: date, ...answer })}
+          />
+        )}
+      </IncomeFields>
+      <BankMatch entryId={id} />
+      <DeleteEntry kind="income" id={id} onDeleted={form.submit(async () => goBack())} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,34 @@
+import type { Cents } from '@/core/money/formatMoney';
+import type { CarryAnswer, LeftoverChoice } from '@/core/period/carryChoices';
+import type { MoneyFormatter } from '@/src/store/profile';
+
+interface CarryQuestion {
+  title: string;
+  question: string;
+  options: { value: LeftoverChoice; label: string; answer: CarryAnswer }[];
+}
+
+const LEFTOVER: CarryQuestion['options'] = [
+  { value: 'spend', label: 'Keep it', answer: { leftoverChoice: 'spend' } },
+  { value: 'save', label: 'Save it', answer: { leftoverChoice: 'save' } },
+  { value: 'goals', label: 'To Goals', answer: { leftoverChoice: 'goals' } },
+];
+
+const OVERSPEND: CarryQuestion['options'] = [
+  { value: 'spend', label: 'Take from this pay', answer: { overspendChoice: 'spend' } },
+  { value: 'save', label: 'Cover from Save', answer: { overspendChoice: 'save' } },
+];
+
+export function carryQuestion(cents: Cents, money: MoneyFormatter): CarryQuestion {
+  return cents > 0
+    ? {
+        title: `${money(cents)} left from before`,
+        question: 'Keep it in Spend, or put it away?',
+        options: LEFTOVER,
+      }
+    : {
+        title: `${money(-cents)} overspent before`,
+        question: 'It happens. Where should it come from?',
+        options: OVERSPEND,
+      };
+}

@@ -1,0 +1,103 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { Submit } from '@/components/forms/FormScreen';
+import { readWith, useForm } from '@/components/forms/useForm';
+import { SchedulePicker } from '@/components/split/SchedulePicker';
+import { draftOf, splitFrom, SplitPicker } from '@/components/split/SplitPicker';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Screen } from '@/components/ui/Screen';
+import { Heading, Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { PRESET_SPLITS, splitProblem } from '@/core/buckets/split';
+import { USUAL_SCHEDULE } from '@/core/period/nextPayday';
+import { profileCommands } from '@/core/profile/commands';
+import type { Role } from '@/core/profile/records';
+import { run } from '@/src/store/budget';
+import { signOut } from '@/src/store/session';
+import { space } from '@/src/theme/scales';
+import { RolePicker } from './RolePicker';
+
+const STEPS = [
+  { title: 'Who’s this for?', body: 'You can change any of this later.', button: 'Continue' },
+  {
+    title: 'Pick your money personality',
+    body: 'It sets how each paycheck splits into four buckets.',
+    button: 'Save split',
+  },
+  {
+    title: 'How often are you paid?',
+    body: 'So we know how long your money needs to last.',
+    button: 'Start budgeting',
+  },
+];
+
+export default function Onboarding(): ReactElement {
+  const [step, setStep] = useState(0);
+  const form = useForm({
+    role: 'solo' as Role,
+    displayName: '',
+    draft: draftOf(PRESET_SPLITS.balanced),
+    ...USUAL_SCHEDULE,
+  });
+  const { draft, ...answers } = form.values;
+  const split = splitFrom(draft);
+  const { title, body, button } = STEPS[step]!;
+
+  const finish = form.submit(() => run('profile.setUp', { ...answers, split }));
+  const advance = form.submit(async () => {
+    readWith(profileCommands['profile.edit'].schema, answers);
+    setStep(step + 1);
+  });
+
+  useEffect(() => {
+    if (step === 0 || Platform.OS !== 'android') return;
+    return BackHandler.addEventListener('hardwareBackPress', () => {
+      setStep(step - 1);
+      return true;
+    }).remove;
+  }, [step]);
+
+  return (
+    <Screen
+      key={step}
+      title={`Step ${step + 1} of ${STEPS.length}`}
+      onBack={() => (step === 0 ? void signOut() : setStep(step - 1))}
+      footer={
+        <>
+          <Submit
+            form={form}
+            submitLabel={button}
+            onSubmit={step === STEPS.length - 1 ? finish : advance}
+            blockedBy={step === 1 ? splitProblem(split) : null}
+          />
+          {step > 0 && answers.role === 'parent' && !splitProblem(split) && (
+            <Button kind="quiet" label="Skip: I’m only here for my teen" onPress={finish} />
+          )}
+        </>
+      }
+    >
+      <Column gap="sm">
+        <View style={styles.progress}>
+          <ProgressBar share={(step + 1) / STEPS.length} label="Set-up progress" />
+        </View>
+        <Heading variant="title">{title}</Heading>
+        <Text tone="muted">{body}</Text>
+      </Column>
+      {step === 0 && <RolePicker {...form.field('role')} />}
+      {step === 0 && (
+        <TextField
+          label="First name (optional)"
+          icon="person-outline"
+          autoComplete="given-name"
+          {...form.field('displayName')}
+        />
+      )}
+      {step === 1 && <SplitPicker {...form.field('draft')} />}
+      {step === 2 && <SchedulePicker value={answers} onChange={form.set} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ progress: { marginBottom: space.md } });

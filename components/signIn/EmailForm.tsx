@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { Submit } from '@/components/forms/FormScreen';
+import { readWith, useForm } from '@/components/forms/useForm';
+import { Card } from '@/components/ui/Card';
+import { TextField } from '@/components/ui/TextField';
+import { emailSchema } from '@/core/auth/schemas';
+import { api } from '@/src/api/client';
+
+export function EmailForm({
+  email,
+  onSent,
+}: {
+  email: string;
+  onSent: (email: string) => void;
+}): ReactElement {
+  const form = useForm({ email });
+
+  const send = form.submit(async (values) => {
+    const body = readWith(z.object({ email: emailSchema }), values);
+    await api.post('/auth/code', body);
+    onSent(body.email);
+  });
+
+  return (
+    <Card>
+      <TextField
+        testID="email"
+        label="Email"
+        hint="New or returning, we’ll send you a code. No password."
+        icon="mail-outline"
+        placeholder="you@example.com"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={send}
+        {...form.field('email')}
+      />
+      <Submit form={form} submitLabel="Email me a code" onSubmit={send} />
+    </Card>
+  );
+}

@@ -1,0 +1,86 @@
+import { type ReactElement, useState } from 'react';
+import { Image, StyleSheet } from 'react-native';
+import { BucketBadge } from '@/components/buckets/bucketLook';
+import { orToast } from '@/components/forms/act';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Heading, Text } from '@/components/ui/Text';
+import { BUCKET_NAMES, BUCKETS } from '@/core/buckets/buckets';
+import { useOnline } from '@/src/api/useOnline';
+import { signInWith, useSession } from '@/src/store/session';
+import { useToday } from '@/src/store/today';
+import { space } from '@/src/theme/scales';
+import { CodeForm } from './CodeForm';
+import { EmailForm } from './EmailForm';
+import { StoreSignIn } from './StoreSignIn';
+
+export default function Welcome(): ReactElement {
+  const isLocal = useOnline<{ mode: string }>('/api/meta').data?.mode === 'local';
+  const expired = useSession((state) => state.expired);
+  const today = useToday();
+  const [{ email, sent }, setStep] = useState({ email: '', sent: false });
+  const [openingSample, setOpeningSample] = useState(false);
+
+  const openSample = (): void => {
+    setOpeningSample(true);
+    void orToast(signInWith('/auth/sample', { day: today })).finally(() => setOpeningSample(false));
+  };
+
+  if (sent)
+    return <CodeForm email={email} isLocal={isLocal} onBack={() => setStep({ email, sent: false })} />;
+  return (
+    <Screen>
+      <Column center style={styles.brand}>
+        <Image source={require('@/assets/icon.png')} alt="" aria-hidden style={styles.icon} />
+        <Heading level={1} variant="title" center>
+          Teen Budget Planner
+        </Heading>
+        <Text tone="muted" center>
+          Split every paycheck four ways, and always know what’s safe to spend.
+        </Text>
+        <Row wrap gap="section" style={styles.buckets}>
+          {BUCKETS.map((bucket) => (
+            <Column key={bucket} center gap="xs">
+              <BucketBadge bucket={bucket} />
+              <Text variant="tab" tone="muted">
+                {BUCKET_NAMES[bucket]}
+              </Text>
+            </Column>
+          ))}
+        </Row>
+      </Column>
+      {expired && (
+        <Notice
+          icon="log-in-outline"
+          title="Please sign in again"
+          body="Anything you hadn’t sent yet is safe on this device."
+        />
+      )}
+      <Column>
+        <EmailForm email={email} onSent={(to) => setStep({ email: to, sent: true })} />
+        <StoreSignIn />
+        {isLocal && (
+          <Button
+            kind="secondary"
+            icon="eye-outline"
+            label="Look around with sample data"
+            busy={openingSample}
+            onPress={openSample}
+          />
+        )}
+      </Column>
+      <Text variant="caption" tone="muted" center style={styles.smallPrint}>
+        For ages 13 and up. This app is a budgeting tool. It gives no financial, investment or tax advice.
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { paddingTop: 48, paddingHorizontal: space.md },
+  icon: { width: 76, height: 76, borderRadius: 22 },
+  buckets: { justifyContent: 'center', marginTop: space.sm },
+  smallPrint: { marginTop: 'auto' },
+});

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { orToast } from '@/components/forms/act';
+import { readAmount, useForm } from '@/components/forms/useForm';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { confirm } from '@/components/ui/Confirm';
+import { DateField } from '@/components/ui/DateField';
+import { Problem } from '@/components/ui/Field';
+import { Row } from '@/components/ui/Layout';
+import { Heading } from '@/components/ui/Text';
+import { MoneyField, TextField } from '@/components/ui/TextField';
+import type { CommandName } from '@/core/commands/registry';
+import { discardRefused, run } from '@/src/store/budget';
+import { useToday } from '@/src/store/today';
+import type { OutboxEntry } from '@/src/sync/outbox';
+import { commandTitle, typedInput } from './typedInput';
+
+/** A command that the server refused, with what the user typed ready to correct and send again. */
+export function RefusedEntry({ entry: { command, refusal } }: { entry: OutboxEntry }): ReactElement {
+  const today = useToday();
+  const inputs = typedInput(command);
+  const form = useForm(Object.fromEntries(inputs.map(({ name, text }) => [name, text])), refusal);
+
+  const retry = form.submit(async (values) => {
+    const corrected = inputs.map(({ name, kind }) => [
+      name,
+      kind === 'money' ? readAmount(values[name]!, name, { allowZero: true }) : values[name],
+    ]);
+    await run(command.name as CommandName, { ...(command.args as object), ...Object.fromEntries(corrected) });
+    await discardRefused(command.id);
+  });
+
+  const discard = async (): Promise<void> => {
+    const sure = await confirm({
+      title: 'Discard this change?',
+      body: 'It won’t be saved anywhere.',
+      yes: 'Discard it',
+      danger: true,
+    });
+    if (sure) await orToast(discardRefused(command.id));
+  };
+
+  return (
+    <Card>
+      <Heading variant="row">{commandTitle(command)}</Heading>
+      {inputs.map(({ name, label, kind }) => {
+        const field = { label, ...form.field(name) };
+        if (kind === 'day') return <DateField key={name} range="any" today={today} {...field} />;
+        return kind === 'money' ? <MoneyField key={name} {...field} /> : <TextField key={name} {...field} />;
+      })}
+      <Problem>{form.problem}</Problem>
+      <Row wrap gap="sm">
+        <Button small label="Try again" busy={form.busy} onPress={retry} />
+        <Button small kind="secondary" label="Discard" onPress={() => void discard()} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { countOf } from '@/core/text/countOf';
+import { useBudget } from '@/src/store/budget';
+
+export function RefusedNotice(): ReactElement | null {
+  const refused = useBudget((state) => state.refused);
+  if (refused.length === 0) return null;
+  return (
+    <Notice
+      urgent
+      icon="alert-circle-outline"
+      title={`${countOf(refused.length, 'change')} couldn’t be saved`}
+      body={refused[0]?.refusal?.message}
+    >
+      <Button small label="Take a look" onPress={() => router.push('/unsent')} />
+    </Notice>
+  );
+}

@@ -1,0 +1,16 @@
+import type { Ledger } from '@/core/ledger/ledger';
+import type { Cents } from '@/core/money/formatMoney';
+import type { Transaction } from '@/core/spending/records';
+import type { Day } from '@/core/time/day';
+import { safeToSpend } from './safeToSpend';
+
+/** What Safe to Spend would be after an expense, or null when it falls outside this period's Spend. */
+export function safeAfterSpending(
+  ledger: Ledger,
+  today: Day,
+  expense: Pick<Transaction, 'amountCents' | 'bucket' | 'date'>,
+): Cents | null {
+  const { cents, period, hasEntries } = safeToSpend(ledger, today);
+  const counts = hasEntries && expense.bucket === 'spend' && expense.date >= (period.start ?? '');
+  return counts ? cents - expense.amountCents : null;
+}

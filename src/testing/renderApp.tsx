@@ -1,0 +1,53 @@
+import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { testBudget } from '@/core/testing/testBudget';
+import { api } from '@/src/api/client';
+import { deviceStorage } from '@/src/platform/deviceStorage';
+import { secrets } from '@/src/platform/secrets';
+import { useBudget } from '@/src/store/budget';
+import { leave, useSession } from '@/src/store/session';
+import { removeAll } from '@/src/sync/storage';
+import { dateOf } from '@/core/time/day';
+import { standInServer } from './standInServer';
+
+export { act, fireEvent, screen, waitFor };
+
+/**
+ * The whole app on a fresh device, at noon on `budget.today`, against the stand-in server.
+ * The account holds what was done to `budget`; pass `budget: null` to start signed out.
+ * `prepare(server)` runs before the app opens, to add routes or server-made rows.
+ */
+export async function renderApp({ url = '/', budget = testBudget(), prepare = (server) => {} } = {}) {
+  await leave();
+  await removeAll(deviceStorage, '');
+  useSession.setState({ loaded: false });
+
+  const now = dateOf(budget?.today ?? '2027-01-08');
+  jest.useFakeTimers({ now });
+  const server = standInServer();
+  api.defaults.adapter = server.adapter;
+  if (budget) {
+    await secrets.write('session', JSON.stringify(server.signIn('maya@example.com')));
+    budget.history.forEach(server.run);
+  }
+  prepare(server);
+
+  renderRouter('app', { initialUrl: url });
+  jest.setSystemTime(now);
+  await waitFor(() => expect(budget ? useBudget.getState().ready : useSession.getState().loaded).toBe(true));
+  return server;
+}
+
+/** Presses a control by its label or test id, and lets the work that it starts finish. */
+export async function press(labelOrTestId: string | RegExp) {
+  const control = await waitFor(
+    () => screen.queryByTestId(labelOrTestId) ?? screen.getByLabelText(labelOrTestId),
+  );
+  await act(async () => fireEvent.press(control));
+}
+
+export async function type(labelOrTestId: string, text: string) {
+  const field = await waitFor(
+    () => screen.queryByTestId(labelOrTestId) ?? screen.getByLabelText(labelOrTestId),
+  );
+  fireEvent.changeText(field, text);
+}
