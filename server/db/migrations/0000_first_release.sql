@@ -13,6 +13,7 @@ CREATE TYPE "public"."theme" AS ENUM('system', 'light', 'dark');--> statement-br
 CREATE TYPE "public"."celebration_style" AS ENUM('full', 'still', 'off');--> statement-breakpoint
 CREATE TYPE "public"."goal_starting_source" AS ENUM('bucket', 'outside');--> statement-breakpoint
 CREATE TYPE "public"."goal_status" AS ENUM('active', 'completed', 'archived');--> statement-breakpoint
+CREATE TYPE "public"."billing_store" AS ENUM('app_store', 'play', 'test');--> statement-breakpoint
 CREATE TYPE "public"."bucket" AS ENUM('spend', 'save', 'invest', 'goals');--> statement-breakpoint
 CREATE TYPE "public"."payment_app" AS ENUM('venmo', 'cashapp', 'none');--> statement-breakpoint
 CREATE TABLE "attempt_counters" (
@@ -258,6 +259,33 @@ CREATE TABLE "command_outcomes" (
 	CONSTRAINT "command_outcomes_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "plan_statuses" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"subscription" jsonb,
+	"request" jsonb,
+	"trial_used" boolean NOT NULL,
+	"covers" jsonb NOT NULL,
+	"teens" jsonb NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "plan_statuses_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "store_subscriptions" (
+	"key" text PRIMARY KEY NOT NULL,
+	"store" "billing_store" NOT NULL,
+	"report" jsonb NOT NULL,
+	"had_trial" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "subscription_owners" (
+	"key" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"trial_counts" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "annual_limits" (
 	"tax_year" integer PRIMARY KEY NOT NULL,
 	"roth_limit_cents" integer NOT NULL,
@@ -376,6 +404,9 @@ ALTER TABLE "goal_contributions" ADD CONSTRAINT "goal_contributions_user_id_user
 ALTER TABLE "goal_contributions" ADD CONSTRAINT "goal_contributions_goal_key" FOREIGN KEY ("user_id","goal_id") REFERENCES "public"."goals"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goals" ADD CONSTRAINT "goals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "command_outcomes" ADD CONSTRAINT "command_outcomes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_statuses" ADD CONSTRAINT "plan_statuses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscription_owners" ADD CONSTRAINT "subscription_owners_key_store_subscriptions_key_fk" FOREIGN KEY ("key") REFERENCES "public"."store_subscriptions"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscription_owners" ADD CONSTRAINT "subscription_owners_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gross_incomes" ADD CONSTRAINT "gross_incomes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roth_contributions" ADD CONSTRAINT "roth_contributions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "own_handles" ADD CONSTRAINT "own_handles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -407,6 +438,8 @@ CREATE INDEX "played_celebrations_version_index" ON "played_celebrations" USING 
 CREATE INDEX "goal_contributions_version_index" ON "goal_contributions" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "goal_contributions_goal_index" ON "goal_contributions" USING btree ("user_id","goal_id");--> statement-breakpoint
 CREATE INDEX "goals_version_index" ON "goals" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "plan_statuses_version_index" ON "plan_statuses" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "subscription_owners_user_id_index" ON "subscription_owners" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "gross_incomes_version_index" ON "gross_incomes" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "roth_contributions_version_index" ON "roth_contributions" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "own_handles_version_index" ON "own_handles" USING btree ("user_id","version");--> statement-breakpoint

@@ -1,0 +1,30 @@
+import type { Id } from '@/core/ids';
+import { daysAfter } from '@/core/plans/lifecycle';
+import type { PlanId } from '@/core/plans/records';
+import { storeSubscriptions, subscriptionOwners } from '../../db/schema/plans';
+import type { Services } from '../../services';
+import { refreshCoverage } from '../access';
+import { activeTeensOf } from '../family';
+
+/** Gives a user a paid plan that runs out after `days` and never renews. A second call replaces it. */
+export async function grantPlan(
+  { services }: { services: Services },
+  userId: Id,
+  plan: PlanId = 'solo',
+  { days = 30 } = {},
+): Promise<void> {
+  const now = services.now();
+  const at = now.toISOString();
+  const key = `granted:${userId}`;
+  const term = { plan, startedAt: at, expiresAt: daysAfter(at, days), isTrial: false, isRefunded: false };
+  const report = { term: { ...term, signedAt: at }, renewal: null };
+  await services.db.transaction(async (tx) => {
+    await tx
+      .insert(storeSubscriptions)
+      .values({ key, store: 'app_store', report, hadTrial: false })
+      .onConflictDoUpdate({ target: storeSubscriptions.key, set: { report } });
+    await tx.insert(subscriptionOwners).values({ key, userId, trialCounts: true }).onConflictDoNothing();
+    for (const { id } of [{ id: userId }, ...(await activeTeensOf(tx, userId))])
+      await refreshCoverage(tx, id, now);
+  });
+}

@@ -1,0 +1,17 @@
+import { useMemo, useSyncExternalStore } from 'react';
+import { lastTurn, planStatusOf, type Standing, standingOf } from '@/core/plans/standing';
+import { useBudget } from '@/src/store/budget';
+
+const CHECK_EVERY_MS = 5_000;
+
+function onTick(check: () => void): () => void {
+  const timer = setInterval(check, CHECK_EVERY_MS);
+  return () => clearInterval(timer);
+}
+
+/** The user's plan, offline too. It runs out on time, and renders again only when something has changed. */
+export function usePremium(): Standing {
+  const status = useBudget(({ ledger }) => planStatusOf(ledger));
+  const turn = useSyncExternalStore(onTick, () => (status ? lastTurn(status, new Date().toISOString()) : ''));
+  return useMemo(() => standingOf(status, turn), [status, turn]);
+}
