@@ -28,15 +28,27 @@ export interface ServerOptions {
   env?: Record<string, string>;
 }
 
+function launcher(startTime?: Date | string): { command: string; args: string[]; cwd: string } {
+  const node = (...args: string[]) => ({ command: process.execPath, args, cwd: ROOT });
+  if (startTime)
+    return node('--import', 'tsx', 'e2e/support/clockedServer.ts', String(new Date(startTime).getTime()));
+
+  // `npm run test:package` names a project that has the package installed.
+  const cwd = process.env.INSTALLED_IN;
+  if (!cwd) return node('dist/server/cli.mjs');
+  // On Windows the installed command is a batch file, whose server would outlive it.
+  if (process.platform === 'win32')
+    return { ...node('node_modules/teen-budget-planner/dist/server/cli.mjs'), cwd };
+  return { command: join(cwd, 'node_modules/.bin/teen-budget-planner'), args: [], cwd };
+}
+
 /** Starts a real server on a free loopback port, with an empty database of its own. */
 export async function startServer({ startTime, env }: ServerOptions = {}): Promise<TestServer> {
   const dataDir = await mkdtemp(join(tmpdir(), 'teen-budget-e2e-'));
-  const args = startTime
-    ? ['--import', 'tsx', 'e2e/support/clockedServer.ts', String(new Date(startTime).getTime())]
-    : ['dist/server/cli.mjs'];
+  const { command, args, cwd } = launcher(startTime);
   const inherited = Object.fromEntries(Object.entries(process.env).filter(([name]) => INHERITED.test(name)));
-  const child = spawn(process.execPath, args, {
-    cwd: ROOT,
+  const child = spawn(command, args, {
+    cwd,
     env: { ...inherited, HOST: '127.0.0.1', PORT: '0', DATA_DIR: dataDir, ...env },
     stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
   });
