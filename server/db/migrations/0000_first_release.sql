@@ -1,4 +1,11 @@
 CREATE TYPE "public"."plan" AS ENUM('free', 'solo', 'family');--> statement-breakpoint
+CREATE TYPE "public"."bank_account_status" AS ENUM('active', 'needs_reauth', 'unlinked');--> statement-breakpoint
+CREATE TYPE "public"."bank_account_type" AS ENUM('checking', 'savings');--> statement-breakpoint
+CREATE TYPE "public"."bank_direction" AS ENUM('debit', 'credit');--> statement-breakpoint
+CREATE TYPE "public"."bank_row_outcome" AS ENUM('imported', 'joined', 'separated', 'waiting', 'left_out', 'replaced', 'withdrawn');--> statement-breakpoint
+CREATE TYPE "public"."bank_sync_problem" AS ENUM('refused', 'slow');--> statement-breakpoint
+CREATE TYPE "public"."detection_state" AS ENUM('new', 'kept', 'dismissed');--> statement-breakpoint
+CREATE TYPE "public"."sample_bank_behaviour" AS ENUM('normal', 'refuse', 'stall', 'needs_reauth');--> statement-breakpoint
 CREATE TYPE "public"."payment_status" AS ENUM('paid', 'skipped', 'undone');--> statement-breakpoint
 CREATE TYPE "public"."income_kind" AS ENUM('paycheck', 'gift', 'side_gig', 'refund');--> statement-breakpoint
 CREATE TYPE "public"."income_status" AS ENUM('pending_split', 'split');--> statement-breakpoint
@@ -48,6 +55,96 @@ CREATE TABLE "users" (
 	"sync_version" bigint DEFAULT 0 NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "bank_accounts" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"provider_item_id" text NOT NULL,
+	"bank_name" text NOT NULL,
+	"type" "bank_account_type" NOT NULL,
+	"mask" varchar(4) NOT NULL,
+	"balance_cents" bigint NOT NULL,
+	"linked_on" date NOT NULL,
+	"last_synced_at" timestamp(3) with time zone,
+	"status" "bank_account_status" NOT NULL,
+	"problem" "bank_sync_problem",
+	CONSTRAINT "bank_accounts_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "bank_cursors" (
+	"user_id" uuid NOT NULL,
+	"account_id" uuid NOT NULL,
+	"provider_account_id" text NOT NULL,
+	"cursor" text,
+	CONSTRAINT "bank_cursors_user_id_account_id_pk" PRIMARY KEY("user_id","account_id")
+);
+--> statement-breakpoint
+CREATE TABLE "bank_payees" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"sightings" jsonb NOT NULL,
+	"not_paycheck" boolean NOT NULL,
+	"last_entry_id" uuid,
+	CONSTRAINT "bank_payees_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "bank_rows" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"bank_txn_id" text NOT NULL,
+	"account_id" uuid NOT NULL,
+	"direction" "bank_direction" NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"date" date NOT NULL,
+	"merchant" text NOT NULL,
+	"merchant_key" text NOT NULL,
+	"category" text NOT NULL,
+	"pending" boolean NOT NULL,
+	"outcome" "bank_row_outcome" NOT NULL,
+	"entry_id" uuid,
+	"typed_cents" integer,
+	CONSTRAINT "bank_rows_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "bank_rows_amount_range" CHECK ("bank_rows"."amount_cents" between 1 and 100000000)
+);
+--> statement-breakpoint
+CREATE TABLE "bank_users" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"time_zone" text NOT NULL,
+	"unlinks" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "detected_subscriptions" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"merchant" text NOT NULL,
+	"merchant_key" text NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"interval_days" integer NOT NULL,
+	"last_seen" date NOT NULL,
+	"state" "detection_state" NOT NULL,
+	"bill_id" uuid,
+	CONSTRAINT "detected_subscriptions_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "detected_subscriptions_amount_range" CHECK ("detected_subscriptions"."amount_cents" between 1 and 100000000)
+);
+--> statement-breakpoint
+CREATE TABLE "sample_bank_customers" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"first_connected_on" date,
+	"shared_accounts" text[] DEFAULT '{}' NOT NULL,
+	"behaviour" "sample_bank_behaviour" DEFAULT 'normal' NOT NULL,
+	"session_hash" text,
+	"session_expires_at" timestamp with time zone,
+	"return_url" text,
+	CONSTRAINT "sample_bank_customers_sessionHash_unique" UNIQUE("session_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "bill_payments" (
@@ -387,6 +484,13 @@ CREATE TABLE "tab_items" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_accounts" ADD CONSTRAINT "bank_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_cursors" ADD CONSTRAINT "bank_cursors_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_payees" ADD CONSTRAINT "bank_payees_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_rows" ADD CONSTRAINT "bank_rows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_users" ADD CONSTRAINT "bank_users_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "detected_subscriptions" ADD CONSTRAINT "detected_subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sample_bank_customers" ADD CONSTRAINT "sample_bank_customers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bill_payments" ADD CONSTRAINT "bill_payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bill_payments" ADD CONSTRAINT "bill_payments_bill_key" FOREIGN KEY ("user_id","bill_id") REFERENCES "public"."bills"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bills" ADD CONSTRAINT "bills_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -419,6 +523,11 @@ ALTER TABLE "tab_items" ADD CONSTRAINT "tab_items_person_key" FOREIGN KEY ("user
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_hash_index" ON "sign_in_codes" USING btree ("email_hash");--> statement-breakpoint
 CREATE INDEX "users_samples_index" ON "users" USING btree ("created_at") WHERE "users"."is_sample";--> statement-breakpoint
+CREATE INDEX "bank_accounts_version_index" ON "bank_accounts" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "bank_payees_version_index" ON "bank_payees" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "bank_rows_version_index" ON "bank_rows" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "detected_subscriptions_version_index" ON "detected_subscriptions" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "detected_subscriptions_merchant_index" ON "detected_subscriptions" USING btree ("user_id","merchant_key");--> statement-breakpoint
 CREATE INDEX "bill_payments_version_index" ON "bill_payments" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "bill_payments_bill_index" ON "bill_payments" USING btree ("user_id","bill_id");--> statement-breakpoint
 CREATE INDEX "bill_payments_transaction_index" ON "bill_payments" USING btree ("user_id","transaction_id");--> statement-breakpoint
