@@ -1,3 +1,4 @@
+import { runLimitCommand } from './roth/limitCommand';
 import type { Services } from './services';
 
 export interface AdminCommand {
@@ -7,4 +8,10 @@ export interface AdminCommand {
   run(services: Services, args: string[]): Promise<void>;
 }
 
-export const adminCommands: AdminCommand[] = [];
+export const adminCommands: AdminCommand[] = [
+  {
+    name: 'roth-limit',
+    usage: 'roth-limit [YEAR DOLLARS]   List the Roth IRA limits, or set one',
+    run: runLimitCommand,
+  },
+];

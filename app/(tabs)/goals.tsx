@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { GoalList } from '@/components/goals/GoalList';
+import { GoalsHero } from '@/components/goals/GoalsHero';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Layout';
+import { MenuRow } from '@/components/ui/List';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { goalsOverview } from '@/core/goals/overview';
+import { countOf } from '@/core/text/countOf';
+import { useLedger } from '@/src/store/budget';
+
+const addGoal = (): void => router.push('/goal-form');
+
+export default function Goals(): ReactElement {
+  const { active, trophies, archived } = goalsOverview(useLedger());
+  return (
+    <Screen tab title="Goals" action={<Button small icon="add" label="New goal" onPress={addGoal} />}>
+      <GoalsHero />
+      {active.length > 0 ? (
+        <Section title="Saving for">
+          <GoalList goals={active} />
+        </Section>
+      ) : (
+        <EmptyState
+          icon="flag-outline"
+          title="What are you saving for?"
+          body="Name it, set a target and watch it fill up."
+        >
+          <Button kind="secondary" small label="Start a goal" onPress={addGoal} />
+        </EmptyState>
+      )}
+      <Column>
+        <MenuRow
+          icon="trophy-outline"
+          title="Trophy Case"
+          caption={trophies.length > 0 ? countOf(trophies.length, 'finished goal') : 'Finished goals go here'}
+          onPress={() => router.push('/trophy-case')}
+        />
+        <MenuRow
+          icon="analytics-outline"
+          title="Projections"
+          caption="Where you could be by year end"
+          onPress={() => router.push('/projections')}
+        />
+      </Column>
+      {archived.length > 0 && (
+        <Section title="Archived">
+          <GoalList goals={archived} />
+        </Section>
+      )}
+    </Screen>
+  );
+}

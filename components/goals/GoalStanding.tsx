@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { act } from '@/components/forms/act';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { showToast } from '@/components/ui/Toast';
+import { goalProgress } from '@/core/goals/progress';
+import { purchaseId, purchaseOf } from '@/core/goals/purchase';
+import type { Goal } from '@/core/goals/records';
+import { shortDate } from '@/core/time/dayLabels';
+import { useLedger } from '@/src/store/budget';
+import { useMoney } from '@/src/store/profile';
+import { useToday } from '@/src/store/today';
+import { PaceCard } from './PaceCard';
+
+/** Where a goal stands, with what can be done next. */
+export function GoalStanding({ goal }: { goal: Goal }): ReactElement {
+  const ledger = useLedger();
+  const money = useMoney();
+  const today = useToday();
+  const { id } = goal;
+  const purchase = purchaseOf(ledger, id);
+
+  async function undoPurchase(): Promise<void> {
+    const expense = { id: purchaseId(id) };
+    if (!(await act('expense.delete', expense))) return;
+    showToast('The money is back in this goal', () => act('expense.restore', expense));
+  }
+
+  if (purchase) {
+    return (
+      <Notice
+        icon="trophy-outline"
+        title="Bought it!"
+        body={`${money(purchase.amountCents)} on ${shortDate(purchase.date, today)}. The trophy is yours to keep.`}
+      >
+        <Button small kind="secondary" label="Undo purchase" onPress={() => void undoPurchase()} />
+      </Notice>
+    );
+  }
+  if (goal.status === 'archived') {
+    return (
+      <Notice
+        icon="archive-outline"
+        title="Archived"
+        body="Its money counts as unassigned until you bring it back."
+      >
+        <Button
+          small
+          label="Bring it back"
+          onPress={() => void act('goal.archive', { id, archived: false })}
+        />
+      </Notice>
+    );
+  }
+
+  const isReached = goal.status === 'completed';
+  const open = (move: 'add' | 'take') => (): void =>
+    router.push({ pathname: '/goal-entry', params: { goalId: id, move } });
+  return (
+    <Column>
+      <Row wrap gap="sm">
+        {isReached ? (
+          <Button
+            icon="bag-check-outline"
+            label="Bought it"
+            style={styles.action}
+            onPress={() => router.push({ pathname: '/goal-purchase', params: { id } })}
+          />
+        ) : (
+          <Button icon="add" label="Add money" style={styles.action} onPress={open('add')} />
+        )}
+        {goalProgress(ledger, goal).savedCents > 0 && (
+          <Button kind="secondary" label="Take back" style={styles.action} onPress={open('take')} />
+        )}
+      </Row>
+      {isReached ? (
+        <Notice
+          icon="trophy-outline"
+          title="You did it!"
+          body="It’s in your Trophy Case. The money stays set aside until you buy it."
+        />
+      ) : (
+        <PaceCard goal={goal} />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -1,0 +1,86 @@
+import { type ReactElement, useState } from 'react';
+import { BucketBadge, BucketField } from '@/components/buckets/bucketLook';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { ListCard, ListRow } from '@/components/ui/List';
+import { Text } from '@/components/ui/Text';
+import { type Bucket, BUCKET_NAMES, BUCKETS } from '@/core/buckets/buckets';
+import { formatMoneySigned } from '@/core/money/formatMoney';
+import { projections } from '@/core/projections/projections';
+import { shortDate } from '@/core/time/dayLabels';
+import { useLedger } from '@/src/store/budget';
+import { useMoney } from '@/src/store/profile';
+import { useToday } from '@/src/store/today';
+import { ChartKey, ProjectionChart } from './ProjectionChart';
+
+/** The year-end total, one bucket's chart at a time, and every bucket's figures in words. */
+export function BucketOutlook(): ReactElement {
+  const today = useToday();
+  const money = useMoney();
+  const [bucket, setBucket] = useState<Bucket>('save');
+  const { buckets, historyStart, yearEnd, todayShare, totalYearEndCents } = projections(useLedger(), today);
+  const [now, later] = [money(buckets[bucket].currentCents), money(buckets[bucket].yearEndCents)];
+  const end = shortDate(yearEnd, today);
+
+  return (
+    <>
+      <Column center gap="xs">
+        <Text variant="overline" tone="muted" center>
+          All buckets by {end}
+        </Text>
+        <Text variant={money(totalYearEndCents).length > 11 ? 'figure' : 'hero'} center>
+          {money(totalYearEndCents)}
+        </Text>
+        <Text tone="muted" center>
+          if you keep going like this
+        </Text>
+      </Column>
+      <Column>
+        <BucketField hideLabel label="Bucket to chart" value={bucket} onChange={setBucket} />
+        <Card>
+          <Row wrap spread>
+            <Figure name="Today" value={now} />
+            <Figure name={`By ${end}`} value={later} />
+          </Row>
+          <ProjectionChart
+            bucket={bucket}
+            projection={buckets[bucket]}
+            todayShare={todayShare}
+            label={`${BUCKET_NAMES[bucket]}: ${now} today, projected ${later} by ${end}`}
+          />
+          <Row spread>
+            {[historyStart, yearEnd].map((day) => (
+              <Text key={day} variant="caption" tone="muted">
+                {shortDate(day, today)}
+              </Text>
+            ))}
+          </Row>
+          <ChartKey bucket={bucket} />
+        </Card>
+        <ListCard>
+          {BUCKETS.map((each) => (
+            <ListRow
+              key={each}
+              testID={`projection-${each}`}
+              icon={<BucketBadge bucket={each} />}
+              title={BUCKET_NAMES[each]}
+              caption={`${money(buckets[each].currentCents)} now\n${money(buckets[each].dailyCents, formatMoneySigned)} a day`}
+              value={money(buckets[each].yearEndCents)}
+            />
+          ))}
+        </ListCard>
+      </Column>
+    </>
+  );
+}
+
+function Figure({ name, value }: { name: string; value: string }): ReactElement {
+  return (
+    <Column gap="xs">
+      <Text variant="caption" tone="muted">
+        {name}
+      </Text>
+      <Text variant="amount">{value}</Text>
+    </Column>
+  );
+}

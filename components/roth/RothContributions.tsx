@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { BucketBadge } from '@/components/buckets/bucketLook';
+import { ListCard, ListRow } from '@/components/ui/List';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import type { RothYear } from '@/core/roth/rothYear';
+import { friendlyDate } from '@/core/time/dayLabels';
+import { useMoney } from '@/src/store/profile';
+import { useToday } from '@/src/store/today';
+
+export function RothContributions({ year }: { year: RothYear }): ReactElement {
+  const money = useMoney();
+  const today = useToday();
+  return (
+    <Section title="Contributions">
+      {year.contributions.length === 0 ? (
+        <Text tone="muted">
+          None for {year.taxYear} yet. When you put money in your Roth IRA, add it here.
+        </Text>
+      ) : (
+        <ListCard>
+          {year.contributions.map(({ id, date, amountCents }) => (
+            <ListRow
+              key={id}
+              icon={<BucketBadge bucket="invest" />}
+              title={friendlyDate(date, today)}
+              value={money(amountCents)}
+              onPress={() => router.push({ pathname: '/roth-contribution', params: { id } })}
+            />
+          ))}
+        </ListCard>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { act } from '@/components/forms/act';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { readAmount, useForm } from '@/components/forms/useForm';
+import { typedCents } from '@/components/goals/typedCents';
+import { Button } from '@/components/ui/Button';
+import { SegmentField } from '@/components/ui/Chips';
+import { DateField } from '@/components/ui/DateField';
+import { NoAdviceNotice, Notice } from '@/components/ui/Notice';
+import { goBack } from '@/components/ui/Screen';
+import { MoneyField } from '@/components/ui/TextField';
+import { showToast } from '@/components/ui/Toast';
+import { formatForInput } from '@/core/money/formatMoney';
+import type { RothContribution } from '@/core/roth/records';
+import { overWith, rothYear } from '@/core/roth/rothYear';
+import { openTaxYears } from '@/core/roth/taxYears';
+import { newId } from '@/src/platform/newId';
+import { run, useLedger } from '@/src/store/budget';
+import { useMoney } from '@/src/store/profile';
+import { useToday } from '@/src/store/today';
+import { ceilingName } from './RothHero';
+import { useAnnualLimits } from './useAnnualLimits';
+import { yearOptions } from './yearOptions';
+
+interface RothFormProps {
+  /** The contribution being edited, if any. */
+  entry: RothContribution | undefined;
+  /** The tax year that the user was looking at. */
+  shownYear: number;
+}
+
+export function RothForm({ entry, shownYear }: RothFormProps): ReactElement {
+  const today = useToday();
+  const money = useMoney();
+  const form = useForm({
+    amountCents: entry ? formatForInput(entry.amountCents) : '',
+    date: entry?.date ?? today,
+    taxYear: entry?.taxYear ?? (shownYear || null),
+  });
+  const years = openTaxYears(form.values.date || today);
+  const taxYear = years.find((year) => year === form.values.taxYear) ?? years[0]!;
+  const year = rothYear(useLedger(), useAnnualLimits(), taxYear);
+  const typed = form.busy ? 0 : typedCents(form.values.amountCents);
+  const overCents = typed && overWith(year, typed, entry);
+
+  const save = form.submit(async ({ date, ...values }) => {
+    const amountCents = readAmount(values.amountCents);
+    if (entry) {
+      await run('roth.edit', {
+        id: entry.id,
+        ...('amountCents' in form.changed && { amountCents }),
+        ...(('date' in form.changed || taxYear !== entry.taxYear) && { date, taxYear }),
+      });
+    } else {
+      await run('roth.add', { id: newId(), amountCents, date, taxYear });
+    }
+    goBack();
+    showToast(`Saved for ${taxYear}`);
+  });
+
+  const remove = form.submit(async () => {
+    const { id } = entry!;
+    await run('roth.delete', { id });
+    goBack();
+    showToast('Contribution deleted', () => act('roth.restore', { id }));
+  });
+
+  return (
+    <FormScreen
+      title={entry ? 'Edit contribution' : 'Add contribution'}
+      form={form}
+      submitLabel={overCents > 0 ? 'Save anyway' : 'Save'}
+      onSubmit={save}
+    >
+      <MoneyField large label="Amount" testID="amount" autoFocus={!entry} {...form.field('amountCents')} />
+      {overCents > 0 && (
+        <Notice
+          urgent
+          icon="alert-circle-outline"
+          title={`This goes ${money(overCents)} over ${ceilingName(year)} for ${taxYear}`}
+          body="You can still save it. Going over can mean extra tax."
+        />
+      )}
+      <DateField label="Date" today={today} {...form.field('date')} />
+      <SegmentField
+        label="Counts for tax year"
+        hint="Money put in by April 15 can count for the year before."
+        options={yearOptions(years)}
+        {...form.field('taxYear')}
+        value={taxYear}
+      />
+      <NoAdviceNotice />
+      {entry && (
+        <Button
+          small
+          kind="danger"
+          icon="trash-outline"
+          label="Delete contribution"
+          onPress={() => void remove()}
+        />
+      )}
+    </FormScreen>
+  );
+}

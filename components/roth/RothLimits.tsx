@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ListCard, ListRow } from '@/components/ui/List';
+import { Footnote } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { formatMoneyShort } from '@/core/money/formatMoney';
+import type { RothYear } from '@/core/roth/rothYear';
+import { useMoney } from '@/src/store/profile';
+
+export function RothLimits({ year }: { year: RothYear }): ReactElement {
+  const money = useMoney();
+  const { taxYear, limitCents, grossCents } = year;
+  const editGross = (): void => router.push({ pathname: '/roth-income', params: { taxYear } });
+  return (
+    <Section title="The lower one counts">
+      <ListCard>
+        <ListRow
+          testID="roth-limit"
+          icon="business-outline"
+          title="Yearly limit"
+          caption="Set by the IRS, under age 50"
+          value={limitCents === null ? 'Not set' : formatMoneyShort(limitCents)}
+        />
+        <ListRow
+          testID="roth-earned"
+          icon="briefcase-outline"
+          title="Earned income"
+          caption={grossCents === null ? 'Paychecks and side gigs' : 'Before tax, as you entered it'}
+          value={money(year.earnedCents, formatMoneyShort)}
+        />
+        <ListRow
+          icon="create-outline"
+          title={grossCents === null ? 'Enter pay before tax' : 'Change pay before tax'}
+          onPress={editGross}
+        />
+      </ListCard>
+      {grossCents === null && (
+        <Footnote>
+          You log take-home pay. Pay before tax is what counts, so your real room is likely bigger.
+        </Footnote>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,30 @@
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import { type AnnualLimit, annualLimitsSchema, PUBLISHED_LIMITS } from '@/core/roth/limits';
+import { useOnline } from '@/src/api/useOnline';
+import { deviceStorage } from '@/src/platform/deviceStorage';
+import { parseStored } from '@/src/sync/storage';
+
+const STORAGE_KEY = 'annual-limits';
+
+const useLastHeard = create<AnnualLimit[] | null>(() => null);
+
+async function recall(): Promise<void> {
+  const [stored] = await deviceStorage.entries(STORAGE_KEY);
+  const limits = annualLimitsSchema.safeParse(parseStored(stored?.[1])).data?.limits ?? null;
+  useLastHeard.setState((heard) => heard ?? limits, true);
+}
+
+/** The server's limits. Offline, the last ones heard, or else those that the app shipped with. */
+export function useAnnualLimits(): AnnualLimit[] {
+  const { data } = useOnline<{ limits: AnnualLimit[] }>('/api/roth/limits');
+
+  // Storage that fails loses only the offline copy.
+  useEffect(() => {
+    if (!data) return void recall().catch(() => {});
+    useLastHeard.setState(data.limits, true);
+    deviceStorage.set(STORAGE_KEY, JSON.stringify(data)).catch(() => {});
+  }, [data]);
+
+  return useLastHeard() ?? PUBLISHED_LIMITS;
+}
