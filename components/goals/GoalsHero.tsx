@@ -35,7 +35,7 @@ export function GoalsHero(): ReactElement {
             small
             kind="secondary"
             label="Open Goals bucket"
-            onPress={() => router.push({ pathname: '/bucket', params: { bucket: 'goals' } })}
+            onPress={() => router.push('/bucket/goals')}
           />
         </Notice>
       )}
