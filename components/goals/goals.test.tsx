@@ -1,0 +1,39 @@
+import { goalBudget } from '@/core/goals/testing/goalBudget';
+import { press, renderApp, screen, type } from '@/src/testing/renderApp';
+
+test('a bad target gets a message and keeps the name, then the goal is listed', async () => {
+  await renderApp({ url: '/goals' });
+  await press('New goal');
+  await type('Name', 'Bike');
+  await type('Target', '12.345');
+  await press('submit');
+  expect(screen.getByText('Use at most two digits after the decimal point.')).toBeTruthy();
+  await type('Target', '$300');
+  await press('submit');
+  expect(await screen.findByLabelText('Bike, $0 of $300, No target date')).toBeTruthy();
+});
+
+test('money is taken back, and a deleted entry comes back with Undo', async () => {
+  const budget = goalBudget();
+  const id = budget.addGoal(100_000);
+  budget.contribute(id, 5_000);
+  await renderApp({ url: `/goal?id=${id}`, budget });
+  await press('Take back');
+  await type('amount', '20');
+  await press('submit');
+  expect(await screen.findByTestId('goal-saved')).toHaveTextContent('$30.00');
+  await press(/^Taken back/);
+  await press('Delete entry');
+  expect(await screen.findByTestId('goal-saved')).toHaveTextContent('$50.00');
+  await press('Undo');
+  expect(screen.getByTestId('goal-saved')).toHaveTextContent('$30.00');
+});
+
+test('Projections charts the chosen bucket and says its figures', async () => {
+  const budget = goalBudget({ today: '2027-11-01' });
+  budget.earn(50_000);
+  await renderApp({ url: '/projections', budget });
+  expect(await screen.findByLabelText('Save: $100.00 today, projected $200.00 by Dec 31')).toBeTruthy();
+  await press('Invest');
+  expect(screen.getByLabelText('Invest: $75.00 today, projected $150.00 by Dec 31')).toBeTruthy();
+});

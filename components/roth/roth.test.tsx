@@ -1,0 +1,17 @@
+import { testBudget } from '@/core/testing/testBudget';
+import { press, renderApp, screen, type } from '@/src/testing/renderApp';
+
+test('a contribution can go to last year', async () => {
+  await renderApp({ url: '/roth' });
+  await press('2026');
+  await press('Add contribution');
+  await type('amount', '75');
+  await press('Save anyway');
+  expect(await screen.findByText('Saved for 2026')).toBeTruthy();
+  expect(screen.getByLabelText('Today, $75.00')).toBeTruthy();
+});
+
+test('a year with no limit says so', async () => {
+  await renderApp({ url: '/roth', budget: testBudget({ today: '2040-06-01' }) });
+  expect(await screen.findByText('No limit for 2040 yet')).toBeTruthy();
+});
