@@ -46,7 +46,7 @@ export function ExpenseForm({
   const { values, changed } = form;
   const date = values.date ?? today;
   const category = values.category ?? rememberedCategory(ledger, values.merchant) ?? 'other';
-  const suggestions = expense && !changed.merchant ? [] : suggestMerchants(ledger, values.merchant, 3);
+  const suggestions = expense && !changed.merchant ? [] : suggestMerchants(ledger, values.merchant, 2);
 
   const typed = parseAmount(values.amountCents);
   const left =

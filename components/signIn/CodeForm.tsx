@@ -42,7 +42,6 @@ export function CodeForm({ email, isLocal, onBack }: CodeFormProps): ReactElemen
         label="Code"
         large
         autoFocus
-        placeholder="123 456"
         inputMode="numeric"
         autoComplete="one-time-code"
         onSubmitEditing={verify}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { SplitBar } from '@/components/buckets/SplitBar';
+import { ChipField, optionsOf } from '@/components/ui/Chips';
 import type { IconName } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { OptionCard } from '@/components/ui/OptionCard';
@@ -43,27 +44,31 @@ export function SplitPicker({
   value: SplitDraft;
   onChange: (draft: SplitDraft) => void;
 }): ReactElement {
-  const isCustom = value.personality === 'custom';
-  return (
-    <Column>
-      <Column gap="sm" role="radiogroup" aria-label="Money personality">
-        {PERSONALITIES.map((personality) => (
-          <OptionCard
-            key={personality}
-            {...LOOKS[personality]}
-            title={PERSONALITY_NAMES[personality]}
-            chosen={personality === value.personality}
-            onPress={() =>
-              onChange(
-                personality === 'custom' ? { ...value, personality } : draftOf(PRESET_SPLITS[personality]),
-              )
-            }
-          >
-            {personality !== 'custom' && !isCustom && <SplitBar split={PRESET_SPLITS[personality]} />}
-          </OptionCard>
-        ))}
+  const choose = (personality: Personality): void =>
+    onChange(personality === 'custom' ? { ...value, personality } : draftOf(PRESET_SPLITS[personality]));
+
+  // The cards shrink to chips, so that all four fields fit on the screen.
+  if (value.personality === 'custom') {
+    return (
+      <Column gap="card">
+        <ChipField label="Money personality" hideLabel options={optionsOf(PERSONALITIES, PERSONALITY_NAMES)} value="custom" onChange={choose} />
+        <PercentFields value={value} onChange={onChange} />
       </Column>
-      {isCustom && <PercentFields value={value} onChange={onChange} />}
+    );
+  }
+  return (
+    <Column gap="sm" role="radiogroup" aria-label="Money personality">
+      {PERSONALITIES.map((personality) => (
+        <OptionCard
+          key={personality}
+          {...LOOKS[personality]}
+          title={PERSONALITY_NAMES[personality]}
+          chosen={personality === value.personality}
+          onPress={() => choose(personality)}
+        >
+          {personality !== 'custom' && <SplitBar split={PRESET_SPLITS[personality]} />}
+        </OptionCard>
+      ))}
     </Column>
   );
 }
