@@ -42,7 +42,12 @@ test('check 3: 333.33 at Saver sums exactly, with the leftover in Save', async (
   await expectBuckets(page, ['$99.99', '$133.36', '$49.99', '$49.99']);
 });
 
-test('check 12: an expense added offline reaches a second device', async ({ page, context, server, newDevice }) => {
+test('check 12: an expense added offline reaches a second device', async ({
+  page,
+  context,
+  server,
+  newDevice,
+}) => {
   const email = await signUp(page, server);
   await context.setOffline(true);
   await logPaycheck(page, '500');
@@ -80,7 +85,10 @@ test('a double tap saves once', async ({ page, server }) => {
   await expectSafeToSpend(page, 'over by $5.00');
 });
 
-test('edits, deletes and undoes from Activity, and asks before dropping an edit', async ({ page, server }) => {
+test('edits, deletes and undoes from Activity, and asks before dropping an edit', async ({
+  page,
+  server,
+}) => {
   await signUp(page, server);
   await logPaycheck(page, '500');
   await addExpense(page, '20', 'Thrift Barn');

@@ -3,7 +3,8 @@ import { syncNow } from '@/src/store/budget';
 import { act, fireEvent, press, renderApp, screen, type, waitFor } from '@/src/testing/renderApp';
 import { Failure } from '@/src/testing/standInServer';
 
-const expectSafe = (text) => waitFor(() => expect(screen.getByTestId('safe-to-spend')).toHaveTextContent(text));
+const expectSafe = (text) =>
+  waitFor(() => expect(screen.getByTestId('safe-to-spend')).toHaveTextContent(text));
 
 function paid() {
   const budget = testBudget();
@@ -103,7 +104,9 @@ it("shows the server's refusal beside its field, with the input kept", async () 
   const server = await renderApp({ budget: paid(), url: '/add-expense' });
   const accept = server.run;
   server.run = (command) =>
-    command.args.merchant === 'Shoes' ? { id: command.id, refusal: { field: 'merchant', message: 'Not that one.' } } : accept(command);
+    command.args.merchant === 'Shoes'
+      ? { id: command.id, refusal: { field: 'merchant', message: 'Not that one.' } }
+      : accept(command);
   await type('amount', '20');
   await type('merchant', 'Shoes');
   await press('submit');

@@ -51,7 +51,13 @@ export function SplitPicker({
   if (value.personality === 'custom') {
     return (
       <Column gap="card">
-        <ChipField label="Money personality" hideLabel options={optionsOf(PERSONALITIES, PERSONALITY_NAMES)} value="custom" onChange={choose} />
+        <ChipField
+          label="Money personality"
+          hideLabel
+          options={optionsOf(PERSONALITIES, PERSONALITY_NAMES)}
+          value="custom"
+          onChange={choose}
+        />
         <PercentFields value={value} onChange={onChange} />
       </Column>
     );

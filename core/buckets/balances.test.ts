@@ -32,7 +32,12 @@ it('counts transfers and starting balances in buckets, but not as income', () =>
   budget.earn(50000);
   budget.run('bucket.setStartingBalance', { bucket: 'save', amountCents: 9900 });
   budget.run('bucket.setStartingBalance', { bucket: 'save', amountCents: 30000 });
-  budget.run('transfer.add', { id: budget.newId(), fromBucket: 'save', toBucket: 'spend', amountCents: 2000 });
+  budget.run('transfer.add', {
+    id: budget.newId(),
+    fromBucket: 'save',
+    toBucket: 'spend',
+    amountCents: 2000,
+  });
   budget.spend(500, { bucket: 'goals' });
   expect(budget.balances()).toEqual({ spend: 27000, save: 38000, invest: 7500, goals: 7000 });
   expect(budget.safe().cents).toBe(27000);
@@ -51,7 +56,9 @@ it('keeps the allocations of every income equal to it', () => {
 it('lets no cent leave the buckets unrecorded', () => {
   afterEveryAction((budget, ledger) => {
     const started = sumCents(ledger.all('transfers').filter(({ fromBucket }) => !fromBucket));
-    expect(totalOf(budget.balances())).toBe(sumCents(ledger.all('allocations')) + started - sumCents(ledger.all('transactions')));
+    expect(totalOf(budget.balances())).toBe(
+      sumCents(ledger.all('allocations')) + started - sumCents(ledger.all('transactions')),
+    );
     for (const bucket of BUCKETS) {
       const history = activity(ledger, { bucket, limit: Infinity }).entries;
       expect(sum(history.map(signedCents))).toBe(budget.balances()[bucket]);
@@ -71,7 +78,9 @@ it('shows all of Spend: it is safe to spend, or waiting for an answer', () => {
 it('gives the same figures kept running as worked out afresh in another order', () => {
   afterEveryAction((budget, ledger) => {
     const tables = ['splitSettings', 'incomes', 'allocations', 'transactions', 'transfers'];
-    const fresh = ledgerOf(tables.flatMap((table) => ledger.all(table).map((row) => ({ table, row, deleted: false }))).reverse());
+    const fresh = ledgerOf(
+      tables.flatMap((table) => ledger.all(table).map((row) => ({ table, row, deleted: false }))).reverse(),
+    );
     expect(balances(fresh)).toEqual(budget.balances());
     expect(safeToSpend(fresh, budget.today)).toEqual(budget.safe());
   });

@@ -6,13 +6,23 @@ import { totalOf } from './buckets';
 import { formatSplit, parsePercent, personalityOf, PRESET_SPLITS, splitAmount, splitProblem } from './split';
 
 it('has the four personalities', () => {
-  expect(Object.values(PRESET_SPLITS).map(formatSplit)).toEqual(['60/15/10/15', '30/40/15/15', '50/20/15/15', '35/15/10/40']);
+  expect(Object.values(PRESET_SPLITS).map(formatSplit)).toEqual([
+    '60/15/10/15',
+    '30/40/15/15',
+    '50/20/15/15',
+    '35/15/10/40',
+  ]);
   expect(personalityOf({ spend: 30, save: 40, invest: 15, goals: 15 })).toBe('saver');
   expect(personalityOf({ spend: 40, save: 30, invest: 15, goals: 15 })).toBe('custom');
 });
 
 it('gives the leftover cents of 333.33 at Saver to Save', () => {
-  expect(splitAmount(33333, PRESET_SPLITS.saver)).toEqual({ spend: 9999, save: 13336, invest: 4999, goals: 4999 });
+  expect(splitAmount(33333, PRESET_SPLITS.saver)).toEqual({
+    spend: 9999,
+    save: 13336,
+    invest: 4999,
+    goals: 4999,
+  });
 });
 
 it('always sums to the income, and rounds every bucket but Save down', () => {
@@ -33,5 +43,6 @@ it('names what is wrong with a split', () => {
   expect(withSpend(' 50 % ')).toBeNull();
   expect(withSpend('45')).toBe('Your split must total 100. Add 5 more.');
   expect(withSpend('60')).toBe('Your split must total 100. Take away 10.');
-  for (const typed of ['50.5', '-5', '101', 'half']) expect(withSpend(typed)).toBe('Use whole numbers from 0 to 100.');
+  for (const typed of ['50.5', '-5', '101', 'half'])
+    expect(withSpend(typed)).toBe('Use whole numbers from 0 to 100.');
 });

@@ -21,7 +21,10 @@ it.each([
   [{ split: { spend: 45, save: 20, invest: 15, goals: 15 } }, 'split', /must total 100/],
 ])('refuses %j beside its field', (fields, field, message) => {
   const budget = testBudget();
-  expect(budget.attempt('income.log', paycheck(budget, fields))).toEqual({ field, message: expect.stringMatching(message) });
+  expect(budget.attempt('income.log', paycheck(budget, fields))).toEqual({
+    field,
+    message: expect.stringMatching(message),
+  });
   expect(budget.ledger.all('incomes')).toEqual([]);
 });
 
@@ -45,7 +48,9 @@ it('keeps its own percentages and checks through a new split and an edit', () =>
   budget.run('split.set', { split: PRESET_SPLITS.saver });
   budget.run('income.edit', { id, amountCents: 60000 });
   expect(budget.balances()).toEqual({ spend: 30000, save: 12000, invest: 9000, goals: 9000 });
-  expect(budget.ledger.all('allocations').filter(({ moved }) => moved)).toMatchObject([{ bucket: 'save', amountCents: 12000 }]);
+  expect(budget.ledger.all('allocations').filter(({ moved }) => moved)).toMatchObject([
+    { bucket: 'save', amountCents: 12000 },
+  ]);
 });
 
 it('returns a refund whole to one bucket, and splits it again when it stops being a refund', () => {

@@ -71,7 +71,8 @@ describe('parseAmount', () => {
     fc.assert(
       fc.property(fc.oneof(nearMoney, fc.string({ unit: 'binary' })), (typed) => {
         const parsed = parseAmount(typed);
-        if (parsed.ok) expect(Number.isInteger(parsed.cents) && parsed.cents > 0 && parsed.cents <= MAX_CENTS).toBe(true);
+        if (parsed.ok)
+          expect(Number.isInteger(parsed.cents) && parsed.cents > 0 && parsed.cents <= MAX_CENTS).toBe(true);
         else expect(Object.values(AMOUNT_MESSAGES)).toContain(parsed.message);
       }),
       { numRuns: 5000 },

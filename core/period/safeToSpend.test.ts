@@ -10,7 +10,12 @@ describe('the pay period', () => {
     const budget = testBudget();
     budget.earn(50000);
     expect(budget.balances()).toEqual({ spend: 25000, save: 10000, invest: 7500, goals: 7500 });
-    expect(budget.safe()).toMatchObject({ cents: 25000, nextPayday: '2027-01-22', daysToPayday: 14, perDayCents: 1785 });
+    expect(budget.safe()).toMatchObject({
+      cents: 25000,
+      nextPayday: '2027-01-22',
+      daysToPayday: 14,
+      perDayCents: 1785,
+    });
   });
 
   it('goes negative when over, with no per-day amount', () => {
@@ -26,7 +31,11 @@ describe('the pay period', () => {
     budget.earn(10000);
     budget.today = '2027-01-12';
     budget.earn(4000, { kind: 'gift' });
-    expect(budget.safe()).toMatchObject({ cents: 32000, nextPayday: '2027-01-22', period: { start: '2027-01-08' } });
+    expect(budget.safe()).toMatchObject({
+      cents: 32000,
+      nextPayday: '2027-01-22',
+      period: { start: '2027-01-08' },
+    });
   });
 
   it('starts at the first entry before any paycheck', () => {
@@ -64,7 +73,11 @@ describe('bills', () => {
     addBill(budget, 22);
     addBill(budget, 24, 1000);
     budget.today = '2027-01-22';
-    expect(budget.safe()).toMatchObject({ cents: 25000, daysToPayday: 0, paydayBills: [{ dueOn: '2027-01-22' }] });
+    expect(budget.safe()).toMatchObject({
+      cents: 25000,
+      daysToPayday: 0,
+      paydayBills: [{ dueOn: '2027-01-22' }],
+    });
     budget.today = '2027-01-23';
     expect(budget.safe()).toMatchObject({ cents: 21000, daysToPayday: -1, paydayBills: [] });
     budget.today = '2027-01-24';
@@ -89,7 +102,10 @@ describe('what was left at payday', () => {
     budget.today = '2027-01-22';
     expect(carryPreview(budget.ledger, budget.today).cents).toBe(25000 - spentCents);
     budget.earn(50000);
-    return { budget, answer: (choice) => budget.run('period.answerCarry', { periodStart: '2027-01-22', ...choice }) };
+    return {
+      budget,
+      answer: (choice) => budget.run('period.answerCarry', { periodStart: '2027-01-22', ...choice }),
+    };
   }
 
   it.each([

@@ -11,7 +11,21 @@ const bucket = fc.constantFrom(...BUCKETS);
 
 /** One everyday action. `play` it on a test budget. */
 export const anyAction = fc.record({
-  kind: fc.constantFrom('paycheck', 'paycheck', 'gift', 'refund', 'expense', 'expense', 'transfer', 'start', 'answer', 'edit', 'delete', 'restore', 'wait'),
+  kind: fc.constantFrom(
+    'paycheck',
+    'paycheck',
+    'gift',
+    'refund',
+    'expense',
+    'expense',
+    'transfer',
+    'start',
+    'answer',
+    'edit',
+    'delete',
+    'restore',
+    'wait',
+  ),
   amountCents: fc.integer({ min: 1, max: 90_000 }),
   daysAgo: fc.nat(40),
   pick: fc.nat(),
@@ -30,9 +44,17 @@ export function play(budget, action) {
 
   if (kind === 'wait') budget.today = addDays(budget.today, daysAgo);
   else if (kind === 'expense') budget.spend(amountCents, { date, bucket: pick % 2 ? 'spend' : bucket });
-  else if (kind === 'transfer') budget.attempt('transfer.add', { id: budget.newId(), fromBucket: bucket, toBucket: other, amountCents });
+  else if (kind === 'transfer')
+    budget.attempt('transfer.add', { id: budget.newId(), fromBucket: bucket, toBucket: other, amountCents });
   else if (kind === 'start') budget.run('bucket.setStartingBalance', { bucket, amountCents });
-  else if (kind === 'answer') budget.attempt('period.answerCarry', { periodStart: budget.safe().period.start, leftoverChoice, overspendChoice });
-  else if (['paycheck', 'gift', 'refund'].includes(kind)) budget.earn(amountCents, { kind, date, split, returnedTo: bucket, leftoverChoice, overspendChoice });
-  else if (entry) budget.attempt(`${entry.name.split('.')[0]}.${kind}`, { id: entry.args.id, amountCents, date });
+  else if (kind === 'answer')
+    budget.attempt('period.answerCarry', {
+      periodStart: budget.safe().period.start,
+      leftoverChoice,
+      overspendChoice,
+    });
+  else if (['paycheck', 'gift', 'refund'].includes(kind))
+    budget.earn(amountCents, { kind, date, split, returnedTo: bucket, leftoverChoice, overspendChoice });
+  else if (entry)
+    budget.attempt(`${entry.name.split('.')[0]}.${kind}`, { id: entry.args.id, amountCents, date });
 }

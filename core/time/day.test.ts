@@ -25,6 +25,8 @@ it('clamps to a shorter month', () => {
 });
 
 it('labels near days in words, and other years with the year', () => {
-  const labels = ['2027-01-08', '2027-01-07', '2027-01-04', '2026-12-31'].map((day) => friendlyDate(day, '2027-01-08'));
+  const labels = ['2027-01-08', '2027-01-07', '2027-01-04', '2026-12-31'].map((day) =>
+    friendlyDate(day, '2027-01-08'),
+  );
   expect(labels).toEqual(['Today', 'Yesterday', 'Mon, Jan 4', 'Thu, Dec 31, 2026']);
 });

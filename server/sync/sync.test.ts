@@ -10,7 +10,8 @@ let server;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 
-const sync = async (user, commands = [], cursor = 0) => (await user.post('/sync', { cursor, commands })).json();
+const sync = async (user, commands = [], cursor = 0) =>
+  (await user.post('/sync', { cursor, commands })).json();
 const safeIn = ({ changes }) => safeToSpend(ledgerOf(changes), '2027-01-08').cents;
 const rowsOf = (ledger, table) => [...ledger.all(table)].sort((a, b) => a.id.localeCompare(b.id));
 
@@ -39,7 +40,11 @@ it('gives a repeated command its first outcome and no second effect', async () =
   const user = await server.signIn();
   const { cursor } = await sync(user, [...budget.history, firstEdit]);
 
-  expect(await sync(user, [firstEdit], cursor)).toMatchObject({ outcomes: [{ id: firstEdit.id, refusal: null }], changes: [], cursor });
+  expect(await sync(user, [firstEdit], cursor)).toMatchObject({
+    outcomes: [{ id: firstEdit.id, refusal: null }],
+    changes: [],
+    cursor,
+  });
   expect(safeIn(await sync(user))).toBe(22000);
 });
 
@@ -73,7 +78,9 @@ it('sends a delete as a tombstone, and only what changed', async () => {
   const { cursor } = await sync(user, budget.history);
   budget.run('expense.delete', { id: expenseId });
   await sync(user, budget.history.slice(-1));
-  expect((await sync(user, [], cursor)).changes).toMatchObject([{ table: 'transactions', row: { id: expenseId }, deleted: true }]);
+  expect((await sync(user, [], cursor)).changes).toMatchObject([
+    { table: 'transactions', row: { id: expenseId }, deleted: true },
+  ]);
 });
 
 it("cannot reach another user's row by its id", async () => {
