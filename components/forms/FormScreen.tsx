@@ -6,7 +6,7 @@ import { Problem } from '@/components/ui/Field';
 import { Screen, type ScreenProps } from '@/components/ui/Screen';
 import type { Form } from './useForm';
 
-type FormStatus = Pick<Form<object>, 'dirty' | 'busy' | 'problem' | 'isSaving'>;
+type FormStatus = Pick<Form<object>, 'dirty' | 'busy' | 'problem' | 'isSubmitted'>;
 
 interface SubmitProps {
   form: FormStatus;
@@ -43,14 +43,14 @@ export function FormScreen({
   ...screen
 }: SubmitProps & Omit<ScreenProps, 'footer'>): ReactElement {
   const navigation = useNavigation();
-  const { dirty, isSaving } = form;
+  const { dirty, isSubmitted } = form;
 
   useEffect(() => {
     // iOS finishes a back swipe before it can be questioned.
     navigation.setOptions({ gestureEnabled: !dirty });
     if (!dirty) return;
     return navigation.addListener('beforeRemove', (event) => {
-      if (isSaving() || event.data.action.type !== 'GO_BACK') return;
+      if (isSubmitted() || event.data.action.type !== 'GO_BACK') return;
       event.preventDefault();
       void confirm({
         title: 'Leave without saving?',
@@ -60,7 +60,7 @@ export function FormScreen({
         danger: true,
       }).then((leave) => leave && navigation.dispatch(event.data.action));
     });
-  }, [navigation, dirty, isSaving]);
+  }, [navigation, dirty, isSubmitted]);
 
   return (
     <Screen

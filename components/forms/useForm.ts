@@ -19,7 +19,8 @@ export interface Form<Values> {
   problem: string | undefined;
   /** Wraps the save: a second tap is ignored while it runs, and a `Refused` is shown with all input kept. */
   submit(save: (values: Values) => Promise<unknown>): () => Promise<void>;
-  isSaving(): boolean;
+  /** True from the start of a save until it fails or the user types again. */
+  isSubmitted(): boolean;
 }
 
 export function useForm<Values extends object>(
@@ -31,9 +32,11 @@ export function useForm<Values extends object>(
   const [refusal, setRefusal] = useState(refused);
   const [busy, setBusy] = useState(false);
   const saving = useRef(false);
+  const submitted = useRef(false);
 
   const set = (changes: Partial<Values>): void => {
     setValues((current) => ({ ...current, ...changes }));
+    submitted.current = false;
     setRefusal(null);
   };
   const changed = Object.entries(values).filter(([name, value]) => value !== initial[name as keyof Values]);
@@ -53,10 +56,12 @@ export function useForm<Values extends object>(
     submit: (save) => async () => {
       if (saving.current) return;
       saving.current = true;
+      submitted.current = true;
       setBusy(true);
       setRefusal(null);
       await (async () => save(values))()
         .catch((error: unknown) => {
+          submitted.current = false;
           if (!(error instanceof Refused)) throw error;
           setRefusal(error.refusal);
         })
@@ -65,7 +70,7 @@ export function useForm<Values extends object>(
           setBusy(false);
         });
     },
-    isSaving: () => saving.current,
+    isSubmitted: () => submitted.current,
   };
 }
 

@@ -125,8 +125,11 @@ it('returns to Welcome on a 401, and sends the outbox after the next sign-in', a
   const sync = server.routes['POST /sync'];
   await type('amount', '20');
   await type('merchant', 'Shoes');
-  server.routes['POST /sync'] = () => new Failure(401, { message: 'Sign in to keep going.' });
+  server.online = false;
   await press('submit');
+  server.online = true;
+  server.routes['POST /sync'] = () => new Failure(401, { message: 'Sign in to keep going.' });
+  await act(syncNow);
   expect(await screen.findByText('Please sign in again')).toBeOnTheScreen();
 
   server.routes['POST /sync'] = sync;

@@ -5,6 +5,7 @@ import { deviceStorage } from '@/src/platform/deviceStorage';
 import { secrets } from '@/src/platform/secrets';
 import { useBudget } from '@/src/store/budget';
 import { leave, useSession } from '@/src/store/session';
+import { refreshToday } from '@/src/store/today';
 import { removeAll } from '@/src/sync/storage';
 import { dateOf } from '@/core/time/day';
 import { standInServer } from './standInServer';
@@ -32,7 +33,9 @@ export async function renderApp({ url = '/', budget = testBudget(), prepare = (s
   prepare(server);
 
   renderRouter('app', { initialUrl: url });
+  // renderRouter restarts the fake clock.
   jest.setSystemTime(now);
+  act(refreshToday);
   await waitFor(() => expect(budget ? useBudget.getState().ready : useSession.getState().loaded).toBe(true));
   return server;
 }
