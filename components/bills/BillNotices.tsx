@@ -1,3 +1,41 @@
-export function BillNotices(): null {
-  return null;
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { dueLabel } from '@/core/bills/labels';
+import { unpaidBillsThrough } from '@/core/bills/unpaid';
+import { useLedger } from '@/src/store/budget';
+import { useMoney } from '@/src/store/profile';
+import { useToday } from '@/src/store/today';
+import { settleBill } from './billActions';
+
+/** The oldest bill that is overdue or due today. The others wait their turn, to keep Home short. */
+export function BillNotices(): ReactElement | null {
+  const today = useToday();
+  const money = useMoney();
+  const [due, ...others] = unpaidBillsThrough(useLedger(), today);
+  if (!due) return null;
+  const { bill, dueOn } = due;
+  return (
+    <Notice
+      testID="bill-notice"
+      icon="receipt-outline"
+      title={`${bill.name}, ${money(due.amountCents)}`}
+      body={`${dueLabel(dueOn, today)}.`}
+      urgent={dueOn < today}
+    >
+      <Button
+        small
+        text="Mark paid"
+        label={`Mark paid: ${bill.name}`}
+        onPress={() => void settleBill('pay', bill, dueOn)}
+      />
+      <Button
+        small
+        kind="secondary"
+        label={others.length > 0 ? `See ${others.length} more` : 'See bills'}
+        onPress={() => router.push('/bills')}
+      />
+    </Notice>
+  );
 }

@@ -1,3 +1,32 @@
-export function SplitAction(props: { transactionId: string }): null {
-  return null;
+import { lazy, type ReactElement, Suspense, useState } from 'react';
+import { IconButton } from '@/components/ui/Button';
+import type { Id } from '@/core/ids';
+import { sharesOfCharge } from '@/core/tabs/items';
+import { useBudget } from '@/src/store/budget';
+
+const ChargeSheet = lazy(() => import('./ChargeSheet'));
+
+export function SplitAction({ transactionId }: { transactionId: Id }): ReactElement | null {
+  const charge = useBudget(({ ledger }) => ledger.get('transactions', transactionId));
+  const isSplit = useBudget(({ ledger }) => sharesOfCharge(ledger, transactionId).length > 0);
+  // Held by id, because a list can hand this row to another charge while the sheet is open.
+  const [openId, setOpenId] = useState<Id | null>(null);
+  const opened = useBudget(({ ledger }) => (openId ? ledger.get('transactions', openId) : undefined));
+  if (!charge) return null;
+
+  return (
+    <>
+      <IconButton
+        icon={isSplit ? 'people' : 'git-branch-outline'}
+        tone={isSplit ? 'accent' : 'muted'}
+        label={`Split ${charge.merchant}${isSplit ? ', already split' : ''}`}
+        onPress={() => setOpenId(transactionId)}
+      />
+      {opened && (
+        <Suspense>
+          <ChargeSheet charge={opened} onClose={() => setOpenId(null)} />
+        </Suspense>
+      )}
+    </>
+  );
 }

@@ -62,7 +62,7 @@ export function nextUnpaidOn(ledger: Ledger, bill: Bill): Day | undefined {
   return dueDates(bill, settledMonths(ledger).get(bill.id)).next().value;
 }
 
-export const soonestFirst = (a: BillDue, b: BillDue): number =>
+const soonestFirst = (a: BillDue, b: BillDue): number =>
   compareText(a.dueOn, b.dueOn) || compareText(a.bill.id, b.bill.id);
 
 /** Every due date up to and including `lastDay` that is neither paid nor skipped, soonest first. */

@@ -10,12 +10,21 @@ import type { Person, Repayment, TabItem } from './records';
 const STATES = ['owes', 'overpaid', 'empty', 'settled'] as const;
 export type TabState = (typeof STATES)[number];
 
+export const TAB_STATE_NAMES: Record<TabState, string> = {
+  owes: 'Owes you',
+  overpaid: 'You owe',
+  empty: 'Nothing on the tab yet',
+  settled: 'Settled',
+};
+
 export interface Tab {
   person: Person;
   itemsCents: Cents;
   repaidCents: Cents;
   /** Items less repayments: negative when the user owes. */
   netCents: Cents;
+  /** What is owed, whichever way. */
+  openCents: Cents;
   state: TabState;
 }
 
@@ -33,7 +42,7 @@ export function tabOf(ledger: Ledger, person: Person): Tab {
   const repaidCents = repaidTotals(ledger).get(person.id) ?? 0;
   const netCents = itemsCents - repaidCents;
   const state = netCents > 0 ? 'owes' : netCents < 0 ? 'overpaid' : itemsCents > 0 ? 'settled' : 'empty';
-  return { person, itemsCents, repaidCents, netCents, state };
+  return { person, itemsCents, repaidCents, netCents, openCents: Math.abs(netCents), state };
 }
 
 export const peopleByName = derive(['people'], (ledger): Person[] =>
@@ -41,6 +50,10 @@ export const peopleByName = derive(['people'], (ledger): Person[] =>
     (a, b) => compareText(foldText(a.name), foldText(b.name)) || compareText(a.id, b.id),
   ),
 );
+
+export function personNamed(ledger: Ledger, name: string): Person | undefined {
+  return peopleByName(ledger).find((person) => foldText(person.name) === foldText(name));
+}
 
 const TAB_TABLES = ['people', 'tabItems', 'repayments'] as const;
 
@@ -101,11 +114,11 @@ export const settledTabs = derive(TAB_TABLES, (ledger): SettledTab[] =>
     .sort((a, b) => compareText(a.settledOn, b.settledOn)),
 );
 
-/** The bucket behind this person's latest split charge, or Spend when none is on record. */
-export function bucketThatPaid(ledger: Ledger, personId: Id): Bucket {
+/** The bucket behind this person's latest split charge, if there is one. */
+export function bucketThatPaid(ledger: Ledger, personId: Id): Bucket | undefined {
   for (const entry of tabHistory(ledger, personId)) {
     const charge = !isRepayment(entry) && entry.sourceTxnId && ledger.get('transactions', entry.sourceTxnId);
     if (charge) return charge.bucket;
   }
-  return 'spend';
+  return undefined;
 }

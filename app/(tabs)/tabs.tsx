@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { ActionRow } from '@/components/tabs/ActionRow';
+import { RoommateBillList } from '@/components/tabs/RoommateBillList';
+import { SplitSheet } from '@/components/tabs/SplitSheet';
+import { TabRow } from '@/components/tabs/TabRow';
+import { RoundAction } from '@/components/ui/Button';
+import { HeroCard } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { LongList } from '@/components/ui/LongList';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { allTabs, tabTotals } from '@/core/tabs/tabs';
+import { countOf } from '@/core/text/countOf';
+import { useLedger } from '@/src/store/budget';
+import { useMoney } from '@/src/store/profile';
+
+export default function TabsScreen(): ReactElement {
+  const ledger = useLedger();
+  const money = useMoney();
+  const [splitting, setSplitting] = useState(false);
+  const tabs = allTabs(ledger);
+  const { owedCents, debtorCount, overpaidCents } = tabTotals(ledger);
+  const who =
+    debtorCount > 0 ? `From ${countOf(debtorCount, 'person', 'people')}` : 'Nobody owes you right now';
+
+  return (
+    <Screen tab title="Tabs">
+      <HeroCard
+        overline="Owed to you"
+        figure={money(owedCents)}
+        caption={overpaidCents > 0 ? `${who}. You owe ${money(overpaidCents)}.` : who}
+      />
+      <ActionRow>
+        <RoundAction
+          icon="person-add-outline"
+          label="Add person"
+          onPress={() => router.push('/person-form')}
+        />
+        <RoundAction icon="git-branch-outline" label="Split expense" onPress={() => setSplitting(true)} />
+        <RoundAction
+          icon="home-outline"
+          label="Roommate bill"
+          onPress={() => router.push('/roommate-bill')}
+        />
+      </ActionRow>
+      {tabs.length > 0 ? (
+        <Section title="People">
+          <LongList items={tabs} row={(tab) => <TabRow key={tab.person.id} tab={tab} />} />
+        </Section>
+      ) : (
+        <EmptyState
+          icon="people-outline"
+          title="Covered for a friend?"
+          body="Add a person or split an expense, and Tabs remembers who owes you what."
+        />
+      )}
+      <RoommateBillList />
+      {splitting && <SplitSheet onClose={() => setSplitting(false)} />}
+    </Screen>
+  );
+}

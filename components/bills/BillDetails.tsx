@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { act } from '@/components/forms/act';
+import { Button, IconButton } from '@/components/ui/Button';
+import { HeroCard } from '@/components/ui/Card';
+import { Column, layout, Row } from '@/components/ui/Layout';
+import { LongList } from '@/components/ui/LongList';
+import { Footnote } from '@/components/ui/Notice';
+import { goBack, Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { showToast } from '@/components/ui/Toast';
+import { standingLabel } from '@/core/bills/labels';
+import type { Bill } from '@/core/bills/records';
+import { paymentHistory, standingOf } from '@/core/bills/standings';
+import { shortDate } from '@/core/time/dayLabels';
+import { monthDayLabel } from '@/core/time/monthDayLabel';
+import { useLedger } from '@/src/store/budget';
+import { useMoney } from '@/src/store/profile';
+import { useToday } from '@/src/store/today';
+import { settleBill } from './billActions';
+import { PaymentRow } from './PaymentRow';
+
+export function BillDetails({ bill }: { bill: Bill }): ReactElement {
+  const ledger = useLedger();
+  const today = useToday();
+  const money = useMoney();
+  const standing = standingOf(ledger, bill, today);
+  const history = paymentHistory(ledger, bill);
+  const { nextDueOn, settledBy } = standing;
+  const { id } = bill;
+
+  async function remove(): Promise<void> {
+    if (!(await act('bill.delete', { id }))) return;
+    goBack();
+    showToast(`${bill.name} deleted`, () => act('bill.restore', { id }));
+  }
+
+  return (
+    <Screen
+      title={bill.name}
+      action={
+        <IconButton
+          icon="create-outline"
+          label="Edit bill"
+          onPress={() => router.push({ pathname: '/bill-form', params: { id } })}
+        />
+      }
+    >
+      <HeroCard
+        overline={bill.recurring ? `Monthly, on ${monthDayLabel(bill.dueDay)}` : 'One-time bill'}
+        figure={money(bill.amountCents)}
+        caption={standingLabel(standing, today)}
+      />
+      {nextDueOn && (
+        <Column>
+          <Row>
+            <Button
+              kind={settledBy ? 'secondary' : 'primary'}
+              label={settledBy ? `Mark ${shortDate(nextDueOn, today)} paid` : 'Mark paid'}
+              style={layout.grow}
+              onPress={() => void settleBill('pay', bill, nextDueOn)}
+            />
+            <Button kind="secondary" label="Skip" onPress={() => void settleBill('skip', bill, nextDueOn)} />
+          </Row>
+          <Footnote>Marking it paid logs an expense from Spend. The app doesn’t pay it for you.</Footnote>
+        </Column>
+      )}
+      {history.length > 0 && (
+        <Section title="History">
+          <LongList items={history} row={(payment) => <PaymentRow key={payment.id} payment={payment} />} />
+        </Section>
+      )}
+      <Button kind="danger" label="Delete bill" onPress={() => void remove()} />
+    </Screen>
+  );
+}

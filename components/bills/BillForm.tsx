@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { readAmount, useForm } from '@/components/forms/useForm';
+import { SegmentField } from '@/components/ui/Chips';
+import { DateField } from '@/components/ui/DateField';
+import { goBack } from '@/components/ui/Screen';
+import { MoneyField, TextField } from '@/components/ui/TextField';
+import type { Bill } from '@/core/bills/records';
+import { formatForInput } from '@/core/money/formatMoney';
+import { parseMonthDay } from '@/core/time/monthDayLabel';
+import { newId } from '@/src/platform/newId';
+import { run } from '@/src/store/budget';
+import { useToday } from '@/src/store/today';
+
+const REPEATS = [
+  { value: true, label: 'Every month' },
+  { value: false, label: 'Just once' },
+];
+
+export function BillForm({ bill }: { bill?: Bill }): ReactElement {
+  const today = useToday();
+  const form = useForm({
+    name: bill?.name ?? '',
+    amountCents: bill ? formatForInput(bill.amountCents) : '',
+    recurring: bill?.recurring ?? true,
+    dueDay: bill ? String(bill.dueDay) : '',
+    dueOn: bill && !bill.recurring ? bill.firstDueOn : today,
+    matchMerchant: bill?.matchMerchant ?? '',
+  });
+
+  const save = form.submit(async ({ amountCents, dueDay, dueOn, ...values }) => {
+    const fields = {
+      ...values,
+      amountCents: readAmount(amountCents),
+      ...(values.recurring ? { dueDay: parseMonthDay(dueDay) } : { dueOn }),
+    };
+    if (!bill) await run('bill.add', { id: newId(), ...fields });
+    else {
+      const newKind = 'recurring' in form.changed ? { dueDay: fields.dueDay, dueOn: fields.dueOn } : {};
+      await run('bill.edit', { id: bill.id, ...newKind, ...onlyChanged(form, fields) });
+    }
+    goBack();
+  });
+
+  return (
+    <FormScreen title={bill ? 'Edit bill' : 'Add a bill'} form={form} submitLabel="Save bill" onSubmit={save}>
+      <MoneyField large label="Amount" testID="amount" autoFocus={!bill} {...form.field('amountCents')} />
+      <TextField label="Name" placeholder="Phone plan" {...form.field('name')} />
+      <SegmentField label="How often" options={REPEATS} {...form.field('recurring')} />
+      {form.values.recurring ? (
+        <TextField
+          label="Day of the month it’s due"
+          inputMode="numeric"
+          hint="From 1 to 28. If it’s due later than that, use 28."
+          {...form.field('dueDay')}
+        />
+      ) : (
+        <DateField label="Due date" range="any" today={today} {...form.field('dueOn')} />
+      )}
+      <TextField
+        label="Name on your bank statement (optional)"
+        autoCorrect={false}
+        hint="With a linked bank, a matching charge checks this bill off for you."
+        {...form.field('matchMerchant')}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { HANDLE_SIGNS } from '@/core/tabs/handles';
+import type { LinkedApp } from '@/core/tabs/records';
+
+export function HandleField({ app, ...field }: TextFieldProps & { app: LinkedApp }): ReactElement {
+  return (
+    <TextField
+      prefix={HANDLE_SIGNS[app]}
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoComplete="off"
+      {...field}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { openURL } from 'expo-linking';
+import { type ReactElement, useState } from 'react';
+import { Submit } from '@/components/forms/FormScreen';
+import { useForm } from '@/components/forms/useForm';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Footnote } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/Toast';
+import { HANDLE_NAMES } from '@/core/tabs/handles';
+import { nudgeFor, ownHandleFor } from '@/core/tabs/nudge';
+import { PAYMENT_APP_NAMES } from '@/core/tabs/records';
+import type { Tab } from '@/core/tabs/tabs';
+import { shareText } from '@/src/platform/share';
+import { run, useBudget, useLedger } from '@/src/store/budget';
+import { HandleField } from './HandleField';
+
+export function NudgeSheet({ tab, onClose }: { tab: Tab; onClose: () => void }): ReactElement {
+  const ledger = useLedger();
+  const { name, paymentApp: app } = tab.person;
+  const ownHandle = app === 'none' ? null : ownHandleFor(ledger, app);
+  const [asking, setAsking] = useState(!ownHandle);
+  const form = useForm({ handle: ownHandle ?? '' });
+  const { message, requestLink } = nudgeFor(ledger, tab);
+
+  const send = form.submit(async ({ handle }) => {
+    if (app !== 'none' && form.dirty) await run('ownHandle.set', { app, handle });
+    const outcome = await shareText(nudgeFor(useBudget.getState().ledger, tab).message);
+    if (outcome === 'dismissed') return;
+    onClose();
+    if (outcome === 'copied') showToast(`Copied. Paste it in a message to ${name}.`);
+  });
+
+  return (
+    <Sheet title={`Nudge ${name}`} onClose={onClose} dirty={form.dirty}>
+      <Card tinted>
+        <Text selectable>{message}</Text>
+      </Card>
+      {app === 'none' ? (
+        <Footnote>{`To add a payment link, edit ${name} and pick the app they pay with.`}</Footnote>
+      ) : asking ? (
+        <HandleField
+          app={app}
+          label={`Your ${HANDLE_NAMES[app]}`}
+          hint="Adds a link that pays you. Leave it empty to send just the text."
+          {...form.field('handle')}
+        />
+      ) : (
+        <Button
+          kind="quiet"
+          small
+          label={`Change your ${HANDLE_NAMES[app]}`}
+          onPress={() => setAsking(true)}
+        />
+      )}
+      <Submit form={form} submitLabel="Share nudge" onSubmit={send} />
+      {requestLink && (
+        <Button
+          kind="secondary"
+          icon="open-outline"
+          label={`Request in ${PAYMENT_APP_NAMES[app]}`}
+          onPress={() => void openURL(requestLink)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { IconButton, RoundAction } from '@/components/ui/Button';
+import { HeroCard } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { LongList } from '@/components/ui/LongList';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import type { Person } from '@/core/tabs/records';
+import { TAB_STATE_NAMES, tabHistory, tabOf } from '@/core/tabs/tabs';
+import { useLedger } from '@/src/store/budget';
+import { useMoney } from '@/src/store/profile';
+import { ActionRow } from './ActionRow';
+import { NudgeSheet } from './NudgeSheet';
+import { TabEntryRow } from './TabEntryRow';
+
+export function PersonTab({ person }: { person: Person }): ReactElement {
+  const ledger = useLedger();
+  const money = useMoney();
+  const [nudging, setNudging] = useState(false);
+  const tab = tabOf(ledger, person);
+  const history = tabHistory(ledger, person.id);
+  const params = { personId: person.id };
+
+  return (
+    <Screen
+      title={person.name}
+      action={
+        <IconButton
+          icon="create-outline"
+          label="Edit person"
+          onPress={() => router.push({ pathname: '/person-form', params: { id: person.id } })}
+        />
+      }
+    >
+      <View testID="net-owed">
+        <HeroCard
+          overline={TAB_STATE_NAMES[tab.state]}
+          figure={money(tab.openCents)}
+          caption={
+            history.length > 0 ? `${money(tab.repaidCents)} of ${money(tab.itemsCents)} paid back` : undefined
+          }
+        />
+      </View>
+      <ActionRow>
+        <RoundAction
+          icon="add"
+          label="Add item"
+          onPress={() => router.push({ pathname: '/tab-item', params })}
+        />
+        <RoundAction
+          icon="cash-outline"
+          label="Log repayment"
+          onPress={() => router.push({ pathname: '/repayment', params })}
+        />
+        <RoundAction
+          icon="paper-plane-outline"
+          label="Nudge"
+          disabled={tab.state !== 'owes'}
+          onPress={() => setNudging(true)}
+        />
+      </ActionRow>
+      {history.length > 0 ? (
+        <Section title="History">
+          <LongList items={history} row={(entry) => <TabEntryRow key={entry.id} entry={entry} />} />
+        </Section>
+      ) : (
+        <EmptyState
+          icon="receipt-outline"
+          title="Start the tab"
+          body={`Add an item when you pay for something for ${person.name}.`}
+        />
+      )}
+      {nudging && <NudgeSheet tab={tab} onClose={() => setNudging(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { useForm } from '@/components/forms/useForm';
+import { Button } from '@/components/ui/Button';
+import { confirm } from '@/components/ui/Confirm';
+import { Footnote } from '@/components/ui/Notice';
+import { goBack } from '@/components/ui/Screen';
+import { MoneyField, TextField } from '@/components/ui/TextField';
+import type { Ledger } from '@/core/ledger/ledger';
+import { formatForInput } from '@/core/money/formatMoney';
+import type { RecurringSplit } from '@/core/tabs/records';
+import { nextRunOn, runDayLabel } from '@/core/tabs/roommateBills';
+import { isDividedEqually, ownShareOf } from '@/core/tabs/shares';
+import type { Day } from '@/core/time/day';
+import { shortDate } from '@/core/time/dayLabels';
+import { parseMonthDay } from '@/core/time/monthDayLabel';
+import { newId } from '@/src/platform/newId';
+import { run, useLedger } from '@/src/store/budget';
+import { useToday } from '@/src/store/today';
+import { NO_SHARES, readDivision, type ShareDraft, typedShares } from './shareDraft';
+import { SharesField } from './SharesField';
+
+/** A deleted person's share has fallen to the user. */
+function draftOf(ledger: Ledger, { totalCents, shares: all }: RecurringSplit): ShareDraft {
+  const division = { totalCents, shares: all.filter(({ personId }) => ledger.get('people', personId)) };
+  return {
+    personIds: division.shares.map(({ personId }) => personId),
+    typed: isDividedEqually(division) ? null : typedShares({ ...division, ownCents: ownShareOf(division) }),
+  };
+}
+
+function dayHint(dayOfMonth: number, today: Day, bill?: RecurringSplit): string {
+  if (dayOfMonth < 1 || dayOfMonth > 31)
+    return 'From 1 to 31. Days 29 to 31 mean the last day of each month.';
+  const next = nextRunOn({ startedOn: today, lastRunOn: null, ...bill, dayOfMonth });
+  return `Goes on their tabs on ${runDayLabel(dayOfMonth)} of each month. Next: ${next <= today ? 'today' : shortDate(next, today)}.`;
+}
+
+export function RoommateBillForm({ bill }: { bill?: RecurringSplit }): ReactElement {
+  const ledger = useLedger();
+  const today = useToday();
+  const form = useForm({
+    totalCents: bill ? formatForInput(bill.totalCents) : '',
+    name: bill?.name ?? '',
+    dayOfMonth: bill ? String(bill.dayOfMonth) : '',
+    shares: bill ? draftOf(ledger, bill) : NO_SHARES,
+  });
+  const dayOfMonth = parseMonthDay(form.values.dayOfMonth);
+
+  const save = form.submit(async ({ totalCents, shares, name }) => {
+    const division = readDivision(totalCents, shares);
+    if (!bill) await run('roommateBill.add', { id: newId(), name, dayOfMonth, ...division });
+    else if (form.dirty) {
+      await run('roommateBill.edit', {
+        id: bill.id,
+        ...onlyChanged(form, { name, dayOfMonth }),
+        ...division,
+      });
+    }
+    goBack();
+  });
+
+  async function end({ id, name }: RecurringSplit): Promise<void> {
+    const body = 'No more monthly items will be added. What’s already on their tabs stays.';
+    if (!(await confirm({ title: `End ${name}?`, body, yes: 'End it', danger: true }))) return;
+    await form.submit(() => run('roommateBill.end', { id }).then(goBack))();
+  }
+
+  return (
+    <FormScreen title="Roommate bill" form={form} submitLabel="Save roommate bill" onSubmit={save}>
+      <MoneyField
+        large
+        label="Total each month"
+        testID="amount"
+        autoFocus={!bill}
+        {...form.field('totalCents')}
+      />
+      <TextField label="Name" placeholder="Internet" {...form.field('name')} />
+      <TextField
+        label="Day of the month"
+        inputMode="numeric"
+        hint={dayHint(dayOfMonth, today, bill)}
+        {...form.field('dayOfMonth')}
+      />
+      <SharesField total={form.values.totalCents} {...form.field('shares')} />
+      <Footnote>
+        {bill
+          ? 'Changes apply from the next item on. Earlier ones stay as they are.'
+          : 'This only adds to their tabs. To leave room for it in Safe to Spend, add it in Bills too.'}
+      </Footnote>
+      {bill && <Button kind="danger" label="End this bill" onPress={() => void end(bill)} />}
+    </FormScreen>
+  );
+}

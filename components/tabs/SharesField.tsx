@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { Card } from '@/components/ui/Card';
+import { SegmentField } from '@/components/ui/Chips';
+import { type FieldProps, Problem } from '@/components/ui/Field';
+import { Column, layout, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { MoneyField } from '@/components/ui/TextField';
+import { formatMoney } from '@/core/money/formatMoney';
+import { gapMessage } from '@/core/tabs/shares';
+import { useLedger } from '@/src/store/budget';
+import { PeopleField } from './PeopleField';
+import { OWN, parseShare, previewDivision, type ShareDraft, typedShares } from './shareDraft';
+
+const MODES = [
+  { value: false, label: 'Equal' },
+  { value: true, label: 'Custom' },
+];
+
+interface SharesFieldProps extends Omit<FieldProps<ShareDraft>, 'label'> {
+  /** The total, as typed. */
+  total: string;
+}
+
+export function SharesField({ total, value, onChange, error }: SharesFieldProps): ReactElement {
+  const ledger = useLedger();
+  const { personIds, typed } = value;
+  const division = previewDivision(total, value);
+  const gap = gapMessage(division);
+  const shares = [
+    { id: OWN, label: 'Your share', cents: division.ownCents },
+    ...division.shares.map(({ personId, cents }) => ({
+      id: personId,
+      label: `${ledger.peek('people', personId)?.row.name}’s share`,
+      cents,
+    })),
+  ];
+
+  return (
+    <Column gap="card">
+      <PeopleField
+        label="Split with"
+        value={personIds}
+        error={personIds.length === 0 ? error : undefined}
+        onChange={(chosen) => onChange({ personIds: chosen, typed })}
+      />
+      {personIds.length > 0 && (
+        <Column>
+          <SegmentField
+            label="Shares"
+            options={MODES}
+            value={typed !== null}
+            onChange={(custom) =>
+              onChange({ personIds, typed: custom ? (typed ?? typedShares(division)) : null })
+            }
+          />
+          <Card>
+            {shares.map(({ id, label, cents }) => {
+              const parsed = parseShare(typed?.[id]);
+              return typed ? (
+                <MoneyField
+                  key={id}
+                  label={label}
+                  value={typed[id] ?? ''}
+                  error={error && !parsed.ok ? parsed.message : undefined}
+                  onChange={(text) => onChange({ personIds, typed: { ...typed, [id]: text } })}
+                />
+              ) : (
+                <Row key={id}>
+                  <Text style={layout.grow}>{label}</Text>
+                  <Text variant="amount">{formatMoney(cents)}</Text>
+                </Row>
+              );
+            })}
+          </Card>
+          <Problem>{error}</Problem>
+          {typed && !error && (
+            <Text variant="label" tone={gap ? 'danger' : 'good'} aria-live="polite">
+              {gap ?? 'The shares add up.'}
+            </Text>
+          )}
+        </Column>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { Submit } from '@/components/forms/FormScreen';
+import { useForm } from '@/components/forms/useForm';
+import { DateField } from '@/components/ui/DateField';
+import { ListCard, ListRow } from '@/components/ui/List';
+import { Footnote } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { MoneyField, TextField } from '@/components/ui/TextField';
+import { showToast } from '@/components/ui/Toast';
+import { NAME_LIMIT } from '@/core/commands/fields';
+import { formatForInput, formatMoney } from '@/core/money/formatMoney';
+import type { Transaction } from '@/core/spending/records';
+import { countOf } from '@/core/text/countOf';
+import { friendlyDate } from '@/core/time/dayLabels';
+import { newId } from '@/src/platform/newId';
+import { run } from '@/src/store/budget';
+import { useToday } from '@/src/store/today';
+import { NO_SHARES, readDivision } from './shareDraft';
+import { SharesField } from './SharesField';
+
+interface SplitSheetProps {
+  /** The expense to split. Without one, the user types the total. */
+  charge?: Transaction;
+  onClose: () => void;
+}
+
+export function SplitSheet({ charge, onClose }: SplitSheetProps): ReactElement {
+  const today = useToday();
+  const form = useForm({ totalCents: '', description: '', date: today, shares: NO_SHARES });
+  const total = charge ? formatForInput(charge.amountCents) : form.values.totalCents;
+
+  const save = form.submit(async ({ description, date, shares }) => {
+    const what = charge
+      ? { sourceTxnId: charge.id, description: charge.merchant.slice(0, NAME_LIMIT), date: charge.date }
+      : { description, date };
+    await run('expense.split', { id: newId(), ...what, ...readDivision(total, shares) });
+    onClose();
+    showToast(`Added to ${countOf(shares.personIds.length, 'tab')}`);
+  });
+
+  return (
+    <Sheet title="Split expense" onClose={onClose} dirty={form.dirty}>
+      {charge ? (
+        <ListCard>
+          <ListRow
+            icon="receipt-outline"
+            title={charge.merchant}
+            caption={friendlyDate(charge.date, today)}
+            value={formatMoney(charge.amountCents)}
+          />
+        </ListCard>
+      ) : (
+        <>
+          <MoneyField large label="Total you paid" testID="amount" {...form.field('totalCents')} />
+          <TextField label="What for" placeholder="Pizza night" {...form.field('description')} />
+          <DateField label="Date" today={today} {...form.field('date')} />
+        </>
+      )}
+      <SharesField total={total} {...form.field('shares')} />
+      <Footnote>
+        {charge
+          ? 'The whole expense stays in your budget. Their shares go on their tabs.'
+          : 'This only adds to their tabs. To count it in your budget, add it as an expense too.'}
+      </Footnote>
+      <Submit form={form} submitLabel="Add to tabs" onSubmit={save} />
+    </Sheet>
+  );
+}

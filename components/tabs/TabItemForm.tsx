@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { act } from '@/components/forms/act';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { readAmount, useForm } from '@/components/forms/useForm';
+import { Button } from '@/components/ui/Button';
+import { DateField } from '@/components/ui/DateField';
+import { goBack } from '@/components/ui/Screen';
+import { MoneyField, TextField } from '@/components/ui/TextField';
+import { showToast } from '@/components/ui/Toast';
+import { formatForInput } from '@/core/money/formatMoney';
+import type { Person, TabItem } from '@/core/tabs/records';
+import { newId } from '@/src/platform/newId';
+import { run } from '@/src/store/budget';
+import { useToday } from '@/src/store/today';
+
+export function TabItemForm({ person, item }: { person: Person; item?: TabItem }): ReactElement {
+  const today = useToday();
+  const form = useForm({
+    amountCents: item ? formatForInput(item.amountCents) : '',
+    description: item?.description ?? '',
+    date: item?.date ?? today,
+  });
+
+  const save = form.submit(async (values) => {
+    const fields = { ...values, amountCents: readAmount(values.amountCents) };
+    if (item) await run('tabItem.edit', { id: item.id, ...onlyChanged(form, fields) });
+    else await run('tabItem.add', { id: newId(), personId: person.id, ...fields });
+    goBack();
+  });
+
+  const remove = ({ id, description }: TabItem) =>
+    form.submit(async () => {
+      await run('tabItem.delete', { id });
+      goBack();
+      showToast(`${description} deleted`, () => act('tabItem.restore', { id }));
+    });
+
+  return (
+    <FormScreen
+      title={item ? 'Edit item' : 'Add an item'}
+      form={form}
+      submitLabel="Save item"
+      onSubmit={save}
+    >
+      <MoneyField
+        large
+        label={`How much ${person.name} owes`}
+        testID="amount"
+        autoFocus={!item}
+        {...form.field('amountCents')}
+      />
+      <TextField label="What for" placeholder="Pizza night" {...form.field('description')} />
+      <DateField label="Date" today={today} {...form.field('date')} />
+      {item && <Button kind="danger" label="Delete item" onPress={remove(item)} />}
+    </FormScreen>
+  );
+}

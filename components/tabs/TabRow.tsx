@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ListRow } from '@/components/ui/List';
+import { type Tab, TAB_STATE_NAMES } from '@/core/tabs/tabs';
+import { useMoney } from '@/src/store/profile';
+
+export function TabRow({ tab: { person, state, openCents } }: { tab: Tab }): ReactElement {
+  const money = useMoney();
+  return (
+    <ListRow
+      icon={state === 'settled' ? 'checkmark-circle-outline' : 'person-outline'}
+      title={person.name}
+      caption={TAB_STATE_NAMES[state]}
+      captionTone={state === 'settled' ? 'good' : 'muted'}
+      value={openCents > 0 ? money(openCents) : undefined}
+      valueTone={state === 'overpaid' ? 'danger' : 'text'}
+      onPress={() => router.push({ pathname: '/person', params: { id: person.id } })}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { readAmount } from '@/components/forms/useForm';
+import { refuse } from '@/core/commands/command';
+import type { Id } from '@/core/ids';
+import { type Cents, formatForInput } from '@/core/money/formatMoney';
+import { parseAmount } from '@/core/money/parseAmount';
+import { divideEqually, type Division } from '@/core/tabs/shares';
+
+/** Stands for the user among people's ids. */
+export const OWN = 'own';
+
+/** Who shares a total, and each share as typed. With nothing typed, the shares are equal. */
+export interface ShareDraft {
+  personIds: Id[];
+  typed: Record<Id, string> | null;
+}
+
+export const NO_SHARES: ShareDraft = { personIds: [], typed: null };
+
+export function typedShares({ ownCents, shares }: Division): Record<Id, string> {
+  const all = [{ personId: OWN, cents: ownCents }, ...shares];
+  return Object.fromEntries(all.map(({ personId, cents }) => [personId, cents ? formatForInput(cents) : '']));
+}
+
+/** An empty share is $0. */
+export const parseShare = (typed = ''): ReturnType<typeof parseAmount> =>
+  parseAmount(typed.trim() || '0', { allowZero: true });
+
+function centsSoFar(typed: string | undefined): Cents {
+  const parsed = parseShare(typed);
+  return parsed.ok ? parsed.cents : 0;
+}
+
+/** The division as it stands while the user types. What cannot be read yet counts as $0. */
+export function previewDivision(typedTotal: string, { personIds, typed }: ShareDraft): Division {
+  const totalCents = centsSoFar(typedTotal);
+  if (!typed) return divideEqually(totalCents, personIds);
+  const shares = personIds.map((personId) => ({ personId, cents: centsSoFar(typed[personId]) }));
+  return { totalCents, shares, ownCents: centsSoFar(typed[OWN]) };
+}
+
+/** The division to save, or a refusal beside `totalCents` or `shares`. Call it inside `form.submit`. */
+export function readDivision(typedTotal: string, draft: ShareDraft): Division {
+  readAmount(typedTotal, 'totalCents');
+  if ([OWN, ...draft.personIds].some((id) => !parseShare(draft.typed?.[id]).ok)) {
+    refuse('shares', 'Fix the share that’s marked above.');
+  }
+  return previewDivision(typedTotal, draft);
+}

@@ -1,0 +1,28 @@
+import { refuse } from '@/core/commands/command';
+import { cleanText } from '@/core/text/cleanText';
+import type { LinkedApp } from './records';
+
+export const HANDLE_SIGNS: Record<LinkedApp, string> = { venmo: '@', cashapp: '$' };
+export const HANDLE_NAMES: Record<LinkedApp, string> = { venmo: 'Venmo username', cashapp: 'Cashtag' };
+
+const RULES: Record<LinkedApp, { link: RegExp; shape: RegExp; message: string }> = {
+  venmo: {
+    link: /^(?:https?:\/\/)?(?:www\.|account\.)?venmo\.com\/(?:u\/)?(?!code\b)([^/?#]*)/,
+    shape: /^[a-z0-9_-]{5,30}$/,
+    message: 'A Venmo username is 5 to 30 letters, numbers, hyphens or underscores.',
+  },
+  cashapp: {
+    link: /^(?:https?:\/\/)?(?:www\.)?cash\.app\/(?:%24)?([^/?#]*)/,
+    shape: /^(?=.*[a-z])[a-z0-9_-]{1,20}$/,
+    message: 'A Cashtag is up to 20 letters and numbers, with at least one letter.',
+  },
+};
+
+/** Reads a typed handle or a pasted profile link. Nothing typed is null; anything else is refused. */
+export function readHandle(app: LinkedApp, typed: string, field: string): string | null {
+  const { link, shape, message } = RULES[app];
+  const text = cleanText(typed).replace(/ /g, '').toLowerCase();
+  if (text === '') return null;
+  const handle = (link.exec(text)?.[1] ?? text).replace(/^[@$]+/, '');
+  return shape.test(handle) ? handle : refuse(field, message);
+}
