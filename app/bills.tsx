@@ -13,7 +13,7 @@ import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 
-const addBill = (): void => router.push('/bill-form');
+const addBill = (): void => router.navigate('/bill-form');
 const row = (standing: BillStanding): ReactElement => <BillRow key={standing.bill.id} standing={standing} />;
 
 export default function BillsScreen(): ReactElement {

@@ -1,13 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Gone } from '@/components/forms/Gone';
+import { useOpenedRow } from '@/components/forms/useOpenedRow';
 import { EndedRoommateBill } from '@/components/tabs/EndedRoommateBill';
 import { RoommateBillForm } from '@/components/tabs/RoommateBillForm';
-import { useLedger } from '@/src/store/budget';
+
 
 export default function RoommateBillScreen(): ReactElement {
-  const { id = '' } = useLocalSearchParams<{ id?: string }>();
-  const bill = useLedger().get('recurringSplits', id);
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const bill = useOpenedRow('recurringSplits');
   if (id && !bill) return <Gone title="Roommate bill" />;
   return bill?.endedOn ? <EndedRoommateBill bill={bill} /> : <RoommateBillForm bill={bill} />;
 }

@@ -35,13 +35,13 @@ export default function TabsScreen(): ReactElement {
         <RoundAction
           icon="person-add-outline"
           label="Add person"
-          onPress={() => router.push('/person-form')}
+          onPress={() => router.navigate('/person-form')}
         />
         <RoundAction icon="git-branch-outline" label="Split expense" onPress={() => setSplitting(true)} />
         <RoundAction
           icon="home-outline"
           label="Roommate bill"
-          onPress={() => router.push('/roommate-bill')}
+          onPress={() => router.navigate('/roommate-bill')}
         />
       </ActionRow>
       {tabs.length > 0 ? (

@@ -42,7 +42,7 @@ export function BillDetails({ bill }: { bill: Bill }): ReactElement {
         <IconButton
           icon="create-outline"
           label="Edit bill"
-          onPress={() => router.push({ pathname: '/bill-form', params: { id } })}
+          onPress={() => router.navigate({ pathname: '/bill-form', params: { id } })}
         />
       }
     >

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { FormScreen } from '@/components/forms/FormScreen';
+import { onlyChanged } from '@/components/forms/onlyChanged';
 import { readAmount, useForm } from '@/components/forms/useForm';
 import { SegmentField } from '@/components/ui/Chips';
 import { DateField } from '@/components/ui/DateField';
@@ -19,7 +20,8 @@ const REPEATS = [
 
 export function BillForm({ bill }: { bill?: Bill }): ReactElement {
   const today = useToday();
-  const form = useForm({
+  const [id] = useState(() => bill?.id ?? newId());
+const form = useForm({
     name: bill?.name ?? '',
     amountCents: bill ? formatForInput(bill.amountCents) : '',
     recurring: bill?.recurring ?? true,
@@ -34,10 +36,10 @@ export function BillForm({ bill }: { bill?: Bill }): ReactElement {
       amountCents: readAmount(amountCents),
       ...(values.recurring ? { dueDay: parseMonthDay(dueDay) } : { dueOn }),
     };
-    if (!bill) await run('bill.add', { id: newId(), ...fields });
+    if (!bill) await run('bill.add', { id, ...fields });
     else {
       const newKind = 'recurring' in form.changed ? { dueDay: fields.dueDay, dueOn: fields.dueOn } : {};
-      await run('bill.edit', { id: bill.id, ...newKind, ...onlyChanged(form, fields) });
+      await run('bill.edit', { id, ...newKind, ...onlyChanged(form, fields) });
     }
     goBack();
   });

@@ -34,7 +34,7 @@ export function BillNotices(): ReactElement | null {
         small
         kind="secondary"
         label={others.length > 0 ? `See ${others.length} more` : 'See bills'}
-        onPress={() => router.push('/bills')}
+        onPress={() => router.navigate('/bills')}
       />
     </Notice>
   );

@@ -4,7 +4,7 @@ import { showToast } from '@/components/ui/Toast';
 import type { Bill } from '@/core/bills/records';
 import type { Day } from '@/core/time/day';
 
-export const openBill = ({ id }: Bill): void => router.push({ pathname: '/bill', params: { id } });
+export const openBill = ({ id }: Bill): void => router.navigate({ pathname: '/bill', params: { id } });
 
 /** Marks one due date paid, or skips it, and offers Undo. */
 export async function settleBill(how: 'pay' | 'skip', bill: Bill, dueOn: Day): Promise<void> {

@@ -5,24 +5,24 @@ import { Chip } from '@/components/ui/Chips';
 import { Field, type FieldProps } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Layout';
 import { TextField } from '@/components/ui/TextField';
-import type { Id } from '@/core/ids';
 import { peopleByName, personNamed } from '@/core/tabs/tabs';
 import { newId } from '@/src/platform/newId';
 import { run, useLedger } from '@/src/store/budget';
+import type { ShareDraft } from './shareDraft';
 
 /** Pick any number of people, and add new ones without leaving the form. */
-export function PeopleField({ value, onChange, ...frame }: FieldProps<Id[]>): ReactElement {
+export function PeopleField({ value, onChange, ...frame }: FieldProps<ShareDraft>): ReactElement {
   const ledger = useLedger();
   const people = peopleByName(ledger);
+  const { personIds, newName } = value;
   const [adding, setAdding] = useState(people.length === 0);
-  const newcomer = useForm({ name: '' });
+  const newcomer = useForm({});
 
-  const add = newcomer.submit(async ({ name }) => {
-    const known = personNamed(ledger, name);
+  const add = newcomer.submit(async () => {
+    const known = personNamed(ledger, newName);
     const id = known?.id ?? newId();
-    if (!known) await run('person.add', { id, name });
-    if (!value.includes(id)) onChange([...value, id]);
-    newcomer.set({ name: '' });
+    if (!known) await run('person.add', { id, name: newName });
+    onChange({ ...value, personIds: [...new Set([...personIds, id])], newName: '' });
     setAdding(false);
   });
 
@@ -31,7 +31,8 @@ export function PeopleField({ value, onChange, ...frame }: FieldProps<Id[]>): Re
       {people.length > 0 && (
         <Row wrap gap="sm">
           {people.map(({ id, name }) => {
-            const chosen = value.includes(id);
+            const chosen = personIds.includes(id);
+            const toggled = chosen ? personIds.filter((other) => other !== id) : [...personIds, id];
             return (
               <Chip
                 key={id}
@@ -40,7 +41,7 @@ export function PeopleField({ value, onChange, ...frame }: FieldProps<Id[]>): Re
                 aria-checked={chosen}
                 chosen={chosen}
                 icon={chosen ? 'checkmark' : undefined}
-                onPress={() => onChange(chosen ? value.filter((other) => other !== id) : [...value, id])}
+                onPress={() => onChange({ ...value, personIds: toggled })}
               />
             );
           })}
@@ -55,10 +56,15 @@ export function PeopleField({ value, onChange, ...frame }: FieldProps<Id[]>): Re
           icon="person-add-outline"
           autoCapitalize="words"
           autoFocus={people.length > 0}
-          returnKeyType="done"
+          enterKeyHint="done"
           onSubmitEditing={add}
           suffix={<Button small kind="quiet" label="Add" onPress={add} />}
-          {...newcomer.field('name')}
+          value={newName}
+          error={newcomer.problem}
+          onChange={(typed) => {
+            newcomer.set({});
+            onChange({ ...value, newName: typed });
+          }}
         />
       )}
     </Field>

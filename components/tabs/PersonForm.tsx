@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { act } from '@/components/forms/act';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { useForm } from '@/components/forms/useForm';
@@ -23,7 +23,8 @@ async function remove({ id, name }: Person): Promise<void> {
 }
 
 export function PersonForm({ person }: { person?: Person }): ReactElement {
-  const form = useForm({
+  const [id] = useState(() => person?.id ?? newId());
+const form = useForm({
     name: person?.name ?? '',
     paymentApp: person?.paymentApp ?? 'none',
     paymentHandle: person?.paymentHandle ?? '',
@@ -33,10 +34,9 @@ export function PersonForm({ person }: { person?: Person }): ReactElement {
   const save = form.submit(async (values) => {
     if (person) {
       const newApp = form.changed.paymentApp && { paymentHandle: values.paymentHandle };
-      await run('person.edit', { id: person.id, ...form.changed, ...newApp });
+      await run('person.edit', { id, ...form.changed, ...newApp });
       return goBack();
     }
-    const id = newId();
     await run('person.add', { id, ...values });
     router.replace({ pathname: '/person', params: { id } });
   });

@@ -30,7 +30,7 @@ export function PersonTab({ person }: { person: Person }): ReactElement {
         <IconButton
           icon="create-outline"
           label="Edit person"
-          onPress={() => router.push({ pathname: '/person-form', params: { id: person.id } })}
+          onPress={() => router.navigate({ pathname: '/person-form', params: { id: person.id } })}
         />
       }
     >
@@ -47,12 +47,12 @@ export function PersonTab({ person }: { person: Person }): ReactElement {
         <RoundAction
           icon="add"
           label="Add item"
-          onPress={() => router.push({ pathname: '/tab-item', params })}
+          onPress={() => router.navigate({ pathname: '/tab-item', params })}
         />
         <RoundAction
           icon="cash-outline"
           label="Log repayment"
-          onPress={() => router.push({ pathname: '/repayment', params })}
+          onPress={() => router.navigate({ pathname: '/repayment', params })}
         />
         <RoundAction
           icon="paper-plane-outline"

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { act } from '@/components/forms/act';
 import { FormScreen } from '@/components/forms/FormScreen';
+import { onlyChanged } from '@/components/forms/onlyChanged';
 import { readAmount, useForm } from '@/components/forms/useForm';
 import { celebrateIncome } from '@/components/game/celebrateIncome';
 import { Button } from '@/components/ui/Button';

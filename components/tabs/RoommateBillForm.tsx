@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { FormScreen } from '@/components/forms/FormScreen';
+import { onlyChanged } from '@/components/forms/onlyChanged';
 import { useForm } from '@/components/forms/useForm';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Confirm';
@@ -23,8 +24,7 @@ import { SharesField } from './SharesField';
 /** A deleted person's share has fallen to the user. */
 function draftOf(ledger: Ledger, { totalCents, shares: all }: RecurringSplit): ShareDraft {
   const division = { totalCents, shares: all.filter(({ personId }) => ledger.get('people', personId)) };
-  return {
-    personIds: division.shares.map(({ personId }) => personId),
+  return { ...NO_SHARES, personIds: division.shares.map(({ personId }) => personId),
     typed: isDividedEqually(division) ? null : typedShares({ ...division, ownCents: ownShareOf(division) }),
   };
 }
@@ -39,7 +39,8 @@ function dayHint(dayOfMonth: number, today: Day, bill?: RecurringSplit): string 
 export function RoommateBillForm({ bill }: { bill?: RecurringSplit }): ReactElement {
   const ledger = useLedger();
   const today = useToday();
-  const form = useForm({
+  const [id] = useState(() => bill?.id ?? newId());
+const form = useForm({
     totalCents: bill ? formatForInput(bill.totalCents) : '',
     name: bill?.name ?? '',
     dayOfMonth: bill ? String(bill.dayOfMonth) : '',
@@ -49,10 +50,10 @@ export function RoommateBillForm({ bill }: { bill?: RecurringSplit }): ReactElem
 
   const save = form.submit(async ({ totalCents, shares, name }) => {
     const division = readDivision(totalCents, shares);
-    if (!bill) await run('roommateBill.add', { id: newId(), name, dayOfMonth, ...division });
+    if (!bill) await run('roommateBill.add', { id, name, dayOfMonth, ...division });
     else if (form.dirty) {
       await run('roommateBill.edit', {
-        id: bill.id,
+        id,
         ...onlyChanged(form, { name, dayOfMonth }),
         ...division,
       });
@@ -60,7 +61,7 @@ export function RoommateBillForm({ bill }: { bill?: RecurringSplit }): ReactElem
     goBack();
   });
 
-  async function end({ id, name }: RecurringSplit): Promise<void> {
+  async function end({ name }: RecurringSplit): Promise<void> {
     const body = 'No more monthly items will be added. What’s already on their tabs stays.';
     if (!(await confirm({ title: `End ${name}?`, body, yes: 'End it', danger: true }))) return;
     await form.submit(() => run('roommateBill.end', { id }).then(goBack))();

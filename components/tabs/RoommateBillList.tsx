@@ -28,7 +28,7 @@ export function RoommateBillList(): ReactElement | null {
             }
             value={money(totalCents)}
             valueTone={endedOn ? 'muted' : 'text'}
-            onPress={() => router.push({ pathname: '/roommate-bill', params: { id } })}
+            onPress={() => router.navigate({ pathname: '/roommate-bill', params: { id } })}
           />
         )}
       />

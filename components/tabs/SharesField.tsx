@@ -39,9 +39,9 @@ export function SharesField({ total, value, onChange, error }: SharesFieldProps)
     <Column gap="card">
       <PeopleField
         label="Split with"
-        value={personIds}
+        value={value}
         error={personIds.length === 0 ? error : undefined}
-        onChange={(chosen) => onChange({ personIds: chosen, typed })}
+        onChange={onChange}
       />
       {personIds.length > 0 && (
         <Column>
@@ -50,7 +50,7 @@ export function SharesField({ total, value, onChange, error }: SharesFieldProps)
             options={MODES}
             value={typed !== null}
             onChange={(custom) =>
-              onChange({ personIds, typed: custom ? (typed ?? typedShares(division)) : null })
+              onChange({ ...value, typed: custom ? (typed ?? typedShares(division)) : null })
             }
           />
           <Card>
@@ -62,7 +62,7 @@ export function SharesField({ total, value, onChange, error }: SharesFieldProps)
                   label={label}
                   value={typed[id] ?? ''}
                   error={error && !parsed.ok ? parsed.message : undefined}
-                  onChange={(text) => onChange({ personIds, typed: { ...typed, [id]: text } })}
+                  onChange={(text) => onChange({ ...value, typed: { ...typed, [id]: text } })}
                 />
               ) : (
                 <Row key={id}>

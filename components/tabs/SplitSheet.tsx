@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Submit } from '@/components/forms/FormScreen';
 import { useForm } from '@/components/forms/useForm';
 import { DateField } from '@/components/ui/DateField';
@@ -26,14 +26,15 @@ interface SplitSheetProps {
 
 export function SplitSheet({ charge, onClose }: SplitSheetProps): ReactElement {
   const today = useToday();
-  const form = useForm({ totalCents: '', description: '', date: today, shares: NO_SHARES });
+  const [id] = useState(newId);
+const form = useForm({ totalCents: '', description: '', date: today, shares: NO_SHARES });
   const total = charge ? formatForInput(charge.amountCents) : form.values.totalCents;
 
   const save = form.submit(async ({ description, date, shares }) => {
     const what = charge
       ? { sourceTxnId: charge.id, description: charge.merchant.slice(0, NAME_LIMIT), date: charge.date }
       : { description, date };
-    await run('expense.split', { id: newId(), ...what, ...readDivision(total, shares) });
+    await run('expense.split', { id, ...what, ...readDivision(total, shares) });
     onClose();
     showToast(`Added to ${countOf(shares.personIds.length, 'tab')}`);
   });

@@ -27,7 +27,7 @@ export function TabEntryRow({ entry }: { entry: TabEntry }): ReactElement {
       caption={date + destinationNote(destinationOf(ledger, entry.id))}
       value={`−${money(entry.amountCents)}`}
       valueTone="good"
-      onPress={() => router.push({ pathname: '/repayment', params })}
+      onPress={() => router.navigate({ pathname: '/repayment', params })}
     />
   ) : (
     <ListRow
@@ -37,7 +37,7 @@ export function TabEntryRow({ entry }: { entry: TabEntry }): ReactElement {
       title={entry.description}
       caption={date}
       value={money(entry.amountCents)}
-      onPress={() => router.push({ pathname: '/tab-item', params })}
+      onPress={() => router.navigate({ pathname: '/tab-item', params })}
     />
   );
 }

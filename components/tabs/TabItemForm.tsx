@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { act } from '@/components/forms/act';
 import { FormScreen } from '@/components/forms/FormScreen';
+import { onlyChanged } from '@/components/forms/onlyChanged';
 import { readAmount, useForm } from '@/components/forms/useForm';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
@@ -15,7 +16,8 @@ import { useToday } from '@/src/store/today';
 
 export function TabItemForm({ person, item }: { person: Person; item?: TabItem }): ReactElement {
   const today = useToday();
-  const form = useForm({
+  const [id] = useState(() => item?.id ?? newId());
+const form = useForm({
     amountCents: item ? formatForInput(item.amountCents) : '',
     description: item?.description ?? '',
     date: item?.date ?? today,
@@ -23,16 +25,15 @@ export function TabItemForm({ person, item }: { person: Person; item?: TabItem }
 
   const save = form.submit(async (values) => {
     const fields = { ...values, amountCents: readAmount(values.amountCents) };
-    if (item) await run('tabItem.edit', { id: item.id, ...onlyChanged(form, fields) });
-    else await run('tabItem.add', { id: newId(), personId: person.id, ...fields });
+    if (item) await run('tabItem.edit', { id, ...onlyChanged(form, fields) });
+    else await run('tabItem.add', { id, personId: person.id, ...fields });
     goBack();
   });
 
-  const remove = ({ id, description }: TabItem) =>
-    form.submit(async () => {
+  const remove = form.submit(async () => {
       await run('tabItem.delete', { id });
       goBack();
-      showToast(`${description} deleted`, () => act('tabItem.restore', { id }));
+      showToast('Item deleted', () => act('tabItem.restore', { id }));
     });
 
   return (
@@ -51,7 +52,7 @@ export function TabItemForm({ person, item }: { person: Person; item?: TabItem }
       />
       <TextField label="What for" placeholder="Pizza night" {...form.field('description')} />
       <DateField label="Date" today={today} {...form.field('date')} />
-      {item && <Button kind="danger" label="Delete item" onPress={remove(item)} />}
+      {item && <Button kind="danger" label="Delete item" onPress={remove} />}
     </FormScreen>
   );
 }

@@ -14,7 +14,7 @@ export function TabRow({ tab: { person, state, openCents } }: { tab: Tab }): Rea
       captionTone={state === 'settled' ? 'good' : 'muted'}
       value={openCents > 0 ? money(openCents) : undefined}
       valueTone={state === 'overpaid' ? 'danger' : 'text'}
-      onPress={() => router.push({ pathname: '/person', params: { id: person.id } })}
+      onPress={() => router.navigate({ pathname: '/person', params: { id: person.id } })}
     />
   );
 }
