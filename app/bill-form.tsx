@@ -4,7 +4,6 @@ import { BillForm } from '@/components/bills/BillForm';
 import { Gone } from '@/components/forms/Gone';
 import { useOpenedRow } from '@/components/forms/useOpenedRow';
 
-
 export default function BillFormScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const bill = useOpenedRow('bills');

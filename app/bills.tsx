@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { FoundSubscriptions } from '@/components/bank/FoundSubscriptions';
 import { BillRow } from '@/components/bills/BillRow';
 import { Button, IconButton } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/Card';
@@ -52,6 +53,7 @@ export default function BillsScreen(): ReactElement {
           <LongList items={toPay} row={row} />
         </Section>
       )}
+      <FoundSubscriptions />
       {settled.length > 0 && (
         <Section title="Done for now">
           <LongList items={settled} row={row} />

@@ -4,7 +4,6 @@ import { Gone } from '@/components/forms/Gone';
 import { useOpenedRow } from '@/components/forms/useOpenedRow';
 import { PersonForm } from '@/components/tabs/PersonForm';
 
-
 export default function PersonFormScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const person = useOpenedRow('people');

@@ -5,7 +5,6 @@ import { useOpenedRow } from '@/components/forms/useOpenedRow';
 import { EndedRoommateBill } from '@/components/tabs/EndedRoommateBill';
 import { RoommateBillForm } from '@/components/tabs/RoommateBillForm';
 
-
 export default function RoommateBillScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const bill = useOpenedRow('recurringSplits');

@@ -21,7 +21,7 @@ const REPEATS = [
 export function BillForm({ bill }: { bill?: Bill }): ReactElement {
   const today = useToday();
   const [id] = useState(() => bill?.id ?? newId());
-const form = useForm({
+  const form = useForm({
     name: bill?.name ?? '',
     amountCents: bill ? formatForInput(bill.amountCents) : '',
     recurring: bill?.recurring ?? true,
@@ -31,16 +31,11 @@ const form = useForm({
   });
 
   const save = form.submit(async ({ amountCents, dueDay, dueOn, ...values }) => {
-    const fields = {
-      ...values,
-      amountCents: readAmount(amountCents),
-      ...(values.recurring ? { dueDay: parseMonthDay(dueDay) } : { dueOn }),
-    };
+    const when = values.recurring ? { dueDay: parseMonthDay(dueDay) } : { dueOn };
+    const fields = { ...values, ...when, amountCents: readAmount(amountCents) };
     if (!bill) await run('bill.add', { id, ...fields });
-    else {
-      const newKind = 'recurring' in form.changed ? { dueDay: fields.dueDay, dueOn: fields.dueOn } : {};
-      await run('bill.edit', { id, ...newKind, ...onlyChanged(form, fields) });
-    }
+    else
+      await run('bill.edit', { id, ...onlyChanged(form, fields), ...('recurring' in form.changed && when) });
     goBack();
   });
 

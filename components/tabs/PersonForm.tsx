@@ -24,7 +24,7 @@ async function remove({ id, name }: Person): Promise<void> {
 
 export function PersonForm({ person }: { person?: Person }): ReactElement {
   const [id] = useState(() => person?.id ?? newId());
-const form = useForm({
+  const form = useForm({
     name: person?.name ?? '',
     paymentApp: person?.paymentApp ?? 'none',
     paymentHandle: person?.paymentHandle ?? '',

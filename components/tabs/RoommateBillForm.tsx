@@ -24,7 +24,9 @@ import { SharesField } from './SharesField';
 /** A deleted person's share has fallen to the user. */
 function draftOf(ledger: Ledger, { totalCents, shares: all }: RecurringSplit): ShareDraft {
   const division = { totalCents, shares: all.filter(({ personId }) => ledger.get('people', personId)) };
-  return { ...NO_SHARES, personIds: division.shares.map(({ personId }) => personId),
+  return {
+    ...NO_SHARES,
+    personIds: division.shares.map(({ personId }) => personId),
     typed: isDividedEqually(division) ? null : typedShares({ ...division, ownCents: ownShareOf(division) }),
   };
 }
@@ -40,7 +42,7 @@ export function RoommateBillForm({ bill }: { bill?: RecurringSplit }): ReactElem
   const ledger = useLedger();
   const today = useToday();
   const [id] = useState(() => bill?.id ?? newId());
-const form = useForm({
+  const form = useForm({
     totalCents: bill ? formatForInput(bill.totalCents) : '',
     name: bill?.name ?? '',
     dayOfMonth: bill ? String(bill.dayOfMonth) : '',

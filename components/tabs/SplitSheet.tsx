@@ -27,7 +27,7 @@ interface SplitSheetProps {
 export function SplitSheet({ charge, onClose }: SplitSheetProps): ReactElement {
   const today = useToday();
   const [id] = useState(newId);
-const form = useForm({ totalCents: '', description: '', date: today, shares: NO_SHARES });
+  const form = useForm({ totalCents: '', description: '', date: today, shares: NO_SHARES });
   const total = charge ? formatForInput(charge.amountCents) : form.values.totalCents;
 
   const save = form.submit(async ({ description, date, shares }) => {

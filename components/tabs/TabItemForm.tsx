@@ -17,7 +17,7 @@ import { useToday } from '@/src/store/today';
 export function TabItemForm({ person, item }: { person: Person; item?: TabItem }): ReactElement {
   const today = useToday();
   const [id] = useState(() => item?.id ?? newId());
-const form = useForm({
+  const form = useForm({
     amountCents: item ? formatForInput(item.amountCents) : '',
     description: item?.description ?? '',
     date: item?.date ?? today,
@@ -31,10 +31,10 @@ const form = useForm({
   });
 
   const remove = form.submit(async () => {
-      await run('tabItem.delete', { id });
-      goBack();
-      showToast('Item deleted', () => act('tabItem.restore', { id }));
-    });
+    await run('tabItem.delete', { id });
+    goBack();
+    showToast('Item deleted', () => act('tabItem.restore', { id }));
+  });
 
   return (
     <FormScreen

@@ -12,8 +12,8 @@ export const OWN = 'own';
 export interface ShareDraft {
   personIds: Id[];
   typed: Record<Id, string> | null;
-/** A name that is typed and not yet added. */
-newName: string;
+  /** A name that is typed and not yet added. */
+  newName: string;
 }
 
 export const NO_SHARES: ShareDraft = { personIds: [], typed: null, newName: '' };
@@ -43,7 +43,7 @@ export function previewDivision(typedTotal: string, { personIds, typed }: ShareD
 /** The division to save, or a refusal beside `totalCents` or `shares`. Call it inside `form.submit`. */
 export function readDivision(typedTotal: string, draft: ShareDraft): Division {
   readAmount(typedTotal, 'totalCents');
-if (draft.newName.trim()) refuse('shares', `Tap Add to put ${draft.newName.trim()} in the split.`);
+  if (draft.newName.trim()) refuse('shares', `Tap Add to put ${draft.newName.trim()} in the split.`);
   if ([OWN, ...draft.personIds].some((id) => !parseShare(draft.typed?.[id]).ok)) {
     refuse('shares', 'Fix the share that’s marked above.');
   }

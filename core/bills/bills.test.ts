@@ -69,7 +69,9 @@ describe('paying', () => {
   test('an expense that a bank charge joined outlives an undo, and is used again', () => {
     const { budget, billId, due } = withBill();
     budget.run('bill.pay', due);
-    budget.change((server) => server.update('transactions', paymentId(billId, due.dueOn), { bankTxnId: 't1' }));
+    budget.change((server) =>
+      server.update('transactions', paymentId(billId, due.dueOn), { bankTxnId: 't1' }),
+    );
     budget.run('bill.reopen', due);
     budget.run('bill.pay', due);
     expect(budget.ledger.all('transactions')).toMatchObject([{ bankTxnId: 't1' }]);
@@ -205,7 +207,10 @@ describe('editing', () => {
   test.each([0, 29, 1.5, undefined])('a monthly bill cannot be due on day %s', (dueDay) => {
     const budget = testBudget();
     const bill = { id: budget.newId(), name: 'Phone', amountCents: 100, recurring: true, dueDay };
-    expect(budget.attempt('bill.add', bill)).toEqual({ field: 'dueDay', message: 'Pick a day from 1 to 28.' });
+    expect(budget.attempt('bill.add', bill)).toEqual({
+      field: 'dueDay',
+      message: 'Pick a day from 1 to 28.',
+    });
   });
 });
 

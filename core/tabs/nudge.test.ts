@@ -64,4 +64,6 @@ test.each([
   ['venmo', 'https://venmo.com/code?user_id=123'],
   ['cashapp', '12345'],
   ['cashapp', 'a'.repeat(21)],
-])('%s refuses "%s"', (app, typed) => expect(() => readHandle(app, typed, 'handle')).toThrow(/^A .* letters/));
+])('%s refuses "%s"', (app, typed) =>
+  expect(() => readHandle(app, typed, 'handle')).toThrow(/^A .* letters/),
+);

@@ -12,7 +12,7 @@ import { tabBudget } from './testing/tabBudget';
 /** What the app does when it opens on a day. */
 function openOn(budget, today) {
   budget.today = today;
-  for (let bill; (bill = firstBillBehind(budget.ledger, today)); ) {
+  for (let bill; (bill = firstBillBehind(budget.ledger, today));) {
     budget.run('roommateBill.catchUp', { id: bill.id });
   }
 }
@@ -48,7 +48,9 @@ test.each([29, 30, 31])('day %i runs on each month’s last day, and says so', (
 });
 
 test('a day of the month is read as people type it', () => {
-  expect(['3', ' 03 ', 'the 3rd', '31st', '', '-3', '1.5', '3/4'].map(parseMonthDay)).toEqual([3, 3, 3, 31, 0, 0, 0, 0]);
+  expect(['3', ' 03 ', 'the 3rd', '31st', '', '-3', '1.5', '3/4'].map(parseMonthDay)).toEqual([
+    3, 3, 3, 31, 0, 0, 0, 0,
+  ]);
   expect([1, 2, 11, 22].map(runDayLabel)).toEqual(['the 1st', 'the 2nd', 'the 11th', 'the 22nd']);
 });
 

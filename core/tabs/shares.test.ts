@@ -15,7 +15,10 @@ const attemptSplit = (budget, division, fields = {}) =>
   });
 
 test('equal shares sum to the total, and the odd cents fall to the owner', () => {
-  expect(divideEqually(1_000, ['a', 'b'])).toMatchObject({ ownCents: 334, shares: [{ cents: 333 }, { cents: 333 }] });
+  expect(divideEqually(1_000, ['a', 'b'])).toMatchObject({
+    ownCents: 334,
+    shares: [{ cents: 333 }, { cents: 333 }],
+  });
   const [total, others] = [MAX_CENTS, MAX_PARTICIPANTS].map((max) => fc.integer({ min: 1, max }));
   fc.assert(
     fc.property(total, others, (totalCents, count) => {
@@ -30,17 +33,27 @@ test('equal shares sum to the total, and the odd cents fall to the owner', () =>
 test('custom shares are saved only when they sum to the total', () => {
   const cents = fc.integer({ min: 3, max: 1_000_000 });
   fc.assert(
-    fc.property(cents, cents, fc.nat(5_000), fc.integer({ min: -2, max: 2 }), (first, second, ownCents, gap) => {
-      const budget = tabBudget();
-      const shares = [
-        { personId: budget.sam, cents: first },
-        { personId: budget.ana, cents: second },
-      ];
-      const refusal = attemptSplit(budget, { totalCents: first + second + ownCents + gap, ownCents, shares });
-      const distance = `$0.0${Math.abs(gap)} ${gap > 0 ? 'left to share out' : 'more than the total'}.`;
-      expect(refusal).toEqual(gap === 0 ? null : { field: 'shares', message: distance });
-      expect(sumCents(budget.ledger.all('tabItems'))).toBe(gap === 0 ? first + second : 0);
-    }),
+    fc.property(
+      cents,
+      cents,
+      fc.nat(5_000),
+      fc.integer({ min: -2, max: 2 }),
+      (first, second, ownCents, gap) => {
+        const budget = tabBudget();
+        const shares = [
+          { personId: budget.sam, cents: first },
+          { personId: budget.ana, cents: second },
+        ];
+        const refusal = attemptSplit(budget, {
+          totalCents: first + second + ownCents + gap,
+          ownCents,
+          shares,
+        });
+        const distance = `$0.0${Math.abs(gap)} ${gap > 0 ? 'left to share out' : 'more than the total'}.`;
+        expect(refusal).toEqual(gap === 0 ? null : { field: 'shares', message: distance });
+        expect(sumCents(budget.ledger.all('tabItems'))).toBe(gap === 0 ? first + second : 0);
+      },
+    ),
   );
 });
 
@@ -62,7 +75,12 @@ test('a split needs live people, each once, with at least a cent each', () => {
   const budget = tabBudget();
   const { sam, ana } = budget;
   budget.run('person.delete', { id: ana });
-  const divisions = [[900, []], [900, [sam, sam]], [1, [sam]], [900, [sam, ana]]];
+  const divisions = [
+    [900, []],
+    [900, [sam, sam]],
+    [1, [sam]],
+    [900, [sam, ana]],
+  ];
   for (const [totalCents, people] of divisions) {
     expect(attemptSplit(budget, divideEqually(totalCents, people)).field).toBe('shares');
   }

@@ -13,11 +13,18 @@ test('the database ends with the same bills and tabs as the phone', async () => 
   const phone = tabBudget();
   const bill = { id: phone.newId(), name: 'Trip', amountCents: 900, recurring: false, dueOn: '2027-01-31' };
   phone.run('bill.add', bill);
-  for (const name of ['bill.pay', 'bill.reopen', 'bill.skip']) phone.run(name, { billId: bill.id, dueOn: bill.dueOn });
+  for (const name of ['bill.pay', 'bill.reopen', 'bill.skip'])
+    phone.run(name, { billId: bill.id, dueOn: bill.dueOn });
   phone.run('ownHandle.set', { app: 'venmo', handle: '@Maya-R' });
   const charge = phone.spend(1_000);
   const division = divideEqually(1_000, [phone.sam, phone.ana]);
-  phone.run('expense.split', { id: charge, sourceTxnId: charge, description: 'Tacos', date: phone.today, ...division });
+  phone.run('expense.split', {
+    id: charge,
+    sourceTxnId: charge,
+    description: 'Tacos',
+    date: phone.today,
+    ...division,
+  });
   const repayment = phone.repay(200, 'split');
   phone.run('repayment.edit', { id: repayment, destination: 'spend', split: PRESET_SPLITS.balanced });
   const monthly = phone.shareMonthly(31);

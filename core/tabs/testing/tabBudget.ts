@@ -15,7 +15,13 @@ export function tabBudget(options = {}) {
     lend: (amountCents, fields = {}) =>
       budget.run('tabItem.add', { ...entry(), amountCents, description: 'Pizza night', ...fields }),
     repay: (amountCents, destination = 'nowhere', fields = {}) =>
-      budget.run('repayment.log', { ...entry(), amountCents, destination, split: PRESET_SPLITS.balanced, ...fields }),
+      budget.run('repayment.log', {
+        ...entry(),
+        amountCents,
+        destination,
+        split: PRESET_SPLITS.balanced,
+        ...fields,
+      }),
     shareMonthly: (dayOfMonth) =>
       budget.run('roommateBill.add', {
         id: budget.newId(),
