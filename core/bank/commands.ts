@@ -1,1 +1,95 @@
-export const bankCommands = {};
+import { z } from 'zod';
+import { splitColumns, splitSchema } from '@/core/buckets/split';
+import { type Budget, command, refuse } from '@/core/commands/command';
+import { idField } from '@/core/commands/fields';
+import type { Id } from '@/core/ids';
+import { INCOME_KINDS } from '@/core/income/records';
+import { carryAnswerFields } from '@/core/period/commands';
+import { addExpense, unjoinExpense } from './debits';
+import { joinDeposit, putIncome, withdrawDeposit } from './deposits';
+import { type BankRow, payeeId, SUBSCRIPTION_STATES } from './records';
+import { billNextCharge } from './subscriptions';
+import { typedTwin } from './twins';
+
+const byId = z.object({ id: idField });
+
+/** Undefined once it has been answered, perhaps on another device. The first answer stands. */
+function waitingDeposit(budget: Budget, id: Id): BankRow | undefined {
+  const row = budget.need('bankRows', id, 'deposit');
+  return row.outcome === 'waiting' ? row : undefined;
+}
+
+function markPayer(budget: Budget, row: BankRow, notPaycheck: boolean): void {
+  budget.update('bankPayees', payeeId('credit', row.merchantKey), { notPaycheck });
+}
+
+export const bankCommands = {
+  /** A refund goes back to Spend whole. Anything else is split. */
+  'bank.placeDeposit': command(
+    'Split a deposit',
+    byId.extend({ kind: z.enum(INCOME_KINDS), split: splitSchema, ...carryAnswerFields }),
+    ({ id, kind, split, leftoverChoice, overspendChoice }, budget) => {
+      const row = waitingDeposit(budget, id);
+      if (!row) return;
+      const isPay = kind === 'paycheck';
+      const entryId = putIncome(budget, row, {
+        kind,
+        status: 'split',
+        ...splitColumns(split),
+        returnedTo: kind === 'refund' ? 'spend' : null,
+        leftoverChoice: (isPay && leftoverChoice) || null,
+        overspendChoice: (isPay && overspendChoice) || null,
+      });
+      budget.update('bankRows', id, { outcome: 'imported', entryId });
+      if (isPay) markPayer(budget, row, false);
+    },
+  ),
+
+  'bank.notPaycheck': command('Not a paycheck', byId, ({ id }, budget) => {
+    const row = waitingDeposit(budget, id);
+    if (!row) return;
+    withdrawDeposit(budget, row);
+    budget.update('bankRows', id, { entryId: null });
+    markPayer(budget, row, true);
+  }),
+
+  'bank.joinDeposit': command('Join a deposit', byId, ({ id }, budget) => {
+    const row = waitingDeposit(budget, id);
+    if (!row) return;
+    const typed = typedTwin(budget, 'incomes', row) ?? refuse(null, 'That income was changed or deleted.');
+    joinDeposit(budget, row, typed);
+  }),
+
+  'bank.leaveOut': command('Leave out a deposit', byId.extend({ leftOut: z.boolean() }), (args, budget) => {
+    const row = budget.need('bankRows', args.id, 'deposit');
+    if (row.outcome !== (args.leftOut ? 'waiting' : 'left_out')) return;
+    withdrawDeposit(budget, row);
+    budget.update('bankRows', row.id, { outcome: args.leftOut ? 'left_out' : 'waiting', entryId: null });
+  }),
+
+  'bank.separate': command('Separate a bank entry', byId, ({ id }, budget) => {
+    const row = budget.need('bankRows', id, 'bank entry');
+    if (row.outcome === 'replaced') refuse(null, 'Your bank just updated that charge. Open it and try again.');
+    if (row.outcome !== 'joined') return;
+    if (row.direction === 'debit') {
+      unjoinExpense(budget, row);
+      addExpense(budget, row, 'separated');
+    } else {
+      withdrawDeposit(budget, row);
+      budget.update('bankRows', id, { outcome: 'waiting', entryId: null });
+    }
+  }),
+
+  'bank.answerSubscription': command(
+    'Found subscription',
+    byId.extend({ state: z.enum(SUBSCRIPTION_STATES) }),
+    ({ id, state }, budget) => {
+      const subscription = budget.need('detectedSubscriptions', id, 'subscription');
+      const { merchant, billId } = subscription;
+      if (subscription.state === state) return;
+      if (billId) budget.remove('bills', billId);
+      budget.update('detectedSubscriptions', id, { state, billId: null });
+      if (state === 'kept') billNextCharge(budget, subscription, { name: merchant, matchMerchant: merchant });
+    },
+  ),
+};

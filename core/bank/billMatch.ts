@@ -1,0 +1,59 @@
+import { paymentId } from '@/core/bills/payments';
+import type { Bill } from '@/core/bills/records';
+import { dueDateIn } from '@/core/bills/unpaid';
+import type { Budget } from '@/core/commands/command';
+import type { Id } from '@/core/ids';
+import type { Transaction } from '@/core/spending/records';
+import { addMonths, compareText, type Day, daysBetween } from '@/core/time/day';
+import { namesMerchant } from './merchant';
+import { isWithinPercent } from './patterns';
+import type { BankRow } from './records';
+import { isTyped, JOIN_DAYS } from './twins';
+
+const BILL_PERCENT = 5;
+
+/** A charge any further ahead is more likely the month before's. */
+const MOST_DAYS_EARLY = 16;
+const MOST_DAYS_FROM_MARKING = 20;
+
+type Charge = Pick<BankRow, 'merchantKey' | 'amountCents'>;
+
+export const isChargeFor = (bill: Bill, { merchantKey, amountCents }: Charge): boolean =>
+  isWithinPercent(amountCents, bill.amountCents, BILL_PERCENT) &&
+  namesMerchant(bill.matchMerchant ?? bill.name, merchantKey);
+
+export interface BillMatch {
+  billId: Id;
+  dueOn: Day;
+  /** The expense with which the user has already marked it paid. */
+  markedPaid?: Transaction;
+}
+
+function matchesOf(budget: Budget, bill: Bill, row: BankRow): BillMatch[] {
+  const isNamed = isChargeFor(bill, row);
+  if (!isNamed && bill.amountCents !== row.amountCents) return [];
+  const dueDates = new Set([-1, 0, 1].map((months) => dueDateIn(bill, addMonths(row.date, months))));
+  return [...dueDates].flatMap((dueOn): BillMatch[] => {
+    const daysEarly = daysBetween(row.date, dueOn);
+    if (isNamed ? daysEarly > MOST_DAYS_EARLY : Math.abs(daysEarly) > JOIN_DAYS) return [];
+    const payment = budget.get('billPayments', paymentId(bill.id, dueOn));
+    if (payment?.status !== 'paid') return isNamed ? [{ billId: bill.id, dueOn }] : [];
+    const markedPaid = payment.transactionId ? budget.get('transactions', payment.transactionId) : undefined;
+    const isSamePayment =
+      markedPaid &&
+      isTyped(markedPaid) &&
+      Math.abs(daysBetween(markedPaid.date, row.date)) <= MOST_DAYS_FROM_MARKING;
+    return isSamePayment ? [{ billId: bill.id, dueOn, markedPaid }] : [];
+  });
+}
+
+/** The due date that a debit pays: of the bill closest in amount, the one closest in time. */
+export function matchBill(budget: Budget, row: BankRow, billIds: readonly Id[]): BillMatch | undefined {
+  const centsOff = ({ billId }: BillMatch): number =>
+    Math.abs(budget.get('bills', billId)!.amountCents - row.amountCents);
+  const daysOff = ({ dueOn }: BillMatch): number => Math.abs(daysBetween(dueOn, row.date));
+  return billIds
+    .flatMap((id) => budget.get('bills', id) ?? [])
+    .flatMap((bill) => matchesOf(budget, bill, row))
+    .sort((a, b) => centsOff(a) - centsOff(b) || daysOff(a) - daysOff(b) || compareText(a.billId, b.billId))[0];
+}

@@ -1,0 +1,40 @@
+import type { Id } from '@/core/ids';
+import { derive, type Ledger } from '@/core/ledger/ledger';
+import { compareText } from '@/core/time/day';
+import { isChargeFor } from './billMatch';
+import { type BankAccount, type BankRow, bankRowId, type DetectedSubscription } from './records';
+
+export const linkedAccounts = derive(['bankAccounts'], (ledger): BankAccount[] =>
+  ledger
+    .all('bankAccounts')
+    .filter(({ status }) => status !== 'unlinked')
+    .sort((a, b) => compareText(a.bankName + a.type + a.mask, b.bankName + b.type + b.mask)),
+);
+
+/** "Checking ••4821" */
+export const accountTitle = ({ type, mask }: Pick<BankAccount, 'type' | 'mask'>): string =>
+  `${type === 'checking' ? 'Checking' : 'Savings'} ${mask && `••${mask}`}`.trim();
+
+/** A waiting deposit has an income only while it is taken for a paycheck. */
+export const isFoundPaycheck = (row: BankRow): boolean => row.outcome === 'waiting' && row.entryId !== null;
+
+/** Paychecks first, then oldest first. */
+export const waitingDeposits = derive(['bankRows'], (ledger): BankRow[] =>
+  [...ledger.where('bankRows', 'outcome', 'waiting')].sort(
+    (a, b) =>
+      Number(isFoundPaycheck(b)) - Number(isFoundPaycheck(a)) || compareText(a.date + a.id, b.date + b.id),
+  ),
+);
+
+/** Those still to answer, less any that the user already has as a monthly bill. */
+export const foundSubscriptions = derive(['detectedSubscriptions', 'bills'], (ledger): DetectedSubscription[] =>
+  ledger
+    .where('detectedSubscriptions', 'state', 'new')
+    .filter((found) => !ledger.all('bills').some((bill) => bill.recurring && isChargeFor(bill, found)))
+    .sort((a, b) => compareText(a.merchant + a.id, b.merchant + b.id)),
+);
+
+export function bankRowOf(ledger: Ledger, entryId: Id): BankRow | undefined {
+  const bankTxnId = (ledger.get('transactions', entryId) ?? ledger.get('incomes', entryId))?.bankTxnId;
+  return bankTxnId ? ledger.get('bankRows', bankRowId(bankTxnId)) : undefined;
+}

@@ -1,0 +1,78 @@
+import type { Budget } from '@/core/commands/command';
+import type { Id } from '@/core/ids';
+import { compareText } from '@/core/time/day';
+import { placeDebit, settleDebit, withdrawDebit } from './debits';
+import { placeCredit, withdrawDeposit } from './deposits';
+import { addSighting, dropSighting } from './payees';
+import { type BankAccount, type BankRow, bankRowId } from './records';
+import type { Line } from './statement';
+import { detectSubscriptions } from './subscriptions';
+
+export interface StatementPage {
+  accountId: Id;
+  lines: readonly Line[];
+  removedTxnIds: readonly string[];
+  /** The bills that a debit might pay. */
+  billIds: readonly Id[];
+}
+
+const stands = ({ outcome }: BankRow): boolean => outcome !== 'replaced' && outcome !== 'withdrawn';
+
+/** Answers whether the line is a newly found paycheck. */
+function importLine(budget: Budget, account: BankAccount, line: Line, billIds: readonly Id[]): boolean {
+  const { replacesTxnId, ...facts } = line;
+  const id = bankRowId(line.bankTxnId);
+  const row: BankRow = { ...facts, id, accountId: account.id, outcome: 'waiting', entryId: null, typedCents: null };
+  const known = budget.get('bankRows', id);
+  const earlier = known ?? (replacesTxnId ? budget.get('bankRows', bankRowId(replacesTxnId)) : undefined);
+  if (known?.pending && line.pending && known.amountCents === line.amountCents) return false;
+
+  if (earlier?.pending && stands(earlier) && line.direction === 'debit') {
+    // The money was spent on the day of the purchase, not the day it posted.
+    const { date, outcome, entryId, typedCents } = earlier;
+    const settled = { ...row, date, outcome, entryId, typedCents };
+    dropSighting(budget, earlier);
+    addSighting(budget, settled);
+    settleDebit(budget, earlier, settled, billIds);
+    return false;
+  }
+  if (known) return false;
+
+  if (line.date < account.linkedOn) {
+    if (!line.pending) addSighting(budget, row);
+    return false;
+  }
+  // The pending version can arrive after the posted one.
+  if (replacesTxnId && replacesTxnId !== line.bankTxnId) {
+    const pending = { id: bankRowId(replacesTxnId), bankTxnId: replacesTxnId, pending: true };
+    budget.insert('bankRows', { ...row, ...pending, outcome: 'replaced' });
+  }
+  addSighting(budget, row);
+  if (row.direction === 'credit') return placeCredit(budget, row);
+  placeDebit(budget, row, billIds);
+  return false;
+}
+
+function withdraw(budget: Budget, bankTxnId: string): void {
+  const row = budget.get('bankRows', bankRowId(bankTxnId));
+  if (!row || !stands(row)) return;
+  (row.direction === 'debit' ? withdrawDebit : withdrawDeposit)(budget, row);
+  dropSighting(budget, row);
+  budget.update('bankRows', row.id, { outcome: 'withdrawn', entryId: null });
+}
+
+/** Brings one page of a statement into the budget, and answers how many paychecks it found. Safe to repeat. */
+export function importPage(budget: Budget, { accountId, lines, removedTxnIds, billIds }: StatementPage): number {
+  const account = budget.get('bankAccounts', accountId);
+  if (!account) return 0;
+
+  const inOrder = [...lines].sort((a, b) => compareText(a.date, b.date));
+  const paychecks = inOrder.filter((line) => importLine(budget, account, line, billIds)).length;
+  // Last, since a bank lists a pending charge as removed in the page that posts it.
+  for (const bankTxnId of removedTxnIds) withdraw(budget, bankTxnId);
+
+  const debits = inOrder.filter(({ direction }) => direction === 'debit');
+  const merchants = new Map(debits.map(({ merchantKey, merchant }) => [merchantKey, merchant]));
+  merchants.forEach((merchant, key) => detectSubscriptions(budget, merchant, key));
+  return paychecks;
+}

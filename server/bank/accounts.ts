@@ -1,0 +1,88 @@
+import { and, eq, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import { ACCOUNT_TYPES, type BankAccount } from '@/core/bank/records';
+import { bankIdField } from '@/core/bank/statement';
+import type { Occasion } from '@/core/commands/command';
+import { NAME_LIMIT } from '@/core/commands/fields';
+import { type Id, nameId } from '@/core/ids';
+import { cleanText } from '@/core/text/cleanText';
+import type { Database, Transaction } from '../db/database';
+import { bankCursors } from '../db/schema/bank';
+import { changeBudget } from '../sync/changeBudget';
+import type { ProviderAccount } from './provider';
+
+export type Link = typeof bankCursors.$inferSelect;
+
+const accountSchema = z.object({
+  accountId: bankIdField,
+  itemId: bankIdField,
+  bankName: z.string().transform((name) => cleanText(cleanText(name).slice(0, NAME_LIMIT)) || 'Bank'),
+  type: z.enum(ACCOUNT_TYPES),
+  mask: z.string().transform((mask) => mask.replace(/\D/g, '').slice(-4)),
+  balanceCents: z.int(),
+  needsReauth: z.boolean(),
+});
+
+export const accountIdOf = (account: ProviderAccount): Id => nameId('bank account', account.accountId);
+
+/** Leaves out what is not a checking or savings account, or cannot be read. */
+export const readAccounts = (sent: ProviderAccount[]): ProviderAccount[] =>
+  sent.flatMap((account) => accountSchema.safeParse(account).data ?? []);
+
+export const isLink = (userId: Id, accountId?: Id): SQL | undefined =>
+  and(eq(bankCursors.userId, userId), accountId ? eq(bankCursors.accountId, accountId) : undefined);
+
+export function linksOf(db: Database | Transaction, userId: Id, accountId?: Id): Promise<Link[]> {
+  return db.select().from(bankCursors).where(isLink(userId, accountId));
+}
+
+export async function updateAccounts(
+  tx: Transaction,
+  occasion: Occasion,
+  accountIds: Id[],
+  fields: Partial<BankAccount>,
+): Promise<void> {
+  await changeBudget(tx, occasion, (budget) => accountIds.forEach((id) => budget.update('bankAccounts', id, fields)));
+}
+
+/** What was imported stays. */
+export async function forgetLink(tx: Transaction, occasion: Occasion, accountId: Id): Promise<void> {
+  await updateAccounts(tx, occasion, [accountId], { status: 'unlinked', problem: null });
+  await tx.delete(bankCursors).where(isLink(occasion.userId, accountId));
+}
+
+/** Links the accounts that are newly shared, and unlinks those of `before` that no longer are. */
+export async function followAccounts(
+  tx: Transaction,
+  occasion: Occasion,
+  shared: ProviderAccount[],
+  before: Link[],
+): Promise<void> {
+  for (const { accountId } of before) {
+    if (!shared.some((account) => accountIdOf(account) === accountId)) await forgetLink(tx, occasion, accountId);
+  }
+  for (const account of shared) {
+    const id = accountIdOf(account);
+    const added = await tx
+      .insert(bankCursors)
+      .values({ userId: occasion.userId, accountId: id, providerAccountId: account.accountId })
+      .onConflictDoNothing()
+      .returning();
+    if (added.length === 0) continue;
+    const { itemId, bankName, type, mask, balanceCents } = account;
+    await changeBudget(tx, occasion, (budget) =>
+      budget.put('bankAccounts', {
+        id,
+        providerItemId: itemId,
+        bankName,
+        type,
+        mask,
+        balanceCents,
+        linkedOn: occasion.today,
+        lastSyncedAt: null,
+        status: 'active',
+        problem: null,
+      }),
+    );
+  }
+}

@@ -1,0 +1,61 @@
+import { eq } from 'drizzle-orm';
+import { z } from 'zod';
+import { dayIn } from '@/core/bank/dayIn';
+import type { Occasion } from '@/core/commands/command';
+import type { Id } from '@/core/ids';
+import { parseSettings } from '../config';
+import type { Transaction } from '../db/database';
+import { bankUsers } from '../db/schema/bank';
+import type { Services } from '../services';
+import { lockUser } from '../sync/writeChanges';
+import type { Bank } from './provider';
+import { providerFor } from './providerFor';
+
+/** The default leaves time to answer before the app gives up, at 15 seconds. */
+export const bankSettingsSchema = z.object({ BANK_TIMEOUT_MS: z.coerce.number().int().min(1).default(8000) });
+
+export class TooSlow extends Error {}
+
+export interface Connection {
+  /** Each call throws `TooSlow` when the bank does not answer in time. */
+  bank: Bank;
+  occasion: Occasion;
+  /** A transaction under the user's lock. It does nothing once an account has been unlinked since opening. */
+  write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result | undefined>;
+}
+
+function withTimeLimit(bank: Bank, ms: number): Bank {
+  function inTime<Result>(call: Promise<Result>): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      const timer = setTimeout(() => reject(new TooSlow()), ms);
+      void call.then(resolve, reject).finally(() => clearTimeout(timer));
+    });
+  }
+  return {
+    createLinkSession: (session) => inTime(bank.createLinkSession(session)),
+    listAccounts: () => inTime(bank.listAccounts()),
+    syncTransactions: (accountId, cursor) => inTime(bank.syncTransactions(accountId, cursor)),
+    unlink: (accountId) => inTime(bank.unlink(accountId)),
+  };
+}
+
+/** Null when there is no provider, or the user has never started to link. */
+export async function openConnection(services: Services, userId: Id): Promise<Connection | null> {
+  const provider = providerFor(services);
+  const isUser = eq(bankUsers.userId, userId);
+  const [user] = await services.db.select().from(bankUsers).where(isUser);
+  if (!provider || !user) return null;
+
+  const now = services.now();
+  const { BANK_TIMEOUT_MS } = parseSettings(bankSettingsSchema, services.config.env);
+  return {
+    bank: withTimeLimit(provider.bankOf({ userId, timeZone: user.timeZone }), BANK_TIMEOUT_MS),
+    occasion: { userId, at: now.toISOString(), today: dayIn(user.timeZone, now) },
+    write: (work) =>
+      services.db.transaction(async (tx) => {
+        await lockUser(tx, userId);
+        const [current] = await tx.select().from(bankUsers).where(isUser);
+        return current?.unlinks === user.unlinks ? work(tx) : undefined;
+      }),
+  };
+}
