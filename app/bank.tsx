@@ -1,18 +1,71 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { AccountList } from '@/components/bank/AccountList';
+import { BankNotices } from '@/components/bank/BankNotices';
+import { BankPitch } from '@/components/bank/BankPitch';
+import { BusyButton } from '@/components/bank/BusyButton';
+import { FoundSubscriptions } from '@/components/bank/FoundSubscriptions';
+import { LinkButton } from '@/components/bank/LinkButton';
+import { refreshBank } from '@/components/bank/refreshBank';
+import { SampleBankControls } from '@/components/bank/SampleBankControls';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Layout';
+import { Footnote, Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { linkedAccounts } from '@/core/bank/figures';
+import { type BankOffer, NO_BANK_MESSAGE } from '@/core/bank/schemas';
+import { useOnline } from '@/src/api/useOnline';
+import { usePremium } from '@/src/plans/usePremium';
+import { useLedger } from '@/src/store/budget';
 
 export default function BankScreen(): ReactElement {
+  const accounts = linkedAccounts(useLedger());
+  const { active } = usePremium();
+  const { data: offer, error, refetch } = useOnline<BankOffer>('/api/bank');
+  const isLinked = accounts.length > 0;
+  const hasNoBank = offer?.provider === 'none';
+  const linkButton = !(active && hasNoBank) && <LinkButton linked={accounts.length} />;
+
   return (
     <Screen
       title="Bank"
-      footer={
-        <Button testID="link-bank" label="Link bank" onPress={() => router.push('/paywall?next=/bank')} />
-      }
+      footer={!isLinked && linkButton}
+      onRefresh={() => Promise.all([refetch(), refreshBank()])}
     >
-      <EmptyState icon="business-outline" title="Let your bank do the typing" />
+      <Column>
+        {error && (
+          <Notice icon="cloud-offline-outline" title={error.message}>
+            <BusyButton small kind="secondary" label="Try again" work={refetch} />
+          </Notice>
+        )}
+        {hasNoBank && <Notice icon="construct-outline" title={NO_BANK_MESSAGE} />}
+        {isLinked && !active && (
+          <Notice
+            icon="pause-outline"
+            title="Sync is paused"
+            body="Your plan ended. Everything from before is still here."
+          >
+            <Button small label="See plans" onPress={() => router.push('/paywall?next=/bank')} />
+          </Notice>
+        )}
+        <BankNotices />
+        {isLinked ? <AccountList accounts={accounts} canSync={active} /> : <BankPitch />}
+        {isLinked && linkButton}
+      </Column>
+      <FoundSubscriptions />
+      {isLinked && active && offer?.sampleBehaviour && (
+        <SampleBankControls behaviour={offer.sampleBehaviour} />
+      )}
+      <Column gap="sm">
+        {offer?.provider === 'sample' && (
+          <Footnote icon="flask-outline">
+            This is a sample bank with made-up transactions. No real money is involved.
+          </Footnote>
+        )}
+        <Footnote icon="lock-closed-outline">
+          The app can’t move your money, and parents never see your bank.
+        </Footnote>
+      </Column>
     </Screen>
   );
 }

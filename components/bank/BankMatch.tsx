@@ -1,3 +1,51 @@
-export function BankMatch(props: { entryId: string }): null {
-  return null;
+import type { ReactElement } from 'react';
+import { act } from '@/components/forms/act';
+import { Button } from '@/components/ui/Button';
+import { confirm } from '@/components/ui/Confirm';
+import { Footnote, Notice } from '@/components/ui/Notice';
+import { showToast } from '@/components/ui/Toast';
+import { accountTitle, bankRowOf } from '@/core/bank/figures';
+import type { Id } from '@/core/ids';
+import { shortDate } from '@/core/time/dayLabels';
+import { useLedger } from '@/src/store/budget';
+import { useMoney } from '@/src/store/profile';
+import { useToday } from '@/src/store/today';
+
+/** Says how an expense or income is tied to the bank. */
+export function BankMatch({ entryId }: { entryId: Id }): ReactElement | null {
+  const ledger = useLedger();
+  const today = useToday();
+  const money = useMoney();
+  const row = bankRowOf(ledger, entryId);
+  const account = row && ledger.get('bankAccounts', row.accountId);
+  if (!row || !account) return null;
+
+  if (row.outcome !== 'joined') {
+    const pending = row.pending ? ' It’s still pending, so the amount can change.' : '';
+    return (
+      <Footnote icon="business-outline">{`From ${account.bankName}, ${accountTitle(account)}.${pending}`}</Footnote>
+    );
+  }
+
+  const separate = async (): Promise<void> => {
+    const isDebit = row.direction === 'debit';
+    const agreed = await confirm({
+      title: 'Count them as two?',
+      body: isDebit
+        ? 'This expense stays, and your bank’s charge is added as another one.'
+        : 'This income stays, and Home will ask where your bank’s deposit should go.',
+      yes: 'Count as two',
+    });
+    if (agreed && (await act('bank.separate', { id: row.id }))) showToast('Separated.');
+  };
+
+  return (
+    <Notice
+      icon="link-outline"
+      title="Matched with your bank"
+      body={`${accountTitle(account)} shows ${row.merchant} for ${money(row.amountCents)} on ${shortDate(row.date, today)}, so it only counts once.`}
+    >
+      <Button small kind="secondary" label="Separate them" onPress={() => void separate()} />
+    </Notice>
+  );
 }

@@ -55,5 +55,7 @@ export function matchBill(budget: Budget, row: BankRow, billIds: readonly Id[]):
   return billIds
     .flatMap((id) => budget.get('bills', id) ?? [])
     .flatMap((bill) => matchesOf(budget, bill, row))
-    .sort((a, b) => centsOff(a) - centsOff(b) || daysOff(a) - daysOff(b) || compareText(a.billId, b.billId))[0];
+    .sort(
+      (a, b) => centsOff(a) - centsOff(b) || daysOff(a) - daysOff(b) || compareText(a.billId, b.billId),
+    )[0];
 }

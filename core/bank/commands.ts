@@ -69,7 +69,8 @@ export const bankCommands = {
 
   'bank.separate': command('Separate a bank entry', byId, ({ id }, budget) => {
     const row = budget.need('bankRows', id, 'bank entry');
-    if (row.outcome === 'replaced') refuse(null, 'Your bank just updated that charge. Open it and try again.');
+    if (row.outcome === 'replaced')
+      refuse(null, 'Your bank just updated that charge. Open it and try again.');
     if (row.outcome !== 'joined') return;
     if (row.direction === 'debit') {
       unjoinExpense(budget, row);

@@ -11,7 +11,11 @@ import { typedTwin } from './twins';
 export const depositIncomeId = (row: BankRow): Id => nameId('bank income', row.bankTxnId);
 
 /** Writes a deposit's own income, over one that was pending or taken away. */
-export function putIncome(budget: Budget, row: BankRow, fields: Pick<Income, 'kind' | 'status'> & Partial<Income>): Id {
+export function putIncome(
+  budget: Budget,
+  row: BankRow,
+  fields: Pick<Income, 'kind' | 'status'> & Partial<Income>,
+): Id {
   const id = depositIncomeId(row);
   const setting = budget.get('splitSettings', budget.userId);
   const income = {

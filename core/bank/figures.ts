@@ -27,11 +27,13 @@ export const waitingDeposits = derive(['bankRows'], (ledger): BankRow[] =>
 );
 
 /** Those still to answer, less any that the user already has as a monthly bill. */
-export const foundSubscriptions = derive(['detectedSubscriptions', 'bills'], (ledger): DetectedSubscription[] =>
-  ledger
-    .where('detectedSubscriptions', 'state', 'new')
-    .filter((found) => !ledger.all('bills').some((bill) => bill.recurring && isChargeFor(bill, found)))
-    .sort((a, b) => compareText(a.merchant + a.id, b.merchant + b.id)),
+export const foundSubscriptions = derive(
+  ['detectedSubscriptions', 'bills'],
+  (ledger): DetectedSubscription[] =>
+    ledger
+      .where('detectedSubscriptions', 'state', 'new')
+      .filter((found) => !ledger.all('bills').some((bill) => bill.recurring && isChargeFor(bill, found)))
+      .sort((a, b) => compareText(a.merchant + a.id, b.merchant + b.id)),
 );
 
 export function bankRowOf(ledger: Ledger, entryId: Id): BankRow | undefined {

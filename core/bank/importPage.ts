@@ -22,7 +22,14 @@ const stands = ({ outcome }: BankRow): boolean => outcome !== 'replaced' && outc
 function importLine(budget: Budget, account: BankAccount, line: Line, billIds: readonly Id[]): boolean {
   const { replacesTxnId, ...facts } = line;
   const id = bankRowId(line.bankTxnId);
-  const row: BankRow = { ...facts, id, accountId: account.id, outcome: 'waiting', entryId: null, typedCents: null };
+  const row: BankRow = {
+    ...facts,
+    id,
+    accountId: account.id,
+    outcome: 'waiting',
+    entryId: null,
+    typedCents: null,
+  };
   const known = budget.get('bankRows', id);
   const earlier = known ?? (replacesTxnId ? budget.get('bankRows', bankRowId(replacesTxnId)) : undefined);
   if (known?.pending && line.pending && known.amountCents === line.amountCents) return false;
@@ -62,7 +69,10 @@ function withdraw(budget: Budget, bankTxnId: string): void {
 }
 
 /** Brings one page of a statement into the budget, and answers how many paychecks it found. Safe to repeat. */
-export function importPage(budget: Budget, { accountId, lines, removedTxnIds, billIds }: StatementPage): number {
+export function importPage(
+  budget: Budget,
+  { accountId, lines, removedTxnIds, billIds }: StatementPage,
+): number {
   const account = budget.get('bankAccounts', accountId);
   if (!account) return 0;
 

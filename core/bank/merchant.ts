@@ -25,7 +25,8 @@ const PREFIXES = [
 /** The labelled fields of a payroll or other ACH line, which follow the name. */
 const ACH_FIELDS = /\s(DES|(CO |PPD |WEB |ORIG )?ID|INDN|CO ENTRY DESCR|SEC|CONF|REF) ?[:#].*/i;
 const WEB_ENDING = /\.(COM|NET|ORG|IO|TV|CO)\b\S*/gi;
-const TRAILING_WORD = /^(INC|LLC|LTD|CORP|USA?|STORE|PAYROLL|PPD|DIR|DIRECT|DEP|RECURRING|REFUND|REF|ON|-+)[.,]?$/i;
+const TRAILING_WORD =
+  /^(INC|LLC|LTD|CORP|USA?|STORE|PAYROLL|PPD|DIR|DIRECT|DEP|RECURRING|REFUND|REF|ON|-+)[.,]?$/i;
 const STATES = new Set(
   (
     'AK AL AR AZ CA CO CT DC DE FL GA HI IA ID IL IN KS KY LA MA MD ME MI MN MO MS MT NC ND NE NH NJ NM NV NY ' +

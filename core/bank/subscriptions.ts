@@ -3,7 +3,14 @@ import type { Bill } from '@/core/bills/records';
 import type { Budget } from '@/core/commands/command';
 import { nameId } from '@/core/ids';
 import { addDays, addMonths, type Day, dayOfMonth, daysBetween, withDayOfMonth } from '@/core/time/day';
-import { findSeries, isWithinPercent, MONTHLY, type Series, SLACK_DAYS, SUBSCRIPTION_PERCENT } from './patterns';
+import {
+  findSeries,
+  isWithinPercent,
+  MONTHLY,
+  type Series,
+  SLACK_DAYS,
+  SUBSCRIPTION_PERCENT,
+} from './patterns';
 import { payeeOf } from './payees';
 import type { DetectedSubscription } from './records';
 
@@ -12,7 +19,8 @@ const LAST_DUE_DAY = 28;
 /** The charge after the last one seen. One that is a little late is still expected. */
 export function nextChargeOn({ lastSeen, intervalDays }: DetectedSubscription, today: Day): Day {
   for (let count = 1; ; count += 1) {
-    const day = intervalDays === MONTHLY ? addMonths(lastSeen, count) : addDays(lastSeen, count * intervalDays);
+    const day =
+      intervalDays === MONTHLY ? addMonths(lastSeen, count) : addDays(lastSeen, count * intervalDays);
     if (daysBetween(day, today) <= SLACK_DAYS) return day;
   }
 }

@@ -42,7 +42,9 @@ export async function updateAccounts(
   accountIds: Id[],
   fields: Partial<BankAccount>,
 ): Promise<void> {
-  await changeBudget(tx, occasion, (budget) => accountIds.forEach((id) => budget.update('bankAccounts', id, fields)));
+  await changeBudget(tx, occasion, (budget) =>
+    accountIds.forEach((id) => budget.update('bankAccounts', id, fields)),
+  );
 }
 
 /** What was imported stays. */
@@ -59,7 +61,8 @@ export async function followAccounts(
   before: Link[],
 ): Promise<void> {
   for (const { accountId } of before) {
-    if (!shared.some((account) => accountIdOf(account) === accountId)) await forgetLink(tx, occasion, accountId);
+    if (!shared.some((account) => accountIdOf(account) === accountId))
+      await forgetLink(tx, occasion, accountId);
   }
   for (const account of shared) {
     const id = accountIdOf(account);

@@ -21,14 +21,21 @@ const STYLE = `
   button:active { opacity: 0.8 }`;
 
 const CLOSE = 'window.close()';
-const allowed = (source: string): string => `'sha256-${createHash('sha256').update(source).digest('base64')}'`;
+const allowed = (source: string): string =>
+  `'sha256-${createHash('sha256').update(source).digest('base64')}'`;
 
 // It has no form-action, which would stop a form from ending at the app's own address.
 const POLICY = `default-src 'none'; style-src ${allowed(STYLE)}; script-src ${allowed(CLOSE)}; frame-ancestors 'none'`;
 
 /** A page for the browser that the app opens. `title` and `html` are not escaped: give it no outside text. */
-export function sendPage(reply: FastifyReply, title: string, html: string, { closes = false } = {}): FastifyReply {
-  return reply.type('text/html; charset=utf-8').header('content-security-policy', POLICY).send(`<!doctype html>
+export function sendPage(
+  reply: FastifyReply,
+  title: string,
+  html: string,
+  { closes = false } = {},
+): FastifyReply {
+  return reply.type('text/html; charset=utf-8').header('content-security-policy', POLICY)
+    .send(`<!doctype html>
 <html lang="en">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${title}</title>

@@ -57,7 +57,8 @@ export const bankRoutes: Routes = async (app, { services }) => {
     },
     async ({ userId }) => {
       const provider = providerFor(services);
-      if (!provider?.isSample) return { provider: provider ? 'real' : 'none', sampleBehaviour: null } as const;
+      if (!provider?.isSample)
+        return { provider: provider ? 'real' : 'none', sampleBehaviour: null } as const;
       return { provider: 'sample', sampleBehaviour: await sampleBehaviourOf(services, userId) } as const;
     },
   );
@@ -95,7 +96,9 @@ export const bankRoutes: Routes = async (app, { services }) => {
   );
 
   app.get(DONE_PATH, { schema: { summary: 'The page that ends linking in a browser' } }, (_request, reply) =>
-    sendPage(reply, 'All done', '<p>Close this window to go back to Teen Budget Planner.</p>', { closes: true }),
+    sendPage(reply, 'All done', '<p>Close this window to go back to Teen Budget Planner.</p>', {
+      closes: true,
+    }),
   );
 
   app.post(

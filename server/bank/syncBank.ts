@@ -62,12 +62,16 @@ async function syncAccount(
 
     const paychecks = await write(async (tx) => {
       // Another sync has read this page already, and the cursor must not go back.
-      if ((await linksOf(tx, userId, accountId))[0]?.cursor !== link.cursor) return undefined;
+      if ((await linksOf(tx, userId, accountId))[0]?.cursor !== link.cursor) return 0;
       await tx.update(bankCursors).set({ cursor: page.cursor }).where(isLink(userId, accountId));
       const billIds = await payableBillIds(tx, occasion);
       return changeBudget(tx, occasion, (budget) => {
         const fresh = { balanceCents: account.balanceCents, lastSyncedAt: at };
-        budget.update('bankAccounts', accountId, { status: 'active', problem: null, ...(!page.hasMore && fresh) });
+        budget.update('bankAccounts', accountId, {
+          status: 'active',
+          problem: null,
+          ...(!page.hasMore && fresh),
+        });
         return importPage(budget, { accountId, lines, removedTxnIds, billIds });
       });
     });
@@ -76,7 +80,7 @@ async function syncAccount(
       const push = { kind: 'paycheck_found', title: 'Your paycheck is in', body: 'Split it with one tap.' };
       await notifierFor(services).send(userId, push);
     }
-    if (paychecks !== undefined && !page.hasMore) return;
+    if (paychecks === undefined || !page.hasMore) return;
   }
 }
 
@@ -103,7 +107,9 @@ export async function syncBank(services: Services, userId: Id, log: ErrorLog): P
       await write((tx) => followAccounts(tx, occasion, shared, before));
       const masks = shared.map(({ mask }) => mask);
       await Promise.all(
-        shared.map((account) => noting([accountIdOf(account)], () => syncAccount(services, connection, account, masks))),
+        shared.map((account) =>
+          noting([accountIdOf(account)], () => syncAccount(services, connection, account, masks)),
+        ),
       );
     },
   );

@@ -22,7 +22,9 @@ export async function syncEveryone(services: Services, log: ErrorLog): Promise<v
       .orderBy(bankCursors.userId)
       .limit(USERS_AT_ONCE);
     await Promise.all(
-      batch.map(({ userId }) => syncOne(userId).catch((err: unknown) => log.warn({ err }, 'bank sync failed'))),
+      batch.map(({ userId }) =>
+        syncOne(userId).catch((err: unknown) => log.warn({ err }, 'bank sync failed')),
+      ),
     );
     after = batch.at(-1)?.userId;
   } while (after);

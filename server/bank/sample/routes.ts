@@ -30,7 +30,11 @@ export const sampleBankRoutes: Routes = async (app, { services }) => {
 
   async function sessionOf(state: string) {
     const [session] = await db
-      .select({ returnUrl: customers.returnUrl, start: customers.firstConnectedOn, timeZone: bankUsers.timeZone })
+      .select({
+        returnUrl: customers.returnUrl,
+        start: customers.firstConnectedOn,
+        timeZone: bankUsers.timeZone,
+      })
       .from(customers)
       .innerJoin(bankUsers, eq(bankUsers.userId, customers.userId))
       .where(isSession(state));
@@ -38,8 +42,10 @@ export const sampleBankRoutes: Routes = async (app, { services }) => {
   }
 
   // The connect form has no fields to read.
-  app.addContentTypeParser('application/x-www-form-urlencoded', { parseAs: 'string' }, (_request, _body, done) =>
-    done(null),
+  app.addContentTypeParser(
+    'application/x-www-form-urlencoded',
+    { parseAs: 'string' },
+    (_request, _body, done) => done(null),
   );
 
   app.get(

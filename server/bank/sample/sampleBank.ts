@@ -69,7 +69,12 @@ function bankOf(services: Services, userId: Id, timeZone: string): Bank {
       const pageEnd = addDays(from, DAYS_A_PAGE);
       const hasMore = pageEnd < today;
       const through = hasMore ? pageEnd : today;
-      return { transactions: statement(accountId, start, from, through), removedTxnIds: [], cursor: through, hasMore };
+      return {
+        transactions: statement(accountId, start, from, through),
+        removedTxnIds: [],
+        cursor: through,
+        hasMore,
+      };
     },
 
     async unlink(accountId) {

@@ -1,6 +1,6 @@
 import type { BankTransaction } from '@/core/bank/statement';
 import type { Category } from '@/core/spending/records';
-import { addDays, addMonths, type Day, dayOfMonth, daysBetween } from '@/core/time/day';
+import { addDays, type Day, dayOfMonth, daysBetween } from '@/core/time/day';
 
 export const SAMPLE_ACCOUNTS = [
   { accountId: 'sample-checking', type: 'checking', mask: '4821', openingCents: 18_420 },
@@ -23,10 +23,8 @@ type Scripted = Omit<BankTransaction, 'bankTxnId' | 'date'>;
 
 const cycle = (count: number, length: number): number => ((count % length) + length) % length;
 
-function isMonthlyCharge(day: Day, start: Day): boolean {
-  const first = addMonths(addDays(start, -4), -12);
-  return dayOfMonth(day) === Math.min(dayOfMonth(first), 28);
-}
+const isMonthlyCharge = (day: Day, start: Day): boolean =>
+  dayOfMonth(day) === Math.min(dayOfMonth(addDays(start, -4)), 28);
 
 /** What happens in checking on one day, by name. `age` counts from the first connection, which is a payday. */
 function checkingOn(day: Day, start: Day): Record<string, Scripted | false> {
@@ -39,7 +37,7 @@ function checkingOn(day: Day, start: Day): Record<string, Scripted | false> {
   });
   const habits = HABITS.map(({ every, cents, text, category }, index) => [
     `habit-${index}`,
-    cycle(age, every) === every - 1 && spend(cents + 35 * cycle(age, 5), text, category),
+    cycle(age, every) === every - 1 && spend(cents, text, category),
   ]);
   return {
     ...Object.fromEntries(habits),
@@ -47,9 +45,11 @@ function checkingOn(day: Day, start: Day): Record<string, Scripted | false> {
       amountCents: PAY_CENTS[cycle(age / 14, PAY_CENTS.length)]!,
       descriptor: `CORNER MARKET DES:PAYROLL ID:77${stamp}03 INDN:SAMPLE,SAM CO ID:1234567890 PPD`,
     },
-    saving: cycle(age, 14) === 0 && spend(SAVED_CENTS, `ONLINE TRANSFER TO SAV ...7730 REF #IB${stamp}`, 'other'),
+    saving:
+      cycle(age, 14) === 0 && spend(SAVED_CENTS, `ONLINE TRANSFER TO SAV ...7730 REF #IB${stamp}`, 'other'),
     music:
-      isMonthlyCharge(day, start) && spend(999, `CHECKCARD {date} TUNEBOX.COM 888-555-0${stamp} CA RECURRING`, 'fun'),
+      isMonthlyCharge(day, start) &&
+      spend(999, `CHECKCARD {date} TUNEBOX.COM 888-555-0${stamp} CA RECURRING`, 'fun'),
     boba: age === 0 && spend(645, 'SQ *BOBA BARN 0231 AUSTIN TX', 'food'),
     'tacos-pending': age === 0 && { ...spend(1240, 'TST* TACO LOCO', 'food'), pending: true },
     tacos: age === 1 && {
@@ -71,12 +71,13 @@ const txnId = (day: Day, name: string): string => `sample-${day}-${name}`;
 /** An account's statement from one day through another. The boba is sent twice, as real banks sometimes do. */
 export function statement(accountId: string, start: Day, from: Day, through: Day): BankTransaction[] {
   const scriptOn = accountId === 'sample-savings' ? savingsOn : checkingOn;
-  return Array.from({ length: daysBetween(from, through) + 1 }, (_, index) => addDays(from, index)).flatMap((date) =>
-    Object.entries(scriptOn(date, start)).flatMap(([name, scripted]) => {
-      if (!scripted) return [];
-      const transaction = { ...scripted, bankTxnId: txnId(date, name), date };
-      return name === 'boba' ? [transaction, transaction] : [transaction];
-    }),
+  return Array.from({ length: daysBetween(from, through) + 1 }, (_, index) => addDays(from, index)).flatMap(
+    (date) =>
+      Object.entries(scriptOn(date, start)).flatMap(([name, scripted]) => {
+        if (!scripted) return [];
+        const transaction = { ...scripted, bankTxnId: txnId(date, name), date };
+        return name === 'boba' ? [transaction, transaction] : [transaction];
+      }),
   );
 }
 

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { act } from '@/components/forms/act';
+import { celebrateIncome } from '@/components/game/celebrateIncome';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { showToast } from '@/components/ui/Toast';
+import { depositIncomeId } from '@/core/bank/deposits';
+import { isFoundPaycheck } from '@/core/bank/figures';
+import type { BankRow } from '@/core/bank/records';
+import { typedTwin } from '@/core/bank/twins';
+import { splitAmount } from '@/core/buckets/split';
+import { type IncomeKind, incomeTitle } from '@/core/income/records';
+import { carryPreview } from '@/core/period/carryPreview';
+import { countOf } from '@/core/text/countOf';
+import { friendlyDate, shortDate } from '@/core/time/dayLabels';
+import { useLedger } from '@/src/store/budget';
+import { useMoney, useSplit } from '@/src/store/profile';
+import { useToday } from '@/src/store/today';
+
+interface DepositNoticeProps {
+  deposit: BankRow;
+  othersWaiting: number;
+}
+
+/** Money that reached the bank and counts in no figure until the user says what it is. */
+export function DepositNotice({ deposit, othersWaiting }: DepositNoticeProps): ReactElement {
+  const ledger = useLedger();
+  const today = useToday();
+  const split = useSplit();
+  const money = useMoney();
+  const { id, amountCents, date, merchant } = deposit;
+
+  const place = async (kind: IncomeKind): Promise<void> => {
+    if (!(await act('bank.placeDeposit', { id, kind, split, ...carryPreview(ledger, date).answer }))) return;
+    if (kind === 'refund') showToast('Added to Spend.');
+    else celebrateIncome(depositIncomeId(deposit));
+  };
+  const leaveOut = async (): Promise<void> => {
+    if (!(await act('bank.leaveOut', { id, leftOut: true }))) return;
+    showToast('Left out of your buckets.', () => act('bank.leaveOut', { id, leftOut: false }));
+  };
+
+  const twin = typedTwin(ledger, 'incomes', deposit);
+  const isPay = isFoundPaycheck(deposit);
+  const question = twin
+    ? `You logged the same amount on ${shortDate(twin.date, today)} as “${incomeTitle(twin)}”. Is this that money?`
+    : isPay
+      ? `Split it to put ${money(splitAmount(amountCents, split).spend)} in Spend.`
+      : 'Where should it go?';
+  const more = othersWaiting > 0 ? ` ${countOf(othersWaiting, 'more deposit')} after this one.` : '';
+  const mainKind = twin ? 'secondary' : 'primary';
+
+  return (
+    <Notice
+      testID={isPay ? 'found-paycheck' : 'found-deposit'}
+      icon={isPay ? 'cash-outline' : 'arrow-down-outline'}
+      title={isPay ? `Your ${money(amountCents)} paycheck is in` : `${money(amountCents)} came in`}
+      body={`${friendlyDate(date, today)}, from ${merchant}. ${question}${more}`}
+    >
+      {twin && <Button small label="Same money" onPress={() => void act('bank.joinDeposit', { id })} />}
+      {isPay ? (
+        <>
+          <Button small kind={mainKind} label="Split it" onPress={() => void place('paycheck')} />
+          <Button
+            small
+            kind="secondary"
+            label="Not a paycheck"
+            onPress={() => void act('bank.notPaycheck', { id })}
+          />
+        </>
+      ) : (
+        <>
+          <Button small kind={mainKind} label="Split as Extra Money" onPress={() => void place('gift')} />
+          <Button small kind="secondary" label="Back to Spend" onPress={() => void place('refund')} />
+          <Button small kind="secondary" label="It’s a paycheck" onPress={() => void place('paycheck')} />
+          <Button small kind="secondary" label="Leave it out" onPress={() => void leaveOut()} />
+        </>
+      )}
+    </Notice>
+  );
+}

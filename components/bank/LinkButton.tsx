@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { showToast } from '@/components/ui/Toast';
+import { refreshOnline } from '@/src/api/useOnline';
+import { linkBank } from '@/src/bank/linkBank';
+import { usePremium } from '@/src/plans/usePremium';
+import { BusyButton } from './BusyButton';
+
+/** Leads to the paywall for a user with no plan. `linked` is how many accounts there are already. */
+export function LinkButton({ linked }: { linked: number }): ReactElement {
+  const { active } = usePremium();
+
+  const link = async (): Promise<void> => {
+    if (!active) return router.push('/paywall?next=/bank');
+    const { ok, accounts } = await linkBank();
+    if (accounts > linked) showToast('Linked. Purchases count from today.');
+    else
+      showToast(
+        ok ? 'No new account was linked.' : 'Your bank isn’t answering. Try again in a little while.',
+      );
+    await refreshOnline();
+  };
+
+  return (
+    <BusyButton
+      testID="link-bank"
+      kind={linked > 0 ? 'quiet' : 'primary'}
+      label={linked > 0 ? 'Link another account' : 'Link bank'}
+      work={link}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { Notice } from '@/components/ui/Notice';
+import { isStale, updatedLabel } from '@/core/bank/age';
+import { linkedAccounts } from '@/core/bank/figures';
+import { linkBank } from '@/src/bank/linkBank';
+import { syncBank } from '@/src/bank/syncBank';
+import { useMinute } from '@/src/bank/useMinute';
+import { usePremium } from '@/src/plans/usePremium';
+import { useLedger } from '@/src/store/budget';
+import { BusyButton } from './BusyButton';
+
+const TROUBLES = {
+  refused: 'turned down the last sync',
+  slow: 'is slow to answer',
+  none: 'hasn’t synced lately',
+};
+
+/** The reconnect banner, or the age of figures that a sync could not refresh. */
+export function SyncNotice(): ReactElement | null {
+  const accounts = linkedAccounts(useLedger());
+  const now = useMinute();
+  if (!usePremium().active) return null;
+
+  const signedOut = accounts.find(({ status }) => status === 'needs_reauth');
+  if (signedOut) {
+    return (
+      <Notice
+        urgent
+        testID="reconnect-bank"
+        icon="key-outline"
+        title={`${signedOut.bankName} needs you to sign in again`}
+        body={`${updatedLabel(signedOut.lastSyncedAt, now)}. New purchases won’t show until you reconnect.`}
+      >
+        <BusyButton small label="Reconnect" work={() => linkBank(signedOut.id)} />
+      </Notice>
+    );
+  }
+
+  const stale = accounts.find((account) => isStale(account, now));
+  if (!stale) return null;
+  return (
+    <Notice
+      testID="stale-bank"
+      icon="time-outline"
+      title={`${stale.bankName} ${TROUBLES[stale.problem ?? 'none']}`}
+      body={`${updatedLabel(stale.lastSyncedAt, now)}. Newer purchases may be missing from your figures.`}
+    >
+      <BusyButton small kind="secondary" label="Sync again" work={syncBank} />
+    </Notice>
+  );
+}
