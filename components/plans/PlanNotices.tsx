@@ -1,3 +1,40 @@
-export function PlanNotices(): null {
-  return null;
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import type { IconName } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { alertFor, type PlanAlert } from '@/core/plans/alerts';
+import { dateOf } from '@/core/time/day';
+import { useDismissed } from '@/src/plans/useDismissed';
+import { usePremium } from '@/src/plans/usePremium';
+import { alertWords } from '@/src/plans/words';
+import { useToday } from '@/src/store/today';
+
+const ICONS: Record<PlanAlert['kind'], IconName> = {
+  trialEnding: 'hourglass-outline',
+  grace: 'card-outline',
+  retry: 'pause-outline',
+  ended: 'leaf-outline',
+  coverEnded: 'leaf-outline',
+};
+
+export function PlanNotices(): ReactElement | null {
+  const today = useToday();
+  const alert = alertFor(usePremium(), dateOf(today).toISOString());
+  const [dismissed, dismiss] = useDismissed();
+  if (!alert) return null;
+  const key = `${alert.kind} ${alert.at}`;
+  if (dismissed === undefined || dismissed === key) return null;
+  return (
+    <Notice testID="plan-notice" icon={ICONS[alert.kind]} {...alertWords(alert, today)}>
+      <Button small kind="secondary" label="See my plan" onPress={() => router.push('/plan')} />
+      <Button
+        small
+        kind="quiet"
+        label="Got it, hide this plan notice"
+        text="Got it"
+        onPress={() => dismiss(key)}
+      />
+    </Notice>
+  );
 }

@@ -1,20 +1,32 @@
 import { isDeepStrictEqual } from 'node:util';
 import { eq, inArray } from 'drizzle-orm';
 import type { Id } from '@/core/ids';
-import { accessEndsAt, givesAccess, leadingSubscription } from '@/core/plans/lifecycle';
-import type { Cover, LinkedTeen, PlanStatus, Subscription } from '@/core/plans/records';
+import { accessEndsAt, daysAfter, givesAccess, leadingSubscription } from '@/core/plans/lifecycle';
+import type { Cover, LinkedTeen, PlanId, PlanStatus, Subscription } from '@/core/plans/records';
 import { subscriptionFrom } from '@/core/plans/reports';
 import { latest, NO_PLAN } from '@/core/plans/standing';
 import type { Database, Transaction } from '../db/database';
 import { users } from '../db/schema/accounts';
-import { storeSubscriptions, subscriptionOwners } from '../db/schema/plans';
+import { planStatuses, storeSubscriptions, subscriptionOwners } from '../db/schema/plans';
+import type { Services } from '../services';
 import { changeBudget } from '../sync/changeBudget';
 import { lockUser } from '../sync/writeChanges';
 import { activeParentsOf, activeTeensOf } from './family';
 
+/** A request to a parent lapses after a day, and the stores say nothing when it does. */
+const REQUEST_DAYS = 1;
+
 type Reader = Database | Transaction;
 
-/** The subscriptions that count for these users. A second free trial does not. */
+/** One trial for each account, and one for each store subscription. */
+export function isRepeatTrial(
+  { report: { term }, firstTrialAt }: typeof storeSubscriptions.$inferSelect,
+  { trialCounts }: typeof subscriptionOwners.$inferSelect,
+): boolean {
+  return term.isTrial && (!trialCounts || term.startedAt !== firstTrialAt);
+}
+
+/** The subscriptions that count for these users. */
 async function subscriptionsOf(
   db: Reader,
   userIds: Id[],
@@ -26,7 +38,10 @@ async function subscriptionsOf(
     .innerJoin(storeSubscriptions, eq(storeSubscriptions.key, subscriptionOwners.key))
     .where(inArray(subscriptionOwners.userId, userIds));
   return rows
-    .filter((row) => row.subscription_owners.trialCounts || !row.store_subscriptions.report.term.isTrial)
+    .filter(
+      ({ store_subscriptions: held, subscription_owners: owner }) =>
+        !held.isReplaced && !isRepeatTrial(held, owner),
+    )
     .map(({ subscription_owners: { userId }, store_subscriptions: { store, report } }) => ({
       userId,
       subscription: subscriptionFrom(store, report),
@@ -105,4 +120,32 @@ export async function refreshCoverage(
       planExpiresAt: endsAt ? new Date(endsAt) : null,
     })
     .where(eq(users.id, userId));
+}
+
+/** Locks, in id order, everyone whose plan row tells of these users' plans: they, their teens and co-parents. */
+export async function lockHouseholds(tx: Transaction, ownerIds: Id[]): Promise<Id[]> {
+  const ids = new Set(ownerIds);
+  for (const ownerId of new Set(ownerIds)) {
+    for (const teen of await activeTeensOf(tx, ownerId))
+      for (const { id } of [teen, ...(await activeParentsOf(tx, teen.id))]) ids.add(id);
+  }
+  if (ids.size === 0) return [];
+  const locked = await tx
+    .select({ id: users.id })
+    .from(users)
+    .where(inArray(users.id, [...ids]))
+    .orderBy(users.id)
+    .for('no key update');
+  return locked.map(({ id }) => id);
+}
+
+export async function trialUsedBy(db: Reader, userId: Id): Promise<boolean> {
+  const [status] = await db.select().from(planStatuses).where(eq(planStatuses.userId, userId));
+  return status?.trialUsed ?? false;
+}
+
+/** Shows on every device that a purchase waits for a parent, or with null that it no longer does. */
+export function noteRequest({ db, now }: Services, userId: Id, plan: PlanId | null): Promise<void> {
+  const request = plan && { plan, expiresAt: daysAfter(now().toISOString(), REQUEST_DAYS) };
+  return db.transaction((tx) => refreshCoverage(tx, userId, now(), { request }));
 }

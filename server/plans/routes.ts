@@ -1,3 +1,125 @@
-import type { Routes } from '../http/routes';
+import { millisecondsInHour } from 'date-fns/constants';
+import { z } from 'zod';
+import type { Id } from '@/core/ids';
+import {
+  planField,
+  type Receipt,
+  receiptAnswerSchema,
+  type ReceiptOutcome,
+  receiptSchema,
+  signedField,
+} from '@/core/plans/protocol';
+import { limitAttempts, requireUser } from '../auth';
+import { HttpError } from '../http/errors';
+import { okSchema, type Routes } from '../http/routes';
+import { noteRequest } from './access';
+import { type Issuer, readNotification, readReceipt } from './appStore/receipts';
+import { notGenuine } from './appStore/signedData';
+import { createPlay, PLAY_NOTIFICATIONS_PATH } from './play/play';
+import { type Recorded, recordNews } from './recordNews';
+import { planSettings } from './settings';
+import { forgetTestPlans } from './testStore/forgetTestPlans';
+import { testStoreRoutes } from './testStore/routes';
+import { createTestStore } from './testStore/testStore';
 
-export const planRoutes: Routes = async () => {};
+const RECEIPTS_AN_HOUR = 120;
+const OK = { ok: true } as const;
+
+function outcomeFor(userId: Id, { ownerId, verdict }: Recorded): ReceiptOutcome {
+  if (ownerId !== userId)
+    throw new HttpError(409, 'That plan belongs to another account. Sign in to that account to use it.');
+  if (verdict !== 'repeatTrial') return verdict;
+  throw new HttpError(
+    409,
+    'You’ve had your free trial, so this plan starts with its first payment. Cancel in the store before then to pay nothing.',
+  );
+}
+
+export const planRoutes: Routes = async (app, { services }) => {
+  const settings = planSettings(services.config.env);
+  const play = settings.PLAY_SERVICE_ACCOUNT && createPlay(services, settings.PLAY_SERVICE_ACCOUNT, settings);
+  const appStore: Issuer | undefined = settings.APP_STORE_ROOT_CERT && {
+    store: 'app_store',
+    root: settings.APP_STORE_ROOT_CERT,
+    bundleId: settings.APP_STORE_BUNDLE_ID,
+    environments: settings.APP_STORE_SANDBOX ? ['Production', 'Sandbox'] : ['Production'],
+  };
+  const testStore = services.config.mode === 'local' ? createTestStore(services) : undefined;
+  if (testStore) await app.register(testStoreRoutes, { services, store: testStore });
+  else await forgetTestPlans(services);
+
+  const issuers = async (): Promise<Issuer[]> =>
+    [appStore, await testStore?.issuer()].filter((issuer) => issuer !== undefined);
+
+  async function redeem(receipt: Receipt, userId: Id): Promise<ReceiptOutcome> {
+    if (receipt.store === 'app_store') {
+      const news = await readReceipt(await issuers(), receipt.signedTransaction, receipt.signedRenewalInfo);
+      return outcomeFor(userId, await recordNews(services, news, userId));
+    }
+    if (!play) throw new HttpError(400, 'This server isn’t connected to Google Play.');
+    const recorded = await play.redeem(receipt.purchaseToken, userId);
+    if (!recorded) throw notGenuine();
+    return recorded === 'pending' ? recorded : outcomeFor(userId, recorded);
+  }
+
+  app.post(
+    '/plans/receipts',
+    {
+      onRequest: requireUser,
+      schema: {
+        summary: 'Verify a store receipt, and set the plan from it',
+        body: receiptSchema,
+        response: { 200: receiptAnswerSchema },
+      },
+    },
+    async ({ userId, body }) => {
+      await limitAttempts(services, `receipts:${userId}`, RECEIPTS_AN_HOUR, millisecondsInHour);
+      return { outcome: await redeem(body, userId) };
+    },
+  );
+
+  app.post(
+    '/plans/requests',
+    {
+      onRequest: requireUser,
+      schema: {
+        summary: 'Note that a purchase waits for a parent’s approval; this grants nothing',
+        body: z.object({ plan: planField }),
+        response: { 200: okSchema },
+      },
+    },
+    ({ userId, body }) => noteRequest(services, userId, body.plan).then(() => OK),
+  );
+
+  app.post(
+    '/plans/notifications/app-store',
+    {
+      schema: {
+        summary: 'App Store Server Notifications V2',
+        security: [],
+        body: z.object({ signedPayload: signedField }),
+        response: { 200: okSchema },
+      },
+    },
+    async ({ body }) => {
+      const news = await readNotification(await issuers(), body.signedPayload);
+      if (news) await recordNews(services, news);
+      return OK;
+    },
+  );
+
+  if (!play) return;
+  app.post(
+    PLAY_NOTIFICATIONS_PATH,
+    {
+      onRequest: (request) => play.checkSender(request.headers.authorization),
+      schema: {
+        summary: 'Google Play real-time developer notifications, pushed by Pub/Sub',
+        security: [],
+        body: z.object({ message: z.object({ data: signedField }) }),
+        response: { 200: okSchema },
+      },
+    },
+    ({ body }) => play.hear(body.message.data).then(() => OK),
+  );
+};

@@ -7,6 +7,8 @@ import {
   type Subscription,
 } from '@/core/plans/records';
 import type { StoreReport } from '@/core/plans/reports';
+import type { Shopper } from '@/core/plans/testStore';
+import type { Signer } from '../../plans/testStore/signer';
 import { users } from './accounts';
 import { instant, syncedColumns, syncedKeys } from './synced';
 
@@ -32,7 +34,9 @@ export const storeSubscriptions = pgTable('store_subscriptions', {
   key: text().primaryKey(),
   store: billingStore().notNull(),
   report: jsonb().$type<StoreReport>().notNull(),
-  hadTrial: boolean().notNull(),
+  /** An ISO moment, kept as text to compare with those in `report`. */
+  firstTrialAt: text(),
+  isReplaced: boolean().notNull().default(false),
 });
 
 export const subscriptionOwners = pgTable(
@@ -49,5 +53,21 @@ export const subscriptionOwners = pgTable(
   },
   (table) => [index().on(table.userId)],
 );
+
+// The test store's own books. They are empty in production, and a store keeps them when an account is deleted.
+
+export const testStoreSigners = pgTable('test_store_signers', {
+  isOnlyRow: boolean().primaryKey().default(true),
+  signer: jsonb().$type<Signer>().notNull(),
+});
+
+export const testStoreShoppers = pgTable('test_store_shoppers', {
+  key: text().primaryKey(),
+  /** The subscription's id on its receipts. */
+  id: uuid().notNull().unique().defaultRandom(),
+  shopper: jsonb().$type<Shopper>().notNull(),
+  signedAt: text().notNull(),
+  renewsAt: instant(),
+});
 
 export const planTables = { planStatuses };

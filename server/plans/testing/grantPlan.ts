@@ -21,7 +21,7 @@ export async function grantPlan(
   await services.db.transaction(async (tx) => {
     await tx
       .insert(storeSubscriptions)
-      .values({ key, store: 'app_store', report, hadTrial: false })
+      .values({ key, store: 'app_store', report })
       .onConflictDoUpdate({ target: storeSubscriptions.key, set: { report } });
     await tx.insert(subscriptionOwners).values({ key, userId, trialCounts: true }).onConflictDoNothing();
     for (const { id } of [{ id: userId }, ...(await activeTeensOf(tx, userId))])

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Column, layout, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+
+export function Checklist({ items, grow }: { items: string[]; grow?: boolean }): ReactElement {
+  return (
+    <Column gap="sm" grow={grow}>
+      {items.map((item) => (
+        <Row key={item} gap="sm" style={styles.item}>
+          <Icon name="checkmark-circle-outline" size={17} tone="good" />
+          <Text variant="caption" style={layout.grow}>
+            {item}
+          </Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ item: { alignItems: 'flex-start' } });

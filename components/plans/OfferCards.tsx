@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Icon, IconBadge, type IconName } from '@/components/ui/Icon';
+import { Column, layout, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { PLAN_NAMES } from '@/core/plans/products';
+import type { Offer } from '@/core/plans/protocol';
+import type { PlanId } from '@/core/plans/records';
+import { radius, space } from '@/src/theme/scales';
+import { themedStyles, useColors } from '@/src/theme/theme';
+import { Checklist } from './Checklist';
+
+/** Below this much width for the size of its text, two cards no longer fit side by side. */
+const SIDE_BY_SIDE_WIDTH = 300;
+
+export const PLAN_ICONS: Record<PlanId, IconName> = { solo: 'person-outline', family: 'people-outline' };
+
+const PERKS: Record<PlanId, string[]> = {
+  solo: ['Link your bank', 'Paychecks spotted', 'Purchases logged', 'Bills checked off'],
+  family: ['Everything in Solo', 'For a parent and every linked teen', 'Each teen’s bank stays private'],
+};
+
+interface OfferCardsProps {
+  offers: Offer[];
+  chosen: PlanId;
+  current: PlanId | null;
+  onChoose: (plan: PlanId) => void;
+}
+
+export function OfferCards({ offers, chosen, current, onChoose }: OfferCardsProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  const sideBySide = width / fontScale >= SIDE_BY_SIDE_WIDTH;
+  return (
+    <View role="radiogroup" aria-label="Plans" style={[styles.cards, sideBySide && styles.sideBySide]}>
+      {offers.map(({ plan, price }) => {
+        const isChosen = plan === chosen;
+        const name = plan === current ? `${PLAN_NAMES[plan]} · yours` : PLAN_NAMES[plan];
+        return (
+          <Touchable
+            key={plan}
+            role="radio"
+            aria-checked={isChosen}
+            label={`${name}, ${price} a month. ${PERKS[plan].join('. ')}`}
+            onPress={() => onChoose(plan)}
+            style={[styles.card, sideBySide && layout.grow, isChosen && styles.chosen]}
+          >
+            <Row spread>
+              <IconBadge
+                name={PLAN_ICONS[plan]}
+                size={36}
+                round
+                {...(isChosen && { ink: colors.onPrimary, tint: colors.primary })}
+              />
+              <Icon
+                name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
+                size={22}
+                tone={isChosen ? 'accent' : 'muted'}
+              />
+            </Row>
+            <Column gap="xs">
+              <Text variant="row">{name}</Text>
+              <Text variant="title">
+                {price}
+                <Text variant="caption" tone="muted" style={styles.period}>
+                  {' a\u00a0month'}
+                </Text>
+              </Text>
+            </Column>
+            <Checklist items={PERKS[plan]} />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  cards: { gap: space.md },
+  sideBySide: { flexDirection: 'row' },
+  card: {
+    gap: space.md,
+    padding: space.md,
+    paddingBottom: space.card,
+    borderRadius: radius.feature,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  chosen: { borderColor: colors.accent },
+  period: { letterSpacing: 0 },
+}));

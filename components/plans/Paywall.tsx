@@ -1,0 +1,122 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button, IconButton } from '@/components/ui/Button';
+import { EmptyState, Loading, Unavailable } from '@/components/ui/EmptyState';
+import { Column, layout, Row } from '@/components/ui/Layout';
+import { Footnote, Notice, Tag } from '@/components/ui/Notice';
+import { goBack, Screen } from '@/components/ui/Screen';
+import { Heading, Text } from '@/components/ui/Text';
+import { effectOf, overlapOf, suggestedPlan } from '@/core/plans/choices';
+import { useCatalog } from '@/src/plans/useCatalog';
+import { usePremium } from '@/src/plans/usePremium';
+import { overlapWarning, pitchFor, STORE_NAMES, TEST_STORE_LABEL } from '@/src/plans/words';
+import { NO_STORE_MESSAGE } from '@/src/platform/billing';
+import { useProfile } from '@/src/store/profile';
+import { useToday } from '@/src/store/today';
+import { space } from '@/src/theme/scales';
+import { AlwaysFree } from './AlwaysFree';
+import { CheckoutResult } from './CheckoutResult';
+import { OfferCards } from './OfferCards';
+import { PlanHero } from './PlanHero';
+import { TestStoreSheet } from './TestStoreSheet';
+import { TrialTimeline } from './TrialTimeline';
+import { useCheckout } from './useCheckout';
+
+export function Paywall({ onDone }: { onDone: () => void }): ReactElement {
+  const today = useToday();
+  const standing = usePremium();
+  const role = useProfile()?.role ?? 'solo';
+  const catalog = useCatalog();
+  const checkout = useCheckout(onDone);
+  const [chosen, choose] = useState(() => suggestedPlan(standing, role));
+
+  const { store, offers = [] } = (!catalog.error && catalog.data) || {};
+  const offer = offers.find(({ plan }) => plan === chosen) ?? offers[0];
+  const sale = store && offer ? { store, offer, effect: effectOf(standing, offer, store) } : null;
+  const [action, terms] = sale ? pitchFor(sale.effect, sale.offer, standing, today) : ['', ''];
+  const canBuy = sale?.effect !== 'none' && sale?.effect !== 'otherStore';
+  const overlap = offer && canBuy ? overlapOf(standing, offer.plan, role) : null;
+
+  const footer = sale && (
+    <>
+      <CheckoutResult result={checkout.result} />
+      <Button
+        testID="submit"
+        label={action}
+        disabled={!canBuy}
+        busy={checkout.busy === 'buying'}
+        onPress={() => checkout.buy(sale.offer.plan, sale.effect, overlap)}
+      />
+      <Text variant="caption" tone="muted" center>
+        {terms}
+      </Text>
+    </>
+  );
+
+  return (
+    <Screen testID="paywall" scroll={false} footer={footer}>
+      <Row style={styles.header}>
+        <Heading level={1} variant="title" style={layout.grow}>
+          Plans
+        </Heading>
+        <IconButton icon="close" label="Close" bordered onPress={goBack} />
+      </Row>
+      <ScrollView contentContainerStyle={styles.content}>
+        <PlanHero />
+        {catalog.isPending && <Loading label="Loading plans" />}
+        {catalog.error && <Unavailable message={catalog.error.message} onRetry={catalog.refetch} />}
+        {catalog.isSuccess && !sale && (
+          <EmptyState
+            icon="storefront-outline"
+            title={NO_STORE_MESSAGE}
+            body="If you or a linked parent have a plan from another device, it works here too."
+          />
+        )}
+        {sale && (
+          <Column>
+            <Row spread wrap gap="sm">
+              <Heading>Pick a plan</Heading>
+              {sale.store === 'test' && <Tag>{TEST_STORE_LABEL}</Tag>}
+            </Row>
+            <OfferCards offers={offers} chosen={sale.offer.plan} current={standing.plan} onChoose={choose} />
+            {overlap && <Notice icon="people-outline" {...overlapWarning(overlap)} />}
+          </Column>
+        )}
+        {sale?.effect === 'trial' && (
+          <TrialTimeline days={sale.offer.trialDays ?? 0} price={sale.offer.price} />
+        )}
+        <AlwaysFree />
+        <Column gap="xs">
+          {sale && (
+            <Footnote>
+              {`Plans renew every month until you cancel, and ${STORE_NAMES[sale.store]} handles payment. Cancel at least a day before a renewal, and keep the plan until then. Under 18? Check with a parent first.`}
+            </Footnote>
+          )}
+          <Row wrap gap="xs" style={styles.links}>
+            {sale && (
+              <Button
+                small
+                kind="quiet"
+                label="Restore purchases"
+                busy={checkout.busy === 'restoring'}
+                onPress={checkout.restore}
+              />
+            )}
+            <Button small kind="quiet" label="Terms" onPress={() => router.push('/terms')} />
+            <Button small kind="quiet" label="Privacy" onPress={() => router.push('/privacy')} />
+          </Row>
+        </Column>
+      </ScrollView>
+      <TestStoreSheet
+        terms={sale?.effect === 'trial' ? `${sale.offer.trialDays} days free. ${terms}` : terms}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 60, paddingHorizontal: space.gutter },
+  content: { gap: space.section, paddingHorizontal: space.gutter, paddingBottom: space.section },
+  links: { justifyContent: 'center' },
+});

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { confirm } from '@/components/ui/Confirm';
+import { showToast } from '@/components/ui/Toast';
+import { Refused } from '@/core/commands/command';
+import type { Effect, Overlap } from '@/core/plans/choices';
+import { PLAN_NAMES } from '@/core/plans/products';
+import type { PlanId } from '@/core/plans/records';
+import { refreshOnline } from '@/src/api/useOnline';
+import { overlapWarning } from '@/src/plans/words';
+import { billing } from '@/src/platform/billing';
+import { askPermission } from '@/src/reminders/permission';
+
+const DONE: Partial<Record<Effect, string>> = {
+  trial: 'Your free trial has started.',
+  downgrade: 'Solo starts at your next renewal.',
+  keep: 'Your plan will renew.',
+};
+
+export interface Checkout {
+  busy: 'buying' | 'restoring' | null;
+  /** How the last try ended, when it gave no plan. */
+  result: { message: string; failed: boolean } | null;
+  buy(plan: PlanId, effect: Effect, overlap: Overlap | null): void;
+  restore(): void;
+}
+
+export function useCheckout(onDone?: () => void): Checkout {
+  const [busy, setBusy] = useState<Checkout['busy']>(null);
+  const [result, setResult] = useState<Checkout['result']>(null);
+
+  /** `work` answers with what to tell the user, if anything. */
+  function attempt(task: Checkout['busy'], work: () => Promise<string | void>): void {
+    if (busy) return;
+    setBusy(task);
+    setResult(null);
+    void work()
+      .then(
+        (message) => setResult(message ? { message, failed: false } : null),
+        (error: unknown) => {
+          if (!(error instanceof Refused)) throw error;
+          setResult({ message: error.message, failed: true });
+        },
+      )
+      .finally(() => setBusy(null));
+  }
+
+  function finish(message: string): void {
+    showToast(message);
+    void refreshOnline();
+    onDone?.();
+  }
+
+  const waiting = 'Your request is in. The plan starts when it’s approved.';
+  return {
+    busy,
+    result,
+    buy: (plan, effect, overlap) =>
+      attempt('buying', async () => {
+        if (overlap && !(await confirm({ ...overlapWarning(overlap), yes: 'Buy it anyway', no: 'Not now' })))
+          return;
+        const outcome = await billing.purchase(plan);
+        if (outcome !== 'purchased') return outcome === 'pending' ? waiting : undefined;
+        finish(DONE[effect] ?? `${PLAN_NAMES[plan]} is on.`);
+        // The timeline promised a reminder.
+        if (effect === 'trial') void askPermission();
+        return undefined;
+      }),
+    restore: () =>
+      attempt('restoring', async () => {
+        const outcome = await billing.restore();
+        if (outcome === 'restored') return finish('Your plan is restored.');
+        return outcome === 'pending' ? waiting : 'The store has no current plan to restore.';
+      }),
+  };
+}

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { PLAN_IDS } from './records';
+
+export const planField = z.enum(PLAN_IDS, 'Choose Solo or Family.');
+
+export const signedField = z.string().max(60_000, 'That is too long to be from a store.');
+
+export const receiptSchema = z.discriminatedUnion('store', [
+  z.object({
+    store: z.literal('app_store'),
+    signedTransaction: signedField,
+    signedRenewalInfo: signedField.optional(),
+  }),
+  z.object({
+    store: z.literal('play'),
+    purchaseToken: z.string().regex(/^\w[\w.-]{0,2000}$/, 'That isn’t a Google Play purchase.'),
+  }),
+]);
+export type Receipt = z.infer<typeof receiptSchema>;
+
+export const receiptAnswerSchema = z.object({ outcome: z.enum(['active', 'pending', 'ended']) });
+export type ReceiptOutcome = z.infer<typeof receiptAnswerSchema>['outcome'];
+
+export const offerSchema = z.object({
+  plan: planField,
+  /** For one month, as the store writes it. */
+  price: z.string(),
+  /** Null for someone who has had their trial. */
+  trialDays: z.number().nullable(),
+});
+export type Offer = z.infer<typeof offerSchema>;
+
+export const testStoreActionSchema = z.enum([
+  'cancel',
+  'resume',
+  'approve',
+  'decline',
+  'nearEnd',
+  'renew',
+  'failRenewal',
+  'endGrace',
+  'expire',
+  'refund',
+]);
+export type TestStoreAction = z.infer<typeof testStoreActionSchema>;
+
+export const testStoreAccountSchema = z.object({
+  offers: z.array(offerSchema),
+  /** What can happen to the subscription next. */
+  actions: z.array(testStoreActionSchema),
+});
+export type TestStoreAccount = z.infer<typeof testStoreAccountSchema>;
+
+export const testStoreReceiptSchema = z.object({ id: z.string(), receipt: receiptSchema });
+export type TestStoreReceipt = z.infer<typeof testStoreReceiptSchema>;

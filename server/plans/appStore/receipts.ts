@@ -1,0 +1,114 @@
+import type { X509Certificate } from 'node:crypto';
+import { z } from 'zod';
+import { planOfProduct } from '@/core/plans/products';
+import type { Store } from '@/core/plans/records';
+import type { StoreReport } from '@/core/plans/reports';
+import { HttpError } from '../../http/errors';
+import type { StoreNews } from '../recordNews';
+import { milliseconds, notGenuine, openSigned } from './signedData';
+
+/** A store that signs in the App Store's format, and what its receipts must say. */
+export interface Issuer {
+  store: Store;
+  root: X509Certificate;
+  bundleId: string;
+  environments: string[];
+}
+
+const transactionSchema = z.object({
+  originalTransactionId: z.string(),
+  bundleId: z.string(),
+  environment: z.string(),
+  productId: z.string(),
+  purchaseDate: milliseconds,
+  expiresDate: milliseconds,
+  signedDate: milliseconds,
+  revocationDate: milliseconds.optional(),
+  isUpgraded: z.boolean().optional(),
+  offerDiscountType: z.string().optional(),
+  appAccountToken: z.guid().optional().catch(undefined),
+});
+
+const renewalSchema = z.object({
+  originalTransactionId: z.string(),
+  environment: z.string(),
+  signedDate: milliseconds,
+  autoRenewStatus: z.number(),
+  autoRenewProductId: z.string().optional(),
+  isInBillingRetryPeriod: z.boolean().default(false),
+  gracePeriodExpiresDate: milliseconds.optional(),
+});
+
+const notificationSchema = z.object({
+  data: z
+    .object({
+      bundleId: z.string(),
+      environment: z.string(),
+      signedTransactionInfo: z.string().optional(),
+      signedRenewalInfo: z.string().optional(),
+    })
+    .optional(),
+});
+
+const instantOf = (time: number): string => new Date(time).toISOString();
+
+function checkApp(
+  issuer: Issuer,
+  { bundleId, environment }: { bundleId: string; environment: string },
+): void {
+  if (bundleId !== issuer.bundleId) throw new HttpError(400, 'That purchase was made in a different app.');
+  if (!issuer.environments.includes(environment))
+    throw new HttpError(400, 'That is a test purchase, and this server doesn’t take those.');
+}
+
+export async function readReceipt(
+  issuers: Issuer[],
+  signedTransaction: string,
+  signedRenewalInfo?: string,
+): Promise<StoreNews> {
+  const { issuer, payload: sale } = await openSigned(signedTransaction, issuers, transactionSchema);
+  checkApp(issuer, sale);
+  const plan = planOfProduct(sale.productId);
+  if (!plan) throw new HttpError(400, 'That purchase isn’t one of our plans.');
+
+  const endsAt = Math.min(
+    sale.expiresDate,
+    sale.revocationDate ?? (sale.isUpgraded ? sale.signedDate : Infinity),
+  );
+  const term = {
+    plan,
+    startedAt: instantOf(sale.purchaseDate),
+    expiresAt: instantOf(endsAt),
+    isTrial: sale.offerDiscountType === 'FREE_TRIAL',
+    isRefunded: sale.revocationDate !== undefined,
+    signedAt: instantOf(sale.signedDate),
+  };
+
+  let renewal: StoreReport['renewal'] = null;
+  if (signedRenewalInfo) {
+    const { payload: next } = await openSigned(signedRenewalInfo, [issuer], renewalSchema);
+    if (next.originalTransactionId !== sale.originalTransactionId || next.environment !== sale.environment)
+      throw notGenuine();
+    renewal = {
+      renewsAs: next.autoRenewStatus === 1 ? (planOfProduct(next.autoRenewProductId) ?? plan) : null,
+      isRetrying: next.isInBillingRetryPeriod,
+      graceEndsAt: next.gracePeriodExpiresDate ? instantOf(next.gracePeriodExpiresDate) : null,
+      signedAt: instantOf(next.signedDate),
+    };
+  }
+  return {
+    store: issuer.store,
+    storeId: `${sale.environment}:${sale.originalTransactionId}`,
+    buyerId: sale.appAccountToken,
+    report: { term, renewal },
+  };
+}
+
+/** Each notification carries the whole state, so its type is not read. Null when it is about no purchase. */
+export async function readNotification(issuers: Issuer[], signedPayload: string): Promise<StoreNews | null> {
+  const { issuer, payload } = await openSigned(signedPayload, issuers, notificationSchema);
+  if (!payload.data) return null;
+  checkApp(issuer, payload.data);
+  const { signedTransactionInfo, signedRenewalInfo } = payload.data;
+  return signedTransactionInfo ? readReceipt([issuer], signedTransactionInfo, signedRenewalInfo) : null;
+}

@@ -1,0 +1,93 @@
+import { createRemoteJWKSet, jwtVerify } from 'jose';
+import { z } from 'zod';
+import type { Id } from '@/core/ids';
+import { planOfProduct, PRODUCT_IDS } from '@/core/plans/products';
+import { HttpError } from '../../http/errors';
+import type { Services } from '../../services';
+import { noteRequest } from '../access';
+import { type Recorded, recordNews } from '../recordNews';
+import type { PlanSettings, ServiceAccount } from '../settings';
+import { createPlayApi } from './playApi';
+import { playState, purchaseNews } from './purchaseNews';
+
+export const PLAY_NOTIFICATIONS_PATH = '/plans/notifications/play';
+
+const SUBSCRIPTION_REVOKED = 12;
+
+const notificationSchema = z.object({
+  packageName: z.string(),
+  subscriptionNotification: z.object({ notificationType: z.number(), purchaseToken: z.string() }).optional(),
+  voidedPurchaseNotification: z.object({ purchaseToken: z.string() }).optional(),
+});
+
+export interface Play {
+  /** Null when the token grants nothing and never did. */
+  redeem(token: string, claimantId: Id): Promise<Recorded | 'pending' | null>;
+  /** Refuses a call that is not from this app's Pub/Sub subscription. */
+  checkSender(authorization: string | undefined): Promise<void>;
+  hear(base64Data: string): Promise<void>;
+}
+
+function decode(base64Data: string): z.output<typeof notificationSchema> {
+  try {
+    return notificationSchema.parse(JSON.parse(Buffer.from(base64Data, 'base64').toString()));
+  } catch {
+    throw new HttpError(400, 'That isn’t a Google Play notification.');
+  }
+}
+
+export function createPlay(services: Services, account: ServiceAccount, settings: PlanSettings): Play {
+  const api = createPlayApi(account, settings, services.now);
+  const googleKeys = createRemoteJWKSet(new URL(settings.PLAY_PUSH_KEYS_URL));
+
+  async function redeem(token: string, claimantId?: Id, wasVoided = false): ReturnType<Play['redeem']> {
+    const readAt = services.now().toISOString();
+    const purchase = await api.read(token);
+    if (!purchase || (purchase.testPurchase && !settings.PLAY_TEST_PURCHASES)) return null;
+
+    const wanted = planOfProduct(purchase.lineItems[0]?.productId);
+    if (wanted && playState(purchase) === 'PENDING') {
+      if (claimantId) await noteRequest(services, claimantId, wanted);
+      return 'pending';
+    }
+    const news = purchaseNews(token, purchase, readAt, wasVoided);
+    if (!news) return null;
+    const recorded = await recordNews(services, news, claimantId);
+    // Only what was granted is acknowledged. Google refunds the rest after three days.
+    const isGranted = recorded.ownerId && recorded.verdict === 'active';
+    if (isGranted && purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING')
+      await api.acknowledge(token, PRODUCT_IDS[news.report.term.plan]);
+    return recorded;
+  }
+
+  return {
+    redeem,
+
+    async checkSender(authorization) {
+      const sender = await jwtVerify(authorization?.replace(/^Bearer +/i, '') ?? '', googleKeys, {
+        algorithms: ['RS256'],
+        issuer: ['https://accounts.google.com', 'accounts.google.com'],
+        audience: services.config.publicUrl + PLAY_NOTIFICATIONS_PATH,
+        currentDate: services.now(),
+      }).catch(() => null);
+      if (!sender?.payload.email_verified || sender.payload.email !== settings.PLAY_PUSH_ACCOUNT)
+        throw new HttpError(401, 'That didn’t come from Google Play.');
+    },
+
+    // A notification is only a hint to read the purchase again, so a repeated or late one does no harm.
+    async hear(base64Data) {
+      const {
+        packageName,
+        subscriptionNotification: change,
+        voidedPurchaseNotification: voided,
+      } = decode(base64Data);
+      const token = (change ?? voided)?.purchaseToken;
+      if (!token || packageName !== settings.PLAY_PACKAGE_NAME) return;
+      await redeem(
+        token,
+        undefined,
+        voided !== undefined || change?.notificationType === SUBSCRIPTION_REVOKED,
+      );
+    },
+  };
+}

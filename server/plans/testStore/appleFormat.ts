@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+import { PRODUCT_IDS } from '@/core/plans/products';
+import type { Receipt } from '@/core/plans/protocol';
+import type { Subscription } from '@/core/plans/records';
+import type { Instant } from '@/core/time/day';
+import { APP_ID } from '../settings';
+import { sign, type Signer } from './signer';
+
+export const TEST_ENVIRONMENT = 'LocalTesting';
+
+export type SignedReceipt = Required<Extract<Receipt, { store: 'app_store' }>>;
+
+export async function signReceipt(
+  signer: Signer,
+  held: Subscription,
+  { id, buyerId, signedAt }: { id: string; buyerId: string | null; signedAt: Instant },
+): Promise<SignedReceipt> {
+  const shared = {
+    originalTransactionId: id,
+    productId: PRODUCT_IDS[held.plan],
+    environment: TEST_ENVIRONMENT,
+    signedDate: Date.parse(signedAt),
+  };
+  const transaction = {
+    ...shared,
+    transactionId: String(Date.parse(held.startedAt)),
+    type: 'Auto-Renewable Subscription',
+    bundleId: APP_ID,
+    appAccountToken: buyerId ?? undefined,
+    purchaseDate: Date.parse(held.startedAt),
+    expiresDate: Date.parse(held.expiresAt),
+    ...(held.isTrial && { offerType: 1, offerDiscountType: 'FREE_TRIAL' }),
+    ...(held.isRefunded && { revocationDate: Date.parse(held.expiresAt) }),
+  };
+  const renewal = {
+    ...shared,
+    autoRenewStatus: held.renewsAs ? 1 : 0,
+    autoRenewProductId: PRODUCT_IDS[held.renewsAs ?? held.plan],
+    isInBillingRetryPeriod: held.isRetrying,
+    ...(held.graceEndsAt && { gracePeriodExpiresDate: Date.parse(held.graceEndsAt) }),
+  };
+  return {
+    store: 'app_store',
+    signedTransaction: await sign(signer, transaction),
+    signedRenewalInfo: await sign(signer, renewal),
+  };
+}
+
+export function signNotification(signer: Signer, receipt: SignedReceipt, signedAt: Instant): Promise<string> {
+  return sign(signer, {
+    notificationUUID: randomUUID(),
+    version: '2.0',
+    signedDate: Date.parse(signedAt),
+    data: {
+      bundleId: APP_ID,
+      environment: TEST_ENVIRONMENT,
+      signedTransactionInfo: receipt.signedTransaction,
+      signedRenewalInfo: receipt.signedRenewalInfo,
+    },
+  });
+}

@@ -1,0 +1,134 @@
+import { eq } from 'drizzle-orm';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import type { Id } from '@/core/ids';
+import { formatMoney } from '@/core/money/formatMoney';
+import {
+  planField,
+  testStoreAccountSchema,
+  testStoreActionSchema,
+  testStoreReceiptSchema,
+} from '@/core/plans/protocol';
+import { PLAN_IDS } from '@/core/plans/records';
+import {
+  actionsFor,
+  applyAction,
+  buy,
+  type Buyer,
+  mayHaveTrial,
+  TEST_PRICES,
+  TEST_TRIAL_DAYS,
+} from '@/core/plans/testStore';
+import { requireUser } from '../../auth';
+import { sha256 } from '../../auth/hash';
+import { users } from '../../db/schema/accounts';
+import { testStoreShoppers } from '../../db/schema/plans';
+import { HttpError } from '../../http/errors';
+import { okSchema } from '../../http/routes';
+import type { Services } from '../../services';
+import { noteRequest, trialUsedBy } from '../access';
+import { keyOf, ownershipOf } from '../recordNews';
+import { TEST_ENVIRONMENT } from './appleFormat';
+import type { TestStore } from './testStore';
+
+export const testStoreRoutes: FastifyPluginAsyncZod<{ services: Services; store: TestStore }> = async (
+  app,
+  { services, store },
+) => {
+  const { db } = services;
+  app.addHook('onRequest', requireUser);
+  services.jobs.every('test-store-renewals', '* * * * *', store.renewAllDue);
+
+  /** A store account goes by e-mail address, so like a real one it outlives the app account. */
+  async function customer(id: Id): Promise<Buyer & { key: string }> {
+    const [user] = await db.select().from(users).where(eq(users.id, id));
+    return { id, key: sha256(user?.email ?? id), trialUsed: await trialUsedBy(db, id) };
+  }
+
+  app.get(
+    '/test-store/account',
+    {
+      schema: {
+        summary: 'The test store’s prices, and what can happen next (local mode only)',
+        response: { 200: testStoreAccountSchema },
+      },
+    },
+    async ({ userId }) => {
+      const buyer = await customer(userId);
+      const { shopper } = await store.visit(buyer.key);
+      const trialDays = mayHaveTrial(shopper, buyer) ? TEST_TRIAL_DAYS : null;
+      return {
+        offers: PLAN_IDS.map((plan) => ({ plan, price: formatMoney(TEST_PRICES[plan]), trialDays })),
+        actions: actionsFor(shopper, services.now().toISOString()),
+      };
+    },
+  );
+
+  app.post(
+    '/test-store/purchases',
+    {
+      schema: {
+        summary: 'Answer the test store’s purchase sheet (local mode only)',
+        body: z.object({ plan: planField, answer: z.enum(['approve', 'fail', 'ask']) }),
+        response: { 200: z.object({ signed: testStoreReceiptSchema.nullable() }) },
+      },
+    },
+    async ({ userId, body: { plan, answer } }) => {
+      if (answer === 'fail')
+        throw new HttpError(402, 'The payment didn’t go through. Your plan hasn’t changed.');
+      const buyer = await customer(userId);
+      const { signed } = await store.visit(buyer.key, (shopper, now) =>
+        answer === 'ask' ? { ...shopper, asking: plan } : buy(shopper, plan, buyer, now),
+      );
+      return { signed: answer === 'ask' ? null : signed };
+    },
+  );
+
+  app.post(
+    '/test-store/receipts',
+    {
+      schema: {
+        summary:
+          'The caller’s test receipt, or else that of the last purchase on their device (local mode only)',
+        body: z.object({ lastOnDevice: z.uuid().optional() }),
+        response: { 200: z.object({ signed: testStoreReceiptSchema.nullable() }) },
+      },
+    },
+    async ({ userId, body: { lastOnDevice } }) => {
+      const { key } = await customer(userId);
+      const own = await store.visit(key);
+      if (own.signed || !lastOnDevice) return own;
+      const [other] = await db.select().from(testStoreShoppers).where(eq(testStoreShoppers.id, lastOnDevice));
+      if (!other?.shopper.subscription) return own;
+      if (await ownershipOf(db, keyOf('test', `${TEST_ENVIRONMENT}:${other.id}`)))
+        return store.visit(other.key);
+      // Its account was deleted, so the caller becomes the one who can cancel or change it.
+      await db.transaction(async (tx) => {
+        await tx.delete(testStoreShoppers).where(eq(testStoreShoppers.key, key));
+        await tx.update(testStoreShoppers).set({ key }).where(eq(testStoreShoppers.id, other.id));
+      });
+      return store.visit(key);
+    },
+  );
+
+  app.post(
+    '/test-store/actions',
+    {
+      schema: {
+        summary: 'Cancel, renew, refund or otherwise change a test subscription (local mode only)',
+        body: z.object({ action: testStoreActionSchema }),
+        response: { 200: okSchema },
+      },
+    },
+    async ({ userId, body: { action } }) => {
+      const buyer = await customer(userId);
+      await store.visit(buyer.key, (shopper, now) => {
+        if (!actionsFor(shopper, now).includes(action))
+          throw new HttpError(409, 'The plan has changed, so that can’t happen now.');
+        return applyAction(shopper, action, buyer, now);
+      });
+      if (action === 'approve' || action === 'decline') await noteRequest(services, userId, null);
+      return { ok: true } as const;
+    },
+  );
+};
