@@ -374,13 +374,28 @@ CREATE TABLE "store_subscriptions" (
 	"key" text PRIMARY KEY NOT NULL,
 	"store" "billing_store" NOT NULL,
 	"report" jsonb NOT NULL,
-	"had_trial" boolean NOT NULL
+	"first_trial_at" text,
+	"is_replaced" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "subscription_owners" (
 	"key" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"trial_counts" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "test_store_shoppers" (
+	"key" text PRIMARY KEY NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"shopper" jsonb NOT NULL,
+	"signed_at" text NOT NULL,
+	"renews_at" timestamp(3) with time zone,
+	CONSTRAINT "test_store_shoppers_id_unique" UNIQUE("id")
+);
+--> statement-breakpoint
+CREATE TABLE "test_store_signers" (
+	"is_only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"signer" jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "annual_limits" (
