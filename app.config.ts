@@ -36,7 +36,7 @@ export default withLargerStorage({
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true, default: false } }],
+    'expo-router',
     [
       'expo-splash-screen',
       {

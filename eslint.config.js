@@ -7,8 +7,8 @@ const TESTS = ['**/*.test.*', '**/testing/**'];
 /** Each top folder, and the others that it may import. */
 const LAYERS = {
   app: ['components', 'src', 'widgets', 'core'],
-  components: ['src', 'core'],
-  src: ['core'],
+  components: ['src', 'widgets', 'core'],
+  src: ['widgets', 'core'],
   widgets: ['core'],
   server: ['core'],
   core: [],
@@ -18,7 +18,7 @@ const FOLDERS = [...Object.keys(LAYERS), 'e2e', 'bench', 'scripts'];
 const layerZones = Object.entries(LAYERS).map(([layer, allowed]) => ({
   target: layer,
   from: FOLDERS.filter((folder) => folder !== layer && !allowed.includes(folder)),
-  message: 'Imports run one way: app > components > src > core, widgets > core, server > core.',
+  message: 'Imports run one way: app > components > src > widgets > core, server > core.',
 }));
 
 const BARRELS = {

@@ -8,6 +8,7 @@ import { ThemedFrame } from '@/components/shell/ThemedFrame';
 import { ConfirmHost } from '@/components/ui/Confirm';
 import { ToastHost } from '@/components/ui/Toast';
 import { WidgetPublisher } from '@/components/widgets/WidgetPublisher';
+import { prepareOffline } from '@/src/platform/prepareOffline';
 import { restoreSession, useSession } from '@/src/store/session';
 import { watchToday } from '@/src/store/today';
 import { fontFiles } from '@/src/theme/fontFiles';
@@ -31,7 +32,10 @@ export default function RootLayout(): ReactElement | null {
   }, []);
 
   useEffect(() => {
-    if (canDraw) void SplashScreen.hideAsync();
+    if (!canDraw) return;
+    void SplashScreen.hideAsync();
+    // A frame later, so that it never competes with the first screen.
+    requestAnimationFrame(() => setTimeout(prepareOffline));
   }, [canDraw]);
 
   if (!canDraw) return null;

@@ -1,6 +1,7 @@
-import { lazy, type ReactElement, Suspense, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { later } from '@/components/ui/later';
 import { layout, Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
@@ -13,7 +14,7 @@ import { COLUMN_WIDTH, space, type } from '@/src/theme/scales';
 import { useColors } from '@/src/theme/theme';
 import { asideLines, outlookLine } from './figureWords';
 
-const ArithmeticSheet = lazy(() => import('./ArithmeticSheet'));
+const ArithmeticSheet = later(() => import('./ArithmeticSheet'));
 
 /** The widest a bold tabular character gets, as a share of the font size. */
 const CHARACTER_WIDTH = 0.62;
@@ -75,7 +76,7 @@ export function SafeFigure(): ReactElement {
           </Text>
         ))}
       </Touchable>
-      <Suspense>{explaining && <ArithmeticSheet onClose={() => setExplaining(false)} />}</Suspense>
+      {explaining && <ArithmeticSheet onClose={() => setExplaining(false)} />}
     </>
   );
 }

@@ -1,16 +1,17 @@
-import { lazy, type ReactElement, type ReactNode, Suspense, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { BankWatcher } from '@/components/bank/BankWatcher';
 import { GameLayer } from '@/components/game/GameLayer';
 import { PlanWatcher } from '@/components/plans/PlanWatcher';
 import { RoommateBillWatcher } from '@/components/tabs/RoommateBillWatcher';
+import { later } from '@/components/ui/later';
 import { useBudget } from '@/src/store/budget';
 import { keepSynced } from '@/src/store/keepSynced';
 import { useProfile } from '@/src/store/profile';
 import { useSession } from '@/src/store/session';
 import { FirstSync } from './FirstSync';
 
-const Welcome = lazy(() => import('@/components/signIn/Welcome'));
-const Onboarding = lazy(() => import('@/components/onboarding/Onboarding'));
+const Welcome = later(() => import('@/components/signIn/Welcome'));
+const Onboarding = later(() => import('@/components/onboarding/Onboarding'));
 
 /** Welcome and Onboarding show in place of the route, so a link still leads to its screen after them. */
 export function Gate({ children }: { children: ReactNode }): ReactElement {
@@ -20,8 +21,9 @@ export function Gate({ children }: { children: ReactNode }): ReactElement {
 
   useEffect(() => (userId ? keepSynced() : undefined), [userId]);
 
-  if (userId && !ready) return <FirstSync />;
-  if (!userId || !isSetUp) return <Suspense>{userId ? <Onboarding /> : <Welcome />}</Suspense>;
+  if (!userId) return <Welcome />;
+  if (!ready) return <FirstSync />;
+  if (!isSetUp) return <Onboarding />;
   return (
     <>
       {children}

@@ -1,14 +1,4 @@
-import { lazy, type ReactElement, Suspense } from 'react';
-import type { SheetProps } from './SheetPanel';
+import { later } from './later';
 
-// Gestures and animation are the app's heaviest libraries, and Home opens without them.
-const SheetPanel = lazy(() => import('./SheetPanel'));
-
-/** A bottom sheet, open for as long as it is rendered. */
-export function Sheet(props: SheetProps): ReactElement {
-  return (
-    <Suspense>
-      <SheetPanel {...props} />
-    </Suspense>
-  );
-}
+/** A bottom sheet, open for as long as it is rendered. Its libraries are the app's heaviest, so Home opens without them. */
+export const Sheet = later(() => import('./SheetPanel'));

@@ -1,4 +1,4 @@
-import type { Change, Field, RowSource, TableName, Tables } from './tables';
+import type { Field, RowSource, TableName, Tables } from './tables';
 
 /** One user's rows in memory, with the indexes and cached figures built on them. */
 export interface Ledger extends RowSource {

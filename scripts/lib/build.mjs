@@ -3,6 +3,7 @@ import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync 
 import { join } from 'node:path';
 
 import { installIfNeeded } from './install.mjs';
+import { packWeb } from './packWeb.mjs';
 import { announce, expo, ROOT } from './run.mjs';
 
 const SHARED_SOURCES = [
@@ -16,7 +17,14 @@ const SERVER_SOURCES = [...SHARED_SOURCES, 'server'];
 const WEB_SOURCES = [
   ...SHARED_SOURCES,
   ...['app', 'components', 'src', 'widgets', 'assets', 'public'],
-  ...['index.ts', 'app.config.ts', 'babel.config.js', 'metro.config.js'],
+  ...[
+    'index.ts',
+    'index.web.tsx',
+    'scripts/lib/packWeb.mjs',
+    'app.config.ts',
+    'babel.config.js',
+    'metro.config.js',
+  ],
 ];
 const TEST_FILE = /\.test\.\w+$|\/testing$/;
 
@@ -70,7 +78,8 @@ async function bundleServer() {
 export async function buildIfNeeded() {
   installIfNeeded();
   await remake('server', SERVER_SOURCES, [], bundleServer);
-  await remake('web', WEB_SOURCES, [process.env.API_URL], () =>
-    exportApp(['--platform', 'web', '--output-dir', 'dist/web']),
-  );
+  await remake('web', WEB_SOURCES, [process.env.API_URL], () => {
+    exportApp(['--platform', 'web', '--output-dir', 'dist/web']);
+    return packWeb(join(ROOT, 'dist/web'));
+  });
 }

@@ -1,6 +1,5 @@
-import { create, isAxiosError } from 'axios';
+import type { AxiosError, AxiosRequestConfig, AxiosResponse } from 'axios';
 import { Refused } from '@/core/commands/command';
-import { apiUrl } from './apiUrl';
 
 export const OFFLINE_MESSAGE = 'Offline — try again';
 
@@ -17,25 +16,36 @@ export function authorize(session: typeof signedIn): void {
   signedIn = session;
 }
 
+async function request<Data>(config: AxiosRequestConfig): Promise<AxiosResponse<Data>> {
+  const headers = { Authorization: signedIn && `Bearer ${signedIn.token}`, ...config.headers };
+  // Home opens from the device's own rows, so it does not wait for axios to load.
+  const { http } = await import('./http');
+  return http
+    .request<Data>({ ...config, headers })
+    .catch(({ response }: AxiosError<{ message?: string; field?: string } | undefined>) => {
+      // An answer without our error body came from a proxy or a Wi-Fi sign-in page, and signs no one out.
+      if (!response?.data?.message) throw new Offline();
+      // A late answer to an earlier session says nothing about this one.
+      if (response.status === 401 && headers.Authorization === `Bearer ${signedIn?.token}`)
+        signedIn?.onExpired();
+      throw new Refused({ field: response.data.field ?? null, message: response.data.message });
+    });
+}
+
+const withoutBody =
+  (method: string) =>
+  <Data>(url: string, config?: AxiosRequestConfig) =>
+    request<Data>({ ...config, method, url });
+
+const withBody =
+  (method: string) =>
+  <Data>(url: string, data: unknown = {}, config?: AxiosRequestConfig) =>
+    request<Data>({ ...config, method, url, data });
+
 /** Every failure is thrown as `Refused`, with the server's message and field when it gave them. */
-export const api = create({ baseURL: apiUrl, timeout: 15_000 });
-
-api.interceptors.request.use(
-  (request) => {
-    if (signedIn) request.headers.setAuthorization(`Bearer ${signedIn.token}`, false);
-    return request;
-  },
-  null,
-  { synchronous: true },
-);
-
-api.interceptors.response.use(null, (error: unknown) => {
-  if (!isAxiosError<{ message?: string; field?: string } | undefined>(error)) throw error;
-  const { response, config } = error;
-  // An answer without our error body came from a proxy or a Wi-Fi sign-in page, and signs no one out.
-  if (!response?.data?.message) throw new Offline();
-  // A late answer to an earlier session says nothing about this one.
-  if (response.status === 401 && config?.headers.Authorization === `Bearer ${signedIn?.token}`)
-    signedIn?.onExpired();
-  throw new Refused({ field: response.data.field ?? null, message: response.data.message });
-});
+export const api = {
+  get: withoutBody('get'),
+  delete: withoutBody('delete'),
+  post: withBody('post'),
+  put: withBody('put'),
+};

@@ -1,6 +1,6 @@
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { testBudget } from '@/core/testing/testBudget';
-import { api } from '@/src/api/client';
+import { http } from '@/src/api/http';
 import { deviceStorage } from '@/src/platform/deviceStorage';
 import { secrets } from '@/src/platform/secrets';
 import { useBudget } from '@/src/store/budget';
@@ -25,7 +25,7 @@ export async function renderApp({ url = '/', budget = testBudget(), prepare = (s
   const now = dateOf(budget?.today ?? '2027-01-08');
   jest.useFakeTimers({ now });
   const server = standInServer();
-  api.defaults.adapter = server.adapter;
+  http.defaults.adapter = server.adapter;
   if (budget) {
     await secrets.write('session', JSON.stringify(server.signIn('maya@example.com')));
     budget.history.forEach(server.run);

@@ -1,0 +1,2 @@
+/** A phone has the whole app installed already. */
+export function prepareOffline(): void {}
