@@ -1,24 +1,56 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { checkedCount, type Checklist } from '@/core/game/moves';
-import { themedStyles } from '@/src/theme/theme';
+import { shareOf } from '@/core/money/sum';
+import { useIsStill } from '@/src/game/settings';
+import { themedStyles, useColors } from '@/src/theme/theme';
 import { checkedWords } from './moveWords';
+import { Pop } from './Pop';
+import { useArt } from './useArt';
+
+const SIZE = 42;
+const THICKNESS = 4;
 
 export function MovesRing({ checklist }: { checklist: Checklist }): ReactElement {
   const styles = useStyles();
+  const colors = useColors();
+  const art = useArt();
+  const isStill = useIsStill();
+  const checked = checkedCount(checklist);
   return (
     <View accessible role="img" aria-label={`${checkedWords(checklist)} moves done`} style={styles.ring}>
-      {checklist.finishedOn ? (
-        <Icon name="checkmark" tone="good" />
-      ) : (
-        <Text variant="tab">{`${checkedCount(checklist)}/${checklist.moves.length}`}</Text>
+      <View style={styles.track} />
+      {art && (
+        <art.Ring
+          size={SIZE}
+          width={THICKNESS}
+          fill={100 * shareOf(checked, checklist.moves.length)}
+          rotation={0}
+          lineCap="round"
+          duration={isStill ? 0 : 350}
+          tintColor={checklist.finishedOn ? colors.good : colors.accent}
+          style={StyleSheet.absoluteFill}
+        />
       )}
+      <Pop on={checked}>
+        {checklist.finishedOn ? (
+          <Icon name="checkmark" tone="good" />
+        ) : (
+          <Text variant="tab">{`${checked}/${checklist.moves.length}`}</Text>
+        )}
+      </Pop>
     </View>
   );
 }
 
-const useStyles = themedStyles(() => ({
-  ring: { width: 42, height: 42, alignItems: 'center', justifyContent: 'center' },
+const useStyles = themedStyles((colors) => ({
+  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  track: {
+    ...StyleSheet.absoluteFillObject,
+    borderRadius: SIZE / 2,
+    borderWidth: THICKNESS,
+    borderColor: `${colors.accent}26`,
+  },
 }));

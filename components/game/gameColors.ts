@@ -3,7 +3,7 @@ import type { PerBucket } from '@/core/buckets/buckets';
 /** Paint for pictures, the same in both themes. Text never takes these colours. */
 export const FIRE = { deep: '#D9482B', outer: '#F0702E', middle: '#FFA63D', core: '#FFE39A' } as const;
 
-export const GOLD = { deep: '#C98A1B', face: '#F6C453', shine: '#FFE9A8' } as const;
+export const GOLD = { deep: '#C98A1B', face: '#F6C453' } as const;
 
 /** Each bucket's hue, brightened for coins and confetti. */
 export const BRIGHT: PerBucket<string> = {
@@ -12,3 +12,6 @@ export const BRIGHT: PerBucket<string> = {
   invest: '#6C9FE8',
   goals: '#B583D6',
 };
+
+/** Words and icons on any of the paints above. */
+export const ON_BRIGHT = '#20142A';

@@ -12,13 +12,11 @@ export interface ServerNotifier {
   send(userId: Id, push: Push): Promise<void>;
 }
 
-const QUIET_LEVELS: string[] = ['warn', 'error', 'fatal', 'silent'];
-
 /** No push service is connected: a send is logged, without its text, and devices learn of it by syncing. */
 export function notifierFor({ config, now }: Pick<Services, 'config' | 'now'>): ServerNotifier {
   return {
     async send(userId, { kind }) {
-      if (QUIET_LEVELS.includes(config.logLevel)) return;
+      if (config.logLevel === 'silent' || config.logLevel === 'error') return;
       console.log(JSON.stringify({ level: 30, time: now().getTime(), userId, kind, msg: 'push logged' }));
     },
   };

@@ -1,16 +1,10 @@
 import { useEffect } from 'react';
+import type { Reminder } from '@/core/reminders/gameReminders';
 import { notifier } from '@/src/platform/notifier';
 import { useSession } from '@/src/store/session';
 import { refreshPermission, usePermission } from './permission';
 
-export interface Reminder {
-  key: string;
-  when: Date;
-  title: string;
-  body: string;
-  /** The screen that a tap opens. */
-  route: string;
-}
+export type { Reminder };
 
 /** A reminder as JSON carries it, with `when` as text. */
 type Written = Omit<Reminder, 'when'> & { when: string };

@@ -1,0 +1,64 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { MovesCard } from '@/components/game/MovesCard';
+import { NO_MONEY_MOVES } from '@/components/game/moveWords';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Layout';
+import { Footnote } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { type Checklist, checklists } from '@/core/game/moves';
+import type { Id } from '@/core/ids';
+import { useLedger } from '@/src/store/budget';
+import { useToday } from '@/src/store/today';
+
+const PAST_NOTES: Partial<Record<Checklist['status'], string>> = {
+  missed: 'The 7 days are up, but these moves are still worth making.',
+  history: 'This was logged after its 7 days, so it doesn’t affect your streak.',
+};
+
+/** This week's checklists, or the one named by `income`. */
+export default function Moves(): ReactElement {
+  const { income: onlyId } = useLocalSearchParams<{ income?: Id }>();
+  const today = useToday();
+  // One that was touched stays listed, so that a mis-tap can be undone.
+  const [touched, setTouched] = useState<Id[]>([]);
+  const shown = checklists(useLedger(), today)
+    .filter(({ income: { id }, deadline, finishedOn }) =>
+      onlyId ? id === onlyId : deadline >= today || finishedOn === today || touched.includes(id),
+    )
+    .reverse();
+
+  return (
+    <Screen title="Moves">
+      {shown.length === 0 && (
+        <EmptyState
+          icon="checkmark-done-outline"
+          title="No moves to make"
+          body="Each paycheck you log comes with a short checklist."
+        >
+          <Button label="Log a paycheck" onPress={() => router.push('/log-income')} />
+        </EmptyState>
+      )}
+      <Column>
+        {shown.map((checklist) => (
+          <MovesCard
+            key={checklist.income.id}
+            checklist={checklist}
+            onCheck={() => setTouched([...touched, checklist.income.id])}
+          >
+            {!checklist.finishedOn && checklist.status in PAST_NOTES && (
+              <Text variant="caption" tone="muted" center>
+                {PAST_NOTES[checklist.status]}
+              </Text>
+            )}
+          </MovesCard>
+        ))}
+      </Column>
+      {shown.length > 0 && (
+        <Footnote>{`${NO_MONEY_MOVES} Use your bank’s app or cash, then check it off here. Tap again to undo.`}</Footnote>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { BadgeGrid } from '@/components/game/badges/BadgeGrid';
+import { toNextMilestone } from '@/components/game/celebrationWords';
+import { MilestonePath } from '@/components/game/streak/MilestonePath';
+import { PaydayHistory } from '@/components/game/streak/PaydayHistory';
+import { StreakHero } from '@/components/game/streak/StreakHero';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
+import { Footnote } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { featuredBadges } from '@/core/game/badges';
+import { levelAt, pointsOf } from '@/core/game/levels';
+import { streakHistory, streakOf } from '@/core/game/streak';
+import { useLedger } from '@/src/store/budget';
+import { useToday } from '@/src/store/today';
+
+export default function Streak(): ReactElement {
+  const ledger = useLedger();
+  const today = useToday();
+  const streak = streakOf(ledger, today);
+  const paydays = streakHistory(ledger, today);
+  const hasOpenPayday = paydays.some(({ checklist }) => checklist.status === 'open');
+  const level = levelAt(pointsOf(ledger, today));
+  return (
+    <Screen title="Streak">
+      <Column>
+        <StreakHero streak={streak} />
+        <Card>
+          <Text variant="row">{toNextMilestone(streak.current)}</Text>
+          <MilestonePath run={streak.current} />
+        </Card>
+        {hasOpenPayday && <Button label="Finish your moves" onPress={() => router.push('/moves')} />}
+        {!hasOpenPayday && streak.current === 0 && (
+          <Button label="Log a paycheck" onPress={() => router.push('/log-income')} />
+        )}
+      </Column>
+      <Section
+        title={`Level ${level.number}: ${level.name}`}
+        link={{ label: 'All achievements', onPress: () => router.push('/achievements') }}
+      >
+        <BadgeGrid badges={featuredBadges(ledger, today)} />
+      </Section>
+      {paydays.length > 0 && <PaydayHistory paydays={paydays} today={today} />}
+      <Footnote>
+        A payday counts when its moves are checked off within 7 days. Time between jobs never breaks your
+        streak.
+      </Footnote>
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { badgeOf } from '@/core/game/catalogue';
+import type { CelebrationOf } from '@/core/game/celebrations';
+import { finishCelebration } from '@/src/game/queue';
+import { feel } from '@/src/game/settings';
+import { radius, raised, space } from '@/src/theme/scales';
+import { themedStyles } from '@/src/theme/theme';
+import { Pop } from './Pop';
+import { useArt } from './useArt';
+
+const SHOWN_MS = 4_000;
+
+/** Announces badges at the top of the screen. Taps pass through it. */
+export function BadgeNote({ note: { key, badges, level } }: { note: CelebrationOf<'note'> }): ReactElement {
+  const styles = useStyles();
+  const top = useSafeAreaInsets().top + space.sm;
+  const art = useArt(true);
+  const newBadges = badges.length > 0 && (badges.length === 1 ? 'New badge' : 'New badges');
+  const overline = [newBadges, level && `Level ${level.number}`].filter(Boolean).join(' · ');
+  const names = badges.map((code) => badgeOf(code).name).join(', ') || level?.name;
+
+  useEffect(() => {
+    feel('success');
+    AccessibilityInfo.announceForAccessibility(`${overline}: ${names}`);
+    const timer = setTimeout(() => finishCelebration(key), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [key, overline, names]);
+
+  return (
+    <View role="status" testID="badge-note" style={[styles.place, { top }]}>
+      <Pop on={key} atStart>
+        <View style={[styles.note, raised]}>
+          {art && badges[0] && <art.Medal code={badges[0]} size={44} />}
+          <Column grow gap="xs">
+            <Text variant="overline" tone="onHeroMuted">
+              {overline}
+            </Text>
+            <Text variant="row" tone="onHero">
+              {names}
+            </Text>
+          </Column>
+        </View>
+      </Pop>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  place: { position: 'absolute', left: space.md, right: space.md, pointerEvents: 'none' },
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.card,
+    paddingVertical: 10,
+    borderRadius: radius.feature,
+    backgroundColor: colors.hero,
+  },
+}));

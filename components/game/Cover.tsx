@@ -1,0 +1,49 @@
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { Animated, Modal, Platform, StyleSheet } from 'react-native';
+import { useIsStill } from '@/src/game/settings';
+import { themedStyles } from '@/src/theme/theme';
+
+interface CoverProps {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Fades in over the whole app, and keeps focus and screen readers inside itself. */
+export function Cover({ label, onClose, children }: CoverProps): ReactElement {
+  const styles = useStyles();
+  const isStill = useIsStill();
+
+  // iOS drops a modal that opens while a sheet is closing, which is just when a goal's celebration starts.
+  if (Platform.OS === 'ios') return <PlainCover onClose={onClose}>{children}</PlainCover>;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isStill ? 'none' : 'fade'}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <Animated.View style={styles.cover}>{children}</Animated.View>
+    </Modal>
+  );
+}
+
+function PlainCover({ onClose, children }: Omit<CoverProps, 'label'>): ReactElement {
+  const styles = useStyles();
+  const [opacity] = useState(() => new Animated.Value(0.02));
+  useEffect(
+    () => Animated.timing(opacity, { toValue: 1, duration: 250, useNativeDriver: true }).start(),
+    [opacity],
+  );
+  return (
+    <Animated.View aria-modal onAccessibilityEscape={onClose} style={[styles.cover, { opacity }]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  cover: { ...StyleSheet.absoluteFillObject, alignItems: 'center', backgroundColor: colors.page },
+}));

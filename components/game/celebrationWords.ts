@@ -1,0 +1,42 @@
+import type { FullCelebration } from '@/core/game/celebrations';
+import type { Recap } from '@/core/game/recap';
+import { nextMilestone } from '@/core/game/streak';
+import type { Ledger } from '@/core/ledger/ledger';
+import { formatMoneyShort } from '@/core/money/formatMoney';
+import { countOf } from '@/core/text/countOf';
+import type { MoneyFormatter } from '@/src/store/profile';
+
+const GOAL_HEADLINES: Record<number, string> = {
+  25: 'A quarter of the way!',
+  50: 'Halfway there!',
+  75: 'Almost yours!',
+  100: 'You did it!',
+};
+
+export function headlineOf(celebration: FullCelebration, ledger: Ledger): string {
+  switch (celebration.kind) {
+    case 'income':
+      return ledger.get('incomes', celebration.incomeId)?.kind === 'paycheck'
+        ? 'It’s payday!'
+        : 'A little extra!';
+    case 'streak':
+      return celebration.count === 1 ? 'Your streak is lit!' : `${celebration.count} paydays in a row!`;
+    case 'goal':
+      return GOAL_HEADLINES[celebration.percent]!;
+  }
+}
+
+export function recapWords(recap: Recap | null, money: MoneyFormatter): string {
+  if (!recap) return 'Every dollar of it now has a job.';
+  const [spent, left, over] = [recap.spentCents, recap.leftCents, recap.overCents].map((cents) =>
+    money(cents, formatMoneyShort),
+  );
+  return recap.overCents > 0
+    ? `Last period ran ${over} over. Today is a fresh start.`
+    : `Last period you spent ${spent} and had ${left} left.`;
+}
+
+export function toNextMilestone(run: number): string {
+  const next = nextMilestone(run);
+  return `${countOf(next - run, 'more payday')} to reach ${next}`;
+}

@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
+import { Heading, Text } from '@/components/ui/Text';
+import { flameStage } from '@/core/game/streak';
+import { useColors } from '@/src/theme/theme';
+import { Confetti } from '../art/Confetti';
+import { Flame } from '../art/Flame';
+import { Beat, type Frames, Motion, RISE } from '../art/Motion';
+import { Odometer } from '../art/Odometer';
+import { toNextMilestone } from '../celebrationWords';
+import { FIRE } from '../gameColors';
+import { MilestonePath } from '../streak/MilestonePath';
+
+const SIZE = 168;
+const LIT_AT = 650;
+
+const CROUCH: Frames = {
+  from: { opacity: 1, transform: [{ scaleX: 1 }, { scaleY: 1 }] },
+  '85%': { opacity: 1, transform: [{ scaleX: 0.9 }, { scaleY: 0.7 }] },
+  to: { opacity: 0, transform: [{ scaleX: 0.85 }, { scaleY: 0.66 }] },
+};
+
+const LEAP: Frames = {
+  from: { opacity: 0, transform: [{ scaleX: 0.85 }, { scaleY: 0.66 }] },
+  '8%': { opacity: 1, transform: [{ scaleX: 0.85 }, { scaleY: 0.8 }] },
+  '40%': { opacity: 1, transform: [{ scaleX: 1.1 }, { scaleY: 1.28 }] },
+  '70%': { opacity: 1, transform: [{ scaleX: 1.04 }, { scaleY: 0.95 }] },
+  to: { opacity: 1, transform: [{ scaleX: 1 }, { scaleY: 1 }] },
+};
+
+const RIPPLE: Frames = {
+  from: { opacity: 0, transform: [{ scale: 0.6 }] },
+  '10%': { opacity: 0.8, transform: [{ scale: 0.8 }] },
+  to: { opacity: 0, transform: [{ scale: 2 }] },
+};
+
+/** The old flame crouches, and the new one leaps out of it. */
+export function StreakScene({ count, headline }: { count: number; headline: string }): ReactElement {
+  const colors = useColors();
+  const [stageBefore, stage] = [flameStage(count - 1), flameStage(count)];
+  return (
+    <>
+      <Column center gap="xs" style={styles.above}>
+        <View>
+          <Motion frames={RIPPLE} at={LIT_AT} lasts={800} style={styles.ripple} />
+          <Motion
+            frames={CROUCH}
+            at={200}
+            lasts={LIT_AT - 160}
+            ease="ease-in"
+            style={[styles.flame, styles.old]}
+          >
+            <Flame stage={stageBefore} size={SIZE} />
+          </Motion>
+          <Motion frames={LEAP} at={LIT_AT - 30} lasts={650} style={styles.flame}>
+            <Flame stage={stage} size={SIZE} />
+          </Motion>
+          <Confetti at={LIT_AT} light={stage === stageBefore} />
+          <Beat at={LIT_AT} kind="success" />
+        </View>
+        <Odometer
+          text={String(count)}
+          from={String(count - 1)}
+          size={64}
+          color={colors.buckets.spend.ink}
+          at={LIT_AT}
+          lasts={450}
+        />
+        <Motion frames={RISE} at={LIT_AT + 200}>
+          <Heading level={1} variant="title" center>
+            {headline}
+          </Heading>
+          <Text tone="muted" center>
+            {count > 1 && stage > stageBefore ? 'A milestone! Your flame just grew.' : toNextMilestone(count)}
+          </Text>
+        </Motion>
+      </Column>
+      <Motion frames={RISE} at={LIT_AT + 400}>
+        <Card>
+          <MilestonePath run={count} />
+        </Card>
+      </Motion>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  above: { zIndex: 1 },
+  flame: { transformOrigin: 'center bottom' },
+  old: { position: 'absolute', opacity: 0 },
+  ripple: {
+    ...StyleSheet.absoluteFillObject,
+    borderRadius: SIZE / 2,
+    borderWidth: 4,
+    borderColor: FIRE.middle,
+    opacity: 0,
+  },
+});

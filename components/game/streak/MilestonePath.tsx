@@ -1,0 +1,54 @@
+import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { milestonePath, nextMilestone } from '@/core/game/streak';
+import { radius } from '@/src/theme/scales';
+import { themedStyles, useColors } from '@/src/theme/theme';
+import { toNextMilestone } from '../celebrationWords';
+import { FIRE, ON_BRIGHT } from '../gameColors';
+
+export function MilestonePath({ run }: { run: number }): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const next = nextMilestone(run);
+  return (
+    <View accessible role="img" aria-label={`Milestones: ${toNextMilestone(run)}`} style={styles.path}>
+      <Icon name="flame" color={run > 0 ? FIRE.outer : colors.muted} />
+      {milestonePath(run).map(({ milestone, share }) => (
+        <Fragment key={milestone}>
+          <View style={[styles.road, milestone === next && styles.longRoad]}>
+            <View style={[styles.travelled, { width: `${share * 100}%` }]} />
+          </View>
+          <View style={[styles.stop, milestone === next && styles.next, share === 1 && styles.reached]}>
+            <Text
+              variant="label"
+              maxFontSizeMultiplier={1.3}
+              color={share === 1 ? ON_BRIGHT : milestone === next ? colors.buckets.spend.ink : colors.muted}
+            >
+              {milestone}
+            </Text>
+          </View>
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  path: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  road: { flex: 1, height: 6, borderRadius: 3, overflow: 'hidden', backgroundColor: colors.border },
+  longRoad: { flex: 3 },
+  travelled: { height: 6, borderRadius: 3, backgroundColor: FIRE.outer },
+  stop: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.border,
+  },
+  next: { borderColor: FIRE.outer, backgroundColor: colors.buckets.spend.tint },
+  reached: { borderColor: FIRE.middle, backgroundColor: FIRE.middle },
+}));
