@@ -1,0 +1,76 @@
+import * as Haptics from 'expo-haptics';
+import * as Notifications from 'expo-notifications';
+import { BUCKETS } from '@/core/buckets/buckets';
+import { playPayday } from '@/core/game/testing/playing';
+import { testBudget } from '@/core/testing/testBudget';
+import { leave } from '@/src/store/session';
+import { act, press, renderApp, screen, type, waitFor } from '@/src/testing/renderApp';
+
+jest.mock('expo-haptics', () => ({
+  ImpactFeedbackStyle: {},
+  NotificationFeedbackType: {},
+  selectionAsync: jest.fn(async () => {}),
+  impactAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+}));
+
+const scheduled = async () =>
+  (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier);
+
+function paidBudget() {
+  const budget = testBudget();
+  budget.earn(50_000);
+  return budget;
+}
+
+async function checkAll() {
+  for (const bucket of BUCKETS) await press(`move-${bucket}`);
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+test('a paycheck is celebrated, and its last move plays the streak with its badges', async () => {
+  await renderApp();
+  await press('log-paycheck');
+  await type('amount', '500');
+  await press('submit');
+  await screen.findByText('4 moves to make');
+  await press('celebration-done');
+  await checkAll();
+  await screen.findByText('First paycheck');
+  expect(screen.getByText('Your streak is lit!')).toBeTruthy();
+  await press('celebration-done');
+  expect(screen.queryByTestId('celebration-done')).toBeNull();
+  expect(screen.getByTestId('streak-count')).toHaveTextContent('1');
+  expect(Haptics.impactAsync).toHaveBeenCalled();
+});
+
+test('with celebrations and haptics off, a badge is only a note', async () => {
+  const budget = paidBudget();
+  budget.run('game.setChoices', { celebrations: 'off', haptics: false });
+  await renderApp({ budget });
+  await checkAll();
+  await screen.findByTestId('badge-note');
+  expect(screen.queryByTestId('celebration-done')).toBeNull();
+  expect(Haptics.impactAsync).not.toHaveBeenCalled();
+});
+
+test('reminders follow the moves, and are cancelled at sign-out', async () => {
+  await renderApp({ budget: paidBudget() });
+  await waitFor(async () => expect(await scheduled()).toEqual(['game/payday', 'game/deadline/2027-01-14']));
+  await checkAll();
+  await waitFor(async () => expect(await scheduled()).toEqual(['game/payday']));
+  await act(() => leave());
+  await waitFor(async () => expect(await scheduled()).toEqual([]));
+});
+
+test('a reset shows the best streak and the way back', async () => {
+  const budget = testBudget();
+  for (const after of [0, 3, null]) playPayday(budget, { after });
+  await renderApp({ budget, url: '/streak' });
+  await screen.findByText('Fresh start');
+  for (const words of ['2 paydays', 'Missed', 'Log a paycheck']) expect(screen.getByText(words)).toBeTruthy();
+  await press(/^All achievements/);
+  await press('4-payday streak, locked, 0 of 4');
+  await screen.findByText('Finish your moves 4 paydays in a row.');
+});
