@@ -1,3 +1,29 @@
-export function WidgetOffer(): null {
-  return null;
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { paychecksInOrder } from '@/core/income/incomes';
+import { useLedger } from '@/src/store/budget';
+import { changeWidgetSettings, useWidgetSettings } from '@/src/widgets/settings';
+
+export function WidgetOffer(): ReactElement | null {
+  const ledger = useLedger();
+  const isDue = useWidgetSettings((settings) => settings?.offered === false);
+  if (!isDue || paychecksInOrder(ledger).length === 0) return null;
+  return (
+    <Notice
+      icon="apps-outline"
+      title="See it without opening the app"
+      body="Put Safe to Spend on your Home Screen."
+    >
+      <Button small label="See widgets" onPress={() => router.push('/widgets')} />
+      <Button
+        small
+        kind="quiet"
+        label="No thanks to widgets"
+        text="No thanks"
+        onPress={() => void changeWidgetSettings({ offered: true })}
+      />
+    </Notice>
+  );
 }

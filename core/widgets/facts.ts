@@ -1,0 +1,63 @@
+import { type BillDue, unpaidBillsThrough } from '@/core/bills/unpaid';
+import { balances } from '@/core/buckets/balances';
+import type { PerBucket } from '@/core/buckets/buckets';
+import { openChecklists } from '@/core/game/moves';
+import { streakOf } from '@/core/game/streak';
+import type { Ledger } from '@/core/ledger/ledger';
+import type { Cents } from '@/core/money/formatMoney';
+import { type SafeToSpend, safeToSpend } from '@/core/period/safeToSpend';
+import { addMonths, type Day } from '@/core/time/day';
+
+/** What Home would show on every day of a stretch. Whatever changes along the way is null. */
+export interface Facts {
+  firstDay: Day;
+  isOneDay: boolean;
+  safe: SafeToSpend;
+  streak: number | null;
+  moves: { count: number; deadline: Day } | null;
+  nextBill: BillDue | undefined;
+  balances: PerBucket<Cents>;
+}
+
+/** Far enough to reach a monthly bill that was just paid early. */
+const BILL_MONTHS_AHEAD = 2;
+
+/** A figure remembers only its last day, so looking ahead must leave today's in the cache for Home. */
+const lookingAhead = (ledger: Ledger): Ledger => ({
+  ...ledger,
+  cached: (key, tables, args, compute) =>
+    args.length > 0 ? compute() : ledger.cached(key, tables, args, compute),
+});
+
+/** Gives the facts from `firstDay` to `lastDay`, if nothing is logged after `today`. */
+export function forecast(ledger: Ledger, today: Day): (firstDay: Day, lastDay: Day) => Facts {
+  const ahead = lookingAhead(ledger);
+  const openToday = openChecklists(ledger, today);
+  const openOn = (day: Day) => openToday.filter(({ deadline }) => deadline >= day);
+
+  // Only a missed checklist changes the streak, so the history is read once for each that runs out.
+  const streaks = new Map([[openToday.length, streakOf(ledger, today).current]]);
+  const streakOn = (day: Day): number => {
+    const stillOpen = openOn(day).length;
+    if (!streaks.has(stillOpen)) streaks.set(stillOpen, streakOf(ahead, day).current);
+    return streaks.get(stillOpen)!;
+  };
+
+  const billsUntil = addMonths(safeToSpend(ledger, today).nextPayday ?? today, BILL_MONTHS_AHEAD);
+  const [nextBill] = unpaidBillsThrough(ahead, billsUntil > today ? billsUntil : today);
+
+  return (firstDay, lastDay) => {
+    const open = openOn(firstDay);
+    const count = open.flatMap(({ moves }) => moves).filter(({ moved }) => !moved).length;
+    const [deadline] = open.map((checklist) => checklist.deadline).sort();
+    return {
+      firstDay,
+      isOneDay: firstDay === lastDay,
+      safe: safeToSpend(firstDay === today ? ledger : ahead, firstDay),
+      streak: streakOn(firstDay) === streakOn(lastDay) ? streakOn(firstDay) : null,
+      moves: deadline && deadline >= lastDay && count > 0 ? { count, deadline } : null,
+      nextBill,
+      balances: balances(ledger),
+    };
+  };
+}

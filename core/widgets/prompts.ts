@@ -1,0 +1,41 @@
+import type { PromptFace } from './face';
+
+type Words = Pick<PromptFace, 'icon' | 'title' | 'body' | 'route'> & { line: string; word: string };
+
+function prompt(state: PromptFace['state'], { line, word, ...words }: Words): PromptFace {
+  const { icon, title, body } = words;
+  return {
+    state,
+    ...words,
+    label: `${title}. ${body}`,
+    inline: { icon, text: line },
+    dial: { icon, caption: word },
+  };
+}
+
+export const NEVER_OPENED = prompt('neverOpened', {
+  icon: 'wallet',
+  title: 'Open the app',
+  body: 'Your Safe to Spend will show here.',
+  line: 'Open Teen Budget',
+  word: 'Open',
+  route: '/',
+});
+
+export const SIGNED_OUT = prompt('signedOut', {
+  icon: 'signIn',
+  title: 'Sign in',
+  body: 'Then see what’s safe to spend.',
+  line: 'Sign in to Teen Budget',
+  word: 'Sign in',
+  route: '/',
+});
+
+export const NO_PAYCHECK = prompt('noPaycheck', {
+  icon: 'paycheck',
+  title: 'Log your first paycheck',
+  body: 'It takes a few seconds.',
+  line: 'Log your first paycheck',
+  word: 'Log pay',
+  route: '/log-income',
+});

@@ -1,0 +1,45 @@
+import { TurboModuleRegistry } from 'react-native';
+import { dayOf } from '@/core/time/day';
+import { entryOn, readSnapshot, type WidgetSnapshot } from '@/core/widgets/snapshot';
+import { parseStored } from '@/src/sync/storage';
+import { fitToCell } from '@/widgets/android/fitToCell';
+import type { Size } from '@/widgets/layouts/families';
+import { WIDGET_NAME } from '@/widgets/name';
+import { INKS } from '@/widgets/view/inks';
+import { deviceStorage } from './deviceStorage';
+import type { WidgetHost } from './widgets.types';
+
+const SNAPSHOT_KEY = 'widgets/snapshot';
+
+function connect(): WidgetHost {
+  /* eslint-disable @typescript-eslint/no-require-imports -- Importing these throws where the module is absent. */
+  const library: typeof import('react-native-android-widget') = require('react-native-android-widget');
+  const {
+    drawWidget,
+  }: typeof import('@/widgets/android/drawWidget') = require('@/widgets/android/drawWidget');
+  /* eslint-enable @typescript-eslint/no-require-imports */
+
+  function render(snapshot: WidgetSnapshot, size: Size) {
+    const view = fitToCell(entryOn(snapshot, dayOf(new Date())), size);
+    return { light: drawWidget(view, INKS.light), dark: drawWidget(view, INKS.dark) };
+  }
+
+  // Android runs this without the app's screens: when a widget is added or resized, and every half hour.
+  library.registerWidgetTaskHandler(async ({ widgetInfo, renderWidget }) => {
+    const [stored] = await deviceStorage.entries(SNAPSHOT_KEY);
+    renderWidget(render(readSnapshot(parseStored(stored?.[1])), widgetInfo));
+  });
+
+  return {
+    async show(snapshot) {
+      await deviceStorage.set(SNAPSHOT_KEY, JSON.stringify(snapshot));
+      await library.requestWidgetUpdate({
+        widgetName: WIDGET_NAME,
+        renderWidget: (size) => render(snapshot, size),
+      });
+    },
+    pin: () => library.requestPinWidget({ widgetName: WIDGET_NAME }),
+  };
+}
+
+export const widgetHost: WidgetHost | null = TurboModuleRegistry.get('AndroidWidget') ? connect() : null;

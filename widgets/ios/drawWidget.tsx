@@ -1,0 +1,132 @@
+import { Capsule, Gauge, HStack, Image, Link, Spacer, Text, VStack, ZStack } from '@expo/ui/swift-ui';
+import {
+  accessibilityLabel,
+  background,
+  clipShape,
+  font,
+  foregroundStyle,
+  frame,
+  gaugeStyle,
+  kerning,
+  layoutPriority,
+  lineLimit,
+  padding,
+  widgetURL,
+} from '@expo/ui/swift-ui/modifiers';
+import type { WidgetEnvironment } from 'expo-widgets';
+import type { ReactElement } from 'react';
+import type { ICONS } from '../view/icons';
+import type { INKS } from '../view/inks';
+import type { BoxNode, ViewNode, WidgetView } from '../view/nodes';
+
+/** A `WidgetView` for each family, as JSON text: shared storage cannot hold a null, and only one is parsed. */
+export type Views = Record<string, string>;
+
+export interface Kit {
+  inks: typeof INKS;
+  icons: typeof ICONS;
+}
+
+/**
+ * Turns a view into SwiftUI. Babel replaces this function with its source, which the extension runs alone,
+ * so it can use nothing from outside but SwiftUI's names, and no syntax that needs a Babel helper.
+ */
+export function drawWidget(views: Views, environment: WidgetEnvironment, kit: Kit): ReactElement {
+  'widget';
+  const family = environment.widgetFamily;
+  const mode = environment.widgetRenderingMode || 'fullColor';
+  const isAccessory = family.startsWith('accessory');
+  // StandBy and the iPad's Lock Screen show the small widget while the device is locked.
+  const hasBackground = (environment as { showsContainerBackground?: boolean }).showsContainerBackground;
+  const isStandBy = mode === 'fullColor' && hasBackground === false;
+  const isLocked = family === 'systemSmall' && (isStandBy || mode === 'vibrant');
+
+  const view: WidgetView = JSON.parse(views[isLocked ? 'lockedSmall' : family]!);
+  const scheme = isStandBy || environment.colorScheme === 'dark' ? 'dark' : 'light';
+  const inks = kit.inks[isAccessory || mode !== 'fullColor' ? 'tinted' : scheme];
+
+  function drawBox(box: BoxNode): ReactElement {
+    const isRow = box.kind === 'row';
+    const alignment = box.center ? 'center' : isRow ? 'leading' : 'topLeading';
+    const modifiers = [];
+    if (box.pad || box.padX) {
+      modifiers.push(padding({ vertical: box.pad || 0, horizontal: box.padX || box.pad }));
+    }
+    // One frame takes either fixed lengths or limits, never both.
+    if (box.width === 'fill') modifiers.push(frame({ minWidth: 0, maxWidth: Infinity, alignment }));
+    else if (box.width) modifiers.push(frame({ width: box.width, alignment }));
+    if (box.height === 'fill') modifiers.push(frame({ minHeight: 0, maxHeight: Infinity, alignment }));
+    else if (box.height) modifiers.push(frame({ height: box.height, alignment }));
+    if (box.fill && !(isStandBy && box === view.root)) modifiers.push(background(inks[box.fill]));
+    if (box.radius) modifiers.push(clipShape('roundedRectangle', box.radius));
+    if (box === view.root) modifiers.push(widgetURL(view.url));
+
+    const children = box.children.map(draw);
+    const stack = isRow ? (
+      <HStack spacing={box.gap || 0} modifiers={modifiers}>
+        {children}
+      </HStack>
+    ) : (
+      <VStack spacing={box.gap || 0} alignment={box.center ? 'center' : 'leading'} modifiers={modifiers}>
+        {children}
+      </VStack>
+    );
+    if (!box.link) return stack;
+    return (
+      <Link destination={box.link.url} modifiers={[accessibilityLabel(box.link.label)]}>
+        {stack}
+      </Link>
+    );
+  }
+
+  function draw(node: ViewNode): ReactElement {
+    switch (node.kind) {
+      case 'text': {
+        // A Text's modifiers are applied twice, so none here may add space.
+        const modifiers = [
+          font({ size: node.size, weight: node.weight }),
+          foregroundStyle(inks[node.ink]),
+          kerning(node.tracking),
+          lineLimit(node.lines),
+          layoutPriority(1),
+        ];
+        if (node.speaks) modifiers.push(accessibilityLabel(view.label));
+        return <Text modifiers={modifiers}>{node.text}</Text>;
+      }
+      case 'icon':
+        // A symbol is drawn larger than its point size.
+        return (
+          <Image
+            systemName={kit.icons[node.icon].symbol}
+            size={node.size * 0.85}
+            color={inks[node.ink]}
+            modifiers={[frame({ width: node.size, height: node.size }), accessibilityLabel('')]}
+          />
+        );
+      case 'bar': {
+        // The layout is never told its width, so the bar is a gradient with a hard edge at the share.
+        const paint = foregroundStyle({
+          type: 'linearGradient',
+          colors: [inks[node.ink], inks[node.track]],
+          startPoint: { x: node.share - 0.001, y: 0.5 },
+          endPoint: { x: node.share, y: 0.5 },
+        });
+        return <Capsule modifiers={[paint, frame({ height: node.height })]} />;
+      }
+      case 'ring':
+        // A Gauge's own labels are not drawn in a widget.
+        return (
+          <ZStack>
+            <Gauge value={node.share} modifiers={[gaugeStyle('circularCapacity')]} />
+            {draw(node.content)}
+          </ZStack>
+        );
+      case 'spacer':
+        return <Spacer minLength={0} />;
+      default:
+        return drawBox(node);
+    }
+  }
+
+  return drawBox(view.root);
+}

@@ -1,0 +1,108 @@
+import { BUCKET_NAMES } from '@/core/buckets/buckets';
+import type { FigureFace } from '@/core/widgets/face';
+import { type BoxNode, column, icon, row, spacer, type ViewNode } from '../view/nodes';
+import { text } from '../view/text';
+import { SIZES } from './families';
+import {
+  figure,
+  heading,
+  iconLine,
+  linkTo,
+  ON_CARD,
+  ON_HERO,
+  PAD,
+  shareBar,
+  shortcuts,
+  TAP_HEIGHT,
+  tile,
+} from './parts';
+
+const WHOLE = { width: 'fill', height: 'fill' } as const;
+const GAP = 6;
+
+function summary(face: FigureFace, width: number, note: string | null): BoxNode {
+  return column(
+    WHOLE,
+    heading(face, ON_CARD),
+    figure(face, ON_CARD, 34, width),
+    note !== null && text(note, 12, 'muted', { weight: 'regular', fit: width }),
+    spacer,
+    column(
+      { width: 'fill', gap: 5 },
+      text(face.shareText, 11, 'muted'),
+      shareBar(face, ON_CARD),
+      iconLine(face.footer, 'text', width, 'accent'),
+    ),
+  );
+}
+
+export function small(face: FigureFace): BoxNode {
+  return column({ ...WHOLE, pad: PAD, fill: 'card' }, summary(face, SIZES.small.width - 2 * PAD, face.age));
+}
+
+export function medium(face: FigureFace): BoxNode {
+  const sideWidth = 152;
+  const summaryWidth = SIZES.medium.width - 3 * PAD - sideWidth;
+  return row(
+    { ...WHOLE, pad: PAD, gap: PAD, fill: 'card' },
+    summary(face, summaryWidth, face.age ?? face.perDay),
+    column(
+      { width: sideWidth, height: 'fill', gap: GAP },
+      face.streak !== null && iconLine({ icon: 'streak', text: face.streak }, 'text', sideWidth, 'spend'),
+      tile(face.next, { width: sideWidth, height: 'fill' }),
+      row({ width: 'fill', gap: GAP }, ...shortcuts('fill', TAP_HEIGHT)),
+    ),
+  );
+}
+
+function hero(face: FigureFace): ViewNode {
+  const width = SIZES.large.width - 2 * 16;
+  const note = face.age ?? face.perDay;
+  return column(
+    { ...WHOLE, pad: PAD, padX: 16, fill: 'hero' },
+    row(
+      { width: 'fill' },
+      heading(face, ON_HERO),
+      spacer,
+      face.streak !== null && iconLine({ icon: 'streak', text: face.streak }, 'onHero', 140, 'heroWarning'),
+    ),
+    figure(face, ON_HERO, 45, width),
+    note !== null && text(note, 12, 'onHeroMuted', { weight: 'regular' }),
+    spacer,
+    column(
+      { width: 'fill', gap: GAP },
+      shareBar(face, ON_HERO),
+      row(
+        { width: 'fill' },
+        iconLine(face.footer, 'onHero', 160),
+        spacer,
+        text(face.shareText, 12, 'onHeroMuted'),
+      ),
+    ),
+  );
+}
+
+function bucketTile({ bucket, amount }: FigureFace['buckets'][number]): ViewNode {
+  const name = BUCKET_NAMES[bucket];
+  const link = linkTo(`/bucket/${bucket}`, amount.includes('$') ? `${name}, ${amount}` : name);
+  return row(
+    { width: 'fill', height: 46, padX: 10, gap: 7, fill: `${bucket}Tint`, radius: 14, link },
+    icon(bucket, 16, bucket),
+    column({ width: 'fill' }, text(name, 11, bucket), text(amount, 15, 'text', { weight: 'bold', fit: 102 })),
+  );
+}
+
+export function large(face: FigureFace): BoxNode {
+  const buckets = face.buckets.map(bucketTile);
+  const line = (...tiles: ViewNode[]): ViewNode => row({ width: 'fill', gap: GAP }, ...tiles);
+  return column(
+    { ...WHOLE, fill: 'card' },
+    hero(face),
+    column(
+      { width: 'fill', pad: 12, gap: GAP },
+      line(...buckets.slice(0, 2)),
+      line(...buckets.slice(2)),
+      line(tile(face.next, { width: 145, height: 46 }), line(...shortcuts('fill', 46))),
+    ),
+  );
+}

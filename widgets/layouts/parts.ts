@@ -1,0 +1,97 @@
+import type { FigureFace, Line, Tile, WidgetIcon, WidgetRoute } from '@/core/widgets/face';
+import type { Ink } from '../view/inks';
+import { type BoxNode, column, icon, type Length, row, type ViewNode } from '../view/nodes';
+import { text } from '../view/text';
+
+export const PAD = 14;
+export const TAP_HEIGHT = 44;
+
+export const urlOf = (route: WidgetRoute): string => `teenbudget://${route}`;
+export const linkTo = (route: WidgetRoute, label: string): BoxNode['link'] => ({ url: urlOf(route), label });
+
+/** The inks for what sits directly on a card. */
+export type Ground = Record<'text' | 'muted' | 'fine' | 'low' | 'over' | 'track', Ink>;
+
+export const ON_CARD: Ground = {
+  text: 'text',
+  muted: 'muted',
+  fine: 'accent',
+  low: 'warning',
+  over: 'danger',
+  track: 'border',
+};
+
+export const ON_HERO: Ground = {
+  text: 'onHero',
+  muted: 'onHeroMuted',
+  fine: 'onHero',
+  low: 'heroWarning',
+  over: 'heroDanger',
+  track: 'heroTrack',
+};
+
+export function iconLine(line: Line, ink: Ink, width: number, iconInk = ink): ViewNode {
+  return row({ gap: 4 }, icon(line.icon, 12, iconInk), text(line.text, 12, ink, { fit: width - 16 }));
+}
+
+export function heading({ heading, headingIcon, level }: FigureFace, ground: Ground): ViewNode {
+  const ink = level === 'fine' ? ground.muted : ground[level];
+  return row(
+    { gap: 4 },
+    headingIcon && icon(headingIcon, 12, ink),
+    text(heading.toUpperCase(), 11, ink, { weight: 'bold', tracking: 0.7 }),
+  );
+}
+
+export function figure(face: FigureFace, ground: Ground, size: number, width: number): ViewNode {
+  const ink = face.state === 'stale' ? ground.muted : face.level === 'over' ? ground.over : ground.text;
+  const tracking = -size / 45;
+  return text(face.figure, size, ink, { weight: 'bold', tracking, fit: width, speaks: true });
+}
+
+export function shareBar({ share, state, level }: FigureFace, ground: Ground, height = 6): ViewNode {
+  return {
+    kind: 'bar',
+    share,
+    height,
+    ink: ground[state === 'stale' ? 'muted' : level],
+    track: ground.track,
+  };
+}
+
+export function tile(
+  { icon: name, title, caption, route }: Tile,
+  { width, height }: { width: number; height: Length },
+): BoxNode {
+  return row(
+    {
+      width: 'fill',
+      height,
+      padX: 10,
+      gap: 7,
+      fill: 'tint',
+      radius: 14,
+      link: linkTo(route, `${title}, ${caption}`),
+    },
+    icon(name, 16, 'accent'),
+    column(
+      { width: 'fill', gap: 1 },
+      text(title, 12, 'text'),
+      text(caption, 11, 'muted', { weight: 'regular', fit: width - 43 }),
+    ),
+  );
+}
+
+/** The two things that people open the app to do. */
+export function shortcuts(width: Length, height: number): ViewNode[] {
+  const shortcut = (name: WidgetIcon, word: string, label: string, route: WidgetRoute): ViewNode =>
+    column(
+      { width, height, gap: 2, center: true, fill: 'primary', radius: 14, link: linkTo(route, label) },
+      icon(name, 16, 'onPrimary'),
+      text(word, 11, 'onPrimary'),
+    );
+  return [
+    shortcut('paycheck', 'Paycheck', 'Log paycheck', '/log-income'),
+    shortcut('expense', 'Expense', 'Add expense', '/add-expense'),
+  ];
+}

@@ -1,0 +1,56 @@
+import { type Bucket, BUCKETS } from '@/core/buckets/buckets';
+import { type Palette, PALETTES, type Scheme } from '@/core/look/palette';
+
+type Role = Exclude<keyof Palette, 'buckets' | 'page' | 'link' | 'good' | 'scrim' | 'glass' | 'dangerTint'>;
+
+/** A colour by its role, looked up only when the widget is drawn. */
+export type Ink = Role | 'warning' | 'heroWarning' | 'heroDanger' | Bucket | `${Bucket}Tint`;
+export type Inks = Record<Ink, `#${string}`>;
+export type WidgetLook = Scheme | 'tinted';
+
+function inksOf({ buckets, page, link, good, scrim, glass, dangerTint, ...roles }: Palette): Inks {
+  const bucketInks = BUCKETS.flatMap((bucket) => [
+    [bucket, buckets[bucket].ink],
+    [`${bucket}Tint`, buckets[bucket].tint],
+  ]);
+  return {
+    ...roles,
+    ...Object.fromEntries(bucketInks),
+    warning: buckets.spend.ink,
+    // The hero card is dark in both themes.
+    heroWarning: PALETTES.dark.buckets.spend.ink,
+    heroDanger: PALETTES.dark.danger,
+  };
+}
+
+const [SOLID, SOFT, FAINT, WASH] = ['#FFFFFF', '#FFFFFFCC', '#FFFFFF40', '#FFFFFF1F'];
+
+/** On a tinted Home Screen and the Lock Screen, iOS keeps only opacity: a solid fill would swallow its text. */
+const TINTED: Palette = {
+  ...PALETTES.dark,
+  card: '#FFFFFF00',
+  tint: WASH,
+  border: FAINT,
+  primary: FAINT,
+  onPrimary: SOLID,
+  hero: WASH,
+  onHero: SOLID,
+  onHeroMuted: SOFT,
+  heroTrack: FAINT,
+  text: SOLID,
+  muted: SOFT,
+  accent: SOLID,
+  danger: SOLID,
+  buckets: {
+    spend: { ink: SOLID, tint: WASH },
+    save: { ink: SOLID, tint: WASH },
+    invest: { ink: SOLID, tint: WASH },
+    goals: { ink: SOLID, tint: WASH },
+  },
+};
+
+export const INKS: Record<WidgetLook, Inks> = {
+  light: inksOf(PALETTES.light),
+  dark: inksOf(PALETTES.dark),
+  tinted: { ...inksOf(TINTED), heroWarning: '#FFFFFF', heroDanger: '#FFFFFF' },
+};

@@ -1,0 +1,34 @@
+import type { Ink } from './inks';
+import type { TextNode } from './nodes';
+
+const WIDTHS: [characters: RegExp, ems: number][] = [
+  [/[ .,:!·’ijlI]/, 0.29],
+  [/[1frt-]/, 0.44],
+  [/[%mwMW]/, 1],
+  [/[A-Z]/, 0.7],
+  [/[a-z]/, 0.6],
+];
+
+/** A slight overestimate for bold Inter, the widest face that any widget uses. */
+const emsOf = (text: string): number =>
+  [...text].reduce((ems, letter) => ems + (WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? 0.67), 0);
+
+interface TextStyle extends Partial<Pick<TextNode, 'weight' | 'lines' | 'tracking' | 'speaks'>> {
+  /** The width to shrink into. iOS widgets cannot do that by themselves here, and a cut amount would mislead. */
+  fit?: number;
+}
+
+export function text(words: string, size: number, ink: Ink, { fit, ...style }: TextStyle = {}): TextNode {
+  const room = fit === undefined ? Infinity : fit - Math.max(0, style.tracking ?? 0) * words.length;
+  const fitted = Math.min(size, Math.floor((2 * room) / emsOf(words)) / 2);
+  return {
+    kind: 'text',
+    text: words,
+    size: fitted,
+    ink,
+    weight: 'semibold',
+    lines: 1,
+    tracking: 0,
+    ...style,
+  };
+}
