@@ -26,9 +26,7 @@ export function PrivacySwitches({ privacy, hasLockScreen }: PrivacySwitchesProps
             icon="lock-closed-outline"
             label="Amounts on Lock Screen"
             hint={
-              privacy.hideEverywhere
-                ? 'Hidden for now by the switch below'
-                : 'Anyone near your phone could see them'
+              privacy.hideEverywhere ? 'Hidden for now by the switch below' : 'People nearby could see them'
             }
             value={privacy.amountsOnLockScreen}
             onChange={(amountsOnLockScreen) => void change({ amountsOnLockScreen })}

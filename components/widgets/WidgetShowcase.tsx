@@ -64,7 +64,7 @@ export function WidgetShowcase({ privacy }: { privacy: WidgetPrivacy }): ReactEl
         {moments.length > 1 && (
           <SegmentField
             label="Preview day"
-            hint="Widgets move on by themselves, even when the app stays closed."
+            hint="They keep up even when the app stays closed."
             options={moments}
             value={moment}
             onChange={setMoment}

@@ -1,4 +1,4 @@
-import { type BillDue, unpaidBillsThrough } from '@/core/bills/unpaid';
+import { type BillDue, nextUnpaidOn, soonestFirst } from '@/core/bills/unpaid';
 import { balances } from '@/core/buckets/balances';
 import type { PerBucket } from '@/core/buckets/buckets';
 import { openChecklists } from '@/core/game/moves';
@@ -6,7 +6,7 @@ import { streakOf } from '@/core/game/streak';
 import type { Ledger } from '@/core/ledger/ledger';
 import type { Cents } from '@/core/money/formatMoney';
 import { type SafeToSpend, safeToSpend } from '@/core/period/safeToSpend';
-import { addMonths, type Day } from '@/core/time/day';
+import type { Day } from '@/core/time/day';
 
 /** What Home would show on every day of a stretch. Whatever changes along the way is null. */
 export interface Facts {
@@ -18,9 +18,6 @@ export interface Facts {
   nextBill: BillDue | undefined;
   balances: PerBucket<Cents>;
 }
-
-/** Far enough to reach a monthly bill that was just paid early. */
-const BILL_MONTHS_AHEAD = 2;
 
 /** A figure remembers only its last day, so looking ahead must leave today's in the cache for Home. */
 const lookingAhead = (ledger: Ledger): Ledger => ({
@@ -43,8 +40,13 @@ export function forecast(ledger: Ledger, today: Day): (firstDay: Day, lastDay: D
     return streaks.get(stillOpen)!;
   };
 
-  const billsUntil = addMonths(safeToSpend(ledger, today).nextPayday ?? today, BILL_MONTHS_AHEAD);
-  const [nextBill] = unpaidBillsThrough(ahead, billsUntil > today ? billsUntil : today);
+  const [nextBill] = ledger
+    .all('bills')
+    .flatMap((bill): BillDue[] => {
+      const dueOn = nextUnpaidOn(ledger, bill);
+      return dueOn ? [{ bill, dueOn, amountCents: bill.amountCents }] : [];
+    })
+    .sort(soonestFirst);
 
   return (firstDay, lastDay) => {
     const open = openOn(firstDay);

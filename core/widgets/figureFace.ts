@@ -20,16 +20,20 @@ const DIAL_LENGTH = 7;
 
 const HEADINGS = { fine: 'Safe to spend', low: 'Running low', over: 'Over by' } as const;
 
+const UPDATE_TILE: Tile = { icon: 'refresh', title: 'Been a while', caption: 'Tap to catch up', route: '/' };
+
 /** Only nothing is 0%, and only everything is 100%. */
 const percentOf = (share: number): number =>
   share > 0 && share < 1 ? Math.min(99, Math.max(1, Math.round(share * 100))) : share * 100;
+
+const streakText = (count: number): string => (count > 0 ? `${count}-payday streak` : 'Start a streak');
 
 function nextTile({ moves, nextBill, firstDay }: Facts, showAmounts: boolean): Tile {
   if (moves) {
     const title = `${countOf(moves.count, 'move')} to check`;
     return { icon: 'moves', title, caption: `By ${monthDay(moves.deadline)}`, route: '/moves' };
   }
-  if (!nextBill) return { icon: 'clear', title: 'No bills', caption: 'Nothing due soon', route: '/bills' };
+  if (!nextBill) return { icon: 'clear', title: 'No bills', caption: 'Nothing is due', route: '/bills' };
   const { bill, amountCents, dueOn } = nextBill;
   const isOverdue = dueOn < firstDay;
   const caption = showAmounts
@@ -87,15 +91,15 @@ export function figureFace(facts: Facts, { showAmounts, asOf, isStale }: Telling
     perDay,
     age,
     footer,
-    streak: facts.streak === null || isStale ? null : `${facts.streak}-payday streak`,
-    next: nextTile(facts, showAmounts),
+    streak: facts.streak === null || isStale ? null : streakText(facts.streak),
+    next: isStale ? UPDATE_TILE : nextTile(facts, showAmounts),
     buckets: BUCKETS.map((bucket) => ({
       bucket,
       amount: showAmounts ? formatMoneyShort(facts.balances[bucket]) : MASK,
     })),
     inline: inline(),
     dial: dial(),
-    label: spoken.filter(Boolean).join('. '),
+    label: spoken.filter(Boolean).join('. ').replace('!.', '!'),
     route: payday.phase && !isStale ? '/log-income' : '/',
   };
 }

@@ -5,6 +5,7 @@ import { text } from '../view/text';
 import { SIZES } from './families';
 import {
   figure,
+  footer,
   heading,
   iconLine,
   linkTo,
@@ -20,7 +21,8 @@ import {
 const WHOLE = { width: 'fill', height: 'fill' } as const;
 const GAP = 6;
 
-function summary(face: FigureFace, width: number, note: string | null): BoxNode {
+function summary(face: FigureFace, width: number): BoxNode {
+  const note = face.age ?? face.perDay;
   return column(
     WHOLE,
     heading(face, ON_CARD),
@@ -31,13 +33,13 @@ function summary(face: FigureFace, width: number, note: string | null): BoxNode 
       { width: 'fill', gap: 5 },
       text(face.shareText, 11, 'muted'),
       shareBar(face, ON_CARD),
-      iconLine(face.footer, 'text', width, 'accent'),
+      footer(face, ON_CARD, width),
     ),
   );
 }
 
 export function small(face: FigureFace): BoxNode {
-  return column({ ...WHOLE, pad: PAD, fill: 'card' }, summary(face, SIZES.small.width - 2 * PAD, face.age));
+  return column({ ...WHOLE, pad: PAD, fill: 'card' }, summary(face, SIZES.small.width - 2 * PAD));
 }
 
 export function medium(face: FigureFace): BoxNode {
@@ -45,7 +47,7 @@ export function medium(face: FigureFace): BoxNode {
   const summaryWidth = SIZES.medium.width - 3 * PAD - sideWidth;
   return row(
     { ...WHOLE, pad: PAD, gap: PAD, fill: 'card' },
-    summary(face, summaryWidth, face.age ?? face.perDay),
+    summary(face, summaryWidth),
     column(
       { width: sideWidth, height: 'fill', gap: GAP },
       face.streak !== null && iconLine({ icon: 'streak', text: face.streak }, 'text', sideWidth, 'spend'),
@@ -72,12 +74,7 @@ function hero(face: FigureFace): ViewNode {
     column(
       { width: 'fill', gap: GAP },
       shareBar(face, ON_HERO),
-      row(
-        { width: 'fill' },
-        iconLine(face.footer, 'onHero', 160),
-        spacer,
-        text(face.shareText, 12, 'onHeroMuted'),
-      ),
+      row({ width: 'fill' }, footer(face, ON_HERO, 160), spacer, text(face.shareText, 12, 'onHeroMuted')),
     ),
   );
 }

@@ -10,7 +10,7 @@ export const urlOf = (route: WidgetRoute): string => `teenbudget://${route}`;
 export const linkTo = (route: WidgetRoute, label: string): BoxNode['link'] => ({ url: urlOf(route), label });
 
 /** The inks for what sits directly on a card. */
-export type Ground = Record<'text' | 'muted' | 'fine' | 'low' | 'over' | 'track', Ink>;
+export type Ground = Record<'text' | 'muted' | 'fine' | 'low' | 'over' | 'track' | 'pill' | 'onPill', Ink>;
 
 export const ON_CARD: Ground = {
   text: 'text',
@@ -19,6 +19,8 @@ export const ON_CARD: Ground = {
   low: 'warning',
   over: 'danger',
   track: 'border',
+  pill: 'primary',
+  onPill: 'onPrimary',
 };
 
 export const ON_HERO: Ground = {
@@ -28,10 +30,21 @@ export const ON_HERO: Ground = {
   low: 'heroWarning',
   over: 'heroDanger',
   track: 'heroTrack',
+  pill: 'heroTrack',
+  onPill: 'onHero',
 };
 
 export function iconLine(line: Line, ink: Ink, width: number, iconInk = ink): ViewNode {
   return row({ gap: 4 }, icon(line.icon, 12, iconInk), text(line.text, 12, ink, { fit: width - 16 }));
+}
+
+/** Payday is the one day that the widget raises its voice. */
+export function footer({ footer: line }: FigureFace, ground: Ground, width: number): ViewNode {
+  if (line.icon !== 'payday') return iconLine(line, ground.text, width, ground.fine);
+  return row(
+    { height: 19, padX: 7, radius: 9.5, fill: ground.pill },
+    iconLine(line, ground.onPill, width - 14),
+  );
 }
 
 export function heading({ heading, headingIcon, level }: FigureFace, ground: Ground): ViewNode {

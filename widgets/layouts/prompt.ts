@@ -5,16 +5,18 @@ import { text } from '../view/text';
 import type { HomeFamily } from './families';
 import { PAD } from './parts';
 
+const MEASURES = {
+  small: { pad: PAD, disc: 36, title: 15, body: 12 },
+  medium: { pad: PAD, disc: 44, title: 20, body: 13 },
+  large: { pad: 22, disc: 58, title: 28, body: 15 },
+};
+
 /** A Home Screen widget with no figure to show. All of it is one target. */
 export function prompt(face: PromptFace, family: HomeFamily): BoxNode {
-  const [disc, title, body] = { small: [36, 15, 12], medium: [44, 20, 13], large: [58, 28, 15] }[family] as [
-    number,
-    number,
-    number,
-  ];
+  const { pad, disc, title, body } = MEASURES[family];
   const badge = (size: number) => ({ width: size, height: size, radius: size / 2, center: true });
   return column(
-    { width: 'fill', height: 'fill', pad: family === 'large' ? 22 : PAD, gap: 3, fill: 'card' },
+    { width: 'fill', height: 'fill', pad, gap: 3, fill: 'card' },
     row(
       { width: 'fill', gap: 6 },
       column({ ...badge(disc), fill: 'primary' }, icon(face.icon, disc / 2, 'onPrimary')),
