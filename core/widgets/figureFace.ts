@@ -30,7 +30,7 @@ const streakText = (count: number): string => (count > 0 ? `${count}-payday stre
 
 function nextTile({ moves, nextBill, firstDay }: Facts, showAmounts: boolean): Tile {
   if (moves) {
-    const title = `${countOf(moves.count, 'move')} to check`;
+    const title = `${countOf(moves.count, 'move')} to do`;
     return { icon: 'moves', title, caption: `By ${monthDay(moves.deadline)}`, route: '/moves' };
   }
   if (!nextBill) return { icon: 'clear', title: 'No bills', caption: 'Nothing is due', route: '/bills' };
@@ -86,7 +86,7 @@ export function figureFace(facts: Facts, { showAmounts, asOf, isStale }: Telling
     heading,
     headingIcon: warning,
     figure,
-    share: Math.round(shareLeft * 100) / 100,
+    share: percentOf(shareLeft) / 100,
     shareText: showAmounts ? shareText : 'Amounts hidden',
     perDay,
     age,

@@ -52,8 +52,8 @@ describe('with the app closed', () => {
     budget.today = '2027-01-22';
     budget.earn(50_000);
     expect(snapshotOf(budget).timeline.map(({ home }) => [home.streak, home.next.title])).toEqual([
-      ['1-payday streak', '4 moves to check'],
-      ['1-payday streak', '4 moves to check'],
+      ['1-payday streak', '4 moves to do'],
+      ['1-payday streak', '4 moves to do'],
       [null, 'Phone'],
       ['Start a streak', 'Phone'],
       ['Start a streak', 'Phone'],
