@@ -1,10 +1,14 @@
 import { AppState } from 'react-native';
+import { BUCKET_ICONS } from '@/components/buckets/bucketLook';
+import { perBucket } from '@/core/buckets/buckets';
 import { ledgerOf } from '@/core/ledger/rowStore';
 import { paidBudget } from '@/core/widgets/testing/situations';
+import { deviceStorage } from '@/src/platform/deviceStorage';
 import { widgetHost } from '@/src/platform/widgets';
 import { run, syncNow, useBudget } from '@/src/store/budget';
 import { signOut } from '@/src/store/session';
 import { act, press, renderApp, screen, waitFor } from '@/src/testing/renderApp';
+import { ICONS } from '@/widgets/view/icons';
 
 jest.mock('@/src/platform/widgets', () => ({ widgetHost: { show: jest.fn(async () => {}) } }));
 
@@ -104,4 +108,17 @@ test('the privacy switch hides amounts in the preview and on the widgets', async
   await press('Hide amounts on every widget');
   expect(screen.getByLabelText(/^Medium widget. Safe to spend: 84% left\./)).toBeTruthy();
   await expectShown({ figure: '84% left' });
+});
+
+test('a switch that cannot be stored goes back, and says so', async () => {
+  await open({ url: '/widgets' });
+  const store = jest.spyOn(deviceStorage, 'set').mockRejectedValueOnce(new Error('The disk is full.'));
+  await press('Hide amounts on every widget');
+  expect(await screen.findByText('That didn’t save. Try again.')).toBeTruthy();
+  expect(screen.getByLabelText('Hide amounts on every widget')).not.toBeChecked();
+  store.mockRestore();
+});
+
+test('a bucket has the same icon on a widget as in the app', () => {
+  expect(perBucket((bucket) => ICONS[bucket].ionicon)).toEqual(BUCKET_ICONS);
 });

@@ -100,3 +100,9 @@ test('asks for the app to be opened when the snapshot is damaged or missing', as
   await deviceStorage.remove(['widgets/snapshot']);
   expect(textsOf((await redraw(CELLS.small)).light)).toEqual(EXPECTED.neverOpened.small.texts);
 });
+
+test('asks the launcher to add the widget', async () => {
+  native.requestPinWidget = jest.fn(async () => true);
+  expect(await widgetHost.pin()).toBe(true);
+  expect(native.requestPinWidget).toHaveBeenCalledWith('SafeToSpend');
+});
