@@ -1,4 +1,4 @@
-import { type BillDue, nextUnpaidOn, soonestFirst } from '@/core/bills/unpaid';
+import { type BillDue, nextUnpaidOn } from '@/core/bills/unpaid';
 import { balances } from '@/core/buckets/balances';
 import type { PerBucket } from '@/core/buckets/buckets';
 import { openChecklists } from '@/core/game/moves';
@@ -6,7 +6,7 @@ import { streakOf } from '@/core/game/streak';
 import type { Ledger } from '@/core/ledger/ledger';
 import type { Cents } from '@/core/money/formatMoney';
 import { type SafeToSpend, safeToSpend } from '@/core/period/safeToSpend';
-import type { Day } from '@/core/time/day';
+import { compareText, type Day } from '@/core/time/day';
 
 /** What Home would show on every day of a stretch. Whatever changes along the way is null. */
 export interface Facts {
@@ -46,7 +46,7 @@ export function forecast(ledger: Ledger, today: Day): (firstDay: Day, lastDay: D
       const dueOn = nextUnpaidOn(ledger, bill);
       return dueOn ? [{ bill, dueOn, amountCents: bill.amountCents }] : [];
     })
-    .sort(soonestFirst);
+    .sort((a, b) => compareText(a.dueOn, b.dueOn) || compareText(a.bill.name, b.bill.name));
 
   return (firstDay, lastDay) => {
     const open = openOn(firstDay);

@@ -117,3 +117,11 @@ test.each([undefined, null, 'text', {}, { version: 1, timeline: [] }, { version:
   'reads %j as never opened',
   (stored) => expect(readSnapshot(stored)).toBe(NEVER_OPENED_SNAPSHOT),
 );
+
+test('names the bill that is due soonest, and the next one once that is paid', () => {
+  const budget = paidBudget();
+  const billId = addBill(budget, 'Gym', 1_000, 9);
+  expect(today(budget).home.next).toMatchObject({ title: 'Gym', caption: '$10 due Jan 9' });
+  budget.run('bill.pay', { billId, dueOn: '2027-01-09' });
+  expect(today(budget).home.next).toMatchObject({ title: 'Phone', caption: '$40 due Jan 12' });
+});
