@@ -31,7 +31,7 @@ export function GameSettings(): ReactElement {
           <SwitchRow
             icon="pulse-outline"
             label="Haptics"
-            hint="A little buzz when you check things off"
+            hint="A little buzz with each check"
             value={haptics}
             onChange={(isOn) => choose({ haptics: isOn })}
           />

@@ -38,5 +38,6 @@ export function recapWords(recap: Recap | null, money: MoneyFormatter): string {
 
 export function toNextMilestone(run: number): string {
   const next = nextMilestone(run);
+  if (run === 0) return `First milestone: ${next} paydays`;
   return `${countOf(next - run, 'more payday')} to reach ${next}`;
 }

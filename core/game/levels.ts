@@ -9,7 +9,7 @@ export const POINTS = 10;
 
 const NAMES = [
   'Starter',
-  'Sorter',
+  'Rookie',
   'Planner',
   'Habit builder',
   'Regular',

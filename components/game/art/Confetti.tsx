@@ -11,16 +11,18 @@ const scatter = (index: number, step: number): number => ((index + 1) * step) % 
 
 /** Thrown up and out, slowed by the air, then falling. */
 function flightOf(index: number): Frames {
-  const angle = Math.PI * (1.02 + 0.96 * scatter(index, 0.618));
-  const reach = 90 + 150 * scatter(index, 0.755);
-  const spin = (scatter(index, 0.57) - 0.5) * 1400;
+  const angle = Math.PI * (1.02 + 0.96 * scatter(index, 0.7549));
+  const reach = 70 + 190 * Math.sqrt(scatter(index, 0.5698));
+  const spin = (scatter(index, 0.618) - 0.5) * 1400;
   const frameAt = (time: number) => {
     const flown = reach * (1 - Math.exp(-7 * time));
     return {
       opacity: time === 0 || time === 1 ? 0 : 1,
       transform: [
         { translateX: Math.round(Math.cos(angle) * flown) },
-        { translateY: Math.round(Math.sin(angle) * flown + (260 + reach) * time ** 2) },
+        {
+          translateY: Math.round(Math.sin(angle) * flown + (260 + 320 * scatter(index, 0.4142)) * time ** 2),
+        },
         { rotate: `${Math.round(spin * time)}deg` },
       ],
     };
@@ -28,14 +30,14 @@ function flightOf(index: number): Frames {
   return Object.fromEntries(MOMENTS.map((time) => [`${Math.round(time * 100)}%`, frameAt(time)]));
 }
 
-const FLIGHTS = Array.from({ length: 30 }, (_, index) => flightOf(index));
+const FLIGHTS = Array.from({ length: 36 }, (_, index) => flightOf(index));
 
 /** A burst from the middle of its parent. */
 export function Confetti({ at, light }: { at: number; light?: boolean }): ReactElement | null {
   if (!use(IsPlaying)) return null;
   return (
     <View aria-hidden style={styles.origin}>
-      {FLIGHTS.slice(0, light ? 12 : undefined).map((frames, index) => (
+      {FLIGHTS.slice(0, light ? 14 : undefined).map((frames, index) => (
         <Motion
           key={index}
           frames={frames}

@@ -29,7 +29,7 @@ export function Flame({ stage, size }: { stage: number; size: number }): ReactEl
         <Circle cy={-58} r={73} fill={isLit ? FIRE.middle : EMBER.outer} opacity={0.1} />
         <Circle cy={-58} r={58} fill={isLit ? FIRE.middle : EMBER.outer} opacity={0.13} />
       </Svg>
-      <Motion frames={FLICKER} lasts={1100} times={isLit ? 3 : 0} ease="ease-in-out" style={styles.fire}>
+      <Motion frames={isLit ? FLICKER : null} lasts={1100} times={3} ease="ease-in-out" style={styles.fire}>
         <Svg {...frame}>
           <G transform={`translate(0 ${-58 + 52 * scale}) scale(${scale})`}>
             {stage >= 5 && <Path d={BODY} fill={BRIGHT.goals} transform="translate(0 4) scale(1.14)" />}

@@ -14,6 +14,14 @@ export const RISE: Frames = {
   to: { opacity: 1, transform: [{ translateY: 0 }] },
 };
 
+export const FADE: Frames = { from: { opacity: 0 }, to: { opacity: 1 } };
+
+/** Holds the first part of a scene near the middle of the screen, until the rest arrives below it. */
+export const MAKE_ROOM: Frames = {
+  from: { transform: [{ translateY: 90 }] },
+  to: { transform: [{ translateY: 0 }] },
+};
+
 export const POP: Frames = {
   from: { opacity: 0, transform: [{ scale: 0.4 }] },
   '55%': { opacity: 1, transform: [{ scale: 1.12 }] },
@@ -29,8 +37,8 @@ export const SQUASH: Frames = {
 };
 
 interface MotionProps {
-  /** Only opacity and transforms, which need no layout. They must end on what `style` says. */
-  frames: Frames;
+  /** Only opacity and transforms, which need no layout. They must end on what `style` says. Null stays put. */
+  frames: Frames | null;
   /** Milliseconds from the start of the scene. */
   at?: number;
   lasts?: number;
@@ -50,14 +58,15 @@ export function Motion({
   style,
   children,
 }: MotionProps): ReactElement {
-  const animation = use(IsPlaying) && {
-    animationName: frames,
-    animationDelay: at,
-    animationDuration: lasts,
-    animationIterationCount: times,
-    animationTimingFunction: ease,
-    animationFillMode: 'both' as const,
-  };
+  const animation = use(IsPlaying) &&
+    frames && {
+      animationName: frames,
+      animationDelay: at,
+      animationDuration: lasts,
+      animationIterationCount: times,
+      animationTimingFunction: ease,
+      animationFillMode: 'both' as const,
+    };
   return <Animated.View style={[style, animation]}>{children}</Animated.View>;
 }
 

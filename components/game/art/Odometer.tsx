@@ -17,9 +17,9 @@ interface OdometerProps {
 export function Odometer({ text, from, size, color, at, lasts }: OdometerProps): ReactElement {
   const isPlaying = use(IsPlaying);
   const height = Math.round(size * 1.2);
-  const font = { fontSize: size, lineHeight: height, letterSpacing: 0 };
-  const letters = (shown: string): ReactElement => (
-    <Text variant="hero" color={color} allowFontScaling={false} style={font}>
+  const font = { fontSize: size, height, lineHeight: height, letterSpacing: 0 };
+  const letters = (shown: string | number, key?: number): ReactElement => (
+    <Text key={key} variant="hero" color={color} allowFontScaling={false} style={font}>
       {shown}
     </Text>
   );
@@ -27,7 +27,8 @@ export function Odometer({ text, from, size, color, at, lasts }: OdometerProps):
   function place(character: string, index: number): ReactElement {
     if (!isPlaying || !/\d/.test(character)) return letters(character);
     const first = Number(from?.padStart(text.length, '0')[index] ?? 0);
-    const laps = from === undefined && index > text.search(/\d/) ? 10 : 0;
+    // After the leading digit, a low one goes once round, so that every place is seen to move.
+    const laps = from === undefined && index > text.search(/\d/) && Number(character) < 4 ? 10 : 0;
     const steps = laps + ((Number(character) - first + 10) % 10);
     const strip = Array.from({ length: steps + 1 }, (_, step) => (first + step) % 10);
     const end = { transform: [{ translateY: -steps * height }] };
@@ -37,9 +38,9 @@ export function Odometer({ text, from, size, color, at, lasts }: OdometerProps):
         at={at}
         lasts={lasts}
         ease="ease"
-        style={[{ height: strip.length * height }, end]}
+        style={end}
       >
-        {letters(strip.join('\n'))}
+        {strip.map(letters)}
       </Motion>
     );
   }

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import type { Bucket } from '@/core/buckets/buckets';
 import { useColors } from '@/src/theme/theme';
 import { BRIGHT, GOLD, ON_BRIGHT } from '../gameColors';
-import { Beat, type Frames, IsPlaying, Motion, SQUASH } from './Motion';
+import { Beat, FADE, type Frames, IsPlaying, Motion, SQUASH } from './Motion';
 
 const [WIDTH, HEIGHT] = [66, 72];
 const BODY = 'M5 6h56l-6 56a9 9 0 0 1-9 8H20a9 9 0 0 1-9-8z';
@@ -50,6 +50,9 @@ export function Pail({ bucket, share, source, coins, at }: PailProps): ReactElem
     <View aria-hidden>
       <Motion frames={SQUASH} at={landsAt} lasts={420} style={styles.pail}>
         <View style={[styles.inside, { backgroundColor: tint }]}>
+          <View style={[styles.icon, styles.submerged]}>
+            <Icon name={BUCKET_ICONS[bucket]} size={22} color={ink} />
+          </View>
           <Motion
             frames={{ from: { transform: [{ translateY: HEIGHT }] }, to: filled }}
             at={landsAt - 60}
@@ -62,7 +65,11 @@ export function Pail({ bucket, share, source, coins, at }: PailProps): ReactElem
           <Path d={BODY} fill="none" stroke={ink} strokeWidth={2.5} strokeLinejoin="round" />
           <Rect x={1} y={2} width={64} height={7} rx={3.5} fill={ink} />
         </Svg>
-        <Icon name={BUCKET_ICONS[bucket]} size={22} color={isEmpty ? ink : ON_BRIGHT} />
+        {!isEmpty && (
+          <Motion frames={FADE} at={landsAt + 80} lasts={200} style={styles.icon}>
+            <Icon name={BUCKET_ICONS[bucket]} size={22} color={ON_BRIGHT} />
+          </Motion>
+        )}
       </Motion>
       {Array.from({ length: falling }, (_, coin) => (
         <Motion
@@ -80,14 +87,9 @@ export function Pail({ bucket, share, source, coins, at }: PailProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  pail: {
-    width: WIDTH,
-    height: HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    paddingBottom: 7,
-    transformOrigin: 'center bottom',
-  },
+  pail: { width: WIDTH, height: HEIGHT, transformOrigin: 'center bottom' },
+  icon: { position: 'absolute', bottom: 8, alignSelf: 'center' },
+  submerged: { bottom: 6 },
   inside: { position: 'absolute', top: 7, right: 5, bottom: 2, left: 5, overflow: 'hidden' },
   fill: { height: HEIGHT, marginTop: -7 },
   outline: { position: 'absolute', top: 0, left: 0 },

@@ -51,7 +51,7 @@ export function BadgeGrid({ badges }: { badges: BadgeStanding[] }): ReactElement
             </View>
           )}
           <Text variant="caption" tone="muted" center>
-            {standingWords(badge)}
+            {badge.earnedOn ? shortDate(badge.earnedOn, today) : standingWords(badge)}
           </Text>
         </Touchable>
       ))}

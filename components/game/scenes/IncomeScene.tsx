@@ -13,7 +13,7 @@ import { useMoney } from '@/src/store/profile';
 import { COLUMN_WIDTH, radius, space } from '@/src/theme/scales';
 import { themedStyles, useColors } from '@/src/theme/theme';
 import { Confetti } from '../art/Confetti';
-import { Beat, Motion, POP, RISE, SQUASH } from '../art/Motion';
+import { Beat, MAKE_ROOM, Motion, POP, RISE, SQUASH } from '../art/Motion';
 import { Odometer } from '../art/Odometer';
 import { Pail } from '../art/Pail';
 import { recapWords } from '../celebrationWords';
@@ -41,7 +41,7 @@ export function IncomeScene({ incomeId, headline }: { incomeId: Id; headline: st
   const amount = money(income.amountCents);
 
   return (
-    <>
+    <Motion frames={MAKE_ROOM} at={landing - 200} lasts={550} ease="ease-in-out" style={styles.scene}>
       <Motion frames={POP} lasts={450}>
         <Heading level={1} variant={isPayday ? 'figure' : 'title'} center>
           {headline}
@@ -99,11 +99,12 @@ export function IncomeScene({ incomeId, headline }: { incomeId: Id; headline: st
           </Text>
         </Motion>
       )}
-    </>
+    </Motion>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  scene: { gap: space.gutter },
   // Coins come out from behind the card, and confetti falls in front of everything.
   above: { zIndex: 1 },
   hero: {

@@ -40,7 +40,7 @@ export function Landing({ income }: { income: Income }): ReactElement {
               <Text variant="row">{countOf(moves.length, 'move')} to make</Text>
               <Text variant="caption" tone="muted">
                 {isPayday
-                  ? `Check off on Home by ${weekdayDate(deadline, today)} for your streak.`
+                  ? `Finish by ${weekdayDate(deadline, today)} for your streak.`
                   : 'Check off on Home once the money is moved.'}
               </Text>
             </Column>

@@ -13,8 +13,7 @@ import { Beat, Motion, POP, RISE } from '../art/Motion';
 const STAGGER_MS = 180;
 
 /** The badges and level that a moment brought, inside that same moment. */
-export function Rewards({ badges, level, at }: Earned & { at: number }): ReactElement | null {
-  if (badges.length === 0 && !level) return null;
+export function Rewards({ badges, level, at }: Earned & { at: number }): ReactElement {
   const turnOf = (index: number): number => at + (index + 1) * STAGGER_MS;
   return (
     <Motion frames={RISE} at={at}>

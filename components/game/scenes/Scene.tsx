@@ -3,11 +3,13 @@ import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import type { FullCelebration } from '@/core/game/celebrations';
 import { feel, useIsStill } from '@/src/game/settings';
 import { space } from '@/src/theme/scales';
-import { IsPlaying } from '../art/Motion';
+import { IsPlaying, MAKE_ROOM, Motion } from '../art/Motion';
 import { GoalScene } from './GoalScene';
 import { IncomeScene } from './IncomeScene';
 import { Rewards } from './Rewards';
 import { StreakScene } from './StreakScene';
+
+const REWARDS_AT = 1400;
 
 /** A tap anywhere skips to the end. */
 export function Scene({
@@ -19,6 +21,8 @@ export function Scene({
 }): ReactElement {
   const [isSkipped, setSkipped] = useState(false);
   const isStill = useIsStill();
+  const { badges, level } = celebration;
+  const hasRewards = badges.length > 0 || level !== null;
 
   useEffect(() => feel(isStill ? 'success' : 'thump'), [isStill]);
 
@@ -32,14 +36,23 @@ export function Scene({
         style={styles.stage}
       >
         <IsPlaying value={!isStill && !isSkipped}>
-          {celebration.kind === 'income' && (
-            <IncomeScene incomeId={celebration.incomeId} headline={headline} />
-          )}
-          {celebration.kind === 'streak' && <StreakScene count={celebration.count} headline={headline} />}
-          {celebration.kind === 'goal' && (
-            <GoalScene goalId={celebration.goalId} percent={celebration.percent} headline={headline} />
-          )}
-          <Rewards badges={celebration.badges} level={celebration.level} at={1300} />
+          <Motion
+            frames={hasRewards ? MAKE_ROOM : null}
+            at={REWARDS_AT - 200}
+            lasts={550}
+
+            ease="ease-in-out"
+            style={styles.parts}
+          >
+            {celebration.kind === 'income' && (
+              <IncomeScene incomeId={celebration.incomeId} headline={headline} />
+            )}
+            {celebration.kind === 'streak' && <StreakScene count={celebration.count} headline={headline} />}
+            {celebration.kind === 'goal' && (
+              <GoalScene goalId={celebration.goalId} percent={celebration.percent} headline={headline} />
+            )}
+            {hasRewards && <Rewards badges={badges} level={level} at={REWARDS_AT} />}
+          </Motion>
         </IsPlaying>
       </Pressable>
     </ScrollView>
@@ -47,11 +60,11 @@ export function Scene({
 }
 
 const styles = StyleSheet.create({
+  parts: { gap: space.gutter },
   scroll: { flexGrow: 1 },
   stage: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: space.gutter,
     padding: space.gutter,
     overflow: 'hidden',
     cursor: 'auto',
