@@ -37,7 +37,7 @@ export default function TabsScreen(): ReactElement {
           label="Add person"
           onPress={() => router.navigate('/person-form')}
         />
-        <RoundAction icon="git-branch-outline" label="Split expense" onPress={() => setSplitting(true)} />
+        <RoundAction icon="people-outline" label="Split expense" onPress={() => setSplitting(true)} />
         <RoundAction
           icon="home-outline"
           label="Roommate bill"

@@ -35,6 +35,21 @@ export function BillDetails({ bill }: { bill: Bill }): ReactElement {
     showToast(`${bill.name} deleted`, () => act('bill.restore', { id }));
   }
 
+  const actions = nextDueOn && (
+    <Column>
+      <Row>
+        <Button
+          kind={settledBy ? 'secondary' : 'primary'}
+          label={settledBy ? `Mark ${shortDate(nextDueOn, today)} paid` : 'Mark paid'}
+          style={layout.grow}
+          onPress={() => void settleBill('pay', bill, nextDueOn)}
+        />
+        <Button kind="secondary" label="Skip" onPress={() => void settleBill('skip', bill, nextDueOn)} />
+      </Row>
+      <Footnote>Marking it paid logs an expense from Spend. The app doesn’t pay it for you.</Footnote>
+    </Column>
+  );
+
   return (
     <Screen
       title={bill.name}
@@ -51,25 +66,14 @@ export function BillDetails({ bill }: { bill: Bill }): ReactElement {
         figure={money(bill.amountCents)}
         caption={standingLabel(standing, today)}
       />
-      {nextDueOn && (
-        <Column>
-          <Row>
-            <Button
-              kind={settledBy ? 'secondary' : 'primary'}
-              label={settledBy ? `Mark ${shortDate(nextDueOn, today)} paid` : 'Mark paid'}
-              style={layout.grow}
-              onPress={() => void settleBill('pay', bill, nextDueOn)}
-            />
-            <Button kind="secondary" label="Skip" onPress={() => void settleBill('skip', bill, nextDueOn)} />
-          </Row>
-          <Footnote>Marking it paid logs an expense from Spend. The app doesn’t pay it for you.</Footnote>
-        </Column>
-      )}
+      {!settledBy && actions}
       {history.length > 0 && (
         <Section title="History">
           <LongList items={history} row={(payment) => <PaymentRow key={payment.id} payment={payment} />} />
         </Section>
       )}
+      {/* Paying ahead sits elsewhere, so that a double tap cannot pay two months. */}
+      {settledBy && actions}
       <Button kind="danger" label="Delete bill" onPress={() => void remove()} />
     </Screen>
   );

@@ -14,7 +14,9 @@ export function BillRow({ standing }: { standing: BillStanding }): ReactElement 
   const dueOn = settledBy ? undefined : nextDueOn;
   return (
     <ListRow
-      icon={bill.recurring ? 'repeat-outline' : 'receipt-outline'}
+      icon={
+        settledBy?.paidOn ? 'checkmark-circle-outline' : bill.recurring ? 'repeat-outline' : 'receipt-outline'
+      }
       title={bill.name}
       caption={standingLabel(standing, today)}
       captionTone={dueOn && dueOn < today ? 'danger' : settledBy?.paidOn ? 'good' : 'muted'}
@@ -23,8 +25,8 @@ export function BillRow({ standing }: { standing: BillStanding }): ReactElement 
       trailing={
         dueOn && (
           <IconButton
-            bordered
-            icon="checkmark"
+            icon="ellipse-outline"
+            tone="muted"
             label={`Mark paid: ${bill.name}`}
             onPress={() => void settleBill('pay', bill, dueOn)}
           />

@@ -17,7 +17,7 @@ export function SplitAction({ transactionId }: { transactionId: Id }): ReactElem
   return (
     <>
       <IconButton
-        icon={isSplit ? 'people' : 'git-branch-outline'}
+        icon={isSplit ? 'people' : 'people-outline'}
         tone={isSplit ? 'accent' : 'muted'}
         label={`Split ${charge.merchant}${isSplit ? ', already split' : ''}`}
         onPress={() => setOpenId(transactionId)}

@@ -31,9 +31,7 @@ export function TabEntryRow({ entry }: { entry: TabEntry }): ReactElement {
     />
   ) : (
     <ListRow
-      icon={
-        entry.recurringBillId ? 'home-outline' : entry.sourceTxnId ? 'git-branch-outline' : 'receipt-outline'
-      }
+      icon={entry.recurringBillId ? 'home-outline' : entry.sourceTxnId ? 'people-outline' : 'receipt-outline'}
       title={entry.description}
       caption={date}
       value={money(entry.amountCents)}

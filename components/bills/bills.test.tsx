@@ -1,0 +1,39 @@
+import { testBudget } from '@/core/testing/testBudget';
+import { press, renderApp, screen, type, waitFor } from '@/src/testing/renderApp';
+
+test('a bad amount is named beside its field, and the bill saves once it is fixed', async () => {
+  const server = await renderApp({ url: '/bills' });
+  await press('Add a bill');
+  await type('amount', '12.345');
+  await type('Name', 'Field trip');
+  await press('Just once');
+  await press('submit');
+  expect(screen.getByText('Use at most two digits after the decimal point.')).toBeTruthy();
+  expect(screen.getByDisplayValue('Field trip')).toBeTruthy();
+
+  await type('amount', '12.34');
+  await press('submit');
+  await press('Mark paid: Field trip');
+  expect(screen.getByLabelText('Field trip, Paid Jan 8, $12.34')).toBeTruthy();
+  await waitFor(() => expect(server.ledger().all('transactions')).toMatchObject([{ amountCents: 1_234 }]));
+});
+
+test('a bill can be edited, deleted and brought back', async () => {
+  const budget = testBudget();
+  budget.run('bill.add', {
+    id: budget.newId(),
+    name: 'Phone',
+    amountCents: 4_000,
+    dueDay: 15,
+    recurring: true,
+  });
+  await renderApp({ url: '/bills', budget });
+  await press(/^Phone, Due/);
+  await press('Edit bill');
+  await type('Day of the month it’s due', '20');
+  await press('submit');
+  await press('Delete bill');
+  expect(screen.getByText('No bills yet')).toBeTruthy();
+  await press('Undo');
+  expect(screen.getByLabelText('Phone, Due Wed, Jan 20, $40.00')).toBeTruthy();
+});

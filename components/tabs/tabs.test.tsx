@@ -1,0 +1,54 @@
+import { Share } from 'react-native';
+import { tabBudget } from '@/core/tabs/testing/tabBudget';
+import { act, press, renderApp, screen, type, waitFor } from '@/src/testing/renderApp';
+
+test('an expense is split from Tabs, and a name that was typed but not added is not dropped', async () => {
+  await renderApp({ url: '/tabs', budget: tabBudget() });
+  await press('Split expense');
+  await type('amount', '10');
+  await type('What for', 'Pizza');
+  await press('Sam');
+  await press('Someone new');
+  await type('Their name', 'Leo');
+  await press('submit');
+  expect(screen.getByText('Tap Add to put Leo in the split.')).toBeTruthy();
+  await press('Add');
+  await press('submit');
+  expect(screen.getByLabelText('Leo, Owes you, $3.33')).toBeTruthy();
+  expect(screen.getByLabelText('Sam, Owes you, $3.33')).toBeTruthy();
+});
+
+test('a nudge opens the share sheet with the amount', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  const budget = tabBudget();
+  budget.lend(1_250);
+  await renderApp({ url: `/person?id=${budget.sam}`, budget });
+  await press('Nudge');
+  await press('submit');
+  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('$12.50 for Pizza night') });
+});
+
+test('a deleted person comes back with their tab', async () => {
+  const budget = tabBudget();
+  budget.lend(1_250);
+  await renderApp({ url: '/tabs', budget });
+  await press(/^Sam, Owes you/);
+  await press('Edit person');
+  await press('Delete person');
+  expect(screen.queryByLabelText(/^Sam/)).toBeNull();
+  await press('Undo');
+  expect(screen.getByLabelText('Sam, Owes you, $12.50')).toBeTruthy();
+});
+
+test('roommate items are caught up on opening, and again at midnight', async () => {
+  const budget = tabBudget({ today: '2024-01-01' });
+  budget.shareMonthly(9);
+  budget.today = '2027-01-08';
+  const server = await renderApp({ url: '/tabs', budget });
+  const months = () => server.ledger().where('tabItems', 'personId', budget.sam).length;
+  await waitFor(() => expect(months()).toBe(36));
+
+  jest.setSystemTime(new Date(2027, 0, 8, 23, 59, 58));
+  await act(async () => jest.advanceTimersByTime(10_000));
+  await waitFor(() => expect(months()).toBe(37));
+});
