@@ -33,8 +33,7 @@ export function PaymentRow({ payment }: { payment: BillPayment }): ReactElement 
     <ListRow
       icon={expense ? 'checkmark-circle-outline' : 'play-skip-forward-outline'}
       title={paymentLabel(payment, today)}
-      caption={`Was due ${dueDate}`}
-      value={expense && money(expense.amountCents)}
+      caption={expense ? `${money(expense.amountCents)}, due ${dueDate}` : `Was due ${dueDate}`}
       trailing={
         <IconButton
           icon="arrow-undo-outline"

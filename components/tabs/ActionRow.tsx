@@ -5,7 +5,7 @@ import { Row } from '@/components/ui/Layout';
 /** Round actions, centred under a hero card. */
 export function ActionRow({ children }: { children: ReactNode }): ReactElement {
   return (
-    <Row gap="sm" style={styles.actions}>
+    <Row gap="xs" style={styles.actions}>
       {children}
     </Row>
   );
