@@ -1,10 +1,24 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'aria-label'> {
   /** What a screen reader says. No control can be built without one. */
   label: string;
   style?: StyleProp<ViewStyle>;
+}
+
+/** A browser presses buttons on Space, but leaves checkboxes, radios, switches and tabs to the page. */
+function pressOnSpace(event: KeyboardEvent): void {
+  if (event.key !== ' ' || event.target !== event.currentTarget) return;
+  event.preventDefault();
+  (event.currentTarget as HTMLElement).click();
 }
 
 export function Touchable({
@@ -20,6 +34,7 @@ export function Touchable({
       aria-label={label}
       disabled={disabled}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown: pressOnSpace })}
       {...props}
     />
   );
