@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useDeferredValue, useEffect } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
@@ -15,6 +15,8 @@ import { useArt } from './useArt';
 export function Overlay({ celebration }: { celebration: FullCelebration }): ReactElement {
   const insets = useSafeAreaInsets();
   const art = useArt(true);
+  // The cover answers the tap at once, and the heavier scene is built while it fades in.
+  const isCoverUp = useDeferredValue(true, false);
   const headline = headlineOf(celebration, useLedger());
   const finish = (): void => finishCelebration(celebration.key);
 
@@ -26,13 +28,15 @@ export function Overlay({ celebration }: { celebration: FullCelebration }): Reac
   return (
     <Cover label={headline} onClose={finish}>
       <View style={[styles.column, { paddingTop: insets.top, paddingBottom: insets.bottom + space.gutter }]}>
-        {art ? (
+        {art && isCoverUp ? (
           <art.Scene key={celebration.key} celebration={celebration} headline={headline} />
         ) : (
           <View style={styles.words}>
-            <Heading level={1} variant="title" center>
-              {headline}
-            </Heading>
+            {!art && (
+              <Heading level={1} variant="title" center>
+                {headline}
+              </Heading>
+            )}
           </View>
         )}
         <Button label="Continue" testID="celebration-done" onPress={finish} style={styles.done} />

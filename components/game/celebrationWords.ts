@@ -31,13 +31,14 @@ export function recapWords(recap: Recap | null, money: MoneyFormatter): string {
   const [spent, left, over] = [recap.spentCents, recap.leftCents, recap.overCents].map((cents) =>
     money(cents, formatMoneyShort),
   );
-  return recap.overCents > 0
-    ? `Last period ran ${over} over. Today is a fresh start.`
+  if (recap.overCents > 0) return `Last period ran ${over} over. Today is a fresh start.`;
+  return recap.spentCents === 0
+    ? `You ended last period with ${left} left.`
     : `Last period you spent ${spent} and had ${left} left.`;
 }
 
 export function toNextMilestone(run: number): string {
   const next = nextMilestone(run);
-  if (run === 0) return `First milestone: ${next} paydays`;
+  if (run === 0) return `Next milestone: ${next} paydays`;
   return `${countOf(next - run, 'more payday')} to reach ${next}`;
 }

@@ -3,6 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { BUCKETS } from '@/core/buckets/buckets';
 import { playPayday } from '@/core/game/testing/playing';
 import { testBudget } from '@/core/testing/testBudget';
+import { refreshPermission } from '@/src/reminders/permission';
 import { leave } from '@/src/store/session';
 import { act, press, renderApp, screen, type, waitFor } from '@/src/testing/renderApp';
 
@@ -73,4 +74,18 @@ test('a reset shows the best streak and the way back', async () => {
   await press(/^All achievements/);
   await press('4-payday streak, locked, 0 of 4');
   await screen.findByText('Finish your moves 4 paydays in a row.');
+});
+
+test('permission is asked for on Home, and a refusal still leaves the celebrations', async () => {
+  const answer = (canAskAgain) => ({ granted: false, canAskAgain });
+  Notifications.getPermissionsAsync.mockResolvedValueOnce(answer(true));
+  Notifications.requestPermissionsAsync.mockResolvedValueOnce(answer(false));
+  await refreshPermission();
+  await renderApp({ budget: paidBudget() });
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+  await press('Turn on reminders');
+  expect(screen.queryByText('Payday reminders?')).toBeNull();
+  expect(await scheduled()).toEqual([]);
+  await checkAll();
+  await screen.findByText('Your streak is lit!');
 });

@@ -34,10 +34,10 @@ export function Flame({ stage, size }: { stage: number; size: number }): ReactEl
           <G transform={`translate(0 ${-58 + 52 * scale}) scale(${scale})`}>
             {stage >= 5 && <Path d={BODY} fill={BRIGHT.goals} transform="translate(0 4) scale(1.14)" />}
             {stage >= 3 && (
-              <Path d={DROP} fill={FIRE.deep} transform="translate(-14 -3) rotate(-34) scale(1.25 1.65)" />
+              <Path d={DROP} fill={FIRE.deep} transform="translate(-19 -5) rotate(-19) scale(1.3 1.75)" />
             )}
             {stage >= 3 && (
-              <Path d={DROP} fill={FIRE.deep} transform="translate(14 -3) rotate(34) scale(1.25 1.65)" />
+              <Path d={DROP} fill={FIRE.deep} transform="translate(19 -5) rotate(15) scale(1.3 1.95)" />
             )}
             <Path d={BODY} fill={isLit ? FIRE.outer : EMBER.outer} />
             {stage >= 2 && <Path d={BODY} fill={FIRE.middle} transform="translate(0 -4) scale(-0.7 0.7)" />}

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { Heading, Text } from '@/components/ui/Text';
 import { flameStage } from '@/core/game/streak';
+import { radius } from '@/src/theme/scales';
 import { useColors } from '@/src/theme/theme';
 import { Confetti } from '../art/Confetti';
 import { Flame } from '../art/Flame';
@@ -13,7 +14,6 @@ import { toNextMilestone } from '../celebrationWords';
 import { FIRE } from '../gameColors';
 import { MilestonePath } from '../streak/MilestonePath';
 
-const SIZE = 168;
 const LIT_AT = 650;
 
 const CROUCH: Frames = {
@@ -39,6 +39,7 @@ const RIPPLE: Frames = {
 /** The old flame crouches, and the new one leaps out of it. */
 export function StreakScene({ count, headline }: { count: number; headline: string }): ReactElement {
   const colors = useColors();
+  const size = useWindowDimensions().height < 700 ? 116 : 168;
   const [stageBefore, stage] = [flameStage(count - 1), flameStage(count)];
   return (
     <>
@@ -52,10 +53,10 @@ export function StreakScene({ count, headline }: { count: number; headline: stri
             ease="ease-in"
             style={[styles.flame, styles.old]}
           >
-            <Flame stage={stageBefore} size={SIZE} />
+            <Flame stage={stageBefore} size={size} />
           </Motion>
           <Motion frames={LEAP} at={LIT_AT - 30} lasts={650} style={styles.flame}>
-            <Flame stage={stage} size={SIZE} />
+            <Flame stage={stage} size={size} />
           </Motion>
           <Confetti at={LIT_AT} light={stage === stageBefore} />
           <Beat at={LIT_AT} kind="success" />
@@ -70,7 +71,7 @@ export function StreakScene({ count, headline }: { count: number; headline: stri
         />
         <Motion frames={RISE} at={LIT_AT + 200}>
           <Heading level={1} variant="title" center>
-            {headline}
+            {count === 1 ? headline : 'paydays in a row!'}
           </Heading>
           <Text tone="muted" center>
             {count > 1 && stage > stageBefore ? 'A milestone! Your flame just grew.' : toNextMilestone(count)}
@@ -92,7 +93,7 @@ const styles = StyleSheet.create({
   old: { position: 'absolute', opacity: 0 },
   ripple: {
     ...StyleSheet.absoluteFillObject,
-    borderRadius: SIZE / 2,
+    borderRadius: radius.pill,
     borderWidth: 4,
     borderColor: FIRE.middle,
     opacity: 0,
