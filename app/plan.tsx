@@ -5,6 +5,7 @@ import { CheckoutResult } from '@/components/plans/CheckoutResult';
 import { PlanBilling } from '@/components/plans/PlanBilling';
 import { PlanHero } from '@/components/plans/PlanHero';
 import { useCheckout } from '@/components/plans/useCheckout';
+import { WhatAPlanAdds } from '@/components/plans/WhatAPlanAdds';
 import { WhoIsCovered } from '@/components/plans/WhoIsCovered';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
@@ -48,7 +49,9 @@ export default function MyPlanScreen(): ReactElement {
         />
       )}
       {held && <PlanBilling standing={standing} held={held} />}
-      {active ? <WhoIsCovered standing={standing} /> : <AlwaysFree />}
+      {active && <WhoIsCovered standing={standing} />}
+      {!active && !held && <WhatAPlanAdds />}
+      {!active && <AlwaysFree />}
       {store && (
         <Column gap="sm">
           {store === 'test' && (held || waitingFor) && (

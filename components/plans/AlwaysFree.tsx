@@ -8,7 +8,7 @@ export function AlwaysFree(): ReactElement {
   return (
     <Section title="Free, with or without a plan">
       <Card style={styles.columns}>
-        <Checklist grow items={['Paychecks and buckets', 'Safe to Spend', 'Goals and Roth IRA', 'Bills']} />
+        <Checklist grow items={['Paycheck splits', 'Safe to Spend', 'Goals and Roth IRA', 'Bills']} />
         <Checklist grow items={['Unlimited Tabs', 'Streaks', 'Widgets', 'Linking a parent']} />
       </Card>
     </Section>

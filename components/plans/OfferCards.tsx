@@ -62,12 +62,12 @@ export function OfferCards({ offers, chosen, current, onChoose }: OfferCardsProp
             </Row>
             <Column gap="xs">
               <Text variant="row">{name}</Text>
-              <Text variant="title">
-                {price}
-                <Text variant="caption" tone="muted" style={styles.period}>
-                  {' a\u00a0month'}
+              <Row wrap style={styles.price}>
+                <Text variant="title">{price}</Text>
+                <Text variant="caption" tone="muted">
+                  a month
                 </Text>
-              </Text>
+              </Row>
             </Column>
             <Checklist items={PERKS[plan]} />
           </Touchable>
@@ -90,5 +90,5 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   chosen: { borderColor: colors.accent },
-  period: { letterSpacing: 0 },
+  price: { alignItems: 'baseline', gap: 0, columnGap: space.xs },
 }));

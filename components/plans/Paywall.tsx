@@ -103,8 +103,10 @@ export function Paywall({ onDone }: { onDone: () => void }): ReactElement {
                 onPress={checkout.restore}
               />
             )}
-            <Button small kind="quiet" label="Terms" onPress={() => router.push('/terms')} />
-            <Button small kind="quiet" label="Privacy" onPress={() => router.push('/privacy')} />
+            <Row gap="xs">
+              <Button small kind="quiet" label="Terms" onPress={() => router.push('/terms')} />
+              <Button small kind="quiet" label="Privacy" onPress={() => router.push('/privacy')} />
+            </Row>
           </Row>
         </Column>
       </ScrollView>

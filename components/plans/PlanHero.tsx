@@ -17,7 +17,8 @@ export function PlanHero(): ReactElement {
   const today = useToday();
   const standing = usePremium();
   const { name, badge, caption } = summaryOf(standing, today);
-  const trial = standing.state === 'trial' ? standing.subscription : null;
+  // A bar that is nearly empty would be a countdown.
+  const trial = standing.state === 'trial' && !standing.trialEndsSoon ? standing.subscription : null;
   const look = { ink: colors.onHero, tint: colors.heroTrack };
   return (
     <HeroCard

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { Refused } from '@/core/commands/command';
 import { TRIAL_REMINDER_DAYS, trialReminderAt } from '@/core/plans/standing';
 import { usePremium } from '@/src/plans/usePremium';
-import { dateOn } from '@/src/plans/words';
+import { alertWords } from '@/src/plans/words';
 import { billing } from '@/src/platform/billing';
 import { useReminders } from '@/src/reminders/useReminders';
 import { useToday } from '@/src/store/today';
@@ -19,7 +19,7 @@ export function PlanWatcher(): null {
       key: 'ending',
       when: new Date(trialReminderAt(endsAt)),
       title: `Your free trial ends in ${TRIAL_REMINDER_DAYS} days`,
-      body: `Your first payment is on ${dateOn(endsAt, today)}. Keep your plan or cancel, it’s up to you.`,
+      body: alertWords({ kind: 'trialEnding', at: endsAt }, today).body,
       route: '/plan',
     })),
   );

@@ -19,7 +19,9 @@ export const STORE_NAMES: Record<Store, string> = {
 
 const ALL_KEPT = 'Everything you logged is still here.';
 
-export const dateOn = (at: Instant, today: Day): string => shortDate(dayOf(new Date(at)), today);
+/** "Feb 5", which a line break never splits. */
+export const dateOn = (at: Instant, today: Day): string =>
+  shortDate(dayOf(new Date(at)), today).replace(' ', '\u00a0');
 export const daysUntil = (at: Instant, today: Day): number =>
   Math.max(0, daysBetween(today, dayOf(new Date(at))));
 
@@ -86,9 +88,10 @@ export function pitchFor(
   const monthly = `${offer.price} a month`;
   const end = subscription ? dateOn(subscription.expiresAt, today) : '';
   const billedBy = subscription ? STORE_NAMES[subscription.store] : '';
-  const upgrade = subscription?.isTrial
-    ? 'Your free trial ends and Family starts today'
-    : 'Family starts today';
+  const upgrade =
+    subscription?.isTrial && standing.state !== 'grace'
+      ? 'Your free trial ends and Family starts today'
+      : 'Family starts today';
   const pitches: Record<Effect, [string, string]> = {
     trial: [`Try ${name} free for ${offer.trialDays} days`, `Then ${monthly} until you cancel.`],
     subscribe: [`Get ${name} for ${monthly}`, `${offer.price} today, then every month until you cancel.`],
@@ -126,7 +129,7 @@ export function alertWords({ kind, at }: PlanAlert, today: Day): { title: string
   return {
     trialEnding: {
       title: `Your free trial ends ${inDays(daysUntil(at, today))}`,
-      body: `Your first payment is on ${date}. Keep your plan or cancel, it’s up to you.`,
+      body: `Your first payment is on ${date}. To pay nothing, cancel a day before.`,
     },
     grace: {
       title: 'A plan payment didn’t go through',
