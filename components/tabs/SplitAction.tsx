@@ -1,10 +1,11 @@
-import { lazy, type ReactElement, Suspense, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { IconButton } from '@/components/ui/Button';
+import { later } from '@/components/ui/later';
 import type { Id } from '@/core/ids';
 import { sharesOfCharge } from '@/core/tabs/items';
 import { useBudget } from '@/src/store/budget';
 
-const ChargeSheet = lazy(() => import('./ChargeSheet'));
+const ChargeSheet = later(() => import('./ChargeSheet'));
 
 export function SplitAction({ transactionId }: { transactionId: Id }): ReactElement | null {
   const charge = useBudget(({ ledger }) => ledger.get('transactions', transactionId));
@@ -22,11 +23,7 @@ export function SplitAction({ transactionId }: { transactionId: Id }): ReactElem
         label={`Split ${charge.merchant}${isSplit ? ', already split' : ''}`}
         onPress={() => setOpenId(transactionId)}
       />
-      {opened && (
-        <Suspense>
-          <ChargeSheet charge={opened} onClose={() => setOpenId(null)} />
-        </Suspense>
-      )}
+      {opened && <ChargeSheet charge={opened} onClose={() => setOpenId(null)} />}
     </>
   );
 }
