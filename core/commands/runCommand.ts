@@ -27,6 +27,26 @@ export function runCommand(command: Command, userId: Id, rows: RowSource): Comma
   }
 }
 
+export const FAULT: Refusal = {
+  field: null,
+  message: 'Something went wrong with this change, so it wasn’t saved. Check it and try again.',
+};
+
+/** Makes a bug in one command that command's refusal, so that it holds up no other. */
+export function tryCommand(
+  command: Command,
+  userId: Id,
+  rows: RowSource,
+  onFault?: (error: unknown) => void,
+): CommandResult {
+  try {
+    return runCommand(command, userId, rows);
+  } catch (error) {
+    onFault?.(error);
+    return { ok: false, refusal: FAULT };
+  }
+}
+
 export function budgetOver(draft: Draft, occasion: Occasion): Budget {
   function setDeleted(table: TableName, id: Id, deleted: boolean): void {
     const stored = draft.peek(table, id);

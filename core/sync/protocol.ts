@@ -5,7 +5,13 @@ import type { Id } from '@/core/ids';
 import type { Change } from '@/core/ledger/tables';
 
 export const COMMANDS_PER_SYNC = 200;
+/** Half of the server's limit for a body. */
+export const BYTES_PER_SYNC = 500_000;
+export const BYTES_PER_COMMAND = 50_000;
 export const ROWS_PER_PULL = 20_000;
+
+/** Raise it when the rows that devices have cached no longer fit the records. They are then pulled again. */
+export const ROW_FORMAT = 1;
 
 export const commandSchema = z.object({
   id: idField,

@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Database } from '../db/database';
+import { executePrepared } from '../db/prepared';
 import { sessions } from '../db/schema/accounts';
 import { HttpError } from '../http/errors';
 import type { Services } from '../services';
@@ -11,6 +12,8 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** Set by `requireUser`. */
     userId: string;
+    /** Set with it, so that a poll with nothing new needs no second query. */
+    syncVersion: number;
   }
 }
 
@@ -31,12 +34,14 @@ function bearerTokenHash(request: FastifyRequest): string {
 
 /** An `onRequest` hook that sets `request.userId`, or answers 401. */
 export async function requireUser(request: FastifyRequest): Promise<void> {
-  const [session] = await request.server.services.db
-    .select({ userId: sessions.userId })
-    .from(sessions)
-    .where(eq(sessions.tokenHash, bearerTokenHash(request)));
-  if (!session) throw new HttpError(401, 'Sign in to keep going.');
-  request.userId = session.userId;
+  const { rows } = await executePrepared(
+    request.server.services.db,
+    sql`select id, sync_version from users
+      where id = (select user_id from sessions where token_hash = ${bearerTokenHash(request)})`,
+  );
+  if (!rows[0]) throw new HttpError(401, 'Sign in to keep going.');
+  request.userId = rows[0].id as string;
+  request.syncVersion = Number(rows[0].sync_version);
 }
 
 export async function endSession({ db }: Services, request: FastifyRequest): Promise<void> {

@@ -19,6 +19,8 @@ export async function changeBudget<Result>(
     const draft = createDraft(rows);
     return { draft, result: rules(budgetOver(draft, occasion)) };
   });
-  await writeChanges(tx, occasion.userId, version, [...draft.changes.values()]);
+  const changes = [...draft.changes.values()];
+  if (changes.length > 0)
+    await tx.execute(writeChanges({ userId: occasion.userId, version, changes }).statement);
   return result;
 }

@@ -1,15 +1,27 @@
+import { constants } from 'node:zlib';
 import { syncRequestSchema } from '@/core/sync/protocol';
 import { requireUser } from '../auth/sessions';
 import type { Routes } from '../http/routes';
-import { sync } from './sync';
+import { answerSync } from './sync';
+
+// Ids are random, so the usual levels take several times as long for an answer that is barely smaller.
+const QUICK_COMPRESSION = {
+  brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+  zlibOptions: { level: 1 },
+};
 
 export const syncRoutes: Routes = async (app, { services }) => {
   app.post(
     '/sync',
     {
       onRequest: requireUser,
+      compress: QUICK_COMPRESSION,
       schema: { summary: 'Send unsent commands and pull changes', body: syncRequestSchema },
     },
-    (request) => services.db.transaction((tx) => sync(tx, request.userId, request.body)),
+    async ({ userId, syncVersion: version, body, log }, reply) => {
+      const onFault = (err: unknown): void => log.error({ err }, 'command failed');
+      const json = await answerSync(services.db, { userId, version, onFault }, body);
+      return reply.type('application/json; charset=utf-8').send(json);
+    },
   );
 };

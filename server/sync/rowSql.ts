@@ -6,7 +6,9 @@ import { syncedTables, tableNames } from './tables';
 
 const BOOKKEEPING = ['userId', 'version', 'deleted'];
 
-export const columnSql = (field: string): string => `"${toSnakeCase(field)}"`;
+const columnSql = (field: string): string => `"${toSnakeCase(field)}"`;
+
+export const asJson = (value: unknown): SQL => sql`${JSON.stringify(value)}::text::json`;
 
 /** Rows cross as JSON in their wire shape, so one statement can serve many tables and rows. */
 function statementsFor(table: TableName) {
@@ -25,25 +27,37 @@ function statementsFor(table: TableName) {
     );
   const written = columns.filter(({ field }) => field !== 'userId');
   return {
+    matches: new Map(columns.map(({ field, name, type }) => [field, sql.raw(`t.${name} = sought::${type}`)])),
     select: sql.raw(
-      `select '${table}' as "table", (select row_to_json(r) from (select ${read.join(', ')}) r) as "row", t.deleted from ${name} t`,
+      `select '${table}' as "table", row_to_json(r) as "row", t.deleted from ${name} t, lateral (select ${read.join(', ')}) r`,
     ),
     insert: sql.raw(`insert into ${name} (user_id, ${written.map(({ name }) => name).join(', ')})`),
-    upsert: sql.raw(
-      `as r(${written.map(({ field, type }) => `"${field}" ${type}`).join(', ')}) ` +
-        `on conflict (user_id, id) do update set ${written.map(({ name }) => `${name} = excluded.${name}`).join(', ')}`,
+    record: sql.raw(`r(${written.map(({ field, type }) => `"${field}" ${type}`).join(', ')})`),
+    replace: sql.raw(
+      `on conflict (user_id, id) do update set ${written.map(({ name }) => `${name} = excluded.${name}`).join(', ')}`,
     ),
   };
 }
 
 const statements = new Map(tableNames.map((table) => [table, statementsFor(table)]));
 
+export const unionOf = (selects: SQL[]): SQL => sql.join(selects, sql` union all `);
+
 /** Selects `Change`s. The condition may name the table's columns as `t.<column>`. */
-export function selectChanges(table: TableName, userId: Id, condition: SQL): SQL {
+export function selectChanges(table: TableName, userId: Id | SQL, condition: SQL): SQL {
   return sql`${statements.get(table)!.select} where t.user_id = ${userId} and ${condition}`;
 }
 
-export function upsertRows(table: TableName, userId: Id, rows: object[]): SQL {
-  const { insert, upsert } = statements.get(table)!;
-  return sql`${insert} select ${userId}::uuid, r.* from json_to_recordset(${JSON.stringify(rows)}::text::json) ${upsert}`;
+/** Runs `select` once for each value, as `sought`. `offset 0` stops the planner from scanning the user's history instead. */
+export function selectEach(values: string[], select: SQL): SQL {
+  return sql`select hit.* from json_array_elements_text(${asJson(values)}) sought, lateral (${select} offset 0) hit`;
+}
+
+export function selectHaving(table: TableName, userId: Id, field: string, values: string[]): SQL {
+  return selectEach(values, selectChanges(table, userId, statements.get(table)!.matches.get(field)!));
+}
+
+export function upsertRows(table: TableName, userId: Id, rows: object[], condition: SQL): SQL {
+  const { insert, record, replace } = statements.get(table)!;
+  return sql`${insert} select ${userId}::uuid, r.* from json_to_recordset(${asJson(rows)}) as ${record} where ${condition} ${replace}`;
 }

@@ -4,12 +4,15 @@ import type { CommandArgs, CommandName } from '@/core/commands/registry';
 import type { Id } from '@/core/ids';
 import type { Ledger } from '@/core/ledger/ledger';
 import { ledgerOf } from '@/core/ledger/rowStore';
-import type { SyncResponse } from '@/core/sync/protocol';
 import { api } from '@/src/api/client';
 import { deviceStorage } from '@/src/platform/deviceStorage';
 import { newId } from '@/src/platform/newId';
-import { type Engine, type EngineState, openEngine } from '@/src/sync/engine';
+import { tabChannel } from '@/src/platform/tabChannel';
+import { type Engine, type EngineState, openEngine, userPrefix } from '@/src/sync/engine';
 import { refreshToday } from './today';
+
+/** Years of history over a weak signal take longer than any other call. */
+const FIRST_SYNC_TIMEOUT_MS = 120_000;
 
 interface BudgetState extends EngineState {
   /** Why the last sync failed, until one succeeds. */
@@ -21,6 +24,7 @@ const closedState = (): BudgetState => ({
   ready: false,
   unsent: [],
   refused: [],
+  lastRun: null,
   syncProblem: null,
 });
 
@@ -29,55 +33,61 @@ export const useBudget = create<BudgetState>(closedState);
 /** The signed-in user's rows. Pass it to a figure in core; the component renders again when rows change. */
 export const useLedger = (): Ledger => useBudget((state) => state.ledger);
 
-let engine: Engine | null = null;
-let waitingSync: Promise<boolean> | null = null;
-let runningSync: Promise<unknown> = Promise.resolve();
+let current: Promise<Engine> | null = null;
+let lastClosing: Promise<void> = Promise.resolve();
 
-export async function openBudget(userId: Id): Promise<void> {
-  engine = await openEngine({
-    userId,
-    storage: deviceStorage,
-    send: async (request) => (await api.post<SyncResponse>('/sync', request)).data,
-    now: () => new Date(),
-    newId,
-    onChange: (state) => useBudget.setState(state),
-  });
+/** The engine keeps the token that it was opened with, so no outbox is ever sent under another account's. */
+export async function openBudget(userId: Id, token: string): Promise<void> {
+  const headers = { Authorization: `Bearer ${token}` };
+  const opening: Promise<Engine> = closeBudget().then(() =>
+    openEngine({
+      userId,
+      storage: deviceStorage,
+      async send(request) {
+        const patience = useBudget.getState().ready ? {} : { timeout: FIRST_SYNC_TIMEOUT_MS };
+        return (await api.post('/sync', request, { headers, ...patience })).data;
+      },
+      now: () => new Date(),
+      newId,
+      onChange: (state) => current === opening && useBudget.setState(state),
+      tabs: tabChannel(userPrefix(userId)),
+    }),
+  );
+  current = opening;
+  await opening;
 }
 
-export async function closeBudget(): Promise<void> {
-  const closing = engine?.close();
-  engine = null;
-  useBudget.setState(closedState());
-  await closing;
+export function closeBudget(): Promise<void> {
+  if (current) {
+    lastClosing = current.then((engine) => engine.close());
+    current = null;
+    useBudget.setState(closedState());
+  }
+  return lastClosing;
 }
 
 /** Saves a change on the device, then syncs in the background. Throws `Refused`. */
 export async function run<Name extends CommandName>(name: Name, args: CommandArgs<Name>): Promise<void> {
   refreshToday();
-  await (engine ?? refuse(null, 'Sign in to keep going.')).run(name, args);
+  const engine = await (current ?? refuse(null, 'Sign in to keep going.'));
+  await engine.run(name, args);
   void syncNow();
 }
 
 export async function discardRefused(commandId: Id): Promise<void> {
-  await engine?.discardRefused(commandId);
+  await (await current)?.discardRefused(commandId);
 }
 
-/** Answers whether a sync that began after this call succeeded. Calls made meanwhile share it. */
-export function syncNow(): Promise<boolean> {
-  waitingSync ??= runningSync.then(() => {
-    waitingSync = null;
-    return (runningSync = syncOnce());
-  });
-  return waitingSync;
-}
-
-async function syncOnce(): Promise<boolean> {
-  const syncing = engine;
+/** Answers whether a sync that began after this call succeeded. */
+export async function syncNow(): Promise<boolean> {
+  const syncing = current;
   if (!syncing) return false;
-  const syncProblem = await syncing.sync().then(
+  const syncProblem = await (await syncing).sync().then(
     () => null,
     (error: Error) => error.message,
   );
-  if (syncing === engine) useBudget.setState({ syncProblem });
+  if (syncing === current && syncProblem !== useBudget.getState().syncProblem) {
+    useBudget.setState({ syncProblem });
+  }
   return syncProblem === null;
 }

@@ -1,7 +1,8 @@
 import { create } from 'zustand';
 import { type Session, sessionSchema } from '@/core/auth/schemas';
-import { api, authorize } from '@/src/api/client';
+import { api, authorize, Offline } from '@/src/api/client';
 import { secrets } from '@/src/platform/secrets';
+import { tabChannel } from '@/src/platform/tabChannel';
 import { parseStored } from '@/src/sync/storage';
 import { closeBudget, openBudget } from './budget';
 
@@ -17,29 +18,60 @@ interface SessionState {
 
 export const useSession = create<SessionState>(() => ({ loaded: false, session: null, expired: false }));
 
+/** Set at once, while `useSession` waits for the budget to open. */
+let active: Session | null = null;
+
+// Every tab follows the stored session, so none goes on writing to an account that was left.
+const tabs = tabChannel<{ expired: boolean }>(SESSION_KEY);
+tabs.listen(({ expired }) => void follow(expired));
+
+/** Storage that is blocked holds no session. */
+async function storedSession(): Promise<Session | undefined> {
+  const text = await secrets.read(SESSION_KEY).catch(() => null);
+  return sessionSchema.safeParse(parseStored(text ?? '')).data;
+}
+
 async function enter(session: Session): Promise<void> {
+  if (active) useSession.setState({ session: null });
+  active = session;
   authorize({ token: session.token, onExpired: () => void leave({ expired: true }) });
-  await openBudget(session.user.id);
-  useSession.setState({ loaded: true, session, expired: false });
+  await openBudget(session.user.id, session.token);
+  if (active === session) useSession.setState({ loaded: true, session, expired: false });
+}
+
+function exit(expired: boolean): Promise<void> {
+  active = null;
+  authorize(null);
+  useSession.setState({ loaded: true, session: null, expired });
+  return closeBudget();
+}
+
+async function follow(expired: boolean): Promise<void> {
+  const session = await storedSession();
+  if (!session) await exit(expired);
+  else if (session.token !== active?.token) await enter(session);
 }
 
 /** Forgets the session and the cached rows. Unsent entries wait for the same user's next sign-in. */
 export async function leave({ expired = false } = {}): Promise<void> {
-  authorize(null);
-  useSession.setState({ session: null, expired });
-  await Promise.all([closeBudget(), secrets.erase(SESSION_KEY)]);
+  const token = active?.token;
+  const closing = exit(expired);
+  // Another tab may have signed in since, and its session is not this one's to end.
+  const stored = await storedSession();
+  if (!token || !stored || stored.token === token) await secrets.erase(SESSION_KEY).catch(() => undefined);
+  tabs.tell({ expired });
+  await closing;
 }
 
-export async function restoreSession(): Promise<void> {
-  const session = sessionSchema.safeParse(parseStored((await secrets.read(SESSION_KEY)) ?? '')).data;
-  if (session) await enter(session);
-  else useSession.setState({ loaded: true, session: null });
-}
+export const restoreSession = (): Promise<void> => follow(false);
 
 /** Signs in through any route that answers with a session. */
 export async function signInWith(path: string, body: object): Promise<void> {
-  const { data: session } = await api.post<Session>(path, body);
-  await secrets.write(SESSION_KEY, JSON.stringify(session));
+  const session = sessionSchema.safeParse((await api.post(path, body)).data).data;
+  if (!session) throw new Offline();
+  // Where it cannot be stored, the session lasts until the app closes.
+  await secrets.write(SESSION_KEY, JSON.stringify(session)).catch(() => undefined);
+  tabs.tell({ expired: false });
   await enter(session);
 }
 

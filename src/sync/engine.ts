@@ -1,21 +1,17 @@
 import { refuse, Refused } from '@/core/commands/command';
 import type { CommandArgs, CommandName } from '@/core/commands/registry';
-import { runCommand } from '@/core/commands/runCommand';
+import { tryCommand } from '@/core/commands/runCommand';
 import type { Id } from '@/core/ids';
 import type { Ledger } from '@/core/ledger/ledger';
-import type { Change } from '@/core/ledger/tables';
-import {
-  type Command,
-  COMMANDS_PER_SYNC,
-  type Outcome,
-  type SyncRequest,
-  type SyncResponse,
-} from '@/core/sync/protocol';
+import { BYTES_PER_COMMAND, type Command, type SyncResponse } from '@/core/sync/protocol';
 import { dayOf } from '@/core/time/day';
-import { createOutbox, type OutboxEntry } from './outbox';
+import type { TabChannel } from '@/src/platform/tabChannel.types';
+import { exchange, type Send } from './exchange';
+import { bytesOf, createOutbox, firstBatch, inOrder, type OutboxEntry } from './outbox';
 import { createReplica } from './replica';
-import { createRowCache } from './rowCache';
+import { createRowCache, type Span } from './rowCache';
 import type { Storage } from './storage';
+import { inTurn, shared } from './turns';
 
 export interface EngineState {
   /** A new object after every change, over the same rows. */
@@ -24,21 +20,27 @@ export interface EngineState {
   ready: boolean;
   unsent: OutboxEntry[];
   refused: OutboxEntry[];
+  /** What the user last did here, as against in another tab or on another device. */
+  lastRun: Command | null;
 }
+
+export type OutboxNews = { saved: OutboxEntry } | { discarded: Id };
 
 export interface EngineOptions {
   userId: Id;
   storage: Storage;
-  send(request: SyncRequest): Promise<SyncResponse>;
+  send: Send;
   now(): Date;
   newId(): Id;
   onChange(state: EngineState): void;
+  /** Reaches the other engines on the same storage. */
+  tabs?: TabChannel<OutboxNews>;
 }
 
 export interface Engine {
   /** Resolves once the command is stored on the device, and throws `Refused` otherwise. */
   run<Name extends CommandName>(name: Name, args: CommandArgs<Name>): Promise<void>;
-  /** Sends the outbox and pulls until nothing is left on either side. */
+  /** Sends the outbox and pulls until nothing is left on either side. Calls made during a sync share the next. */
   sync(): Promise<void>;
   discardRefused(commandId: Id): Promise<void>;
   /** Stops all work and removes the cached rows. The outbox stays for this user's next sign-in. */
@@ -47,126 +49,153 @@ export interface Engine {
 
 export const userPrefix = (userId: Id): string => `user/${userId}/`;
 
-/** Runs each piece of work after the one before it has settled. */
-function inTurn(): <Result>(work: () => Promise<Result>) => Promise<Result> {
-  let last: Promise<unknown> = Promise.resolve();
-  return (work) => {
-    const result = last.then(work);
-    last = result.catch(() => undefined);
-    return result;
-  };
-}
+const notSaved = (): never =>
+  refuse(null, "Not saved: this device's storage is full or blocked. Free some space and try again.");
+const ignore = (): undefined => undefined;
 
-export async function openEngine({
-  userId,
-  storage,
-  send,
-  now,
-  newId,
-  onChange,
-}: EngineOptions): Promise<Engine> {
+export async function openEngine(options: EngineOptions): Promise<Engine> {
+  const { userId, storage, now, newId, onChange, tabs } = options;
   const cache = createRowCache(storage, `${userPrefix(userId)}rows/`, newId);
   const outbox = createOutbox(storage, `${userPrefix(userId)}outbox/`);
-  const [onDevice, onNetwork] = [inTurn(), inTurn()];
-
-  const [cached, storedEntries] = await Promise.all([cache.load(), outbox.load()]);
-  let entries = storedEntries;
-  let cursor = cached?.cursor ?? null;
+  const onDevice = inTurn();
+  const entries = new Map<Id, OutboxEntry>();
   let replica = createReplica(userId);
+  let cursor: number | null = null;
+  let lastRun: Command | null = null;
+  let lastOrder = 0;
+  let isOutboxRead = false;
+  /** After a write fails, the cache is given up until the next start, which leaves its room to the outbox. */
+  let isCaching = true;
   let closed = false;
 
-  const unsent = (): OutboxEntry[] => entries.filter(({ refusal }) => !refusal);
+  const unsent = (): OutboxEntry[] => inOrder(entries.values()).filter(({ refusal }) => !refusal);
   const unsentCommands = (): Command[] => unsent().map(({ command }) => command);
+  const refuseIfClosed = (): void => void (closed && refuse(null, 'Sign in to keep going.'));
+
+  function keep(entry: OutboxEntry): void {
+    entries.set(entry.command.id, entry);
+    lastOrder = Math.max(lastOrder, entry.order);
+  }
 
   function publish(): void {
-    const refused = entries.filter(({ refusal }) => refusal);
-    if (!closed)
-      onChange({ ledger: { ...replica.ledger }, ready: cursor !== null, unsent: unsent(), refused });
+    if (closed) return;
+    const refused = inOrder([...entries.values()].filter(({ refusal }) => refusal));
+    onChange({ ledger: { ...replica.ledger }, ready: cursor !== null, unsent: unsent(), refused, lastRun });
   }
 
-  /** Pages are gathered before any is shown, as half a history would give a wrong figure. */
-  async function exchange(): Promise<void> {
-    const commands = unsentCommands().slice(0, COMMANDS_PER_SYNC);
-    let page = await send({ cursor: cursor ?? 0, commands });
-    let { since, changes } = page;
-    const { outcomes } = page;
-    while (page.more) {
-      page = await send({ cursor: page.cursor, commands: [] });
-      changes = page.since === 0 ? page.changes : changes.concat(page.changes);
-      since = Math.min(since, page.since);
-    }
-    await onDevice(() => commit(since !== cursor, changes, page.cursor, outcomes));
+  function replay(confirmed: Span['changes'] = []): void {
+    replica.rebase(confirmed, unsentCommands());
+    publish();
   }
 
-  /** Rows and cursor are stored before the outbox is trimmed, so a crash can only cause a harmless resend. */
-  async function commit(
-    startsOver: boolean,
-    changes: Change[],
-    newCursor: number,
-    outcomes: Outcome[],
-  ): Promise<void> {
-    if (closed || (!startsOver && newCursor === cursor && outcomes.length === 0)) return;
-    if (startsOver) await cache.clear();
-    await cache.append(changes, newCursor);
-    cursor = newCursor;
+  async function readOutbox(): Promise<void> {
+    (await outbox.load()).forEach(keep);
+    isOutboxRead = true;
+  }
+
+  /** Storage that was blocked at the start may be back. Nothing may overtake the entries that wait in it. */
+  async function needOutbox(): Promise<void> {
+    if (!isOutboxRead) await readOutbox().then(() => replay(), notSaved);
+  }
+
+  /** Throws when rows that are out of date stay in storage. */
+  async function store(span: Span, startsOver: boolean): Promise<void> {
+    if (startsOver && isCaching) await cache.clear().catch(() => (isCaching = false));
+    if (isCaching) await cache.append(span).catch(() => (isCaching = false));
+    if (!isCaching) await cache.clear();
+  }
+
+  /** Rows are stored before the outbox is trimmed, so a crash or a failed write can only cause a harmless resend. */
+  async function commit({ outcomes, ...span }: SyncResponse): Promise<void> {
+    const isNews = span.cursor !== cursor || span.since !== cursor;
+    if (closed || (!isNews && outcomes.length === 0)) return;
+    const startsOver = cursor !== null && span.since !== cursor;
+    const answered = outcomes.flatMap(({ id, refusal }) => {
+      const entry = entries.get(id);
+      return entry ? { ...entry, refusal: refusal ?? undefined } : [];
+    });
+    const refused = answered.filter(({ refusal }) => refusal);
+    const acceptedIds = answered.filter(({ refusal }) => !refusal).map(({ command }) => command.id);
+
+    refused.forEach(keep);
+    for (const id of acceptedIds) entries.delete(id);
     if (startsOver) replica = createReplica(userId);
+    cursor = span.cursor;
+    replay(span.changes);
+
     try {
-      for (const { command } of unsent()) await settle(outcomes.find(({ id }) => id === command.id));
-    } finally {
-      replica.rebase(changes, unsentCommands());
-      publish();
+      if (isNews || !isCaching) await store(span, startsOver);
+      if (acceptedIds.length > 0) await outbox.remove(acceptedIds);
+      for (const entry of refused) await outbox.save(entry);
+    } catch {
+      // They stay stored as unsent. The next start sends them again and gets the same outcomes.
     }
   }
 
-  async function settle(outcome: Outcome | undefined): Promise<void> {
-    const entry = entries.find(({ command }) => command.id === outcome?.id);
-    if (!entry || !outcome) return;
-    const kept = outcome.refusal ? [{ ...entry, refusal: outcome.refusal }] : [];
-    await (kept[0] ? outbox.save(kept[0]) : outbox.remove(outcome.id));
-    entries = entries.flatMap((other) => (other === entry ? kept : other));
-  }
+  // Each tab keeps an entry until its own sync brings the rows, so the figure never dips in between.
+  const stopListening = tabs?.listen((news) => {
+    void onDevice(async () => {
+      if ('discarded' in news) entries.delete(news.discarded);
+      else if (!entries.has(news.saved.command.id)) keep(news.saved);
+      replay();
+    });
+  });
 
-  replica.rebase(cached?.changes ?? [], unsentCommands());
-  publish();
+  await onDevice(async () => {
+    // The outbox is read first: an entry that another tab trims meanwhile is then in the rows.
+    await readOutbox().catch(ignore);
+    const cached = await cache.load().catch(() => void (isCaching = false));
+    cursor = cached?.cursor ?? null;
+    replay(cached?.changes);
+  });
+
+  const send: Send = async (request) => {
+    refuseIfClosed();
+    return options.send(request);
+  };
 
   return {
     run: (name, args) =>
       onDevice(async () => {
+        refuseIfClosed();
+        await needOutbox();
         const moment = now();
         const command: Command = { id: newId(), name, args, at: moment.toISOString(), day: dayOf(moment) };
-        const result = runCommand(command, userId, replica.ledger);
+        const result = tryCommand(command, userId, replica.ledger, console.error);
         if (!result.ok) throw new Refused(result.refusal);
-        const entry = { order: (entries.at(-1)?.order ?? 0) + 1, command };
-        await outbox
-          .save(entry)
-          .catch(() =>
-            refuse(
-              null,
-              "Not saved: this device's storage is full or blocked. Free some space and try again.",
-            ),
-          );
-        entries = [...entries, entry];
+        if (bytesOf(command) > BYTES_PER_COMMAND) {
+          refuse(null, `That’s too much to save at once. The limit is ${BYTES_PER_COMMAND / 1000} KB.`);
+        }
+        const entry = { order: lastOrder + 1, command };
+        await outbox.save(entry).catch(notSaved);
+        keep(entry);
+        lastRun = command;
+        tabs?.tell({ saved: entry });
         replica.overlay(result.changes);
         publish();
       }),
 
-    sync: () =>
-      onNetwork(async () => {
-        while (!closed) {
-          await exchange();
-          if (unsent().length === 0) return;
-        }
-      }),
+    sync: shared(async () => {
+      await onDevice(needOutbox).catch(ignore);
+      do {
+        const answer = await exchange(send, { cursor: cursor ?? 0, commands: firstBatch(unsentCommands()) });
+        await onDevice(() => commit(answer));
+      } while (unsent().length > 0);
+    }),
 
     discardRefused: (commandId) =>
       onDevice(async () => {
-        await settle({ id: commandId, refusal: null });
+        if (!entries.get(commandId)?.refusal) return;
+        await outbox.remove([commandId]).catch(notSaved);
+        entries.delete(commandId);
+        tabs?.tell({ discarded: commandId });
         publish();
       }),
 
     close() {
       closed = true;
-      return onDevice(cache.clear);
+      stopListening?.();
+      return onDevice(cache.clear).catch(ignore);
     },
   };
 }

@@ -1,4 +1,4 @@
-import { runCommand } from '@/core/commands/runCommand';
+import { tryCommand } from '@/core/commands/runCommand';
 import type { Id } from '@/core/ids';
 import type { Ledger } from '@/core/ledger/ledger';
 import { createRowStore } from '@/core/ledger/rowStore';
@@ -37,7 +37,7 @@ export function createReplica(userId: Id): Replica {
       confirmed.forEach(put);
       for (const command of unsent) {
         // One that no longer applies stays in the outbox: refusing it is the server's decision.
-        const result = runCommand(command, userId, ledger);
+        const result = tryCommand(command, userId, ledger);
         if (result.ok) overlay(result.changes);
       }
     },

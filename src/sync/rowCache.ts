@@ -1,65 +1,113 @@
-import type { Change } from '@/core/ledger/tables';
-import { parseStored, removeAll, type Storage } from './storage';
+import { type Change, changeKey } from '@/core/ledger/tables';
+import { ROW_FORMAT } from '@/core/sync/protocol';
+import { compareText } from '@/core/time/day';
+import { seal, unseal } from './seal';
+import { removeAll, type Storage } from './storage';
 
-/** Small enough to rewrite on every sync, and far below Android's limit for one key. */
+/** Small enough to write again on every sync, and far below Android's limit for one key. */
 const ROWS_PER_PAGE = 200;
-const FIRST_PAGE = 'first';
 
-/** The server's changes in the order they came. A page names the next; the last one holds the cursor. */
-interface Page {
+/** The rows that changed after `since`, as they stood at `cursor`. */
+export interface Span {
+  since: number;
+  cursor: number;
   changes: Change[];
-  next?: string;
-  cursor?: number;
+}
+
+interface Page extends Span {
+  format: number;
+  spanId: string;
+  pageCount: number;
+}
+
+interface StoredSpan extends Span {
+  keys: string[];
+  isWhole: boolean;
 }
 
 export interface RowCache {
-  /** Null when nothing is stored, or what is stored is damaged. */
-  load(): Promise<{ changes: Change[]; cursor: number } | null>;
-  append(changes: Change[], cursor: number): Promise<void>;
+  /** Null when nothing is stored, or what is stored is damaged or in another format. */
+  load(): Promise<Span | null>;
+  append(span: Span): Promise<void>;
   clear(): Promise<void>;
 }
 
+/** Earliest first, and of those the longest. Null when any page cannot be trusted. */
+function spansIn(entries: [string, string][]): StoredSpan[] | null {
+  const spans = new Map<string, StoredSpan>();
+  for (const [key, text] of entries) {
+    const page = unseal(text) as Page | undefined;
+    if (page?.format !== ROW_FORMAT) return null;
+    const span = spans.get(page.spanId) ?? { ...page, changes: [], keys: [], isWhole: false };
+    span.changes.push(...page.changes);
+    span.isWhole = span.keys.push(key) === page.pageCount;
+    spans.set(page.spanId, span);
+  }
+  return [...spans.values()].sort(
+    (a, b) => a.since - b.since || b.cursor - a.cursor || compareText(a.keys[0]!, b.keys[0]!),
+  );
+}
+
+/** The spans that lead from nothing to the newest cursor. Null when one is missing. */
+function chainOf(spans: StoredSpan[]): StoredSpan[] | null {
+  const chain: StoredSpan[] = [];
+  for (const span of spans.filter(({ isWhole }) => isWhole)) {
+    const last = chain.at(-1);
+    if (span.since > (last?.cursor ?? 0)) return null;
+    if (!last || span.cursor > last.cursor) chain.push(span);
+  }
+  return chain;
+}
+
+/**
+ * A page is written once under a key of its own, and removed only when others cover it. So a crash leaves the
+ * earlier state whole, and several tabs can write at once without a lock.
+ */
 export function createRowCache(storage: Storage, prefix: string, newId: () => string): RowCache {
-  let tail = { name: FIRST_PAGE, changes: [] as Change[] };
+  let last: StoredSpan | undefined;
+  // What is left over does no harm, and the next start tries again.
+  const tidy = (keys: string[]): Promise<void> => storage.remove(keys).catch(() => undefined);
 
   return {
     async load() {
-      const unread = new Map(await storage.entries(prefix));
-      const pages: Change[][] = [];
-      for (let name = FIRST_PAGE; ;) {
-        const page = parseStored(unread.get(prefix + name)) as Page | undefined;
-        unread.delete(prefix + name);
-        if (!Array.isArray(page?.changes)) return null;
-        pages.push(page.changes);
-        if (typeof page.cursor === 'number') {
-          tail = { name, changes: page.changes };
-          return { changes: pages.flat(), cursor: page.cursor };
-        }
-        name = String(page.next);
+      const entries = await storage.entries(prefix);
+      const spans = spansIn(entries) ?? [];
+      const chain = chainOf(spans) ?? [];
+      last = chain.at(-1);
+      if (!last) {
+        await storage.remove(entries.map(([key]) => key));
+        return null;
       }
+      const { cursor } = last;
+      // A span past the cursor may be one that another tab is still writing.
+      const covered = spans.filter((span) => span.cursor <= cursor && !chain.includes(span));
+      if (covered.length > 0) await tidy(covered.flatMap(({ keys }) => keys));
+      return { since: 0, cursor, changes: chain.flatMap(({ changes }) => changes) };
     },
 
-    async append(changes, cursor) {
-      const rows = [...tail.changes, ...changes];
-      const pageCount = Math.max(1, Math.ceil(rows.length / ROWS_PER_PAGE));
-      const pages = Array.from({ length: pageCount }, (_, index) => ({
-        name: index === 0 ? tail.name : newId(),
-        changes: rows.slice(index * ROWS_PER_PAGE, (index + 1) * ROWS_PER_PAGE),
-      }));
-      const write = (index: number): Promise<void> => {
-        const [{ name, changes }, next] = [pages[index]!, pages[index + 1]?.name];
-        return storage.set(prefix + name, JSON.stringify(next ? { changes, next } : { changes, cursor }));
-      };
-      // The old tail goes last. That one write links in the new pages and moves the cursor.
-      await Promise.all(pages.slice(1).map((_, index) => write(index + 1)));
-      await write(0);
-      tail = pages.at(-1)!;
+    async append(span) {
+      // A short last span is taken in, or every sync would leave a page behind.
+      const joined = last && last.changes.length < ROWS_PER_PAGE ? last : undefined;
+      const rows = [...(joined?.changes ?? []), ...span.changes];
+      const changes = [...new Map(rows.map((change) => [changeKey(change), change])).values()];
+      const pageCount = Math.max(1, Math.ceil(changes.length / ROWS_PER_PAGE));
+      const { since } = joined ?? span;
+      const header = { format: ROW_FORMAT, spanId: newId(), pageCount, since, cursor: span.cursor };
+      const keys = Array.from({ length: pageCount }, (_, index) => `${prefix}${header.spanId}/${index}`);
+      const writes = keys.map(async (key, index) => {
+        const part = changes.slice(index * ROWS_PER_PAGE, (index + 1) * ROWS_PER_PAGE);
+        await storage.set(key, seal({ ...header, changes: part } satisfies Page));
+      });
+      // None may still be on its way when a failure is cleared up.
+      await Promise.allSettled(writes);
+      await Promise.all(writes);
+      last = { ...header, changes, keys, isWhole: true };
+      if (joined) await tidy(joined.keys);
     },
 
-    async clear() {
-      await storage.remove([prefix + FIRST_PAGE]);
-      tail = { name: FIRST_PAGE, changes: [] };
-      await removeAll(storage, prefix);
+    clear() {
+      last = undefined;
+      return removeAll(storage, prefix);
     },
   };
 }

@@ -1,4 +1,4 @@
-import { jsonb, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { bigint, jsonb, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import type { Refusal } from '@/core/commands/command';
 import { users } from './accounts';
 
@@ -13,4 +13,16 @@ export const commandOutcomes = pgTable(
     refusal: jsonb().$type<Refusal>(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.id] })],
+);
+
+/** Every version that a user's rows have had, to tell a cursor of this database from one that a restore lost. */
+export const syncPoints = pgTable(
+  'sync_points',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    version: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.version] })],
 );
