@@ -356,6 +356,12 @@ CREATE TABLE "command_outcomes" (
 	CONSTRAINT "command_outcomes_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "sync_points" (
+	"user_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	CONSTRAINT "sync_points_user_id_version_pk" PRIMARY KEY("user_id","version")
+);
+--> statement-breakpoint
 CREATE TABLE "plan_statuses" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -523,6 +529,7 @@ ALTER TABLE "goal_contributions" ADD CONSTRAINT "goal_contributions_user_id_user
 ALTER TABLE "goal_contributions" ADD CONSTRAINT "goal_contributions_goal_key" FOREIGN KEY ("user_id","goal_id") REFERENCES "public"."goals"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goals" ADD CONSTRAINT "goals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "command_outcomes" ADD CONSTRAINT "command_outcomes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_points" ADD CONSTRAINT "sync_points_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_statuses" ADD CONSTRAINT "plan_statuses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscription_owners" ADD CONSTRAINT "subscription_owners_key_store_subscriptions_key_fk" FOREIGN KEY ("key") REFERENCES "public"."store_subscriptions"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscription_owners" ADD CONSTRAINT "subscription_owners_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

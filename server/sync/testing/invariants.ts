@@ -1,0 +1,49 @@
+import assert from 'node:assert/strict';
+import { balances } from '@/core/buckets/balances';
+import { totalOf } from '@/core/buckets/buckets';
+import { safeToSpend } from '@/core/period/safeToSpend';
+import { tableNames } from '../tables';
+
+const centsIn = (rows) => rows.reduce((sum, { amountCents }) => sum + amountCents, 0);
+
+/** Straight after a start, with no network: what the user saved is still waiting, or its rows are shown. */
+export function assertNothingLost(device, account) {
+  for (const { state } of device.tabs()) {
+    const kept = new Set([...state.unsent, ...state.refused].map(({ command }) => command.id));
+    for (const { id, name } of device.acknowledged.filter(({ id }) => !kept.has(id))) {
+      const result = account.results.get(id);
+      assert.ok(result?.ok, `${name} left the outbox without being accepted`);
+      for (const { table, row } of state.ready ? result.changes : []) {
+        assert.ok(state.ledger.peek(table, row.id), `${name} is in neither the outbox nor the cache`);
+      }
+    }
+  }
+}
+
+/** The running totals have followed every replay, so they are checked along with the rows. */
+export function assertConverged({ ledger, ready, unsent }, account, today) {
+  assert.deepEqual({ ready, unsent }, { ready: true, unsent: [] });
+  for (const change of account.rows.values())
+    assert.deepEqual(ledger.peek(change.table, change.row.id), change);
+  for (const table of tableNames)
+    assert.equal(ledger.all(table).length, account.ledger.all(table).length, table);
+  assert.deepEqual(balances(ledger), balances(account.ledger));
+  if (ledger.all('profiles').length > 0) {
+    assert.equal(safeToSpend(ledger, today).cents, safeToSpend(account.ledger, today).cents);
+  }
+}
+
+export function assertMoneyAddsUp(ledger) {
+  const incomes = ledger.all('incomes').filter(({ status }) => status === 'split');
+  for (const { id, amountCents } of incomes) {
+    assert.equal(
+      centsIn(ledger.where('allocations', 'incomeId', id)),
+      amountCents,
+      'an income and its shares',
+    );
+  }
+  assert.equal(ledger.all('allocations').length, 4 * incomes.length, 'four allocations an income');
+  const broughtIn = ledger.all('transfers').filter(({ fromBucket }) => fromBucket === null);
+  const held = centsIn(incomes) + centsIn(broughtIn) - centsIn(ledger.all('transactions'));
+  assert.equal(totalOf(balances(ledger)), held, 'the buckets hold what came in less what went out');
+}
