@@ -3,13 +3,13 @@ import { expect, test } from './support/test';
 
 test.use({ startTime: '2027-01-08T17:00:00Z', timezoneId: 'America/Chicago' });
 
-test('the Roth tracker warns above earned income but saves, with its limits out of reach', async ({
+test('the Roth tracker warns above earned income but saves, on a first visit offline', async ({
   page,
   server,
 }) => {
-  await page.route('**/api/roth/limits', (route) => route.abort());
   await signUp(page, server);
   await logPaycheck(page, '500');
+  await page.context().setOffline(true);
   await page.addLocatorHandler(page.getByTestId('celebration-done'), (done) => done.click());
   await openFromMore(page, 'Roth IRA');
   await expect(page.getByTestId('roth-limit')).toContainText('$7,500');

@@ -3,6 +3,7 @@ import { BucketBadge, BucketField } from '@/components/buckets/bucketLook';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { ListCard, ListRow } from '@/components/ui/List';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { type Bucket, BUCKET_NAMES, BUCKETS } from '@/core/buckets/buckets';
 import { formatMoneySigned } from '@/core/money/formatMoney';
@@ -20,7 +21,8 @@ export function BucketOutlook(): ReactElement {
   const [bucket, setBucket] = useState<Bucket>('save');
   const { buckets, historyStart, yearEnd, todayShare, totalYearEndCents } = projections(useLedger(), today);
   const [now, later] = [money(buckets[bucket].currentCents), money(buckets[bucket].yearEndCents)];
-  const end = shortDate(yearEnd, today);
+  // Beside a start in last year, the end needs its year too.
+  const end = shortDate(yearEnd, historyStart);
 
   return (
     <>
@@ -49,14 +51,16 @@ export function BucketOutlook(): ReactElement {
             label={`${BUCKET_NAMES[bucket]}: ${now} today, projected ${later} by ${end}`}
           />
           <Row spread>
-            {[historyStart, yearEnd].map((day) => (
-              <Text key={day} variant="caption" tone="muted">
-                {shortDate(day, today)}
+            {[shortDate(historyStart, today), end].map((label) => (
+              <Text key={label} variant="caption" tone="muted">
+                {label}
               </Text>
             ))}
           </Row>
           <ChartKey bucket={bucket} />
         </Card>
+      </Column>
+      <Section title="At year end">
         <ListCard>
           {BUCKETS.map((each) => (
             <ListRow
@@ -69,7 +73,7 @@ export function BucketOutlook(): ReactElement {
             />
           ))}
         </ListCard>
-      </Column>
+      </Section>
     </>
   );
 }

@@ -12,7 +12,7 @@ export function RothLimits({ year }: { year: RothYear }): ReactElement {
   const { taxYear, limitCents, grossCents } = year;
   const editGross = (): void => router.push({ pathname: '/roth-income', params: { taxYear } });
   return (
-    <Section title="The lower one counts">
+    <Section title="Your max is the lower one">
       <ListCard>
         <ListRow
           testID="roth-limit"

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { type AnnualLimit, annualLimitsSchema, PUBLISHED_LIMITS } from '@/core/roth/limits';
 import { useOnline } from '@/src/api/useOnline';
 import { deviceStorage } from '@/src/platform/deviceStorage';
+import { useBudget } from '@/src/store/budget';
 import { parseStored } from '@/src/sync/storage';
 
 const STORAGE_KEY = 'annual-limits';
@@ -17,7 +18,16 @@ async function recall(): Promise<void> {
 
 /** The server's limits. Offline, the last ones heard, or else those that the app shipped with. */
 export function useAnnualLimits(): AnnualLimit[] {
-  const { data } = useOnline<{ limits: AnnualLimit[] }>('/api/roth/limits');
+  const { data, refetch } = useOnline<{ limits: AnnualLimit[] }>('/api/roth/limits');
+
+  useEffect(
+    () =>
+      useBudget.subscribe(({ syncProblem }, before) => {
+        const isBackOnline = before.syncProblem !== null && syncProblem === null;
+        if (isBackOnline) void refetch();
+      }),
+    [refetch],
+  );
 
   // Storage that fails loses only the offline copy.
   useEffect(() => {
