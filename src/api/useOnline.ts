@@ -2,9 +2,18 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from './client';
 import { queryClient } from './queryClient';
 
-/** Data that lives on the server alone. It is dropped when the last screen that shows it closes. */
-export function useOnline<Data>(path: string): UseQueryResult<Data> {
-  return useQuery({ queryKey: [path], queryFn: async () => (await api.get<Data>(path)).data }, queryClient);
+const LIVE_EVERY_MS = 5_000;
+
+/** Data that lives on the server alone. It is dropped when the last screen that shows it closes. `live` polls. */
+export function useOnline<Data>(path: string, { live = false } = {}): UseQueryResult<Data> {
+  return useQuery(
+    {
+      queryKey: [path],
+      refetchInterval: live && LIVE_EVERY_MS,
+      queryFn: async () => (await api.get<Data>(path)).data,
+    },
+    queryClient,
+  );
 }
 
 export function refreshOnline(): Promise<void> {

@@ -17,6 +17,8 @@ CREATE TYPE "public"."personality" AS ENUM('spender', 'saver', 'balanced', 'goal
 CREATE TYPE "public"."user_role" AS ENUM('solo', 'teen', 'parent');--> statement-breakpoint
 CREATE TYPE "public"."semimonthly_days" AS ENUM('15_and_last', '1_and_15');--> statement-breakpoint
 CREATE TYPE "public"."theme" AS ENUM('system', 'light', 'dark');--> statement-breakpoint
+CREATE TYPE "public"."family_news_kind" AS ENUM('joined', 'left', 'split');--> statement-breakpoint
+CREATE TYPE "public"."link_status" AS ENUM('pending', 'active', 'revoked');--> statement-breakpoint
 CREATE TYPE "public"."celebration_style" AS ENUM('full', 'still', 'off');--> statement-breakpoint
 CREATE TYPE "public"."goal_starting_source" AS ENUM('bucket', 'outside');--> statement-breakpoint
 CREATE TYPE "public"."goal_status" AS ENUM('active', 'completed', 'archived');--> statement-breakpoint
@@ -283,6 +285,45 @@ CREATE TABLE "transfers" (
 	CONSTRAINT "transfers_amount_range" CHECK ("transfers"."amount_cents" between 1 and 100000000)
 );
 --> statement-breakpoint
+CREATE TABLE "encouragements" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"from_id" uuid NOT NULL,
+	"from_name" text NOT NULL,
+	"sent_at" timestamp(3) with time zone NOT NULL,
+	"read" boolean NOT NULL,
+	"message" varchar(280) NOT NULL,
+	CONSTRAINT "encouragements_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "family_links" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"teen_id" uuid NOT NULL,
+	"parent_id" uuid,
+	"status" "link_status" NOT NULL,
+	"invite_code" varchar(8) NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"linked_at" timestamp with time zone,
+	CONSTRAINT "family_links_inviteCode_unique" UNIQUE("invite_code"),
+	CONSTRAINT "family_links_active_parent" CHECK (status <> 'active' or (parent_id is not null and parent_id <> teen_id))
+);
+--> statement-breakpoint
+CREATE TABLE "family_news" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"from_id" uuid NOT NULL,
+	"from_name" text NOT NULL,
+	"sent_at" timestamp(3) with time zone NOT NULL,
+	"read" boolean NOT NULL,
+	"kind" "family_news_kind" NOT NULL,
+	"change" jsonb,
+	CONSTRAINT "family_news_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "achievements" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -522,6 +563,10 @@ ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "split_settings" ADD CONSTRAINT "split_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "encouragements" ADD CONSTRAINT "encouragements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "family_links" ADD CONSTRAINT "family_links_teen_id_users_id_fk" FOREIGN KEY ("teen_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "family_links" ADD CONSTRAINT "family_links_parent_id_users_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "family_news" ADD CONSTRAINT "family_news_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "achievements" ADD CONSTRAINT "achievements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "game_settings" ADD CONSTRAINT "game_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "played_celebrations" ADD CONSTRAINT "played_celebrations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -563,6 +608,13 @@ CREATE INDEX "split_settings_version_index" ON "split_settings" USING btree ("us
 CREATE INDEX "transactions_version_index" ON "transactions" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "transactions_date_index" ON "transactions" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "transfers_version_index" ON "transfers" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "encouragements_version_index" ON "encouragements" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "encouragements_from_index" ON "encouragements" USING btree ("user_id","from_id");--> statement-breakpoint
+CREATE INDEX "family_links_teen_id_index" ON "family_links" USING btree ("teen_id");--> statement-breakpoint
+CREATE INDEX "family_links_parent_id_index" ON "family_links" USING btree ("parent_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "family_links_one_active" ON "family_links" USING btree ("teen_id","parent_id") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "family_news_version_index" ON "family_news" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "family_news_from_index" ON "family_news" USING btree ("user_id","from_id");--> statement-breakpoint
 CREATE INDEX "achievements_version_index" ON "achievements" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "game_settings_version_index" ON "game_settings" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "played_celebrations_version_index" ON "played_celebrations" USING btree ("user_id","version");--> statement-breakpoint

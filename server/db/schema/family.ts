@@ -1,1 +1,70 @@
-export const familyTables = {};
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  index,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  timestamp,
+  uniqueIndex,
+  uuid,
+  varchar,
+} from 'drizzle-orm/pg-core';
+import { INVITE_LENGTH, MESSAGE_LIMIT } from '@/core/family/api';
+import { FAMILY_NEWS_KINDS, type FamilyNews } from '@/core/family/records';
+import { users } from './accounts';
+import { instant, lookUpBy, syncedColumns, syncedKeys } from './synced';
+
+export const linkStatus = pgEnum('link_status', ['pending', 'active', 'revoked']);
+export const familyNewsKind = pgEnum('family_news_kind', FAMILY_NEWS_KINDS);
+
+/** An invite, and then the link that it became. */
+export const familyLinks = pgTable(
+  'family_links',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    teenId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    parentId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    status: linkStatus().notNull(),
+    inviteCode: varchar({ length: INVITE_LENGTH }).notNull().unique(),
+    expiresAt: timestamp({ withTimezone: true }).notNull(),
+    linkedAt: timestamp({ withTimezone: true }),
+  },
+  (table) => [
+    index().on(table.teenId),
+    index().on(table.parentId),
+    uniqueIndex('family_links_one_active')
+      .on(table.teenId, table.parentId)
+      .where(sql`status = 'active'`),
+    check(
+      'family_links_active_parent',
+      sql`status <> 'active' or (parent_id is not null and parent_id <> teen_id)`,
+    ),
+  ],
+);
+
+const fromParentColumns = () => ({
+  ...syncedColumns(),
+  fromId: uuid().notNull(),
+  fromName: text().notNull(),
+  sentAt: instant().notNull(),
+  read: boolean().notNull(),
+});
+
+export const encouragements = pgTable(
+  'encouragements',
+  { ...fromParentColumns(), message: varchar({ length: MESSAGE_LIMIT }).notNull() },
+  (table) => [...syncedKeys('encouragements', table), lookUpBy('encouragements_from', table, table.fromId)],
+);
+
+export const familyNews = pgTable(
+  'family_news',
+  { ...fromParentColumns(), kind: familyNewsKind().notNull(), change: jsonb().$type<FamilyNews['change']>() },
+  (table) => [...syncedKeys('family_news', table), lookUpBy('family_news_from', table, table.fromId)],
+);
+
+export const familyTables = { encouragements, familyNews };

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { refreshFamily } from '@/components/family/endLink';
+import { Invites } from '@/components/family/Invites';
+import { Notes } from '@/components/family/Notes';
+import { Parents } from '@/components/family/Parents';
+import { JoinForm, Teens } from '@/components/family/Teens';
+import { Loading, Unavailable } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import type { Family } from '@/core/family/api';
+import { encouragementsOf } from '@/core/family/notes';
+import { useOnline } from '@/src/api/useOnline';
+import { useLedger } from '@/src/store/budget';
+import { useProfile } from '@/src/store/profile';
+
+const NOTES_SHOWN = 20;
+
+export default function FamilyScreen(): ReactElement {
+  const { data: family, error, refetch } = useOnline<Family>('/api/family', { live: true });
+  const isParent = useProfile()?.role === 'parent';
+  const notes = encouragementsOf(useLedger()).slice(0, NOTES_SHOWN);
+  return (
+    <Screen title="Family" onRefresh={refreshFamily}>
+      {error ? <Unavailable message={error.message} onRetry={refetch} /> : !family && <Loading />}
+      {family && (
+        <>
+          {(isParent || family.teens.length > 0) && <Teens {...family} />}
+          <Parents {...family} />
+          {isParent ? <JoinForm /> : <Invites {...family} />}
+        </>
+      )}
+      {notes.length > 0 && (
+        <Section title="Notes for you">
+          <Notes notes={notes} />
+        </Section>
+      )}
+    </Screen>
+  );
+}

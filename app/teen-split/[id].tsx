@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTeenSummary } from '@/components/family/useTeenSummary';
+import { SplitForm } from '@/components/split/SplitForm';
+import { Loading, Unavailable } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { api } from '@/src/api/client';
+import { refreshOnline } from '@/src/api/useOnline';
+
+export default function TeenSplit(): ReactElement {
+  const { linkId, query } = useTeenSummary();
+  const { data: summary, error, refetch } = query;
+  if (!summary) {
+    return (
+      <Screen title="Their split">
+        {error ? <Unavailable message={error.message} onRetry={refetch} /> : <Loading />}
+      </Screen>
+    );
+  }
+  return (
+    <SplitForm
+      title="Their split"
+      note={`It starts with their next paycheck. ${summary.name} is told about it, and can change it again.`}
+      current={summary.split}
+      onSave={(split) => api.put(`/api/family/links/${linkId}/split`, { split }).then(refreshOnline)}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { type ReactElement, useState } from 'react';
+import { Submit } from '@/components/forms/FormScreen';
+import { readWith, useForm } from '@/components/forms/useForm';
+import { Section } from '@/components/ui/Section';
+import { TextField } from '@/components/ui/TextField';
+import { encouragementSchema, MESSAGE_LIMIT, messageLength, type TeenSummary } from '@/core/family/api';
+import { nameId } from '@/core/ids';
+import { api } from '@/src/api/client';
+import { refreshOnline } from '@/src/api/useOnline';
+import { newId } from '@/src/platform/newId';
+import { Notes } from './Notes';
+
+export function Composer({ linkId, sent }: { linkId: string; sent: TeenSummary['sent'] }): ReactElement {
+  const form = useForm({ message: '' });
+  const [draftId, setDraftId] = useState(newId);
+
+  const send = form.submit(async ({ message }) => {
+    // The same words tried again after a lost answer arrive once.
+    const id = nameId(draftId, readWith(encouragementSchema, { id: draftId, message }).message);
+    await api.post(`/api/family/links/${linkId}/encouragements`, { id, message });
+    form.set({ message: '' });
+    setDraftId(newId());
+    await refreshOnline();
+  });
+
+  return (
+    <Section title="Cheer them on">
+      <TextField
+        label="Your note"
+        hideLabel
+        multiline
+        placeholder="Proud of you for sticking with it!"
+        hint={`${messageLength(form.values.message)} of ${MESSAGE_LIMIT} characters`}
+        {...form.field('message')}
+      />
+      <Submit form={form} submitLabel="Send note" onSubmit={send} />
+      <Notes notes={sent} />
+    </Section>
+  );
+}

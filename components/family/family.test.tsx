@@ -1,0 +1,52 @@
+import { changeTeenSplit, encourage } from '@/core/family/parentChanges';
+import { nameId } from '@/core/ids';
+import { testBudget } from '@/core/testing/testBudget';
+import { press, renderApp, screen, type, waitFor } from '@/src/testing/renderApp';
+import { Failure } from '@/src/testing/standInServer';
+
+const NO_FAMILY = { invites: [], parents: [], teens: [] };
+const DANA = { id: nameId('dana'), name: 'Dana' };
+
+it('tells a teen of a new split and a note, until each is read', async () => {
+  await renderApp({
+    prepare: (server) =>
+      server.change((budget) => {
+        changeTeenSplit(budget, DANA, { spend: 40, save: 30, invest: 15, goals: 15 });
+        encourage(budget, DANA, nameId('note'), 'So proud of you');
+      }),
+  });
+  expect(await screen.findByText(/From 50\/20\/15\/15 to 40\/30\/15\/15/)).toBeOnTheScreen();
+  await press('Got it: Dana changed your split');
+  await waitFor(() => expect(screen.queryByText('Dana changed your split')).toBeNull());
+  expect(screen.getByText('So proud of you')).toBeOnTheScreen();
+});
+
+it('shows a teen what is shared before making a code', async () => {
+  const invites = [];
+  await renderApp({
+    url: '/family',
+    prepare({ routes }) {
+      routes['GET /api/family'] = () => ({ ...NO_FAMILY, invites });
+      routes['POST /api/family/invites'] = () =>
+        invites.push({ linkId: '1', code: 'ABCD2345', expiresAt: '2027-01-10T12:00:00.000Z' });
+    },
+  });
+  expect(await screen.findByText('They never see')).toBeOnTheScreen();
+  await press('Make an invite code');
+  expect(await screen.findByText('ABCD2345')).toBeOnTheScreen();
+});
+
+it('lands a parent with no budget on Family, and keeps a refused code', async () => {
+  await renderApp({
+    budget: testBudget({ role: 'parent' }),
+    prepare({ routes }) {
+      routes['GET /api/family'] = () => NO_FAMILY;
+      routes['POST /api/family/join'] = () =>
+        new Failure(400, { field: 'code', message: 'That code has expired.' });
+    },
+  });
+  await type('Invite code', 'abcd 2345');
+  await press('Link');
+  expect(await screen.findByText('That code has expired.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('abcd 2345');
+});

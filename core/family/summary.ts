@@ -1,0 +1,40 @@
+import { perBucket } from '@/core/buckets/buckets';
+import { PRESET_SPLITS, splitOf } from '@/core/buckets/split';
+import { streakOf } from '@/core/game/streak';
+import { goalProgress } from '@/core/goals/progress';
+import type { Id } from '@/core/ids';
+import { allocatedByDay } from '@/core/income/allocated';
+import type { Ledger } from '@/core/ledger/ledger';
+import { settingOf } from '@/core/profile/profile';
+import { compareText, type Day } from '@/core/time/day';
+import type { TeenSummary } from './api';
+import { encouragementsOf } from './notes';
+
+/** The server loads nothing else, so a summary cannot depend on spending or on the bank. */
+export const SUMMARY_TABLES = [
+  'splitSettings',
+  'incomes',
+  'allocations',
+  'goals',
+  'goalContributions',
+  'encouragements',
+] as const;
+
+const MESSAGES_SHOWN = 5;
+
+export function summaryFor(ledger: Ledger, parentId: Id, today: Day): Omit<TeenSummary, 'name'> {
+  const setting = settingOf(ledger);
+  return {
+    split: setting ? splitOf(setting) : PRESET_SPLITS.balanced,
+    allocatedCents: perBucket((bucket) => allocatedByDay(ledger)[bucket].total),
+    streak: streakOf(ledger, today),
+    goals: ledger
+      .all('goals')
+      .filter(({ status }) => status !== 'archived')
+      .sort((a, b) => compareText(b.createdAt, a.createdAt))
+      .map((goal) => ({ ...goal, ...goalProgress(ledger, goal) })),
+    sent: encouragementsOf(ledger)
+      .filter(({ fromId }) => fromId === parentId)
+      .slice(0, MESSAGES_SHOWN),
+  };
+}

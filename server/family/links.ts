@@ -1,0 +1,63 @@
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { Id } from '@/core/ids';
+import type { Database, Transaction } from '../db/database';
+import { users } from '../db/schema/accounts';
+import { profiles } from '../db/schema/budget';
+import { familyLinks } from '../db/schema/family';
+
+export interface Member {
+  id: Id;
+  displayName: string;
+  email: string | null;
+  linkId: Id;
+  linkedAt: Date | null;
+}
+
+type Side = 'teenId' | 'parentId';
+
+function linkedTo(
+  db: Database | Transaction,
+  side: Side,
+  userId: Id,
+  other: Side,
+  unnamed: string,
+): Promise<Member[]> {
+  return db
+    .select({
+      id: users.id,
+      displayName: sql<string>`coalesce(nullif(${profiles.displayName}, ''), ${unnamed})`,
+      email: users.email,
+      linkId: familyLinks.id,
+      linkedAt: familyLinks.linkedAt,
+    })
+    .from(familyLinks)
+    .innerJoin(users, eq(users.id, familyLinks[other]))
+    .leftJoin(profiles, eq(profiles.userId, users.id))
+    .where(and(eq(familyLinks[side], userId), eq(familyLinks.status, 'active')))
+    .orderBy(familyLinks.linkedAt, familyLinks.id);
+}
+
+export const activeParentsOf = (db: Database | Transaction, teenId: Id): Promise<Member[]> =>
+  linkedTo(db, 'teenId', teenId, 'parentId', 'Your parent');
+
+export const activeTeensOf = (db: Database | Transaction, parentId: Id): Promise<Member[]> =>
+  linkedTo(db, 'parentId', parentId, 'teenId', 'Your teen');
+
+/**
+ * Makes changes to these teens' links take turns, then locks them, their parents and `userId` in id order.
+ * Answers who was locked.
+ */
+export async function lockFamilies(tx: Transaction, teenIds: Id[], userId: Id): Promise<Id[]> {
+  const ids = [userId];
+  for (const teenId of [...new Set(teenIds)].sort()) {
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`family ${teenId}`}, 0))`);
+    ids.push(teenId, ...(await activeParentsOf(tx, teenId)).map(({ id }) => id));
+  }
+  const locked = await tx
+    .select({ id: users.id })
+    .from(users)
+    .where(inArray(users.id, ids))
+    .orderBy(users.id)
+    .for('no key update');
+  return locked.map(({ id }) => id);
+}

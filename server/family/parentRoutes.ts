@@ -1,0 +1,100 @@
+import { z } from 'zod';
+import { splitSchema } from '@/core/buckets/split';
+import type { Budget } from '@/core/commands/command';
+import { idField } from '@/core/commands/fields';
+import { encouragementSchema, teenSummarySchema } from '@/core/family/api';
+import { changeTeenSplit, encourage, type Parent } from '@/core/family/parentChanges';
+import { SUMMARY_TABLES, summaryFor } from '@/core/family/summary';
+import type { Id } from '@/core/ids';
+import { ledgerOf } from '@/core/ledger/rowStore';
+import { limitAttempts } from '../auth';
+import type { Routes } from '../http/routes';
+import { notifierFor } from '../push/notifier';
+import { liveRows } from '../sync/readChanges';
+import { lockUser } from '../sync/writeChanges';
+import { activeParentsOf, activeTeensOf, type Member } from './links';
+import { changeTeenRows, latestRunningDay } from './teenRows';
+import { noSuchLink } from './unlink';
+
+const MESSAGES_A_DAY = 50;
+
+export const linkParams = z.object({ linkId: idField });
+
+/** What a linked parent may see and do. */
+export const parentRoutes: Routes = async (app, { services }) => {
+  const { db, now } = services;
+
+  async function teenOf(parentId: Id, linkId: Id): Promise<Member> {
+    const teen = (await activeTeensOf(db, parentId)).find((member) => member.linkId === linkId);
+    if (!teen) throw noSuchLink();
+    return teen;
+  }
+
+  /** `rules` answers whether it changed anything, in which case the teen is notified. */
+  async function guide(
+    parentId: Id,
+    linkId: Id,
+    news: string,
+    rules: (budget: Budget, parent: Parent) => boolean,
+  ): Promise<object> {
+    const teen = await teenOf(parentId, linkId);
+    const changed = await db.transaction(async (tx) => {
+      // Checked again under the teen's lock, so that nothing lands after a revoke.
+      await lockUser(tx, teen.id);
+      const parent = (await activeParentsOf(tx, teen.id)).find((member) => member.linkId === linkId);
+      if (!parent) throw noSuchLink();
+      return changeTeenRows(tx, teen.id, now(), (budget) =>
+        rules(budget, { id: parentId, name: parent.displayName }),
+      );
+    });
+    if (changed)
+      await notifierFor(services).send(teen.id, {
+        kind: 'family',
+        title: news,
+        body: 'Open the app to see it.',
+      });
+    return {};
+  }
+
+  app.get(
+    '/api/family/links/:linkId/summary',
+    {
+      schema: {
+        summary: 'A linked teen’s totals, split, goals and streak',
+        params: linkParams,
+        response: { 200: teenSummarySchema },
+      },
+    },
+    async ({ userId, params }) => {
+      const teen = await teenOf(userId, params.linkId);
+      const ledger = ledgerOf(await liveRows(db, teen.id, SUMMARY_TABLES));
+      return { name: teen.displayName, ...summaryFor(ledger, userId, latestRunningDay(now())) };
+    },
+  );
+
+  app.put(
+    '/api/family/links/:linkId/split',
+    {
+      schema: {
+        summary: 'Set a linked teen’s split for later income',
+        params: linkParams,
+        body: z.object({ split: splitSchema }),
+      },
+    },
+    ({ userId, params, body }) =>
+      guide(userId, params.linkId, 'A parent changed your split', (budget, parent) =>
+        changeTeenSplit(budget, parent, body.split),
+      ),
+  );
+
+  app.post(
+    '/api/family/links/:linkId/encouragements',
+    { schema: { summary: 'Send a linked teen a message', params: linkParams, body: encouragementSchema } },
+    async ({ userId, params, body }) => {
+      await limitAttempts(services, `encouragement:${userId}`, MESSAGES_A_DAY, 86_400_000);
+      return guide(userId, params.linkId, 'A parent sent you a note', (budget, parent) =>
+        encourage(budget, parent, body.id, body.message),
+      );
+    },
+  );
+};

@@ -1,0 +1,28 @@
+import { type Budget, Refused } from '@/core/commands/command';
+import type { Id } from '@/core/ids';
+import type { Day } from '@/core/time/day';
+import type { Transaction } from '../db/database';
+import { HttpError } from '../http/errors';
+import { changeBudget } from '../sync/changeBudget';
+
+const HOURS_BEHIND_UTC = 12;
+
+/** The teen's time zone is unknown here. By the last day still running anywhere, no deadline passes early. */
+export function latestRunningDay(now: Date): Day {
+  return new Date(now.getTime() - HOURS_BEHIND_UTC * 3_600_000).toISOString().slice(0, 10);
+}
+
+export function changeTeenRows<Result>(
+  tx: Transaction,
+  teenId: Id,
+  now: Date,
+  rules: (budget: Budget) => Result,
+): Promise<Result> {
+  return changeBudget(
+    tx,
+    { userId: teenId, at: now.toISOString(), today: latestRunningDay(now) },
+    rules,
+  ).catch((error: unknown) => {
+    throw error instanceof Refused ? new HttpError(409, error.message) : error;
+  });
+}

@@ -1,0 +1,43 @@
+import { and, eq, or } from 'drizzle-orm';
+import { forgetParent, tellTeen } from '@/core/family/parentChanges';
+import type { Id } from '@/core/ids';
+import type { Transaction } from '../db/database';
+import { familyLinks } from '../db/schema/family';
+import { HttpError } from '../http/errors';
+import { refreshCoverage } from '../plans/access';
+import { activeParentsOf, lockFamilies } from './links';
+import { changeTeenRows } from './teenRows';
+
+export const noSuchLink = (): HttpError => new HttpError(404, 'That family link has ended.');
+
+const involving = (userId: Id) => or(eq(familyLinks.teenId, userId), eq(familyLinks.parentId, userId));
+
+/** Ends a link, or cancels an invite. Only the link's own teen or parent can. */
+export async function revokeLink(tx: Transaction, userId: Id, linkId: Id, now: Date): Promise<void> {
+  const [link] = await tx
+    .select()
+    .from(familyLinks)
+    .where(and(eq(familyLinks.id, linkId), involving(userId)));
+  if (!link || link.status === 'revoked') throw noSuchLink();
+  const household = await lockFamilies(tx, [link.teenId], userId);
+  const leaving = (await activeParentsOf(tx, link.teenId)).find(({ id }) => id === userId);
+
+  await tx.update(familyLinks).set({ status: 'revoked' }).where(eq(familyLinks.id, linkId));
+  if (leaving) {
+    await changeTeenRows(tx, link.teenId, now, (budget) =>
+      tellTeen(budget, { id: userId, name: leaving.displayName }, 'left'),
+    );
+  }
+  for (const id of household) await refreshCoverage(tx, id, now);
+}
+
+/** Before an account is deleted. Each teen keeps their records and split, and loses this parent's messages. */
+export async function leaveAllFamilies(tx: Transaction, userId: Id, now: Date): Promise<void> {
+  const teenIds = (await tx.select().from(familyLinks).where(involving(userId))).map(({ teenId }) => teenId);
+  const household = await lockFamilies(tx, teenIds, userId);
+  await tx.delete(familyLinks).where(involving(userId));
+  for (const id of household.filter((id) => id !== userId)) {
+    if (teenIds.includes(id)) await changeTeenRows(tx, id, now, (budget) => forgetParent(budget, userId));
+    await refreshCoverage(tx, id, now);
+  }
+}
