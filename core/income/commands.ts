@@ -10,6 +10,7 @@ import {
   refuseFuture,
 } from '@/core/commands/fields';
 import { carryAnswerFields, rememberCarryAnswer } from '@/core/period/commands';
+import { followIncome } from '@/core/tabs/repayments';
 import { addIncome, allocate, allocationId, setIncomeDeleted } from './allocate';
 import { INCOME_KINDS } from './records';
 
@@ -48,16 +49,19 @@ export const incomeCommands = {
       const isRefund = (fields.kind ?? income.kind) === 'refund';
       budget.update('incomes', id, isRefund ? fields : { ...fields, returnedTo: null });
       allocate(budget, id);
+      followIncome(budget, id);
     },
   ),
 
-  'income.delete': command('Delete income', z.object({ id: idField }), ({ id }, budget) =>
-    setIncomeDeleted(budget, id, true),
-  ),
+  'income.delete': command('Delete income', z.object({ id: idField }), ({ id }, budget) => {
+    setIncomeDeleted(budget, id, true);
+    followIncome(budget, id);
+  }),
 
-  'income.restore': command('Bring back income', z.object({ id: idField }), ({ id }, budget) =>
-    setIncomeDeleted(budget, id, false),
-  ),
+  'income.restore': command('Bring back income', z.object({ id: idField }), ({ id }, budget) => {
+    setIncomeDeleted(budget, id, false);
+    followIncome(budget, id);
+  }),
 
   'move.check': command(
     'Check off a move',

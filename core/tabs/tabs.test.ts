@@ -1,6 +1,5 @@
 import { describe, expect, test } from 'vitest';
 import { PRESET_SPLITS } from '@/core/buckets/split';
-import { followIncome } from './repayments';
 import { allTabs, bucketThatPaid, settledTabs, tabTotals } from './tabs';
 import { divideEqually } from './shares';
 import { tabBudget } from './testing/tabBudget';
@@ -98,7 +97,6 @@ describe('a repayment', () => {
     const budget = tabBudget();
     const id = budget.repay(2_000, 'spend');
     budget.run('income.edit', { id, amountCents: 1_800 });
-    budget.change((server) => followIncome(server, id));
     expect(budget.tab().repaidCents).toBe(1_800);
   });
 });
