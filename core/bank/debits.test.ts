@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { bankRowOf } from './figures';
 import { linkedBudget, SAVINGS } from './testing/linkedBudget';
 
@@ -226,4 +226,18 @@ describe('bill check-off', () => {
     }
     expect(bank.all('billPayments').map(({ dueOn }) => dueOn)).toEqual(['2027-01-15', '2027-02-15']);
   });
+});
+
+test('a sync reads no more rows after three years of imports than after three months', () => {
+  function rowsReadAfter(days) {
+    const bank = linkedBudget();
+    for (let day = 0; day < days; day += 10) {
+      bank.wait(10);
+      bank.receive([0, 1, 2, 3, 4, 5, 6, 7, 8, 9].map((daysAgo) => bank.debit(450, { daysAgo })));
+    }
+    const [peek, where] = [vi.spyOn(bank.ledger, 'peek'), vi.spyOn(bank.ledger, 'where')];
+    bank.receive([bank.debit(450), bank.credit(50000)]);
+    return peek.mock.calls.length + where.mock.results.flatMap(({ value }) => value).length;
+  }
+  expect(rowsReadAfter(1100)).toBe(rowsReadAfter(90));
 });
