@@ -14,12 +14,12 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { PLAN_NAMES } from '@/core/plans/products';
 import { useCatalog } from '@/src/plans/useCatalog';
-import { usePremium } from '@/src/plans/usePremium';
+import { useCheckedPlan } from '@/src/plans/useCheckedPlan';
 import { overlapWarning } from '@/src/plans/words';
 import { syncNow } from '@/src/store/budget';
 
 export default function MyPlanScreen(): ReactElement {
-  const standing = usePremium();
+  const standing = useCheckedPlan();
   const store = useCatalog().data?.store;
   const checkout = useCheckout();
   const { active, plan, state, subscription, waitingFor, coveredBy } = standing;

@@ -9,7 +9,7 @@ import { goBack, Screen } from '@/components/ui/Screen';
 import { Heading, Text } from '@/components/ui/Text';
 import { effectOf, overlapOf, suggestedPlan } from '@/core/plans/choices';
 import { useCatalog } from '@/src/plans/useCatalog';
-import { usePremium } from '@/src/plans/usePremium';
+import { useCheckedPlan } from '@/src/plans/useCheckedPlan';
 import { overlapWarning, pitchFor, STORE_NAMES, TEST_STORE_LABEL } from '@/src/plans/words';
 import { NO_STORE_MESSAGE } from '@/src/platform/billing';
 import { useProfile } from '@/src/store/profile';
@@ -25,7 +25,7 @@ import { useCheckout } from './useCheckout';
 
 export function Paywall({ onDone }: { onDone: () => void }): ReactElement {
   const today = useToday();
-  const standing = usePremium();
+  const standing = useCheckedPlan();
   const role = useProfile()?.role ?? 'solo';
   const catalog = useCatalog();
   const checkout = useCheckout(onDone);

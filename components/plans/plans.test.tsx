@@ -1,11 +1,14 @@
 import { openURL } from 'expo-linking';
 import { getAllScheduledNotificationsAsync } from 'expo-notifications';
 import { NO_PLAN } from '@/core/plans/standing';
+import { queryClient } from '@/src/api/queryClient';
 import { syncNow } from '@/src/store/budget';
 import { act, press, renderApp, screen, waitFor } from '@/src/testing/renderApp';
 import { Failure } from '@/src/testing/standInServer';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
+
+beforeEach(() => queryClient.clear());
 
 const inDays = (count) => new Date(Date.now() + count * 86_400_000).toISOString();
 const trial = (changes = {}) => ({

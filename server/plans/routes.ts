@@ -12,7 +12,7 @@ import {
 import { limitAttempts, requireUser } from '../auth';
 import { HttpError } from '../http/errors';
 import { okSchema, type Routes } from '../http/routes';
-import { noteRequest } from './access';
+import { noteRequest, refreshCoverage } from './access';
 import { type Issuer, readNotification, readReceipt } from './appStore/receipts';
 import { notGenuine } from './appStore/signedData';
 import { createPlay, PLAY_NOTIFICATIONS_PATH } from './play/play';
@@ -89,6 +89,16 @@ export const planRoutes: Routes = async (app, { services }) => {
       },
     },
     ({ userId, body }) => noteRequest(services, userId, body.plan).then(() => OK),
+  );
+
+  app.post(
+    '/plans/refresh',
+    {
+      onRequest: requireUser,
+      schema: { summary: 'Work out the caller’s plan row again', response: { 200: okSchema } },
+    },
+    ({ userId }) =>
+      services.db.transaction((tx) => refreshCoverage(tx, userId, services.now())).then(() => OK),
   );
 
   app.post(
