@@ -20,7 +20,7 @@ export function WhoIsCovered({ standing: { plan, teens, coveredBy } }: { standin
           <ListRow
             key={id}
             icon="happy-outline"
-            title={name || 'Your teen'}
+            title={name}
             caption={plan === 'family' ? 'Covered by your plan' : otherwise(coveredElsewhere)}
           />
         ))}

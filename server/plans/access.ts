@@ -8,10 +8,10 @@ import { latest, NO_PLAN } from '@/core/plans/standing';
 import type { Database, Transaction } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { planStatuses, storeSubscriptions, subscriptionOwners } from '../db/schema/plans';
+import { activeParentsOf, activeTeensOf } from '../family/links';
 import type { Services } from '../services';
 import { changeBudget } from '../sync/changeBudget';
 import { lockUser } from '../sync/writeChanges';
-import { activeParentsOf, activeTeensOf } from './family';
 
 /** A request to a parent lapses after a day, and the stores say nothing when it does. */
 const REQUEST_DAYS = 1;
@@ -122,21 +122,22 @@ export async function refreshCoverage(
     .where(eq(users.id, userId));
 }
 
-/** Locks, in id order, everyone whose plan row tells of these users' plans: they, their teens and co-parents. */
-export async function lockHouseholds(tx: Transaction, ownerIds: Id[]): Promise<Id[]> {
+async function householdsOf(tx: Transaction, ownerIds: Id[]): Promise<Id[]> {
   const ids = new Set(ownerIds);
   for (const ownerId of new Set(ownerIds)) {
     for (const teen of await activeTeensOf(tx, ownerId))
       for (const { id } of [teen, ...(await activeParentsOf(tx, teen.id))]) ids.add(id);
   }
-  if (ids.size === 0) return [];
-  const locked = await tx
-    .select({ id: users.id })
-    .from(users)
-    .where(inArray(users.id, [...ids]))
-    .orderBy(users.id)
-    .for('no key update');
-  return locked.map(({ id }) => id);
+  return [...ids].sort();
+}
+
+/** Locks, in id order, everyone whose plan row tells of these users' plans: they, their teens and co-parents. */
+export async function lockHouseholds(tx: Transaction, ownerIds: Id[]): Promise<Id[]> {
+  if (ownerIds.length === 0) return [];
+  const isMember = inArray(users.id, await householdsOf(tx, ownerIds));
+  await tx.select({ id: users.id }).from(users).where(isMember).orderBy(users.id).for('no key update');
+  // Read again, as a teen may have been linked while this waited for the lock.
+  return householdsOf(tx, ownerIds);
 }
 
 export async function trialUsedBy(db: Reader, userId: Id): Promise<boolean> {

@@ -1,28 +1,21 @@
 import { eq } from 'drizzle-orm';
-import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
-import { users } from '../db/schema/accounts';
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { profiles } from '../db/schema/budget';
+import { link, member } from '../family/testing/family';
 import { startTestServer } from '../testing';
 import { grantPlan } from './testing/grantPlan';
 import { planOf } from './testing/planOf';
 
-// Who is linked to whom is given here; making and ending links has tests of its own.
-const family = vi.hoisted(() => ({ parents: [], teen: null }));
-vi.mock('./family', () => ({
-  activeParentsOf: async (_, id) => (id === family.teen.id ? family.parents : []),
-  activeTeensOf: async (_, id) => (family.parents.some((parent) => parent.id === id) ? [family.teen] : []),
-}));
-
-let server, mom, dad, teen;
+let server, mom, dad, teen, momsLink;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 beforeEach(async () => {
   server.clock.set('2027-01-01T12:00:00Z');
-  [mom, dad, teen] = [await server.signIn(), await server.signIn(), await server.signIn()];
-  family.teen = { id: teen.userId, displayName: 'Maya' };
-  family.parents = [
-    { id: mom.userId, displayName: 'Mom' },
-    { id: dad.userId, displayName: 'Dad' },
-  ];
+  mom = await member(server, 'parent', 'Mom');
+  dad = await member(server, 'parent', 'Dad');
+  teen = await member(server, 'teen', 'Maya');
+  momsLink = await link(teen, mom);
+  await link(teen, dad);
 });
 
 const buy = (who, plan) => who.post('/test-store/purchases', { plan, answer: 'approve' });
@@ -52,9 +45,7 @@ test('the other parent is not covered, and learns that the teen is but not by wh
     new RegExp(`Mom|${mom.userId}`),
   );
 
-  family.parents.shift();
-  await server.services.db.delete(users).where(eq(users.id, mom.userId));
-  await dad.post('/plans/refresh', {});
+  await mom.delete(momsLink);
   expect((await plan(dad)).teens).toMatchObject([{ coveredElsewhere: false }]);
   expect((await plan(teen)).premium).toBe(false);
 });
@@ -71,4 +62,20 @@ test('cover lasts while any parent’s plan does, and ends with no notification'
 test('two parents who buy at the same moment both show on the teen’s plan', async () => {
   await Promise.all([buy(mom, 'family'), buy(dad, 'family')]);
   expect((await plan(teen)).coveredBy).toHaveLength(2);
+});
+
+test('a teen who links while the parent buys is covered', async () => {
+  const sibling = await member(server, 'teen', 'Sam');
+  await Promise.all([link(sibling, mom), buy(mom, 'family')]);
+  expect(await plan(sibling)).toMatchObject({ premium: true, active: true });
+});
+
+test('a refresh picks up a parent’s new name', async () => {
+  await buy(mom, 'family');
+  await server.services.db
+    .update(profiles)
+    .set({ displayName: 'Ana' })
+    .where(eq(profiles.userId, mom.userId));
+  await teen.post('/plans/refresh', {});
+  expect((await plan(teen)).coveredBy).toMatchObject([{ name: 'Ana' }]);
 });

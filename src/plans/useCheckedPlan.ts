@@ -5,7 +5,7 @@ import { queryClient } from '@/src/api/queryClient';
 import { syncNow } from '@/src/store/budget';
 import { usePremium } from './usePremium';
 
-/** For screens where someone decides to pay: a relative may have left or been renamed since the row was written. */
+/** For screens where someone decides to pay: the server works the plan row out again, with today's names. */
 export function useCheckedPlan(): Standing {
   useQuery(
     { queryKey: ['plan-check'], queryFn: () => api.post('/plans/refresh', {}).then(syncNow) },

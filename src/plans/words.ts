@@ -25,9 +25,8 @@ export const dateOn = (at: Instant, today: Day): string =>
 export const daysUntil = (at: Instant, today: Day): number =>
   Math.max(0, daysBetween(today, dayOf(new Date(at))));
 
-export function listNames(names: string[], unnamed: string): string {
-  const shown = names.map((name) => name || unnamed);
-  return shown.length > 1 ? `${shown.slice(0, -1).join(', ')} and ${shown.at(-1)}` : (shown[0] ?? unnamed);
+function listNames(names: string[]): string {
+  return names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)}` : names.join('');
 }
 
 export interface Summary {
@@ -39,10 +38,7 @@ export interface Summary {
 export function summaryOf(standing: Standing, today: Day): Summary {
   const { state, plan, subscription, coveredBy, waitingFor } = standing;
   if (!plan && coveredBy.length > 0) {
-    const parents = listNames(
-      coveredBy.map(({ name }) => name),
-      'your parent',
-    );
+    const parents = listNames(coveredBy.map(({ name }) => name));
     return { name: 'Family', badge: 'Covered', caption: `Covered by ${parents}. You pay nothing.` };
   }
   if (state === 'pending' && waitingFor)
@@ -116,11 +112,11 @@ export function overlapWarning(overlap: Overlap): { title: string; body: string 
   if (overlap.kind === 'covered')
     return {
       title: 'You’re already covered',
-      body: `You have bank linking through ${listNames(overlap.names, 'your parent')}. Your own plan would add nothing while that lasts.`,
+      body: `You have bank linking through ${listNames(overlap.names)}. Your own plan would add nothing while that lasts.`,
     };
   return {
     title: 'Another parent already has Family',
-    body: `Their plan covers ${listNames(overlap.names, 'your teen')}. Solo is enough to link your own bank.`,
+    body: `Their plan covers ${listNames(overlap.names)}. Solo is enough to link your own bank.`,
   };
 }
 

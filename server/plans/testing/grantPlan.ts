@@ -3,8 +3,7 @@ import { daysAfter } from '@/core/plans/lifecycle';
 import type { PlanId } from '@/core/plans/records';
 import { storeSubscriptions, subscriptionOwners } from '../../db/schema/plans';
 import type { Services } from '../../services';
-import { refreshCoverage } from '../access';
-import { activeTeensOf } from '../family';
+import { lockHouseholds, refreshCoverage } from '../access';
 
 /** Gives a user a paid plan that runs out after `days` and never renews. A second call replaces it. */
 export async function grantPlan(
@@ -24,7 +23,6 @@ export async function grantPlan(
       .values({ key, store: 'app_store', report })
       .onConflictDoUpdate({ target: storeSubscriptions.key, set: { report } });
     await tx.insert(subscriptionOwners).values({ key, userId, trialCounts: true }).onConflictDoNothing();
-    for (const { id } of [{ id: userId }, ...(await activeTeensOf(tx, userId))])
-      await refreshCoverage(tx, id, now);
+    for (const id of await lockHouseholds(tx, [userId])) await refreshCoverage(tx, id, now);
   });
 }
