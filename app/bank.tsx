@@ -32,23 +32,23 @@ export default function BankScreen(): ReactElement {
       footer={!isLinked && linkButton}
       onRefresh={() => Promise.all([refetch(), refreshBank()])}
     >
-      <Column>
-        {error && (
-          <Notice icon="cloud-offline-outline" title={error.message}>
-            <BusyButton small kind="secondary" label="Try again" work={refetch} />
-          </Notice>
-        )}
-        {hasNoBank && <Notice icon="construct-outline" title={NO_BANK_MESSAGE} />}
-        {isLinked && !active && (
-          <Notice
-            icon="pause-outline"
-            title="Sync is paused"
-            body="Your plan ended. Everything from before is still here."
-          >
-            <Button small label="See plans" onPress={() => router.push('/paywall?next=/bank')} />
-          </Notice>
-        )}
-        <BankNotices />
+      {error && (
+        <Notice icon="cloud-offline-outline" title={error.message}>
+          <BusyButton small kind="secondary" label="Try again" work={refetch} />
+        </Notice>
+      )}
+      {hasNoBank && <Notice icon="construct-outline" title={NO_BANK_MESSAGE} />}
+      {isLinked && !active && (
+        <Notice
+          icon="pause-outline"
+          title="Sync is paused"
+          body="Your plan ended. Everything from before is still here."
+        >
+          <Button small label="See plans" onPress={() => router.push('/paywall?next=/bank')} />
+        </Notice>
+      )}
+      <BankNotices />
+      <Column gap="xs">
         {isLinked ? <AccountList accounts={accounts} canSync={active} /> : <BankPitch />}
         {isLinked && linkButton}
       </Column>

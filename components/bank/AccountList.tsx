@@ -14,6 +14,8 @@ import { useMinute } from '@/src/bank/useMinute';
 import { useMoney } from '@/src/store/profile';
 import { BusyButton } from './BusyButton';
 
+const ICONS = { checking: 'card-outline', savings: 'wallet-outline' } as const;
+
 async function askToUnlink(account: BankAccount): Promise<void> {
   const agreed = await confirm({
     title: `Unlink ${accountTitle(account)}?`,
@@ -48,10 +50,9 @@ export function AccountList({
             <ListRow
               key={account.id}
               testID={`bank-${account.type}`}
-              icon={account.type === 'checking' ? 'card-outline' : 'wallet-outline'}
+              icon={trouble ? 'alert-circle-outline' : ICONS[account.type]}
               title={accountTitle(account)}
               caption={`${money(account.balanceCents)} at ${account.bankName}\n${status}`}
-              captionTone={trouble ? 'danger' : 'muted'}
               trailing={
                 <IconButton
                   icon="unlink-outline"

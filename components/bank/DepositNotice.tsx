@@ -45,7 +45,7 @@ export function DepositNotice({ deposit, othersWaiting }: DepositNoticeProps): R
   const question = twin
     ? `You logged the same amount on ${shortDate(twin.date, today)} as “${incomeTitle(twin)}”. Is this that money?`
     : isPay
-      ? `Split it to put ${money(splitAmount(amountCents, split).spend)} in Spend.`
+      ? `It isn’t in Safe to Spend yet. Split it to add ${money(splitAmount(amountCents, split).spend)}.`
       : 'Where should it go?';
   const more = othersWaiting > 0 ? ` ${countOf(othersWaiting, 'more deposit')} after this one.` : '';
   const mainKind = twin ? 'secondary' : 'primary';

@@ -29,7 +29,7 @@ export function SyncNotice(): ReactElement | null {
         testID="reconnect-bank"
         icon="key-outline"
         title={`${signedOut.bankName} needs you to sign in again`}
-        body={`${updatedLabel(signedOut.lastSyncedAt, now)}. New purchases won’t show until you reconnect.`}
+        body={`New purchases won’t show until you reconnect. ${updatedLabel(signedOut.lastSyncedAt, now)}.`}
       >
         <BusyButton small label="Reconnect" work={() => linkBank(signedOut.id)} />
       </Notice>
@@ -43,7 +43,7 @@ export function SyncNotice(): ReactElement | null {
       testID="stale-bank"
       icon="time-outline"
       title={`${stale.bankName} ${TROUBLES[stale.problem ?? 'none']}`}
-      body={`${updatedLabel(stale.lastSyncedAt, now)}. Newer purchases may be missing from your figures.`}
+      body={`These are your last figures, so new purchases may be missing. ${updatedLabel(stale.lastSyncedAt, now)}.`}
     >
       <BusyButton small kind="secondary" label="Sync again" work={syncBank} />
     </Notice>
