@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
@@ -16,7 +16,12 @@ export function Overlay({ celebration }: { celebration: FullCelebration }): Reac
   const insets = useSafeAreaInsets();
   const art = useArt(true);
   // The cover answers the tap at once, and the heavier scene is built while it fades in.
-  const isCoverUp = useDeferredValue(true, false);
+  const [isCoverUp, setCoverUp] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setCoverUp(true));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+
   const headline = headlineOf(celebration, useLedger());
   const finish = (): void => finishCelebration(celebration.key);
 

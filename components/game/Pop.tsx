@@ -1,27 +1,22 @@
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { Animated, Platform } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { useIsStill } from '@/src/game/settings';
+import { useArt } from './useArt';
 
 interface PopProps {
-  on: unknown;
+  on: string | number | boolean;
   atStart?: boolean;
   children: ReactNode;
 }
 
-/** Bounces its content when `on` changes. It uses React Native's own animation, so Home can load it at once. */
-export function Pop({ on, atStart, children }: PopProps): ReactElement {
-  const [scale] = useState(() => new Animated.Value(1));
-  const shown = useRef(atStart ? undefined : on);
+/** Bounces its content each time `on` changes, once the animations have loaded. */
+export function Pop({ on, atStart = false, children }: PopProps): ReactElement {
+  const art = useArt();
   const isStill = useIsStill();
+  const [first] = useState(on);
+  const [hasChanged, setChanged] = useState(atStart);
+  if (on !== first && !hasChanged) setChanged(true);
 
-  useEffect(() => {
-    if (shown.current === on) return;
-    shown.current = on;
-    if (isStill) return;
-    scale.setValue(0.6);
-    const useNativeDriver = Platform.OS !== 'web';
-    Animated.spring(scale, { toValue: 1, speed: 18, bounciness: 13, useNativeDriver }).start();
-  }, [on, isStill, scale]);
-
-  return <Animated.View style={{ transform: [{ scale }] }}>{children}</Animated.View>;
+  if (!art || isStill || !hasChanged) return <View>{children}</View>;
+  return <art.Bounce key={String(on)}>{children}</art.Bounce>;
 }

@@ -70,6 +70,15 @@ export function Motion({
   return <Animated.View style={[style, animation]}>{children}</Animated.View>;
 }
 
+/** Pops in by itself, outside any scene. */
+export function Bounce({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <IsPlaying value>
+      <Motion frames={POP}>{children}</Motion>
+    </IsPlaying>
+  );
+}
+
 /** A haptic at a point in the scene. A skipped scene drops it. */
 export function Beat({ at, kind }: { at: number; kind: keyof Haptics }): null {
   const isPlaying = use(IsPlaying);

@@ -2,3 +2,4 @@
 export { AnimatedCircularProgress as Ring } from 'react-native-circular-progress';
 export { Scene } from '../scenes/Scene';
 export { Medal } from './Medal';
+export { Bounce } from './Motion';

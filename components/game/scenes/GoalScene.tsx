@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Column } from '@/components/ui/Layout';
 import { Heading, Text } from '@/components/ui/Text';
@@ -55,7 +55,7 @@ export function GoalScene({
 
   return (
     <Column center gap="gutter" style={styles.above}>
-      <View style={styles.ring}>
+      <Motion frames={POP} style={styles.ring}>
         <Svg {...FRAME} style={StyleSheet.absoluteFill} aria-hidden>
           {[0, 1, 2, 3].map((index) => quarter(index, colors.border))}
         </Svg>
@@ -92,7 +92,7 @@ export function GoalScene({
         )}
         <Confetti at={peak} light={!isDone} />
         <Beat at={peak + 100} kind="success" />
-      </View>
+      </Motion>
       <Motion frames={RISE} at={peak} style={styles.words}>
         <Text variant="overline" tone="link" center>
           {goal.name}

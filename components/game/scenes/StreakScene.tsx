@@ -46,13 +46,7 @@ export function StreakScene({ count, headline }: { count: number; headline: stri
       <Column center gap="xs" style={styles.above}>
         <View>
           <Motion frames={RIPPLE} at={LIT_AT} lasts={800} style={styles.ripple} />
-          <Motion
-            frames={CROUCH}
-            at={200}
-            lasts={LIT_AT - 160}
-            ease="ease-in"
-            style={[styles.flame, styles.old]}
-          >
+          <Motion frames={CROUCH} lasts={LIT_AT + 40} ease="ease-in" style={[styles.flame, styles.old]}>
             <Flame stage={stageBefore} size={size} />
           </Motion>
           <Motion frames={LEAP} at={LIT_AT - 30} lasts={650} style={styles.flame}>
