@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { type } from '@/src/theme/scales';
+import { scaledText } from '@/src/theme/textScale';
 import { useColors } from '@/src/theme/theme';
 
 export type Tone =
@@ -28,13 +29,17 @@ export function Text({
   color,
   center,
   style,
+  maxFontSizeMultiplier = GROWTH_LIMITS[variant],
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={GROWTH_LIMITS[variant]}
-      style={[type[variant], { color: color ?? colors[tone] }, center && { textAlign: 'center' }, style]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={scaledText(
+        [type[variant], { color: color ?? colors[tone] }, center && { textAlign: 'center' }, style],
+        maxFontSizeMultiplier,
+      )}
       {...props}
     />
   );

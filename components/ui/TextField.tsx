@@ -1,6 +1,7 @@
 import { type ComponentType, createContext, type ReactElement, type ReactNode, use, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { fonts, radius, space, type } from '@/src/theme/scales';
+import { scaledText } from '@/src/theme/textScale';
 import { themedStyles, useColors, useScheme } from '@/src/theme/theme';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
@@ -34,6 +35,7 @@ export function TextField({
   const colors = useColors();
   const scheme = useScheme();
   const { Input } = use(InputContext);
+  const growthLimit = large ? 1.3 : undefined;
   const [focused, setFocused] = useState(false);
   return (
     <Field label={label} error={error} hint={hint} hideLabel={hideLabel}>
@@ -58,8 +60,11 @@ export function TextField({
           }}
           placeholderTextColor={colors.muted}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={large ? 1.3 : undefined}
-          style={[styles.input, large && styles.largeInput, input.multiline && styles.multiline]}
+          maxFontSizeMultiplier={growthLimit}
+          style={scaledText(
+            [styles.input, large && styles.largeInput, input.multiline && styles.multiline],
+            growthLimit,
+          )}
         />
         {suffix}
       </View>

@@ -1,0 +1,166 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Locator, Page } from '@playwright/test';
+import {
+  button,
+  expectSafeToSpend,
+  newEmail,
+  openSample,
+  savePaycheck,
+  signIn,
+  signUp,
+  submit,
+} from './support/actions';
+import { startTrial } from './support/plans';
+import { callApi, screenUrls } from './support/screens';
+import { expect, test } from './support/test';
+
+/** No axe violation, and nothing wider than the window. */
+async function audit(page: Page, name: string) {
+  await expect(page.getByRole('heading').or(page.getByRole('dialog')).first()).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  // Fades and slides are measured once they have come to rest.
+  await expect(async () => {
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    expect(
+      violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${name}: ${id}: ${html.slice(0, 200)}`)),
+    ).toEqual([]);
+  })
+    .toPass({ timeout: 10_000 })
+    .catch((error) => expect.soft(error.message).toBeUndefined());
+  expect.soft(await cutOff(page), name).toEqual([]);
+}
+
+const cutOff = (page: Page) =>
+  page.evaluate(() =>
+    [...document.querySelectorAll('[dir="auto"], input, button')]
+      .filter((element) => !element.closest('[aria-hidden="true"], [role="img"]'))
+      .filter((element) => element.getBoundingClientRect().right > innerWidth + 1)
+      .map((element) => element.textContent),
+  );
+
+for (const [colorScheme, width] of [
+  ['light', 320],
+  ['dark', 390],
+] as const) {
+  test.describe(`${colorScheme}, ${width} px wide`, () => {
+    test.use({ colorScheme, viewport: { width, height: 700 } });
+    test.describe.configure({ timeout: 900_000 });
+
+    test('every screen of a full account', async ({ page }) => {
+      await openSample(page);
+      for (const url of await screenUrls(page)) {
+        await page.goto(url);
+        await audit(page, url);
+      }
+      for (const [url, opener] of [
+        ['/', /^Safe to Spend/],
+        ['/bucket/save', 'Move money'],
+        ['/activity', /^Split /],
+      ] as const) {
+        await page.goto(url);
+        await button(page, opener).first().click();
+        await expect(button(page, 'Close')).toBeInViewport();
+        await audit(page, `the sheet on ${url}`);
+      }
+    });
+
+    test('sign-in, onboarding, empty screens and payday', async ({ page, server }) => {
+      await page.goto('/');
+      await audit(page, 'Welcome');
+      const email = newEmail();
+      await page.getByTestId('email').fill(email);
+      await submit(page);
+      await page.getByTestId('code').fill(await server.signInCode(email));
+      await audit(page, 'code');
+      await submit(page);
+      await expect(button(page, 'Continue')).toBeVisible();
+      await audit(page, 'role');
+      await submit(page);
+      await audit(page, 'personality');
+      await page.getByRole('radio', { name: /^Custom/ }).click();
+      await audit(page, 'custom split');
+      await submit(page);
+      await audit(page, 'pay frequency');
+      await submit(page);
+      await expectSafeToSpend(page, '$0.00');
+      for (const url of ['/activity', '/goals', '/tabs', '/bills', '/projections', '/streak', '/']) {
+        await page.goto(url);
+        await audit(page, `empty ${url}`);
+      }
+      await savePaycheck(page, '1000000');
+      await expect(page.getByTestId('celebration-done')).toBeVisible();
+      await audit(page, 'celebration');
+      await page.getByTestId('celebration-done').click();
+      await audit(page, 'Home with the largest paycheck');
+    });
+
+    test('a parent’s screens, and a plan', async ({ page, server, newDevice }) => {
+      const teen = await newDevice();
+      await openSample(teen);
+      const { code } = await callApi(teen, '/api/family/invites');
+      await teen.close();
+      await signUp(page, server, { role: 'parent' });
+      await page.getByLabel('Invite code').fill(code);
+      await audit(page, 'Family');
+      await button(page, 'Link').click();
+      await button(page, /^Maya, Linked/).click();
+      await audit(page, 'a teen');
+      await button(page, 'Change: Split').click();
+      await audit(page, 'a teen’s split');
+      await page.goto('/paywall?next=/plan');
+      await startTrial(page, 'family');
+      await audit(page, 'My plan, in a trial');
+    });
+  });
+}
+
+async function tabTo(page: Page, control: Locator) {
+  await expect(control).toBeVisible();
+  for (let presses = 0; presses < 40; presses++) {
+    if (await control.evaluate((element) => element === document.activeElement)) return;
+    await page.keyboard.press('Tab');
+  }
+  await expect(control).toBeFocused();
+}
+
+test('the core job by keyboard, finding each control by the role and name that a screen reader gets', async ({
+  page,
+  server,
+}) => {
+  const press = async (control: Locator, key = 'Enter') => {
+    await tabTo(page, control);
+    await page.keyboard.press(key);
+  };
+  await signIn(page, server);
+  await press(button(page, 'Continue'));
+  await press(page.getByRole('radio', { name: /^Saver/ }), 'Space');
+  await press(button(page, 'Save split'));
+  await press(button(page, 'Start budgeting'));
+  await press(button(page, 'Log paycheck'));
+  await expect(page.getByRole('textbox', { name: 'How much did you take home?' })).toBeFocused();
+  await page.keyboard.type('500\n');
+  await press(page.getByTestId('celebration-done'));
+  await expect(button(page, /^Safe to Spend: \$150\.00/)).toBeVisible();
+  const move = page.getByRole('checkbox', { name: /\$200/ });
+  await press(move, 'Space');
+  await expect(move).toBeChecked();
+});
+
+test('the core job at 320 px with text at 200%', async ({ page, server }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.addInitScript(() =>
+    document.addEventListener('readystatechange', () => (document.documentElement.style.fontSize = '200%')),
+  );
+  await signUp(page, server);
+  const label = page.getByText('No paycheck yet');
+  await expect(label).toHaveCSS('font-size', '28px');
+  await page.getByTestId('log-paycheck').click();
+  await page.getByTestId('amount').fill('1234.56');
+  expect(await cutOff(page)).toEqual([]);
+  await submit(page);
+  await page.getByTestId('celebration-done').click();
+  await expectSafeToSpend(page, '$617.28');
+  await page.getByTestId('move-save').click();
+  await expect(page.getByTestId('move-save')).toBeChecked();
+  expect(await cutOff(page)).toEqual([]);
+});

@@ -1,0 +1,6 @@
+import type { StyleProp, TextStyle } from 'react-native';
+
+/** A phone scales text by itself, up to each `maxFontSizeMultiplier`. */
+export function scaledText(style: StyleProp<TextStyle>, _limit?: number | null): StyleProp<TextStyle> {
+  return style;
+}
