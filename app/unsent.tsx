@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ownEntries } from '@/components/sync/ownEntries';
 import { RefusedEntry } from '@/components/sync/RefusedEntry';
 import { commandTitle, typedInput } from '@/components/sync/typedInput';
 import { Button } from '@/components/ui/Button';
@@ -13,7 +14,8 @@ import { useToday } from '@/src/store/today';
 const SHOWN = 50;
 
 export default function Unsent(): ReactElement {
-  const { unsent, refused, syncProblem } = useBudget();
+  const { refused, syncProblem, ...budget } = useBudget();
+  const unsent = ownEntries(budget.unsent);
   const today = useToday();
   return (
     <Screen title="Not sent yet">

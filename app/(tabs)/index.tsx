@@ -4,6 +4,7 @@ import { refreshBank } from '@/components/bank/refreshBank';
 import { BillNotices } from '@/components/bills/BillNotices';
 import { FamilyNotices } from '@/components/family/FamilyNotices';
 import { OpenMoves } from '@/components/game/OpenMoves';
+import { ReminderOffer } from '@/components/game/ReminderOffer';
 import { BucketCards } from '@/components/home/BucketCards';
 import { CarryNotice } from '@/components/home/CarryNotice';
 import { Greeting } from '@/components/home/Greeting';
@@ -36,6 +37,7 @@ export default function Home(): ReactElement {
         <PlanNotices />
       </NoticeStack>
       <BucketCards />
+      <ReminderOffer />
       <WidgetOffer />
       <RecentActivity />
     </Screen>

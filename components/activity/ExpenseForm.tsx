@@ -2,6 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { BankMatch } from '@/components/bank/BankMatch';
 import { BucketField } from '@/components/buckets/bucketLook';
 import { FormScreen } from '@/components/forms/FormScreen';
+import { onlyChanged } from '@/components/forms/onlyChanged';
+import { typedCents } from '@/components/forms/typedCents';
 import { readAmount, useForm } from '@/components/forms/useForm';
 import { SplitAction } from '@/components/tabs/SplitAction';
 import { Chip, ChipField, optionsOf } from '@/components/ui/Chips';
@@ -11,7 +13,6 @@ import { goBack } from '@/components/ui/Screen';
 import { MoneyField, TextField } from '@/components/ui/TextField';
 import type { Bucket } from '@/core/buckets/buckets';
 import { formatForInput } from '@/core/money/formatMoney';
-import { parseAmount } from '@/core/money/parseAmount';
 import { safeAfterSpending } from '@/core/period/safeAfterSpending';
 import { rememberedCategory, suggestMerchants } from '@/core/spending/merchants';
 import { CATEGORIES, type Category, CATEGORY_NAMES, type Transaction } from '@/core/spending/records';
@@ -48,21 +49,14 @@ export function ExpenseForm({
   const category = values.category ?? rememberedCategory(ledger, values.merchant) ?? 'other';
   const suggestions = expense && !changed.merchant ? [] : suggestMerchants(ledger, values.merchant, 2);
 
-  const typed = parseAmount(values.amountCents);
+  const typed = typedCents(values.amountCents);
   const left =
-    !expense && typed.ok
-      ? safeAfterSpending(ledger, today, { ...values, date, amountCents: typed.cents })
-      : null;
+    !expense && typed > 0 ? safeAfterSpending(ledger, today, { ...values, date, amountCents: typed }) : null;
 
   const save = form.submit(async () => {
     const amountCents = readAmount(values.amountCents);
     if (!expense) await run('expense.add', { ...values, id, amountCents, category, date });
-    else if (form.dirty)
-      await run('expense.edit', {
-        ...changed,
-        id,
-        amountCents: 'amountCents' in changed ? amountCents : undefined,
-      });
+    else if (form.dirty) await run('expense.edit', { id, ...onlyChanged(form, { ...values, amountCents }) });
     goBack();
   });
 

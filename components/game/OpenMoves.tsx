@@ -12,18 +12,8 @@ import { useToday } from '@/src/store/today';
 import { MovesCard } from './MovesCard';
 import { MovesRing } from './MovesRing';
 import { checklistTitle, NO_MONEY_MOVES } from './moveWords';
-import { ReminderOffer } from './ReminderOffer';
 
-export function OpenMoves(): ReactElement {
-  return (
-    <>
-      <NewestChecklist />
-      <ReminderOffer />
-    </>
-  );
-}
-
-function NewestChecklist(): ReactElement | null {
+export function OpenMoves(): ReactElement | null {
   const ledger = useLedger();
   const today = useToday();
   const open = openChecklists(ledger, today);

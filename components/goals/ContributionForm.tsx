@@ -20,7 +20,7 @@ import { newId } from '@/src/platform/newId';
 import { run, useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
-import { typedCents } from './typedCents';
+import { typedCents } from '@/components/forms/typedCents';
 
 interface ContributionFormProps {
   goal: Goal;

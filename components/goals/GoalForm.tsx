@@ -12,7 +12,7 @@ import { newId } from '@/src/platform/newId';
 import { run, useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 import { GOAL_ICON_OPTIONS } from './goalLook';
-import { typedCents } from './typedCents';
+import { typedCents } from '@/components/forms/typedCents';
 
 const SOURCES = optionsOf(STARTING_SOURCES, { bucket: 'In my Goals bucket', outside: 'Somewhere else' });
 

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { hasFoundPaycheck } from '@/core/bank/figures';
 import { safeToSpend } from '@/core/period/safeToSpend';
 import { countOf } from '@/core/text/countOf';
 import { useLedger } from '@/src/store/budget';
@@ -9,9 +10,12 @@ import { useToday } from '@/src/store/today';
 
 /** Asks for a paycheck: the first one, today's, or one that is late. */
 export function PaydayNotice(): ReactElement | null {
-  const { period, daysToPayday } = safeToSpend(useLedger(), useToday());
+  const ledger = useLedger();
+  const { period, daysToPayday } = safeToSpend(ledger, useToday());
   const log = (): void => router.navigate('/log-income');
 
+  // The bank's own notice asks for the split. Logging it by hand as well would count it twice.
+  if (hasFoundPaycheck(ledger)) return null;
   if (period.start === null) {
     return (
       <Notice

@@ -6,6 +6,7 @@ import { layout, Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { hasFoundPaycheck } from '@/core/bank/figures';
 import { safeToSpend } from '@/core/period/safeToSpend';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
@@ -21,7 +22,8 @@ const CHARACTER_WIDTH = 0.62;
 
 export function SafeFigure(): ReactElement {
   const today = useToday();
-  const figure = safeToSpend(useLedger(), today);
+  const ledger = useLedger();
+  const figure = safeToSpend(ledger, today);
   const money = useMoney();
   const colors = useColors();
   const { width } = useWindowDimensions();
@@ -29,7 +31,9 @@ export function SafeFigure(): ReactElement {
 
   const isOver = figure.cents < 0;
   const amount = money(Math.abs(figure.cents));
-  const outlook = outlookLine(figure, today, money);
+  const outlook = hasFoundPaycheck(ledger)
+    ? 'A paycheck is waiting to be split'
+    : outlookLine(figure, today, money);
   const asides = asideLines(figure, money);
   const room = Math.min(width, COLUMN_WIDTH) - 2 * space.gutter;
   const fontSize = Math.min(type.hero.fontSize, room / (amount.length * CHARACTER_WIDTH));

@@ -3,6 +3,7 @@ import { DeleteEntry } from '@/components/activity/DeleteEntry';
 import { BankMatch } from '@/components/bank/BankMatch';
 import { act } from '@/components/forms/act';
 import { FormScreen } from '@/components/forms/FormScreen';
+import { onlyChanged } from '@/components/forms/onlyChanged';
 import { readAmount, useForm } from '@/components/forms/useForm';
 import { goBack } from '@/components/ui/Screen';
 import { splitOf } from '@/core/buckets/split';
@@ -25,8 +26,8 @@ export function EditIncome({ income }: { income: Income }): ReactElement {
   const period = periods(useLedger()).find(({ start }) => kind === 'paycheck' && start === date);
 
   const save = form.submit(async (values) => {
-    const amountCents = 'amountCents' in form.changed ? readAmount(values.amountCents) : undefined;
-    if (form.dirty) await run('income.edit', { ...form.changed, id, amountCents });
+    const amountCents = readAmount(values.amountCents);
+    if (form.dirty) await run('income.edit', { id, ...onlyChanged(form, { ...values, amountCents }) });
     goBack();
   });
 

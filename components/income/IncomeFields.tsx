@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { SplitBar } from '@/components/buckets/SplitBar';
+import { typedCents } from '@/components/forms/typedCents';
 import type { Form } from '@/components/forms/useForm';
 import { Card } from '@/components/ui/Card';
 import { ChipField, optionsOf, SegmentField } from '@/components/ui/Chips';
@@ -10,7 +11,6 @@ import { type Bucket, BUCKET_NAMES, BUCKETS, perBucket } from '@/core/buckets/bu
 import { allTo, type Split, splitAmount } from '@/core/buckets/split';
 import { INCOME_KIND_NAMES, INCOME_KINDS, type IncomeKind } from '@/core/income/records';
 import { formatMoney } from '@/core/money/formatMoney';
-import { parseAmount } from '@/core/money/parseAmount';
 import type { Day } from '@/core/time/day';
 import { useToday } from '@/src/store/today';
 
@@ -59,9 +59,8 @@ export function IncomeFields({
 }: IncomeFieldsProps): ReactElement {
   const today = useToday();
   const { amountCents, kind, source, date, returnedTo } = form.values;
-  const typed = parseAmount(amountCents);
   const shownSplit = kind === 'refund' && returnedTo ? allTo(returnedTo) : split;
-  const shares = splitAmount(typed.ok ? typed.cents : 0, shownSplit);
+  const shares = splitAmount(typedCents(amountCents), shownSplit);
   return (
     <>
       <Column>

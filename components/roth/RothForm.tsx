@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { act } from '@/components/forms/act';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { readAmount, useForm } from '@/components/forms/useForm';
-import { typedCents } from '@/components/goals/typedCents';
+import { typedCents } from '@/components/forms/typedCents';
 import { Button } from '@/components/ui/Button';
 import { SegmentField } from '@/components/ui/Chips';
 import { DateField } from '@/components/ui/DateField';

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { ownEntries } from '@/components/sync/ownEntries';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Confirm';
 import { countOf } from '@/core/text/countOf';
@@ -7,7 +8,7 @@ import { useBudget } from '@/src/store/budget';
 import { signOut } from '@/src/store/session';
 
 export function SignOutButton(): ReactElement {
-  const waiting = useBudget(({ unsent, refused }) => unsent.length + refused.length);
+  const waiting = useBudget(({ unsent, refused }) => ownEntries(unsent).length + refused.length);
 
   const leave = async (): Promise<void> => {
     const warning = {

@@ -7,13 +7,14 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useBudget } from '@/src/store/budget';
 import { space, TOUCH_TARGET } from '@/src/theme/scales';
+import { ownEntries } from './ownEntries';
 
 /** A normal sync is over before this, so the sign does not flicker on every save. */
 const PATIENCE_MS = 1_500;
 
 /** Shows `children` until something has been waiting to be sent. */
 export function UnsentSign({ children }: { children: ReactElement }): ReactElement {
-  const count = useBudget((state) => state.unsent.length);
+  const count = useBudget((state) => ownEntries(state.unsent).length);
   const oldestId = useBudget((state) => state.unsent[0]?.command.id);
   const failing = useBudget((state) => state.syncProblem !== null);
   const [slowId, setSlowId] = useState<string>();

@@ -40,3 +40,5 @@ export function bankRowOf(ledger: Ledger, entryId: Id): BankRow | undefined {
   const bankTxnId = (ledger.get('transactions', entryId) ?? ledger.get('incomes', entryId))?.bankTxnId;
   return bankTxnId ? ledger.get('bankRows', bankRowId(bankTxnId)) : undefined;
 }
+
+export const hasFoundPaycheck = (ledger: Ledger): boolean => waitingDeposits(ledger).some(isFoundPaycheck);

@@ -1,5 +1,5 @@
 import { addBill } from '@/core/bills/addBill';
-import type { Bill } from '@/core/bills/records';
+import { type Bill, LAST_DUE_DAY } from '@/core/bills/records';
 import type { Budget } from '@/core/commands/command';
 import { nameId } from '@/core/ids';
 import { addDays, addMonths, type Day, dayOfMonth, daysBetween, withDayOfMonth } from '@/core/time/day';
@@ -13,8 +13,6 @@ import {
 } from './patterns';
 import { payeeOf } from './payees';
 import type { DetectedSubscription } from './records';
-
-const LAST_DUE_DAY = 28;
 
 /** The charge after the last one seen. One that is a little late is still expected. */
 export function nextChargeOn({ lastSeen, intervalDays }: DetectedSubscription, today: Day): Day {

@@ -5,10 +5,9 @@ import { newTransaction } from '@/core/spending/newTransaction';
 import { type Day, dayOfMonth, withDayOfMonth } from '@/core/time/day';
 import { addBill } from './addBill';
 import { ownsTransaction, paymentId, putPayment, recordPayment, settledPayments } from './payments';
-import type { Bill } from './records';
+import { type Bill, LAST_DUE_DAY } from './records';
 import { dueDateIn, firstDueOn } from './unpaid';
 
-const LAST_DUE_DAY = 28;
 const DUE_DAY = `Pick a day from 1 to ${LAST_DUE_DAY}.`;
 
 const details = z.object({

@@ -2,6 +2,9 @@ import type { Id } from '@/core/ids';
 import type { Cents } from '@/core/money/formatMoney';
 import type { Day } from '@/core/time/day';
 
+/** The last date that every month has. */
+export const LAST_DUE_DAY = 28;
+
 export interface Bill {
   id: Id;
   name: string;
