@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
-import { Screen } from '@/components/ui/Screen';
+import { goBack, Screen } from '@/components/ui/Screen';
 import { Heading, Text } from '@/components/ui/Text';
 
 export interface LegalText {
@@ -27,6 +28,7 @@ export function LegalPage({ title, summary, sections }: LegalText): ReactElement
           ))}
         </Column>
       ))}
+      <Button kind="secondary" label="Done" onPress={goBack} />
     </Screen>
   );
 }
