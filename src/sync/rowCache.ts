@@ -2,7 +2,7 @@ import { type Change, changeKey } from '@/core/ledger/tables';
 import { ROW_FORMAT } from '@/core/sync/protocol';
 import { compareText } from '@/core/time/day';
 import { seal, unseal } from './seal';
-import { removeAll, type Storage } from './storage';
+import type { Storage } from './storage';
 
 /** Small enough to write again on every sync, and far below Android's limit for one key. */
 const ROWS_PER_PAGE = 200;
@@ -67,6 +67,9 @@ export function createRowCache(storage: Storage, prefix: string, newId: () => st
   let last: StoredSpan | undefined;
   // What is left over does no harm, and the next start tries again.
   const tidy = (keys: string[]): Promise<void> => storage.remove(keys).catch(() => undefined);
+  // Cut short, this leaves a gap. In another order it could leave an old state that looks whole.
+  const removeOldestFirst = (entries: [string, string][]): Promise<void> =>
+    storage.remove(entries.map(([key]) => key).sort());
 
   return {
     async load() {
@@ -75,7 +78,7 @@ export function createRowCache(storage: Storage, prefix: string, newId: () => st
       const chain = chainOf(spans) ?? [];
       last = chain.at(-1);
       if (!last) {
-        await storage.remove(entries.map(([key]) => key));
+        await removeOldestFirst(entries);
         return null;
       }
       const { cursor } = last;
@@ -93,7 +96,8 @@ export function createRowCache(storage: Storage, prefix: string, newId: () => st
       const pageCount = Math.max(1, Math.ceil(changes.length / ROWS_PER_PAGE));
       const { since } = joined ?? span;
       const header = { format: ROW_FORMAT, spanId: newId(), pageCount, since, cursor: span.cursor };
-      const keys = Array.from({ length: pageCount }, (_, index) => `${prefix}${header.spanId}/${index}`);
+      const folder = `${prefix}${String(span.cursor).padStart(16, '0')}/${header.spanId}/`;
+      const keys = Array.from({ length: pageCount }, (_, index) => folder + index);
       const writes = keys.map(async (key, index) => {
         const part = changes.slice(index * ROWS_PER_PAGE, (index + 1) * ROWS_PER_PAGE);
         await storage.set(key, seal({ ...header, changes: part } satisfies Page));
@@ -105,9 +109,9 @@ export function createRowCache(storage: Storage, prefix: string, newId: () => st
       if (joined) await tidy(joined.keys);
     },
 
-    clear() {
+    async clear() {
       last = undefined;
-      return removeAll(storage, prefix);
+      await removeOldestFirst(await storage.entries(prefix));
     },
   };
 }

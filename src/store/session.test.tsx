@@ -1,0 +1,115 @@
+import { PRESET_SPLITS } from '@/core/buckets/split';
+import { http } from '@/src/api/http';
+import { deviceStorage } from '@/src/platform/deviceStorage';
+import { secrets } from '@/src/platform/secrets';
+import { removeAll } from '@/src/sync/storage';
+import { Failure, standInServer } from '@/src/testing/standInServer';
+import { run, syncNow, useBudget } from './budget';
+import { leave, restoreSession, signInWith, signOut, useSession } from './session';
+
+let server, syncs;
+
+/** Each account gets a token of its own here: its name. */
+beforeEach(async () => {
+  await leave();
+  await removeAll(deviceStorage, '');
+  server = standInServer();
+  syncs = [];
+  server.routes['POST /auth/verify'] = ({ name }) => ({
+    ...server.signIn(`${name}@example.com`),
+    token: name,
+  });
+  http.defaults.adapter = (config) => {
+    if (config.url === '/sync') {
+      const names = JSON.parse(config.data).commands.map(({ args }) => args.displayName);
+      syncs.push([config.headers.Authorization, ...names].join(' sends '));
+    }
+    return server.adapter(config);
+  };
+});
+afterEach(() => jest.restoreAllMocks());
+
+const signIn = (name) => signInWith('/auth/verify', { name });
+const setUp = (displayName) =>
+  run('profile.setUp', { role: 'solo', displayName, split: PRESET_SPLITS.balanced, payFrequency: 'weekly' });
+const names = () =>
+  useBudget
+    .getState()
+    .ledger.all('profiles')
+    .map(({ displayName }) => displayName);
+
+test('a second account sees and sends nothing of the first, whose entries wait for it', async () => {
+  await signIn('maya');
+  server.online = false;
+  await setUp('Maya');
+  await syncNow();
+  await signOut();
+  server.online = true;
+  await signIn('leo');
+  await syncNow();
+  expect([names(), useBudget.getState().unsent]).toEqual([[], []]);
+
+  await signOut();
+  await signIn('maya');
+  await syncNow();
+  expect([names(), useBudget.getState().unsent]).toEqual([['Maya'], []]);
+  expect(new Set(syncs)).toEqual(new Set(['Bearer maya sends Maya', 'Bearer leo']));
+});
+
+test.each([
+  ['rows', (real) => real],
+  ['a 401', () => new Failure(401, { message: 'Sign in to keep going.' })],
+])('%s for the first account, arriving late, leave the second alone', async (_, alter) => {
+  await signIn('maya');
+  const answer = server.routes['POST /sync'];
+  let deliver;
+  const isHeld = new Promise((held) => {
+    server.routes['POST /sync'] = (request) => {
+      const real = answer(request);
+      server.routes['POST /sync'] = answer;
+      return new Promise((resolve) => held((deliver = () => resolve(alter(real)))));
+    };
+  });
+  await setUp('Maya');
+  await isHeld;
+  const queued = syncNow();
+
+  await signIn('leo');
+  expect(await syncNow()).toBe(true);
+  deliver();
+  expect(await queued).toBe(false);
+  expect([names(), useSession.getState().session.token]).toEqual([[], 'leo']);
+  expect(syncs).toEqual(['Bearer maya sends Maya', 'Bearer leo']);
+});
+
+test('a session that ends while its budget is opening stays ended', async () => {
+  await secrets.write('session', JSON.stringify(server.signIn('maya@example.com')));
+  let leaving;
+  jest
+    .spyOn(deviceStorage, 'entries')
+    .mockImplementationOnce(async () => ((leaving = leave({ expired: true })), []));
+  await restoreSession();
+  await leaving;
+  expect(useSession.getState()).toEqual({ loaded: true, session: null, expired: true });
+  expect(await syncNow()).toBe(false);
+});
+
+test('with storage blocked the app opens and signs in, and no save is claimed', async () => {
+  useSession.setState({ loaded: false });
+  for (const store of [secrets, deviceStorage]) {
+    for (const call of Object.keys(store)) jest.spyOn(store, call).mockRejectedValue(new Error('Blocked'));
+  }
+  await restoreSession();
+  expect(useSession.getState()).toMatchObject({ loaded: true, session: null });
+  await signIn('maya');
+  expect(await syncNow()).toBe(true);
+  await expect(setUp('Maya')).rejects.toThrow('Not saved');
+  await signOut();
+  expect(useSession.getState().session).toBeNull();
+});
+
+test('a Wi-Fi sign-in page is not a session', async () => {
+  server.routes['POST /auth/verify'] = () => '<html>Welcome</html>';
+  await expect(signIn('maya')).rejects.toThrow('Offline');
+  expect(await secrets.read('session')).toBeNull();
+});
