@@ -89,8 +89,9 @@ export function createRowCache(storage: Storage, prefix: string, newId: () => st
     },
 
     async append(span) {
-      // A short last span is taken in, or every sync would leave a page behind.
-      const joined = last && last.changes.length < ROWS_PER_PAGE ? last : undefined;
+      // A short last span is taken in, or every sync would leave a page behind. The first span never is:
+      // after another tab has cleared the cache, an older state would come back looking whole.
+      const joined = last && last.since > 0 && last.changes.length < ROWS_PER_PAGE ? last : undefined;
       const rows = [...(joined?.changes ?? []), ...span.changes];
       const changes = [...new Map(rows.map((change) => [changeKey(change), change])).values()];
       const pageCount = Math.max(1, Math.ceil(changes.length / ROWS_PER_PAGE));

@@ -68,6 +68,10 @@ export async function simulatedAccount(db, random, { accepted, beforeRequest }) 
       }
       return answers.at(-1);
     },
+    sendParentNote(today) {
+      const note = { id: random.id(), fromId: random.id(), fromName: 'Mom', message: 'Nice!', read: false };
+      return change(today, (budget) => budget.put('encouragements', { ...note, sentAt: budget.at }));
+    },
     /** A charge, a deposit and a monthly subscription arrive from the bank. */
     importStatement(today) {
       const line = (amountCents, descriptor, daysAgo = 0) => {

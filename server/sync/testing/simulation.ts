@@ -96,6 +96,7 @@ export async function simulate(db, seed: number, { accepted = new Set(), beforeR
     [2, (device) => (device.isFull = !device.isFull && random.chance(0.5))],
     [2, (device) => (device.clockError = random.pick(CLOCK_ERRORS))],
     [2, () => (time += random.pick([1, 3, 14, 35]) * DAY)],
+    [kinds.has('fami') ? 3 : 0, () => account.sendParentNote(today())],
     [kinds.has('bank') ? 5 : 0, () => account.importStatement(today())],
   ];
   const steps = weighted.flatMap(([weight, step]) => Array(weight).fill(step));
