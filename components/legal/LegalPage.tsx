@@ -11,9 +11,14 @@ export interface LegalText {
   sections: Record<string, string[]>;
 }
 
-export function LegalPage({ title, summary, sections }: LegalText): ReactElement {
+export function LegalPage({
+  title,
+  summary,
+  sections,
+  onClose = goBack,
+}: LegalText & { onClose?: () => void }): ReactElement {
   return (
-    <Screen title={title}>
+    <Screen title={title} onBack={onClose}>
       <Card tinted>
         <Text variant="row">The short version</Text>
         <Text>{summary}</Text>
@@ -28,7 +33,7 @@ export function LegalPage({ title, summary, sections }: LegalText): ReactElement
           ))}
         </Column>
       ))}
-      <Button kind="secondary" label="Done" onPress={goBack} />
+      <Button kind="secondary" label="Done" onPress={onClose} />
     </Screen>
   );
 }

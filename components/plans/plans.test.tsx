@@ -35,9 +35,9 @@ function openStore(server, trialDays = 30) {
   ];
   Object.assign(server.routes, {
     'GET /api/meta': () => ({ mode: 'local' }),
-    'GET /test-store/account': () => ({ offers, actions: [] }),
-    'POST /test-store/purchases': () => ({ signed: { id: 'one', receipt: { store: 'app_store' } } }),
-    'POST /plans/receipts': () => (setStatus(server, { subscription: trial() }), { outcome: 'active' }),
+    'GET /api/test-store/account': () => ({ offers, actions: [] }),
+    'POST /api/test-store/purchases': () => ({ signed: { id: 'one', receipt: { store: 'app_store' } } }),
+    'POST /api/plans/receipts': () => (setStatus(server, { subscription: trial() }), { outcome: 'active' }),
   });
 }
 
@@ -58,7 +58,7 @@ test('a trial is bought at the store’s price, and its reminder is set two days
 
 test('someone who has had their trial sees no timeline, and a refused receipt is explained', async () => {
   const server = await renderApp({ url: '/paywall', prepare: (server) => openStore(server, null) });
-  server.routes['POST /plans/receipts'] = () =>
+  server.routes['POST /api/plans/receipts'] = () =>
     new Failure(409, { message: 'That plan belongs to another account.' });
   await press('Get Solo for €4,49 a month');
   await press('Approve');
@@ -78,7 +78,7 @@ test('a covered teen is asked before buying', async () => {
   await press('submit');
   await press('Not now');
   expect(screen.queryByLabelText('Approve')).toBeNull();
-  expect(server.calls).not.toContain('POST /test-store/purchases');
+  expect(server.calls).not.toContain('POST /api/test-store/purchases');
 });
 
 test('a build with no store says so and sells nothing', async () => {

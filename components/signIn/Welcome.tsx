@@ -2,6 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { BucketBadge } from '@/components/buckets/bucketLook';
 import { orToast } from '@/components/forms/act';
+import { LegalPage, type LegalText } from '@/components/legal/LegalPage';
+import { PRIVACY } from '@/components/legal/privacy';
+import { TERMS } from '@/components/legal/terms';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
@@ -22,12 +25,14 @@ export default function Welcome(): ReactElement {
   const today = useToday();
   const [{ email, sent }, setStep] = useState({ email: '', sent: false });
   const [openingSample, setOpeningSample] = useState(false);
+  const [reading, setReading] = useState<LegalText | null>(null);
 
   const openSample = (): void => {
     setOpeningSample(true);
     void orToast(signInWith('/auth/sample', { day: today })).finally(() => setOpeningSample(false));
   };
 
+  if (reading) return <LegalPage {...reading} onClose={() => setReading(null)} />;
   if (sent)
     return <CodeForm email={email} isLocal={isLocal} onBack={() => setStep({ email, sent: false })} />;
   return (
@@ -71,9 +76,16 @@ export default function Welcome(): ReactElement {
           />
         )}
       </Column>
-      <Text variant="caption" tone="muted" center style={styles.smallPrint}>
-        For ages 13 and up. This app is a budgeting tool. It gives no financial, investment or tax advice.
-      </Text>
+      <Column center gap="xs" style={styles.smallPrint}>
+        <Text variant="caption" tone="muted" center>
+          For ages 13 and up. This app is a budgeting tool. It gives no financial, investment or tax advice.
+        </Text>
+        <Row>
+          {[TERMS, PRIVACY].map((page) => (
+            <Button key={page.title} small kind="quiet" label={page.title} onPress={() => setReading(page)} />
+          ))}
+        </Row>
+      </Column>
     </Screen>
   );
 }

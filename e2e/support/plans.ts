@@ -30,7 +30,7 @@ export async function startTrial(page: Page, plan = 'solo') {
 export async function inTestStore(page: Page, ...titles: string[]) {
   await button(page, /^Test store,/).click();
   for (const title of titles) {
-    const synced = page.waitForResponse('**/test-store/actions');
+    const synced = page.waitForResponse('**/api/test-store/actions');
     await button(page, new RegExp(`^${title},`)).click();
     expect((await synced).ok()).toBe(true);
   }

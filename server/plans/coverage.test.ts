@@ -18,7 +18,7 @@ beforeEach(async () => {
   await link(teen, dad);
 });
 
-const buy = (who, plan) => who.post('/test-store/purchases', { plan, answer: 'approve' });
+const buy = (who, plan) => who.post('/api/test-store/purchases', { plan, answer: 'approve' });
 const plan = (who) => planOf(server, who);
 
 test('Family covers a linked teen and Solo does not; the teen keeps their own trial', async () => {
@@ -31,7 +31,7 @@ test('Family covers a linked teen and Solo does not; the teen keeps their own tr
     trialUsed: false,
     coveredBy: [{ name: 'Mom' }],
   });
-  await mom.post('/test-store/actions', { action: 'refund' });
+  await mom.post('/api/test-store/actions', { action: 'refund' });
   expect(await plan(teen)).toMatchObject({ premium: false, active: false });
 });
 
@@ -76,6 +76,6 @@ test('a refresh picks up a parent’s new name', async () => {
     .update(profiles)
     .set({ displayName: 'Ana' })
     .where(eq(profiles.userId, mom.userId));
-  await teen.post('/plans/refresh', {});
+  await teen.post('/api/plans/refresh', {});
   expect((await plan(teen)).coveredBy).toMatchObject([{ name: 'Ana' }]);
 });

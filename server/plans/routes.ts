@@ -63,7 +63,7 @@ export const planRoutes: Routes = async (app, { services }) => {
   }
 
   app.post(
-    '/plans/receipts',
+    '/api/plans/receipts',
     {
       onRequest: requireUser,
       schema: {
@@ -79,7 +79,7 @@ export const planRoutes: Routes = async (app, { services }) => {
   );
 
   app.post(
-    '/plans/requests',
+    '/api/plans/requests',
     {
       onRequest: requireUser,
       schema: {
@@ -92,7 +92,7 @@ export const planRoutes: Routes = async (app, { services }) => {
   );
 
   app.post(
-    '/plans/refresh',
+    '/api/plans/refresh',
     {
       onRequest: requireUser,
       schema: { summary: 'Work out the caller’s plan row again', response: { 200: okSchema } },
@@ -102,7 +102,7 @@ export const planRoutes: Routes = async (app, { services }) => {
   );
 
   app.post(
-    '/plans/notifications/app-store',
+    '/api/plans/notifications/app-store',
     {
       schema: {
         summary: 'App Store Server Notifications V2',

@@ -8,7 +8,7 @@ import { usePremium } from './usePremium';
 /** For screens where someone decides to pay: the server works the plan row out again, with today's names. */
 export function useCheckedPlan(): Standing {
   useQuery(
-    { queryKey: ['plan-check'], queryFn: () => api.post('/plans/refresh', {}).then(syncNow) },
+    { queryKey: ['plan-check'], queryFn: () => api.post('/api/plans/refresh', {}).then(syncNow) },
     queryClient,
   );
   return usePremium();

@@ -26,7 +26,9 @@ async function redeem(receipts: Receipt[]): Promise<ReceiptOutcome> {
   let refusal: Refused | undefined;
   for (const receipt of receipts) {
     try {
-      outcomes.push((await api.post<{ outcome: ReceiptOutcome }>('/plans/receipts', receipt)).data.outcome);
+      outcomes.push(
+        (await api.post<{ outcome: ReceiptOutcome }>('/api/plans/receipts', receipt)).data.outcome,
+      );
     } catch (error) {
       if (!(error instanceof Refused)) throw error;
       refusal = error;
@@ -48,7 +50,7 @@ export const billing: Billing = {
     const sale = await (await needStorefront()).buy(plan);
     if (sale === 'cancelled') return sale;
     if (sale === 'pending') {
-      await api.post('/plans/requests', { plan });
+      await api.post('/api/plans/requests', { plan });
       await syncNow();
       return sale;
     }

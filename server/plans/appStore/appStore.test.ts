@@ -48,7 +48,7 @@ const sale = (fields = {}, signer = apple) =>
     signer,
   );
 const redeem = async (transaction, who = user) =>
-  who.post('/plans/receipts', { store: 'app_store', signedTransaction: await transaction });
+  who.post('/api/plans/receipts', { store: 'app_store', signedTransaction: await transaction });
 const notification = async (notificationType, fields = {}, renewal = {}) =>
   signed({
     notificationType,
@@ -60,7 +60,7 @@ const notification = async (notificationType, fields = {}, renewal = {}) =>
     },
   });
 const deliver = async (payload) =>
-  server.anonymous.post('/plans/notifications/app-store', { signedPayload: await payload });
+  server.anonymous.post('/api/plans/notifications/app-store', { signedPayload: await payload });
 const plan = (who = user) => planOf(server, who);
 const isUser = () => eq(users.id, user.userId);
 
@@ -138,7 +138,7 @@ describe('grants nothing for', () => {
   });
 
   test('a request to a parent, or a sync command', async () => {
-    await user.post('/plans/requests', { plan: 'family' });
+    await user.post('/api/plans/requests', { plan: 'family' });
     const command = {
       id: randomUUID(),
       name: 'setPlan',

@@ -10,7 +10,7 @@ import { planOf } from '../testing/planOf';
 import { startPlayServer } from '../testing/playServer';
 
 const day = (count) => daysAfter('2027-01-01T00:00:00.000Z', count);
-const PATH = '/plans/notifications/play';
+const PATH = '/api/plans/notifications/play';
 const folder = mkdtempSync(join(tmpdir(), 'play-'));
 let play, server, user, token;
 
@@ -48,7 +48,7 @@ function sell(state, item = {}, rest = {}) {
   });
 }
 const redeem = (who = user, purchaseToken = token) =>
-  who.post('/plans/receipts', { store: 'play', purchaseToken });
+  who.post('/api/plans/receipts', { store: 'play', purchaseToken });
 async function notify(notificationType = 2, claims = {}) {
   const sender = await play.pushToken({ aud: server.services.config.publicUrl + PATH, ...claims });
   const news = {

@@ -10,7 +10,7 @@ import type { PlanSettings, ServiceAccount } from '../settings';
 import { createPlayApi } from './playApi';
 import { playState, purchaseNews } from './purchaseNews';
 
-export const PLAY_NOTIFICATIONS_PATH = '/plans/notifications/play';
+export const PLAY_NOTIFICATIONS_PATH = '/api/plans/notifications/play';
 
 const SUBSCRIPTION_REVOKED = 12;
 

@@ -46,7 +46,7 @@ export const testStoreRoutes: FastifyPluginAsyncZod<{ services: Services; store:
   }
 
   app.get(
-    '/test-store/account',
+    '/api/test-store/account',
     {
       schema: {
         summary: 'The test store’s prices, and what can happen next (local mode only)',
@@ -65,7 +65,7 @@ export const testStoreRoutes: FastifyPluginAsyncZod<{ services: Services; store:
   );
 
   app.post(
-    '/test-store/purchases',
+    '/api/test-store/purchases',
     {
       schema: {
         summary: 'Answer the test store’s purchase sheet (local mode only)',
@@ -85,7 +85,7 @@ export const testStoreRoutes: FastifyPluginAsyncZod<{ services: Services; store:
   );
 
   app.post(
-    '/test-store/receipts',
+    '/api/test-store/receipts',
     {
       schema: {
         summary:
@@ -112,7 +112,7 @@ export const testStoreRoutes: FastifyPluginAsyncZod<{ services: Services; store:
   );
 
   app.post(
-    '/test-store/actions',
+    '/api/test-store/actions',
     {
       schema: {
         summary: 'Cancel, renew, refund or otherwise change a test subscription (local mode only)',

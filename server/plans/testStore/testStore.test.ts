@@ -16,13 +16,13 @@ beforeEach(async () => {
 const at = (date) => `2027-${date}T12:00:00.000Z`;
 const travel = (date) => server.clock.set(at(date));
 const buy = async (plan, answer = 'approve', who = user) =>
-  (await who.post('/test-store/purchases', { plan, answer })).json();
-const act = (action, who = user) => who.post('/test-store/actions', { action });
-const offers = async (who = user) => (await who.get('/test-store/account')).json().offers;
+  (await who.post('/api/test-store/purchases', { plan, answer })).json();
+const act = (action, who = user) => who.post('/api/test-store/actions', { action });
+const offers = async (who = user) => (await who.get('/api/test-store/account')).json().offers;
 const plan = (who = user) => planOf(server, who);
 async function restore(who, lastOnDevice) {
-  const { signed } = (await who.post('/test-store/receipts', { lastOnDevice })).json();
-  return who.post('/plans/receipts', signed.receipt);
+  const { signed } = (await who.post('/api/test-store/receipts', { lastOnDevice })).json();
+  return who.post('/api/plans/receipts', signed.receipt);
 }
 async function passTimeTo(date) {
   travel(date);
@@ -88,7 +88,7 @@ test('a cancelled plan runs to its end and is not renewed', async () => {
 test('the panel reaches every state', async () => {
   await buy('solo', 'ask');
   expect((await plan()).state).toBe('free');
-  await user.post('/plans/requests', { plan: 'solo' });
+  await user.post('/api/plans/requests', { plan: 'solo' });
   expect(await plan()).toMatchObject({ state: 'pending', premium: false });
   for (const [action, state, premium] of [
     ['approve', 'trial', true],
@@ -111,7 +111,7 @@ test('a failed payment or a declined request leaves the plan as it was', async (
   const { subscription } = await plan();
   expect((await buy('family', 'fail')).message).toContain('didn’t go through');
   await buy('family', 'ask');
-  await user.post('/plans/requests', { plan: 'family' });
+  await user.post('/api/plans/requests', { plan: 'family' });
   await act('decline');
   expect(await plan()).toMatchObject({ subscription, waitingFor: null });
 });
@@ -140,12 +140,12 @@ test.each(['the same', 'another'])(
 test('another local process trusts the same key; production trusts nothing of the test store', async () => {
   const { signed } = await buy('solo');
   const local = await secondProcess('local');
-  expect((await local.post('/plans/receipts', signed.receipt)).json()).toEqual({ outcome: 'active' });
+  expect((await local.post('/api/plans/receipts', signed.receipt)).json()).toEqual({ outcome: 'active' });
 
   const production = await secondProcess('production');
-  expect((await production.post('/plans/receipts', signed.receipt)).statusCode).toBe(400);
+  expect((await production.post('/api/plans/receipts', signed.receipt)).statusCode).toBe(400);
   expect(
-    (await production.post('/test-store/purchases', { plan: 'solo', answer: 'approve' })).statusCode,
+    (await production.post('/api/test-store/purchases', { plan: 'solo', answer: 'approve' })).statusCode,
   ).toBe(404);
   expect(await plan()).toMatchObject({ state: 'free', premium: false });
   await Promise.all([local.close(), production.close()]);
