@@ -1,3 +1,24 @@
-export function AccountSettings(): null {
-  return null;
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { IconBadge } from '@/components/ui/Icon';
+import { ListCard, ListRow } from '@/components/ui/List';
+import { Section } from '@/components/ui/Section';
+import { useColors } from '@/src/theme/theme';
+import { ExportRow } from './ExportRow';
+
+export function AccountSettings(): ReactElement {
+  const colors = useColors();
+  return (
+    <Section title="Your data">
+      <ListCard>
+        <ExportRow title="Export my data" />
+        <ListRow
+          icon={<IconBadge name="trash-outline" ink={colors.danger} tint={colors.dangerTint} />}
+          title="Delete account"
+          caption="Erase everything, for good"
+          onPress={() => router.push('/delete-account')}
+        />
+      </ListCard>
+    </Section>
+  );
 }

@@ -1,3 +1,18 @@
-import type { Routes } from '../http/routes';
+import { requireUser } from '../auth';
+import { okSchema, type Routes } from '../http/routes';
+import { deleteAccount } from './deleteAccount';
 
-export const accountRoutes: Routes = async () => {};
+export const accountRoutes: Routes = async (app, { services }) => {
+  app.addHook('onRequest', requireUser);
+
+  app.delete(
+    '/api/account',
+    {
+      schema: { summary: 'Delete the caller’s account and every record in it', response: { 200: okSchema } },
+    },
+    async ({ userId }) => {
+      await deleteAccount(services, userId);
+      return { ok: true } as const;
+    },
+  );
+};

@@ -1,0 +1,19 @@
+import { index, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { PROVIDERS } from '@/core/auth/storeSignIn';
+import { users } from './accounts';
+
+export const identityProvider = pgEnum('identity_provider', PROVIDERS);
+
+/** An Apple or Google account that signs in as a user. */
+export const identities = pgTable(
+  'identities',
+  {
+    provider: identityProvider().notNull(),
+    /** The token's `sub`. Unlike the address, it never changes or passes to someone else. */
+    subject: text().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+  },
+  (table) => [primaryKey({ columns: [table.provider, table.subject] }), index().on(table.userId)],
+);
