@@ -1,3 +1,42 @@
-export function StoreSignIn(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useForm } from '@/components/forms/useForm';
+import { Button } from '@/components/ui/Button';
+import { Problem } from '@/components/ui/Field';
+import type { Provider, SignInOptions } from '@/core/auth/storeSignIn';
+import { signInWithStore } from '@/src/account/signInWithStore';
+import { useOnline } from '@/src/api/useOnline';
+import { apple } from '@/src/platform/storeSignIn/apple';
+import { googleSignIn } from '@/src/platform/storeSignIn/google';
+import type { AskForToken } from '@/src/platform/storeSignIn/types';
+import { useColors, useScheme } from '@/src/theme/theme';
+
+/** A button for each provider that this platform has and the server is set up for. */
+export function StoreSignIn(): ReactElement | null {
+  const options = useOnline<SignInOptions>('/auth/providers').data;
+  const isDark = useScheme() === 'dark';
+  const colors = useColors();
+  const form = useForm({});
+  if (!options) return null;
+
+  const appleSheet = options.apple ? apple : null;
+  const askGoogle = googleSignIn(options.google);
+  const start = (provider: Provider, ask: AskForToken): void =>
+    void form.submit(() => signInWithStore(provider, ask))();
+
+  return (
+    <>
+      {appleSheet && <appleSheet.Button onDarkPage={isDark} onPress={() => start('apple', appleSheet.ask)} />}
+      {askGoogle && (
+        <Button
+          kind="secondary"
+          icon="logo-google"
+          label="Continue with Google"
+          onPress={() => start('google', askGoogle)}
+        />
+      )}
+      {form.busy && <ActivityIndicator color={colors.accent} aria-label="Signing in" />}
+      <Problem>{form.problem}</Problem>
+    </>
+  );
 }

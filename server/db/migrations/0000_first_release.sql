@@ -22,6 +22,7 @@ CREATE TYPE "public"."link_status" AS ENUM('pending', 'active', 'revoked');--> s
 CREATE TYPE "public"."celebration_style" AS ENUM('full', 'still', 'off');--> statement-breakpoint
 CREATE TYPE "public"."goal_starting_source" AS ENUM('bucket', 'outside');--> statement-breakpoint
 CREATE TYPE "public"."goal_status" AS ENUM('active', 'completed', 'archived');--> statement-breakpoint
+CREATE TYPE "public"."identity_provider" AS ENUM('apple', 'google');--> statement-breakpoint
 CREATE TYPE "public"."billing_store" AS ENUM('app_store', 'play', 'test');--> statement-breakpoint
 CREATE TYPE "public"."bucket" AS ENUM('spend', 'save', 'invest', 'goals');--> statement-breakpoint
 CREATE TYPE "public"."payment_app" AS ENUM('venmo', 'cashapp', 'none');--> statement-breakpoint
@@ -390,6 +391,13 @@ CREATE TABLE "goals" (
 	CONSTRAINT "goals_starting_amount_range" CHECK ("goals"."starting_cents" between 0 and 100000000)
 );
 --> statement-breakpoint
+CREATE TABLE "identities" (
+	"provider" "identity_provider" NOT NULL,
+	"subject" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "identities_provider_subject_pk" PRIMARY KEY("provider","subject")
+);
+--> statement-breakpoint
 CREATE TABLE "command_outcomes" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -573,6 +581,7 @@ ALTER TABLE "played_celebrations" ADD CONSTRAINT "played_celebrations_user_id_us
 ALTER TABLE "goal_contributions" ADD CONSTRAINT "goal_contributions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goal_contributions" ADD CONSTRAINT "goal_contributions_goal_key" FOREIGN KEY ("user_id","goal_id") REFERENCES "public"."goals"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goals" ADD CONSTRAINT "goals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "command_outcomes" ADD CONSTRAINT "command_outcomes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_points" ADD CONSTRAINT "sync_points_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_statuses" ADD CONSTRAINT "plan_statuses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -621,6 +630,7 @@ CREATE INDEX "played_celebrations_version_index" ON "played_celebrations" USING 
 CREATE INDEX "goal_contributions_version_index" ON "goal_contributions" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "goal_contributions_goal_index" ON "goal_contributions" USING btree ("user_id","goal_id");--> statement-breakpoint
 CREATE INDEX "goals_version_index" ON "goals" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "plan_statuses_version_index" ON "plan_statuses" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "subscription_owners_user_id_index" ON "subscription_owners" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "gross_incomes_version_index" ON "gross_incomes" USING btree ("user_id","version");--> statement-breakpoint

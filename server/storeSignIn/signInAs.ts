@@ -1,0 +1,52 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { Session } from '@/core/auth/schemas';
+import { signInFailed } from '@/core/auth/storeSignIn';
+import { createSession, findOrCreateUserByEmail } from '../auth';
+import { sha256 } from '../auth/hash';
+import type { Transaction } from '../db/database';
+import { attemptCounters, type User, users } from '../db/schema/accounts';
+import { identities } from '../db/schema/identities';
+import { HttpError } from '../http/errors';
+import type { Services } from '../services';
+import type { Identity } from './verifyIdentity';
+
+/** It is remembered for as long as its token is good, even if the account is deleted meanwhile. */
+async function useUpNonce(tx: Transaction, nonce: string, { provider, expiresAt }: Identity): Promise<void> {
+  const [firstUse] = await tx
+    .insert(attemptCounters)
+    .values({ keyHash: sha256(`store-nonce:${nonce}`), attempts: 1, expiresAt })
+    .onConflictDoNothing()
+    .returning();
+  if (!firstUse) throw new HttpError(400, signInFailed(provider));
+}
+
+async function userForNewIdentity(
+  services: Services,
+  tx: Transaction,
+  { email, ownsEmail }: Identity,
+): Promise<User> {
+  if (email && ownsEmail) return findOrCreateUserByEmail(services, email, tx);
+  // A second, empty account would look as if the first had been lost.
+  if (email && (await tx.$count(users, eq(users.email, email))) > 0)
+    throw new HttpError(409, 'Your email already has a budget here. Sign in with a code to open it.');
+  // The address is not kept, or whoever owns it now would sign in to this account.
+  const [user] = await tx.insert(users).values({ createdAt: services.now() }).returning();
+  return user!;
+}
+
+export function signInAs(services: Services, identity: Identity, nonce: string): Promise<Session> {
+  const { provider, subject } = identity;
+  return services.db.transaction(async (tx) => {
+    await useUpNonce(tx, nonce, identity);
+    // Two first sign-ins at once must make one account.
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${`${provider}:${subject}`}))`);
+    const [known] = await tx
+      .select({ user: users })
+      .from(identities)
+      .innerJoin(users, eq(users.id, identities.userId))
+      .where(and(eq(identities.provider, provider), eq(identities.subject, subject)));
+    const user = known?.user ?? (await userForNewIdentity(services, tx, identity));
+    if (!known) await tx.insert(identities).values({ provider, subject, userId: user.id });
+    return { token: await createSession(services, user.id, tx), user };
+  });
+}

@@ -1,0 +1,20 @@
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
+import { type Provider, signInFailed, type StoreSignInBody } from '@/core/auth/storeSignIn';
+import { refuse } from '@/core/commands/command';
+import { newId } from '@/src/platform/newId';
+import type { AskForToken } from '@/src/platform/storeSignIn/types';
+import { signInWith } from '@/src/store/session';
+
+const POP_UP_BLOCKED = 'Your browser blocked the sign-in window. Allow pop-ups and try again.';
+
+/** Does nothing if the user backs out. Throws `Refused`. */
+export async function signInWithStore(provider: Provider, ask: AskForToken): Promise<void> {
+  const nonce = newId();
+  const identityToken = await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce)
+    .then(ask)
+    .catch(({ code }: { code?: string }) =>
+      refuse(null, code === 'ERR_WEB_BROWSER_BLOCKED' ? POP_UP_BLOCKED : signInFailed(provider)),
+    );
+  if (identityToken)
+    await signInWith('/auth/store', { provider, identityToken, nonce } satisfies StoreSignInBody);
+}
