@@ -46,6 +46,8 @@ export async function fullAccount(server, { parentName = 'Renée' } = {}) {
 }
 
 async function buyPlan(user, plan) {
-  const { signed } = (await succeed(user.post('/test-store/purchases', { plan, answer: 'approve' }))).json();
-  await succeed(user.post('/plans/receipts', signed.receipt));
+  const { signed } = (
+    await succeed(user.post('/api/test-store/purchases', { plan, answer: 'approve' }))
+  ).json();
+  await succeed(user.post('/api/plans/receipts', signed.receipt));
 }
