@@ -22,7 +22,7 @@ export function SplitBar({ split, amounts }: { split: Split; amounts?: PerBucket
       <Row wrap spread gap="sm">
         {BUCKETS.map((bucket) => (
           <Column key={bucket} gap="xs">
-            <Text variant="tab" color={colors.buckets[bucket].ink}>
+            <Text variant="tab" maxFontSizeMultiplier={2} color={colors.buckets[bucket].ink}>
               {BUCKET_NAMES[bucket]} {split[bucket]}%
             </Text>
             {amounts && (

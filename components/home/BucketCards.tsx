@@ -13,12 +13,14 @@ import { useLedger } from '@/src/store/budget';
 import { useMoney, useSplit } from '@/src/store/profile';
 import { tabular } from '@/src/theme/scales';
 import { useColors } from '@/src/theme/theme';
+import { useIsCramped } from '@/src/theme/useIsCramped';
 
 export function BucketCards(): ReactElement {
   const held = balances(useLedger());
   const split = useSplit();
   const money = useMoney();
   const colors = useColors();
+  const isCramped = useIsCramped();
   return (
     <Section title="Your buckets" link={{ label: 'Edit split', onPress: () => router.push('/split') }}>
       <Row wrap style={styles.grid}>
@@ -27,7 +29,7 @@ export function BucketCards(): ReactElement {
             key={bucket}
             label={`${BUCKET_NAMES[bucket]} bucket, ${money(held[bucket])}, ${split[bucket]}% of each paycheck`}
             onPress={() => router.push(`/bucket/${bucket}`)}
-            style={styles.cell}
+            style={[styles.cell, isCramped && styles.wide]}
           >
             <Card style={styles.card}>
               <Row gap="sm">
@@ -35,7 +37,7 @@ export function BucketCards(): ReactElement {
                 <Text variant="row" style={layout.grow}>
                   {BUCKET_NAMES[bucket]}
                 </Text>
-                <Text variant="tab" color={colors.buckets[bucket].ink}>
+                <Text variant="tab" maxFontSizeMultiplier={2} color={colors.buckets[bucket].ink}>
                   {split[bucket]}%
                 </Text>
               </Row>
@@ -63,6 +65,7 @@ export function BucketCards(): ReactElement {
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
   cell: { flexGrow: 1, flexBasis: 150 },
+  wide: { flexBasis: '100%' },
   card: { flexGrow: 1, padding: 14 },
   words: { gap: 2 },
 });

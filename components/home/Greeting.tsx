@@ -19,7 +19,7 @@ export function Greeting(): ReactElement {
   return (
     <Row gap="sm" style={styles.header}>
       <Column grow style={styles.words}>
-        <Heading level={1} numberOfLines={1}>
+        <Heading level={1} numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {displayName ? `Hi, ${displayName}` : 'Hi there'}
         </Heading>
         <UnsentSign>

@@ -36,7 +36,8 @@ export function SafeFigure(): ReactElement {
     : outlookLine(figure, today, money);
   const asides = asideLines(figure, money);
   const room = Math.min(width, COLUMN_WIDTH) - 2 * space.gutter;
-  const fontSize = Math.min(type.hero.fontSize, room / (amount.length * CHARACTER_WIDTH));
+  const largestThatFits = room / (amount.length * CHARACTER_WIDTH);
+  const fontSize = Math.min(type.hero.fontSize, largestThatFits);
 
   return (
     <>
@@ -57,6 +58,7 @@ export function SafeFigure(): ReactElement {
           variant="hero"
           center
           color={isOver ? colors.danger : undefined}
+          maxFontSizeMultiplier={largestThatFits / fontSize}
           style={{ fontSize }}
         >
           {isOver && (

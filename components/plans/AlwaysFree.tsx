@@ -2,14 +2,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
+import { useIsCramped } from '@/src/theme/useIsCramped';
 import { Checklist } from './Checklist';
 
 export function AlwaysFree(): ReactElement {
+  const sideBySide = !useIsCramped();
   return (
     <Section title="Free, with or without a plan">
-      <Card style={styles.columns}>
-        <Checklist grow items={['Paycheck splits', 'Safe to Spend', 'Goals and Roth IRA', 'Bills']} />
-        <Checklist grow items={['Unlimited Tabs', 'Streaks', 'Widgets', 'Linking a parent']} />
+      <Card style={sideBySide && styles.columns}>
+        <Checklist
+          grow={sideBySide}
+          items={['Paycheck splits', 'Safe to Spend', 'Goals and Roth IRA', 'Bills']}
+        />
+        <Checklist grow={sideBySide} items={['Unlimited Tabs', 'Streaks', 'Widgets', 'Linking a parent']} />
       </Card>
     </Section>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, IconBadge, type IconName } from '@/components/ui/Icon';
 import { Column, layout, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -9,10 +9,8 @@ import type { Offer } from '@/core/plans/protocol';
 import type { PlanId } from '@/core/plans/records';
 import { radius, space } from '@/src/theme/scales';
 import { themedStyles, useColors } from '@/src/theme/theme';
+import { useIsCramped } from '@/src/theme/useIsCramped';
 import { Checklist } from './Checklist';
-
-/** Below this much width for the size of its text, two cards no longer fit side by side. */
-const SIDE_BY_SIDE_WIDTH = 300;
 
 export const PLAN_ICONS: Record<PlanId, IconName> = { solo: 'person-outline', family: 'people-outline' };
 
@@ -31,8 +29,7 @@ interface OfferCardsProps {
 export function OfferCards({ offers, chosen, current, onChoose }: OfferCardsProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const { width, fontScale } = useWindowDimensions();
-  const sideBySide = width / fontScale >= SIDE_BY_SIDE_WIDTH;
+  const sideBySide = !useIsCramped();
   return (
     <View role="radiogroup" aria-label="Plans" style={[styles.cards, sideBySide && styles.sideBySide]}>
       {offers.map(({ plan, price }) => {

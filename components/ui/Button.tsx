@@ -81,7 +81,7 @@ export function RoundAction({ icon, ...props }: IconControlProps): ReactElement 
       <View style={[styles.disc, raised]}>
         <Icon name={icon} size={25} tone="onPrimary" />
       </View>
-      <Text variant="label" center>
+      <Text variant="label" center maxFontSizeMultiplier={1.3}>
         {props.label}
       </Text>
     </Touchable>

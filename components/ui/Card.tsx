@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { radius, space } from '@/src/theme/scales';
 import { themedStyles } from '@/src/theme/theme';
+import { useIsCramped } from '@/src/theme/useIsCramped';
 import { Text } from './Text';
 
 export function Card({ tinted, style, ...props }: ViewProps & { tinted?: boolean }): ReactElement {
@@ -13,7 +14,7 @@ interface HeroCardProps {
   overline: string;
   figure?: string;
   caption?: string;
-  /** Sits at the right of the figure. */
+  /** Decoration at the right of the figure. */
   aside?: ReactNode;
   children?: ReactNode;
 }
@@ -21,6 +22,7 @@ interface HeroCardProps {
 /** The dark card at the top of a screen. Text inside it takes the `onHero` tones. */
 export function HeroCard({ overline, figure, caption, aside, children }: HeroCardProps): ReactElement {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   return (
     <View>
       <View style={styles.peek} />
@@ -37,7 +39,7 @@ export function HeroCard({ overline, figure, caption, aside, children }: HeroCar
             )}
             {caption !== undefined && <Text tone="onHeroMuted">{caption}</Text>}
           </View>
-          {aside}
+          {!isCramped && aside}
         </View>
         {children}
       </View>

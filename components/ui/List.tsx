@@ -2,13 +2,15 @@ import { Children, Fragment, isValidElement, type ReactElement, type ReactNode }
 import { View } from 'react-native';
 import { radius, space } from '@/src/theme/scales';
 import { themedStyles } from '@/src/theme/theme';
+import { useIsCramped } from '@/src/theme/useIsCramped';
 import { Icon, IconBadge, type IconName } from './Icon';
 import { Text, type Tone } from './Text';
 import { Touchable } from './Touchable';
 
 export function Divider({ inset }: { inset?: boolean }): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.divider, inset && styles.inset]} />;
+  const isCramped = useIsCramped();
+  return <View style={[styles.divider, inset && !isCramped && styles.inset]} />;
 }
 
 /** Rows inside one bordered card, with a divider between them. */
@@ -52,11 +54,18 @@ export function ListRow({
   testID,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const isCramped = useIsCramped();
+  const badge = typeof icon === 'string' ? <IconBadge name={icon} /> : icon;
+  const amount = value !== undefined && (
+    <Text variant="amount" tone={valueTone}>
+      {value}
+    </Text>
+  );
   const content = (
     <>
-      {typeof icon === 'string' ? <IconBadge name={icon} /> : icon}
+      {!isCramped && badge}
       <View style={styles.words}>
-        <Text variant="row" numberOfLines={2}>
+        <Text variant="row" numberOfLines={isCramped ? undefined : 2}>
           {title}
         </Text>
         {caption !== undefined && (
@@ -64,12 +73,9 @@ export function ListRow({
             {caption}
           </Text>
         )}
+        {isCramped && amount}
       </View>
-      {value !== undefined && (
-        <Text variant="amount" tone={valueTone}>
-          {value}
-        </Text>
-      )}
+      {!isCramped && amount}
       {onPress && value === undefined && !trailing && <Icon name="chevron-forward" size={18} tone="muted" />}
     </>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useColors } from '@/src/theme/theme';
+import { useIsCramped } from '@/src/theme/useIsCramped';
 import { Card } from './Card';
 import { Icon, IconBadge, type IconName } from './Icon';
 import { Column, layout, Row } from './Layout';
@@ -19,6 +20,7 @@ interface NoticeProps {
 /** A tinted card for something that needs doing or knowing. */
 export function Notice({ icon, title, body, urgent, testID, children }: NoticeProps): ReactElement {
   const colors = useColors();
+  const isCramped = useIsCramped();
   return (
     <Card
       tinted
@@ -26,7 +28,7 @@ export function Notice({ icon, title, body, urgent, testID, children }: NoticePr
       style={urgent && { backgroundColor: colors.dangerTint, borderColor: colors.dangerTint }}
     >
       <Row style={body !== undefined && styles.top}>
-        <IconBadge name={icon} tint={colors.card} ink={urgent ? colors.danger : undefined} />
+        {!isCramped && <IconBadge name={icon} tint={colors.card} ink={urgent ? colors.danger : undefined} />}
         <Column grow gap="xs">
           <Text variant="row">{title}</Text>
           {body !== undefined && <Text tone="muted">{body}</Text>}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { radius, space } from '@/src/theme/scales';
 import { themedStyles, useColors } from '@/src/theme/theme';
+import { useIsCramped } from '@/src/theme/useIsCramped';
 import { Icon, IconBadge, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -26,6 +27,7 @@ export function OptionCard({
 }: OptionCardProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const isCramped = useIsCramped();
   return (
     <Touchable
       role="radio"
@@ -35,7 +37,9 @@ export function OptionCard({
       style={[styles.card, chosen && styles.chosen]}
     >
       <Row>
-        <IconBadge name={icon} round {...(chosen && { ink: colors.onPrimary, tint: colors.primary })} />
+        {!isCramped && (
+          <IconBadge name={icon} round {...(chosen && { ink: colors.onPrimary, tint: colors.primary })} />
+        )}
         <Column grow style={styles.words}>
           <Text variant="row">{title}</Text>
           {caption !== undefined && (

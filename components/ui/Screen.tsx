@@ -74,7 +74,7 @@ export function Screen({
       {title !== undefined && !tab && (
         <View style={styles.header}>
           <IconButton icon="chevron-back" label="Back" onPress={onBack} />
-          <Heading level={1} center numberOfLines={2} style={layout.grow}>
+          <Heading level={1} center numberOfLines={2} maxFontSizeMultiplier={1.4} style={layout.grow}>
             {title}
           </Heading>
           <View style={styles.action}>{action}</View>
