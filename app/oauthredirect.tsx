@@ -1,7 +1,9 @@
-import { Redirect } from 'expo-router';
-import type { ReactElement } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+
+const goHome = (): void => router.dismissTo('/');
 
 /** Android opens Google's return address as a link as well, which would otherwise be a missing page. */
-export default function OAuthRedirect(): ReactElement {
-  return <Redirect href="/" />;
+export default function OAuthRedirect(): null {
+  useFocusEffect(goHome);
+  return null;
 }

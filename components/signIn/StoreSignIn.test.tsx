@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { signInAsync } from 'expo-apple-authentication';
 import { exchangeCodeAsync } from 'expo-auth-session';
+import { router } from 'expo-router';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { queryClient } from '@/src/api/queryClient';
@@ -114,6 +115,12 @@ test('backing out says nothing, and a failure says what to do', async () => {
   store.mockReturnValueOnce(new Failure(409, { message: 'Sign in with a code.' }));
   await tryGoogle();
   await screen.findByText('Sign in with a code.');
+});
+
+test('Google’s return link ends on Home, with nothing behind it', async () => {
+  await renderApp({ url: '/oauthredirect' });
+  await screen.findByTestId('log-paycheck');
+  expect(router.canGoBack()).toBe(false);
 });
 
 if (Platform.OS === 'ios') {
