@@ -4,18 +4,23 @@ import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Confirm';
 import { Footnote, Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/Toast';
+import { doublesOf } from '@/core/bank/doubles';
 import { accountTitle, bankRowOf } from '@/core/bank/figures';
 import type { Id } from '@/core/ids';
 import { shortDate } from '@/core/time/dayLabels';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
+import { DoubleNotice } from './DoubleNotice';
 
 /** Says how an expense or income is tied to the bank. */
 export function BankMatch({ entryId }: { entryId: Id }): ReactElement | null {
   const ledger = useLedger();
   const today = useToday();
   const money = useMoney();
+  const [double] = doublesOf(ledger, entryId);
+  if (double) return <DoubleNotice {...double} />;
+
   const row = bankRowOf(ledger, entryId);
   const account = row && ledger.get('bankAccounts', row.accountId);
   if (!row || !account) return null;

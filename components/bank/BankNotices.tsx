@@ -1,14 +1,20 @@
 import type { ReactElement } from 'react';
+import { recentDouble } from '@/core/bank/doubles';
 import { waitingDeposits } from '@/core/bank/figures';
 import { useLedger } from '@/src/store/budget';
+import { useToday } from '@/src/store/today';
 import { DepositNotice } from './DepositNotice';
+import { DoubleNotice } from './DoubleNotice';
 import { SyncNotice } from './SyncNotice';
 
-/** One deposit at a time, and whatever is holding up the sync. */
+/** One likely double and one deposit at a time, and whatever is holding up the sync. */
 export function BankNotices(): ReactElement {
-  const [deposit, ...others] = waitingDeposits(useLedger());
+  const ledger = useLedger();
+  const double = recentDouble(ledger, useToday());
+  const [deposit, ...others] = waitingDeposits(ledger);
   return (
     <>
+      {double && <DoubleNotice {...double} />}
       {deposit && <DepositNotice key={deposit.id} deposit={deposit} othersWaiting={others.length} />}
       <SyncNotice />
     </>

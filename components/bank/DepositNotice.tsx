@@ -5,9 +5,9 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/Toast';
 import { depositIncomeId } from '@/core/bank/deposits';
+import { loggedFor } from '@/core/bank/doubles';
 import { isFoundPaycheck } from '@/core/bank/figures';
 import type { BankRow } from '@/core/bank/records';
-import { typedTwin } from '@/core/bank/twins';
 import { splitAmount } from '@/core/buckets/split';
 import { type IncomeKind, incomeTitle } from '@/core/income/records';
 import { carryPreview } from '@/core/period/carryPreview';
@@ -40,10 +40,10 @@ export function DepositNotice({ deposit, othersWaiting }: DepositNoticeProps): R
     showToast('Left out of your buckets.', () => act('bank.leaveOut', { id, leftOut: false }));
   };
 
-  const twin = typedTwin(ledger, 'incomes', deposit);
+  const twin = loggedFor(ledger, deposit);
   const isPay = isFoundPaycheck(deposit);
   const question = twin
-    ? `You logged the same amount on ${shortDate(twin.date, today)} as “${incomeTitle(twin)}”. Is this that money?`
+    ? `You logged ${money(twin.amountCents)} on ${shortDate(twin.date, today)} as “${incomeTitle(twin)}”. Is this that money?`
     : isPay
       ? `It isn’t in Safe to Spend yet. Split it to add ${money(splitAmount(amountCents, split).spend)}.`
       : 'Where should it go?';

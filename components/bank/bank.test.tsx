@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { importInto, putAccounts } from '@/core/bank/testing/linkedBudget';
 import { NO_PLAN } from '@/core/plans/standing';
 import { testBudget } from '@/core/testing/testBudget';
-import { act, press, renderApp, screen, waitFor } from '@/src/testing/renderApp';
+import { act, press, renderApp, screen, type, waitFor } from '@/src/testing/renderApp';
 
 jest.mock('expo-web-browser', () => ({
   openAuthSessionAsync: jest.fn(async () => ({ type: 'success' })),
@@ -93,6 +93,33 @@ test('an expense that joined a bank charge can be separated', async () => {
   await press('Separate them');
   await press('Count as two');
   await waitFor(() => expect(server.ledger().all('transactions')).toHaveLength(2));
+});
+
+test('an expense typed after its charge came in is asked about, and then counts once', async () => {
+  const server = await open({ url: '/', account: {} });
+  await press('add-expense');
+  await type('amount', '12');
+  await type('merchant', 'Lunch');
+  await press('Save expense');
+  await press('Count it once');
+  await waitFor(() =>
+    expect(server.ledger().all('transactions')).toMatchObject([{ merchant: 'Lunch', bankTxnId: 'c' }]),
+  );
+});
+
+test('a goal’s purchase that joined a bank charge leads to the expense, as undoing would lose the charge', async () => {
+  const budget = testBudget();
+  const goal = { name: 'Tacos', targetCents: 1200, targetDate: null, icon: 'star' };
+  const id = budget.run('goal.add', {
+    id: budget.newId(),
+    ...goal,
+    startingCents: 1200,
+    startingSource: 'outside',
+  });
+  budget.run('goal.buy', { id, amountCents: 1200, date: budget.today });
+  await open({ url: `/goal?id=${id}`, budget, account: {} });
+  await press('See the expense');
+  expect(await screen.findByText('Matched with your bank')).toBeTruthy();
 });
 
 test('a lapsed plan pauses sync and keeps the accounts', async () => {

@@ -36,7 +36,17 @@ export function GoalStanding({ goal }: { goal: Goal }): ReactElement {
         title="Bought it!"
         body={`${money(purchase.amountCents)} on ${shortDate(purchase.date, today)}. The trophy is yours to keep.`}
       >
-        <Button small kind="secondary" label="Undo purchase" onPress={() => void undoPurchase()} />
+        {/* Undoing would also delete the bank's charge. The expense's own screen can separate the two. */}
+        {purchase.bankTxnId ? (
+          <Button
+            small
+            kind="secondary"
+            label="See the expense"
+            onPress={() => router.push(`/expense/${purchase.id}`)}
+          />
+        ) : (
+          <Button small kind="secondary" label="Undo purchase" onPress={() => void undoPurchase()} />
+        )}
       </Notice>
     );
   }

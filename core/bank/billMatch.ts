@@ -18,9 +18,11 @@ const MOST_DAYS_FROM_MARKING = 20;
 
 type Charge = Pick<BankRow, 'merchantKey' | 'amountCents'>;
 
-export const isChargeFor = (bill: Bill, { merchantKey, amountCents }: Charge): boolean =>
-  isWithinPercent(amountCents, bill.amountCents, BILL_PERCENT) &&
+export const namesBill = (bill: Bill, { merchantKey }: Charge): boolean =>
   namesMerchant(bill.matchMerchant ?? bill.name, merchantKey);
+
+export const isChargeFor = (bill: Bill, charge: Charge): boolean =>
+  isWithinPercent(charge.amountCents, bill.amountCents, BILL_PERCENT) && namesBill(bill, charge);
 
 export interface BillMatch {
   billId: Id;

@@ -1,15 +1,16 @@
 import { z } from 'zod';
+import { followTransaction } from '@/core/bills/payments';
 import { splitColumns, splitSchema } from '@/core/buckets/split';
 import { type Budget, command, refuse } from '@/core/commands/command';
 import { idField } from '@/core/commands/fields';
 import type { Id } from '@/core/ids';
 import { INCOME_KINDS } from '@/core/income/records';
 import { carryAnswerFields } from '@/core/period/commands';
-import { addExpense, unjoinExpense } from './debits';
+import { addExpense, joinDebit, unjoinExpense } from './debits';
 import { joinDeposit, putIncome, withdrawDeposit } from './deposits';
+import { doublesOf, loggedFor } from './doubles';
 import { type BankRow, payeeId, SUBSCRIPTION_STATES } from './records';
 import { billNextCharge } from './subscriptions';
-import { typedTwin } from './twins';
 
 const byId = z.object({ id: idField });
 
@@ -40,7 +41,8 @@ export const bankCommands = {
         leftoverChoice: (isPay && leftoverChoice) || null,
         overspendChoice: (isPay && overspendChoice) || null,
       });
-      budget.update('bankRows', id, { outcome: 'imported', entryId });
+      // Home has already asked whether it is the income that the user logged.
+      budget.update('bankRows', id, { outcome: loggedFor(budget, row) ? 'separated' : 'imported', entryId });
       if (isPay) markPayer(budget, row, false);
     },
   ),
@@ -56,8 +58,27 @@ export const bankCommands = {
   'bank.joinDeposit': command('Join a deposit', byId, ({ id }, budget) => {
     const row = waitingDeposit(budget, id);
     if (!row) return;
-    const typed = typedTwin(budget, 'incomes', row) ?? refuse(null, 'That income was changed or deleted.');
+    const typed = loggedFor(budget, row) ?? refuse(null, 'That income was changed or deleted.');
     joinDeposit(budget, row, typed);
+  }),
+
+  'bank.joinDouble': command(
+    'Count it once',
+    byId.extend({ entryId: idField }),
+    ({ id, entryId }, budget) => {
+      const double = doublesOf(budget, entryId).find(({ row }) => row.id === id);
+      if (!double) return;
+      const { typed, row } = double;
+      if (!('merchant' in typed)) return joinDeposit(budget, row, typed);
+      // Typed late, it would otherwise move the charge into a later pay period.
+      budget.update('transactions', entryId, { date: row.date });
+      followTransaction(budget, joinDebit(budget, row, typed));
+    },
+  ),
+
+  'bank.keepBoth': command('Keep both entries', z.object({ entryId: idField }), ({ entryId }, budget) => {
+    for (const { row } of doublesOf(budget, entryId))
+      budget.update('bankRows', row.id, { outcome: 'separated' });
   }),
 
   'bank.leaveOut': command('Leave out a deposit', byId.extend({ leftOut: z.boolean() }), (args, budget) => {

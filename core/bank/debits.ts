@@ -6,7 +6,7 @@ import type { Transaction } from '@/core/spending/records';
 import { matchBill } from './billMatch';
 import { payeeOf } from './payees';
 import type { BankRow } from './records';
-import { typedTwin } from './twins';
+import { ownAmount, typedTwin } from './twins';
 
 const paysABill = (budget: Budget, entryId: Id): boolean =>
   budget.where('billPayments', 'transactionId', entryId).length > 0;
@@ -16,7 +16,8 @@ export function addExpense(budget: Budget, row: BankRow, outcome: 'imported' | '
   const id = nameId('bank expense', row.bankTxnId);
   const payee = payeeOf(budget, row);
   const previous = payee.lastEntryId ? budget.get('transactions', payee.lastEntryId) : undefined;
-  budget.insert(
+  // Put, since a charge that was joined and then separated has had this id before.
+  budget.put(
     'transactions',
     newTransaction(budget, {
       id,
@@ -35,20 +36,31 @@ export function addExpense(budget: Budget, row: BankRow, outcome: 'imported' | '
   return id;
 }
 
-function join(budget: Budget, row: BankRow, typed: Transaction): Id {
+/** Removes an imported expense. The bill that it paid and its split go to the expense that takes its place. */
+function replaceExpense(budget: Budget, id: Id, withId: Id): void {
+  budget.remove('transactions', id);
+  for (const { billId, dueOn } of budget.where('billPayments', 'transactionId', id)) {
+    recordPayment(budget, billId, dueOn, withId);
+  }
+  for (const item of budget.where('tabItems', 'sourceTxnId', id)) {
+    budget.update('tabItems', item.id, { sourceTxnId: withId });
+  }
+}
+
+export function joinDebit(budget: Budget, row: BankRow, typed: Transaction): Id {
   const { amountCents, bankTxnId, accountId } = row;
-  if (row.entryId) budget.remove('transactions', row.entryId);
+  if (row.entryId) replaceExpense(budget, row.entryId, typed.id);
   budget.update('transactions', typed.id, { amountCents, bankTxnId, bankAccountId: accountId });
   budget.put('bankRows', { ...row, outcome: 'joined', entryId: typed.id, typedCents: typed.amountCents });
   return typed.id;
 }
 
-/** Gives a joined expense back as the user made it, keeping an amount that they have changed since. */
-export function unjoinExpense(budget: Budget, { entryId, amountCents, typedCents }: BankRow): void {
-  const entry = entryId && budget.get('transactions', entryId);
+/** Gives a joined expense back as the user made it. */
+export function unjoinExpense(budget: Budget, row: BankRow): void {
+  const entry = row.entryId && budget.get('transactions', row.entryId);
   if (!entry) return;
   budget.update('transactions', entry.id, {
-    amountCents: (entry.amountCents === amountCents && typedCents) || undefined,
+    amountCents: ownAmount(entry, row),
     bankTxnId: null,
     bankAccountId: null,
   });
@@ -58,7 +70,9 @@ export function unjoinExpense(budget: Budget, { entryId, amountCents, typedCents
 export function placeDebit(budget: Budget, row: BankRow, billIds: readonly Id[]): void {
   const bill = matchBill(budget, row, billIds);
   const typed = bill?.markedPaid ?? typedTwin(budget, 'transactions', row);
-  const entryId = typed ? join(budget, row, typed) : (row.entryId ?? addExpense(budget, row, 'imported'));
+  const entryId = typed
+    ? joinDebit(budget, row, typed)
+    : (row.entryId ?? addExpense(budget, row, 'imported'));
   if (!bill || paysABill(budget, entryId)) return;
   recordPayment(budget, bill.billId, bill.dueOn, entryId);
   if (!typed) budget.update('transactions', entryId, { category: 'bills' });

@@ -1,14 +1,31 @@
 import type { Income } from '@/core/income/records';
 import { oldestFirst } from '@/core/ledger/order';
 import type { RowSource, Tables } from '@/core/ledger/tables';
+import type { Cents } from '@/core/money/formatMoney';
 import type { Transaction } from '@/core/spending/records';
-import { addDays, daysBetween } from '@/core/time/day';
+import { addDays, type Day, daysBetween } from '@/core/time/day';
 import type { BankRow } from './records';
 
 export const JOIN_DAYS = 3;
 
 /** Made by the user, and not yet joined with a bank row. */
 export const isTyped = (entry: Income | Transaction): boolean => entry.bankTxnId === null;
+
+/** What a joined entry said before it took the bank's amount, unless the user has changed it since. */
+export const ownAmount = (entry: Income | Transaction, { amountCents, typedCents }: BankRow): Cents =>
+  (entry.amountCents === amountCents && typedCents) || entry.amountCents;
+
+/** The entries up to `days` either side of a day. */
+export function datedWithin<Table extends 'transactions' | 'incomes'>(
+  rows: RowSource,
+  table: Table,
+  day: Day,
+  days: number,
+): Tables[Table][] {
+  return Array.from({ length: 2 * days + 1 }, (_, index) => addDays(day, index - days)).flatMap((each) =>
+    rows.where(table, 'date', each),
+  );
+}
 
 /** The user's own entry for the same money: the same amount, on the nearest day. */
 export function typedTwin<Table extends 'transactions' | 'incomes'>(
@@ -17,8 +34,7 @@ export function typedTwin<Table extends 'transactions' | 'incomes'>(
   { date, amountCents }: Pick<BankRow, 'date' | 'amountCents'>,
 ): Tables[Table] | undefined {
   const daysOff = (entry: Tables[Table]): number => Math.abs(daysBetween(entry.date, date));
-  return Array.from({ length: 2 * JOIN_DAYS + 1 }, (_, index) => addDays(date, index - JOIN_DAYS))
-    .flatMap((day) => rows.where(table, 'date', day))
+  return datedWithin(rows, table, date, JOIN_DAYS)
     .filter((entry) => entry.amountCents === amountCents && isTyped(entry))
     .sort((a, b) => daysOff(a) - daysOff(b) || oldestFirst(a, b))[0];
 }

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { act } from '@/components/forms/act';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { showToast } from '@/components/ui/Toast';
+import type { Double } from '@/core/bank/doubles';
+import { incomeTitle } from '@/core/income/records';
+import { shortDate } from '@/core/time/dayLabels';
+import { useMoney } from '@/src/store/profile';
+import { useToday } from '@/src/store/today';
+
+/** Asks whether an entry that the user made is money that the bank has already brought in. */
+export function DoubleNotice({ typed, row }: Double): ReactElement {
+  const today = useToday();
+  const money = useMoney();
+  const title = 'merchant' in typed ? typed.merchant : incomeTitle(typed);
+
+  const join = async (): Promise<void> => {
+    if (await act('bank.joinDouble', { id: row.id, entryId: typed.id })) showToast('It now counts once.');
+  };
+
+  return (
+    <Notice
+      testID="counted-twice"
+      icon="copy-outline"
+      title="Is this counted twice?"
+      body={`You logged ${money(typed.amountCents)} as “${title}”. Your bank also shows ${row.merchant} for ${money(row.amountCents)} on ${shortDate(row.date, today)}.`}
+    >
+      <Button small label="Count it once" onPress={() => void join()} />
+      <Button
+        small
+        kind="secondary"
+        label="Keep both"
+        onPress={() => void act('bank.keepBoth', { entryId: typed.id })}
+      />
+    </Notice>
+  );
+}
