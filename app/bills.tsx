@@ -45,7 +45,7 @@ export default function BillsScreen(): ReactElement {
           title="No bills yet"
           body="Add your phone plan or a subscription, and Safe to Spend will leave room for it."
         >
-          <Button icon="add" label="Add a bill" onPress={addBill} />
+          <Button small icon="add" label="Add a bill" onPress={addBill} />
         </EmptyState>
       )}
       {toPay.length > 0 && (

@@ -128,6 +128,17 @@ describe('a pending charge', () => {
   });
 });
 
+test.each([
+  ['invest', 'invest'],
+  ['goals', 'spend'],
+])('after a charge is moved to %s, that merchant’s next comes from %s', (bucket, next) => {
+  const bank = linkedBudget();
+  bank.receive([bank.debit(5000)]);
+  bank.run('expense.edit', { id: bank.all('transactions')[0].id, bucket });
+  bank.receive([bank.debit(6000)]);
+  expect(bank.all('transactions').find(({ amountCents }) => amountCents === 6000).bucket).toBe(next);
+});
+
 describe('an expense that was typed too', () => {
   test.each([
     [1240, 3, 1],

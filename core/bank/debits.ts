@@ -1,4 +1,5 @@
 import { followTransaction, recordPayment } from '@/core/bills/payments';
+import type { Bucket } from '@/core/buckets/buckets';
 import type { Budget } from '@/core/commands/command';
 import { type Id, nameId } from '@/core/ids';
 import { newTransaction } from '@/core/spending/newTransaction';
@@ -10,6 +11,12 @@ import { ownAmount, typedTwin } from './twins';
 
 const paysABill = (budget: Budget, entryId: Id): boolean =>
   budget.where('billPayments', 'transactionId', entryId).length > 0;
+
+/** Money to a broker is Invest every time. A shop that once sold a goal is not Goals every time. */
+function bucketFor(budget: Budget, row: BankRow, previous: Transaction | undefined): Bucket {
+  if (previous?.bucket === 'invest') return 'invest';
+  return budget.get('bankAccounts', row.accountId)?.type === 'savings' ? 'save' : 'spend';
+}
 
 /** Gives a debit an expense of its own. */
 export function addExpense(budget: Budget, row: BankRow, outcome: 'imported' | 'separated'): Id {
@@ -24,7 +31,7 @@ export function addExpense(budget: Budget, row: BankRow, outcome: 'imported' | '
       amountCents: row.amountCents,
       merchant: row.merchant,
       date: row.date,
-      bucket: budget.get('bankAccounts', row.accountId)?.type === 'savings' ? 'save' : 'spend',
+      bucket: bucketFor(budget, row, previous),
       category: previous?.category ?? row.category,
       origin: 'bank',
       bankTxnId: row.bankTxnId,

@@ -15,7 +15,7 @@ import { payeeOf } from './payees';
 import type { DetectedSubscription } from './records';
 
 /** The charge after the last one seen. One that is a little late is still expected. */
-export function nextChargeOn({ lastSeen, intervalDays }: DetectedSubscription, today: Day): Day {
+function nextChargeOn({ lastSeen, intervalDays }: DetectedSubscription, today: Day): Day {
   for (let count = 1; ; count += 1) {
     const day =
       intervalDays === MONTHLY ? addMonths(lastSeen, count) : addDays(lastSeen, count * intervalDays);

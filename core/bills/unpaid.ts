@@ -37,7 +37,7 @@ function* dueDates(bill: Bill, exceptMonths?: ReadonlySet<number>): Generator<Da
   } while (bill.recurring);
 }
 
-export function dueDatesThrough(bill: Bill, lastDay: Day, exceptMonths?: ReadonlySet<number>): Day[] {
+function dueDatesThrough(bill: Bill, lastDay: Day, exceptMonths?: ReadonlySet<number>): Day[] {
   const dates: Day[] = [];
   for (const dueOn of dueDates(bill, exceptMonths)) {
     if (dueOn > lastDay) break;

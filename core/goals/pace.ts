@@ -10,7 +10,7 @@ export const RECENT_DAYS = 60;
 
 export const firstRecentDay = (today: Day): Day => addDays(today, 1 - RECENT_DAYS);
 
-export const PACE_NAMES = {
+const PACE_NAMES = {
   on_pace: 'On pace',
   behind: 'Behind pace',
   no_date: 'No target date',
