@@ -6,11 +6,14 @@ import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/Toast';
 import { depositIncomeId } from '@/core/bank/deposits';
 import { loggedFor } from '@/core/bank/doubles';
-import { isFoundPaycheck } from '@/core/bank/figures';
+import { debtorIn, isFoundPaycheck } from '@/core/bank/figures';
 import type { BankRow } from '@/core/bank/records';
+import { BUCKET_NAMES } from '@/core/buckets/buckets';
 import { splitAmount } from '@/core/buckets/split';
 import { type IncomeKind, incomeTitle } from '@/core/income/records';
 import { carryPreview } from '@/core/period/carryPreview';
+import type { Person } from '@/core/tabs/records';
+import { bucketThatPaid } from '@/core/tabs/tabs';
 import { countOf } from '@/core/text/countOf';
 import { friendlyDate, shortDate } from '@/core/time/dayLabels';
 import { useLedger } from '@/src/store/budget';
@@ -35,12 +38,18 @@ export function DepositNotice({ deposit, othersWaiting }: DepositNoticeProps): R
     if (kind === 'refund') showToast('Added to Spend.');
     else celebrateIncome(depositIncomeId(deposit));
   };
+  const repay = async ({ id: personId, name }: Person): Promise<void> => {
+    const bucket = bucketThatPaid(ledger, personId) ?? 'spend';
+    if (!(await act('bank.placeRepayment', { id, personId, bucket, split }))) return;
+    showToast(`Taken off ${name}’s tab and added to ${BUCKET_NAMES[bucket]}.`);
+  };
   const leaveOut = async (): Promise<void> => {
     if (!(await act('bank.leaveOut', { id, leftOut: true }))) return;
     showToast('Left out of your buckets.', () => act('bank.leaveOut', { id, leftOut: false }));
   };
 
   const twin = loggedFor(ledger, deposit);
+  const debtor = twin ? undefined : debtorIn(ledger, deposit);
   const isPay = isFoundPaycheck(deposit);
   const question = twin
     ? `You logged ${money(twin.amountCents)} on ${shortDate(twin.date, today)} as “${incomeTitle(twin)}”. Is this that money?`
@@ -48,7 +57,7 @@ export function DepositNotice({ deposit, othersWaiting }: DepositNoticeProps): R
       ? `It isn’t in Safe to Spend yet. Split it to add ${money(splitAmount(amountCents, split).spend)}.`
       : 'Where should it go?';
   const more = othersWaiting > 0 ? ` ${countOf(othersWaiting, 'more deposit')} after this one.` : '';
-  const mainKind = twin ? 'secondary' : 'primary';
+  const mainKind = twin || debtor ? 'secondary' : 'primary';
 
   return (
     <Notice
@@ -58,6 +67,7 @@ export function DepositNotice({ deposit, othersWaiting }: DepositNoticeProps): R
       body={`${friendlyDate(date, today)}, from ${merchant}. ${question}${more}`}
     >
       {twin && <Button small label="Same money" onPress={() => void act('bank.joinDeposit', { id })} />}
+      {debtor && <Button small label={`${debtor.name} paid me back`} onPress={() => void repay(debtor)} />}
       {isPay ? (
         <>
           <Button small kind={mainKind} label="Split it" onPress={() => void place('paycheck')} />

@@ -24,7 +24,7 @@ export function DoubleNotice({ typed, row }: Double): ReactElement {
       testID="counted-twice"
       icon="copy-outline"
       title="Is this counted twice?"
-      body={`You logged ${money(typed.amountCents)} as “${title}”. Your bank also shows ${row.merchant} for ${money(row.amountCents)} on ${shortDate(row.date, today)}.`}
+      body={`You logged ${money(typed.amountCents)} as “${title}”. On ${shortDate(row.date, today)}, your bank also shows ${money(row.amountCents)} for ${row.merchant}.`}
     >
       <Button small label="Count it once" onPress={() => void join()} />
       <Button

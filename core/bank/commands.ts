@@ -2,10 +2,11 @@ import { z } from 'zod';
 import { followTransaction } from '@/core/bills/payments';
 import { splitColumns, splitSchema } from '@/core/buckets/split';
 import { type Budget, command, refuse } from '@/core/commands/command';
-import { idField } from '@/core/commands/fields';
-import type { Id } from '@/core/ids';
+import { bucketField, idField } from '@/core/commands/fields';
+import { type Id, nameId } from '@/core/ids';
 import { INCOME_KINDS } from '@/core/income/records';
 import { carryAnswerFields } from '@/core/period/commands';
+import { logRepayment } from '@/core/tabs/repaymentCommands';
 import { addExpense, joinDebit, unjoinExpense } from './debits';
 import { joinDeposit, putIncome, withdrawDeposit } from './deposits';
 import { doublesOf, loggedFor } from './doubles';
@@ -61,6 +62,24 @@ export const bankCommands = {
     const typed = loggedFor(budget, row) ?? refuse(null, 'That income was changed or deleted.');
     joinDeposit(budget, row, typed);
   }),
+
+  'bank.placeRepayment': command(
+    'Repayment',
+    byId.extend({ personId: idField, bucket: bucketField, split: splitSchema }),
+    ({ id, personId, bucket, split }, budget) => {
+      const row = waitingDeposit(budget, id);
+      if (!row) return;
+      // Named by the moment too, since a deposit that was separated can be placed again.
+      const repayment = {
+        id: nameId('bank repayment', id, budget.at),
+        personId,
+        amountCents: row.amountCents,
+        date: row.date,
+      };
+      logRepayment(budget, repayment, bucket, split);
+      joinDeposit(budget, row, budget.need('incomes', repayment.id, 'repayment'));
+    },
+  ),
 
   'bank.joinDouble': command(
     'Count it once',

@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { PRESET_SPLITS } from '@/core/buckets/split';
 import { openChecklists } from '@/core/game/moves';
-import { bankRowOf } from './figures';
+import { allTabs } from '@/core/tabs/tabs';
+import { bankRowOf, debtorIn } from './figures';
 import { linkedBudget } from './testing/linkedBudget';
 
 const split = PRESET_SPLITS.balanced;
@@ -110,6 +111,21 @@ describe('other deposits', () => {
     bank.receive([bank.credit(2000)]);
     bank.run('bank.placeDeposit', { id: bank.waiting()[0].id, kind, split });
     expect(bank.safe().cents).toBe(spend);
+  });
+
+  test('one from someone who owes the user can be their repayment', () => {
+    const bank = linkedBudget();
+    const personId = bank.run('person.add', { id: bank.newId(), name: 'Jordan' });
+    bank.receive([bank.credit(1500, { descriptor: 'ZELLE FROM JORDAN LEE REF # PP01QX' })]);
+    const [row] = bank.waiting();
+    expect(debtorIn(bank.ledger, row)).toBeUndefined();
+
+    const item = { personId, description: 'Pizza', amountCents: 2000, date: bank.today };
+    bank.run('tabItem.add', { id: bank.newId(), ...item });
+    expect(debtorIn(bank.ledger, row)?.id).toBe(personId);
+    bank.run('bank.placeRepayment', { id: row.id, personId, bucket: 'spend', split });
+    bank.run('bank.placeRepayment', { id: row.id, personId, bucket: 'spend', split });
+    expect([bank.safe().cents, allTabs(bank.ledger)[0].netCents, bank.waiting()]).toEqual([1500, 500, []]);
   });
 
   test('one that is left out stays out when sent again, and can be brought back', () => {

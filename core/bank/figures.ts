@@ -1,7 +1,10 @@
 import type { Id } from '@/core/ids';
 import { derive, type Ledger } from '@/core/ledger/ledger';
+import type { Person } from '@/core/tabs/records';
+import { allTabs } from '@/core/tabs/tabs';
 import { compareText } from '@/core/time/day';
 import { isChargeFor } from './billMatch';
+import { namesMerchant } from './merchant';
 import { type BankAccount, type BankRow, bankRowId, type DetectedSubscription } from './records';
 
 export const linkedAccounts = derive(['bankAccounts'], (ledger): BankAccount[] =>
@@ -25,6 +28,11 @@ export const waitingDeposits = derive(['bankRows'], (ledger): BankRow[] =>
       Number(isFoundPaycheck(b)) - Number(isFoundPaycheck(a)) || compareText(a.date + a.id, b.date + b.id),
   ),
 );
+
+/** Someone who owes the user and whom a deposit names, as in "Zelle from Jordan Lee". */
+export const debtorIn = (ledger: Ledger, { merchantKey }: BankRow): Person | undefined =>
+  allTabs(ledger).find(({ state, person }) => state === 'owes' && namesMerchant(person.name, merchantKey))
+    ?.person;
 
 /** Those still to answer, less any that the user already has as a monthly bill. */
 export const foundSubscriptions = derive(

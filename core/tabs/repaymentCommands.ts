@@ -5,6 +5,7 @@ import { type Budget, command } from '@/core/commands/command';
 import { amountField, dayField, idField, refuseFuture } from '@/core/commands/fields';
 import type { Id } from '@/core/ids';
 import { addIncome, allocate, setIncomeDeleted } from '@/core/income/allocate';
+import type { Repayment } from './records';
 import { type Destination, destinationOf } from './repayments';
 
 const details = z.object({
@@ -36,19 +37,24 @@ function route(budget: Budget, id: Id, destination: Destination, split: Split): 
   allocate(budget, id);
 }
 
+export function logRepayment(
+  budget: Budget,
+  repayment: Omit<Repayment, 'routedToBuckets' | 'createdAt'>,
+  destination: Destination,
+  split: Split,
+): void {
+  budget.need('people', repayment.personId, 'person');
+  const added = budget.insert('repayments', { ...repayment, routedToBuckets: false, createdAt: budget.at });
+  if (added) route(budget, repayment.id, destination, split);
+}
+
 export const repaymentCommands = {
   'repayment.log': command(
     'Repayment',
     details.extend({ personId: idField }),
     ({ destination, split, ...repayment }, budget) => {
-      budget.need('people', repayment.personId, 'person');
       refuseFuture(repayment.date, budget);
-      const added = budget.insert('repayments', {
-        ...repayment,
-        routedToBuckets: false,
-        createdAt: budget.at,
-      });
-      if (added) route(budget, repayment.id, destination, split);
+      logRepayment(budget, repayment, destination, split);
     },
   ),
 
