@@ -16,7 +16,7 @@ export function DoubleNotice({ typed, row }: Double): ReactElement {
   const title = 'merchant' in typed ? typed.merchant : incomeTitle(typed);
 
   const join = async (): Promise<void> => {
-    if (await act('bank.joinDouble', { id: row.id, entryId: typed.id })) showToast('It now counts once.');
+    if (await act('bank.answerDouble', { id: typed.id, sameAs: row.id })) showToast('It now counts once.');
   };
 
   return (
@@ -31,7 +31,7 @@ export function DoubleNotice({ typed, row }: Double): ReactElement {
         small
         kind="secondary"
         label="Keep both"
-        onPress={() => void act('bank.keepBoth', { entryId: typed.id })}
+        onPress={() => void act('bank.answerDouble', { sameAs: null, id: typed.id })}
       />
     </Notice>
   );

@@ -9,7 +9,7 @@ import { carryAnswerFields } from '@/core/period/commands';
 import { logRepayment } from '@/core/tabs/repaymentCommands';
 import { addExpense, joinDebit, unjoinExpense } from './debits';
 import { joinDeposit, putIncome, withdrawDeposit } from './deposits';
-import { doublesOf, loggedFor } from './doubles';
+import { type Double, doublesOf, loggedFor } from './doubles';
 import { type BankRow, payeeId, SUBSCRIPTION_STATES } from './records';
 import { billNextCharge } from './subscriptions';
 
@@ -23,6 +23,13 @@ function waitingDeposit(budget: Budget, id: Id): BankRow | undefined {
 
 function markPayer(budget: Budget, row: BankRow, notPaycheck: boolean): void {
   budget.update('bankPayees', payeeId('credit', row.merchantKey), { notPaycheck });
+}
+
+function countOnce(budget: Budget, { typed, row }: Double): void {
+  if (!('merchant' in typed)) return joinDeposit(budget, row, typed);
+  // Typed late, it would otherwise move the charge into a later pay period.
+  budget.update('transactions', typed.id, { date: row.date });
+  followTransaction(budget, joinDebit(budget, row, typed));
 }
 
 export const bankCommands = {
@@ -81,24 +88,17 @@ export const bankCommands = {
     },
   ),
 
-  'bank.joinDouble': command(
-    'Count it once',
-    byId.extend({ entryId: idField }),
-    ({ id, entryId }, budget) => {
-      const double = doublesOf(budget, entryId).find(({ row }) => row.id === id);
-      if (!double) return;
-      const { typed, row } = double;
-      if (!('merchant' in typed)) return joinDeposit(budget, row, typed);
-      // Typed late, it would otherwise move the charge into a later pay period.
-      budget.update('transactions', entryId, { date: row.date });
-      followTransaction(budget, joinDebit(budget, row, typed));
+  /** `sameAs` is the bank row that the entry repeats, or null to keep it apart from all that look like it. */
+  'bank.answerDouble': command(
+    'Counted twice?',
+    byId.extend({ sameAs: idField.nullable() }),
+    ({ id, sameAs }, budget) => {
+      for (const double of doublesOf(budget, id)) {
+        if (sameAs === null) budget.update('bankRows', double.row.id, { outcome: 'separated' });
+        else if (sameAs === double.row.id) countOnce(budget, double);
+      }
     },
   ),
-
-  'bank.keepBoth': command('Keep both entries', z.object({ entryId: idField }), ({ entryId }, budget) => {
-    for (const { row } of doublesOf(budget, entryId))
-      budget.update('bankRows', row.id, { outcome: 'separated' });
-  }),
 
   'bank.leaveOut': command('Leave out a deposit', byId.extend({ leftOut: z.boolean() }), (args, budget) => {
     const row = budget.need('bankRows', args.id, 'deposit');

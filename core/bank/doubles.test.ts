@@ -12,8 +12,8 @@ const asked = (bank) => recentDouble(bank.ledger, bank.today);
 
 function countOnce(bank) {
   const { row, typed } = asked(bank);
-  bank.run('bank.joinDouble', { id: row.id, entryId: typed.id });
-  bank.run('bank.joinDouble', { id: row.id, entryId: typed.id });
+  bank.run('bank.answerDouble', { id: typed.id, sameAs: row.id });
+  bank.run('bank.answerDouble', { id: typed.id, sameAs: row.id });
   expect(asked(bank)).toBeUndefined();
 }
 
@@ -54,7 +54,7 @@ describe('an expense typed after its charge came in', () => {
   test('"Keep both" is asked once, however many charges look like it', () => {
     const bank = linkedBudget();
     bank.receive([bank.debit(325), bank.debit(325)]);
-    bank.run('bank.keepBoth', { entryId: bank.spend(325) });
+    bank.run('bank.answerDouble', { sameAs: null, id: bank.spend(325) });
     expect([bank.spent().length, asked(bank)]).toEqual([3, undefined]);
   });
 
