@@ -53,7 +53,7 @@ export function GoalRing({ goal }: { goal: Goal }): ReactElement {
         </Text>
         <Text tone="muted" center>
           saved of {money(goal.targetCents, formatMoneyShort)}
-          {goal.targetDate && ` · due ${shortDate(goal.targetDate, today)}`}
+          {goal.targetDate && !goal.completedAt && ` · due ${shortDate(goal.targetDate, today)}`}
         </Text>
       </Column>
     </Column>

@@ -37,3 +37,15 @@ test('Projections charts the chosen bucket and says its figures', async () => {
   await press('Invest');
   expect(screen.getByLabelText('Invest: $75.00 today, projected $150.00 by Dec 31')).toBeTruthy();
 });
+
+test('a finished goal is no longer due', async () => {
+  const budget = goalBudget();
+  const id = budget.addGoal(5_000, { targetDate: '2027-04-10' });
+  budget.contribute(id, 4_000);
+  await renderApp({ url: `/goal?id=${id}`, budget });
+  expect(await screen.findByText('saved of $50 · due Apr 10')).toBeTruthy();
+  await press('Add money');
+  await type('amount', '10');
+  await press('submit');
+  expect(await screen.findByText('saved of $50', { includeHiddenElements: true })).toBeTruthy();
+});
