@@ -98,7 +98,7 @@ test('cancelling opens the store’s own page, and offline the plan still ends o
   server.online = false;
   jest.setSystemTime(new Date(inDays(1)));
   await act(() => jest.advanceTimersByTimeAsync(5_000));
-  expect(screen.getByText('Plan ended')).toBeTruthy();
+  expect(screen.getByText(/^Solo ended on Jan 9/)).toBeTruthy();
 });
 
 test('a banner that was put away does not hide the next one', async () => {

@@ -125,7 +125,8 @@ describe('a linked parent', () => {
     const other = await member(server, 'parent');
     const [url, otherUrl] = [await link(teen, parent), await link(teen, other)];
     const id = randomUUID();
-    for (const _ of [1, 2]) expect((await cheer(parent, url, '🎉'.repeat(280), id)).statusCode).toBe(200);
+    for (let sent = 0; sent < 2; sent++)
+      expect((await cheer(parent, url, '🎉'.repeat(280), id)).statusCode).toBe(200);
     expect((await cheer(parent, url, 'x'.repeat(281))).json()).toEqual({
       field: 'message',
       message: expect.stringContaining('280'),
