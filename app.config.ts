@@ -21,7 +21,8 @@ export default withLargerStorage({
   name: 'Teen Budget Planner',
   slug: 'teen-budget-planner',
   version,
-  scheme: 'teenbudget',
+  // Google's sign-in returns to the second one.
+  scheme: ['teenbudget', APP_ID],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

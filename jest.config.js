@@ -1,7 +1,7 @@
 /** Packages that ship only ES modules or untranspiled source. A name here matches as a prefix. */
 const NEEDS_BABEL = [
   ...['react-native', '@react-native', '@react-navigation', 'expo', '@expo'],
-  ...['@gorhom', '@shopify/flash-list', 'nanoid', 'uuid', 'csv-stringify'],
+  ...['@gorhom', '@shopify/flash-list', 'nanoid', 'uuid'],
 ];
 
 const project = (platform) => ({
