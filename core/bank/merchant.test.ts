@@ -25,7 +25,7 @@ test.each([
   ['SHELL57444120', 'Shell'],
   ['CVS 0881', 'CVS'],
   ['POSTMATES', 'Postmates'],
-  ['ZELLE FROM JORDAN LEE ON 01/04 REF # PP0A1', 'Zelle From Jordan Lee'],
+  ['ZELLE FROM JORDAN LEE ON 01/04 REF # PP0A1', 'Jordan Lee'],
   ['  Café\u0000 Olé  ', 'Café Olé'],
   ['寿司 太郎', '寿司 太郎'],
   ['PAYMENT', 'Payment'],

@@ -17,6 +17,7 @@ const PREFIXES = [
   /^(CHECK ?CARD|CHKCARD|DEBIT CARD|POS|PENDING|REFUND|DIRECT DEP(OSIT)?)\b/i,
   /^(RECURRING )?(PURCHASE|PAYMENT)( RETURN)?( AUTHORIZED ON)?\b/i,
   /^ORIG CO NAME:/i,
+  /^ZELLE (PAYMENT )?(FROM|TO)\b/i,
   /^PAYPAL (DES:)?INST XFER( ID:)?/i,
   /^(SQ|TST|PAYPAL|PP|SP|PY|DD|IN|FS|GOOGLE|VENMO|CASH APP) ?\*/i,
   /^(\d{4,}|\d\d?\/\d\d?(\/\d{2,4})?|[-:*#]+)(?= )/,
