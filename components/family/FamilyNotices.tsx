@@ -12,7 +12,7 @@ function wordsFor({ kind, fromName, change }: FamilyNews): { title: string; body
   if (change) {
     return {
       title: `${fromName} changed your split`,
-      body: `From ${formatSplit(change.before)} to ${formatSplit(change.after)} (Spend, Save, Invest, Goals). It starts with your next paycheck.`,
+      body: `From ${formatSplit(change.before)} to ${formatSplit(change.after)} (Spend, Save, Invest, Goals). It applies to pay logged after the change.`,
     };
   }
   return kind === 'joined'

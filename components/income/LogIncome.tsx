@@ -5,6 +5,7 @@ import { readAmount, useForm } from '@/components/forms/useForm';
 import { celebrateIncome } from '@/components/game/celebrateIncome';
 import { Chip } from '@/components/ui/Chips';
 import { Row } from '@/components/ui/Layout';
+import { Footnote } from '@/components/ui/Notice';
 import { recentIncomes } from '@/core/income/incomes';
 import { type IncomeKind, incomeTitle } from '@/core/income/records';
 import { formatForInput, formatMoneyShort } from '@/core/money/formatMoney';
@@ -97,6 +98,9 @@ export function LogIncome({ kind }: { kind: IncomeKind }): ReactElement {
             chosen={chosenFor(carry.cents, answer)}
             onAnswer={(next) => setPicked({ ...picked, ...next })}
           />
+        )}
+        {carry && carry.cents > 0 && ledger.all('bills').length > 0 && (
+          <Footnote>Bills that are unpaid, or paid on payday, come out of this paycheck.</Footnote>
         )}
       </IncomeFields>
     </FormScreen>
