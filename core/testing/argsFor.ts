@@ -45,7 +45,8 @@ export function argsFor(name: string, scene: Scene): unknown {
   }
   for (let tries = 0; tries < 6; tries += 1) {
     // "incomeId" names its table, and the command may look for nothing but ids made from it.
-    const id = (field: string) => random.pick(idsIn(field.replace(/Id$/, 's'))) ?? random.id();
+    const id = (field: string) =>
+      random.pick(idsIn(field.replace('personId', 'people').replace(/Id$/, 's'))) ?? random.id();
     let json = JSON.stringify(valueFor(argSchemas[name], { random, today, id }));
     for (let swaps = 0, tried = ''; swaps < 3 && json !== tried; swaps += 1) {
       tried = json;

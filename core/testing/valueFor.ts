@@ -34,7 +34,9 @@ function objectFor({ properties = {}, required = [] }, pools: Pools) {
   const names = Object.keys(properties).filter((name) => required.includes(name) || pools.random.chance(0.6));
   const value = Object.fromEntries(names.map((name) => [name, valueFor(properties[name], pools, name)]));
   const isDivision = 'ownCents' in value && Array.isArray(value.shares) && value.shares.every(Boolean);
-  return isDivision ? { ...value, ownCents: ownShareOf(value) } : value;
+  return isDivision
+    ? { ...value, totalCents: value.ownCents - ownShareOf({ ...value, totalCents: 0 }) }
+    : value;
 }
 
 function integerFor({ minimum = 0, maximum = 2 ** 53 - 1 }, { random, today, oddness }: Pools, name: string) {

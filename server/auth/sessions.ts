@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Database } from '../db/database';
-import { executePrepared } from '../db/prepared';
+import { query } from '../db/query';
 import { sessions } from '../db/schema/accounts';
 import { HttpError } from '../http/errors';
 import type { Services } from '../services';
@@ -34,14 +34,15 @@ function bearerTokenHash(request: FastifyRequest): string {
 
 /** An `onRequest` hook that sets `request.userId`, or answers 401. */
 export async function requireUser(request: FastifyRequest): Promise<void> {
-  const { rows } = await executePrepared(
+  const [user] = await query<{ id: string; version: number }>(
     request.server.services.db,
-    sql`select id, sync_version from users
-      where id = (select user_id from sessions where token_hash = ${bearerTokenHash(request)})`,
+    (bind) => `select id, sync_version::float8 as version from users
+      where id = (select user_id from sessions where token_hash = ${bind(bearerTokenHash(request))})`,
+    { prepared: true },
   );
-  if (!rows[0]) throw new HttpError(401, 'Sign in to keep going.');
-  request.userId = rows[0].id as string;
-  request.syncVersion = Number(rows[0].sync_version);
+  if (!user) throw new HttpError(401, 'Sign in to keep going.');
+  request.userId = user.id;
+  request.syncVersion = user.version;
 }
 
 export async function endSession({ db }: Services, request: FastifyRequest): Promise<void> {

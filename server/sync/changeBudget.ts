@@ -20,7 +20,6 @@ export async function changeBudget<Result>(
     return { draft, result: rules(budgetOver(draft, occasion)) };
   });
   const changes = [...draft.changes.values()];
-  if (changes.length > 0)
-    await tx.execute(writeChanges({ userId: occasion.userId, version, changes }).statement);
+  if (changes.length > 0) await writeChanges(tx, { userId: occasion.userId, version, changes });
   return result;
 }

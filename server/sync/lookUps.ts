@@ -1,16 +1,15 @@
-import type { SQL } from 'drizzle-orm';
 import type { Id } from '@/core/ids';
 import { createRowStore } from '@/core/ledger/rowStore';
 import type { Change, RowSource, TableName } from '@/core/ledger/tables';
 import type { Transaction } from '../db/database';
-import { readChanges } from './readChanges';
-import { selectHaving } from './rowSql';
+import { query, type Sql } from '../db/query';
+import { selectHaving, unionOf } from './rowSql';
 
 export interface LookUps {
   /** Answers from the rows added so far, and notes each question that the database has not been asked. */
   rows: RowSource;
   /** The selects for the questions noted since the last call. */
-  takeUnasked(): SQL[];
+  takeUnasked(): Sql[];
   add(change: Change): void;
 }
 
@@ -56,7 +55,7 @@ export async function withLookUps<Result>(
 ): Promise<Result> {
   const { rows, takeUnasked, add } = createLookUps(userId);
   for (;;) {
-    let unasked: SQL[];
+    let unasked: Sql[];
     try {
       const result = rules(rows);
       unasked = takeUnasked();
@@ -66,6 +65,6 @@ export async function withLookUps<Result>(
       unasked = takeUnasked();
       if (unasked.length === 0) throw error;
     }
-    (await readChanges(tx, unasked)).forEach(add);
+    (await query<Change>(tx, unionOf(unasked))).forEach(add);
   }
 }

@@ -1,21 +1,18 @@
-import { getTableColumns, getTableName, type SQL, sql } from 'drizzle-orm';
+import { getTableColumns, getTableName } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Id } from '@/core/ids';
 import type { TableName } from '@/core/ledger/tables';
+import type { Sql } from '../db/query';
 import { syncedTables, tableNames } from './tables';
 
 const BOOKKEEPING = ['userId', 'version', 'deleted'];
-
-const columnSql = (field: string): string => `"${toSnakeCase(field)}"`;
-
-export const asJson = (value: unknown): SQL => sql`${JSON.stringify(value)}::text::json`;
 
 /** Rows cross as JSON in their wire shape, so one statement can serve many tables and rows. */
 function statementsFor(table: TableName) {
   const name = `"${getTableName(syncedTables[table])}"`;
   const columns = Object.entries(getTableColumns(syncedTables[table])).map(([field, column]) => ({
     field,
-    name: columnSql(field),
+    name: `"${toSnakeCase(field)}"`,
     type: column.getSQLType(),
   }));
   const read = columns
@@ -27,37 +24,43 @@ function statementsFor(table: TableName) {
     );
   const written = columns.filter(({ field }) => field !== 'userId');
   return {
-    matches: new Map(columns.map(({ field, name, type }) => [field, sql.raw(`t.${name} = sought::${type}`)])),
-    select: sql.raw(
-      `select '${table}' as "table", row_to_json(r) as "row", t.deleted from ${name} t, lateral (select ${read.join(', ')}) r`,
-    ),
-    insert: sql.raw(`insert into ${name} (user_id, ${written.map(({ name }) => name).join(', ')})`),
-    record: sql.raw(`r(${written.map(({ field, type }) => `"${field}" ${type}`).join(', ')})`),
-    replace: sql.raw(
-      `on conflict (user_id, id) do update set ${written.map(({ name }) => `${name} = excluded.${name}`).join(', ')}`,
-    ),
+    matches: new Map(columns.map(({ field, name, type }) => [field, `t.${name} = sought::${type}`])),
+    select: `select '${table}' as "table", row_to_json(r) as "row", t.deleted from ${name} t, lateral (select ${read.join(', ')}) r`,
+    insert: `insert into ${name} (user_id, ${written.map(({ name }) => name).join(', ')})`,
+    record: `r(${written.map(({ field, type }) => `"${field}" ${type}`).join(', ')})`,
+    replace: `on conflict (user_id, id) do update set ${written.map(({ name }) => `${name} = excluded.${name}`).join(', ')}`,
   };
 }
 
 const statements = new Map(tableNames.map((table) => [table, statementsFor(table)]));
 
-export const unionOf = (selects: SQL[]): SQL => sql.join(selects, sql` union all `);
+export function asJson(value: unknown): Sql {
+  return (bind) => `${bind(JSON.stringify(value))}::text::json`;
+}
+
+export function unionOf(selects: Sql[]): Sql {
+  return (bind) => selects.map((select) => select(bind)).join(' union all ');
+}
 
 /** Selects `Change`s. The condition may name the table's columns as `t.<column>`. */
-export function selectChanges(table: TableName, userId: Id | SQL, condition: SQL): SQL {
-  return sql`${statements.get(table)!.select} where t.user_id = ${userId} and ${condition}`;
+export function selectChanges(table: TableName, userId: Id, condition: string): Sql {
+  return (bind) => `${statements.get(table)!.select} where t.user_id = ${bind(userId)} and ${condition}`;
 }
 
 /** Runs `select` once for each value, as `sought`. `offset 0` stops the planner from scanning the user's history instead. */
-export function selectEach(values: string[], select: SQL): SQL {
-  return sql`select hit.* from json_array_elements_text(${asJson(values)}) sought, lateral (${select} offset 0) hit`;
+export function selectEach(values: string[], select: Sql): Sql {
+  return (bind) =>
+    `select hit.* from json_array_elements_text(${asJson(values)(bind)}) sought, lateral (${select(bind)} offset 0) hit`;
 }
 
-export function selectHaving(table: TableName, userId: Id, field: string, values: string[]): SQL {
+export function selectHaving(table: TableName, userId: Id, field: string, values: string[]): Sql {
   return selectEach(values, selectChanges(table, userId, statements.get(table)!.matches.get(field)!));
 }
 
-export function upsertRows(table: TableName, userId: Id, rows: object[], condition: SQL): SQL {
+/** Writes the rows for the user in `owners`, a relation with one `id` or none. */
+export function upsertRows(table: TableName, rows: object[], owners: string): Sql {
   const { insert, record, replace } = statements.get(table)!;
-  return sql`${insert} select ${userId}::uuid, r.* from json_to_recordset(${asJson(rows)}) as ${record} where ${condition} ${replace}`;
+  return (bind) =>
+    `${insert} select ${owners}.id, r.* from ${owners}, json_to_recordset(${asJson(rows)(bind)}) as ${record}
+     where exists (select from ${owners}) ${replace}`;
 }

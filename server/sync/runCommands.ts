@@ -1,11 +1,10 @@
-import { type SQL, sql } from 'drizzle-orm';
 import { createDraft } from '@/core/commands/draft';
 import { FAULT, tryCommand } from '@/core/commands/runCommand';
 import type { Id } from '@/core/ids';
 import type { Change, RowSource } from '@/core/ledger/tables';
 import type { Command, Outcome } from '@/core/sync/protocol';
 import type { Database, Transaction } from '../db/database';
-import { executePrepared } from '../db/prepared';
+import type { Sql } from '../db/query';
 import { createLookUps } from './lookUps';
 import { selectEach } from './rowSql';
 import { lockUser, writeChanges } from './writeChanges';
@@ -29,11 +28,13 @@ type Found = Change | { table: null; row: Outcome };
 export const isBadRow = (error: unknown): boolean =>
   /^(22|23|54)/.test(String((error as { cause?: { code?: unknown } }).cause?.code));
 
-function selectOutcomes({ userId, commands }: Batch): SQL {
+function selectOutcomes({ userId, commands }: Batch): Sql {
   return selectEach(
     commands.map(({ id }) => id),
-    sql`select null::text as "table", json_build_object('id', id, 'refusal', refusal) as "row", false as deleted
-      from command_outcomes where user_id = ${userId} and id = sought::uuid`,
+    (
+      bind,
+    ) => `select null::text as "table", json_build_object('id', id, 'refusal', refusal) as "row", false as deleted
+      from command_outcomes where user_id = ${bind(userId)} and id = sought::uuid`,
   );
 }
 
@@ -63,10 +64,9 @@ export async function runAtVersion(db: Database, batch: Batch, version: number):
   for (let unasked = [selectOutcomes(batch)]; ; unasked = []) {
     const { outcomes, changes, faults } = runUnseen(batch, seen, lookUps.rows);
     const assumedEmpty = [...unasked, ...lookUps.takeUnasked()];
-    const { statement, newVersion } = writeChanges({ userId, version, changes, outcomes, assumedEmpty });
-    const { rows } = await (commands.length === 1 ? executePrepared(db, statement) : db.execute(statement));
-    const { written, found } = rows[0] as { written: boolean; found: Found[] | null };
-    if (written) {
+    const write = { userId, version, changes, outcomes, assumedEmpty, prepared: commands.length === 1 };
+    const { newVersion, found } = await writeChanges<Found>(db, write);
+    if (newVersion !== null) {
       faults.forEach((fault) => onFault(fault));
       return { outcomes: [...seen.values(), ...outcomes], changes, version: newVersion };
     }
@@ -93,7 +93,7 @@ export async function runUnderLock(tx: Transaction, batch: Batch): Promise<Outco
     }
     onFault(error);
     const outcomes = [{ id: commands[0]!.id, refusal: FAULT }];
-    await tx.execute(writeChanges({ userId, version, changes: [], outcomes }).statement);
+    await writeChanges(tx, { userId, version, changes: [], outcomes });
     return outcomes;
   }
 }

@@ -13,7 +13,11 @@ it('three devices converge under faults, with every command', { timeout: 600_000
   const accepted = new Set();
   const missed = () => commandNames.filter((name) => !accepted.has(name));
   for (let seed = 1; seed <= 20 || (missed().length > 0 && seed <= 200); seed += 1) {
-    await expect(simulate(connection.db, seed, { accepted }), `seed ${seed}`).resolves.toBeUndefined();
+    const favour = seed > 10 ? missed()[seed % missed().length] : undefined;
+    await expect(
+      simulate(connection.db, seed, { accepted, favour }),
+      `seed ${seed}`,
+    ).resolves.toBeUndefined();
   }
   expect(missed()).toEqual([]);
 });

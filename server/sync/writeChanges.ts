@@ -1,9 +1,10 @@
 import { randomInt } from 'node:crypto';
-import { type SQL, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Id } from '@/core/ids';
 import type { Change, TableName } from '@/core/ledger/tables';
 import type { Outcome } from '@/core/sync/protocol';
-import type { Transaction } from '../db/database';
+import type { Database, Transaction } from '../db/database';
+import { query, type Sql } from '../db/query';
 import { HttpError } from '../http/errors';
 import { asJson, unionOf, upsertRows } from './rowSql';
 
@@ -32,20 +33,22 @@ export interface Write {
   changes: Change[];
   outcomes?: Outcome[];
   /** Selects that the changes assume to find nothing. */
-  assumedEmpty?: SQL[];
+  assumedEmpty?: Sql[];
+  prepared?: boolean;
 }
 
-const NOTHING = sql`select where false`;
-const IF_CLAIMED = sql`exists (select from claimed)`;
+interface Attempt<Found> {
+  /** Null when nothing was written. */
+  newVersion: number | null;
+  /** What the assumed selects found, if anything. */
+  found: Found[] | null;
+}
 
-/**
- * One statement that writes everything, or nothing if the version has moved or an assumption is wrong.
- * Its one row says whether it was `written`, and holds what the assumed selects `found`.
- */
-export function writeChanges({ userId, version, changes, outcomes = [], assumedEmpty = [] }: Write): {
-  statement: SQL;
-  newVersion: number;
-} {
+/** One statement that writes everything, or nothing if the version has moved or an assumption is wrong. */
+export async function writeChanges<Found>(
+  db: Database,
+  { userId, version, changes, outcomes = [], assumedEmpty = [], prepared }: Write,
+): Promise<Attempt<Found>> {
   const newVersion =
     changes.length === 0
       ? version
@@ -56,21 +59,23 @@ export function writeChanges({ userId, version, changes, outcomes = [], assumedE
     rowsByTable.get(table)!.push({ ...row, deleted, version: newVersion });
   }
 
-  const writes = [...rowsByTable].map(([table, rows]) => upsertRows(table, userId, rows, IF_CLAIMED));
+  const writes = [...rowsByTable].map(([table, rows]) => upsertRows(table, rows, 'claimed'));
   if (changes.length > 0) {
-    writes.push(sql`insert into sync_points (user_id, version) select id, sync_version from claimed`);
+    writes.push(() => 'insert into sync_points (user_id, version) select id, sync_version from claimed');
   }
   if (outcomes.length > 0) {
-    writes.push(sql`insert into command_outcomes (user_id, id, refusal) select claimed.id, r.*
-      from claimed, json_to_recordset(${asJson(outcomes)}) as r(id uuid, refusal jsonb)`);
+    writes.push(
+      (bind) => `insert into command_outcomes (user_id, id, refusal) select claimed.id, r.*
+        from claimed, json_to_recordset(${asJson(outcomes)(bind)}) as r(id uuid, refusal jsonb)`,
+    );
   }
 
-  const statement = sql`with found as (${assumedEmpty.length > 0 ? unionOf(assumedEmpty) : NOTHING}),
+  const statement: Sql = (bind) => `with found as (${unionOf(assumedEmpty)(bind) || 'select where false'}),
     claimed as (
-      update users set sync_version = ${newVersion}
-      where id = ${userId} and sync_version = ${version} and not exists (select from found)
+      update users set sync_version = ${bind(newVersion)}
+      where id = ${bind(userId)} and sync_version = ${bind(version)} and not exists (select from found)
       returning id, sync_version
-    )${sql.join(writes.map((write, index) => sql`, ${sql.raw(`write_${index}`)} as (${write})`))}
-    select ${IF_CLAIMED} as written, (select json_agg(found) from found) as found`;
-  return { statement, newVersion };
+    )${writes.map((write, index) => `, write_${index} as (${write(bind)})`).join('')}
+    select (select sync_version::float8 from claimed) as "newVersion", (select json_agg(found) from found) as found`;
+  return (await query<Attempt<Found>>(db, statement, { prepared }))[0]!;
 }

@@ -21,9 +21,13 @@ export const useSession = create<SessionState>(() => ({ loaded: false, session: 
 /** Set at once, while `useSession` waits for the budget to open. */
 let active: Session | null = null;
 
-// Every tab follows the stored session, so none goes on writing to an account that was left.
-const tabs = tabChannel<{ expired: boolean }>(SESSION_KEY);
-tabs.listen(({ expired }) => void follow(expired));
+// Every tab follows a sign-in or sign-out, so none goes on writing to an account that was left.
+// The news carries the session, as it can outrun the change to another tab's view of storage.
+const tabs = tabChannel<{ session: Session; hasEnded: boolean; expired: boolean }>(SESSION_KEY);
+tabs.listen(({ session, hasEnded, expired }) => {
+  if (!hasEnded) void enter(session);
+  else if (session.token === active?.token) void exit(expired);
+});
 
 /** Storage that is blocked holds no session. */
 async function storedSession(): Promise<Session | undefined> {
@@ -46,24 +50,22 @@ function exit(expired: boolean): Promise<void> {
   return closeBudget();
 }
 
-async function follow(expired: boolean): Promise<void> {
-  const session = await storedSession();
-  if (!session) await exit(expired);
-  else if (session.token !== active?.token) await enter(session);
-}
-
 /** Forgets the session and the cached rows. Unsent entries wait for the same user's next sign-in. */
 export async function leave({ expired = false } = {}): Promise<void> {
-  const token = active?.token;
+  const session = active;
+  if (session) tabs.tell({ session, hasEnded: true, expired });
   const closing = exit(expired);
   // Another tab may have signed in since, and its session is not this one's to end.
   const stored = await storedSession();
-  if (!token || !stored || stored.token === token) await secrets.erase(SESSION_KEY).catch(() => undefined);
-  tabs.tell({ expired });
+  if (!session || !stored || stored.token === session.token)
+    await secrets.erase(SESSION_KEY).catch(() => undefined);
   await closing;
 }
 
-export const restoreSession = (): Promise<void> => follow(false);
+export async function restoreSession(): Promise<void> {
+  const session = await storedSession();
+  await (session ? enter(session) : exit(false));
+}
 
 /** Signs in through any route that answers with a session. */
 export async function signInWith(path: string, body: object): Promise<void> {
@@ -71,7 +73,7 @@ export async function signInWith(path: string, body: object): Promise<void> {
   if (!session) throw new Offline();
   // Where it cannot be stored, the session lasts until the app closes.
   await secrets.write(SESSION_KEY, JSON.stringify(session)).catch(() => undefined);
-  tabs.tell({ expired: false });
+  tabs.tell({ session, hasEnded: false, expired: false });
   await enter(session);
 }
 

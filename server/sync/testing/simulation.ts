@@ -12,8 +12,13 @@ const CLOCK_ERRORS = [0, 0, DAY / 2, -DAY, 45 * DAY, -400 * DAY, 3_000 * DAY, -2
 /**
  * One seeded life of an account on three devices, one of them with two tabs. It throws if they end up wrong.
  * `accepted` gathers the names of the commands that changed something on the server.
+ * `favour` names a command to work towards.
  */
-export async function simulate(db, seed: number, { accepted = new Set(), beforeRequest = undefined } = {}) {
+export async function simulate(
+  db,
+  seed: number,
+  { accepted = new Set(), beforeRequest = undefined, favour = '' } = {},
+) {
   const random = seededRandom(seed);
   const account = await simulatedAccount(db, random, { accepted, beforeRequest });
   const { userId, idsIn } = account;
@@ -38,6 +43,8 @@ export async function simulate(db, seed: number, { accepted = new Set(), beforeR
 
   // A seed keeps to some of the commands, so that they meet on the same rows.
   const kinds = new Set(commandNames.map((name) => name.slice(0, 4)).filter(() => random.chance(0.12)));
+  if (favour) kinds.add(favour.slice(0, 4));
+  const favoured = commandNames.filter((name) => favour && name.startsWith(favour.slice(0, 4)));
   const names = commandNames.filter((name) => kinds.has(name.slice(0, 4)) || /add$|log$/.test(name));
 
   function act(device, tab, choices = names) {
@@ -86,6 +93,7 @@ export async function simulate(db, seed: number, { accepted = new Set(), beforeR
   const weighted = [
     [18, act],
     [8, followUp],
+    [favour ? 30 : 0, (device, tab) => act(device, tab, random.chance(0.5) ? favoured : [favour])],
     [8, (device, tab) => act(device, tab, commandNames)],
     [12, (device, tab) => void tab.engine.sync().catch(() => {})],
     [30, moveMessage],
