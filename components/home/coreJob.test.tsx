@@ -48,7 +48,7 @@ it('shows "over by" offline, and sends the expense on reconnecting', async () =>
   await type('merchant', 'Shoes');
   await press('submit');
   await expectSafe('over by $12.00');
-  expect(await screen.findByLabelText(/^\d not sent yet/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText('1 not sent yet')).toBeOnTheScreen();
 
   server.online = true;
   await act(syncNow);
