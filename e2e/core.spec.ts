@@ -156,3 +156,11 @@ for (const [timezoneId, today] of [
     });
   });
 }
+
+test('a screen that throws offers a way back, also when opened by its address', async ({ page, server }) => {
+  await signUp(page, server);
+  await page.route('**/api/family', (route) => route.fulfill({ json: {} }));
+  await page.goto('/family');
+  await button(page, 'Back to Home').click();
+  await expectSafeToSpend(page, '$0.00');
+});

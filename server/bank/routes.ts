@@ -95,10 +95,13 @@ export const bankRoutes: Routes = async (app, { services }) => {
     },
   );
 
-  app.get(DONE_PATH, { schema: { summary: 'The page that ends linking in a browser' } }, (_request, reply) =>
-    sendPage(reply, 'All done', '<p>Close this window to go back to Teen Budget Planner.</p>', {
-      closes: true,
-    }),
+  app.get(
+    DONE_PATH,
+    { schema: { summary: 'The page that ends linking in a browser', security: [] } },
+    (_request, reply) =>
+      sendPage(reply, 'All done', '<p>Close this window to go back to Teen Budget Planner.</p>', {
+        closes: true,
+      }),
   );
 
   app.post(

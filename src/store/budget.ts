@@ -11,9 +11,6 @@ import { tabChannel } from '@/src/platform/tabChannel';
 import { type Engine, type EngineState, openEngine, userPrefix } from '@/src/sync/engine';
 import { refreshToday } from './today';
 
-/** Years of history over a weak signal take longer than any other call. */
-const FIRST_SYNC_TIMEOUT_MS = 120_000;
-
 interface BudgetState extends EngineState {
   /** Why the last sync failed, until one succeeds. */
   syncProblem: string | null;
@@ -43,10 +40,7 @@ export async function openBudget(userId: Id, token: string): Promise<void> {
     openEngine({
       userId,
       storage: deviceStorage,
-      async send(request) {
-        const patience = useBudget.getState().ready ? {} : { timeout: FIRST_SYNC_TIMEOUT_MS };
-        return (await api.post('/sync', request, { headers, ...patience })).data;
-      },
+      send: async (request) => (await api.post('/sync', request, { headers })).data,
       now: () => new Date(),
       newId,
       onChange: (state) => current === opening && useBudget.setState(state),

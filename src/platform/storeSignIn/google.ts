@@ -8,7 +8,8 @@ import type { AskForToken } from './types';
 const RETURN_PATH = 'oauthredirect';
 
 // In a browser Google sends its pop-up back to the app, and this hands the answer to the page that opened it.
-maybeCompleteAuthSession();
+// It reads localStorage, which a browser may block, so no other page calls it.
+if (Platform.OS === 'web' && location.pathname === `/${RETURN_PATH}`) maybeCompleteAuthSession();
 
 /** Null when this platform has no client id. */
 export function googleSignIn({ clientIds, ...endpoints }: SignInOptions['google']): AskForToken | null {
