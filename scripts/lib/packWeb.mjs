@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 
 const SCRIPTS = '_expo/static/js/web';
 
@@ -22,6 +24,22 @@ function joinLaterScripts(webDir) {
   writeFileSync(page, html.replace('</head>', `<meta name="second-script" content="/${path}"></head>`));
 }
 
+// The highest level takes ten times as long, for a tenth less.
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+
+/** Stores each script and font compressed, so that the server does not do it for every request. */
+export async function compressFiles(webDir) {
+  const files = readdirSync(webDir, { recursive: true }).filter((name) => /\.(js|ttf)$/.test(name));
+  await Promise.all(
+    files.map(async (name) => {
+      const file = join(webDir, name);
+      const bytes = readFileSync(file);
+      writeFileSync(`${file}.br`, await promisify(brotliCompress)(bytes, BROTLI));
+      writeFileSync(`${file}.gz`, await promisify(gzip)(bytes));
+    }),
+  );
+}
+
 export async function packWeb(webDir) {
   joinLaterScripts(webDir);
   const { generateSW } = await import('workbox-build');
@@ -40,4 +58,5 @@ export async function packWeb(webDir) {
     clientsClaim: true,
     sourcemap: false,
   });
+  await compressFiles(webDir);
 }

@@ -6,12 +6,13 @@ import { HttpError } from './errors';
 
 const API_PATH = /^\/(api|auth|sync|health)([/?]|$)/;
 const BUILD_FILE_PATH = /^\/(_expo|assets)\//;
-const HASHED_FILE = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+const HASHED_FILE = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br|\.gz)?$/;
 
 /** Serves the web build. Any other page address gets index.html, and the app's router takes it from there. */
 export async function serveWebApp(app: FastifyInstance, webDir: string): Promise<void> {
   await app.register(fastifyStatic, {
     root: webDir,
+    preCompressed: true,
     cacheControl: false,
     // Both come from a file's size and time, which two packaged builds' index.html can share.
     etag: false,
