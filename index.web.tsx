@@ -1,9 +1,14 @@
 import '@expo/metro-runtime';
+import '@/src/platform/prepareOffline';
 import { ExpoRoot } from 'expo-router';
 import { renderRootComponent } from 'expo-router/build/renderRootComponent';
 import type { ComponentType, ReactElement } from 'react';
 import { Loading } from '@/components/ui/EmptyState';
 import { later } from '@/components/ui/later';
+import { restoreSession } from '@/src/store/session';
+
+// Storage is read while the router starts.
+void restoreSession();
 
 // Home's routes are in the first script. Every other screen is in the second, which loads once Home is drawn.
 const homeRoutes = require.context('./app', true, /^\.\/(_layout|\(tabs\)\/(_layout|index))\.tsx$/);
