@@ -1,4 +1,6 @@
 import '@expo/metro-runtime';
+// In this order, because each sets the loader behind `import()`.
+import 'expo';
 import '@/src/platform/prepareOffline';
 import { ExpoRoot } from 'expo-router';
 import { renderRootComponent } from 'expo-router/build/renderRootComponent';

@@ -14,6 +14,15 @@ const UNUSED = [
   },
   // The engine of FlatList and SectionList. Long lists here are FlashLists.
   { importer: /node_modules[\\/]react-native-web[\\/]/, name: /\/Virtualized(Section)?List$/ },
+  // The router requires react-native-web's whole index. Whatever uses one of these imports it by its own path.
+  {
+    importer: /node_modules[\\/]react-native-web[\\/]dist[\\/]index\.js$/,
+    name: /\/(Button|CheckBox|Clipboard|ImageBackground|LayoutAnimation|PanResponder|Picker|ProgressBar|Switch|Touchable|TouchableHighlight|TouchableWithoutFeedback)$/,
+  },
+  // Every kind of id but the name-based version 5.
+  { importer: /node_modules[\\/]uuid[\\/]/, name: /^\.\/(v[13467]|v1ToV6|v6ToV1)\.js$/, platform: 'web' },
+  // Encryption. The app asks only for random bytes and digests.
+  { importer: /node_modules[\\/]expo-crypto[\\/]/, name: /^\.\/aes$/, platform: 'web' },
   // 17 MB of icon fonts on Android, for the router's native tabs. Ours are drawn in JavaScript.
   { importer: /node_modules[\\/]expo-router[\\/]/, name: /^expo-symbols$/ },
 ];

@@ -43,6 +43,8 @@ export function EntryList({ search, bucket, header, empty }: EntryListProps): Re
       keyExtractor={({ entry }) => `${entry.kind} ${entry.id}`}
       getItemType={({ opensDay }) => (opensDay ? 'with heading' : 'row')}
       onEndReached={() => more && setLimit(limit * 2)}
+      // Half the usual rows beyond the edge, which each opening and each keystroke must draw.
+      drawDistance={125}
       onEndReachedThreshold={2}
       // A new entry arrives at the top, and should be seen.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,8 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { BankWatcher } from '@/components/bank/BankWatcher';
 import { GameLayer } from '@/components/game/GameLayer';
-import { PlanWatcher } from '@/components/plans/PlanWatcher';
-import { RoommateBillWatcher } from '@/components/tabs/RoommateBillWatcher';
 import { later } from '@/components/ui/later';
 import { useBudget } from '@/src/store/budget';
 import { keepSynced } from '@/src/store/keepSynced';
@@ -12,6 +9,7 @@ import { FirstSync } from './FirstSync';
 
 const Welcome = later(() => import('@/components/signIn/Welcome'));
 const Onboarding = later(() => import('@/components/onboarding/Onboarding'));
+const Watchers = later(() => import('./Watchers'));
 
 /** Welcome and Onboarding show in place of the route, so a link still leads to its screen after them. */
 export function Gate({ children }: { children: ReactNode }): ReactElement {
@@ -28,9 +26,7 @@ export function Gate({ children }: { children: ReactNode }): ReactElement {
     <>
       {children}
       <GameLayer />
-      <PlanWatcher />
-      <BankWatcher />
-      <RoommateBillWatcher />
+      <Watchers />
     </>
   );
 }

@@ -22,7 +22,10 @@ const daysNewestFirst = derive(DATED_TABLES, (ledger): Day[] =>
 /** Every word must be in the entry's text, or begin its amount. */
 function matcherFor(search: string): (entry: Entry) => boolean {
   const words = foldText(search).split(' ').filter(Boolean);
-  const terms = words.map((word) => ({ word, amount: word.replace(/[$,+−-]/g, '') }));
+  const terms = words.map((word) => {
+    const amount = word.replace(/[$,+−-]/g, '');
+    return { word, amount, isAmount: /^[\d.]*$/.test(amount) };
+  });
   const folded = new Map<string, string>();
   const has = (text: string, word: string): boolean => {
     if (!folded.has(text)) folded.set(text, foldText(text));
@@ -30,7 +33,8 @@ function matcherFor(search: string): (entry: Entry) => boolean {
   };
   return ({ title, caption, cents }) =>
     terms.every(
-      ({ word, amount }) => has(title, word) || has(caption, word) || formatDecimal(cents).startsWith(amount),
+      ({ word, amount, isAmount }) =>
+        has(title, word) || has(caption, word) || (isAmount && formatDecimal(cents).startsWith(amount)),
     );
 }
 

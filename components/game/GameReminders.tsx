@@ -1,0 +1,20 @@
+import { type Href, router } from 'expo-router';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { gameReminders } from '@/core/reminders/gameReminders';
+import { notifier } from '@/src/platform/notifier';
+import { refreshPermission } from '@/src/reminders/permission';
+import { useReminders } from '@/src/reminders/useReminders';
+import { useLedger } from '@/src/store/budget';
+import { useToday } from '@/src/store/today';
+
+export function GameReminders(): null {
+  useReminders('game', gameReminders(useLedger(), useToday()));
+  useEffect(() => notifier.onOpen((route) => router.navigate(route as Href)), []);
+  useEffect(() => {
+    // Permission can be changed in the device's settings while the app is away.
+    const foreground = AppState.addEventListener('change', () => void refreshPermission());
+    return () => foreground.remove();
+  }, []);
+  return null;
+}
