@@ -62,9 +62,11 @@ export async function leave({ expired = false } = {}): Promise<void> {
   await closing;
 }
 
+/** A second call changes nothing. */
 export async function restoreSession(): Promise<void> {
   const session = await storedSession();
-  await (session ? enter(session) : exit(false));
+  if (!session) await exit(false);
+  else if (session.token !== active?.token) await enter(session);
 }
 
 /** Signs in through any route that answers with a session. */
