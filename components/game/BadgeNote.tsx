@@ -7,17 +7,17 @@ import { badgeOf } from '@/core/game/catalogue';
 import type { CelebrationOf } from '@/core/game/celebrations';
 import { finishCelebration } from '@/src/game/queue';
 import { feel } from '@/src/game/settings';
-import { radius, raised, space } from '@/src/theme/scales';
+import { HEADER_HEIGHT, radius, raised, space } from '@/src/theme/scales';
 import { themedStyles } from '@/src/theme/theme';
 import { Pop } from './Pop';
 import { useArt } from './useArt';
 
 const SHOWN_MS = 4_000;
 
-/** Announces badges at the top of the screen. Taps pass through it. */
+/** Announces badges under the header, clear of Back. Taps pass through it. */
 export function BadgeNote({ note: { key, badges, level } }: { note: CelebrationOf<'note'> }): ReactElement {
   const styles = useStyles();
-  const top = useSafeAreaInsets().top + space.sm;
+  const top = useSafeAreaInsets().top + HEADER_HEIGHT;
   const art = useArt(true);
   const newBadges = badges.length > 0 && (badges.length === 1 ? 'New badge' : 'New badges');
   const overline = [newBadges, level && `Level ${level.number}`].filter(Boolean).join(' · ');

@@ -12,6 +12,7 @@ import { feel } from '@/src/game/settings';
 import { useMoney } from '@/src/store/profile';
 import { fonts, radius, space, TOUCH_TARGET } from '@/src/theme/scales';
 import { themedStyles, useColors } from '@/src/theme/theme';
+import { useIsCramped } from '@/src/theme/useIsCramped';
 import { MOVE_WORDS } from './moveWords';
 import { Pop } from './Pop';
 
@@ -24,6 +25,7 @@ interface MoveRowProps {
 export function MoveRow({ move, onPress, testID }: MoveRowProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const isCramped = useIsCramped();
   const { incomeId, bucket, moved } = move;
   const { ink } = colors.buckets[bucket];
   const amount = useMoney()(move.amountCents, formatMoneyShort);
@@ -44,7 +46,7 @@ export function MoveRow({ move, onPress, testID }: MoveRowProps): ReactElement {
       testID={testID}
       style={styles.row}
     >
-      <BucketBadge bucket={bucket} size={32} />
+      {!isCramped && <BucketBadge bucket={bucket} size={32} />}
       <Text tone={moved ? 'muted' : 'text'} style={layout.grow}>
         {before}{' '}
         <Text color={ink} style={styles.amount}>

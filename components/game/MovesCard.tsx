@@ -10,6 +10,7 @@ import { shortDate } from '@/core/time/dayLabels';
 import { useToday } from '@/src/store/today';
 import { radius, space } from '@/src/theme/scales';
 import { themedStyles, useColors } from '@/src/theme/theme';
+import { useIsCramped } from '@/src/theme/useIsCramped';
 import { MoveRow } from './MoveRow';
 import { MovesRing } from './MovesRing';
 import { checklistTitle, timeLeft } from './moveWords';
@@ -26,10 +27,11 @@ export function MovesCard({ checklist, onHome, onCheck, children }: MovesCardPro
   const styles = useStyles();
   const colors = useColors();
   const today = useToday();
+  const isCramped = useIsCramped();
   const { income, moves, status, deadline } = checklist;
   return (
     <Card tinted style={styles.card}>
-      <Row style={styles.head}>
+      <Row wrap={isCramped} style={styles.head}>
         <MovesRing checklist={checklist} />
         <Column grow style={styles.words}>
           <Text variant="row">{checklistTitle(checklist)}</Text>
@@ -38,7 +40,7 @@ export function MovesCard({ checklist, onHome, onCheck, children }: MovesCardPro
           </Text>
         </Column>
         {status === 'open' && (
-          <View style={styles.tag}>
+          <View style={[styles.tag, isCramped && styles.ownLine]}>
             <Tag tint={colors.card}>{timeLeft(deadline, today)}</Tag>
           </View>
         )}
@@ -63,5 +65,6 @@ const useStyles = themedStyles((colors) => ({
   head: { paddingHorizontal: space.sm, paddingTop: space.xs },
   words: { gap: 1 },
   tag: { flexShrink: 1 },
+  ownLine: { width: '100%' },
   rows: { paddingVertical: space.xs, borderRadius: radius.card, backgroundColor: colors.card },
 }));

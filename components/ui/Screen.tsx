@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space, TAB_BAR, TOUCH_TARGET } from '@/src/theme/scales';
+import { HEADER_HEIGHT, space, TAB_BAR, TOUCH_TARGET } from '@/src/theme/scales';
 import { themedStyles, useColors } from '@/src/theme/theme';
 import { IconButton } from './Button';
 import { layout } from './Layout';
@@ -105,7 +105,7 @@ export function Screen({
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   header: {
-    minHeight: 56,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -22,9 +22,9 @@ export interface Entry extends Dated {
 export const signedCents = ({ cents, direction }: Entry): Cents => (direction === 'out' ? -cents : cents);
 
 export function expenseEntry(transaction: Transaction, seenFrom: Bucket | null): Entry | null {
-  const { id, date, createdAt, merchant, amountCents, bucket, category, origin } = transaction;
+  const { id, date, createdAt, merchant, amountCents, bucket, category, bankTxnId } = transaction;
   if (seenFrom && seenFrom !== bucket) return null;
-  const caption = `${CATEGORY_NAMES[category]} · ${BUCKET_NAMES[bucket]}${origin === 'bank' ? ' · Bank' : ''}`;
+  const caption = `${CATEGORY_NAMES[category]} · ${BUCKET_NAMES[bucket]}${bankTxnId ? ' · Bank' : ''}`;
   return {
     kind: 'expense',
     id,

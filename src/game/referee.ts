@@ -22,7 +22,7 @@ export function createReferee({ run, celebrate }: RefereeOptions): Referee {
   // When the device cannot store one of these, the next start claims the badge again.
   const record: RefereeOptions['run'] = (name, args) => run(name, args).catch(() => undefined);
 
-  return ({ ledger, unsent, ready }, before, today) => {
+  return ({ ledger, lastRun, ready }, before, today) => {
     if (!ready) return;
     const due = dueClaims(ledger, today);
     for (const code of claimed) {
@@ -32,7 +32,7 @@ export function createReferee({ run, celebrate }: RefereeOptions): Referee {
     const badges = claims.map(({ code }) => code);
     for (const code of badges) claimed.add(code);
 
-    const justDone = unsent.length > before.unsent.length ? unsent.at(-1)!.command : null;
+    const justDone = lastRun === before.lastRun ? null : lastRun;
     const celebration = justDone && celebrationAfter(justDone, ledger, badges);
     if (claims.length > 0) void record('badges.claim', { claims });
     if (!celebration) return;

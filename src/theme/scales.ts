@@ -5,6 +5,7 @@ export const space = { xs: 4, sm: 8, md: 12, card: 16, gutter: 20, section: 24 }
 export const radius = { input: 12, card: 16, feature: 22, sheet: 24, pill: 999 } as const;
 
 export const TOUCH_TARGET = 44;
+export const HEADER_HEIGHT = 56;
 export const COLUMN_WIDTH = 480;
 export const TAB_BAR = { height: 62, inset: 18, radius: 20 } as const;
 

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -13,6 +13,7 @@ import { shortDate } from '@/core/time/dayLabels';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 import { space } from '@/src/theme/scales';
+import { useIsCramped } from '@/src/theme/useIsCramped';
 import { Medal } from '../art/Medal';
 import { SpinningMedal } from './SpinningMedal';
 
@@ -20,7 +21,7 @@ import { SpinningMedal } from './SpinningMedal';
 export function BadgeGrid({ badges }: { badges: BadgeStanding[] }): ReactElement {
   const today = useToday();
   const money = useMoney();
-  const width = useWindowDimensions().fontScale > 1.3 ? '50%' : '33.33%';
+  const width = useIsCramped() ? '50%' : '33.33%';
   const [openCode, setOpenCode] = useState<BadgeCode | null>(null);
   const open = badges.find(({ code }) => code === openCode);
 
