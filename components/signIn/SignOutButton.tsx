@@ -1,27 +1,37 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useForm } from '@/components/forms/useForm';
 import { ownEntries } from '@/components/sync/ownEntries';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Confirm';
 import { countOf } from '@/core/text/countOf';
-import { useBudget } from '@/src/store/budget';
+import { syncNow, useBudget } from '@/src/store/budget';
 import { signOut } from '@/src/store/session';
 
-export function SignOutButton(): ReactElement {
-  const waiting = useBudget(({ unsent, refused }) => ownEntries(unsent).length + refused.length);
+function countWaiting(): number {
+  const { unsent, refused } = useBudget.getState();
+  return ownEntries(unsent).length + refused.length;
+}
 
-  const leave = async (): Promise<void> => {
-    const warning = {
-      title: `${countOf(waiting, 'change')} not sent yet`,
-      body: 'They stay on this device and send the next time you sign in here. Your other devices won’t have them until then.',
-      yes: 'Sign out anyway',
-      no: 'Stay signed in',
-      danger: true,
-    };
-    if (waiting > 0 && !(await confirm(warning))) return;
+/** Sends what is waiting first, so that the warning is only about what cannot be sent. */
+async function mayLeave(): Promise<boolean> {
+  if (countWaiting() > 0) await syncNow();
+  if (countWaiting() === 0) return true;
+  return confirm({
+    title: `${countOf(countWaiting(), 'change')} not sent yet`,
+    body: 'What you entered stays on this device, and sends the next time you sign in here. Your other devices won’t have it until then.',
+    yes: 'Sign out anyway',
+    no: 'Stay signed in',
+    danger: true,
+  });
+}
+
+export function SignOutButton(): ReactElement {
+  const form = useForm({});
+  const leave = form.submit(async () => {
+    if (!(await mayLeave())) return;
     router.dismissTo('/');
     await signOut();
-  };
-
-  return <Button kind="secondary" icon="log-out-outline" label="Sign out" onPress={() => void leave()} />;
+  });
+  return <Button kind="secondary" icon="log-out-outline" label="Sign out" busy={form.busy} onPress={leave} />;
 }
