@@ -14,8 +14,8 @@ interface SectionProps {
 export function Section({ title, link, children }: SectionProps): ReactElement {
   return (
     <Column>
-      <Row>
-        <Heading style={layout.grow}>{title}</Heading>
+      <Row wrap spread>
+        <Heading style={layout.shrink}>{title}</Heading>
         {link && (
           <Touchable label={`${link.label}: ${title}`} onPress={link.onPress} style={styles.link}>
             <Text variant="label" tone="link">

@@ -38,7 +38,7 @@ export function Text({
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={scaledText(
         [type[variant], { color: color ?? colors[tone] }, center && { textAlign: 'center' }, style],
-        maxFontSizeMultiplier,
+        props.allowFontScaling === false ? 1 : maxFontSizeMultiplier,
       )}
       {...props}
     />
