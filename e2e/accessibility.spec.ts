@@ -10,6 +10,7 @@ import {
   signUp,
   submit,
 } from './support/actions';
+import { runningAnimations } from './support/game';
 import { startTrial } from './support/plans';
 import { callApi, screenUrls } from './support/screens';
 import { expect, test } from './support/test';
@@ -88,7 +89,8 @@ for (const [colorScheme, width] of [
         await audit(page, `empty ${url}`);
       }
       await savePaycheck(page, '1000000');
-      await expect(page.getByTestId('celebration-done')).toBeVisible();
+      await expect(page.getByText(/^now safe to spend$/i)).toBeVisible();
+      await expect.poll(() => runningAnimations(page)).toBe(0);
       await audit(page, 'celebration');
       await page.getByTestId('celebration-done').click();
       await audit(page, 'Home with the largest paycheck');

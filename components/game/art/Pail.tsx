@@ -41,7 +41,7 @@ export function Pail({ bucket, share, source, coins, at }: PailProps): ReactElem
   const colors = useColors();
   const { ink, tint } = colors.buckets[bucket];
   const isEmpty = share === 0;
-  const filled = { transform: [{ translateY: isEmpty ? HEIGHT : Math.round(38 - 24 * share) }] };
+  const depth = isEmpty ? 0 : Math.round(32 + 24 * share);
   const landsAt = at + COIN_MS * 0.8;
   const falling = use(IsPlaying) && !isEmpty ? coins : 0;
   const arc = arcFrom(source);
@@ -54,10 +54,10 @@ export function Pail({ bucket, share, source, coins, at }: PailProps): ReactElem
             <Icon name={BUCKET_ICONS[bucket]} size={22} color={ink} />
           </View>
           <Motion
-            frames={{ from: { transform: [{ translateY: HEIGHT }] }, to: filled }}
+            frames={{ from: { transform: [{ translateY: depth }] }, to: { transform: [{ translateY: 0 }] } }}
             at={landsAt - 60}
             lasts={520}
-            style={[styles.fill, { backgroundColor: BRIGHT[bucket] }, filled]}
+            style={[styles.fill, { backgroundColor: BRIGHT[bucket], height: depth }]}
           />
         </View>
         <Svg width={WIDTH} height={HEIGHT} style={styles.outline}>
@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
   icon: { position: 'absolute', bottom: 8, alignSelf: 'center' },
   submerged: { bottom: 6 },
   inside: { position: 'absolute', top: 7, right: 5, bottom: 2, left: 5, overflow: 'hidden' },
-  fill: { height: HEIGHT, marginTop: -7 },
+  fill: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   outline: { position: 'absolute', top: 0, left: 0 },
   coin: {
     position: 'absolute',
