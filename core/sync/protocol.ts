@@ -3,12 +3,14 @@ import type { Refusal } from '@/core/commands/command';
 import { idField } from '@/core/commands/fields';
 import type { Id } from '@/core/ids';
 import type { Change } from '@/core/ledger/tables';
+import type { Transaction } from '@/core/spending/records';
 
 export const COMMANDS_PER_SYNC = 200;
 /** Half of the server's limit for a body. */
 export const BYTES_PER_SYNC = 500_000;
 export const BYTES_PER_COMMAND = 50_000;
 export const ROWS_PER_PULL = 20_000;
+export const TRANSACTIONS_PER_OUTLINE = 200;
 
 /** Raise it when the rows that devices have cached no longer fit the records. They are then pulled again. */
 export const ROW_FORMAT = 1;
@@ -44,4 +46,12 @@ export interface SyncResponse {
   changes: Change[];
   cursor: number;
   more: boolean;
+}
+
+/** Enough for a new device to show true figures while the history is on its way. */
+export interface Outline {
+  /** Every live row, but of transactions only the newest whole days, up to `TRANSACTIONS_PER_OUTLINE`. */
+  changes: Change[];
+  /** The other live transactions, summed by bucket and day. */
+  earlierSpending: Pick<Transaction, 'bucket' | 'date' | 'amountCents'>[];
 }
