@@ -1,6 +1,4 @@
-import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lastDayOfMonth as lastDateOfMonth } from 'date-fns/lastDayOfMonth';
 
 /** `YYYY-MM-DD` on the user's own calendar. Days sort and compare as strings. */
@@ -14,12 +12,16 @@ export const LAST_DAY: Day = '2099-12-31';
 
 export const isInRange = (day: Day): boolean => day >= FIRST_DAY && day <= LAST_DAY;
 
+/** Of a day in UTC, where no clock changes. */
+const DAY_MS = 86_400_000;
+
 const pad = (value: number, length = 2): string => String(value).padStart(length, '0');
 
+const dayFrom = (year: number, monthIndex: number, date: number): Day =>
+  `${pad(year, 4)}-${pad(monthIndex + 1)}-${pad(date)}`;
+
 /** The day that `date` falls on in this device's time zone. */
-export function dayOf(date: Date): Day {
-  return `${pad(date.getFullYear(), 4)}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`;
-}
+export const dayOf = (date: Date): Day => dayFrom(date.getFullYear(), date.getMonth(), date.getDate());
 
 export const yearOf = (day: Day): number => Number(day.slice(0, 4));
 export const monthOf = (day: Day): string => day.slice(0, 7);
@@ -30,12 +32,16 @@ export function dateOf(day: Day): Date {
   return new Date(yearOf(day), Number(day.slice(5, 7)) - 1, dayOfMonth(day), 12);
 }
 
-export const addDays = (day: Day, count: number): Day => dayOf(addDaysToDate(dateOf(day), count));
+/** Counted in UTC, which spares a look-up of the time zone's rules for each payday in a history. */
+export function addDays(day: Day, count: number): Day {
+  const date = new Date(Date.parse(day) + count * DAY_MS);
+  return dayFrom(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate());
+}
 
 /** Clamps to a shorter month: Jan 31 plus one is Feb 28. */
 export const addMonths = (day: Day, count: number): Day => dayOf(addMonthsToDate(dateOf(day), count));
 
-export const daysBetween = (from: Day, to: Day): number => differenceInCalendarDays(dateOf(to), dateOf(from));
+export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 export const lastDayOfMonth = (day: Day): Day => dayOf(lastDateOfMonth(dateOf(day)));
 
