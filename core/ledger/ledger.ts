@@ -8,6 +8,7 @@ export interface Ledger extends RowSource {
   /** The values that a field has in live rows. */
   valuesOf<Table extends TableName>(table: Table, field: Field<Table>): Iterable<string>;
   running<Table extends TableName, State>(definition: Tally<Table, State>): State;
+  /** The last value for `key`, until one of `tables` or `args` changes. */
   cached<Value>(key: object, tables: readonly TableName[], args: unknown[], compute: () => Value): Value;
 }
 
@@ -38,7 +39,7 @@ export function derive<Args extends unknown[], Value>(
   return (ledger, ...args) => ledger.cached(compute, tables, args, () => compute(ledger, ...args));
 }
 
-export type Groups<Row> = Map<string, Set<Row>>;
+export type Groups<Row> = Map<string, Row[]>;
 
 /** Live rows grouped by a computed key. */
 export function grouping<Table extends TableName>(
@@ -50,9 +51,12 @@ export function grouping<Table extends TableName>(
     (): Groups<Tables[Table]> => new Map(),
     (groups, row, sign) => {
       const key = keyOf(row);
-      const group = groups.get(key) ?? new Set();
-      if (sign > 0) groups.set(key, group.add(row));
-      else if (group.delete(row) && group.size === 0) groups.delete(key);
+      const group = groups.get(key);
+      if (!group) groups.set(key, [row]);
+      else if (sign > 0) group.push(row);
+      else if (group.length === 1) groups.delete(key);
+      // From the end, because the rows that change are mostly recent.
+      else group.splice(group.lastIndexOf(row), 1);
     },
   );
 }

@@ -17,6 +17,13 @@ export interface RowStore {
   forget(table: TableName, id: string): void;
 }
 
+function recount({ tallies }: TableState, previous: Change | undefined, next: Change | undefined): void {
+  tallies.forEach((running, { count }) => {
+    if (previous && !previous.deleted) count(running, previous.row, -1);
+    if (next && !next.deleted) count(running, next.row, 1);
+  });
+}
+
 export function createRowStore(): RowStore {
   const tables = new Map<TableName, TableState>();
   const figures = new WeakMap<object, { inputs: unknown[]; value: unknown }>();
@@ -43,14 +50,11 @@ export function createRowStore(): RowStore {
 
   function replace(table: TableName, id: string, next: Change | undefined): void {
     const state = stateOf(table);
-    const previous = state.rows.get(id);
+    // A start puts every row before any tally is asked for.
+    if (state.tallies.size > 0) recount(state, state.rows.get(id), next);
     if (next) state.rows.set(id, next);
     else state.rows.delete(id);
     state.revision += 1;
-    state.tallies.forEach((running, { count }) => {
-      if (previous && !previous.deleted) count(running, previous.row, -1);
-      if (next && !next.deleted) count(running, next.row, 1);
-    });
   }
 
   const ledger: Ledger = {
@@ -67,19 +71,22 @@ export function createRowStore(): RowStore {
         return live as Tables[typeof table][];
       });
     },
-    where: (table, field, value) => [...(indexOf(table, field).get(value) ?? [])],
+    where: (table, field, value) => indexOf(table, field).get(value)?.slice() ?? [],
     valuesOf: (table, field) => indexOf(table, field).keys(),
     running<Table extends TableName, State>(definition: Tally<Table, State>) {
-      const tallies = stateOf(definition.table).tallies as Map<unknown, unknown>;
+      const state = stateOf(definition.table);
+      const tallies = state.tallies as Map<unknown, unknown>;
       if (!tallies.has(definition)) {
         const running = definition.start();
-        for (const row of ledger.all(definition.table)) definition.count(running, row, 1);
+        state.rows.forEach(
+          ({ row, deleted }) => deleted || definition.count(running, row as Tables[Table], 1),
+        );
         tallies.set(definition, running);
       }
       return tallies.get(definition) as State;
     },
     cached<Value>(key: object, names: readonly TableName[], args: unknown[], compute: () => Value) {
-      const inputs = [...names.map((name) => stateOf(name).revision), ...args];
+      const inputs = args.concat(names.map((name) => stateOf(name).revision));
       const last = figures.get(key);
       if (last?.inputs.length === inputs.length && last.inputs.every((input, at) => input === inputs[at])) {
         return last.value as Value;

@@ -1,35 +1,43 @@
-import { grouping, type Ledger } from '@/core/ledger/ledger';
+import { derive, grouping, type Ledger } from '@/core/ledger/ledger';
 import { oldestFirst } from '@/core/ledger/order';
 import { foldText } from '@/core/text/cleanText';
 import type { Category, Transaction } from './records';
 
+interface Merchant {
+  /** Its transactions, in one group for each way that it was spelled. */
+  spellings: Transaction[][];
+  visits: number;
+}
+
 const bySpelling = grouping('transactions', (transaction) => transaction.merchant);
 
-const latest = (transactions: Iterable<Transaction>): Transaction =>
-  [...transactions].reduce((newest, next) => (oldestFirst(newest, next) < 0 ? next : newest));
-
-/** The visits to each merchant whose folded name passes `matches`. */
-function visitsTo(ledger: Ledger, matches: (name: string) => boolean): Transaction[][] {
-  const visits = new Map<string, Transaction[]>();
-  bySpelling(ledger).forEach((transactions, spelling) => {
+/** By folded name, most used first. Typing reads this and copies no transactions. */
+const merchants = derive(['transactions'], (ledger): Map<string, Merchant> => {
+  const byName = new Map<string, Merchant>();
+  bySpelling(ledger).forEach((group, spelling) => {
     const name = foldText(spelling);
-    if (matches(name)) visits.set(name, [...(visits.get(name) ?? []), ...transactions]);
+    const { spellings = [], visits = 0 } = byName.get(name) ?? {};
+    byName.set(name, { spellings: [...spellings, group], visits: visits + group.length });
   });
-  return [...visits.values()];
-}
+  return new Map([...byName].sort(([, a], [, b]) => b.visits - a.visits));
+});
+
+const latest = (transactions: Transaction[]): Transaction =>
+  transactions.reduce((newest, next) => (oldestFirst(newest, next) < 0 ? next : newest));
+
+const lastVisit = ({ spellings }: Merchant): Transaction => latest(spellings.map(latest));
 
 /** The category last used for this merchant, however it was capitalised. */
 export function rememberedCategory(ledger: Ledger, merchant: string): Category | undefined {
-  const typed = foldText(merchant);
-  const [visits] = visitsTo(ledger, (name) => name === typed);
-  return visits && latest(visits).category;
+  const known = merchants(ledger).get(foldText(merchant));
+  return known && lastVisit(known).category;
 }
 
-/** The most used merchants that have a word starting with what was typed. */
+/** The most used merchants that have a word starting with what was typed, as they were last spelled. */
 export function suggestMerchants(ledger: Ledger, merchant: string, limit = 4): string[] {
   const typed = foldText(merchant);
-  return visitsTo(ledger, (name) => name !== typed && ` ${name}`.includes(` ${typed}`))
-    .sort((a, b) => b.length - a.length)
+  return [...merchants(ledger)]
+    .filter(([name]) => name !== typed && ` ${name}`.includes(` ${typed}`))
     .slice(0, limit)
-    .map((visits) => latest(visits).merchant);
+    .map(([, known]) => (known.spellings.length === 1 ? known.spellings[0]![0]! : lastVisit(known)).merchant);
 }

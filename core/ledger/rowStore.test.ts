@@ -1,0 +1,36 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { createRowStore } from './rowStore';
+
+const DATES = ['2027-01-01', '2027-01-02', '2027-01-03'];
+
+const anyStep = fc.record({
+  id: fc.nat(7).map(String),
+  date: fc.constantFrom(...DATES),
+  does: fc.constantFrom('put', 'put', 'putAgain', 'delete', 'forget'),
+  isRead: fc.boolean(),
+});
+
+it('keeps an index equal to a search of the live rows', () => {
+  fc.assert(
+    fc.property(fc.array(anyStep, { maxLength: 50, size: 'max' }), (steps) => {
+      const { ledger, put, forget } = createRowStore();
+      const live = new Map();
+      for (const { id, date, does, isRead } of steps) {
+        const row = (does === 'putAgain' && live.get(id)) || { id, date };
+        if (does === 'forget') forget('transfers', id);
+        else put({ table: 'transfers', row, deleted: does === 'delete' });
+        if (does.startsWith('put')) live.set(id, row);
+        else live.delete(id);
+        if (!isRead) continue;
+
+        const idsOf = (rows) => rows.map((each) => each.id).sort();
+        const liveOn = (day) => idsOf([...live.values()].filter((each) => each.date === day));
+        expect(DATES.map((day) => idsOf(ledger.where('transfers', 'date', day)))).toEqual(DATES.map(liveOn));
+        expect([...ledger.valuesOf('transfers', 'date')].sort()).toEqual(
+          DATES.filter((day) => liveOn(day).length > 0),
+        );
+      }
+    }),
+  );
+});
