@@ -2,7 +2,7 @@ import { allocatedByDay } from '@/core/income/allocated';
 import { derive, type Ledger } from '@/core/ledger/ledger';
 import type { Cents } from '@/core/money/formatMoney';
 import { shareOf } from '@/core/money/sum';
-import { sweeps } from '@/core/period/periods';
+import { type Sweep, sweeps } from '@/core/period/periods';
 import { spentByDay } from '@/core/spending/spent';
 import type { Day } from '@/core/time/day';
 import { type Bucket, perBucket, type PerBucket, totalOf } from './buckets';
@@ -10,18 +10,11 @@ import { transferredByDay } from './transferred';
 
 /** What each bucket gained or lost on the days from `from` to `to`, both included. */
 export function netChange(ledger: Ledger, from: Day, to: Day): PerBucket<Cents> {
-  const within = (byDay: ReadonlyMap<Day, Cents>): Cents => {
-    let total = 0;
-    byDay.forEach((cents, day) => {
-      if (day >= from && day <= to) total += cents;
-    });
-    return total;
-  };
   const net = perBucket(
     (bucket) =>
-      within(allocatedByDay(ledger)[bucket].days) +
-      within(transferredByDay(ledger)[bucket].days) -
-      within(spentByDay(ledger)[bucket].days),
+      allocatedByDay(ledger)[bucket].between(from, to) +
+      transferredByDay(ledger)[bucket].between(from, to) -
+      spentByDay(ledger)[bucket].between(from, to),
   );
   return withSweeps(
     net,
@@ -46,7 +39,7 @@ export function shareOfAll(held: PerBucket<Cents>, bucket: Bucket): number {
   return shareOf(held[bucket], totalOf(perBucket((each) => Math.max(0, held[each]))));
 }
 
-function withSweeps(totals: PerBucket<Cents>, swept: ReturnType<typeof sweeps>): PerBucket<Cents> {
+function withSweeps(totals: PerBucket<Cents>, swept: Sweep[]): PerBucket<Cents> {
   for (const { fromBucket, toBucket, amountCents } of swept) {
     totals[fromBucket] -= amountCents;
     totals[toBucket] += amountCents;

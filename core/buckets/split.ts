@@ -58,7 +58,8 @@ export const allTo = (only: Bucket): Split => perBucket((bucket) => (bucket === 
 /** Each share is rounded down, and the leftover cents go to Save. */
 export function splitAmount(amountCents: Cents, split: Split): PerBucket<Cents> {
   const shares = perBucket((bucket) => Math.floor((amountCents * split[bucket]) / 100));
-  return { ...shares, save: shares.save + amountCents - totalOf(shares) };
+  shares.save += amountCents - totalOf(shares);
+  return shares;
 }
 
 /** A split as rows store it. */
@@ -70,7 +71,7 @@ export interface SplitColumns {
 }
 
 export function splitOf(row: SplitColumns): Split {
-  return perBucket((bucket) => row[`${bucket}Pct`]);
+  return { spend: row.spendPct, save: row.savePct, invest: row.investPct, goals: row.goalsPct };
 }
 
 export function splitColumns(split: Split): SplitColumns {

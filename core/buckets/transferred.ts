@@ -1,8 +1,8 @@
 import { tally } from '@/core/ledger/ledger';
-import { addToDay, noDailyTotals } from './dailyTotals';
+import { noDailyTotals } from './dailyTotals';
 
 /** Transfers in less transfers out, starting balances included. */
 export const transferredByDay = tally('transfers', noDailyTotals, (totals, transfer, sign) => {
-  addToDay(totals[transfer.toBucket], transfer.date, sign * transfer.amountCents);
-  if (transfer.fromBucket) addToDay(totals[transfer.fromBucket], transfer.date, -sign * transfer.amountCents);
+  totals[transfer.toBucket].add(transfer.date, sign * transfer.amountCents);
+  if (transfer.fromBucket) totals[transfer.fromBucket].add(transfer.date, -sign * transfer.amountCents);
 });

@@ -1,12 +1,11 @@
 import type { Bucket } from '@/core/buckets/buckets';
 import type { Id } from '@/core/ids';
 import type { Ledger } from '@/core/ledger/ledger';
-import { sumCents } from '@/core/money/sum';
-import { periods, sweeps } from '@/core/period/periods';
+import { availableIn, periods, sweeps } from '@/core/period/periods';
 import { settledTabs } from '@/core/tabs/tabs';
 import { compareText, type Day, FIRST_DAY, monthOf } from '@/core/time/day';
 import { type Evidence, incomeRows, rowsOf, spendRows, tabRows } from './evidence';
-import { type Checklist, checklists, laterOf } from './moves';
+import { type Checklist, checklists, laterOf, paydayChecklists } from './moves';
 import { streakHistory } from './streak';
 
 /** Where a measure stood after something happened, and the row that it happened to. */
@@ -29,7 +28,7 @@ function addedUp(deeds: Deed[]): Step[] {
   let value = 0;
   return deeds
     .sort((a, b) => compareText(a.on, b.on))
-    .map(({ adds = 1, ...deed }) => ({ ...deed, value: (value += adds) }));
+    .map(({ on, about, adds = 1 }) => ({ on, about, value: (value += adds) }));
 }
 
 /** Only finished checklists count, so that no badge interrupts one. */
@@ -37,9 +36,9 @@ const overChecklists = (worth: (checklist: Checklist) => number | boolean): Meas
   evidence: incomeRows,
   steps: (ledger, today) =>
     addedUp(
-      checklists(ledger, today).flatMap((checklist) =>
-        checklist.finishedOn ? { on: checklist.finishedOn, adds: Number(worth(checklist)) } : [],
-      ),
+      checklists(ledger, today)
+        .filter((checklist) => checklist.finishedOn && worth(checklist))
+        .map((checklist) => ({ on: checklist.finishedOn!, adds: Number(worth(checklist)) })),
     ),
 });
 
@@ -53,7 +52,7 @@ export const sameDayPaydays = overChecklists(
 export const extrasFinished = overChecklists((list) => !isPaycheck(list));
 
 export const movedTo = (bucket: Bucket): Measure => ({
-  ...overChecklists(({ moves }) => sumCents(moves.filter((move) => move.bucket === bucket))),
+  ...overChecklists(({ moves }) => moves.find((move) => move.bucket === bucket)?.amountCents ?? 0),
   inCents: true,
 });
 
@@ -73,16 +72,14 @@ export const streakLength: Measure = {
 export const comebacks: Measure = {
   evidence: incomeRows,
   steps(ledger, today) {
-    const settled = streakHistory(ledger, today)
-      .map(({ checklist }) => checklist)
-      .filter(({ status }) => status === 'done' || status === 'missed');
-    return addedUp(
-      settled.flatMap(({ status, finishedOn }, index) => {
-        const before = settled[index - 1];
-        const isBack = status === 'done' && before?.status === 'missed' && finishedOn! > before.deadline;
-        return isBack ? { on: finishedOn! } : [];
-      }),
+    const settled = paydayChecklists(ledger, today).filter(
+      ({ status }) => status === 'done' || status === 'missed',
     );
+    const isBack = ({ status, finishedOn }: Checklist, index: number): boolean => {
+      const before = settled[index - 1];
+      return status === 'done' && before?.status === 'missed' && finishedOn! > before.deadline;
+    };
+    return addedUp(settled.filter(isBack).map(({ finishedOn }) => ({ on: finishedOn! })));
   },
 };
 
@@ -93,8 +90,7 @@ export const periodsWithinSpend: Measure = {
     addedUp(
       periods(ledger).flatMap((period, index, all) => {
         const closedOn = all[index + 1]?.start;
-        const availableCents = period.keptCents + period.allocatedCents + period.transferredCents;
-        const isWithin = period.spentCents > 0 && period.spentCents <= availableCents;
+        const isWithin = period.spentCents > 0 && period.spentCents <= availableIn(period);
         return period.start && closedOn && isWithin ? { on: closedOn } : [];
       }),
     ),

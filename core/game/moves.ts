@@ -20,9 +20,8 @@ export interface Checklist {
 
 export const laterOf = (a: Day, b: Day): Day => (a > b ? a : b);
 
-export function checklistOf(ledger: Ledger, income: Income, today: Day): Checklist {
-  const moves = ledger
-    .where('allocations', 'incomeId', income.id)
+function checklistFrom(income: Income, allocations: readonly Allocation[], today: Day): Checklist {
+  const moves = allocations
     .filter(({ amountCents }) => amountCents > 0)
     .sort((a, b) => BUCKETS.indexOf(a.bucket) - BUCKETS.indexOf(b.bucket));
   const deadline = addDays(income.date, DAYS_TO_MOVE);
@@ -34,6 +33,12 @@ export function checklistOf(ledger: Ledger, income: Income, today: Day): Checkli
   const unfinished = finishedOn === null && today <= deadline ? 'open' : 'missed';
   const status = income.loggedOn > deadline ? 'history' : doneInTime ? 'done' : unfinished;
   return { income, moves, deadline, finishedOn, status };
+}
+
+/** Kept for each income, so that a change to one leaves the others as they are. */
+export function checklistOf(ledger: Ledger, income: Income, today: Day): Checklist {
+  const allocations = ledger.where('allocations', 'incomeId', income.id);
+  return ledger.cached(income, [], [today, ...allocations], () => checklistFrom(income, allocations, today));
 }
 
 /** One for each income that was split, oldest first. */

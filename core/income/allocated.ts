@@ -1,5 +1,5 @@
 import { BUCKETS } from '@/core/buckets/buckets';
-import { addToDay, noDailyTotals } from '@/core/buckets/dailyTotals';
+import { noDailyTotals } from '@/core/buckets/dailyTotals';
 import { tally } from '@/core/ledger/ledger';
 import { sharesOf } from './allocate';
 
@@ -7,5 +7,5 @@ import { sharesOf } from './allocate';
 export const allocatedByDay = tally('incomes', noDailyTotals, (totals, income, sign) => {
   if (income.status !== 'split') return;
   const shares = sharesOf(income);
-  for (const bucket of BUCKETS) addToDay(totals[bucket], income.date, sign * shares[bucket]);
+  for (const bucket of BUCKETS) totals[bucket].add(income.date, sign * shares[bucket]);
 });

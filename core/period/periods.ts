@@ -25,6 +25,10 @@ export interface Period {
   closingCents: Cents;
 }
 
+/** What there was to spend in a period, before its expenses and bills. */
+export const availableIn = (period: Period): Cents =>
+  period.keptCents + period.allocatedCents + period.transferredCents;
+
 export const paydays = derive(['incomes'], (ledger) => {
   const answers = new Map<Day, CarryAnswer>();
   for (const { date, leftoverChoice, overspendChoice } of paychecksInOrder(ledger)) {
@@ -37,23 +41,6 @@ export const paydays = derive(['incomes'], (ledger) => {
   return { starts: [...answers.keys()], answers };
 });
 
-/** How many of the sorted `starts` are on or before `day`, which is the index of its period. */
-function periodIndex(starts: Day[], day: Day): number {
-  let [low, high] = [0, starts.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (starts[middle]! <= day) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
-function sumPerPeriod(starts: Day[], byDay: ReadonlyMap<Day, Cents>): Cents[] {
-  const sums = new Array<Cents>(starts.length + 1).fill(0);
-  byDay.forEach((cents, day) => (sums[periodIndex(starts, day)]! += cents));
-  return sums;
-}
-
 export function chosenFor(carriedCents: Cents, answer: CarryAnswer | undefined): LeftoverChoice | null {
   if (carriedCents === 0) return null;
   return (carriedCents > 0 ? answer?.leftoverChoice : answer?.overspendChoice) ?? null;
@@ -62,24 +49,30 @@ export function chosenFor(carriedCents: Cents, answer: CarryAnswer | undefined):
 /** Every period, oldest first. Carries are derived, never stored, so they follow back-dated edits. */
 export const periods = derive(['incomes', 'transactions', 'transfers'], (ledger): Period[] => {
   const { starts, answers } = paydays(ledger);
-  const allocated = sumPerPeriod(starts, allocatedByDay(ledger).spend.days);
-  const transferred = sumPerPeriod(starts, transferredByDay(ledger).spend.days);
-  const spent = sumPerPeriod(starts, spentByDay(ledger).spend.days);
+  const allocated = allocatedByDay(ledger).spend.perPeriod(starts);
+  const transferred = transferredByDay(ledger).spend.perPeriod(starts);
+  const spent = spentByDay(ledger).spend.perPeriod(starts);
 
   let closingCents = 0;
   return [null, ...starts].map((start, index) => {
     const carriedCents = closingCents;
     const carriedTo = start === null ? null : chosenFor(carriedCents, answers.get(start));
     const staysInSpend = carriedTo === null || carriedTo === 'spend';
-    const flow = {
-      allocatedCents: allocated[index]!,
-      transferredCents: transferred[index]!,
-      spentCents: spent[index]!,
-    };
-    closingCents =
-      (staysInSpend ? carriedCents : 0) + flow.allocatedCents + flow.transferredCents - flow.spentCents;
+    const allocatedCents = allocated[index]!;
+    const transferredCents = transferred[index]!;
+    const spentCents = spent[index]!;
+    closingCents = (staysInSpend ? carriedCents : 0) + allocatedCents + transferredCents - spentCents;
     const keptCents = carriedTo === 'spend' ? carriedCents : 0;
-    return { start, carriedCents, carriedTo, keptCents, ...flow, closingCents };
+    return {
+      start,
+      carriedCents,
+      carriedTo,
+      keptCents,
+      allocatedCents,
+      transferredCents,
+      spentCents,
+      closingCents,
+    };
   });
 });
 
@@ -92,10 +85,12 @@ export interface Sweep {
 }
 
 export const sweeps = derive(['incomes', 'transactions', 'transfers'], (ledger): Sweep[] =>
-  periods(ledger).flatMap(({ start, carriedCents, carriedTo }): Sweep[] => {
-    if (!start || !carriedTo || carriedTo === 'spend') return [];
-    return carriedCents > 0
-      ? [{ date: start, fromBucket: 'spend', toBucket: carriedTo, amountCents: carriedCents }]
-      : [{ date: start, fromBucket: carriedTo, toBucket: 'spend', amountCents: -carriedCents }];
-  }),
+  periods(ledger)
+    .filter(({ carriedTo }) => carriedTo && carriedTo !== 'spend')
+    .map(({ start, carriedCents, carriedTo }) => ({
+      date: start!,
+      fromBucket: carriedCents > 0 ? 'spend' : carriedTo!,
+      toBucket: carriedCents > 0 ? carriedTo! : 'spend',
+      amountCents: Math.abs(carriedCents),
+    })),
 );

@@ -1,11 +1,12 @@
 import { type BillDue, unpaidBillsThrough } from '@/core/bills/unpaid';
+import { incomesInOrder } from '@/core/income/incomes';
 import { derive, type Ledger } from '@/core/ledger/ledger';
 import type { Cents } from '@/core/money/formatMoney';
 import { shareOf, sumCents } from '@/core/money/sum';
 import { settingOf } from '@/core/profile/profile';
 import { addDays, type Day, daysBetween } from '@/core/time/day';
 import { paydayAfter, type PaySchedule, USUAL_SCHEDULE } from './nextPayday';
-import { type Period, periods } from './periods';
+import { availableIn, type Period, periods } from './periods';
 
 export interface SafeToSpend {
   /** Negative when over. */
@@ -52,7 +53,7 @@ export const safeToSpend = derive(
     const bills = unpaid.filter(({ dueOn }) => dueOn <= lastBillDay);
     const billsCents = sumCents(bills);
 
-    const availableCents = period.keptCents + period.allocatedCents + period.transferredCents;
+    const availableCents = availableIn(period);
     const cents = availableCents - period.spentCents - billsCents;
     return {
       cents,
@@ -72,7 +73,5 @@ export const safeToSpend = derive(
 function hasEntries(ledger: Ledger): boolean {
   const hasRows = (table: 'transactions' | 'transfers'): boolean =>
     !ledger.valuesOf(table, 'date')[Symbol.iterator]().next().done;
-  return (
-    ledger.where('incomes', 'status', 'split').length > 0 || hasRows('transactions') || hasRows('transfers')
-  );
+  return incomesInOrder(ledger).length > 0 || hasRows('transactions') || hasRows('transfers');
 }

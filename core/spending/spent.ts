@@ -1,6 +1,6 @@
-import { addToDay, noDailyTotals } from '@/core/buckets/dailyTotals';
+import { noDailyTotals } from '@/core/buckets/dailyTotals';
 import { tally } from '@/core/ledger/ledger';
 
 export const spentByDay = tally('transactions', noDailyTotals, (totals, transaction, sign) =>
-  addToDay(totals[transaction.bucket], transaction.date, sign * transaction.amountCents),
+  totals[transaction.bucket].add(transaction.date, sign * transaction.amountCents),
 );

@@ -1,0 +1,45 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { BUCKETS } from '@/core/buckets/buckets';
+import { ledgerOf } from '@/core/ledger/rowStore';
+import { periods } from '@/core/period/periods';
+import { anyAction, play } from '@/core/testing/arbitraries';
+import { testBudget } from '@/core/testing/testBudget';
+import { badgeStandings } from './badges';
+import { pointsOf } from './levels';
+import { checklists } from './moves';
+import { streakOf } from './streak';
+import { checkMoves } from './testing/playing';
+
+const TABLES = ['incomes', 'allocations', 'transactions', 'transfers'];
+const FIGURES = [periods, checklists, streakOf, pointsOf, badgeStandings];
+
+const anyTurn = fc.record({
+  // Recent, so that most paychecks can still be finished in time.
+  action: anyAction.map((action) => ({ ...action, daysAgo: action.daysAgo % 10 })),
+  buckets: fc.oneof(fc.constant(BUCKETS), fc.subarray([...BUCKETS])),
+  moved: fc.constantFrom(true, true, true, false),
+});
+
+test('checklists and all that rests on them are the same kept running as worked out afresh', () => {
+  fc.assert(
+    fc.property(fc.array(anyTurn, { minLength: 5, maxLength: 30, size: 'max' }), (turns) => {
+      const budget = testBudget();
+      const figuresOf = (ledger) => FIGURES.map((figure) => figure(ledger, budget.today));
+      function compare() {
+        const rows = TABLES.flatMap((table) =>
+          budget.ledger.all(table).map((row) => ({ table, row: { ...row }, deleted: false })),
+        );
+        expect(figuresOf(budget.ledger)).toEqual(figuresOf(ledgerOf(rows.reverse())));
+      }
+      for (const { action, buckets, moved } of turns) {
+        play(budget, action);
+        compare();
+        const income = budget.ledger.all('incomes').at(-1 - (action.pick % 2));
+        if (income) checkMoves(budget, income.id, buckets, moved);
+        compare();
+      }
+    }),
+    { numRuns: 30 },
+  );
+});
