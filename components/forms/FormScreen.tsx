@@ -1,9 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { Button } from '@/components/ui/Button';
-import { confirm } from '@/components/ui/Confirm';
 import { Problem } from '@/components/ui/Field';
 import { Screen, type ScreenProps } from '@/components/ui/Screen';
+import { askToLeave } from './askToLeave';
 import type { Form } from './useForm';
 
 type FormStatus = Pick<Form<object>, 'dirty' | 'busy' | 'problem' | 'isSubmitted'>;
@@ -12,13 +12,12 @@ interface SubmitProps {
   form: FormStatus;
   submitLabel: string;
   onSubmit: () => unknown;
-  disabled?: boolean;
   /** Turns the button off, and says why above it. */
   blockedBy?: string | null;
 }
 
 /** A form's main button, under any refusal that has no field of its own. */
-export function Submit({ form, submitLabel, onSubmit, disabled, blockedBy }: SubmitProps): ReactElement {
+export function Submit({ form, submitLabel, onSubmit, blockedBy }: SubmitProps): ReactElement {
   return (
     <>
       <Problem>{blockedBy ?? form.problem}</Problem>
@@ -26,7 +25,7 @@ export function Submit({ form, submitLabel, onSubmit, disabled, blockedBy }: Sub
         testID="submit"
         label={submitLabel}
         busy={form.busy}
-        disabled={disabled || !!blockedBy}
+        disabled={!!blockedBy}
         onPress={() => void onSubmit()}
       />
     </>
@@ -38,7 +37,6 @@ export function FormScreen({
   form,
   submitLabel,
   onSubmit,
-  disabled,
   blockedBy,
   ...screen
 }: SubmitProps & Omit<ScreenProps, 'footer'>): ReactElement {
@@ -52,13 +50,7 @@ export function FormScreen({
     return navigation.addListener('beforeRemove', (event) => {
       if (isSubmitted() || event.data.action.type !== 'GO_BACK') return;
       event.preventDefault();
-      void confirm({
-        title: 'Leave without saving?',
-        body: 'What you entered here will be lost.',
-        yes: 'Leave',
-        no: 'Keep editing',
-        danger: true,
-      }).then((leave) => leave && navigation.dispatch(event.data.action));
+      void askToLeave().then((leave) => leave && navigation.dispatch(event.data.action));
     });
   }, [navigation, dirty, isSubmitted]);
 
@@ -70,7 +62,7 @@ export function FormScreen({
           form={form}
           submitLabel={submitLabel}
           onSubmit={onSubmit}
-          disabled={disabled}
+
           blockedBy={blockedBy}
         />
       }

@@ -2,7 +2,7 @@ import type { Cents } from '@/core/money/formatMoney';
 import { parseAmount } from '@/core/money/parseAmount';
 
 /** For live hints: 0 until the field holds an amount. */
-export function typedCents(typed: string): Cents {
+export function typedCents(typed = ''): Cents {
   const parsed = parseAmount(typed);
   return parsed.ok ? parsed.cents : 0;
 }

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { goBack } from '@/components/ui/Screen';
+import { showToast } from '@/components/ui/Toast';
+import type { CommandName } from '@/core/commands/registry';
+import type { Id } from '@/core/ids';
+import { act } from './act';
+import { type Form, useForm } from './useForm';
+
+type Restorable<Name = CommandName> = Name extends `${infer Kind}.restore` ? Kind : never;
+
+const NOUNS: Record<Restorable, string> = {
+  bill: 'bill',
+  expense: 'expense',
+  goal: 'goal',
+  goalContribution: 'entry',
+  income: 'income',
+  person: 'person',
+  repayment: 'repayment',
+  roth: 'contribution',
+  tabItem: 'item',
+  transfer: 'move',
+};
+
+interface DeleteButtonProps {
+  kind: Restorable;
+  id: Id;
+  /** The form around it, which then does not ask about unsaved edits. */
+  form?: Pick<Form<object>, 'submit'>;
+  /** What the toast says went. */
+  what?: string;
+  leave?: () => void;
+}
+
+/** Deletes at once, and offers Undo. */
+export function DeleteButton({ kind, id, form, what, leave = goBack }: DeleteButtonProps): ReactElement {
+  const ownForm = useForm({});
+  const remove = (form ?? ownForm).submit(async () => {
+    // First, so that the screen does not slide away saying that its subject is gone.
+    leave();
+    if (await act(`${kind}.delete`, { id }))
+      showToast(`Deleted ${what ?? `that ${NOUNS[kind]}`}.`, () => act(`${kind}.restore`, { id }));
+  });
+  return <Button kind="danger" icon="trash-outline" label={`Delete ${NOUNS[kind]}`} onPress={remove} />;
+}
