@@ -41,11 +41,11 @@ export default function BillsScreen(): ReactElement {
         />
       ) : (
         <EmptyState
-          icon="receipt-outline"
+          icon="calendar-outline"
           title="No bills yet"
           body="Add your phone plan or a subscription, and Safe to Spend will leave room for it."
         >
-          <Button small icon="add" label="Add a bill" onPress={addBill} />
+          <Button small label="Add a bill" onPress={addBill} />
         </EmptyState>
       )}
       {toPay.length > 0 && (

@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { act } from '@/components/forms/act';
+import { DeleteButton } from '@/components/forms/DeleteButton';
 import { Button, IconButton } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/Card';
 import { Column, layout, Row } from '@/components/ui/Layout';
 import { LongList } from '@/components/ui/LongList';
 import { Footnote } from '@/components/ui/Notice';
-import { goBack, Screen } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { showToast } from '@/components/ui/Toast';
 import { standingLabel } from '@/core/bills/labels';
 import type { Bill } from '@/core/bills/records';
 import { paymentHistory, standingOf } from '@/core/bills/standings';
@@ -28,12 +27,6 @@ export function BillDetails({ bill }: { bill: Bill }): ReactElement {
   const history = paymentHistory(ledger, bill);
   const { nextDueOn, settledBy } = standing;
   const { id } = bill;
-
-  async function remove(): Promise<void> {
-    if (!(await act('bill.delete', { id }))) return;
-    goBack();
-    showToast(`${bill.name} deleted`, () => act('bill.restore', { id }));
-  }
 
   const actions = nextDueOn && (
     <Column>
@@ -74,7 +67,7 @@ export function BillDetails({ bill }: { bill: Bill }): ReactElement {
       )}
       {/* Paying ahead sits elsewhere, so that a double tap cannot pay two months. */}
       {settledBy && actions}
-      <Button kind="danger" label="Delete bill" onPress={() => void remove()} />
+      <DeleteButton kind="bill" id={id} what={bill.name} />
     </Screen>
   );
 }

@@ -41,14 +41,15 @@ export function BillForm({ bill }: { bill?: Bill }): ReactElement {
 
   return (
     <FormScreen title={bill ? 'Edit bill' : 'Add a bill'} form={form} submitLabel="Save bill" onSubmit={save}>
-      <MoneyField large label="Amount" testID="amount" autoFocus={!bill} {...form.field('amountCents')} />
+      <MoneyField large label="How much?" testID="amount" autoFocus={!bill} {...form.field('amountCents')} />
       <TextField label="Name" placeholder="Phone plan" {...form.field('name')} />
       <SegmentField label="How often" options={REPEATS} {...form.field('recurring')} />
       {form.values.recurring ? (
         <TextField
           label="Day of the month it’s due"
+          placeholder="15"
           inputMode="numeric"
-          hint="From 1 to 28. If it’s due later than that, use 28."
+          hint="From 1 to 28. If it’s due later, use 28."
           {...form.field('dueDay')}
         />
       ) : (

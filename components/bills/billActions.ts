@@ -10,5 +10,5 @@ export const openBill = ({ id }: Bill): void => router.navigate({ pathname: '/bi
 export async function settleBill(how: 'pay' | 'skip', bill: Bill, dueOn: Day): Promise<void> {
   const due = { billId: bill.id, dueOn };
   if (!(await act(`bill.${how}`, due))) return;
-  showToast(`${bill.name} ${how === 'pay' ? 'marked paid' : 'skipped'}`, () => act('bill.reopen', due));
+  showToast(`${bill.name} ${how === 'pay' ? 'marked paid' : 'skipped'}.`, () => act('bill.reopen', due));
 }

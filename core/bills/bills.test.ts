@@ -209,7 +209,7 @@ describe('editing', () => {
     const bill = { id: budget.newId(), name: 'Phone', amountCents: 100, recurring: true, dueDay };
     expect(budget.attempt('bill.add', bill)).toEqual({
       field: 'dueDay',
-      message: 'Pick a day from 1 to 28.',
+      message: 'Pick a day from 1 to 28. If it’s due later, use 28.',
     });
   });
 });
@@ -227,4 +227,12 @@ test('a bill reads as due, overdue, paid, and due again as the days pass', () =>
   ]);
   budget.run('bill.pay', due);
   expect(['2027-01-16', '2027-02-01'].map(labelOn)).toEqual(['Paid Jan 8 · Next Feb 15', 'Due Mon, Feb 15']);
+});
+
+test('a bill that is months behind says how many are set aside', () => {
+  const { budget, due } = withBill();
+  const label = () => standingLabel(billLists(budget.ledger, '2027-03-16').toPay[0], '2027-03-16');
+  expect(label()).toBe('Overdue since Jan 15\n3 months to pay');
+  budget.run('bill.pay', due);
+  expect(label()).toBe('Overdue since Feb 15\n2 months to pay');
 });

@@ -8,7 +8,7 @@ import { ownsTransaction, paymentId, putPayment, recordPayment, settledPayments 
 import { type Bill, LAST_DUE_DAY } from './records';
 import { dueDateIn, firstDueOn } from './unpaid';
 
-const DUE_DAY = `Pick a day from 1 to ${LAST_DUE_DAY}.`;
+const DUE_DAY = `Pick a day from 1 to ${LAST_DUE_DAY}. If it’s due later, use ${LAST_DUE_DAY}.`;
 
 const details = z.object({
   name: textField('Give the bill a name.'),

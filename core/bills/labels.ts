@@ -14,7 +14,11 @@ export function paymentLabel({ paidOn }: BillPayment, today: Day): string {
   return paidOn ? `Paid ${shortDate(paidOn, today)}` : 'Skipped';
 }
 
-export function standingLabel({ bill, nextDueOn, settledBy }: BillStanding, today: Day): string {
-  if (!settledBy) return dueLabel(nextDueOn ?? bill.firstDueOn, today);
+export function standingLabel(
+  { bill, nextDueOn, settledBy, setAsideCount }: BillStanding,
+  today: Day,
+): string {
+  const months = setAsideCount > 1 ? `\n${setAsideCount} months to pay` : '';
+  if (!settledBy) return dueLabel(nextDueOn ?? bill.firstDueOn, today) + months;
   return paymentLabel(settledBy, today) + (nextDueOn ? ` · Next ${shortDate(nextDueOn, today)}` : '');
 }

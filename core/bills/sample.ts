@@ -1,5 +1,6 @@
 import type { Story } from '@/core/sample/story';
 import { addDays, addMonths, dayOfMonth } from '@/core/time/day';
+import { LAST_DUE_DAY } from './records';
 import { firstDueOn } from './unpaid';
 
 /** Name, amount, and about how many days from today it is next due. */
@@ -12,7 +13,7 @@ export function billSample({ on, id, daysAgo, today }: Story): void {
   const addedOn = daysAgo(80);
   for (const [name, amountCents, dueIn] of MONTHLY) {
     const billId = id('bill', name);
-    const dueDay = Math.min(28, dayOfMonth(addDays(today, dueIn)));
+    const dueDay = Math.min(LAST_DUE_DAY, dayOfMonth(addDays(today, dueIn)));
     on(addedOn, 'bill.add', { id: billId, name, amountCents, dueDay, recurring: true });
     for (let dueOn = firstDueOn(dueDay, addedOn); dueOn <= today; dueOn = addMonths(dueOn, 1)) {
       on(dueOn, 'bill.pay', { billId, dueOn });

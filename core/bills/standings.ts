@@ -13,18 +13,18 @@ export interface BillStanding {
   nextDueOn: Day | undefined;
   /** The payment or skip that leaves nothing to do for now. */
   settledBy: BillPayment | undefined;
+  /** How many of its due dates Safe to Spend sets aside. */
+  setAsideCount: number;
 }
 
 /** A monthly bill reads as settled until its next due date is in this month, or is being set aside. */
 export function standingOf(ledger: Ledger, bill: Bill, today: Day): BillStanding {
   const nextDueOn = nextUnpaidOn(ledger, bill);
-  const isWaiting =
-    nextDueOn !== undefined &&
-    (monthOf(nextDueOn) <= monthOf(today) ||
-      safeToSpend(ledger, today).bills.some((due) => due.bill.id === bill.id));
+  const setAsideCount = safeToSpend(ledger, today).bills.filter((due) => due.bill.id === bill.id).length;
+  const isWaiting = nextDueOn !== undefined && (monthOf(nextDueOn) <= monthOf(today) || setAsideCount > 0);
   const lastDueOn = nextDueOn ? addMonths(nextDueOn, -1) : bill.firstDueOn;
   const payment = isWaiting ? undefined : ledger.get('billPayments', paymentId(bill.id, lastDueOn));
-  return { bill, nextDueOn, settledBy: payment?.status === 'undone' ? undefined : payment };
+  return { bill, nextDueOn, setAsideCount, settledBy: payment?.status === 'undone' ? undefined : payment };
 }
 
 export interface BillLists {
