@@ -30,7 +30,7 @@ export default function ChargeSheet({
     const forEach = (name: 'tabItem.delete' | 'tabItem.restore') =>
       Promise.all(ids.map((id) => act(name, { id })));
     if ((await forEach('tabItem.delete')).every(Boolean))
-      showToast('Split removed', () => forEach('tabItem.restore'));
+      showToast('Split removed.', () => forEach('tabItem.restore'));
   }
 
   return (

@@ -16,7 +16,12 @@ export function EndedRoommateBill({ bill: { id, name } }: { bill: RecurringSplit
   return (
     <Screen title="Roommate bill">
       <EmptyState icon="home-outline" title={`${name} has ended`} body="It adds nothing new to anyone’s tab.">
-        <Button kind="danger" label="Delete roommate bill" onPress={() => void remove()} />
+        <Button
+          kind="danger"
+          icon="trash-outline"
+          label="Delete roommate bill"
+          onPress={() => void remove()}
+        />
       </EmptyState>
     </Screen>
   );

@@ -3,13 +3,15 @@ import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { HANDLE_SIGNS } from '@/core/tabs/handles';
 import type { LinkedApp } from '@/core/tabs/records';
 
-export function HandleField({ app, ...field }: TextFieldProps & { app: LinkedApp }): ReactElement {
+export function HandleField({ app, onChange, ...field }: TextFieldProps & { app: LinkedApp }): ReactElement {
   return (
     <TextField
       prefix={HANDLE_SIGNS[app]}
       autoCapitalize="none"
       autoCorrect={false}
       autoComplete="off"
+      // The field shows the sign already.
+      onChange={(typed) => onChange(typed.replace(/^\s*[@$]+/, ''))}
       {...field}
     />
   );

@@ -1,19 +1,19 @@
 import { openURL } from 'expo-linking';
 import { type ReactElement, useState } from 'react';
 import { Submit } from '@/components/forms/FormScreen';
+import { FormSheet } from '@/components/forms/FormSheet';
 import { useForm } from '@/components/forms/useForm';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Footnote } from '@/components/ui/Notice';
-import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
-import { HANDLE_NAMES } from '@/core/tabs/handles';
+import { HANDLE_NAMES, parseHandle } from '@/core/tabs/handles';
 import { nudgeFor, ownHandleFor } from '@/core/tabs/nudge';
 import { PAYMENT_APP_NAMES } from '@/core/tabs/records';
 import type { Tab } from '@/core/tabs/tabs';
 import { shareText } from '@/src/platform/share';
-import { run, useBudget, useLedger } from '@/src/store/budget';
+import { run, useLedger } from '@/src/store/budget';
 import { HandleField } from './HandleField';
 
 export function NudgeSheet({ tab, onClose }: { tab: Tab; onClose: () => void }): ReactElement {
@@ -22,18 +22,19 @@ export function NudgeSheet({ tab, onClose }: { tab: Tab; onClose: () => void }):
   const ownHandle = app === 'none' ? null : ownHandleFor(ledger, app);
   const [asking, setAsking] = useState(!ownHandle);
   const form = useForm({ handle: ownHandle ?? '' });
-  const { message, requestLink } = nudgeFor(ledger, tab);
+  const typedHandle = app === 'none' ? null : parseHandle(app, form.values.handle);
+  const { message, requestLink } = nudgeFor(ledger, tab, typedHandle);
 
   const send = form.submit(async ({ handle }) => {
     if (app !== 'none' && form.dirty) await run('ownHandle.set', { app, handle });
-    const outcome = await shareText(nudgeFor(useBudget.getState().ledger, tab).message);
+    const outcome = await shareText(message);
     if (outcome === 'dismissed') return;
     onClose();
     if (outcome === 'copied') showToast(`Copied. Paste it in a message to ${name}.`);
   });
 
   return (
-    <Sheet title={`Nudge ${name}`} onClose={onClose} dirty={form.dirty}>
+    <FormSheet title={`Nudge ${name}`} onClose={onClose} form={form}>
       <Card tinted>
         <Text selectable>{message}</Text>
       </Card>
@@ -63,6 +64,6 @@ export function NudgeSheet({ tab, onClose }: { tab: Tab; onClose: () => void }):
           onPress={() => void openURL(requestLink)}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

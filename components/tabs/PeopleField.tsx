@@ -15,7 +15,7 @@ export function PeopleField({ value, onChange, ...frame }: FieldProps<ShareDraft
   const ledger = useLedger();
   const people = peopleByName(ledger);
   const { personIds, newName } = value;
-  const [adding, setAdding] = useState(people.length === 0);
+  const [adding, setAdding] = useState(people.length === 0 || newName !== '');
   const newcomer = useForm({});
 
   const add = newcomer.submit(async () => {

@@ -1,28 +1,23 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { act } from '@/components/forms/act';
+import { DeleteButton } from '@/components/forms/DeleteButton';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { useForm } from '@/components/forms/useForm';
-import { Button } from '@/components/ui/Button';
 import { optionsOf, SegmentField } from '@/components/ui/Chips';
 import { goBack } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
-import { showToast } from '@/components/ui/Toast';
+import { refuse } from '@/core/commands/command';
 import { HANDLE_NAMES } from '@/core/tabs/handles';
 import { PAYMENT_APP_NAMES, PAYMENT_APPS, type Person } from '@/core/tabs/records';
+import { personNamed } from '@/core/tabs/tabs';
 import { newId } from '@/src/platform/newId';
-import { run } from '@/src/store/budget';
+import { run, useLedger } from '@/src/store/budget';
 import { HandleField } from './HandleField';
 
 const APPS = optionsOf(PAYMENT_APPS, PAYMENT_APP_NAMES);
 
-async function remove({ id, name }: Person): Promise<void> {
-  if (!(await act('person.delete', { id }))) return;
-  router.dismissTo('/tabs');
-  showToast(`${name} and their tab deleted`, () => act('person.restore', { id }));
-}
-
 export function PersonForm({ person }: { person?: Person }): ReactElement {
+  const ledger = useLedger();
   const [id] = useState(() => person?.id ?? newId());
   const form = useForm({
     name: person?.name ?? '',
@@ -32,6 +27,9 @@ export function PersonForm({ person }: { person?: Person }): ReactElement {
   const { paymentApp } = form.values;
 
   const save = form.submit(async (values) => {
+    const namesake = 'name' in form.changed && personNamed(ledger, values.name);
+    if (namesake && namesake.id !== id)
+      refuse('name', `${namesake.name} already has a tab. For someone else, add a last name or initial.`);
     if (person) {
       const newApp = form.changed.paymentApp && { paymentHandle: values.paymentHandle };
       await run('person.edit', { id, ...form.changed, ...newApp });
@@ -43,12 +41,19 @@ export function PersonForm({ person }: { person?: Person }): ReactElement {
 
   return (
     <FormScreen
-      title={person ? 'Edit person' : 'Add a person'}
+      title={person ? 'Edit person' : 'Add person'}
       form={form}
       submitLabel="Save person"
       onSubmit={save}
     >
-      <TextField label="Name" autoCapitalize="words" autoFocus={!person} {...form.field('name')} />
+      <TextField
+        label="Name"
+        autoCapitalize="words"
+        placeholder="Jordan"
+        autoFocus={!person}
+        onSubmitEditing={save}
+        {...form.field('name')}
+      />
       <SegmentField
         label="They pay with"
         options={APPS}
@@ -69,7 +74,15 @@ export function PersonForm({ person }: { person?: Person }): ReactElement {
           {...form.field('paymentHandle')}
         />
       )}
-      {person && <Button kind="danger" label="Delete person" onPress={() => void remove(person)} />}
+      {person && (
+        <DeleteButton
+          kind="person"
+          id={id}
+          form={form}
+          what={`${person.name} and their tab`}
+          leave={() => router.dismissTo('/tabs')}
+        />
+      )}
     </FormScreen>
   );
 }

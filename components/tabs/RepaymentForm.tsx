@@ -1,16 +1,14 @@
 import { type ReactElement, useState } from 'react';
-import { act } from '@/components/forms/act';
+import { AmountChips } from '@/components/forms/AmountChips';
+import { DeleteButton } from '@/components/forms/DeleteButton';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { onlyChanged } from '@/components/forms/onlyChanged';
 import { readAmount, useForm } from '@/components/forms/useForm';
 import { celebrateIncome } from '@/components/game/celebrateIncome';
-import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chips';
 import { DateField } from '@/components/ui/DateField';
-import { Column, Row } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
 import { goBack } from '@/components/ui/Screen';
 import { MoneyField } from '@/components/ui/TextField';
-import { showToast } from '@/components/ui/Toast';
 import { isBucket } from '@/core/buckets/buckets';
 import { splitOf } from '@/core/buckets/split';
 import { formatForInput } from '@/core/money/formatMoney';
@@ -19,7 +17,7 @@ import { destinationOf } from '@/core/tabs/repayments';
 import { bucketThatPaid, tabOf } from '@/core/tabs/tabs';
 import { newId } from '@/src/platform/newId';
 import { run, useLedger } from '@/src/store/budget';
-import { useMoney, useSplit } from '@/src/store/profile';
+import { useSplit } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 import { DestinationField } from './DestinationField';
 
@@ -32,7 +30,6 @@ export function RepaymentForm({
 }): ReactElement {
   const ledger = useLedger();
   const today = useToday();
-  const money = useMoney();
   const currentSplit = useSplit();
   const [id] = useState(() => repayment?.id ?? newId());
   const income = ledger.peek('incomes', id)?.row;
@@ -55,15 +52,9 @@ export function RepaymentForm({
     if (form.changed.destination === 'split') celebrateIncome(id);
   });
 
-  const remove = form.submit(async () => {
-    await run('repayment.delete', { id });
-    goBack();
-    showToast('Repayment deleted', () => act('repayment.restore', { id }));
-  });
-
   return (
     <FormScreen
-      title={repayment ? 'Edit repayment' : 'Log a repayment'}
+      title={repayment ? 'Edit repayment' : 'Log repayment'}
       form={form}
       submitLabel="Save repayment"
       onSubmit={save}
@@ -71,29 +62,24 @@ export function RepaymentForm({
       <Column>
         <MoneyField
           large
-          label={`How much ${person.name} paid`}
+          label={`How much did ${person.name} pay?`}
           testID="amount"
           autoFocus={!repayment}
+          onSubmitEditing={save}
           {...form.field('amountCents')}
         />
         {!repayment && netCents > 0 && (
-          <Row>
-            <Chip
-              label={`All of it: ${money(netCents)}`}
-              chosen={form.values.amountCents === formatForInput(netCents)}
-              onPress={() => form.set({ amountCents: formatForInput(netCents) })}
-            />
-          </Row>
+          <AmountChips amounts={[{ name: 'All of it', cents: netCents }]} {...form.field('amountCents')} />
         )}
       </Column>
       <DestinationField
-        label="Where it goes"
+        label="Where does it go?"
         bucket={isBucket(destination) ? destination : (bucketThatPaid(ledger, person.id) ?? 'spend')}
         split={split}
         {...form.field('destination')}
       />
       <DateField label="Date" today={today} {...form.field('date')} />
-      {repayment && <Button kind="danger" label="Delete repayment" onPress={remove} />}
+      {repayment && <DeleteButton kind="repayment" id={id} form={form} />}
     </FormScreen>
   );
 }

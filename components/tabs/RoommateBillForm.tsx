@@ -81,6 +81,7 @@ export function RoommateBillForm({ bill }: { bill?: RecurringSplit }): ReactElem
       <TextField label="Name" placeholder="Internet" {...form.field('name')} />
       <TextField
         label="Day of the month"
+        placeholder="15"
         inputMode="numeric"
         hint={dayHint(dayOfMonth, today, bill)}
         {...form.field('dayOfMonth')}

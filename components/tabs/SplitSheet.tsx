@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { Submit } from '@/components/forms/FormScreen';
+import { FormSheet } from '@/components/forms/FormSheet';
 import { useForm } from '@/components/forms/useForm';
 import { DateField } from '@/components/ui/DateField';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Footnote } from '@/components/ui/Notice';
-import { Sheet } from '@/components/ui/Sheet';
 import { MoneyField, TextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/Toast';
 import { NAME_LIMIT } from '@/core/commands/fields';
@@ -36,11 +36,11 @@ export function SplitSheet({ charge, onClose }: SplitSheetProps): ReactElement {
       : { description, date };
     await run('expense.split', { id, ...what, ...readDivision(total, shares) });
     onClose();
-    showToast(`Added to ${countOf(shares.personIds.length, 'tab')}`);
+    showToast(`Added to ${countOf(shares.personIds.length, 'tab')}.`);
   });
 
   return (
-    <Sheet title="Split expense" onClose={onClose} dirty={form.dirty}>
+    <FormSheet title="Split expense" form={form} onClose={onClose}>
       {charge ? (
         <ListCard>
           <ListRow
@@ -64,6 +64,6 @@ export function SplitSheet({ charge, onClose }: SplitSheetProps): ReactElement {
           : 'This only adds to their tabs. To count it in your budget, add it as an expense too.'}
       </Footnote>
       <Submit form={form} submitLabel="Add to tabs" onSubmit={save} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,13 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { act } from '@/components/forms/act';
+import { DeleteButton } from '@/components/forms/DeleteButton';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { onlyChanged } from '@/components/forms/onlyChanged';
 import { readAmount, useForm } from '@/components/forms/useForm';
-import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { goBack } from '@/components/ui/Screen';
 import { MoneyField, TextField } from '@/components/ui/TextField';
-import { showToast } from '@/components/ui/Toast';
 import { formatForInput } from '@/core/money/formatMoney';
 import type { Person, TabItem } from '@/core/tabs/records';
 import { newId } from '@/src/platform/newId';
@@ -30,29 +28,23 @@ export function TabItemForm({ person, item }: { person: Person; item?: TabItem }
     goBack();
   });
 
-  const remove = form.submit(async () => {
-    await run('tabItem.delete', { id });
-    goBack();
-    showToast('Item deleted', () => act('tabItem.restore', { id }));
-  });
-
   return (
-    <FormScreen
-      title={item ? 'Edit item' : 'Add an item'}
-      form={form}
-      submitLabel="Save item"
-      onSubmit={save}
-    >
+    <FormScreen title={item ? 'Edit item' : 'Add item'} form={form} submitLabel="Save item" onSubmit={save}>
       <MoneyField
         large
-        label={`How much ${person.name} owes`}
+        label={`How much does ${person.name} owe?`}
         testID="amount"
         autoFocus={!item}
         {...form.field('amountCents')}
       />
-      <TextField label="What for" placeholder="Pizza night" {...form.field('description')} />
+      <TextField
+        label="What for"
+        placeholder="Pizza night"
+        onSubmitEditing={save}
+        {...form.field('description')}
+      />
       <DateField label="Date" today={today} {...form.field('date')} />
-      {item && <Button kind="danger" label="Delete item" onPress={remove} />}
+      {item && <DeleteButton kind="tabItem" id={id} form={form} />}
     </FormScreen>
   );
 }

@@ -1,7 +1,8 @@
+import { typedCents } from '@/components/forms/typedCents';
 import { readAmount } from '@/components/forms/useForm';
 import { refuse } from '@/core/commands/command';
 import type { Id } from '@/core/ids';
-import { type Cents, formatForInput } from '@/core/money/formatMoney';
+import { formatForInput } from '@/core/money/formatMoney';
 import { parseAmount } from '@/core/money/parseAmount';
 import { divideEqually, type Division } from '@/core/tabs/shares';
 
@@ -27,17 +28,12 @@ export function typedShares({ ownCents, shares }: Division): Record<Id, string> 
 export const parseShare = (typed = ''): ReturnType<typeof parseAmount> =>
   parseAmount(typed.trim() || '0', { allowZero: true });
 
-function centsSoFar(typed: string | undefined): Cents {
-  const parsed = parseShare(typed);
-  return parsed.ok ? parsed.cents : 0;
-}
-
 /** The division as it stands while the user types. What cannot be read yet counts as $0. */
 export function previewDivision(typedTotal: string, { personIds, typed }: ShareDraft): Division {
-  const totalCents = centsSoFar(typedTotal);
+  const totalCents = typedCents(typedTotal);
   if (!typed) return divideEqually(totalCents, personIds);
-  const shares = personIds.map((personId) => ({ personId, cents: centsSoFar(typed[personId]) }));
-  return { totalCents, shares, ownCents: centsSoFar(typed[OWN]) };
+  const shares = personIds.map((personId) => ({ personId, cents: typedCents(typed[personId]) }));
+  return { totalCents, shares, ownCents: typedCents(typed[OWN]) };
 }
 
 /** The division to save, or a refusal beside `totalCents` or `shares`. Call it inside `form.submit`. */

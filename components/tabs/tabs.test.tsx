@@ -52,3 +52,31 @@ test('roommate items are caught up on opening, and again at midnight', async () 
   await act(async () => jest.advanceTimersByTime(10_000));
   await waitFor(() => expect(months()).toBe(37));
 });
+
+test('a nudge shows the link as the handle is typed, and shares what it shows', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  const budget = tabBudget();
+  budget.lend(1_250);
+  budget.run('person.edit', { id: budget.sam, paymentApp: 'cashapp' });
+  await renderApp({ url: `/person?id=${budget.sam}`, budget });
+  await press('Nudge');
+  await type('Your Cashtag', '$Maya');
+  expect(screen.getByLabelText('Your Cashtag')).toHaveDisplayValue('Maya');
+  const message = screen.getByText(/cash\.app\/\$maya\/12\.50$/).props.children;
+  await press('submit');
+  expect(share).toHaveBeenLastCalledWith({ message });
+});
+
+test('a name that has a tab already is refused, except as that person’s own', async () => {
+  await renderApp({ url: '/tabs', budget: tabBudget() });
+  await press('Add person');
+  await type('Name', ' sam ');
+  await press('submit');
+  expect(screen.getByText(/^Sam already has a tab/)).toBeTruthy();
+  await type('Name', 'sam b');
+  await press('submit');
+  await press('Edit person');
+  await type('Name', 'Sam B');
+  await press('submit');
+  expect(screen.getByRole('heading', { name: 'Sam B' })).toBeTruthy();
+});

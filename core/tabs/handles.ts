@@ -18,11 +18,17 @@ const RULES: Record<LinkedApp, { link: RegExp; shape: RegExp; message: string }>
   },
 };
 
-/** Reads a typed handle or a pasted profile link. Nothing typed is null; anything else is refused. */
-export function readHandle(app: LinkedApp, typed: string, field: string): string | null {
-  const { link, shape, message } = RULES[app];
-  const text = cleanText(typed).replace(/ /g, '').toLowerCase();
-  if (text === '') return null;
+const tidy = (typed: string): string => cleanText(typed).replace(/ /g, '').toLowerCase();
+
+/** The handle in what was typed or in a pasted profile link, if there is one. */
+export function parseHandle(app: LinkedApp, typed: string): string | null {
+  const { link, shape } = RULES[app];
+  const text = tidy(typed);
   const handle = (link.exec(text)?.[1] ?? text).replace(/^[@$]+/, '');
-  return shape.test(handle) ? handle : refuse(field, message);
+  return shape.test(handle) ? handle : null;
+}
+
+/** Nothing typed is null. Anything else that is not a handle is refused. */
+export function readHandle(app: LinkedApp, typed: string, field: string): string | null {
+  return tidy(typed) === '' ? null : (parseHandle(app, typed) ?? refuse(field, RULES[app].message));
 }

@@ -5,7 +5,7 @@ import { type Id, nameId } from '@/core/ids';
 import { addItem, sharesOfCharge } from './items';
 import { divisionFields, refuseBadDivision } from './shares';
 
-const description = textField('Say what it was for, like "Pizza night".');
+const description = textField('Say what it was for, like “Pizza night”.');
 const details = z.object({ description, amountCents: amountField, date: dayField });
 
 export const itemCommands = {

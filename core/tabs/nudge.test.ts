@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { readHandle } from './handles';
-import { nudgeFor } from './nudge';
+import { nudgeFor, ownHandleFor } from './nudge';
 import { tabBudget } from './testing/tabBudget';
 
 function nudgeWith({ app, theirs = '', own = '', description = 'Pizza night' }) {
@@ -8,7 +8,7 @@ function nudgeWith({ app, theirs = '', own = '', description = 'Pizza night' }) 
   budget.lend(1_250, { description });
   budget.run('person.edit', { id: budget.sam, paymentApp: app, paymentHandle: theirs });
   if (own) budget.run('ownHandle.set', { app, handle: own });
-  return nudgeFor(budget.ledger, budget.tab());
+  return nudgeFor(budget.ledger, budget.tab(), ownHandleFor(budget.ledger, app));
 }
 
 const TEXT = 'Hey Sam! Friendly reminder: you owe me $12.50 for Pizza night.';

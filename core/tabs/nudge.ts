@@ -31,7 +31,7 @@ function reasonFor(ledger: Ledger, { person, netCents }: Tab): string | undefine
 }
 
 /** The link pays the user, in the other person's app. Without the user's handle there, it is text only. */
-export function nudgeFor(ledger: Ledger, tab: Tab): Nudge {
+export function nudgeFor(ledger: Ledger, tab: Tab, ownHandle: string | null): Nudge {
   const { name, paymentApp, paymentHandle } = tab.person;
   const reason = reasonFor(ledger, tab);
   const text = `Hey ${name}! Friendly reminder: you owe me ${formatMoney(tab.netCents)}${reason ? ` for ${reason}` : ''}.`;
@@ -39,7 +39,6 @@ export function nudgeFor(ledger: Ledger, tab: Tab): Nudge {
 
   const venmo = (handle: string, txn: 'pay' | 'charge'): string =>
     venmoLink(handle, txn, tab.netCents, reason ?? 'Our tab');
-  const ownHandle = ownHandleFor(ledger, paymentApp);
   const isVenmo = paymentApp === 'venmo';
   const payLink =
     ownHandle &&

@@ -9,7 +9,7 @@ const DAY = 'Pick a day from 1 to 31.';
 
 const byId = z.object({ id: idField });
 const details = byId.extend({
-  name: textField('Give the bill a name, like "Internet".'),
+  name: textField('Give the bill a name, like “Internet”.'),
   dayOfMonth: z.int(DAY).min(1, DAY).max(31, DAY),
   ...divisionFields,
 });
