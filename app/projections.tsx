@@ -29,7 +29,7 @@ export default function Projections(): ReactElement {
           title="Nothing to chart yet"
           body="Log a paycheck to see where each bucket could be by year end."
         >
-          <Button small label="Log paycheck" onPress={() => router.push('/log-income')} />
+          <Button small label="Log a paycheck" onPress={() => router.push('/log-income')} />
         </EmptyState>
       )}
       <Section title="Goal pace">

@@ -30,7 +30,7 @@ export default function TrophyCase(): ReactElement {
           title="No trophies yet"
           body="Reach a goal’s target and it lands here."
         >
-          <Button kind="secondary" small label="See your goals" onPress={() => router.dismissTo('/goals')} />
+          <Button small label="See your goals" onPress={() => router.dismissTo('/goals')} />
         </EmptyState>
       )}
     </Screen>

@@ -29,7 +29,7 @@ export default function Goals(): ReactElement {
           title="What are you saving for?"
           body="Name it, set a target and watch it fill up."
         >
-          <Button kind="secondary" small label="Start a goal" onPress={addGoal} />
+          <Button small label="Start a goal" onPress={addGoal} />
         </EmptyState>
       )}
       <Column>

@@ -26,7 +26,12 @@ const MENU: Record<string, { icon: IconName; title: string; caption: string; hre
       caption: 'This year’s contributions and limit',
       href: '/roth',
     },
-    { icon: 'link-outline', title: 'Bank', caption: 'Log paychecks and purchases for you', href: '/bank' },
+    {
+      icon: 'business-outline',
+      title: 'Bank',
+      caption: 'Logs paychecks and purchases for you',
+      href: '/bank',
+    },
   ],
   'Your habits': [
     { icon: 'flame-outline', title: 'Streak', caption: 'Every payday you’ve finished', href: '/streak' },

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { DeleteEntry } from '@/components/activity/DeleteEntry';
+import { DeleteButton } from '@/components/forms/DeleteButton';
 import { Gone } from '@/components/forms/Gone';
 import { useOpenedRow } from '@/components/forms/useOpenedRow';
 import { HeroCard } from '@/components/ui/Card';
-import { goBack, Screen } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { transferEntry } from '@/core/activity/entries';
 import { friendlyDate } from '@/core/time/dayLabels';
 import { useMoney } from '@/src/store/profile';
@@ -22,7 +22,7 @@ export default function TransferDetails(): ReactElement {
         figure={money(entry.cents)}
         caption={friendlyDate(entry.date, today)}
       />
-      <DeleteEntry kind="transfer" id={entry.id} onDeleted={goBack} />
+      <DeleteButton kind="transfer" id={entry.id} />
     </Screen>
   );
 }

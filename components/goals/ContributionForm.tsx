@@ -1,21 +1,19 @@
 import type { ReactElement } from 'react';
-import { act } from '@/components/forms/act';
+import { AmountChips } from '@/components/forms/AmountChips';
+import { DeleteButton } from '@/components/forms/DeleteButton';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { readAmount, useForm } from '@/components/forms/useForm';
-import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chips';
 import { DateField } from '@/components/ui/DateField';
-import { Column, Row } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
 import { Footnote, Notice } from '@/components/ui/Notice';
 import { goBack } from '@/components/ui/Screen';
 import { MoneyField } from '@/components/ui/TextField';
-import { showToast } from '@/components/ui/Toast';
 import { goalsOverview, shortfall } from '@/core/goals/overview';
 import { quickAmounts } from '@/core/goals/quickAmounts';
 import { goalProgress } from '@/core/goals/progress';
 import type { Goal, GoalContribution } from '@/core/goals/records';
-import { formatForInput, formatMoneyShort } from '@/core/money/formatMoney';
+import { formatForInput } from '@/core/money/formatMoney';
 import { newId } from '@/src/platform/newId';
 import { run, useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
@@ -56,19 +54,12 @@ export function ContributionForm({ goal, entry, takingBack }: ContributionFormPr
     goBack();
   });
 
-  const remove = form.submit(async () => {
-    const { id } = entry!;
-    await run('goalContribution.delete', { id });
-    goBack();
-    showToast('Entry deleted', () => act('goalContribution.restore', { id }));
-  });
-
   const action = takingBack ? 'Take back' : 'Add money';
   return (
     <FormScreen
       title={entry ? 'Edit entry' : action}
       form={form}
-      submitLabel={entry ? 'Save' : action}
+      submitLabel={entry ? 'Save entry' : action}
       onSubmit={save}
     >
       {takingBack ? (
@@ -85,17 +76,19 @@ export function ContributionForm({ goal, entry, takingBack }: ContributionFormPr
         />
       )}
       <Column>
-        <MoneyField large label="Amount" testID="amount" autoFocus={!entry} {...form.field('amountCents')} />
+        <MoneyField
+          large
+          label="How much?"
+          testID="amount"
+          autoFocus={!entry}
+          onSubmitEditing={save}
+          {...form.field('amountCents')}
+        />
         {!entry && (
-          <Row wrap gap="sm">
-            {quickAmounts(ledger, goal, today, takingBack).map(({ name, cents }) => (
-              <Chip
-                key={name}
-                label={`${name} · ${money(cents, formatMoneyShort)}`}
-                onPress={() => form.set({ amountCents: formatForInput(cents) })}
-              />
-            ))}
-          </Row>
+          <AmountChips
+            amounts={quickAmounts(ledger, goal, today, takingBack)}
+            {...form.field('amountCents')}
+          />
         )}
         {short > 0 && (
           <Notice
@@ -107,9 +100,7 @@ export function ContributionForm({ goal, entry, takingBack }: ContributionFormPr
       </Column>
       <DateField label="Date" today={today} {...form.field('date')} />
       <Footnote>This only labels money in your Goals bucket. The app moves no real money.</Footnote>
-      {entry && (
-        <Button small kind="danger" icon="trash-outline" label="Delete entry" onPress={() => void remove()} />
-      )}
+      {entry && <DeleteButton kind="goalContribution" id={entry.id} form={form} />}
     </FormScreen>
   );
 }

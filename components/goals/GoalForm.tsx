@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { FormScreen } from '@/components/forms/FormScreen';
-import { readAmount, useForm } from '@/components/forms/useForm';
+import { readAmount, readWith, useForm } from '@/components/forms/useForm';
 import { ChipField, optionsOf, SegmentField } from '@/components/ui/Chips';
 import { DateField } from '@/components/ui/DateField';
 import { goBack } from '@/components/ui/Screen';
 import { MoneyField, TextField } from '@/components/ui/TextField';
+import { goalName } from '@/core/goals/commands';
 import { goalsOverview, shortfall } from '@/core/goals/overview';
 import { type Goal, STARTING_SOURCES, type StartingSource } from '@/core/goals/records';
 import { formatForInput } from '@/core/money/formatMoney';
@@ -38,6 +39,8 @@ export function GoalForm({ goal }: { goal: Goal | undefined }): ReactElement {
     form.values.startingSource ?? (shortfall(overview, alreadySaved) > 0 ? 'outside' : 'bucket');
 
   const save = form.submit(async (values) => {
+    // The name comes first on the screen, so its refusal does too.
+    readWith(goalName, values);
     const targetCents = readAmount(values.targetCents, 'targetCents');
     const startingCents = readAmount(values.startingCents.trim() || '0', 'startingCents', {
       allowZero: true,
@@ -62,7 +65,7 @@ export function GoalForm({ goal }: { goal: Goal | undefined }): ReactElement {
   return (
     <FormScreen title={goal ? 'Edit goal' : 'New goal'} form={form} submitLabel="Save goal" onSubmit={save}>
       <TextField label="Name" placeholder="New headphones" autoFocus={!goal} {...form.field('name')} />
-      <MoneyField label="Target" {...form.field('targetCents')} />
+      <MoneyField label="Target" onSubmitEditing={save} {...form.field('targetCents')} />
       <DateField
         label="Target date"
         range="future"

@@ -1,10 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
-import { Column, layout, Row } from '@/components/ui/Layout';
+import { layout, Row } from '@/components/ui/Layout';
 import { ListCard, ListRow } from '@/components/ui/List';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { paceLabel, paceOf } from '@/core/goals/pace';
@@ -16,8 +14,7 @@ import { shortDate } from '@/core/time/dayLabels';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
-import { space } from '@/src/theme/scales';
-import { useColors } from '@/src/theme/theme';
+import { GoalBar, savedOfTarget } from './GoalBar';
 import { GoalBadge, PACE_LOOKS } from './goalLook';
 
 const open = ({ id }: Goal): void => router.push({ pathname: '/goal', params: { id } });
@@ -40,36 +37,22 @@ export function GoalList({ goals }: { goals: Goal[] }): ReactElement {
 function ActiveGoalRow({ goal }: { goal: Goal }): ReactElement {
   const ledger = useLedger();
   const money = useMoney();
-  const colors = useColors();
-  const { savedCents, share, percent } = goalProgress(ledger, goal);
+  const figures = { ...goal, ...goalProgress(ledger, goal) };
   const pace = paceOf(ledger, goal, useToday());
   const { icon, tone } = PACE_LOOKS[pace.status];
-  const saved = `${money(savedCents, formatMoneyShort)} of ${money(goal.targetCents, formatMoneyShort)}`;
   return (
-    <Touchable label={`${goal.name}, ${saved}, ${paceLabel(pace)}`} onPress={() => open(goal)}>
-      <Row style={styles.row}>
-        <GoalBadge icon={goal.icon} />
-        <Column grow gap="sm">
-          <Row>
-            <Text variant="row" numberOfLines={2} style={layout.grow}>
-              {goal.name}
-            </Text>
-            <Text variant="amount">{percent}%</Text>
-          </Row>
-          <ProgressBar share={share} label={`${goal.name} progress`} color={colors.buckets.goals.ink} />
-          <Row wrap spread gap="xs">
-            <Text variant="caption" tone="muted">
-              {saved}
-            </Text>
-            <Row gap="xs" style={layout.shrink}>
-              <Icon name={icon} size={14} tone={tone} />
-              <Text variant="caption" tone={tone} style={layout.shrink}>
-                {paceLabel(pace)}
-              </Text>
-            </Row>
-          </Row>
-        </Column>
-      </Row>
+    <Touchable
+      label={`${goal.name}, ${savedOfTarget(figures, money)}, ${paceLabel(pace)}`}
+      onPress={() => open(goal)}
+    >
+      <GoalBar goal={figures}>
+        <Row gap="xs" style={layout.shrink}>
+          <Icon name={icon} size={14} tone={tone} />
+          <Text variant="caption" tone={tone} style={layout.shrink}>
+            {paceLabel(pace)}
+          </Text>
+        </Row>
+      </GoalBar>
     </Touchable>
   );
 }
@@ -93,5 +76,3 @@ function RestingGoalRow({ goal }: { goal: Goal }): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({ row: { alignItems: 'flex-start', padding: space.card } });

@@ -28,7 +28,8 @@ export function PurchaseForm({ goal }: { goal: Goal }): ReactElement {
       <HeroCard overline="In this goal" figure={money(savedCents)} caption={goal.name} />
       <MoneyField
         large
-        label="What you paid"
+        label="How much did you pay?"
+        onSubmitEditing={save}
         testID="amount"
         hint="It comes out of your Goals bucket. Anything left over becomes unassigned."
         {...form.field('amountCents')}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { act } from '@/components/forms/act';
+import { DeleteButton } from '@/components/forms/DeleteButton';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { goBack } from '@/components/ui/Screen';
@@ -17,23 +18,12 @@ export function RetireGoal({ goal }: { goal: Goal }): ReactElement {
     showToast('Archived. Its money is unassigned again.', () => act('goal.archive', { id, archived: false }));
   }
 
-  async function remove(): Promise<void> {
-    goBack();
-    if (await act('goal.delete', { id })) showToast('Goal deleted', () => act('goal.restore', { id }));
-  }
-
   return (
     <Column gap="sm">
       {stageOf(useLedger(), goal) === 'active' && (
-        <Button
-          small
-          kind="secondary"
-          icon="archive-outline"
-          label="Archive goal"
-          onPress={() => void archive()}
-        />
+        <Button kind="secondary" icon="archive-outline" label="Archive goal" onPress={() => void archive()} />
       )}
-      <Button small kind="danger" icon="trash-outline" label="Delete goal" onPress={() => void remove()} />
+      <DeleteButton kind="goal" id={id} what={goal.name} />
     </Column>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { DeleteEntry } from '@/components/activity/DeleteEntry';
 import { BankMatch } from '@/components/bank/BankMatch';
 import { act } from '@/components/forms/act';
+import { DeleteButton } from '@/components/forms/DeleteButton';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { onlyChanged } from '@/components/forms/onlyChanged';
 import { readAmount, useForm } from '@/components/forms/useForm';
@@ -32,7 +32,7 @@ export function EditIncome({ income }: { income: Income }): ReactElement {
   });
 
   return (
-    <FormScreen title="Edit income" form={form} submitLabel="Save changes" onSubmit={save}>
+    <FormScreen title="Edit income" form={form} submitLabel="Save income" onSubmit={save}>
       <IncomeFields form={form} split={splitOf(income)} onSubmit={save}>
         {period && (
           <CarryField
@@ -43,7 +43,7 @@ export function EditIncome({ income }: { income: Income }): ReactElement {
         )}
       </IncomeFields>
       <BankMatch entryId={id} />
-      <DeleteEntry kind="income" id={id} onDeleted={form.submit(async () => goBack())} />
+      <DeleteButton kind="income" id={id} form={form} />
     </FormScreen>
   );
 }

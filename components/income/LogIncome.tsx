@@ -81,7 +81,7 @@ export function LogIncome({ kind }: { kind: IncomeKind }): ReactElement {
     <FormScreen
       title={isPaycheck ? 'Log paycheck' : 'Extra Money'}
       form={form}
-      submitLabel="Save and split"
+      submitLabel={form.values.kind === 'refund' && form.values.returnedTo ? 'Save refund' : 'Save and split'}
       onSubmit={save}
     >
       <IncomeFields

@@ -91,6 +91,7 @@ export default function Onboarding(): ReactElement {
           label="First name (optional)"
           icon="person-outline"
           autoComplete="given-name"
+          onSubmitEditing={advance}
           {...form.field('displayName')}
         />
       )}

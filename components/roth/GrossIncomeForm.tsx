@@ -32,6 +32,7 @@ export function GrossIncomeForm({ taxYear }: { taxYear: number }): ReactElement 
         autoFocus
         label={`Earned in ${taxYear}`}
         testID="amount"
+        onSubmitEditing={save}
         hint={`Leave it empty to use the ${money(takeHomeCents)} you logged.`}
         {...form.field('amountCents')}
       />

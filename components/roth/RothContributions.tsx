@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BucketBadge } from '@/components/buckets/bucketLook';
-import { ListCard, ListRow } from '@/components/ui/List';
+import { ListRow } from '@/components/ui/List';
+import { LongList } from '@/components/ui/LongList';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import type { RothYear } from '@/core/roth/rothYear';
@@ -19,8 +20,9 @@ export function RothContributions({ year }: { year: RothYear }): ReactElement {
           None for {year.taxYear} yet. When you put money in your Roth IRA, add it here.
         </Text>
       ) : (
-        <ListCard>
-          {year.contributions.map(({ id, date, amountCents }) => (
+        <LongList
+          items={year.contributions}
+          row={({ id, date, amountCents }) => (
             <ListRow
               key={id}
               icon={<BucketBadge bucket="invest" />}
@@ -28,8 +30,8 @@ export function RothContributions({ year }: { year: RothYear }): ReactElement {
               value={money(amountCents)}
               onPress={() => router.push({ pathname: '/roth-contribution', params: { id } })}
             />
-          ))}
-        </ListCard>
+          )}
+        />
       )}
     </Section>
   );

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { act } from '@/components/forms/act';
+import { DeleteButton } from '@/components/forms/DeleteButton';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { readAmount, useForm } from '@/components/forms/useForm';
 import { typedCents } from '@/components/forms/typedCents';
-import { Button } from '@/components/ui/Button';
 import { SegmentField } from '@/components/ui/Chips';
 import { DateField } from '@/components/ui/DateField';
 import { NoAdviceNotice, Notice } from '@/components/ui/Notice';
@@ -55,24 +54,24 @@ export function RothForm({ entry, shownYear }: RothFormProps): ReactElement {
       await run('roth.add', { id: newId(), amountCents, date, taxYear });
     }
     goBack();
-    showToast(`Saved for ${taxYear}`);
-  });
-
-  const remove = form.submit(async () => {
-    const { id } = entry!;
-    await run('roth.delete', { id });
-    goBack();
-    showToast('Contribution deleted', () => act('roth.restore', { id }));
+    showToast(`Saved for ${taxYear}.`);
   });
 
   return (
     <FormScreen
       title={entry ? 'Edit contribution' : 'Add contribution'}
       form={form}
-      submitLabel={overCents > 0 ? 'Save anyway' : 'Save'}
+      submitLabel={overCents > 0 ? 'Save anyway' : 'Save contribution'}
       onSubmit={save}
     >
-      <MoneyField large label="Amount" testID="amount" autoFocus={!entry} {...form.field('amountCents')} />
+      <MoneyField
+        large
+        label="How much?"
+        testID="amount"
+        autoFocus={!entry}
+        onSubmitEditing={save}
+        {...form.field('amountCents')}
+      />
       {overCents > 0 && (
         <Notice
           urgent
@@ -82,23 +81,17 @@ export function RothForm({ entry, shownYear }: RothFormProps): ReactElement {
         />
       )}
       <DateField label="Date" today={today} {...form.field('date')} />
-      <SegmentField
-        label="Counts for tax year"
-        hint="Money put in by April 15 can count for the year before."
-        options={yearOptions(years)}
-        {...form.field('taxYear')}
-        value={taxYear}
-      />
-      <NoAdviceNotice />
-      {entry && (
-        <Button
-          small
-          kind="danger"
-          icon="trash-outline"
-          label="Delete contribution"
-          onPress={() => void remove()}
+      {years.length > 1 && (
+        <SegmentField
+          label="Counts for tax year"
+          hint="Money put in by April 15 can count for the year before."
+          options={yearOptions(years)}
+          {...form.field('taxYear')}
+          value={taxYear}
         />
       )}
+      <NoAdviceNotice />
+      {entry && <DeleteButton kind="roth" id={entry.id} form={form} />}
     </FormScreen>
   );
 }

@@ -15,8 +15,9 @@ import { purchaseId, purchaseOf } from './purchase';
 import { GOAL_ICONS, STARTING_SOURCES } from './records';
 import { bringInStartingAmount, needUnspentGoal, settleGoal, startingTransferId } from './upkeep';
 
-const details = z.object({
-  name: textField('Name your goal, like "New headphones".'),
+export const goalName = z.object({ name: textField('Name your goal, like “New headphones”.') });
+
+const details = goalName.extend({
   targetCents: amountField,
   startingCents: amountOrZeroField,
   startingSource: z.enum(STARTING_SOURCES),

@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column, layout, Row } from '@/components/ui/Layout';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import type { TeenSummary } from '@/core/family/api';
+import { formatMoneyShort } from '@/core/money/formatMoney';
+import { type MoneyFormatter, useMoney } from '@/src/store/profile';
+import { space } from '@/src/theme/scales';
+import { useColors } from '@/src/theme/theme';
+import { GoalBadge } from './goalLook';
+
+type GoalFigures = TeenSummary['goals'][number];
+
+export const savedOfTarget = ({ savedCents, targetCents }: GoalFigures, money: MoneyFormatter): string =>
+  `${money(savedCents, formatMoneyShort)} of ${money(targetCents, formatMoneyShort)}`;
+
+/** A goal's row in a `ListCard`, for its owner or a parent. `children` go at the bottom right. */
+export function GoalBar({ goal, children }: { goal: GoalFigures; children?: ReactNode }): ReactElement {
+  const money = useMoney();
+  const { ink } = useColors().buckets.goals;
+  return (
+    <Row style={styles.row}>
+      <GoalBadge icon={goal.icon} />
+      <Column grow gap="sm">
+        <Row>
+          <Text variant="row" numberOfLines={2} style={layout.grow}>
+            {goal.name}
+          </Text>
+          <Text variant="amount">{goal.percent}%</Text>
+        </Row>
+        <ProgressBar share={goal.percent / 100} label={`${goal.name} progress`} color={ink} />
+        <Row wrap spread gap="xs">
+          <Text variant="caption" tone="muted">
+            {savedOfTarget(goal, money)}
+          </Text>
+          {children}
+        </Row>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { alignItems: 'flex-start', padding: space.card } });
