@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { refreshFamily } from '@/components/family/endLink';
 import { Invites } from '@/components/family/Invites';
@@ -5,6 +6,7 @@ import { Notes } from '@/components/family/Notes';
 import { Parents } from '@/components/family/Parents';
 import { JoinForm, Teens } from '@/components/family/Teens';
 import { Loading, Unavailable } from '@/components/ui/EmptyState';
+import { MenuRow } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import type { Family } from '@/core/family/api';
@@ -17,7 +19,8 @@ const NOTES_SHOWN = 20;
 
 export default function FamilyScreen(): ReactElement {
   const { data: family, error, refetch } = useOnline<Family>('/api/family', { live: true });
-  const isParent = useProfile()?.role === 'parent';
+  const role = useProfile()?.role;
+  const isParent = role === 'parent';
   const notes = encouragementsOf(useLedger()).slice(0, NOTES_SHOWN);
   return (
     <Screen title="Family" onRefresh={refreshFamily}>
@@ -27,6 +30,14 @@ export default function FamilyScreen(): ReactElement {
           {(isParent || family.teens.length > 0) && <Teens {...family} />}
           <Parents {...family} />
           {isParent ? <JoinForm /> : <Invites {...family} />}
+          {role === 'solo' && family.parents.length === 0 && (
+            <MenuRow
+              icon="key-outline"
+              title="Are you the parent?"
+              caption="Pick “A parent”, then enter your teen’s code here"
+              onPress={() => router.push('/profile')}
+            />
+          )}
         </>
       )}
       {notes.length > 0 && (

@@ -25,8 +25,9 @@ export function Invites({ invites, parents }: Family): ReactElement {
     await api.post('/api/family/invites');
     await refreshFamily();
   });
+  const hasRoom = parents.length < MAX_PARENTS;
   return (
-    <Section title="Invite a parent">
+    <Section title={hasRoom ? 'Invite a parent' : 'What you share'}>
       {invites.map((invite) => (
         <InviteCard key={invite.linkId} {...invite} />
       ))}
@@ -43,11 +44,11 @@ export function Invites({ invites, parents }: Family): ReactElement {
         />
         <ListRow
           icon="chatbubble-ellipses-outline"
-          title="They can"
+          title="They can also"
           caption="Send you notes and change your split. You can change it back, or unlink, any time."
         />
       </ListCard>
-      {parents.length < MAX_PARENTS && (
+      {hasRoom && (
         <Submit
           form={form}
           submitLabel={invites.length > 0 ? 'Make another code' : 'Make an invite code'}

@@ -50,3 +50,25 @@ it('lands a parent with no budget on Family, and keeps a refused code', async ()
   expect(await screen.findByText('That code has expired.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('abcd 2345');
 });
+
+it('takes a parent’s banner down when the teen picks another split', async () => {
+  await renderApp({
+    prepare: (server) =>
+      server.change((budget) =>
+        changeTeenSplit(budget, DANA, { spend: 60, save: 15, invest: 10, goals: 15 }),
+      ),
+  });
+  await press('Change it');
+  await press(/^Saver/);
+  await press('submit');
+  expect(await screen.findByLabelText(/^Spend bucket.*30%/)).toBeOnTheScreen();
+  expect(screen.queryByText('Dana changed your split')).toBeNull();
+});
+
+it('leads a parent who picked “Just me” to where a code goes', async () => {
+  await renderApp({ url: '/family', prepare: ({ routes }) => (routes['GET /api/family'] = () => NO_FAMILY) });
+  await press(/^Are you the parent/);
+  await press(/^A parent/);
+  await press('submit');
+  expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();
+});
