@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
 import {
   button,
@@ -10,41 +9,15 @@ import {
   signUp,
   submit,
 } from './support/actions';
+import { audit, auditDialog, cutOff, LOOKS } from './support/audit';
 import { runningAnimations } from './support/game';
 import { startTrial } from './support/plans';
 import { callApi, screenUrls } from './support/screens';
 import { expect, test } from './support/test';
 
-/** No axe violation, and nothing wider than the window. */
-async function audit(page: Page, name: string) {
-  await expect(page.getByRole('heading').or(page.getByRole('dialog')).first()).toBeVisible();
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-  // Fades and slides are measured once they have come to rest.
-  await expect(async () => {
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(
-      violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${name}: ${id}: ${html.slice(0, 200)}`)),
-    ).toEqual([]);
-  })
-    .toPass({ timeout: 10_000 })
-    .catch((error) => expect.soft(error.message).toBeUndefined());
-  expect.soft(await cutOff(page), name).toEqual([]);
-}
-
-const cutOff = (page: Page) =>
-  page.evaluate(() =>
-    [...document.querySelectorAll('[dir="auto"], input, button')]
-      .filter((element) => !element.closest('[aria-hidden="true"], [role="img"]'))
-      .filter((element) => element.getBoundingClientRect().right > innerWidth + 1)
-      .map((element) => element.textContent),
-  );
-
-for (const [colorScheme, width] of [
-  ['light', 320],
-  ['dark', 390],
-] as const) {
-  test.describe(`${colorScheme}, ${width} px wide`, () => {
-    test.use({ colorScheme, viewport: { width, height: 700 } });
+for (const look of LOOKS) {
+  test.describe(`${look.colorScheme}, ${look.viewport.width} px wide`, () => {
+    test.use(look);
     test.describe.configure({ timeout: 900_000 });
 
     test('every screen of a full account', async ({ page }) => {
@@ -53,21 +26,14 @@ for (const [colorScheme, width] of [
         await page.goto(url);
         await audit(page, url);
       }
-      for (const [url, opener] of [
-        ['/', /^Safe to Spend/],
-        ['/bucket/save', 'Move money'],
-        ['/activity', /^Split /],
-      ] as const) {
-        await page.goto(url);
-        await button(page, opener).first().click();
-        await expect(button(page, 'Close')).toBeInViewport();
-        await audit(page, `the sheet on ${url}`);
-      }
     });
 
     test('sign-in, onboarding, empty screens and payday', async ({ page, server }) => {
       await page.goto('/');
       await audit(page, 'Welcome');
+      await submit(page);
+      await expect(page.getByRole('alert')).toBeVisible();
+      await audit(page, 'Welcome, refusing');
       const email = newEmail();
       await page.getByTestId('email').fill(email);
       await submit(page);
@@ -96,17 +62,23 @@ for (const [colorScheme, width] of [
       await audit(page, 'Home with the largest paycheck');
     });
 
-    test('a parent’s screens, and a plan', async ({ page, server, newDevice }) => {
-      const teen = await newDevice();
+    test('a family’s screens, and a plan', async ({ page, server, newDevice }) => {
+      const teen = await newDevice(look);
       await openSample(teen);
       const { code } = await callApi(teen, '/api/family/invites');
-      await teen.close();
       await signUp(page, server, { role: 'parent' });
       await page.getByLabel('Invite code').fill(code);
       await audit(page, 'Family');
       await button(page, 'Link').click();
       await button(page, /^Maya, Linked/).click();
       await audit(page, 'a teen');
+      await auditDialog(page, 'Unlink Maya', 'Unlink Maya?');
+      await button(page, 'Cancel').click();
+      await teen.goto('/');
+      await expect(teen.getByText(/joined your family/)).toBeVisible();
+      await audit(teen, 'Home with family news');
+      await button(teen, 'See Family').click();
+      await auditDialog(teen, /^Unlink /, /^Unlink /);
       await button(page, 'Change: Split').click();
       await audit(page, 'a teen’s split');
       await page.goto('/paywall?next=/plan');

@@ -12,6 +12,16 @@ import { expect, test } from './support/test';
 
 const expectAllSent = (page: Page) => expect(button(page, /not sent yet$/)).toBeHidden();
 
+/** A new account open in two tabs, neither of which can sync. */
+async function twoTabsCutOff(page: Page, server) {
+  const email = await signUp(page, server);
+  const other = await page.context().newPage();
+  await other.goto('/');
+  await expectSafeToSpend(other, '$0.00');
+  await page.context().route('**/sync', (route) => route.abort());
+  return { email, other };
+}
+
 /** Rewrites every stored page of rows, and answers how many it changed. */
 const damageCache = (page: Page, from: string, to: string) =>
   page.evaluate(
@@ -38,11 +48,7 @@ test('two tabs see each other’s entries with no connection, and each is sent o
   server,
   newDevice,
 }) => {
-  const email = await signUp(page, server);
-  const other = await context.newPage();
-  await other.goto('/');
-  await expectSafeToSpend(other, '$0.00');
-  await context.route('**/sync', (route) => route.abort());
+  const { email, other } = await twoTabsCutOff(page, server);
 
   await addExpense(page, '5', 'Boba');
   await expectSafeToSpend(other, 'over by $5.00');
@@ -64,11 +70,7 @@ test('every tab follows a sign-out and the next account, which gets nothing of t
   context,
   server,
 }) => {
-  const email = await signUp(page, server);
-  const other = await context.newPage();
-  await other.goto('/');
-  await expectSafeToSpend(other, '$0.00');
-  await context.route('**/sync', (route) => route.abort());
+  const { email, other } = await twoTabsCutOff(page, server);
   await addExpense(other, '5', 'Boba');
   await openFromMore(page, 'Settings');
   await button(page, 'Sign out').click();

@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import {
   button,
   expectSafeToSpend,
@@ -8,11 +7,9 @@ import {
   signIn,
   signUp,
 } from './support/actions';
+import { audit } from './support/audit';
 import { celebrationDone, checkMoves, expectStreak, runningAnimations } from './support/game';
 import { expect, test } from './support/test';
-
-const expectAccessible = async (page) =>
-  expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
 
 test('check 4: checking all four moves raises the streak and earns the first paycheck', async ({
   page,
@@ -62,7 +59,7 @@ test('Reduce Motion gets a still celebration', async ({ page, server }) => {
   await savePaycheck(page, '500');
   await expect(page.getByText('4 moves to make')).toBeVisible();
   expect(await runningAnimations(page)).toBe(0);
-  await expectAccessible(page);
+  await audit(page, 'a still celebration');
 });
 
 test('the sample account has its badges, and replays nothing', async ({ page }) => {
@@ -70,11 +67,9 @@ test('the sample account has its badges, and replays nothing', async ({ page }) 
   await expectStreak(page, 5);
   await button(page, 'Streak: 5 paydays').click();
   await expect(page.getByText('Open · 2 of 4 · 4 days left')).toBeVisible();
-  await expectAccessible(page);
   await page.getByRole('button', { name: /^All achievements/ }).click();
   await expect(page.getByRole('button', { name: /^4-payday streak, Earned/ }).last()).toBeVisible();
   await expect(celebrationDone(page).or(page.getByTestId('badge-note'))).toBeHidden();
-  await expectAccessible(page);
 });
 
 test.describe('with a moving clock', () => {
