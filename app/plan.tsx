@@ -1,17 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { BankPerks } from '@/components/bank/BankPerks';
 import { AlwaysFree } from '@/components/plans/AlwaysFree';
 import { CheckoutResult } from '@/components/plans/CheckoutResult';
 import { PlanBilling } from '@/components/plans/PlanBilling';
 import { PlanHero } from '@/components/plans/PlanHero';
 import { useCheckout } from '@/components/plans/useCheckout';
-import { WhatAPlanAdds } from '@/components/plans/WhatAPlanAdds';
 import { WhoIsCovered } from '@/components/plans/WhoIsCovered';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { MenuRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 import { PLAN_NAMES } from '@/core/plans/products';
 import { useCatalog } from '@/src/plans/useCatalog';
 import { useCheckedPlan } from '@/src/plans/useCheckedPlan';
@@ -50,7 +51,11 @@ export default function MyPlanScreen(): ReactElement {
       )}
       {held && <PlanBilling standing={standing} held={held} />}
       {active && <WhoIsCovered standing={standing} />}
-      {!active && !held && <WhatAPlanAdds />}
+      {!active && !held && (
+        <Section title="With a linked bank">
+          <BankPerks />
+        </Section>
+      )}
       {!active && <AlwaysFree />}
       {store && (
         <Column gap="sm">

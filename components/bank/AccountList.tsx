@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { orToast } from '@/components/forms/act';
-import { IconButton } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Confirm';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
@@ -54,9 +54,10 @@ export function AccountList({
               title={accountTitle(account)}
               caption={`${money(account.balanceCents)} at ${account.bankName}\n${status}`}
               trailing={
-                <IconButton
-                  icon="unlink-outline"
-                  tone="muted"
+                <Button
+                  small
+                  kind="quiet"
+                  text="Unlink"
                   label={`Unlink ${accountTitle(account)}`}
                   onPress={() => void askToUnlink(account)}
                 />

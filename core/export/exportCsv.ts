@@ -9,7 +9,7 @@ import { tabLines } from './tabLines';
 import { writeCsv } from './writeCsv';
 
 /** In the file's order. A synced table that is missing here does not compile. */
-export const EXPORTS: Exports<TableName> = { ...budgetLines, ...tabLines, ...bankLines, ...accountLines };
+const EXPORTS: Exports<TableName> = { ...budgetLines, ...tabLines, ...bankLines, ...accountLines };
 
 const newestFirst = (a: Line, b: Line): number =>
   compareText(b.date ?? '', a.date ?? '') || compareText(a.name ?? '', b.name ?? '');

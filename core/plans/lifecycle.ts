@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { compareText, type Instant } from '@/core/time/day';
 import type { Subscription } from './records';
 
@@ -8,7 +9,7 @@ export type PlanState = 'free' | 'pending' | SubscriptionState;
 export const RETRY_DAYS = 60;
 
 export function daysAfter(instant: Instant, days: number): Instant {
-  return new Date(Date.parse(instant) + days * 86_400_000).toISOString();
+  return new Date(Date.parse(instant) + days * millisecondsInDay).toISOString();
 }
 
 /** The moment that access stops unless the store says more, or null after a refund. */

@@ -21,7 +21,7 @@ export type Receipt = z.infer<typeof receiptSchema>;
 export const receiptAnswerSchema = z.object({ outcome: z.enum(['active', 'pending', 'ended']) });
 export type ReceiptOutcome = z.infer<typeof receiptAnswerSchema>['outcome'];
 
-export const offerSchema = z.object({
+const offerSchema = z.object({
   plan: planField,
   /** For one month, as the store writes it. */
   price: z.string(),

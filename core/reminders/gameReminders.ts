@@ -26,7 +26,7 @@ function atHour(day: Day, hour: number): Date {
 function paydayReminders(ledger: Ledger, today: Day): Reminder[] {
   const { nextPayday } = safeToSpend(ledger, today);
   if (!nextPayday || nextPayday < today) return [];
-  const words = { title: "It's payday", body: 'Got paid? Log it and watch it split into your buckets.' };
+  const words = { title: 'It’s payday', body: 'Got paid? Log it and watch it split into your buckets.' };
   return [{ key: 'payday', when: atHour(nextPayday, PAYDAY_HOUR), ...words, route: '/log-income' }];
 }
 

@@ -1,10 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useSyncExternalStore } from 'react';
-
-function onTick(check: () => void): () => void {
-  const timer = setInterval(check, 10_000);
-  return () => clearInterval(timer);
-}
+import { onTick } from '@/src/store/onTick';
 
 /** The time to the minute, in milliseconds, for text that says how old something is. */
 export function useMinute(): number {

@@ -1,13 +1,7 @@
 import { useMemo, useSyncExternalStore } from 'react';
 import { lastTurn, planStatusOf, type Standing, standingOf } from '@/core/plans/standing';
 import { useBudget } from '@/src/store/budget';
-
-const CHECK_EVERY_MS = 5_000;
-
-function onTick(check: () => void): () => void {
-  const timer = setInterval(check, CHECK_EVERY_MS);
-  return () => clearInterval(timer);
-}
+import { onTick } from '@/src/store/onTick';
 
 /** The user's plan, offline too. It runs out on time, and renders again only when something has changed. */
 export function usePremium(): Standing {

@@ -5,7 +5,7 @@ import { waitingDeposits } from '../figures';
 import { importPage } from '../importPage';
 import { readLine } from '../statement';
 
-export const CHECKING = nameId('checking');
+const CHECKING = nameId('checking');
 export const SAVINGS = nameId('savings');
 
 export function putAccounts(budget, fields = {}) {
