@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { Animated, Modal, Platform, StyleSheet } from 'react-native';
+import { Animated, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useIsStill } from '@/src/game/settings';
 import { themedStyles } from '@/src/theme/theme';
 
@@ -25,7 +25,7 @@ export function Cover({ label, onClose, children }: CoverProps): ReactElement {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <Animated.View style={styles.cover}>{children}</Animated.View>
+      <View style={styles.cover}>{children}</View>
     </Modal>
   );
 }

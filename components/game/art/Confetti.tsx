@@ -1,4 +1,4 @@
-import { type ReactElement, use } from 'react';
+import { type ReactElement, use, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BRIGHT, GOLD } from '../gameColors';
 import { type Frames, IsPlaying, Motion } from './Motion';
@@ -32,16 +32,29 @@ function flightOf(index: number): Frames {
 
 const FLIGHTS = Array.from({ length: 36 }, (_, index) => flightOf(index));
 
-/** A burst from the middle of its parent. */
+/** Null until the scene's first frame is drawn, then how long it has been playing. */
+function useLateStart(): number | null {
+  const [late, setLate] = useState<number | null>(null);
+  useEffect(() => {
+    let frame = requestAnimationFrame((first) => {
+      frame = requestAnimationFrame((second) => setLate(second - first));
+    });
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return late;
+}
+
+/** A burst from the middle of its parent. It has as many parts as all the rest, so it joins a scene already playing. */
 export function Confetti({ at, light }: { at: number; light?: boolean }): ReactElement | null {
-  if (!use(IsPlaying)) return null;
+  const late = useLateStart();
+  if (!use(IsPlaying) || late === null) return null;
   return (
     <View aria-hidden style={styles.origin}>
       {FLIGHTS.slice(0, light ? 14 : undefined).map((frames, index) => (
         <Motion
           key={index}
           frames={frames}
-          at={at + (index % 4) * 25}
+          at={Math.max(0, at - late) + (index % 4) * 25}
           lasts={1450}
           ease="linear"
           style={[index % 3 ? styles.strip : styles.dot, { backgroundColor: COLORS[index % COLORS.length] }]}

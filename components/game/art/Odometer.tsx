@@ -17,30 +17,39 @@ interface OdometerProps {
 export function Odometer({ text, from, size, color, at, lasts }: OdometerProps): ReactElement {
   const isPlaying = use(IsPlaying);
   const height = Math.round(size * 1.2);
-  const font = { fontSize: size, height, lineHeight: height, letterSpacing: 0 };
-  const letters = (shown: string | number, key?: number): ReactElement => (
-    <Text key={key} variant="hero" color={color} allowFontScaling={false} style={font}>
-      {shown}
+  const font = { fontSize: size, lineHeight: height, letterSpacing: 0 };
+  // Without a height of its own, a phone would cut the text to the window's.
+  const letters = (lines: (string | number)[]): ReactElement => (
+    <Text
+      variant="hero"
+      color={color}
+      center
+      allowFontScaling={false}
+      style={[font, { height: lines.length * height }]}
+    >
+      {lines.join('\n')}
     </Text>
   );
 
   function place(character: string, index: number): ReactElement {
-    if (!isPlaying || !/\d/.test(character)) return letters(character);
+    if (!isPlaying || !/\d/.test(character)) return letters([character]);
     const first = Number(from?.padStart(text.length, '0')[index] ?? 0);
     // After the leading digit, a low one goes once round, so that every place is seen to move.
     const laps = from === undefined && index > text.search(/\d/) && Number(character) < 4 ? 10 : 0;
     const steps = laps + ((Number(character) - first + 10) % 10);
-    const strip = Array.from({ length: steps + 1 }, (_, step) => (first + step) % 10);
-    const end = { transform: [{ translateY: -steps * height }] };
+    // One text is far quicker to draw than one a digit. It ends on its top line, where no rounding has added up.
+    const strip = Array.from({ length: steps + 1 }, (_, line) => (first + steps - line) % 10);
     return (
       <Motion
-        frames={{ from: { transform: [{ translateY: 0 }] }, to: end }}
+        frames={{
+          from: { transform: [{ translateY: -steps * height }] },
+          to: { transform: [{ translateY: 0 }] },
+        }}
         at={at}
         lasts={lasts}
         ease="ease"
-        style={end}
       >
-        {strip.map(letters)}
+        {letters(strip)}
       </Motion>
     );
   }

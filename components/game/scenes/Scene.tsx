@@ -40,7 +40,6 @@ export function Scene({
             frames={hasRewards ? MAKE_ROOM : null}
             at={REWARDS_AT - 200}
             lasts={550}
-
             ease="ease-in-out"
             style={styles.parts}
           >
