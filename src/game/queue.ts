@@ -40,10 +40,14 @@ function keepWaiting(userId: Id): () => void {
     // With storage full, they still play for as long as the app stays open.
     deviceStorage.set(key, JSON.stringify(waiting)).catch(() => undefined);
   });
-  void deviceStorage.entries(key).then(([entry]) => {
-    const waiting = parseStored(entry?.[1]);
-    if (isOpen && Array.isArray(waiting)) waiting.forEach(celebrate);
-  });
+  deviceStorage.entries(key).then(
+    ([entry]) => {
+      const waiting = parseStored(entry?.[1]);
+      if (isOpen && Array.isArray(waiting)) waiting.forEach(celebrate);
+    },
+    // With storage blocked, there are none to bring back.
+    () => undefined,
+  );
   return () => {
     isOpen = false;
     stopSaving();
