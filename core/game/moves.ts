@@ -4,7 +4,7 @@ import type { Allocation, Income } from '@/core/income/records';
 import { derive, type Ledger } from '@/core/ledger/ledger';
 import { addDays, type Day } from '@/core/time/day';
 
-export const DAYS_TO_MOVE = 7;
+const DAYS_TO_MOVE = 7;
 
 export interface Checklist {
   income: Income;

@@ -35,7 +35,7 @@ export const streakOf = derive(['incomes', 'allocations'], (ledger, today: Day):
   return streak;
 });
 
-export const MILESTONES = [4, 12, 26, 52] as const;
+const MILESTONES = [4, 12, 26, 52] as const;
 
 /** 0 is an unlit flame, 1 a lit one, and each milestone adds one more. */
 export const flameStage = (run: number): number => [1, ...MILESTONES].filter((least) => run >= least).length;

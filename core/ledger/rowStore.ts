@@ -24,9 +24,12 @@ function recount({ tallies }: TableState, previous: Change | undefined, next: Ch
   });
 }
 
+const areSame = (a: unknown[], b: unknown[]): boolean =>
+  a.length === b.length && a.every((value, at) => value === b[at]);
+
 export function createRowStore(): RowStore {
   const tables = new Map<TableName, TableState>();
-  const figures = new WeakMap<object, { inputs: unknown[]; value: unknown }>();
+  const figures = new WeakMap<object, { revision: number; args: unknown[]; value: unknown }>();
 
   function stateOf(table: TableName): TableState {
     let state = tables.get(table);
@@ -86,13 +89,14 @@ export function createRowStore(): RowStore {
       return tallies.get(definition) as State;
     },
     cached<Value>(key: object, names: readonly TableName[], args: unknown[], compute: () => Value) {
-      const inputs = args.concat(names.map((name) => stateOf(name).revision));
+      // Revisions only rise, so their sum changes whenever one does.
+      const revision = names.reduce((sum, name) => sum + stateOf(name).revision, 0);
       const last = figures.get(key);
-      if (last?.inputs.length === inputs.length && last.inputs.every((input, at) => input === inputs[at])) {
+      if (last?.revision === revision && areSame(last.args, args)) {
         return last.value as Value;
       }
       const value = compute();
-      figures.set(key, { inputs, value });
+      figures.set(key, { revision, args, value });
       return value;
     },
   };

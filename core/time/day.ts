@@ -1,4 +1,5 @@
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
+import { millisecondsInDay } from 'date-fns/constants';
 import { lastDayOfMonth as lastDateOfMonth } from 'date-fns/lastDayOfMonth';
 
 /** `YYYY-MM-DD` on the user's own calendar. Days sort and compare as strings. */
@@ -11,9 +12,6 @@ export const FIRST_DAY: Day = '2000-01-01';
 export const LAST_DAY: Day = '2099-12-31';
 
 export const isInRange = (day: Day): boolean => day >= FIRST_DAY && day <= LAST_DAY;
-
-/** Of a day in UTC, where no clock changes. */
-const DAY_MS = 86_400_000;
 
 const pad = (value: number, length = 2): string => String(value).padStart(length, '0');
 
@@ -34,14 +32,15 @@ export function dateOf(day: Day): Date {
 
 /** Counted in UTC, which spares a look-up of the time zone's rules for each payday in a history. */
 export function addDays(day: Day, count: number): Day {
-  const date = new Date(Date.parse(day) + count * DAY_MS);
+  const date = new Date(Date.parse(day) + count * millisecondsInDay);
   return dayFrom(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate());
 }
 
 /** Clamps to a shorter month: Jan 31 plus one is Feb 28. */
 export const addMonths = (day: Day, count: number): Day => dayOf(addMonthsToDate(dateOf(day), count));
 
-export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+export const daysBetween = (from: Day, to: Day): number =>
+  (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 
 export const lastDayOfMonth = (day: Day): Day => dayOf(lastDateOfMonth(dateOf(day)));
 

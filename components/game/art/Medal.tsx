@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
 import { type BadgeCode, type BadgeGroup, badgeOf } from '@/core/game/catalogue';
 import { useColors } from '@/src/theme/theme';
@@ -50,23 +50,28 @@ export function Medal({ code, size, locked }: MedalProps): ReactElement {
   };
   return (
     <View aria-hidden style={[styles.medal, { width: size, height: size }]}>
-      <Svg width={size} height={size} viewBox="-50 -48 100 100" style={StyleSheet.absoluteFill}>
-        <G strokeLinejoin="round" strokeLinecap="round">
-          <Path {...solid(paint.edge)} transform="translate(0 4)" />
-          <Path {...solid(paint.rim)} />
-          <Path {...solid(paint.face)} transform="scale(0.82)" />
-          {!locked && (
-            <Path d="M-26-9A28 28 0 0 1-10-26" fill="none" stroke="#FFFFFF" strokeWidth={3} opacity={0.35} />
-          )}
-          <Path
-            d={emblem}
-            fill="none"
-            stroke={locked ? colors.muted : '#FFFFFF'}
-            strokeWidth={1.9}
-            opacity={locked ? 0.7 : 1}
-            transform={`translate(0 ${ribbon ? -3 : 0}) scale(1.7) translate(-12 -12)`}
-          />
-        </G>
+      <Svg
+        width={size}
+        height={size}
+        viewBox="-50 -48 100 100"
+        strokeLinejoin="round"
+        strokeLinecap="round"
+        style={StyleSheet.absoluteFill}
+      >
+        <Path {...solid(paint.edge)} transform="translate(0 4)" />
+        <Path {...solid(paint.rim)} />
+        <Path {...solid(paint.face)} transform="scale(0.82)" />
+        {!locked && (
+          <Path d="M-26-9A28 28 0 0 1-10-26" fill="none" stroke="#FFFFFF" strokeWidth={3} opacity={0.35} />
+        )}
+        <Path
+          d={emblem}
+          fill="none"
+          stroke={locked ? colors.muted : '#FFFFFF'}
+          strokeWidth={1.9}
+          opacity={locked ? 0.7 : 1}
+          transform={`translate(0 ${ribbon ? -3 : 0}) scale(1.7) translate(-12 -12)`}
+        />
       </Svg>
       {ribbon && (
         <Text
