@@ -45,6 +45,8 @@ export function EntryList({ search, bucket, header, empty }: EntryListProps): Re
       onEndReached={() => more && setLimit(limit * 2)}
       // Half the usual rows beyond the edge, which each opening and each keystroke must draw.
       drawDistance={125}
+      // A screenful in one pass. It would be drawn and measured two rows at a time.
+      overrideProps={{ initialDrawBatchSize: 10 }}
       onEndReachedThreshold={2}
       // A new entry arrives at the top, and should be seen.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,10 +1,11 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { type Tone, useInks } from '@/src/theme/inks';
+import { fonts } from '@/src/theme/scales';
 import { useColors } from '@/src/theme/theme';
-import type { Tone } from './Text';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+export type IconName = keyof typeof glyphs;
 
 interface IconProps {
   name: IconName;
@@ -15,8 +16,17 @@ interface IconProps {
 
 /** Decoration: the control or text beside it carries the meaning. */
 export function Icon({ name, size = 20, tone = 'accent', color }: IconProps): ReactElement {
-  const colors = useColors();
-  return <Ionicons name={name} size={size} color={color ?? colors[tone]} aria-hidden />;
+  const inks = useInks();
+  // Not the package's component, which checks for its font again for every icon.
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.icon, inks[tone], { fontSize: size }, color !== undefined && { color }]}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
 }
 
 export interface IconBadgeProps {
@@ -37,4 +47,7 @@ export function IconBadge({ name, size = 40, round, ink, tint }: IconBadgeProps)
   );
 }
 
-const styles = StyleSheet.create({ badge: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  icon: { fontFamily: fonts.icons, userSelect: 'none' },
+  badge: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { type } from '@/src/theme/scales';
 import { scaledText } from '@/src/theme/textScale';
-import { useColors } from '@/src/theme/theme';
+import { type Tone, useInks } from '@/src/theme/inks';
 
-export type Tone =
-  'text' | 'muted' | 'accent' | 'link' | 'danger' | 'good' | 'onPrimary' | 'onHero' | 'onHeroMuted';
+export type { Tone };
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof type;
@@ -32,12 +31,12 @@ export function Text({
   maxFontSizeMultiplier = GROWTH_LIMITS[variant],
   ...props
 }: TextProps): ReactElement {
-  const colors = useColors();
+  const inks = useInks();
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={scaledText(
-        [type[variant], { color: color ?? colors[tone] }, center && { textAlign: 'center' }, style],
+        [styles[variant], inks[tone], color !== undefined && { color }, center && styles.center, style],
         props.allowFontScaling === false ? 1 : maxFontSizeMultiplier,
       )}
       {...props}
@@ -48,3 +47,5 @@ export function Text({
 export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 | 3 }): ReactElement {
   return <Text variant="section" role="heading" aria-level={level} {...props} />;
 }
+
+const styles = StyleSheet.create({ ...type, center: { textAlign: 'center' } });

@@ -9,7 +9,12 @@ export const HEADER_HEIGHT = 56;
 export const COLUMN_WIDTH = 480;
 export const TAB_BAR = { height: 62, inset: 18, radius: 20 } as const;
 
-export const fonts = { regular: 'Inter-Regular', semibold: 'Inter-SemiBold', bold: 'Inter-Bold' } as const;
+export const fonts = {
+  icons: 'ionicons',
+  regular: 'Inter-Regular',
+  semibold: 'Inter-SemiBold',
+  bold: 'Inter-Bold',
+} as const;
 
 export const tabular: TextStyle = { fontVariant: ['tabular-nums'] };
 
