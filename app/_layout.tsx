@@ -5,9 +5,10 @@ import { type ReactElement, useEffect } from 'react';
 import { Platform } from 'react-native';
 import { Gate } from '@/components/shell/Gate';
 import { ThemedFrame } from '@/components/shell/ThemedFrame';
+import { WithHistory } from '@/components/shell/WithHistory';
 import { ConfirmHost } from '@/components/ui/Confirm';
+import { later } from '@/components/ui/later';
 import { ToastHost } from '@/components/ui/Toast';
-import { WidgetPublisher } from '@/components/widgets/WidgetPublisher';
 import { prepareOffline } from '@/src/platform/prepareOffline';
 import { restoreSession, useSession } from '@/src/store/session';
 import { watchToday } from '@/src/store/today';
@@ -18,6 +19,8 @@ export { Crashed as ErrorBoundary } from '@/components/shell/Crashed';
 
 /** A screen opened by a link has Home behind it. */
 export const unstable_settings = { anchor: '(tabs)' };
+
+const WidgetPublisher = later(() => import('@/components/widgets/WidgetPublisher'));
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -56,7 +59,10 @@ function Screens(): ReactElement {
   const { page } = useColors();
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: page } }}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack
+        screenLayout={({ route, children }) => <WithHistory routeName={route.name}>{children}</WithHistory>}
+        screenOptions={{ headerShown: false }}
+      />
     </ThemeProvider>
   );
 }

@@ -2,6 +2,8 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 import { type Tab, TabBar } from '@/components/shell/TabBar';
+import { TabScene } from '@/components/shell/TabScene';
+import { WithHistory } from '@/components/shell/WithHistory';
 
 const TABS: Tab[] = [
   { name: 'index', label: 'Home', icon: 'home-outline' },
@@ -23,7 +25,17 @@ function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 
 export default function TabLayout(): ReactElement {
   return (
-    <Tabs tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tabs
+      tabBar={renderTabBar}
+      screenLayout={({ route, navigation, children }) => (
+        <TabScene routeKey={route.key} navigation={navigation}>
+          <WithHistory tab routeName={route.name}>
+            {children}
+          </WithHistory>
+        </TabScene>
+      )}
+      screenOptions={{ headerShown: false }}
+    >
       <Tabs.Screen name="index" />
     </Tabs>
   );

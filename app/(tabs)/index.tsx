@@ -4,21 +4,21 @@ import { refreshBank } from '@/components/bank/refreshBank';
 import { BillNotices } from '@/components/bills/BillNotices';
 import { FamilyNotices } from '@/components/family/FamilyNotices';
 import { OpenMoves } from '@/components/game/OpenMoves';
-import { ReminderOffer } from '@/components/game/ReminderOffer';
 import { BucketCards } from '@/components/home/BucketCards';
 import { CarryNotice } from '@/components/home/CarryNotice';
 import { Greeting } from '@/components/home/Greeting';
 import { NoticeStack } from '@/components/home/NoticeStack';
 import { PaydayNotice } from '@/components/home/PaydayNotice';
 import { QuickActions } from '@/components/home/QuickActions';
-import { RecentActivity } from '@/components/home/RecentActivity';
 import { SafeFigure } from '@/components/home/SafeFigure';
 import { useParentLanding } from '@/components/home/useParentLanding';
 import { PlanNotices } from '@/components/plans/PlanNotices';
 import { RefusedNotice } from '@/components/sync/RefusedNotice';
+import { later } from '@/components/ui/later';
 import { Screen } from '@/components/ui/Screen';
-import { WidgetOffer } from '@/components/widgets/WidgetOffer';
 import { syncNow } from '@/src/store/budget';
+
+const BelowBuckets = later(() => import('@/components/home/BelowBuckets'));
 
 export default function Home(): ReactElement {
   useParentLanding();
@@ -37,9 +37,7 @@ export default function Home(): ReactElement {
         <PlanNotices />
       </NoticeStack>
       <BucketCards />
-      <ReminderOffer />
-      <WidgetOffer />
-      <RecentActivity />
+      <BelowBuckets />
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { BadgeNote } from './BadgeNote';
 import { Overlay } from './Overlay';
 import { loadArtSoon } from './useArt';
 
-export function GameLayer(): ReactElement {
+export default function GameLayer(): ReactElement {
   const userId = useSession(({ session }) => session?.user.id);
   const playing = usePlaying();
 

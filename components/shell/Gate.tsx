@@ -1,5 +1,4 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { GameLayer } from '@/components/game/GameLayer';
 import { later } from '@/components/ui/later';
 import { useBudget } from '@/src/store/budget';
 import { keepSynced } from '@/src/store/keepSynced';
@@ -9,6 +8,7 @@ import { FirstSync } from './FirstSync';
 
 const Welcome = later(() => import('@/components/signIn/Welcome'));
 const Onboarding = later(() => import('@/components/onboarding/Onboarding'));
+const GameLayer = later(() => import('@/components/game/GameLayer'));
 const Watchers = later(() => import('./Watchers'));
 
 /** Welcome and Onboarding show in place of the route, so a link still leads to its screen after them. */
@@ -20,7 +20,7 @@ export function Gate({ children }: { children: ReactNode }): ReactElement {
   useEffect(() => (userId ? keepSynced() : undefined), [userId]);
 
   if (!userId) return <Welcome />;
-  if (!ready) return <FirstSync />;
+  if (!ready) return <FirstSync awaited="budget" />;
   if (!isSetUp) return <Onboarding />;
   return (
     <>

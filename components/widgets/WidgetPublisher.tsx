@@ -4,7 +4,7 @@ import { useSession } from '@/src/store/session';
 import { keepPublished } from '@/src/widgets/keepPublished';
 import { loadWidgetSettings } from '@/src/widgets/settings';
 
-export function WidgetPublisher(): null {
+export default function WidgetPublisher(): null {
   const userId = useSession(({ session }) => session?.user.id);
   useEffect(() => void loadWidgetSettings(userId), [userId]);
   useEffect(() => (widgetHost ? keepPublished(widgetHost) : undefined), []);

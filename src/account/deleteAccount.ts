@@ -3,7 +3,7 @@ import { api } from '@/src/api/client';
 import { deviceStorage } from '@/src/platform/deviceStorage';
 import { exportFile } from '@/src/platform/exportFile';
 import { leave } from '@/src/store/session';
-import { userPrefix } from '@/src/sync/engine';
+import { userPrefix } from '@/src/sync/keys';
 import { removeAll } from '@/src/sync/storage';
 
 /** The device is cleared only once the server has answered, so a `Refused` leaves it as it was. */

@@ -5,7 +5,7 @@ import type { Id } from '@/core/ids';
 import { deviceStorage } from '@/src/platform/deviceStorage';
 import { run, useBudget } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
-import { userPrefix } from '@/src/sync/engine';
+import { userPrefix } from '@/src/sync/keys';
 import { parseStored } from '@/src/sync/storage';
 import { createReferee } from './referee';
 

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { deviceStorage } from '@/src/platform/deviceStorage';
 import { useSession } from '@/src/store/session';
-import { userPrefix } from '@/src/sync/engine';
+import { userPrefix } from '@/src/sync/keys';
 
 /** The last plan banner that was put away on this device, or undefined until that has been read. */
 export function useDismissed(): [dismissed: string | undefined, dismiss: (alert: string) => void] {

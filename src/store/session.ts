@@ -1,12 +1,10 @@
 import { create } from 'zustand';
-import { type Session, sessionSchema } from '@/core/auth/schemas';
+import type { Session } from '@/core/auth/schemas';
 import { api, authorize, Offline } from '@/src/api/client';
 import { secrets } from '@/src/platform/secrets';
 import { tabChannel } from '@/src/platform/tabChannel';
-import { parseStored } from '@/src/sync/storage';
 import { closeBudget, openBudget } from './budget';
-
-const SESSION_KEY = 'session';
+import { asSession, SESSION_KEY, storedSession } from './storedSession';
 
 interface SessionState {
   /** False until the stored session and its budget have been read. */
@@ -28,12 +26,6 @@ tabs.listen(({ session, hasEnded, expired }) => {
   if (!hasEnded) void enter(session);
   else if (session.token === active?.token) void exit(expired);
 });
-
-/** Storage that is blocked holds no session. */
-async function storedSession(): Promise<Session | undefined> {
-  const text = await secrets.read(SESSION_KEY).catch(() => null);
-  return sessionSchema.safeParse(parseStored(text ?? '')).data;
-}
 
 async function enter(session: Session): Promise<void> {
   if (active) useSession.setState({ session: null });
@@ -71,7 +63,7 @@ export async function restoreSession(): Promise<void> {
 
 /** Signs in through any route that answers with a session. */
 export async function signInWith(path: string, body: object): Promise<void> {
-  const session = sessionSchema.safeParse((await api.post(path, body)).data).data;
+  const session = asSession((await api.post(path, body)).data);
   if (!session) throw new Offline();
   // Where it cannot be stored, the session lasts until the app closes.
   await secrets.write(SESSION_KEY, JSON.stringify(session)).catch(() => undefined);

@@ -3,10 +3,13 @@ import type { CommandArgs, CommandName } from '@/core/commands/registry';
 import { tryCommand } from '@/core/commands/runCommand';
 import type { Id } from '@/core/ids';
 import type { Ledger } from '@/core/ledger/ledger';
-import { BYTES_PER_COMMAND, type Command, type SyncResponse } from '@/core/sync/protocol';
+import { changesOf } from '@/core/sync/outline';
+import { BYTES_PER_COMMAND, type Command, type Outline, type SyncResponse } from '@/core/sync/protocol';
 import { dayOf } from '@/core/time/day';
 import type { TabChannel } from '@/src/platform/tabChannel.types';
 import { exchange, type Send } from './exchange';
+import type { HeadStart } from './headStart';
+import { outboxPrefix, rowsPrefix } from './keys';
 import { bytesOf, createOutbox, firstBatch, inOrder, type OutboxEntry } from './outbox';
 import { createReplica } from './replica';
 import { createRowCache, type Span } from './rowCache';
@@ -16,8 +19,10 @@ import { inTurn, shared } from './turns';
 export interface EngineState {
   /** A new object after every change, over the same rows. */
   ledger: Ledger;
-  /** False until this device has the user's history. */
+  /** False until the rows give true figures. */
   ready: boolean;
+  /** False while they are only an outline, in which earlier spending is summed by day. */
+  hasHistory: boolean;
   unsent: OutboxEntry[];
   refused: OutboxEntry[];
   /** What the user last did here, as against in another tab or on another device. */
@@ -35,6 +40,9 @@ export interface EngineOptions {
   onChange(state: EngineState): void;
   /** Reaches the other engines on the same storage. */
   tabs?: TabChannel<OutboxNews>;
+  headStart?: HeadStart | null;
+  /** What a new device shows while its history is on the way. */
+  fetchOutline?(): Promise<Outline>;
 }
 
 export interface Engine {
@@ -47,20 +55,19 @@ export interface Engine {
   close(): Promise<void>;
 }
 
-export const userPrefix = (userId: Id): string => `user/${userId}/`;
-
 const notSaved = (): never =>
   refuse(null, "Not saved: this device's storage is full or blocked. Free some space and try again.");
 const ignore = (): undefined => undefined;
 
 export async function openEngine(options: EngineOptions): Promise<Engine> {
-  const { userId, storage, now, newId, onChange, tabs } = options;
-  const cache = createRowCache(storage, `${userPrefix(userId)}rows/`, newId);
-  const outbox = createOutbox(storage, `${userPrefix(userId)}outbox/`);
+  const { userId, storage, now, newId, onChange, tabs, headStart } = options;
+  const cache = headStart?.cache ?? createRowCache(storage, rowsPrefix(userId));
+  const outbox = createOutbox(storage, outboxPrefix(userId));
   const onDevice = inTurn();
   const entries = new Map<Id, OutboxEntry>();
-  let replica = createReplica(userId);
-  let cursor: number | null = null;
+  let replica = createReplica(userId, headStart?.rows);
+  let cursor = headStart?.cursor ?? null;
+  let isOutlined = false;
   let lastRun: Command | null = null;
   let lastOrder = 0;
   let isOutboxRead = false;
@@ -80,7 +87,9 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
   function publish(): void {
     if (closed) return;
     const refused = inOrder([...entries.values()].filter(({ refusal }) => refusal));
-    onChange({ ledger: { ...replica.ledger }, ready: cursor !== null, unsent: unsent(), refused, lastRun });
+    const hasHistory = cursor !== null;
+    const ready = hasHistory || isOutlined;
+    onChange({ ledger: { ...replica.ledger }, ready, hasHistory, unsent: unsent(), refused, lastRun });
   }
 
   function replay(confirmed: Span['changes'] = []): void {
@@ -101,7 +110,7 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
   /** Throws when rows that are out of date stay in storage. */
   async function store(span: Span, startsOver: boolean): Promise<void> {
     if (startsOver && isCaching) await cache.clear().catch(() => (isCaching = false));
-    if (isCaching) await cache.append(span).catch(() => (isCaching = false));
+    if (isCaching) await cache.append(span, newId()).catch(() => (isCaching = false));
     if (!isCaching) await cache.clear();
   }
 
@@ -119,7 +128,8 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
 
     refused.forEach(keep);
     for (const id of acceptedIds) entries.delete(id);
-    if (startsOver) replica = createReplica(userId);
+    if (startsOver || isOutlined) replica = createReplica(userId);
+    isOutlined = false;
     cursor = span.cursor;
     replay(span.changes);
 
@@ -130,6 +140,19 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
     } catch {
       // They stay stored as unsent. The next start sends them again and gets the same outcomes.
     }
+  }
+
+  /** Not when entries wait: one of them may change an expense that an outline only sums. */
+  const canOutline = (): boolean => cursor === null && !isOutlined && isOutboxRead && unsent().length === 0;
+
+  async function showOutline(): Promise<void> {
+    const outline = canOutline() && (await options.fetchOutline?.());
+    await onDevice(async () => {
+      if (!outline || !canOutline()) return;
+      replica.rebase(changesOf(outline), []);
+      isOutlined = true;
+      publish();
+    });
   }
 
   // Each tab keeps an entry until its own sync brings the rows, so the figure never dips in between.
@@ -144,6 +167,7 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
   await onDevice(async () => {
     // The outbox is read first: an entry that another tab trims meanwhile is then in the rows.
     await readOutbox().catch(ignore);
+    if (headStart) return replay();
     const cached = await cache.load().catch(() => void (isCaching = false));
     cursor = cached?.cursor ?? null;
     replay(cached?.changes);
@@ -177,6 +201,7 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
 
     sync: shared(async () => {
       await onDevice(needOutbox).catch(ignore);
+      showOutline().catch(ignore);
       do {
         const answer = await exchange(send, { cursor: cursor ?? 0, commands: firstBatch(unsentCommands()) });
         await onDevice(() => commit(answer));

@@ -13,8 +13,7 @@ export interface Replica {
   rebase(confirmed: Change[], unsent: Command[]): void;
 }
 
-export function createReplica(userId: Id): Replica {
-  const { ledger, put, forget } = createRowStore();
+export function createReplica(userId: Id, { ledger, put, forget } = createRowStore()): Replica {
   const undoSteps = new Map<string, () => void>();
 
   function overlay(changes: Change[]): void {

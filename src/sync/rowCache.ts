@@ -28,7 +28,8 @@ interface StoredSpan extends Span {
 export interface RowCache {
   /** Null when nothing is stored, or what is stored is damaged or in another format. */
   load(): Promise<Span | null>;
-  append(span: Span): Promise<void>;
+  /** `spanId` must be new. */
+  append(span: Span, spanId: string): Promise<void>;
   clear(): Promise<void>;
 }
 
@@ -63,7 +64,7 @@ function chainOf(spans: StoredSpan[]): StoredSpan[] | null {
  * A page is written once under a key of its own, and removed only when others cover it. So a crash leaves the
  * earlier state whole, and several tabs can write at once without a lock.
  */
-export function createRowCache(storage: Storage, prefix: string, newId: () => string): RowCache {
+export function createRowCache(storage: Storage, prefix: string): RowCache {
   let last: StoredSpan | undefined;
   // What is left over does no harm, and the next start tries again.
   const tidy = (keys: string[]): Promise<void> => storage.remove(keys).catch(() => undefined);
@@ -88,7 +89,7 @@ export function createRowCache(storage: Storage, prefix: string, newId: () => st
       return { since: 0, cursor, changes: chain.flatMap(({ changes }) => changes) };
     },
 
-    async append(span) {
+    async append(span, spanId) {
       // A short last span is taken in, or every sync would leave a page behind. The first span never is:
       // after another tab has cleared the cache, an older state would come back looking whole.
       const joined = last && last.since > 0 && last.changes.length < ROWS_PER_PAGE ? last : undefined;
@@ -96,8 +97,8 @@ export function createRowCache(storage: Storage, prefix: string, newId: () => st
       const changes = [...new Map(rows.map((change) => [changeKey(change), change])).values()];
       const pageCount = Math.max(1, Math.ceil(changes.length / ROWS_PER_PAGE));
       const { since } = joined ?? span;
-      const header = { format: ROW_FORMAT, spanId: newId(), pageCount, since, cursor: span.cursor };
-      const folder = `${prefix}${String(span.cursor).padStart(16, '0')}/${header.spanId}/`;
+      const header = { format: ROW_FORMAT, spanId, pageCount, since, cursor: span.cursor };
+      const folder = `${prefix}${String(span.cursor).padStart(16, '0')}/${spanId}/`;
       const keys = Array.from({ length: pageCount }, (_, index) => folder + index);
       const writes = keys.map(async (key, index) => {
         const part = changes.slice(index * ROWS_PER_PAGE, (index + 1) * ROWS_PER_PAGE);

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import type { Id } from '@/core/ids';
 import { DEFAULT_PRIVACY, type WidgetPrivacy } from '@/core/widgets/snapshot';
 import { deviceStorage } from '@/src/platform/deviceStorage';
-import { userPrefix } from '@/src/sync/engine';
+import { userPrefix } from '@/src/sync/keys';
 import { parseStored } from '@/src/sync/storage';
 
 export interface WidgetSettings extends WidgetPrivacy {

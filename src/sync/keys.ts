@@ -1,0 +1,5 @@
+import type { Id } from '@/core/ids';
+
+export const userPrefix = (userId: Id): string => `user/${userId}/`;
+export const rowsPrefix = (userId: Id): string => `${userPrefix(userId)}rows/`;
+export const outboxPrefix = (userId: Id): string => `${userPrefix(userId)}outbox/`;
