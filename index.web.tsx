@@ -1,3 +1,4 @@
+import './early.web';
 import '@expo/metro-runtime';
 // In this order, because each sets the loader behind `import()`.
 import 'expo';
@@ -9,7 +10,7 @@ import { Loading } from '@/components/ui/EmptyState';
 import { later } from '@/components/ui/later';
 import { restoreSession } from '@/src/store/session';
 
-// Storage is read while the router starts.
+// Before the router starts, so that its first drawing is Home.
 void restoreSession();
 
 // Home's routes are in the first script. Every other screen is in the second, which loads once Home is drawn.

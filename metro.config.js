@@ -55,6 +55,13 @@ config.transformer.getTransformOptions = async (_entries, { platform }) => ({
   transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' && { blockList } },
 });
 
+// Only the web entry imports this one. The build gives it a script of its own, ahead of the others.
+const { getModulesRunBeforeMainModule } = config.serializer;
+config.serializer.getModulesRunBeforeMainModule = (entry) => [
+  join(__dirname, 'early.web.ts'),
+  ...getModulesRunBeforeMainModule(entry),
+];
+
 // The web build inlines these settings into a cached module, which would otherwise keep the old values.
 config.cacheVersion = [config.cacheVersion, process.env.API_URL, process.env.API_PORT].join('|');
 

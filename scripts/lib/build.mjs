@@ -20,7 +20,9 @@ const WEB_SOURCES = [
   ...[
     'index.ts',
     'index.web.tsx',
+    'early.web.ts',
     'scripts/lib/packWeb.mjs',
+    'scripts/lib/splitScript.mjs',
     'app.config.ts',
     'babel.config.js',
     'metro.config.js',

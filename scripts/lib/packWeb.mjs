@@ -1,27 +1,55 @@
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
+import { splitScript } from './splitScript.mjs';
+
 const SCRIPTS = '_expo/static/js/web';
+
+/** With the main thread, this fills the four cores that most phones have. */
+const PIECES = 3;
+
+function writeScript(webDir, name, code) {
+  const path = `/${SCRIPTS}/${name}-${createHash('md5').update(code).digest('hex')}.js`;
+  writeFileSync(join(webDir, path), code);
+  return path;
+}
+
+function splitFirstScript(webDir, html) {
+  return html.replace(/<script src="([^"]*\/index-[^"]*)"[^>]*><\/script>/, (_tag, path) => {
+    const pieces = splitScript(readFileSync(join(webDir, path), 'utf8'), PIECES);
+    rmSync(join(webDir, path));
+    return pieces
+      .map((code) => `<script src="${writeScript(webDir, 'first', code)}" defer></script>`)
+      .join('');
+  });
+}
+
+/** The app asks for its fonts as it first draws. Fetched by then, they spare it a second layout. */
+function preloadFonts(webDir, html) {
+  const links = readdirSync(webDir, { recursive: true })
+    .filter((name) => name.endsWith('.ttf'))
+    .map((name) => `/${name.replaceAll(sep, '/')}`)
+    .map((href) => `<link rel="preload" as="font" crossorigin fetchpriority="low" href="${href}">`);
+  return html.replace('</body>', `${links.join('')}</body>`);
+}
 
 /**
  * Metro makes a file for each `import()`, and has the page load whatever two of them share before it starts.
  * Joining them all into one second script keeps that off Home's path, and gets every screen in one request.
  */
-function joinLaterScripts(webDir) {
-  const page = join(webDir, 'index.html');
-  const html = readFileSync(page, 'utf8').replace(/<script src="[^"]*\/__common-[^>]*><\/script>/, '');
+function joinLaterScripts(webDir, page) {
+  const html = page.replace(/<script src="[^"]*\/__common-[^>]*><\/script>/, '');
   const later = readdirSync(join(webDir, SCRIPTS))
     .filter((name) => name.endsWith('.js') && !html.includes(name))
     .map((name) => join(webDir, SCRIPTS, name));
 
   const code = later.map((file) => readFileSync(file, 'utf8')).join('\n');
-  const path = `${SCRIPTS}/second-${createHash('md5').update(code).digest('hex')}.js`;
   later.forEach((file) => rmSync(file));
-  writeFileSync(join(webDir, path), code);
-  writeFileSync(page, html.replace('</head>', `<meta name="second-script" content="/${path}"></head>`));
+  const path = writeScript(webDir, 'second', code);
+  return html.replace('</head>', `<meta name="second-script" content="${path}"></head>`);
 }
 
 // The highest level takes ten times as long, for a tenth less.
@@ -41,7 +69,12 @@ export async function compressFiles(webDir) {
 }
 
 export async function packWeb(webDir) {
-  joinLaterScripts(webDir);
+  const page = join(webDir, 'index.html');
+  const steps = [joinLaterScripts, splitFirstScript, preloadFonts];
+  writeFileSync(
+    page,
+    steps.reduce((html, step) => step(webDir, html), readFileSync(page, 'utf8')),
+  );
   const { generateSW } = await import('workbox-build');
   await generateSW({
     swDest: join(webDir, 'service-worker.js'),
