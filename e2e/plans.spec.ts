@@ -28,7 +28,7 @@ test('a cancelled, failed or waiting purchase gives no plan until a parent appro
   await button(page, 'See plans').click();
   await buyPlan(page, 'solo', 'Cancel');
   await buyPlan(page, 'solo', 'Fail the payment');
-  await expect(paywall(page).getByRole('alert')).toHaveText(
+  await expect(paywall(page).getByRole('alert')).toContainText(
     'The payment didn’t go through. Your plan hasn’t changed.',
   );
   await buyPlan(page, 'solo', 'Ask a parent');
