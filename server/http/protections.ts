@@ -1,7 +1,7 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Config } from '../config';
 import { HttpError } from './errors';
 
@@ -13,7 +13,7 @@ const DEVELOPMENT_ORIGIN =
 export async function protect(app: FastifyInstance, config: Config): Promise<void> {
   // Over plain http these headers would break the page or fill the console with warnings.
   const isHttps = config.publicUrl.startsWith('https:');
-  await app.register(helmet, {
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
         styleSrc: ["'self'", "'unsafe-inline'"],
@@ -28,8 +28,10 @@ export async function protect(app: FastifyInstance, config: Config): Promise<voi
     crossOriginOpenerPolicy: false,
   });
 
-  app.addHook('onSend', async (_request, reply) => {
-    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+  // Fastify's helmet plugin would work these out again for every request. A route may replace any of them.
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.raw.setHeader('cache-control', 'no-store');
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
 
   if (config.mode === 'local') {
