@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { authRoutes } from './auth/routes';
+import { useSessions } from './auth/sessions';
 import { scheduleHousekeeping } from './housekeeping';
 import { replyWithError } from './http/errors';
 import { loggerOptions, type LogStream } from './http/logging';
@@ -24,7 +25,7 @@ export async function buildApp(services: Services, logStream?: LogStream): Promi
     return503OnClosing: false,
   });
   app.decorate('services', services);
-  app.decorateRequest('userId', '');
+  useSessions(app, services.db);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyWithError);

@@ -6,6 +6,7 @@ import { startTestServer } from '../testing';
 import { limitAttempts, requireUser } from '.';
 
 const MINUTE = 60_000;
+const DAY = 24 * 60 * MINUTE;
 const HOME = '192.0.2.1';
 const ELSEWHERE = '198.51.100.7';
 
@@ -146,6 +147,41 @@ describe('sessions', () => {
     expect((await phone.post('/auth/sign-out')).statusCode).toBe(200);
     expect((await phone.get('/api/who')).statusCode).toBe(401);
     expect((await laptop.get('/api/who')).json()).toEqual({ userId: phone.userId });
+  });
+
+  test('a token ends after 400 days unused, and using it starts the count again', async () => {
+    const [used, unused] = [await server.signIn(email), await server.signIn(email)];
+    const statuses = () =>
+      Promise.all([used, unused].map(async (device) => (await device.get('/api/who')).statusCode));
+    server.clock.advance(400 * DAY - 1);
+    expect((await used.get('/api/who')).statusCode).toBe(200);
+    server.clock.advance(1);
+    expect(await statuses()).toEqual([200, 401]);
+    await server.runJob('clean-up');
+    expect(await server.services.db.$count(sessions, eq(sessions.userId, used.userId))).toBe(1);
+    expect(await statuses()).toEqual([200, 401]);
+  });
+
+  test('use is written down at most once a day', async () => {
+    const user = await server.signIn();
+    const start = server.clock.now();
+    async function notedAfter(ms) {
+      server.clock.advance(ms);
+      await user.get('/api/who');
+      const [session] = await server.services.db
+        .select()
+        .from(sessions)
+        .where(eq(sessions.userId, user.userId));
+      return session.lastUsedAt - start;
+    }
+    expect([await notedAfter(DAY - 1), await notedAfter(1), await notedAfter(MINUTE)]).toEqual([0, DAY, DAY]);
+  });
+
+  test('tokens that arrive together each get their own user', async () => {
+    const people = await atOnce(5, () => server.signIn());
+    const clients = [...people, server.withToken('made-up'), people[0]];
+    const answers = await Promise.all(clients.map((client) => client.get('/api/who')));
+    expect(answers.map((answer) => answer.json().userId)).toEqual(clients.map(({ userId }) => userId));
   });
 
   test('a missing, unknown or deleted user’s token gets 401', async () => {

@@ -16,3 +16,13 @@ export async function query<Row>(db: Database, build: Sql, { prepared = false } 
   const statement = db._.session.prepareQuery({ sql, params }, undefined, names.get(sql), false);
   return ((await statement.execute()) as { rows: Row[] }).rows;
 }
+
+export function asJson(value: unknown): Sql {
+  return (bind) => `${bind(JSON.stringify(value))}::text::json`;
+}
+
+/** Runs `select` once for each value, as `sought`. `offset 0` stops the planner from scanning the table instead. */
+export function selectEach(values: string[], select: Sql): Sql {
+  return (bind) =>
+    `select hit.* from json_array_elements_text(${asJson(values)(bind)}) sought, lateral (${select(bind)} offset 0) hit`;
+}
