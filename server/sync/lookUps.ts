@@ -2,8 +2,9 @@ import type { Id } from '@/core/ids';
 import { createRowStore } from '@/core/ledger/rowStore';
 import type { Change, RowSource, TableName } from '@/core/ledger/tables';
 import type { Transaction } from '../db/database';
-import { query, type Sql } from '../db/query';
-import { selectHaving, unionOf } from './rowSql';
+import type { Sql } from '../db/query';
+import { readChanges } from './readChanges';
+import { selectHaving } from './rowSql';
 
 export interface LookUps {
   /** Answers from the rows added so far, and notes each question that the database has not been asked. */
@@ -65,6 +66,6 @@ export async function withLookUps<Result>(
       unasked = takeUnasked();
       if (unasked.length === 0) throw error;
     }
-    (await query<Change>(tx, unionOf(unasked))).forEach(add);
+    (await readChanges(tx, unasked)).forEach(add);
   }
 }

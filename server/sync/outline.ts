@@ -25,10 +25,10 @@ export async function outline(db: Database, userId: Id): Promise<string> {
         select bucket, date, sum(amount_cents) as "amountCents"
         from ${spending} and date <= (select date from last_summed) group by date, bucket
       )
-      select json_build_object(
-        'changes', (select coalesce(json_agg(change), '[]') from (${changes(bind)}) change),
-        'earlierSpending', (select coalesce(json_agg(sums), '[]') from sums)
-      )::text as json`;
+      select concat(
+        '{"changes":[', (select string_agg(json, ',') from (${changes(bind)}) changes),
+        '],"earlierSpending":', (select coalesce(json_agg(sums), '[]') from sums), '}'
+      ) as json`;
   };
   const [row] = await query<{ json: string }>(db, statement, { prepared: true });
   return row!.json;

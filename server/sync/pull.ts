@@ -1,10 +1,11 @@
 import type { Id } from '@/core/ids';
 import { ROWS_PER_PULL } from '@/core/sync/protocol';
+import { refuseSignedOut } from '../auth/sessions';
 import type { Database } from '../db/database';
 import { query, type Sql } from '../db/query';
 import { selectChanges, unionOf } from './rowSql';
 import { tableNames } from './tables';
-import { userIsGone, VERSIONS_PER_ROW } from './writeChanges';
+import { VERSIONS_PER_ROW } from './writeChanges';
 
 export interface Page {
   since: number;
@@ -12,6 +13,9 @@ export interface Page {
   more: boolean;
   changesJson: string;
 }
+
+/** One row tells of the page, and each of the others holds a change. */
+type PageRow = { page: Omit<Page, 'changesJson'>; json: null } | { page: null; json: string };
 
 const IN_PAGE = 't.version > (select since from page) and t.version <= (select cursor from page)';
 
@@ -31,9 +35,11 @@ export async function pull(db: Database, userId: Id, cursor: number): Promise<Pa
       ), 0) since
       where id = ${bind(userId)}
     )
-    select since::float8, cursor::float8, cursor < newest as more,
-      (select coalesce(json_agg(change)::text, '[]') from (${changes(bind)}) change) as "changesJson"
-    from page`;
-  const [page] = await query<Page>(db, statement, { prepared: true });
-  return page ?? userIsGone();
+    select json_build_object('since', since, 'cursor', cursor, 'more', cursor < newest) as page, null as json from page
+    union all select null, json from (${changes(bind)}) changes`;
+  // A row for each change lets this process read while the database is still writing.
+  const rows = await query<PageRow>(db, statement, { prepared: true });
+  const page = rows.find((row) => row.page)?.page ?? refuseSignedOut();
+  const texts = rows.map(({ json }) => json).filter(Boolean);
+  return { ...page, changesJson: `[${texts.join()}]` };
 }

@@ -7,7 +7,10 @@ import { answerSync } from './sync';
 
 // Ids are random, so the usual levels take several times as long for an answer that is barely smaller.
 const QUICK_COMPRESSION = {
-  brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+  brotliOptions: {
+    chunkSize: 2 ** 16,
+    params: { [constants.BROTLI_PARAM_QUALITY]: 1, [constants.BROTLI_PARAM_LGWIN]: 18 },
+  },
   zlibOptions: { level: 1 },
 };
 

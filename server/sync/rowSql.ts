@@ -1,31 +1,49 @@
-import { getTableColumns, getTableName } from 'drizzle-orm';
+import { type Column, getTableColumns, getTableName, is } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
+import { PgEnumColumn } from 'drizzle-orm/pg-core';
 import type { Id } from '@/core/ids';
 import type { TableName } from '@/core/ledger/tables';
-import type { Sql } from '../db/query';
+import { asJson, selectEach, type Sql } from '../db/query';
 import { syncedTables, tableNames } from './tables';
 
 const BOOKKEEPING = ['userId', 'version', 'deleted'];
 
-/** Rows cross as JSON in their wire shape, so one statement can serve many tables and rows. */
+/** A value's JSON text, and the quote that it still lacks. The slow `to_json` is spared what needs no escaping. */
+function textOf(column: Column, value: string): { text: string; quote: string } {
+  const type = column.getSQLType();
+  if (type === 'integer') return { text: value, quote: '' };
+  if (type === 'uuid' || is(column, PgEnumColumn)) return { text: value, quote: '"' };
+  if (!type.startsWith('timestamp')) return { text: `to_json(${value})`, quote: '' };
+  return { text: `to_char(${value} at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`, quote: '"' };
+}
+
+/** Steps out of a string literal among `concat`'s arguments, to put a value in as JSON. */
+function jsonSlot(column: Column, value: string): string {
+  const { text, quote } = textOf(column, value);
+  return column.notNull
+    ? `${quote}', ${text}, '${quote}`
+    : `', coalesce('${quote}' || ${text}::text || '${quote}', 'null'), '`;
+}
+
+/**
+ * Rows cross as JSON in their wire shape, so one statement can serve many tables and rows.
+ * `concat` writes them in about half the time of `row_to_json`.
+ */
 function statementsFor(table: TableName) {
   const name = `"${getTableName(syncedTables[table])}"`;
   const columns = Object.entries(getTableColumns(syncedTables[table])).map(([field, column]) => ({
     field,
+    column,
     name: `"${toSnakeCase(field)}"`,
     type: column.getSQLType(),
   }));
-  const read = columns
+  const fields = columns
     .filter(({ field }) => !BOOKKEEPING.includes(field))
-    .map(({ field, name, type }) =>
-      type.startsWith('timestamp')
-        ? `to_char(t.${name} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "${field}"`
-        : `t.${name} as "${field}"`,
-    );
+    .map(({ field, column, name }) => `"${field}":${jsonSlot(column, `t.${name}`)}`);
   const written = columns.filter(({ field }) => field !== 'userId');
   return {
     matches: new Map(columns.map(({ field, name, type }) => [field, `t.${name} = sought::${type}`])),
-    select: `select '${table}' as "table", row_to_json(r) as "row", t.deleted from ${name} t, lateral (select ${read.join(', ')}) r`,
+    select: `select concat('{"table":"${table}","row":{${fields.join()}},"deleted":', t.deleted::text, '}') as json from ${name} t`,
     insert: `insert into ${name} (user_id, ${written.map(({ name }) => name).join(', ')})`,
     record: `r(${written.map(({ field, type }) => `"${field}" ${type}`).join(', ')})`,
     replace: `on conflict (user_id, id) do update set ${written.map(({ name }) => `${name} = excluded.${name}`).join(', ')}`,
@@ -34,23 +52,13 @@ function statementsFor(table: TableName) {
 
 const statements = new Map(tableNames.map((table) => [table, statementsFor(table)]));
 
-export function asJson(value: unknown): Sql {
-  return (bind) => `${bind(JSON.stringify(value))}::text::json`;
-}
-
 export function unionOf(selects: Sql[]): Sql {
   return (bind) => selects.map((select) => select(bind)).join(' union all ');
 }
 
-/** Selects `Change`s. The condition may name the table's columns as `t.<column>`. */
+/** Selects each `Change` as `json`. The condition may name the table's columns as `t.<column>`. */
 export function selectChanges(table: TableName, userId: Id, condition: string): Sql {
   return (bind) => `${statements.get(table)!.select} where t.user_id = ${bind(userId)} and ${condition}`;
-}
-
-/** Runs `select` once for each value, as `sought`. `offset 0` stops the planner from scanning the user's history instead. */
-export function selectEach(values: string[], select: Sql): Sql {
-  return (bind) =>
-    `select hit.* from json_array_elements_text(${asJson(values)(bind)}) sought, lateral (${select(bind)} offset 0) hit`;
 }
 
 export function selectHaving(table: TableName, userId: Id, field: string, values: string[]): Sql {

@@ -4,9 +4,8 @@ import type { Id } from '@/core/ids';
 import type { Change, RowSource } from '@/core/ledger/tables';
 import type { Command, Outcome } from '@/core/sync/protocol';
 import type { Database, Transaction } from '../db/database';
-import type { Sql } from '../db/query';
+import { selectEach, type Sql } from '../db/query';
 import { createLookUps } from './lookUps';
-import { selectEach } from './rowSql';
 import { lockUser, writeChanges } from './writeChanges';
 
 export interface Batch {
@@ -22,7 +21,7 @@ interface Ran {
   version: number;
 }
 
-type Found = Change | { table: null; row: Outcome };
+type Found = Change | { outcome: Outcome };
 
 /** PostgreSQL's classes for a bad value, a broken constraint and a row too large: sending it again cannot help. */
 export const isBadRow = (error: unknown): boolean =>
@@ -33,7 +32,7 @@ function selectOutcomes({ userId, commands }: Batch): Sql {
     commands.map(({ id }) => id),
     (
       bind,
-    ) => `select null::text as "table", json_build_object('id', id, 'refusal', refusal) as "row", false as deleted
+    ) => `select json_build_object('outcome', json_build_object('id', id, 'refusal', refusal))::text as json
       from command_outcomes where user_id = ${bind(userId)} and id = sought::uuid`,
   );
 }
@@ -72,7 +71,7 @@ export async function runAtVersion(db: Database, batch: Batch, version: number):
     }
     if (!found) return null;
     for (const each of found) {
-      if (each.table === null) seen.set(each.row.id, each.row);
+      if ('outcome' in each) seen.set(each.outcome.id, each.outcome);
       else lookUps.add(each);
     }
   }

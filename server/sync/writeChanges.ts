@@ -3,10 +3,10 @@ import { sql } from 'drizzle-orm';
 import type { Id } from '@/core/ids';
 import type { Change, TableName } from '@/core/ledger/tables';
 import type { Outcome } from '@/core/sync/protocol';
+import { refuseSignedOut } from '../auth/sessions';
 import type { Database, Transaction } from '../db/database';
-import { query, type Sql } from '../db/query';
-import { HttpError } from '../http/errors';
-import { asJson, unionOf, upsertRows } from './rowSql';
+import { asJson, query, type Sql } from '../db/query';
+import { unionOf, upsertRows } from './rowSql';
 
 /**
  * A write moves the user's version on by this much a row, so a range of versions is a page. It adds a random
@@ -14,16 +14,12 @@ import { asJson, unionOf, upsertRows } from './rowSql';
  */
 export const VERSIONS_PER_ROW = 2 ** 20;
 
-export function userIsGone(): never {
-  throw new HttpError(401, 'Sign in again to continue.');
-}
-
 /** Holds off every other change to this user's rows until the transaction ends. Answers their version. */
 export async function lockUser(tx: Transaction, userId: Id): Promise<number> {
   const { rows } = await tx.execute(
     sql`select sync_version from users where id = ${userId} for no key update`,
   );
-  return Number((rows[0] ?? userIsGone()).sync_version);
+  return Number((rows[0] ?? refuseSignedOut()).sync_version);
 }
 
 export interface Write {
@@ -56,7 +52,7 @@ export async function writeChanges<Found>(
   const rowsByTable = new Map<TableName, object[]>();
   for (const { table, row, deleted } of changes) {
     if (!rowsByTable.has(table)) rowsByTable.set(table, []);
-    rowsByTable.get(table)!.push({ ...row, deleted, version: newVersion });
+    rowsByTable.get(table)!.push({ deleted, version: newVersion, ...row });
   }
 
   const writes = [...rowsByTable].map(([table, rows]) => upsertRows(table, rows, 'claimed'));
@@ -70,12 +66,14 @@ export async function writeChanges<Found>(
     );
   }
 
-  const statement: Sql = (bind) => `with found as (${unionOf(assumedEmpty)(bind) || 'select where false'}),
+  const statement: Sql = (
+    bind,
+  ) => `with found as (${unionOf(assumedEmpty)(bind) || 'select null::text as json where false'}),
     claimed as (
       update users set sync_version = ${bind(newVersion)}
       where id = ${bind(userId)} and sync_version = ${bind(version)} and not exists (select from found)
       returning id, sync_version
     )${writes.map((write, index) => `, write_${index} as (${write(bind)})`).join('')}
-    select (select sync_version::float8 from claimed) as "newVersion", (select json_agg(found) from found) as found`;
+    select (select sync_version::float8 from claimed) as "newVersion", (select json_agg(json::json) from found) as found`;
   return (await query<Attempt<Found>>(db, statement, { prepared }))[0]!;
 }
