@@ -2,9 +2,12 @@ import fs from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { paycheck } from '../sync/testing/testDevice';
 import { startServerProcess, temporaryFolder } from '../testing/process';
 import { openDatabase } from './database';
-import { sessions, users } from './schema/accounts';
+import { users } from './schema/accounts';
+import { allocations, incomes } from './schema/budget';
+import { commandOutcomes } from './schema/outcomes';
 
 const KILL_ROUNDS = Number(process.env.KILL_ROUNDS ?? 2);
 
@@ -26,30 +29,57 @@ test('the embedded database flushes each commit to disk and admits one opener at
   await reopened.close();
 });
 
+function newPaycheck() {
+  const args = paycheck();
+  return { id: args.id, name: 'income.log', args, at: `${args.date}T12:00:00.000Z`, day: args.date };
+}
+
+/** Logs a paycheck as a device would, sending the same command until it is answered. False when it was not. */
+async function logPaycheck(server, device) {
+  const { cursor, token } = device;
+  const command = (device.unsent ??= newPaycheck());
+  const answer = await server
+    .post('/sync', { cursor, commands: [command] }, token)
+    .then((response) => response.json())
+    .catch(() => null);
+  if (!answer) return false;
+  // `since` would be 0 had the server lost the write that gave out this cursor.
+  expect(answer).toMatchObject({ since: cursor, outcomes: [{ id: command.id, refusal: null }] });
+  device.acknowledged.push(command.id);
+  Object.assign(device, { cursor: answer.cursor, unsent: null });
+  return true;
+}
+
 test(
-  `${KILL_ROUNDS} rounds of kill -9 lose no acknowledged write`,
+  `${KILL_ROUNDS} rounds of kill -9 lose no acknowledged command, and leave none half done`,
   { timeout: 120_000 * (KILL_ROUNDS + 1) },
   async ({ annotate }) => {
     const dataDir = temporaryFolder();
-    const acknowledged = [];
+    // Two accounts on two devices each, so that writes also meet on one user.
+    const devices = ['sam', 'sam', 'ana', 'ana'].map((name) => ({ name, cursor: 0, acknowledged: [] }));
+    const tokens = {};
     for (let round = 0; round < KILL_ROUNDS; round++) {
       const server = await startServerProcess({ DATA_DIR: dataDir });
-      acknowledged.push(await server.signIn(`first-${round}@example.com`));
-      const writers = Promise.allSettled(
-        [1, 2, 3, 4].map(async (writer) => {
-          for (let n = 0; ; n++)
-            acknowledged.push(await server.signIn(`${round}-${writer}-${n}@example.com`));
-        }),
-      );
-      await sleep(100 + ((round * 137) % 400));
-      await server.stop('SIGKILL');
-      await writers;
+      for (const device of devices) {
+        device.token = tokens[device.name] ??= (await server.openSession(`${device.name}@example.com`)).token;
+        expect(await logPaycheck(server, device)).toBe(true);
+      }
+      const writers = devices.map(async (device) => {
+        while (await logPaycheck(server, device));
+      });
+      await Promise.all([...writers, sleep(100 + ((round * 137) % 400)).then(() => server.stop('SIGKILL'))]);
     }
 
     const { db, close } = await openDatabase({ dataDir });
-    const stored = new Set((await db.select().from(sessions)).map((session) => session.userId));
+    const sorted = async (id) => (await db.select({ id }).from(id.table).orderBy(id)).map((row) => row.id);
+    const [stored, shares, outcomes] = await Promise.all(
+      [incomes.id, allocations.incomeId, commandOutcomes.id].map(sorted),
+    );
     await close();
-    expect(acknowledged.filter((userId) => !stored.has(userId))).toEqual([]);
-    await annotate(`${acknowledged.length} acknowledged sign-ins`);
+    const acknowledged = devices.flatMap((device) => device.acknowledged);
+    expect(acknowledged.filter((id) => !stored.includes(id))).toEqual([]);
+    expect(outcomes).toEqual(stored);
+    expect(shares).toEqual(stored.flatMap((id) => [id, id, id, id]));
+    await annotate(`${acknowledged.length} acknowledged paychecks`);
   },
 );

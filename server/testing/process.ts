@@ -4,6 +4,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
+import type { Session } from '@/core/auth/schemas';
 import type { Env } from '../config';
 import { packageRoot } from '../packageRoot';
 
@@ -43,10 +44,10 @@ export function runCli(args: string[], env: Env) {
 export async function startServerProcess(env: Env) {
   const cli = runCli([], env);
   const url = await cli.printed(/running at (\S+) /);
-  const post = (path: string, body: object) =>
+  const post = (path: string, body: object, token = '') =>
     fetch(url + path, {
       method: 'POST',
-      headers: { 'content-type': 'application/json' },
+      headers: { 'content-type': 'application/json', authorization: `Bearer ${token}` },
       body: JSON.stringify(body),
     });
 
@@ -54,9 +55,10 @@ export async function startServerProcess(env: Env) {
     await post('/auth/code', { email });
     return cli.printed(new RegExp(`Sign-in code for ${email}: (\\d{6})`));
   }
-  async function signIn(email: string): Promise<string> {
+  async function openSession(email: string): Promise<Session> {
     const response = await post('/auth/verify', { email, code: await requestCode(email) });
-    return ((await response.json()) as { user: { id: string } }).user.id;
+    return (await response.json()) as Session;
   }
-  return { ...cli, url, post, requestCode, signIn };
+  const signIn = async (email: string): Promise<string> => (await openSession(email)).user.id;
+  return { ...cli, url, post, requestCode, openSession, signIn };
 }
