@@ -1,5 +1,5 @@
 import { requireUser } from '../auth';
-import { okSchema, type Routes } from '../http/routes';
+import { OK, okSchema, type Routes } from '../http/routes';
 import { deleteAccount } from './deleteAccount';
 
 export const accountRoutes: Routes = async (app, { services }) => {
@@ -12,7 +12,7 @@ export const accountRoutes: Routes = async (app, { services }) => {
     },
     async ({ userId }) => {
       await deleteAccount(services, userId);
-      return { ok: true } as const;
+      return OK;
     },
   );
 };

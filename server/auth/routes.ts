@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { emailSchema, sessionSchema, signInCodeSchema } from '@/core/auth/schemas';
-import { okSchema, type Routes } from '../http/routes';
+import { OK, okSchema, type Routes } from '../http/routes';
 import { networkOf } from './network';
 import { createSession, endSession } from './sessions';
 import { redeemSignInCode, sendSignInCode } from './signInCodes';
@@ -19,7 +19,7 @@ export const authRoutes: Routes = async (app, { services }) => {
     },
     async (request) => {
       await sendSignInCode(services, request.body.email, networkOf(request));
-      return { ok: true } as const;
+      return OK;
     },
   );
 
@@ -48,7 +48,7 @@ export const authRoutes: Routes = async (app, { services }) => {
     },
     async (request) => {
       await endSession(services, request);
-      return { ok: true } as const;
+      return OK;
     },
   );
 };

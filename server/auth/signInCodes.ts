@@ -3,6 +3,7 @@ import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'dat
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
 import { signInCodes } from '../db/schema/accounts';
+import { takeTurns } from '../db/takeTurns';
 import { HttpError } from '../http/errors';
 import type { Services } from '../services';
 import { limitAttempts, refundAttempt } from './attempts';
@@ -39,10 +40,6 @@ function hashCode(email: string, code: string): Promise<string> {
   });
 }
 
-async function lockAddress(tx: Transaction, emailHash: string): Promise<void> {
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${emailHash}))`);
-}
-
 export async function sendSignInCode(services: Services, email: string, network: string): Promise<void> {
   for (const { key, max, windowMs } of sendLimits(email, network))
     await limitAttempts(services, key, max, windowMs);
@@ -62,7 +59,7 @@ export async function sendSignInCode(services: Services, email: string, network:
   const networkHash = sha256(network);
   const expiresAt = new Date(services.now().getTime() + CODE_LIFE_MS);
   await services.db.transaction(async (tx) => {
-    await lockAddress(tx, emailHash);
+    await takeTurns(tx, emailHash);
     await tx
       .update(signInCodes)
       .set({ isReplaced: true })
@@ -81,7 +78,7 @@ async function tryCode(
   { emailHash, codeHash, networkHash }: Pick<StoredCode, 'emailHash' | 'codeHash' | 'networkHash'>,
   now: Date,
 ): Promise<HttpError | undefined> {
-  await lockAddress(tx, emailHash);
+  await takeTurns(tx, emailHash);
   const forAddress = eq(signInCodes.emailHash, emailHash);
   const stored = await tx.select().from(signInCodes).where(forAddress);
   const live = stored.filter((code) => !code.isReplaced && code.expiresAt > now);

@@ -32,7 +32,7 @@ export const readAccounts = (sent: ProviderAccount[]): ProviderAccount[] =>
 export const isLink = (userId: Id, accountId?: Id): SQL | undefined =>
   and(eq(bankCursors.userId, userId), accountId ? eq(bankCursors.accountId, accountId) : undefined);
 
-export function linksOf(db: Database | Transaction, userId: Id, accountId?: Id): Promise<Link[]> {
+export function linksOf(db: Database, userId: Id, accountId?: Id): Promise<Link[]> {
   return db.select().from(bankCursors).where(isLink(userId, accountId));
 }
 

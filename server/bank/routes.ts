@@ -14,7 +14,7 @@ import { limitAttempts, requireUser } from '../auth';
 import { parseSettings } from '../config';
 import { bankUsers } from '../db/schema/bank';
 import { HttpError } from '../http/errors';
-import { okSchema, type Routes } from '../http/routes';
+import { OK, okSchema, type Routes } from '../http/routes';
 import { hasPremium } from '../plans/access';
 import { linksOf } from './accounts';
 import { bankSettingsSchema, openConnection } from './connection';
@@ -132,7 +132,7 @@ export const bankRoutes: Routes = async (app, { services }) => {
     },
     async (request) => {
       await unlinkAccount(services, request.userId, request.body.accountId).catch(bankIsDown(request));
-      return { ok: true } as const;
+      return OK;
     },
   );
 };

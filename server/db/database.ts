@@ -12,6 +12,7 @@ interface RowsResult extends PgQueryResultHKT {
   type: Rows<this['row']>;
 }
 
+/** The database, or a transaction in it. */
 export type Database = PgDatabase<RowsResult>;
 
 /** Inside a transaction use only its own handle: on the embedded database the outer one waits forever. */

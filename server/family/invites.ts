@@ -8,7 +8,7 @@ import type { Database, Transaction } from '../db/database';
 import { profiles } from '../db/schema/budget';
 import { familyLinks } from '../db/schema/family';
 import { HttpError } from '../http/errors';
-import { refreshCoverage } from '../plans/access';
+import { refreshCoverage } from '../plans/coverage';
 import { activeParentsOf, lockFamilies } from './links';
 import { changeTeenRows } from './teenRows';
 
@@ -22,7 +22,7 @@ const asInvite = ({ id, inviteCode, expiresAt }: typeof familyLinks.$inferSelect
   expiresAt: expiresAt.toISOString(),
 });
 
-export async function openInvitesOf(db: Database | Transaction, teenId: Id, now: Date): Promise<Invite[]> {
+export async function openInvitesOf(db: Database, teenId: Id, now: Date): Promise<Invite[]> {
   const links = await db
     .select()
     .from(familyLinks)

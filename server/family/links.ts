@@ -4,6 +4,7 @@ import type { Database, Transaction } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { profiles } from '../db/schema/budget';
 import { familyLinks } from '../db/schema/family';
+import { takeTurns } from '../db/takeTurns';
 
 export interface Member {
   id: Id;
@@ -15,13 +16,7 @@ export interface Member {
 
 type Side = 'teenId' | 'parentId';
 
-function linkedTo(
-  db: Database | Transaction,
-  side: Side,
-  userId: Id,
-  other: Side,
-  unnamed: string,
-): Promise<Member[]> {
+function linkedTo(db: Database, side: Side, userId: Id, other: Side, unnamed: string): Promise<Member[]> {
   return db
     .select({
       id: users.id,
@@ -37,10 +32,10 @@ function linkedTo(
     .orderBy(familyLinks.linkedAt, familyLinks.id);
 }
 
-export const activeParentsOf = (db: Database | Transaction, teenId: Id): Promise<Member[]> =>
+export const activeParentsOf = (db: Database, teenId: Id): Promise<Member[]> =>
   linkedTo(db, 'teenId', teenId, 'parentId', 'Your parent');
 
-export const activeTeensOf = (db: Database | Transaction, parentId: Id): Promise<Member[]> =>
+export const activeTeensOf = (db: Database, parentId: Id): Promise<Member[]> =>
   linkedTo(db, 'parentId', parentId, 'teenId', 'Your teen');
 
 /**
@@ -50,7 +45,7 @@ export const activeTeensOf = (db: Database | Transaction, parentId: Id): Promise
 export async function lockFamilies(tx: Transaction, teenIds: Id[], userId: Id): Promise<Id[]> {
   const ids = [userId];
   for (const teenId of [...new Set(teenIds)].sort()) {
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`family ${teenId}`}, 0))`);
+    await takeTurns(tx, `family ${teenId}`);
     ids.push(teenId, ...(await activeParentsOf(tx, teenId)).map(({ id }) => id));
   }
   const locked = await tx

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 import { splitSchema } from '@/core/buckets/split';
 import type { Budget } from '@/core/commands/command';
@@ -8,7 +9,7 @@ import { SUMMARY_TABLES, summaryFor } from '@/core/family/summary';
 import type { Id } from '@/core/ids';
 import { ledgerOf } from '@/core/ledger/rowStore';
 import { limitAttempts } from '../auth';
-import type { Routes } from '../http/routes';
+import { OK, okSchema, type Routes } from '../http/routes';
 import { notifierFor } from '../push/notifier';
 import { liveRows } from '../sync/readChanges';
 import { lockUser } from '../sync/writeChanges';
@@ -36,7 +37,7 @@ export const parentRoutes: Routes = async (app, { services }) => {
     linkId: Id,
     news: string,
     rules: (budget: Budget, parent: Parent) => boolean,
-  ): Promise<object> {
+  ): Promise<typeof OK> {
     const teen = await teenOf(parentId, linkId);
     const changed = await db.transaction(async (tx) => {
       // Checked again under the teen's lock, so that nothing lands after a revoke.
@@ -53,7 +54,7 @@ export const parentRoutes: Routes = async (app, { services }) => {
         title: news,
         body: 'Open the app to see it.',
       });
-    return {};
+    return OK;
   }
 
   app.get(
@@ -79,6 +80,7 @@ export const parentRoutes: Routes = async (app, { services }) => {
         summary: 'Set a linked teen’s split for later income',
         params: linkParams,
         body: z.object({ split: splitSchema }),
+        response: { 200: okSchema },
       },
     },
     ({ userId, params, body }) =>
@@ -89,9 +91,16 @@ export const parentRoutes: Routes = async (app, { services }) => {
 
   app.post(
     '/api/family/links/:linkId/encouragements',
-    { schema: { summary: 'Send a linked teen a message', params: linkParams, body: encouragementSchema } },
+    {
+      schema: {
+        summary: 'Send a linked teen a message',
+        params: linkParams,
+        body: encouragementSchema,
+        response: { 200: okSchema },
+      },
+    },
     async ({ userId, params, body }) => {
-      await limitAttempts(services, `encouragement:${userId}`, MESSAGES_A_DAY, 86_400_000);
+      await limitAttempts(services, `encouragement:${userId}`, MESSAGES_A_DAY, millisecondsInDay);
       return guide(userId, params.linkId, 'A parent sent you a note', (budget, parent) =>
         encourage(budget, parent, body.id, body.message),
       );

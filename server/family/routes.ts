@@ -1,14 +1,14 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 import { familySchema, inviteSchema, joinSchema } from '@/core/family/api';
 import { limitAttempts, networkOf, refundAttempt, requireUser } from '../auth';
-import type { Routes } from '../http/routes';
+import { OK, okSchema, type Routes } from '../http/routes';
 import { notifierFor } from '../push/notifier';
 import { acceptInvite, createInvite, openInvitesOf } from './invites';
 import { activeParentsOf, activeTeensOf, type Member } from './links';
 import { linkParams, parentRoutes } from './parentRoutes';
 import { revokeLink } from './unlink';
 
-const HOUR_MS = 3_600_000;
 const HOURLY_LIMITS = { invites: 20, guessesByAccount: 10, guessesByNetwork: 100 };
 
 const describe = ({ linkId, displayName, linkedAt }: Member) => ({
@@ -40,7 +40,7 @@ export const familyRoutes: Routes = async (app, { services }) => {
     '/api/family/invites',
     { schema: { summary: 'Make an invite code', response: { 200: inviteSchema } } },
     async ({ userId }) => {
-      await limitAttempts(services, `invite:${userId}`, HOURLY_LIMITS.invites, HOUR_MS);
+      await limitAttempts(services, `invite:${userId}`, HOURLY_LIMITS.invites, millisecondsInHour);
       return db.transaction((tx) => createInvite(tx, userId, now()));
     },
   );
@@ -56,8 +56,8 @@ export const familyRoutes: Routes = async (app, { services }) => {
     },
     async (request) => {
       const [account, network] = [`invite guess:${request.userId}`, `invite guess:${networkOf(request)}`];
-      await limitAttempts(services, account, HOURLY_LIMITS.guessesByAccount, HOUR_MS);
-      await limitAttempts(services, network, HOURLY_LIMITS.guessesByNetwork, HOUR_MS);
+      await limitAttempts(services, account, HOURLY_LIMITS.guessesByAccount, millisecondsInHour);
+      await limitAttempts(services, network, HOURLY_LIMITS.guessesByNetwork, millisecondsInHour);
       const { linkId, teenId } = await db.transaction((tx) =>
         acceptInvite(tx, request.userId, request.body.code, now()),
       );
@@ -73,10 +73,12 @@ export const familyRoutes: Routes = async (app, { services }) => {
 
   app.delete(
     '/api/family/links/:linkId',
-    { schema: { summary: 'End a link, or cancel an invite', params: linkParams } },
+    {
+      schema: { summary: 'End a link, or cancel an invite', params: linkParams, response: { 200: okSchema } },
+    },
     async ({ userId, params }) => {
       await db.transaction((tx) => revokeLink(tx, userId, params.linkId, now()));
-      return {};
+      return OK;
     },
   );
 };

@@ -1,3 +1,4 @@
+import { subHours } from 'date-fns/subHours';
 import { type Budget, Refused } from '@/core/commands/command';
 import type { Id } from '@/core/ids';
 import type { Day } from '@/core/time/day';
@@ -9,7 +10,7 @@ const HOURS_BEHIND_UTC = 12;
 
 /** The teen's time zone is unknown here. By the last day still running anywhere, no deadline passes early. */
 export function latestRunningDay(now: Date): Day {
-  return new Date(now.getTime() - HOURS_BEHIND_UTC * 3_600_000).toISOString().slice(0, 10);
+  return subHours(now, HOURS_BEHIND_UTC).toISOString().slice(0, 10);
 }
 
 export function changeTeenRows<Result>(

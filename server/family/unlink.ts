@@ -4,7 +4,7 @@ import type { Id } from '@/core/ids';
 import type { Transaction } from '../db/database';
 import { familyLinks } from '../db/schema/family';
 import { HttpError } from '../http/errors';
-import { refreshCoverage } from '../plans/access';
+import { refreshCoverage } from '../plans/coverage';
 import { activeParentsOf, lockFamilies } from './links';
 import { changeTeenRows } from './teenRows';
 

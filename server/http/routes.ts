@@ -6,6 +6,7 @@ import type { Services } from '../services';
 export type Routes = FastifyPluginAsyncZod<{ services: Services }>;
 
 export const okSchema = z.object({ ok: z.literal(true) });
+export const OK = { ok: true } as const;
 
 declare module 'fastify' {
   interface FastifyInstance {

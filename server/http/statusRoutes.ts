@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { okSchema, type Routes } from './routes';
+import { OK, okSchema, type Routes } from './routes';
 
 export const statusRoutes: Routes = async (app, { services }) => {
   app.get(
@@ -15,7 +15,7 @@ export const statusRoutes: Routes = async (app, { services }) => {
     },
     async () => {
       await services.db.execute(sql`select 1`);
-      return { ok: true } as const;
+      return OK;
     },
   );
 

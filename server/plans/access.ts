@@ -1,22 +1,12 @@
-import { isDeepStrictEqual } from 'node:util';
 import { eq, inArray } from 'drizzle-orm';
 import type { Id } from '@/core/ids';
-import { accessEndsAt, daysAfter, givesAccess, leadingSubscription } from '@/core/plans/lifecycle';
-import type { Cover, LinkedTeen, PlanId, PlanStatus, Subscription } from '@/core/plans/records';
+import { accessEndsAt, givesAccess, leadingSubscription } from '@/core/plans/lifecycle';
+import type { Cover, Subscription } from '@/core/plans/records';
 import { subscriptionFrom } from '@/core/plans/reports';
-import { latest, NO_PLAN } from '@/core/plans/standing';
-import type { Database, Transaction } from '../db/database';
-import { users } from '../db/schema/accounts';
+import { latest } from '@/core/plans/standing';
+import type { Database } from '../db/database';
 import { planStatuses, storeSubscriptions, subscriptionOwners } from '../db/schema/plans';
-import { activeParentsOf, activeTeensOf } from '../family/links';
-import type { Services } from '../services';
-import { changeBudget } from '../sync/changeBudget';
-import { lockUser } from '../sync/writeChanges';
-
-/** A request to a parent lapses after a day, and the stores say nothing when it does. */
-const REQUEST_DAYS = 1;
-
-type Reader = Database | Transaction;
+import { activeParentsOf } from '../family/links';
 
 /** One trial for each account, and one for each store subscription. */
 export function isRepeatTrial(
@@ -28,7 +18,7 @@ export function isRepeatTrial(
 
 /** The subscriptions that count for these users. */
 async function subscriptionsOf(
-  db: Reader,
+  db: Database,
   userIds: Id[],
 ): Promise<{ userId: Id; subscription: Subscription }[]> {
   if (userIds.length === 0) return [];
@@ -48,7 +38,7 @@ async function subscriptionsOf(
     }));
 }
 
-async function ownSubscription(db: Reader, userId: Id, now: Date): Promise<Subscription | null> {
+export async function ownSubscription(db: Database, userId: Id, now: Date): Promise<Subscription | null> {
   const owned = await subscriptionsOf(db, [userId]);
   return leadingSubscription(
     owned.map(({ subscription }) => subscription),
@@ -57,7 +47,7 @@ async function ownSubscription(db: Reader, userId: Id, now: Date): Promise<Subsc
 }
 
 /** The Family plans of a teen's linked parents, including those that have run out. */
-async function coversOf(db: Reader, teenId: Id): Promise<Cover[]> {
+export async function coversOf(db: Database, teenId: Id): Promise<Cover[]> {
   const parents = await activeParentsOf(db, teenId);
   const owned = await subscriptionsOf(
     db,
@@ -73,80 +63,14 @@ async function coversOf(db: Reader, teenId: Id): Promise<Cover[]> {
   });
 }
 
-async function teensOf(db: Reader, parentId: Id): Promise<LinkedTeen[]> {
-  const teens: LinkedTeen[] = [];
-  for (const { id, displayName } of await activeTeensOf(db, parentId)) {
-    const others = (await coversOf(db, id)).filter((cover) => cover.id !== parentId);
-    teens.push({ id, name: displayName, coveredElsewhereUntil: latest(others.map(({ until }) => until)) });
-  }
-  return teens;
-}
-
 /** Whether the user may link and sync a bank: by their own plan, or a linked parent's Family plan. */
-export async function hasPremium(db: Reader, userId: Id, now: Date): Promise<boolean> {
+export async function hasPremium(db: Database, userId: Id, now: Date): Promise<boolean> {
   const at = now.toISOString();
   if (givesAccess(await ownSubscription(db, userId, now), at)) return true;
   return (await coversOf(db, userId)).some(({ until }) => at < until);
 }
 
-/** Rewrites the user's synced plan row, and the plan on their account. Lock several users in id order. */
-export async function refreshCoverage(
-  tx: Transaction,
-  userId: Id,
-  now: Date,
-  news: Partial<Pick<PlanStatus, 'request' | 'trialUsed'>> = {},
-): Promise<void> {
-  await lockUser(tx, userId);
-  const at = now.toISOString();
-  const subscription = await ownSubscription(tx, userId, now);
-  const facts = {
-    subscription,
-    covers: await coversOf(tx, userId),
-    teens: await teensOf(tx, userId),
-    ...news,
-  };
-
-  await changeBudget(tx, { userId, at, today: at.slice(0, 10) }, (budget) => {
-    const known = budget.get('planStatuses', userId) ?? { ...NO_PLAN, id: userId, updatedAt: at };
-    const status = { ...known, ...facts };
-    if (!isDeepStrictEqual(status, known)) budget.put('planStatuses', { ...status, updatedAt: at });
-  });
-
-  const endsAt = subscription && accessEndsAt(subscription);
-  await tx
-    .update(users)
-    .set({
-      plan: subscription && givesAccess(subscription, at) ? subscription.plan : 'free',
-      planExpiresAt: endsAt ? new Date(endsAt) : null,
-    })
-    .where(eq(users.id, userId));
-}
-
-async function householdsOf(tx: Transaction, ownerIds: Id[]): Promise<Id[]> {
-  const ids = new Set(ownerIds);
-  for (const ownerId of new Set(ownerIds)) {
-    for (const teen of await activeTeensOf(tx, ownerId))
-      for (const { id } of [teen, ...(await activeParentsOf(tx, teen.id))]) ids.add(id);
-  }
-  return [...ids].sort();
-}
-
-/** Locks, in id order, everyone whose plan row tells of these users' plans: they, their teens and co-parents. */
-export async function lockHouseholds(tx: Transaction, ownerIds: Id[]): Promise<Id[]> {
-  if (ownerIds.length === 0) return [];
-  const isMember = inArray(users.id, await householdsOf(tx, ownerIds));
-  await tx.select({ id: users.id }).from(users).where(isMember).orderBy(users.id).for('no key update');
-  // Read again, as a teen may have been linked while this waited for the lock.
-  return householdsOf(tx, ownerIds);
-}
-
-export async function trialUsedBy(db: Reader, userId: Id): Promise<boolean> {
+export async function trialUsedBy(db: Database, userId: Id): Promise<boolean> {
   const [status] = await db.select().from(planStatuses).where(eq(planStatuses.userId, userId));
   return status?.trialUsed ?? false;
-}
-
-/** Shows on every device that a purchase waits for a parent, or with null that it no longer does. */
-export function noteRequest({ db, now }: Services, userId: Id, plan: PlanId | null): Promise<void> {
-  const request = plan && { plan, expiresAt: daysAfter(now().toISOString(), REQUEST_DAYS) };
-  return db.transaction((tx) => refreshCoverage(tx, userId, now(), { request }));
 }

@@ -8,7 +8,8 @@ import type { Database, Transaction } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { storeSubscriptions, subscriptionOwners } from '../db/schema/plans';
 import type { Services } from '../services';
-import { isRepeatTrial, lockHouseholds, refreshCoverage, trialUsedBy } from './access';
+import { isRepeatTrial, trialUsedBy } from './access';
+import { lockHouseholds, refreshCoverage } from './coverage';
 
 /** A verified word from a store about one subscription. */
 export interface StoreNews {
@@ -30,7 +31,7 @@ export interface Recorded {
 export const keyOf = (store: Store, storeId: string): string => sha256(`${store}:${storeId}`);
 
 export async function ownershipOf(
-  tx: Database | Transaction,
+  tx: Database,
   key: string,
 ): Promise<typeof subscriptionOwners.$inferSelect | undefined> {
   return (await tx.select().from(subscriptionOwners).where(eq(subscriptionOwners.key, key)))[0];

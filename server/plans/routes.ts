@@ -11,8 +11,8 @@ import {
 } from '@/core/plans/protocol';
 import { limitAttempts, requireUser } from '../auth';
 import { HttpError } from '../http/errors';
-import { okSchema, type Routes } from '../http/routes';
-import { noteRequest, refreshCoverage } from './access';
+import { OK, okSchema, type Routes } from '../http/routes';
+import { noteRequest, refreshCoverage } from './coverage';
 import { type Issuer, readNotification, readReceipt } from './appStore/receipts';
 import { notGenuine } from './appStore/signedData';
 import { createPlay, PLAY_NOTIFICATIONS_PATH } from './play/play';
@@ -23,7 +23,6 @@ import { testStoreRoutes } from './testStore/routes';
 import { createTestStore } from './testStore/testStore';
 
 const RECEIPTS_AN_HOUR = 120;
-const OK = { ok: true } as const;
 
 function outcomeFor(userId: Id, { ownerId, verdict }: Recorded): ReceiptOutcome {
   if (ownerId !== userId)

@@ -5,7 +5,12 @@ import { sampleCommands } from '@/core/sample/sampleCommands';
 import { createSession } from '../auth/sessions';
 import { users } from '../db/schema/accounts';
 import type { Routes } from '../http/routes';
-import { sync } from '../sync/sync';
+import { runUnderLock } from '../sync/runCommands';
+
+/** The sample is our own, so a bug in one of its commands fails the request. */
+function onFault(error: unknown): never {
+  throw error;
+}
 
 export const sampleRoutes: Routes = async (app, { services }) => {
   if (services.config.mode !== 'local') return;
@@ -26,7 +31,7 @@ export const sampleRoutes: Routes = async (app, { services }) => {
           .insert(users)
           .values({ isSample: true, createdAt: services.now() })
           .returning();
-        await sync(tx, user!.id, { cursor: 0, commands: sampleCommands(request.body.day) });
+        await runUnderLock(tx, { userId: user!.id, commands: sampleCommands(request.body.day), onFault });
         return { token: await createSession(services, user!.id, tx), user: user! };
       }),
   );

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Session } from '@/core/auth/schemas';
 import { signInFailed } from '@/core/auth/storeSignIn';
 import { createSession, findOrCreateUserByEmail } from '../auth';
@@ -6,6 +6,7 @@ import { sha256 } from '../auth/hash';
 import type { Transaction } from '../db/database';
 import { attemptCounters, type User, users } from '../db/schema/accounts';
 import { identities } from '../db/schema/identities';
+import { takeTurns } from '../db/takeTurns';
 import { HttpError } from '../http/errors';
 import type { Services } from '../services';
 import type { Identity } from './verifyIdentity';
@@ -39,7 +40,7 @@ export function signInAs(services: Services, identity: Identity, nonce: string):
   return services.db.transaction(async (tx) => {
     await useUpNonce(tx, nonce, identity);
     // Two first sign-ins at once must make one account.
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${`${provider}:${subject}`}))`);
+    await takeTurns(tx, `${provider}:${subject}`);
     const [known] = await tx
       .select({ user: users })
       .from(identities)

@@ -1,6 +1,5 @@
-import type { Id } from '@/core/ids';
-import type { Outcome, SyncRequest, SyncResponse } from '@/core/sync/protocol';
-import type { Database, Transaction } from '../db/database';
+import type { Outcome, SyncRequest } from '@/core/sync/protocol';
+import type { Database } from '../db/database';
 import { type Page, pull } from './pull';
 import { type Batch, isBadRow, runAtVersion, runUnderLock } from './runCommands';
 
@@ -30,13 +29,4 @@ export async function answerSync(
   }
   const outcomes = ran?.outcomes ?? (await db.transaction((tx) => runUnderLock(tx, batch)));
   return responseJson(outcomes, await pull(db, userId, cursor));
-}
-
-/** The same inside the caller's transaction, for commands that the server wrote. A bug in one is thrown. */
-export async function sync(tx: Transaction, userId: Id, request: SyncRequest): Promise<SyncResponse> {
-  const onFault = (error: unknown): never => {
-    throw error;
-  };
-  const outcomes = await runUnderLock(tx, { userId, commands: request.commands, onFault });
-  return JSON.parse(responseJson(outcomes, await pull(tx, userId, request.cursor))) as SyncResponse;
 }

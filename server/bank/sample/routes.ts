@@ -7,7 +7,7 @@ import { SAMPLE_BEHAVIOURS } from '@/core/bank/schemas';
 import { requireUser } from '../../auth';
 import { sha256 } from '../../auth/hash';
 import { bankUsers, sampleBankCustomers as customers } from '../../db/schema/bank';
-import { okSchema, type Routes } from '../../http/routes';
+import { OK, okSchema, type Routes } from '../../http/routes';
 import { sendPage } from '../page';
 import { CONNECT_PATH } from './sampleBank';
 import { SAMPLE_ACCOUNTS } from './script';
@@ -50,14 +50,14 @@ export const sampleBankRoutes: Routes = async (app, { services }) => {
 
   app.get(
     CONNECT_PATH,
-    { schema: { summary: 'The sample bank’s connect page (local mode only)', querystring } },
+    { schema: { summary: 'The sample bank’s connect page (local mode only)', security: [], querystring } },
     async ({ query }, reply) =>
       (await sessionOf(query.state)) ? sendPage(reply, 'Sample Bank', CONNECT_FORM) : sendExpired(reply),
   );
 
   app.post(
     CONNECT_PATH,
-    { schema: { summary: 'Share the sample bank’s accounts (local mode only)', querystring } },
+    { schema: { summary: 'Share the sample bank’s accounts (local mode only)', security: [], querystring } },
     async ({ query }, reply) => {
       const session = await sessionOf(query.state);
       if (!session?.returnUrl) return sendExpired(reply);
@@ -86,7 +86,7 @@ export const sampleBankRoutes: Routes = async (app, { services }) => {
     },
     async ({ userId, body }) => {
       await db.update(customers).set({ behaviour: body.behaviour }).where(eq(customers.userId, userId));
-      return { ok: true } as const;
+      return OK;
     },
   );
 };

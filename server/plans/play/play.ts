@@ -4,7 +4,7 @@ import type { Id } from '@/core/ids';
 import { planOfProduct, PRODUCT_IDS } from '@/core/plans/products';
 import { HttpError } from '../../http/errors';
 import type { Services } from '../../services';
-import { noteRequest } from '../access';
+import { noteRequest } from '../coverage';
 import { type Recorded, recordNews } from '../recordNews';
 import type { PlanSettings, ServiceAccount } from '../settings';
 import { createPlayApi } from './playApi';

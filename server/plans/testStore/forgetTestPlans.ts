@@ -1,7 +1,7 @@
 import { eq, inArray } from 'drizzle-orm';
 import { storeSubscriptions, subscriptionOwners } from '../../db/schema/plans';
 import type { Services } from '../../services';
-import { lockHouseholds, refreshCoverage } from '../access';
+import { lockHouseholds, refreshCoverage } from '../coverage';
 
 /** A database that once ran in local mode must not bring its unpaid plans into production. */
 export async function forgetTestPlans({ db, now }: Services): Promise<void> {

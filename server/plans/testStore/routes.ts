@@ -24,9 +24,10 @@ import { sha256 } from '../../auth/hash';
 import { users } from '../../db/schema/accounts';
 import { testStoreShoppers } from '../../db/schema/plans';
 import { HttpError } from '../../http/errors';
-import { okSchema } from '../../http/routes';
+import { OK, okSchema } from '../../http/routes';
 import type { Services } from '../../services';
-import { noteRequest, trialUsedBy } from '../access';
+import { trialUsedBy } from '../access';
+import { noteRequest } from '../coverage';
 import { keyOf, ownershipOf } from '../recordNews';
 import { TEST_ENVIRONMENT } from './appleFormat';
 import type { TestStore } from './testStore';
@@ -128,7 +129,7 @@ export const testStoreRoutes: FastifyPluginAsyncZod<{ services: Services; store:
         return applyAction(shopper, action, buyer, now);
       });
       if (action === 'approve' || action === 'decline') await noteRequest(services, userId, null);
-      return { ok: true } as const;
+      return OK;
     },
   );
 };

@@ -3,7 +3,7 @@ import { daysAfter } from '@/core/plans/lifecycle';
 import type { PlanId } from '@/core/plans/records';
 import { storeSubscriptions, subscriptionOwners } from '../../db/schema/plans';
 import type { Services } from '../../services';
-import { lockHouseholds, refreshCoverage } from '../access';
+import { lockHouseholds, refreshCoverage } from '../coverage';
 
 /** Gives a user a paid plan that runs out after `days` and never renews. A second call replaces it. */
 export async function grantPlan(
