@@ -38,7 +38,7 @@ export default function Moves(): ReactElement {
           title="No moves to make"
           body="Each paycheck you log comes with a short checklist."
         >
-          <Button label="Log a paycheck" onPress={() => router.push('/log-income')} />
+          <Button small label="Log a paycheck" onPress={() => router.push('/log-income')} />
         </EmptyState>
       )}
       <Column>

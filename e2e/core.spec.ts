@@ -164,3 +164,20 @@ test('a screen that throws offers a way back, also when opened by its address', 
   await button(page, 'Back to Home').click();
   await expectSafeToSpend(page, '$0.00');
 });
+
+test('a refusal scrolls into view in the room that a keyboard leaves', async ({ page, server }) => {
+  await signUp(page, server);
+  await page.setViewportSize({ width: 390, height: 440 });
+  await page.getByTestId('log-paycheck').click();
+  await page.getByLabel('Date', { exact: true }).fill('2099-01-01');
+  await submit(page);
+  await expect(page.getByText('Enter an amount.')).toBeInViewport();
+  await page.getByTestId('amount').fill('500');
+  await submit(page);
+  await expect(page.getByText('That date is in the future')).toBeInViewport();
+
+  await page.goto('/tabs');
+  await button(page, 'Split expense').click();
+  await submit(page);
+  await expect(page.getByText('Enter an amount.')).toBeInViewport();
+});

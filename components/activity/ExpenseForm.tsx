@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { BankMatch } from '@/components/bank/BankMatch';
 import { BucketField } from '@/components/buckets/bucketLook';
+import { DeleteButton } from '@/components/forms/DeleteButton';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { onlyChanged } from '@/components/forms/onlyChanged';
 import { typedCents } from '@/components/forms/typedCents';
@@ -21,7 +22,6 @@ import { run, useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 import { CATEGORY_ICONS } from './categoryIcons';
-import { DeleteEntry } from './DeleteEntry';
 
 const CATEGORY_OPTIONS = optionsOf(CATEGORIES, CATEGORY_NAMES, CATEGORY_ICONS);
 
@@ -106,7 +106,7 @@ export function ExpenseForm({
       <ChipField label="Category" options={CATEGORY_OPTIONS} {...form.field('category')} value={category} />
       <DateField label="Date" today={today} {...form.field('date')} value={date} />
       {expense && <BankMatch entryId={id} />}
-      {expense && <DeleteEntry kind="expense" id={id} onDeleted={form.submit(async () => goBack())} />}
+      {expense && <DeleteButton kind="expense" id={id} form={form} />}
     </FormScreen>
   );
 }

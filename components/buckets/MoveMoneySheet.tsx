@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { act } from '@/components/forms/act';
 import { Submit } from '@/components/forms/FormScreen';
+import { FormSheet } from '@/components/forms/FormSheet';
 import { readAmount, useForm } from '@/components/forms/useForm';
 import { Footnote } from '@/components/ui/Notice';
-import { Sheet } from '@/components/ui/Sheet';
 import { MoneyField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/Toast';
 import { balances } from '@/core/buckets/balances';
@@ -33,7 +33,7 @@ export function MoveMoneySheet({ from, onClose }: { from: Bucket; onClose: () =>
   });
 
   return (
-    <Sheet title={`Move from ${BUCKET_NAMES[from]}`} onClose={onClose} dirty={form.dirty}>
+    <FormSheet title={`Move from ${BUCKET_NAMES[from]}`} onClose={onClose} form={form}>
       <MoneyField
         testID="amount"
         label="How much?"
@@ -45,6 +45,6 @@ export function MoveMoneySheet({ from, onClose }: { from: Bucket; onClose: () =>
       <BucketField label="To" buckets={others} {...form.field('toBucket')} />
       <Footnote>This changes your plan. The app never moves real money.</Footnote>
       <Submit form={form} submitLabel="Move it" onSubmit={save} />
-    </Sheet>
+    </FormSheet>
   );
 }

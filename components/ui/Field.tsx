@@ -1,6 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, use, useEffect, useRef } from 'react';
+import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Column, layout, Row } from './Layout';
+import { RevealContext } from './reveal';
 import { Text } from './Text';
 
 /** What `form.field(name)` hands to any field. */
@@ -13,14 +15,22 @@ export interface FieldProps<Value> {
 }
 
 export function Problem({ children }: { children: string | null | undefined }): ReactElement | null {
+  const reveal = use(RevealContext);
+  const view = useRef<View>(null);
+  useEffect(() => {
+    if (view.current) reveal(view.current);
+  }, [children, reveal]);
+
   if (!children) return null;
   return (
-    <Row gap="xs" role="alert" aria-live="assertive">
-      <Icon name="alert-circle-outline" size={16} tone="danger" />
-      <Text variant="label" tone="danger" style={layout.grow}>
-        {children}
-      </Text>
-    </Row>
+    <View ref={view} collapsable={false}>
+      <Row gap="xs" role="alert" aria-live="assertive">
+        <Icon name="alert-circle-outline" size={16} tone="danger" />
+        <Text variant="label" tone="danger" style={layout.grow}>
+          {children}
+        </Text>
+      </Row>
+    </View>
   );
 }
 

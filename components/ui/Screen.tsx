@@ -6,6 +6,7 @@ import { HEADER_HEIGHT, space, TAB_BAR, TOUCH_TARGET } from '@/src/theme/scales'
 import { themedStyles, useColors } from '@/src/theme/theme';
 import { IconButton } from './Button';
 import { layout } from './Layout';
+import { RevealContext, useReveal } from './reveal';
 import { Heading } from './Text';
 
 /** A screen opened by a link has nothing behind it, so Back goes Home. */
@@ -50,6 +51,7 @@ export function Screen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const tabBarClearance = useTabBarClearance();
+  const [scroller, content, reveal] = useReveal();
   const [refreshing, setRefreshing] = useState(false);
   const paddingBottom = tab ? tabBarClearance : space.section + (footer ? 0 : insets.bottom);
 
@@ -83,15 +85,18 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={layout.grow}>
         {scroll ? (
           <ScrollView
+            ref={scroller}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom }]}
+            contentContainerStyle={styles.fill}
             refreshControl={
               onRefresh && (
                 <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colors.muted} />
               )
             }
           >
-            {children}
+            <View ref={content} collapsable={false} style={[styles.content, { paddingBottom }]}>
+              <RevealContext value={reveal}>{children}</RevealContext>
+            </View>
           </ScrollView>
         ) : (
           children
@@ -113,6 +118,7 @@ const useStyles = themedStyles((colors) => ({
   },
   tabHeader: { minHeight: 68, paddingHorizontal: space.gutter },
   action: { minWidth: TOUCH_TARGET },
+  fill: { flexGrow: 1 },
   content: { flexGrow: 1, gap: space.section, paddingHorizontal: space.gutter, paddingTop: space.sm },
   footer: {
     gap: space.sm,

@@ -7,6 +7,7 @@ import { COLUMN_WIDTH, radius, space } from '@/src/theme/scales';
 import { themedStyles } from '@/src/theme/theme';
 import { IconButton } from './Button';
 import { layout, Row } from './Layout';
+import { RevealContext, useReveal } from './reveal';
 import { SheetInput } from './sheetInput';
 import { Heading } from './Text';
 import { InputContext } from './TextField';
@@ -24,6 +25,7 @@ const SHEET_INPUT = { Input: SheetInput };
 export default function SheetPanel({ title, onClose, dirty, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [scroller, content, reveal] = useReveal();
   return (
     <Modal
       transparent
@@ -51,13 +53,19 @@ export default function SheetPanel({ title, onClose, dirty, children }: SheetPro
             backgroundComponent={({ style }) => <View style={[style, styles.background]} />}
             handleComponent={Handle}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={[styles.content, { paddingBottom: insets.bottom + space.section }]}>
+            <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+              <View
+                ref={content}
+                collapsable={false}
+                style={[styles.content, { paddingBottom: insets.bottom + space.section }]}
+              >
                 <Row>
                   <Heading style={layout.grow}>{title}</Heading>
                   <IconButton icon="close" label="Close" bordered onPress={onClose} />
                 </Row>
-                <InputContext value={SHEET_INPUT}>{children}</InputContext>
+                <InputContext value={SHEET_INPUT}>
+                  <RevealContext value={reveal}>{children}</RevealContext>
+                </InputContext>
               </View>
             </BottomSheetScrollView>
           </BottomSheet>
