@@ -27,10 +27,10 @@ function splitFirstScript(webDir, html) {
   });
 }
 
-/** The app asks for its fonts as it first draws. Fetched by then, they spare it a second layout. */
+/** The app asks for its fonts only as it first draws, and shows no text without them. The icons can follow. */
 function preloadFonts(webDir, html) {
   const links = readdirSync(webDir, { recursive: true })
-    .filter((name) => name.endsWith('.ttf'))
+    .filter((name) => /Inter_.*\.ttf$/.test(name))
     .map((name) => `/${name.replaceAll(sep, '/')}`)
     .map((href) => `<link rel="preload" as="font" crossorigin fetchpriority="low" href="${href}">`);
   return html.replace('</body>', `${links.join('')}</body>`);

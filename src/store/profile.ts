@@ -4,7 +4,7 @@ import { profileOf, settingOf } from '@/core/profile/profile';
 import type { Profile } from '@/core/profile/records';
 import { useBudget, useLedger } from './budget';
 
-export const HIDDEN_AMOUNT = '$••••';
+const HIDDEN_AMOUNT = '$••••';
 
 export const useProfile = (): Profile | undefined => useBudget(({ ledger }) => profileOf(ledger));
 

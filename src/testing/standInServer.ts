@@ -5,7 +5,7 @@ import { createDraft } from '@/core/commands/draft';
 import { budgetOver, runCommand } from '@/core/commands/runCommand';
 import { dayOf } from '@/core/time/day';
 
-export const STAND_IN_TOKEN = 'stand-in-token';
+const STAND_IN_TOKEN = 'stand-in-token';
 
 /** Answer this from a route to refuse the call. */
 export class Failure {
