@@ -12,12 +12,13 @@ afterAll(() => connection.close());
 it('three devices converge under faults, with every command', { timeout: 600_000 }, async () => {
   const accepted = new Set();
   const missed = () => commandNames.filter((name) => !accepted.has(name));
-  for (let seed = 1; seed <= 20 || (missed().length > 0 && seed <= 200); seed += 1) {
-    const favour = seed > 10 ? missed()[seed % missed().length] : undefined;
-    await expect(
-      simulate(connection.db, seed, { accepted, favour }),
-      `seed ${seed}`,
-    ).resolves.toBeUndefined();
+  let seed = 0;
+  const live = (favour) =>
+    expect(simulate(connection.db, ++seed, { accepted, favour }), `seed ${seed}`).resolves.toBeUndefined();
+  while (seed < 20) await live();
+  // One life nearly always reaches the command that it favours, so the seeds do not decide the result.
+  for (const name of commandNames) {
+    for (let lives = 0; lives < 10 && !accepted.has(name); lives += 1) await live(name);
   }
   expect(missed()).toEqual([]);
 });

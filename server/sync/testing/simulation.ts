@@ -8,11 +8,12 @@ import { simulatedAccount } from './simulatedAccount';
 import { settle, simulatedDevice } from './simulatedDevice';
 
 const CLOCK_ERRORS = [0, 0, DAY / 2, -DAY, 45 * DAY, -400 * DAY, 3_000 * DAY, -20_000 * DAY];
+const MOST_EXTRA_STEPS = 2_000;
 
 /**
  * One seeded life of an account on three devices, one of them with two tabs. It throws if they end up wrong.
  * `accepted` gathers the names of the commands that changed something on the server.
- * `favour` names a command to work towards.
+ * `favour` names a command to work towards: the life goes on until it has taken effect.
  */
 export async function simulate(
   db,
@@ -123,7 +124,8 @@ export async function simulate(
   await syncEveryTab();
 
   isCalm = false;
-  for (let left = random.pick([30, 40, 60, 120]); left > 0; left -= 1) {
+  const goesOn = (extraSteps) => favour && !accepted.has(favour) && extraSteps < MOST_EXTRA_STEPS;
+  for (let left = random.pick([30, 40, 60, 120]); left > 0 || goesOn(-left); left -= 1) {
     const device = random.pick(devices);
     await random.pick(steps)(device, random.pick(device.tabs()));
     await settle();
