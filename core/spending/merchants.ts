@@ -1,5 +1,6 @@
 import { derive, grouping, type Ledger } from '@/core/ledger/ledger';
 import { oldestFirst } from '@/core/ledger/order';
+import { isStandIn } from '@/core/sync/outline';
 import { foldText } from '@/core/text/cleanText';
 import type { Category, Transaction } from './records';
 
@@ -15,6 +16,7 @@ const bySpelling = grouping('transactions', (transaction) => transaction.merchan
 const merchants = derive(['transactions'], (ledger): Map<string, Merchant> => {
   const byName = new Map<string, Merchant>();
   bySpelling(ledger).forEach((group, spelling) => {
+    if (isStandIn(group[0]!.id)) return;
     const name = foldText(spelling);
     const { spellings = [], visits = 0 } = byName.get(name) ?? {};
     byName.set(name, { spellings: [...spellings, group], visits: visits + group.length });
