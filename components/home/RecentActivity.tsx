@@ -4,10 +4,11 @@ import { EntryRow } from '@/components/activity/EntryRow';
 import { ListCard } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
 import { activity } from '@/core/activity/activity';
+import { isStandIn } from '@/core/sync/outline';
 import { useLedger } from '@/src/store/budget';
 
 export function RecentActivity(): ReactElement | null {
-  const { entries } = activity(useLedger(), { limit: 4 });
+  const entries = activity(useLedger(), { limit: 4 }).entries.filter(({ id }) => !isStandIn(id));
   if (entries.length === 0) return null;
   return (
     <Section title="Recent activity" link={{ label: 'See all', onPress: () => router.navigate('/activity') }}>

@@ -1,3 +1,4 @@
+import { importInto, putAccounts } from '@/core/bank/testing/linkedBudget';
 import { testBudget } from '@/core/testing/testBudget';
 import { deviceStorage } from '@/src/platform/deviceStorage';
 import { run, syncNow, useBudget } from '@/src/store/budget';
@@ -16,13 +17,14 @@ function paidAndSpent() {
 }
 
 /** A new device whose history is held back. Its outline sums the one expense. */
-async function renderOutlined() {
+async function renderOutlined(addRows = () => {}) {
   const budget = paidAndSpent();
   let sendHistory;
   const held = new Promise((resolve) => (sendHistory = resolve));
   const server = await renderApp({
     budget,
-    prepare({ routes }) {
+    prepare({ routes, change }) {
+      change(addRows);
       const sync = routes['POST /sync'];
       const { changes } = sync({ cursor: 0, commands: [] });
       routes['POST /sync'] = (request) => held.then(() => sync(request));
@@ -56,6 +58,18 @@ it('has Activity wait for the history', async () => {
   expect(screen.getByText('Getting your history…')).toBeOnTheScreen();
   await act(async () => sendHistory());
   expect(await screen.findByLabelText('Split Record shop')).toBeOnTheScreen();
+});
+
+it('shows neither a sum as an expense nor a deposit to answer, until the history has arrived', async () => {
+  const { sendHistory } = await renderOutlined((rows) => {
+    putAccounts(rows, {});
+    importInto(rows, [{ bankTxnId: 'a', amountCents: 1500, date: rows.today, descriptor: 'VENMO JORDAN' }]);
+  });
+  await screen.findByText('Recent activity');
+  expect(screen.queryByText('Spending that day')).toBeNull();
+  expect(screen.queryByText(/\$15\.00/)).toBeNull();
+  await act(async () => sendHistory());
+  expect(await screen.findByText(/\$15\.00/)).toBeOnTheScreen();
 });
 
 it('opens from the stored rows alone only while nothing waits to be sent', async () => {
