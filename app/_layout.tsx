@@ -7,6 +7,7 @@ import { Gate } from '@/components/shell/Gate';
 import { ThemedFrame } from '@/components/shell/ThemedFrame';
 import { WithHistory } from '@/components/shell/WithHistory';
 import { ConfirmHost } from '@/components/ui/Confirm';
+import { Loading } from '@/components/ui/EmptyState';
 import { later } from '@/components/ui/later';
 import { ToastHost } from '@/components/ui/Toast';
 import { prepareOffline } from '@/src/platform/prepareOffline';
@@ -24,7 +25,7 @@ const WidgetPublisher = later(() => import('@/components/widgets/WidgetPublisher
 
 void SplashScreen.preventAutoHideAsync();
 
-export default function RootLayout(): ReactElement | null {
+export default function RootLayout(): ReactElement {
   const [fontsLoaded] = useFonts(fontFiles);
   // A browser redraws text when its font arrives. A phone does not, so it waits.
   const canDraw = useSession((state) => state.loaded) && (fontsLoaded || Platform.OS === 'web');
@@ -41,7 +42,12 @@ export default function RootLayout(): ReactElement | null {
     requestAnimationFrame(() => setTimeout(prepareOffline));
   }, [canDraw]);
 
-  if (!canDraw) return null;
+  if (!canDraw)
+    return (
+      <ThemedFrame>
+        <Loading />
+      </ThemedFrame>
+    );
   return (
     <ThemedFrame>
       <Gate>

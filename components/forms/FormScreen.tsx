@@ -57,15 +57,7 @@ export function FormScreen({
   return (
     <Screen
       {...screen}
-      footer={
-        <Submit
-          form={form}
-          submitLabel={submitLabel}
-          onSubmit={onSubmit}
-
-          blockedBy={blockedBy}
-        />
-      }
+      footer={<Submit form={form} submitLabel={submitLabel} onSubmit={onSubmit} blockedBy={blockedBy} />}
     />
   );
 }
