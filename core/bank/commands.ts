@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { followTransaction } from '@/core/bills/payments';
-import { splitColumns, splitSchema } from '@/core/buckets/split';
+import { splitColumns } from '@/core/buckets/split';
+import { splitSchema } from '@/core/buckets/splitSchema';
 import { type Budget, command, refuse } from '@/core/commands/command';
 import { bucketField, idField } from '@/core/commands/fields';
 import { type Id, nameId } from '@/core/ids';

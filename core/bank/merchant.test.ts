@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { NAME_LIMIT } from '@/core/commands/fields';
-import { cleanText } from '@/core/text/cleanText';
+import { cleanText, NAME_LIMIT } from '@/core/text/cleanText';
 import { namesMerchant, readMerchant } from './merchant';
 
 test.each([

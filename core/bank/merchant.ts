@@ -1,5 +1,4 @@
-import { NAME_LIMIT } from '@/core/commands/fields';
-import { cleanText, foldText } from '@/core/text/cleanText';
+import { cleanText, foldText, NAME_LIMIT } from '@/core/text/cleanText';
 
 export interface Merchant {
   /** For people: "Taco Loco". */

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { dayIn } from './dayIn';
 
-export const APP_RETURN_URL = 'teenbudget://bank';
 export const NO_BANK_MESSAGE = 'Bank linking isn’t available yet. Everything else works by hand.';
 
 export const SAMPLE_BEHAVIOURS = ['normal', 'refuse', 'stall', 'needs_reauth'] as const;

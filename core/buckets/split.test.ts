@@ -3,7 +3,8 @@ import { expect, it } from 'vitest';
 import { MAX_CENTS } from '@/core/money/parseAmount';
 import { anySplit } from '@/core/testing/arbitraries';
 import { totalOf } from './buckets';
-import { formatSplit, parsePercent, personalityOf, PRESET_SPLITS, splitAmount, splitProblem } from './split';
+import { formatSplit, parsePercent, personalityOf, PRESET_SPLITS, splitAmount } from './split';
+import { splitProblem } from './splitSchema';
 
 it('has the four personalities', () => {
   expect(Object.values(PRESET_SPLITS).map(formatSplit)).toEqual([

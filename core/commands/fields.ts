@@ -1,11 +1,9 @@
 import { z } from 'zod';
 import { BUCKETS } from '@/core/buckets/buckets';
 import { AMOUNT_MESSAGES, MAX_CENTS } from '@/core/money/parseAmount';
-import { cleanText } from '@/core/text/cleanText';
+import { cleanText, NAME_LIMIT } from '@/core/text/cleanText';
 import { type Day, isInRange } from '@/core/time/day';
 import { type Occasion, refuse } from './command';
-
-export const NAME_LIMIT = 80;
 
 // Lower case, as PostgreSQL returns them.
 export const idField = z.uuid().toLowerCase();

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { splitColumns, splitSchema } from '@/core/buckets/split';
+import { splitColumns } from '@/core/buckets/split';
+import { splitSchema } from '@/core/buckets/splitSchema';
 import { command } from '@/core/commands/command';
 import {
   amountField,

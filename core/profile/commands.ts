@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { personalityOf, type Split, splitColumns, splitSchema } from '@/core/buckets/split';
+import { personalityOf, type Split, splitColumns } from '@/core/buckets/split';
+import { splitSchema } from '@/core/buckets/splitSchema';
 import { type Budget, command } from '@/core/commands/command';
 import { optionalTextField } from '@/core/commands/fields';
 import type { Id } from '@/core/ids';

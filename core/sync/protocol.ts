@@ -12,9 +12,6 @@ export const BYTES_PER_COMMAND = 50_000;
 export const ROWS_PER_PULL = 20_000;
 export const TRANSACTIONS_PER_OUTLINE = 200;
 
-/** Raise it when the rows that devices have cached no longer fit the records. They are then pulled again. */
-export const ROW_FORMAT = 1;
-
 export const commandSchema = z.object({
   id: idField,
   name: z.string().max(60),

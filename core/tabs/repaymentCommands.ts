@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { BUCKETS } from '@/core/buckets/buckets';
-import { type Split, splitColumns, splitSchema } from '@/core/buckets/split';
+import { type Split, splitColumns } from '@/core/buckets/split';
+import { splitSchema } from '@/core/buckets/splitSchema';
 import { type Budget, command } from '@/core/commands/command';
 import { amountField, dayField, idField, refuseFuture } from '@/core/commands/fields';
 import type { Id } from '@/core/ids';

@@ -1,3 +1,5 @@
+export const NAME_LIMIT = 80;
+
 // Control characters and lone surrogates arrive by paste, and PostgreSQL cannot store all of them.
 const UNPRINTABLE = /[\u0000-\u001f\u007f\u200b\u202a-\u202e\ufeff\ud800-\udfff]/gu;
 

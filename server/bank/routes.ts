@@ -2,13 +2,8 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import {
-  APP_RETURN_URL,
-  bankOfferSchema,
-  linkRequestSchema,
-  NO_BANK_MESSAGE,
-  syncRequestSchema,
-} from '@/core/bank/schemas';
+import { APP_RETURN_URL } from '@/core/bank/returnUrl';
+import { bankOfferSchema, linkRequestSchema, NO_BANK_MESSAGE, syncRequestSchema } from '@/core/bank/schemas';
 import { idField } from '@/core/commands/fields';
 import { limitAttempts, requireUser } from '../auth';
 import { parseSettings } from '../config';

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
-import { splitSchema } from '@/core/buckets/split';
+import { splitSchema } from '@/core/buckets/splitSchema';
 import type { Budget } from '@/core/commands/command';
 import { idField } from '@/core/commands/fields';
 import { encouragementSchema, teenSummarySchema } from '@/core/family/api';

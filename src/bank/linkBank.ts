@@ -1,6 +1,6 @@
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
-import { APP_RETURN_URL } from '@/core/bank/schemas';
+import { APP_RETURN_URL } from '@/core/bank/returnUrl';
 import { refuse } from '@/core/commands/command';
 import type { Id } from '@/core/ids';
 import { apiUrl } from '@/src/api/apiUrl';

@@ -1,5 +1,5 @@
 import { type Change, changeKey } from '@/core/ledger/tables';
-import { ROW_FORMAT } from '@/core/sync/protocol';
+import { ROW_FORMAT } from '@/core/sync/rowFormat';
 import { compareText } from '@/core/time/day';
 import { seal, unseal } from './seal';
 import type { Storage } from './storage';
