@@ -54,7 +54,10 @@ export function budgetOver(draft: Draft, occasion: Occasion): Budget {
   }
 
   const budget: Budget = {
-    ...occasion,
+    // Not spread, which makes an object with this many methods slow to build.
+    userId: occasion.userId,
+    at: occasion.at,
+    today: occasion.today,
     peek: draft.peek,
     where: draft.where,
     get(table, id) {
