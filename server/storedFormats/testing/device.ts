@@ -7,14 +7,17 @@ import { standingOf, planStatusOf } from '@/core/plans/standing';
 import { tabTotals } from '@/core/tabs/tabs';
 import { dateOf } from '@/core/time/day';
 import { openEngine } from '@/src/sync/engine';
+import { readHeadStart } from '@/src/sync/headStart';
 import { memoryStorage } from '@/src/sync/testing/memoryStorage';
 
 /** The real client engine over `stored`, at noon on the account's day, talking to `app`. */
 export async function openDevice(app, { userId, token, today }, stored = new Map()) {
   const device = { stored, losesAnswers: false };
+  const storage = memoryStorage(stored);
   device.engine = await openEngine({
     userId,
-    storage: memoryStorage(stored),
+    storage,
+    headStart: await readHeadStart(storage, userId),
     async send(payload) {
       const headers = { authorization: `Bearer ${token}` };
       const answer = await app.inject({ method: 'POST', url: '/sync', payload, headers });

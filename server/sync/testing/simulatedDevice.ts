@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { Refused } from '@/core/commands/command';
 import { dayOf } from '@/core/time/day';
 import { openEngine } from '@/src/sync/engine';
+import { readHeadStart } from '@/src/sync/headStart';
 import { memoryStorage } from '@/src/sync/testing/memoryStorage';
 
 /** Lets every engine run until it waits for the network. */
@@ -16,12 +17,14 @@ export function simulatedDevice({ userId, random, now, send, tabCount }) {
   async function openTab(ownLife) {
     const tab = { inbox: [], hear: undefined, state: undefined, engine: undefined };
     ownLife.tabs.push(tab);
+    const storage = memoryStorage(device.stored, (kind) => {
+      if (ownLife.isOver || (ownLife.isOver = device.writesUntilCrash-- === 0)) return forever();
+      if (device.isFull && kind === 'set') throw new Error('The disk is full.');
+    });
     tab.engine = await openEngine({
       userId,
-      storage: memoryStorage(device.stored, (kind) => {
-        if (ownLife.isOver || (ownLife.isOver = device.writesUntilCrash-- === 0)) return forever();
-        if (device.isFull && kind === 'set') throw new Error('The disk is full.');
-      }),
+      storage,
+      headStart: await readHeadStart(storage, userId),
       send: (request) => (ownLife.isOver ? forever() : send(request, device)),
       now: () => new Date(now() + device.clockError),
       newId: random.id,
