@@ -1,0 +1,75 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { buildApp } from '../app';
+import { loadConfig } from '../config';
+import { migrationOptions } from '../db/options';
+import { createJobs } from '../jobs';
+import { createMailer } from '../mailer';
+import { openDump } from './testing/databaseDump';
+import { figuresOf, openDevice } from './testing/device';
+
+const FIXTURES = new URL('testing/fixtures/', import.meta.url);
+
+describe.each(readdirSync(FIXTURES))('%s', (format) => {
+  const file = (name) => readFileSync(new URL(`${format}/${name}`, FIXTURES));
+  const unzipped = (name) => gunzipSync(file(name)).toString();
+
+  const account = JSON.parse(file('account.json'));
+  const cache = Object.entries(JSON.parse(unzipped('cache.json.gz')));
+  const outbox = Object.entries(JSON.parse(file('outbox.json')));
+
+  let connection, app;
+  beforeAll(async () => {
+    const dump = unzipped('database.sql.gz');
+    const [{ hash, folderMillis }] = readMigrationFiles(migrationOptions);
+    if (!dump.includes(`"hash":"${hash}","created_at":${folderMillis}`))
+      throw new Error(
+        'The first migration has changed, so stored databases no longer open. See docs/your-data.md.',
+      );
+    connection = await openDump(dump);
+    const config = loadConfig({ LOG_LEVEL: 'error', LOG_ERROR_TEXT: '1' });
+    const now = () => new Date(account.at);
+    app = await buildApp({
+      config,
+      db: connection.db,
+      now,
+      jobs: createJobs(connection),
+      mailer: createMailer(config),
+    });
+  });
+  afterAll(async () => {
+    await app?.close();
+    await connection?.close();
+  });
+
+  async function figuresOnNewDevice() {
+    const device = await openDevice(app, account);
+    await device.engine.sync();
+    return figuresOf(device, account);
+  }
+
+  test('the cache and outbox open offline, with the figures that they had', async () => {
+    const device = await openDevice(null, account, new Map([...cache, ...outbox]));
+    expect(device.state).toMatchObject({ ready: true, refused: [], unsent: { length: 3 } });
+    expect(figuresOf(device, account)).toEqual(account.onDevice);
+  });
+
+  test('the database opens with the figures that it had, and the outbox drains into it once', async () => {
+    const before = await figuresOnNewDevice();
+    expect(before).toEqual(account.inDatabase);
+
+    const device = await openDevice(app, account, new Map([...cache, ...outbox]));
+    await device.engine.sync();
+    expect(device.state).toMatchObject({ unsent: [], refused: [] });
+    expect([...device.stored.keys()].filter((key) => key.includes('/outbox/'))).toEqual([]);
+
+    const after = await figuresOnNewDevice();
+    expect(after).toEqual(account.onDevice);
+    expect(figuresOf(device, account)).toEqual(after);
+    // Half of a $100 gift, less $12.50. The $4 that the server already had does not count again.
+    expect(after.safeToSpend.cents - before.safeToSpend.cents).toBe(3_750);
+    expect(after.balances.save - before.balances.save).toBe(2_000);
+  });
+});
