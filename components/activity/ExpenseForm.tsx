@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { BankMatch } from '@/components/bank/BankMatch';
+import { PaysBillSwitch } from '@/components/bills/PaysBillSwitch';
 import { BucketField } from '@/components/buckets/bucketLook';
 import { DeleteButton } from '@/components/forms/DeleteButton';
 import { FormScreen } from '@/components/forms/FormScreen';
@@ -12,9 +13,11 @@ import { DateField } from '@/components/ui/DateField';
 import { Column, Row } from '@/components/ui/Layout';
 import { goBack } from '@/components/ui/Screen';
 import { MoneyField, TextField } from '@/components/ui/TextField';
+import { billNamedBy } from '@/core/bills/billNamedBy';
 import type { Bucket } from '@/core/buckets/buckets';
 import { formatForInput } from '@/core/money/formatMoney';
 import { safeAfterSpending } from '@/core/period/safeAfterSpending';
+import { safeToSpend } from '@/core/period/safeToSpend';
 import { rememberedCategory, suggestMerchants } from '@/core/spending/merchants';
 import { CATEGORIES, type Category, CATEGORY_NAMES, type Transaction } from '@/core/spending/records';
 import { newId } from '@/src/platform/newId';
@@ -24,6 +27,7 @@ import { useToday } from '@/src/store/today';
 import { CATEGORY_ICONS } from './categoryIcons';
 
 const CATEGORY_OPTIONS = optionsOf(CATEGORIES, CATEGORY_NAMES, CATEGORY_ICONS);
+const BEFORE_PAYDAY = 'That’s before your last payday, so it changes what was left then, wherever that went.';
 
 export function ExpenseForm({
   expense,
@@ -46,17 +50,24 @@ export function ExpenseForm({
   });
   const { values, changed } = form;
   const date = values.date ?? today;
-  const category = values.category ?? rememberedCategory(ledger, values.merchant) ?? 'other';
-  const suggestions = expense && !changed.merchant ? [] : suggestMerchants(ledger, values.merchant, 2);
+  const typed = { ...values, date, amountCents: typedCents(values.amountCents) };
 
-  const typed = typedCents(values.amountCents);
-  const left =
-    !expense && typed > 0 ? safeAfterSpending(ledger, today, { ...values, date, amountCents: typed }) : null;
+  const [saidPaysBill, setSaidPaysBill] = useState<boolean>();
+  const named = expense ? undefined : billNamedBy(ledger, today, typed);
+  const pays = (saidPaysBill ?? named?.isLikely) ? named : undefined;
+
+  const category =
+    values.category ?? (pays ? 'bills' : rememberedCategory(ledger, values.merchant)) ?? 'other';
+  const suggestions = expense && !changed.merchant ? [] : suggestMerchants(ledger, values.merchant, 2);
+  const left = !expense && typed.amountCents > 0 ? safeAfterSpending(ledger, today, typed, pays) : null;
+  const isBeforePayday = values.bucket === 'spend' && date < (safeToSpend(ledger, today).period.start ?? '');
 
   const save = form.submit(async () => {
     const amountCents = readAmount(values.amountCents);
     if (!expense) await run('expense.add', { ...values, id, amountCents, category, date });
     else if (form.dirty) await run('expense.edit', { id, ...onlyChanged(form, { ...values, amountCents }) });
+    if (pays)
+      await run('bill.payWithExpense', { billId: pays.bill.id, dueOn: pays.dueOn, transactionId: id });
     goBack();
   });
 
@@ -101,10 +112,17 @@ export function ExpenseForm({
             ))}
           </Row>
         )}
+        {named && <PaysBillSwitch due={named} value={!!pays} onChange={setSaidPaysBill} />}
       </Column>
       <BucketField label="From which bucket?" {...form.field('bucket')} />
       <ChipField label="Category" options={CATEGORY_OPTIONS} {...form.field('category')} value={category} />
-      <DateField label="Date" today={today} {...form.field('date')} value={date} />
+      <DateField
+        label="Date"
+        today={today}
+        hint={isBeforePayday ? BEFORE_PAYDAY : undefined}
+        {...form.field('date')}
+        value={date}
+      />
       {expense && <BankMatch entryId={id} />}
       {expense && <DeleteButton kind="expense" id={id} form={form} />}
     </FormScreen>

@@ -22,7 +22,7 @@ export function PaymentRow({ payment }: { payment: BillPayment }): ReactElement 
   async function reopen(): Promise<void> {
     const effect = ownsTransaction(ledger, payment)
       ? ', and its expense will leave Activity'
-      : '. The charge from your bank stays in Activity';
+      : '. The expense that paid it stays in Activity';
     const body = `The ${dueDate} bill will be due again${expense ? effect : ''}.`;
     if (await confirm({ title: 'Mark it unpaid?', body, yes: 'Mark unpaid' })) {
       await act('bill.reopen', { billId, dueOn });

@@ -1,6 +1,18 @@
 import { testBudget } from '@/core/testing/testBudget';
 import { press, renderApp, screen, type, waitFor } from '@/src/testing/renderApp';
 
+function withPhoneBill() {
+  const budget = testBudget();
+  budget.run('bill.add', {
+    id: budget.newId(),
+    name: 'Phone',
+    amountCents: 4_000,
+    dueDay: 15,
+    recurring: true,
+  });
+  return budget;
+}
+
 test('a bad amount is named beside its field, and the bill saves once it is fixed', async () => {
   const server = await renderApp({ url: '/bills' });
   await press('Add a bill');
@@ -19,15 +31,7 @@ test('a bad amount is named beside its field, and the bill saves once it is fixe
 });
 
 test('a bill can be edited, deleted and brought back', async () => {
-  const budget = testBudget();
-  budget.run('bill.add', {
-    id: budget.newId(),
-    name: 'Phone',
-    amountCents: 4_000,
-    dueDay: 15,
-    recurring: true,
-  });
-  await renderApp({ url: '/bills', budget });
+  await renderApp({ url: '/bills', budget: withPhoneBill() });
   await press(/^Phone, Due/);
   await press('Edit bill');
   await type('Day of the month it’s due', '20');
@@ -36,4 +40,20 @@ test('a bill can be edited, deleted and brought back', async () => {
   expect(screen.getByText('No bills yet')).toBeTruthy();
   await press('Undo');
   expect(screen.getByLabelText('Phone, Due Wed, Jan 20, $40.00')).toBeTruthy();
+});
+
+test.each([
+  ['$40', [], '$210.00'],
+  ['$40', ['Mark Phone paid'], '$170.00'],
+  ['55', [], '$155.00'],
+  ['55', ['Mark Phone paid'], '$195.00'],
+])('a $40 bill typed as an expense of %s, pressing %j, leaves %s', async (amount, presses, safe) => {
+  const budget = withPhoneBill();
+  budget.earn(50_000);
+  await renderApp({ budget });
+  await press('add-expense');
+  await type('amount', amount);
+  await type('merchant', 'phone bill');
+  for (const label of [...presses, 'submit']) await press(label);
+  await waitFor(() => expect(screen.getByTestId('safe-to-spend')).toHaveTextContent(safe));
 });

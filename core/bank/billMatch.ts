@@ -10,10 +10,10 @@ import { isWithinPercent } from './patterns';
 import type { BankRow } from './records';
 import { isTyped, JOIN_DAYS } from './twins';
 
-const BILL_PERCENT = 5;
+export const BILL_PERCENT = 5;
 
 /** A charge any further ahead is more likely the month before's. */
-const MOST_DAYS_EARLY = 16;
+export const MOST_DAYS_EARLY = 16;
 const MOST_DAYS_FROM_MARKING = 20;
 
 type Charge = Pick<BankRow, 'merchantKey' | 'amountCents'>;

@@ -99,6 +99,18 @@ export const billCommands = {
     recordPayment(budget, bill.id, dueOn, id);
   }),
 
+  'bill.payWithExpense': command('Pay a bill', dueDate.extend({ transactionId: idField }), (args, budget) => {
+    const { bill, id, dueOn, payment } = dueNamedBy(args, budget);
+    const expense = budget.need('transactions', args.transactionId, 'expense');
+    if (budget.where('billPayments', 'transactionId', expense.id).length > 0) return;
+    if (payment?.status === 'paid') {
+      if (!ownsTransaction(budget, payment)) return;
+      // Another device marked it paid meanwhile. The typed expense has the real amount.
+      budget.remove('transactions', id);
+    }
+    recordPayment(budget, bill.id, dueOn, expense.id);
+  }),
+
   'bill.skip': command('Skip a bill', dueDate, (args, budget) => {
     const { bill, id, dueOn, payment } = dueNamedBy(args, budget);
     if (payment?.status === 'paid') return;

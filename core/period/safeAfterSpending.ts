@@ -1,5 +1,7 @@
+import type { BillDue } from '@/core/bills/unpaid';
 import type { Ledger } from '@/core/ledger/ledger';
 import type { Cents } from '@/core/money/formatMoney';
+import { sumCents } from '@/core/money/sum';
 import type { Transaction } from '@/core/spending/records';
 import type { Day } from '@/core/time/day';
 import { safeToSpend } from './safeToSpend';
@@ -9,8 +11,10 @@ export function safeAfterSpending(
   ledger: Ledger,
   today: Day,
   expense: Pick<Transaction, 'amountCents' | 'bucket' | 'date'>,
+  pays?: BillDue,
 ): Cents | null {
-  const { cents, period, hasEntries } = safeToSpend(ledger, today);
+  const { cents, period, hasEntries, bills } = safeToSpend(ledger, today);
   const counts = hasEntries && expense.bucket === 'spend' && expense.date >= (period.start ?? '');
-  return counts ? cents - expense.amountCents : null;
+  const setAside = bills.filter(({ bill, dueOn }) => bill.id === pays?.bill.id && dueOn === pays.dueOn);
+  return counts ? cents - expense.amountCents + sumCents(setAside) : null;
 }
