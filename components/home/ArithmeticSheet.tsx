@@ -49,6 +49,7 @@ export default function ArithmeticSheet({ onClose }: { onClose: () => void }): R
       {start !== null && (
         <CarryField
           cents={carriedCents}
+          payday={start}
           chosen={carriedTo}
           onAnswer={(answer) => void act('period.answerCarry', { periodStart: start, ...answer })}
         />

@@ -37,6 +37,7 @@ export function EditIncome({ income }: { income: Income }): ReactElement {
         {period && (
           <CarryField
             cents={period.carriedCents}
+            payday={date}
             chosen={period.carriedTo}
             onAnswer={(answer) => void act('period.answerCarry', { periodStart: date, ...answer })}
           />

@@ -11,7 +11,9 @@ import { type Bucket, BUCKET_NAMES, BUCKETS, perBucket } from '@/core/buckets/bu
 import { allTo, type Split, splitAmount } from '@/core/buckets/split';
 import { INCOME_KIND_NAMES, INCOME_KINDS, type IncomeKind } from '@/core/income/records';
 import { formatMoney } from '@/core/money/formatMoney';
+import type { PaydayPreview } from '@/core/period/paydayPreview';
 import type { Day } from '@/core/time/day';
+import { weekdayDate } from '@/core/time/dayLabels';
 import { useToday } from '@/src/store/today';
 
 export interface IncomeValues {
@@ -32,6 +34,7 @@ interface IncomeFieldsProps {
   usualSource?: string;
   /** Shortcuts under the amount. */
   offers?: ReactNode;
+  payday?: PaydayPreview;
   /** Goes under the preview. */
   children?: ReactNode;
 }
@@ -55,6 +58,7 @@ export function IncomeFields({
   autoFocus,
   usualSource = '',
   offers,
+  payday,
   children,
 }: IncomeFieldsProps): ReactElement {
   const today = useToday();
@@ -91,7 +95,14 @@ export function IncomeFields({
         {...form.field('source')}
         value={source ?? usualSource}
       />
-      <DateField label="Date" today={today} {...form.field('date')} value={date ?? today} />
+      <DateField
+        label="Date"
+        today={today}
+        likely={payday?.missed}
+        hint={payday?.next ? `That makes your next payday ${weekdayDate(payday.next, today)}.` : undefined}
+        {...form.field('date')}
+        value={date ?? today}
+      />
     </>
   );
 }

@@ -1,24 +1,31 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { FormScreen } from '@/components/forms/FormScreen';
+import { typedCents } from '@/components/forms/typedCents';
 import { readAmount, useForm } from '@/components/forms/useForm';
 import { celebrateIncome } from '@/components/game/celebrateIncome';
-import { Chip } from '@/components/ui/Chips';
-import { Row } from '@/components/ui/Layout';
+import { confirm } from '@/components/ui/Confirm';
 import { Footnote } from '@/components/ui/Notice';
-import { recentIncomes } from '@/core/income/incomes';
-import { type IncomeKind, incomeTitle } from '@/core/income/records';
-import { formatForInput, formatMoneyShort } from '@/core/money/formatMoney';
+import { showToast } from '@/components/ui/Toast';
+import { BUCKET_NAMES } from '@/core/buckets/buckets';
+import { splitAmount } from '@/core/buckets/split';
+import { refuse } from '@/core/commands/command';
+import { isLoggedAlready, recentIncomes } from '@/core/income/incomes';
+import type { IncomeKind } from '@/core/income/records';
 import type { CarryAnswer } from '@/core/period/carryChoices';
 import { carryPreview } from '@/core/period/carryPreview';
+import { paydayPreview } from '@/core/period/paydayPreview';
 import { chosenFor } from '@/core/period/periods';
+import { safeToSpend } from '@/core/period/safeToSpend';
 import { isInRange } from '@/core/time/day';
+import { shortDate } from '@/core/time/dayLabels';
 import { newId } from '@/src/platform/newId';
 import { run, useLedger } from '@/src/store/budget';
 import { useMoney, useSplit } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 import { CarryField } from './CarryField';
 import { IncomeFields, type IncomeValues } from './IncomeFields';
+import { RecentIncomeChips } from './RecentIncomeChips';
 
 export function LogIncome({ kind }: { kind: IncomeKind }): ReactElement {
   const ledger = useLedger();
@@ -37,51 +44,36 @@ export function LogIncome({ kind }: { kind: IncomeKind }): ReactElement {
   });
 
   const isPaycheck = form.values.kind === 'paycheck';
+  const returnedTo = form.values.kind === 'refund' && form.values.returnedTo;
   const date = form.values.date ?? today;
   const recent = recentIncomes(ledger, isPaycheck, 2);
   const usualSource = isPaycheck ? recent[0]?.source : undefined;
   const carry = isPaycheck && isInRange(date) ? carryPreview(ledger, date) : null;
   const answer = { ...carry?.answer, ...picked };
+  const shares = splitAmount(typedCents(form.values.amountCents), split);
 
   const save = form.submit(async (values) => {
-    const source = values.source ?? usualSource ?? '';
-    await run('income.log', {
-      ...values,
-      ...answer,
-      id,
-      amountCents: readAmount(values.amountCents),
-      date,
-      source,
-      split,
-    });
-    celebrateIncome(id);
+    const amountCents = readAmount(values.amountCents);
+    const income = { ...values, id, amountCents, date, source: values.source ?? usualSource ?? '' };
+    const again = {
+      title: 'Log it a second time?',
+      body: `You already logged this ${money(amountCents)} for ${shortDate(date, today)}.`,
+      yes: 'Yes, I got it twice',
+    };
+    if (isLoggedAlready(ledger, income) && !(await confirm(again))) {
+      refuse('amountCents', 'This one is already logged, so it wasn’t added.');
+    }
+    await run('income.log', { ...income, ...answer, split });
+    if (returnedTo) showToast(`${money(amountCents)} is back in ${BUCKET_NAMES[returnedTo]}.`);
+    else celebrateIncome(id);
     router.dismissTo('/');
   });
-
-  const offers = recent.length > 0 && (
-    <Row wrap gap="sm">
-      {recent.map((income) => (
-        <Chip
-          key={income.id}
-          icon="repeat-outline"
-          label={`${money(income.amountCents, formatMoneyShort)} · ${incomeTitle(income)}`}
-          onPress={() =>
-            form.set({
-              amountCents: formatForInput(income.amountCents),
-              source: income.source,
-              kind: income.kind,
-            })
-          }
-        />
-      ))}
-    </Row>
-  );
 
   return (
     <FormScreen
       title={isPaycheck ? 'Log paycheck' : 'Extra Money'}
       form={form}
-      submitLabel={form.values.kind === 'refund' && form.values.returnedTo ? 'Save refund' : 'Save and split'}
+      submitLabel={returnedTo ? 'Save refund' : 'Save and split'}
       onSubmit={save}
     >
       <IncomeFields
@@ -90,17 +82,23 @@ export function LogIncome({ kind }: { kind: IncomeKind }): ReactElement {
         onSubmit={save}
         autoFocus
         usualSource={usualSource}
-        offers={offers}
+        offers={<RecentIncomeChips incomes={recent} onPick={form.set} />}
+        payday={isPaycheck ? paydayPreview(ledger, today, date) : undefined}
       >
         {carry && (
           <CarryField
             cents={carry.cents}
+            payday={date}
+            incomingSaveCents={shares.save}
             chosen={chosenFor(carry.cents, answer)}
             onAnswer={(next) => setPicked({ ...picked, ...next })}
           />
         )}
-        {carry && carry.cents > 0 && ledger.all('bills').length > 0 && (
-          <Footnote>Bills that are unpaid, or paid on payday, come out of this paycheck.</Footnote>
+        {carry && carry.spentThatDayCents > 0 && (
+          <Footnote>{`The ${money(carry.spentThatDayCents)} you spent on payday comes out of this paycheck.`}</Footnote>
+        )}
+        {carry && carry.cents > 0 && safeToSpend(ledger, today).bills.length > 0 && (
+          <Footnote>Bills that are still unpaid come out of this paycheck.</Footnote>
         )}
       </IncomeFields>
     </FormScreen>

@@ -19,6 +19,9 @@ const OVERSPEND: CarryQuestion['options'] = [
   { value: 'save', label: 'Cover from Save', answer: { overspendChoice: 'save' } },
 ];
 
+export const shortfallWords = (cents: Cents, money: MoneyFormatter): string =>
+  cents > 0 ? `Covering it leaves Save ${money(cents)} below zero.` : '';
+
 export function carryQuestion(cents: Cents, money: MoneyFormatter): CarryQuestion {
   return cents > 0
     ? {

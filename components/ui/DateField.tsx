@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { addDays, type Day } from '@/core/time/day';
+import { friendlyDate } from '@/core/time/dayLabels';
 import { Chip } from './Chips';
 import { DatePicker } from './DatePicker';
 import { Field, type FieldProps } from './Field';
@@ -10,6 +11,8 @@ interface DateFieldProps extends Omit<FieldProps<Day>, 'value'> {
   today: Day;
   /** `past` offers Today and Yesterday, and stops at today. `future` starts at today. */
   range?: 'past' | 'future' | 'any';
+  /** One more past day to offer. */
+  likely?: Day | null;
   /** Offers "No date". */
   onClear?: () => void;
 }
@@ -19,16 +22,22 @@ export function DateField({
   onChange,
   today,
   range = 'past',
+  likely,
   onClear,
   ...frame
 }: DateFieldProps): ReactElement {
-  const shortcuts = Object.entries(range === 'past' ? { Today: today, Yesterday: addDays(today, -1) } : {});
+  const shortcuts = range === 'past' ? [...new Set([today, addDays(today, -1), likely ?? today])] : [];
   return (
     <Field {...frame}>
       <Row wrap gap="sm">
         {onClear && <Chip label="No date" chosen={!value} onPress={onClear} />}
-        {shortcuts.map(([label, day]) => (
-          <Chip key={label} label={label} chosen={value === day} onPress={() => onChange(day)} />
+        {shortcuts.map((day) => (
+          <Chip
+            key={day}
+            label={friendlyDate(day, today)}
+            chosen={value === day}
+            onPress={() => onChange(day)}
+          />
         ))}
         <DatePicker
           label={frame.label}
@@ -37,7 +46,7 @@ export function DateField({
           today={today}
           min={range === 'future' ? today : undefined}
           max={range === 'past' ? today : undefined}
-          chosen={!!value && !shortcuts.some(([, day]) => day === value)}
+          chosen={!!value && !shortcuts.includes(value)}
         />
       </Row>
     </Field>

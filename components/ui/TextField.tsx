@@ -74,7 +74,8 @@ export function TextField({
 
 /** Holds what was typed. `readAmount` turns it into cents when the form is sent. */
 export function MoneyField(props: TextFieldProps): ReactElement {
-  return <TextField prefix="$" placeholder="0.00" inputMode="decimal" autoComplete="off" {...props} />;
+  const prefix = props.value.includes('$') ? undefined : '$';
+  return <TextField prefix={prefix} placeholder="0.00" inputMode="decimal" autoComplete="off" {...props} />;
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -1,5 +1,6 @@
 import { derive, type Ledger } from '@/core/ledger/ledger';
 import { oldestFirst } from '@/core/ledger/order';
+import { foldText } from '@/core/text/cleanText';
 import type { Income } from './records';
 
 /** Split income, oldest first. */
@@ -23,4 +24,15 @@ export function recentIncomes(ledger: Ledger, paycheck: boolean, limit = 3): Inc
     if ((income.kind === 'paycheck') === paycheck && !bySource.has(source)) bySource.set(source, income);
   }
   return [...bySource.values()].slice(0, limit);
+}
+
+/** Whether another income has the same day, amount, kind and source, which is most often a slip. */
+export function isLoggedAlready(
+  ledger: Ledger,
+  { id, date, amountCents, kind, source }: Pick<Income, 'id' | 'date' | 'amountCents' | 'kind' | 'source'>,
+): boolean {
+  return ledger
+    .where('incomes', 'date', date)
+    .filter((other) => other.id !== id && other.status === 'split' && other.kind === kind)
+    .some((other) => other.amountCents === amountCents && foldText(other.source) === foldText(source));
 }

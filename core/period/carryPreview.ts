@@ -1,16 +1,20 @@
-import { netChange } from '@/core/buckets/balances';
+import { balances, netChange } from '@/core/buckets/balances';
 import type { Ledger } from '@/core/ledger/ledger';
 import type { Cents } from '@/core/money/formatMoney';
+import { sumCents } from '@/core/money/sum';
 import { settingOf } from '@/core/profile/profile';
+import { spentByDay } from '@/core/spending/spent';
 import { addDays, type Day, FIRST_DAY } from '@/core/time/day';
 import type { CarryAnswer } from './carryChoices';
-import { paydays } from './periods';
+import { paydays, sweeps } from './periods';
 
 export interface CarryPreview {
   /** Left over when positive, overspent when negative. */
   cents: Cents;
   /** What another paycheck on that day already chose, or else the user's usual choice. */
   answer: CarryAnswer;
+  /** Spent on the day itself, which belongs to the new period. */
+  spentThatDayCents: Cents;
 }
 
 /** What a paycheck dated `date` would find in Spend. */
@@ -23,5 +27,13 @@ export function carryPreview(ledger: Ledger, date: Day): CarryPreview {
       leftoverChoice: sameDay?.leftoverChoice ?? setting?.leftoverDefault,
       overspendChoice: sameDay?.overspendChoice ?? setting?.overspendDefault,
     },
+    spentThatDayCents: spentByDay(ledger).spend.between(date, date),
   };
+}
+
+/** How far below zero Save would go by covering what was overspent before `date`. */
+export function saveShortfall(ledger: Ledger, date: Day, carriedCents: Cents, incomingCents = 0): Cents {
+  if (carriedCents >= 0) return 0;
+  const covered = sweeps(ledger).filter((sweep) => sweep.date === date);
+  return Math.max(0, -carriedCents - balances(ledger).save - sumCents(covered) - incomingCents);
 }
