@@ -8,7 +8,7 @@ import { Column } from '@/components/ui/Layout';
 import { Footnote } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { type Checklist, checklists } from '@/core/game/moves';
+import { type Checklist, checklists, lateChecklists } from '@/core/game/moves';
 import type { Id } from '@/core/ids';
 import { useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
@@ -18,15 +18,17 @@ const PAST_NOTES: Partial<Record<Checklist['status'], string>> = {
   history: 'This was logged after its 7 days, so it doesn’t affect your streak.',
 };
 
-/** This week's checklists, or the one named by `income`. */
+/** This week's checklists and the late ones, or the one named by `income`. */
 export default function Moves(): ReactElement {
   const { income: onlyId } = useLocalSearchParams<{ income?: Id }>();
+  const ledger = useLedger();
   const today = useToday();
   // One that was touched stays listed, so that a mis-tap can be undone.
   const [touched, setTouched] = useState<Id[]>([]);
-  const shown = checklists(useLedger(), today)
+  const kept = [...touched, ...lateChecklists(ledger, today).map(({ income }) => income.id)];
+  const shown = checklists(ledger, today)
     .filter(({ income: { id }, deadline, finishedOn }) =>
-      onlyId ? id === onlyId : deadline >= today || finishedOn === today || touched.includes(id),
+      onlyId ? id === onlyId : deadline >= today || finishedOn === today || kept.includes(id),
     )
     .reverse();
 

@@ -2,18 +2,20 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
-import { Tag } from '@/components/ui/Notice';
+import { Footnote, Tag } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import type { Checklist } from '@/core/game/moves';
+import { type Checklist, sweepWith } from '@/core/game/moves';
 import { incomeTitle } from '@/core/income/records';
 import { shortDate } from '@/core/time/dayLabels';
+import { useLedger } from '@/src/store/budget';
+import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 import { radius, space } from '@/src/theme/scales';
 import { themedStyles, useColors } from '@/src/theme/theme';
 import { useIsCramped } from '@/src/theme/useIsCramped';
 import { MoveRow } from './MoveRow';
 import { MovesRing } from './MovesRing';
-import { checklistTitle, timeLeft } from './moveWords';
+import { checklistTitle, sweepWords, timeLeft } from './moveWords';
 
 interface MovesCardProps {
   checklist: Checklist;
@@ -27,8 +29,10 @@ export function MovesCard({ checklist, onHome, onCheck, children }: MovesCardPro
   const styles = useStyles();
   const colors = useColors();
   const today = useToday();
+  const money = useMoney();
   const isCramped = useIsCramped();
   const { income, moves, status, deadline } = checklist;
+  const sweep = sweepWith(useLedger(), income);
   return (
     <Card tinted style={styles.card}>
       <Row wrap={isCramped} style={styles.head}>
@@ -54,6 +58,11 @@ export function MovesCard({ checklist, onHome, onCheck, children }: MovesCardPro
             testID={onHome ? `move-${move.bucket}` : undefined}
           />
         ))}
+        {sweep && (
+          <View style={styles.sweep}>
+            <Footnote icon="swap-horizontal-outline">{sweepWords(sweep, money)}</Footnote>
+          </View>
+        )}
       </View>
       {children}
     </Card>
@@ -65,6 +74,7 @@ const useStyles = themedStyles((colors) => ({
   head: { paddingHorizontal: space.sm, paddingTop: space.xs },
   words: { gap: 1 },
   tag: { flexShrink: 1 },
+  sweep: { paddingHorizontal: space.md, paddingVertical: space.sm },
   ownLine: { width: '100%' },
   rows: { paddingVertical: space.xs, borderRadius: radius.card, backgroundColor: colors.card },
 }));

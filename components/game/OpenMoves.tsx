@@ -3,7 +3,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
-import { finishedToday, openChecklists } from '@/core/game/moves';
+import { finishedToday, lateChecklists, openChecklists, uncheckedCount } from '@/core/game/moves';
 import type { Id } from '@/core/ids';
 import { incomeTitle } from '@/core/income/records';
 import { countOf } from '@/core/text/countOf';
@@ -17,14 +17,14 @@ export function OpenMoves(): ReactElement | null {
   const ledger = useLedger();
   const today = useToday();
   const open = openChecklists(ledger, today);
+  const late = lateChecklists(ledger, today);
   const finished = finishedToday(ledger, today);
 
   // A checklist stays in place after its last check until Home is left, so that a mis-tap can be undone.
   const [touchedId, setTouchedId] = useState<Id | null>(null);
   useFocusEffect(useCallback(() => () => setTouchedId(null), []));
   const shown = finished.find(({ income }) => income.id === touchedId) ?? open.at(-1);
-  const others = open.filter((checklist) => checklist !== shown).length;
-  const lastFinished = finished.at(-1);
+  const others = open.filter((checklist) => checklist !== shown).length + late.length;
 
   if (shown) {
     return (
@@ -43,13 +43,16 @@ export function OpenMoves(): ReactElement | null {
       </MovesCard>
     );
   }
-  if (!lastFinished) return null;
+  const past = late.at(-1) ?? finished.at(-1);
+  if (!past) return null;
   return (
     <ListCard>
       <ListRow
-        icon={<MovesRing checklist={lastFinished} />}
-        title={checklistTitle(lastFinished)}
-        caption={incomeTitle(lastFinished.income)}
+        icon={<MovesRing checklist={past} />}
+        title={
+          past.finishedOn ? checklistTitle(past) : `${countOf(uncheckedCount(late), 'move')} still to make`
+        }
+        caption={past.finishedOn ? incomeTitle(past.income) : 'The 7 days are up, but it’s still worth it'}
         onPress={() => router.push('/moves')}
       />
     </ListCard>

@@ -31,7 +31,7 @@ export function recapWords(recap: Recap | null, money: MoneyFormatter): string {
   const [spent, left, over] = [recap.spentCents, recap.leftCents, recap.overCents].map((cents) =>
     money(cents, formatMoneyShort),
   );
-  if (recap.overCents > 0) return `Last period ran ${over} over. Today is a fresh start.`;
+  if (recap.overCents > 0) return `Last period ran ${over} over. It happens.`;
   return recap.spentCents === 0
     ? `You ended last period with ${left} left.`
     : `Last period you spent ${spent} and had ${left} left.`;

@@ -89,3 +89,22 @@ test('permission is asked for on Home, and a refusal still leaves the celebratio
   await checkAll();
   await screen.findByText('Your streak is lit!');
 });
+
+test('a leftover that was put away is named among the payday’s moves', async () => {
+  const budget = paidBudget();
+  budget.spend(5_000);
+  budget.today = '2027-01-22';
+  budget.earn(50_000, { leftoverChoice: 'save' });
+  await renderApp({ budget });
+  expect(await screen.findByText('Also move the $200 left from before to savings.')).toBeOnTheScreen();
+});
+
+test('moves left unchecked stay on Home after their 7 days, and can still be made', async () => {
+  const budget = paidBudget();
+  budget.today = '2027-01-16';
+  await renderApp({ budget });
+  await press(/^4 moves still to make/);
+  await press('Move $100 to savings');
+  await press('Back');
+  expect(await screen.findByText('3 moves still to make')).toBeOnTheScreen();
+});

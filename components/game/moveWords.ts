@@ -1,8 +1,11 @@
 import type { PerBucket } from '@/core/buckets/buckets';
 import { checkedCount, type Checklist } from '@/core/game/moves';
 import { INCOME_KIND_NAMES } from '@/core/income/records';
+import { formatMoneyShort } from '@/core/money/formatMoney';
+import type { Sweep } from '@/core/period/periods';
 import { countOf } from '@/core/text/countOf';
 import { type Day, daysBetween } from '@/core/time/day';
+import type { MoneyFormatter } from '@/src/store/profile';
 
 /** What to do with each bucket's money, in the words before and after its amount. */
 export const MOVE_WORDS: PerBucket<[string, string]> = {
@@ -11,6 +14,13 @@ export const MOVE_WORDS: PerBucket<[string, string]> = {
   invest: ['Set aside', 'to invest'],
   goals: ['Put', 'toward your goals'],
 };
+
+export function sweepWords({ toBucket, amountCents }: Sweep, money: MoneyFormatter): string {
+  const amount = money(amountCents, formatMoneyShort);
+  if (toBucket === 'spend') return `Also take ${amount} from savings to cover what was overspent.`;
+  const [before, after] = MOVE_WORDS[toBucket];
+  return `Also ${before.toLowerCase()} the ${amount} left from before ${after}.`;
+}
 
 export const NO_MONEY_MOVES = 'You move the money. The app only keeps track.';
 

@@ -7,7 +7,7 @@ import { anyAction, play } from '@/core/testing/arbitraries';
 import { testBudget } from '@/core/testing/testBudget';
 import { badgeStandings } from './badges';
 import { pointsOf } from './levels';
-import { checklists } from './moves';
+import { checklists, lateChecklists, sweepWith } from './moves';
 import { streakOf } from './streak';
 import { checkMoves } from './testing/playing';
 
@@ -42,4 +42,28 @@ test('checklists and all that rests on them are the same kept running as worked 
     }),
     { numRuns: 30 },
   );
+});
+
+test.each([
+  ['2027-01-15', 0],
+  ['2027-01-16', 1],
+  ['2027-02-14', 1],
+  ['2027-02-15', 0],
+])(
+  'on %s, an unfinished Jan 8 checklist is late %i times, and one logged as history never',
+  (today, count) => {
+    const budget = testBudget();
+    checkMoves(budget, budget.earn(50_000), ['spend'], true);
+    budget.earn(50_000, { date: '2026-12-28' });
+    expect(lateChecklists(budget.ledger, today)).toHaveLength(count);
+  },
+);
+
+test('of two paychecks on one day, only the first lists the leftover', () => {
+  const budget = testBudget();
+  budget.earn(50_000);
+  budget.today = '2027-01-22';
+  const ids = [budget.earn(50_000), budget.earn(10_000, { leftoverChoice: 'goals' })];
+  const listed = ids.map((id) => sweepWith(budget.ledger, budget.ledger.get('incomes', id))?.amountCents);
+  expect(listed).toEqual([25_000, undefined]);
 });

@@ -1,10 +1,13 @@
 import { BUCKETS } from '@/core/buckets/buckets';
-import { incomesInOrder } from '@/core/income/incomes';
+import { incomesInOrder, paychecksInOrder } from '@/core/income/incomes';
 import type { Allocation, Income } from '@/core/income/records';
 import { derive, type Ledger } from '@/core/ledger/ledger';
+import { type Sweep, sweeps } from '@/core/period/periods';
 import { addDays, type Day } from '@/core/time/day';
 
 const DAYS_TO_MOVE = 7;
+/** After this, unchecked moves are found through the streak's history and no longer ask for attention. */
+const DAYS_IN_VIEW_LATE = 30;
 
 export interface Checklist {
   income: Income;
@@ -57,8 +60,25 @@ export const openChecklists = derive(['incomes', 'allocations'], (ledger, today:
   checklists(ledger, today).filter(({ status }) => status === 'open'),
 );
 
+/** Past their 7 days with a move unchecked. The money is still worth moving. */
+export const lateChecklists = derive(['incomes', 'allocations'], (ledger, today: Day): Checklist[] => {
+  const oldest = addDays(today, -DAYS_IN_VIEW_LATE);
+  return checklists(ledger, today).filter(
+    ({ status, finishedOn, deadline }) => status === 'missed' && !finishedOn && deadline >= oldest,
+  );
+});
+
 export const finishedToday = derive(['incomes', 'allocations'], (ledger, today: Day): Checklist[] =>
   checklists(ledger, today).filter(({ finishedOn }) => finishedOn === today),
 );
 
 export const checkedCount = ({ moves }: Checklist): number => moves.filter(({ moved }) => moved).length;
+
+export const uncheckedCount = (lists: Checklist[]): number =>
+  lists.flatMap(({ moves }) => moves).filter(({ moved }) => !moved).length;
+
+/** A leftover put away, or an overspend covered, is money to move too. A payday's first paycheck lists it. */
+export function sweepWith(ledger: Ledger, income: Income): Sweep | undefined {
+  const isFirst = paychecksInOrder(ledger).find(({ date }) => date === income.date)?.id === income.id;
+  return isFirst ? sweeps(ledger).find(({ date }) => date === income.date) : undefined;
+}
