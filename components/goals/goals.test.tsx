@@ -49,3 +49,13 @@ test('a finished goal is no longer due', async () => {
   await press('submit');
   expect(await screen.findByText('saved of $50', { includeHiddenElements: true })).toBeTruthy();
 });
+
+test('Home offers a paycheck’s Goals money to the open goal', async () => {
+  const budget = goalBudget();
+  const id = budget.addGoal(1_000_000, { name: 'Car' });
+  budget.earn(50_000);
+  budget.contribute(id, 5_000);
+  await renderApp({ budget });
+  await press('$25.00 is ready for a goal, Add it to Car');
+  expect(await screen.findByTestId('goal-saved')).toBeTruthy();
+});

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ReminderOffer } from '@/components/game/ReminderOffer';
+import { UnassignedRow } from '@/components/goals/UnassignedRow';
 import { WidgetOffer } from '@/components/widgets/WidgetOffer';
 import { RecentActivity } from './RecentActivity';
 
@@ -7,6 +8,7 @@ import { RecentActivity } from './RecentActivity';
 export default function BelowBuckets(): ReactElement {
   return (
     <>
+      <UnassignedRow />
       <ReminderOffer />
       <WidgetOffer />
       <RecentActivity />
