@@ -6,11 +6,22 @@ import { goalProgress } from '@/core/goals/progress';
 import type { GoalTables } from '@/core/goals/records';
 import { INCOME_KIND_NAMES, type IncomeTables, incomeTitle } from '@/core/income/records';
 import { formatMoney } from '@/core/money/formatMoney';
+import type { Sweep } from '@/core/period/periods';
 import type { RothTables } from '@/core/roth/records';
 import { CATEGORY_NAMES, type SpendingTables } from '@/core/spending/records';
-import { type Exports, inWords, moneyOrNothing, yesOrNo } from './line';
+import { type Exports, inWords, type Line, moneyOrNothing, yesOrNo } from './line';
 
 export const bucketName = (bucket: Bucket | null): string | null => bucket && BUCKET_NAMES[bucket];
+
+/** No row stores one, and the buckets do not add up without them. */
+export const sweepLine = ({ date, amountCents, fromBucket, toBucket }: Sweep): Line => ({
+  record: 'Transfer',
+  date,
+  name: `From ${BUCKET_NAMES[fromBucket]}`,
+  cents: amountCents,
+  bucket: toBucket,
+  category: toBucket === 'spend' ? 'Overspent before payday' : 'Left at payday',
+});
 
 export const budgetLines: Exports<
   keyof (IncomeTables & SpendingTables & BucketTables & BillTables & GoalTables & RothTables)

@@ -5,6 +5,7 @@ import { sampleCommands } from '@/core/sample/sampleCommands';
 import { runCommand } from '@/core/commands/runCommand';
 import { createRowStore } from '@/core/ledger/rowStore';
 import { nameId } from '@/core/ids';
+import { anyAction, play } from '@/core/testing/arbitraries';
 import { testBudget } from '@/core/testing/testBudget';
 import { exportCsv } from './exportCsv';
 import { writeCsv } from './writeCsv';
@@ -46,6 +47,26 @@ test('a full account comes out with names in place of ids, and its amounts add u
 
   const days = only(rows, 'Expense').map((row) => row.Date);
   expect(days).toEqual([...days].sort().reverse());
+});
+
+test('the rows of each bucket add up to its balance, leftovers moved at payday included', () => {
+  const COUNTED = ['Share of income', 'Expense', 'Transfer', 'Starting balance'];
+  fc.assert(
+    fc.property(fc.array(anyAction, { minLength: 5, maxLength: 30, size: 'max' }), (actions) => {
+      const budget = testBudget();
+      for (const action of actions) play(budget, action);
+      const sums = { spend: 0, save: 0, invest: 0, goals: 0 };
+      for (const row of read(exportCsv(budget.ledger, null)).filter(({ Record }) =>
+        COUNTED.includes(Record),
+      )) {
+        const cents = Math.round(row.Amount * 100);
+        sums[row.Bucket.toLowerCase()] += cents;
+        if (row.Record === 'Transfer') sums[row.Name.replace('From ', '').toLowerCase()] -= cents;
+      }
+      expect(sums).toEqual(budget.balances());
+    }),
+    { numRuns: 40 },
+  );
 });
 
 test('what was deleted is left out', () => {

@@ -1,9 +1,10 @@
 import type { Ledger } from '@/core/ledger/ledger';
 import type { TableName, Tables } from '@/core/ledger/tables';
+import { sweeps } from '@/core/period/periods';
 import { compareText } from '@/core/time/day';
 import { accountLines } from './accountLines';
 import { bankLines } from './bankLines';
-import { budgetLines } from './budgetLines';
+import { budgetLines, sweepLine } from './budgetLines';
 import type { Exports, Line, ToLine } from './line';
 import { tabLines } from './tabLines';
 import { writeCsv } from './writeCsv';
@@ -20,6 +21,7 @@ function linesOf<Table extends TableName>(ledger: Ledger, table: Table): Line[] 
   return ledger
     .all(table)
     .flatMap((row) => toLine(row, ledger) ?? [])
+    .concat(table === 'transfers' ? sweeps(ledger).map(sweepLine) : [])
     .sort(newestFirst);
 }
 
