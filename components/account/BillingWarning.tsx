@@ -9,10 +9,11 @@ import { STORE_NAMES } from '@/src/plans/words';
 export const BILLING_CONTINUES =
   'If you pay for a plan, the store keeps billing you until you cancel it there.';
 
-export function BillingWarning(): ReactElement {
+export function BillingWarning(): ReactElement | null {
   const { subscription, plan, state } = usePremium();
+  if (!subscription) return null;
   // A store that is still retrying a payment can charge, although the plan gives no access.
-  if (!subscription?.renewsAs || !(plan || state === 'retry'))
+  if (!subscription.renewsAs || !(plan || state === 'retry'))
     return <Notice icon="card-outline" title="This doesn’t cancel a plan" body={BILLING_CONTINUES} />;
   return (
     <Notice

@@ -60,7 +60,7 @@ export default function Welcome(): ReactElement {
         <Notice
           icon="log-in-outline"
           title="Please sign in again"
-          body="Anything you hadn’t sent yet is safe on this device."
+          body="Anything you hadn’t sent yet goes through when you’re back in the same account."
         />
       )}
       <Column>
