@@ -1,10 +1,13 @@
-import { perBucket } from '@/core/buckets/buckets';
+import { type Bucket, perBucket } from '@/core/buckets/buckets';
 import { PRESET_SPLITS, splitOf } from '@/core/buckets/split';
 import { streakOf } from '@/core/game/streak';
 import { goalProgress } from '@/core/goals/progress';
 import type { Id } from '@/core/ids';
 import { allocatedByDay } from '@/core/income/allocated';
+import { incomesInOrder } from '@/core/income/incomes';
 import type { Ledger } from '@/core/ledger/ledger';
+import type { Cents } from '@/core/money/formatMoney';
+import { sumCents } from '@/core/money/sum';
 import { settingOf } from '@/core/profile/profile';
 import { compareText, type Day } from '@/core/time/day';
 import type { TeenSummary } from './api';
@@ -24,9 +27,12 @@ const MESSAGES_SHOWN = 5;
 
 export function summaryFor(ledger: Ledger, parentId: Id, today: Day): Omit<TeenSummary, 'name'> {
   const setting = settingOf(ledger);
+  // A refund sent back to one bucket would show what a purchase cost.
+  const returned = (bucket: Bucket): Cents =>
+    sumCents(incomesInOrder(ledger).filter(({ returnedTo }) => returnedTo === bucket));
   return {
     split: setting ? splitOf(setting) : PRESET_SPLITS.balanced,
-    allocatedCents: perBucket((bucket) => allocatedByDay(ledger)[bucket].total),
+    allocatedCents: perBucket((bucket) => allocatedByDay(ledger)[bucket].total - returned(bucket)),
     streak: streakOf(ledger, today),
     goals: ledger
       .all('goals')

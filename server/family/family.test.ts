@@ -84,11 +84,12 @@ describe('an invite', () => {
 });
 
 describe('a linked parent', () => {
-  it('gets exactly the allowed summary, which spending does not change', async () => {
+  it('gets exactly the allowed summary, which spending and its refund do not change', async () => {
     const [teen, parent] = await teenAndParent();
     const url = await link(teen, parent);
     teen.budget.earn(50000, { source: 'Sunny Scoops' });
     teen.budget.spend(1234);
+    teen.budget.earn(1234, { kind: 'refund', returnedTo: 'spend' });
     await teen.push();
     expect((await parent.get(`${url}/summary`)).json()).toEqual({
       name: 'Maya',
