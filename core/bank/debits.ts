@@ -7,7 +7,7 @@ import type { Transaction } from '@/core/spending/records';
 import { matchBill } from './billMatch';
 import { payeeOf } from './payees';
 import type { BankRow } from './records';
-import { ownAmount, typedTwin } from './twins';
+import { ownAmount, typedTwin, wasToldApart } from './twins';
 
 const paysABill = (budget: Budget, entryId: Id): boolean =>
   budget.where('billPayments', 'transactionId', entryId).length > 0;
@@ -73,10 +73,15 @@ export function unjoinExpense(budget: Budget, row: BankRow): void {
   });
 }
 
+function typedExpenseFor(budget: Budget, row: BankRow): Transaction | undefined {
+  const twin = typedTwin(budget, 'transactions', row);
+  return twin && !wasToldApart(budget, twin, row) ? twin : undefined;
+}
+
 /** Joins a debit to what the user already entered, or adds it, and checks off the bill that it pays. */
 export function placeDebit(budget: Budget, row: BankRow, billIds: readonly Id[]): void {
   const bill = matchBill(budget, row, billIds);
-  const typed = bill?.markedPaid ?? typedTwin(budget, 'transactions', row);
+  const typed = bill?.markedPaid ?? typedExpenseFor(budget, row);
   const entryId = typed
     ? joinDebit(budget, row, typed)
     : (row.entryId ?? addExpense(budget, row, 'imported'));

@@ -58,6 +58,18 @@ describe('an expense typed after its charge came in', () => {
     expect([bank.spent().length, asked(bank)]).toEqual([3, undefined]);
   });
 
+  test.each([
+    ['SQ *TACO LOCO', 3, true],
+    ['CANTEEN VENDING', 2, false],
+  ])('after "Keep both", an equal charge from %s leaves %i expenses', (descriptor, count, asks) => {
+    const bank = linkedBudget();
+    bank.receive([bank.debit(250)]);
+    bank.run('bank.answerDouble', { sameAs: null, id: bank.spend(250, { merchant: 'Vending machine' }) });
+    bank.wait(1);
+    bank.receive([bank.debit(250, { descriptor })]);
+    expect([bank.spent().length, !!asked(bank)]).toEqual([count, asks]);
+  });
+
   test('a pending charge that was split keeps its split when posting joins it to a typed entry', () => {
     const bank = linkedBudget();
     const pending = bank.debit(1240, { pending: true });

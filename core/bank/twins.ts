@@ -4,7 +4,7 @@ import type { RowSource, Tables } from '@/core/ledger/tables';
 import type { Cents } from '@/core/money/formatMoney';
 import type { Transaction } from '@/core/spending/records';
 import { addDays, type Day, daysBetween } from '@/core/time/day';
-import type { BankRow } from './records';
+import { type BankRow, bankRowId } from './records';
 
 export const JOIN_DAYS = 3;
 
@@ -37,4 +37,16 @@ export function typedTwin<Table extends 'transactions' | 'incomes'>(
   return datedWithin(rows, table, date, JOIN_DAYS)
     .filter((entry) => entry.amountCents === amountCents && isTyped(entry))
     .sort((a, b) => daysOff(a) - daysOff(b) || oldestFirst(a, b))[0];
+}
+
+/** Whether the user has already kept this expense apart from a charge like this one, such as yesterday's fare. */
+export function wasToldApart(
+  rows: RowSource,
+  typed: Transaction,
+  { merchantKey, amountCents }: BankRow,
+): boolean {
+  return datedWithin(rows, 'transactions', typed.date, JOIN_DAYS)
+    .filter((charge) => charge.amountCents === amountCents)
+    .flatMap(({ bankTxnId }) => (bankTxnId && rows.peek('bankRows', bankRowId(bankTxnId))?.row) || [])
+    .some((row) => row.outcome === 'separated' && row.merchantKey === merchantKey);
 }
