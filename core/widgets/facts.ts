@@ -1,7 +1,8 @@
+import { hasFoundPaycheck } from '@/core/bank/figures';
 import { type BillDue, nextUnpaidOn } from '@/core/bills/unpaid';
 import { balances } from '@/core/buckets/balances';
 import type { PerBucket } from '@/core/buckets/buckets';
-import { openChecklists } from '@/core/game/moves';
+import { openChecklists, uncheckedCount } from '@/core/game/moves';
 import { streakOf } from '@/core/game/streak';
 import type { Ledger } from '@/core/ledger/ledger';
 import type { Cents } from '@/core/money/formatMoney';
@@ -13,6 +14,8 @@ export interface Facts {
   firstDay: Day;
   isOneDay: boolean;
   safe: SafeToSpend;
+  /** The bank has brought a paycheck that is not split yet. */
+  isPayWaiting: boolean;
   streak: number | null;
   moves: { count: number; deadline: Day } | null;
   nextBill: BillDue | undefined;
@@ -50,12 +53,13 @@ export function forecast(ledger: Ledger, today: Day): (firstDay: Day, lastDay: D
 
   return (firstDay, lastDay) => {
     const open = openOn(firstDay);
-    const count = open.flatMap(({ moves }) => moves).filter(({ moved }) => !moved).length;
+    const count = uncheckedCount(open);
     const [deadline] = open.map((checklist) => checklist.deadline).sort();
     return {
       firstDay,
       isOneDay: firstDay === lastDay,
       safe: safeToSpend(firstDay === today ? ledger : ahead, firstDay),
+      isPayWaiting: hasFoundPaycheck(ledger),
       streak: streakOn(firstDay) === streakOn(lastDay) ? streakOn(firstDay) : null,
       moves: deadline && deadline >= lastDay && count > 0 ? { count, deadline } : null,
       nextBill,

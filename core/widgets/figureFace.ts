@@ -100,6 +100,6 @@ export function figureFace(facts: Facts, { showAmounts, asOf, isStale }: Telling
     inline: inline(),
     dial: dial(),
     label: spoken.filter(Boolean).join('. ').replace('!.', '!'),
-    route: payday.phase && !isStale ? '/log-income' : '/',
+    route: payday.phase && !isStale && !facts.isPayWaiting ? '/log-income' : '/',
   };
 }

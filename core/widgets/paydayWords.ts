@@ -22,7 +22,12 @@ function words(icon: Line['icon'], text: string, clause: string, brief: string, 
   return { phase, line: { icon, text }, clause, brief, dial: dial ?? { icon, caption: brief } };
 }
 
-export function paydayWords({ safe: { nextPayday, daysToPayday: days }, isOneDay }: Facts): PaydayWords {
+export function paydayWords({
+  safe: { nextPayday, daysToPayday: days },
+  isOneDay,
+  isPayWaiting,
+}: Facts): PaydayWords {
+  if (isPayWaiting) return words('payday', 'Paycheck to split', 'pay is in', 'Paid');
   if (nextPayday === null || days === null)
     return words('calendar', 'No payday yet', 'no payday yet', 'No pay');
   if (days < 0) return words('late', 'Payday is late', 'payday late', 'Late');

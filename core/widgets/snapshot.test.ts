@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { linkedBudget } from '@/core/bank/testing/linkedBudget';
 import { openChecklists } from '@/core/game/moves';
 import { streakOf } from '@/core/game/streak';
 import { testBudget } from '@/core/testing/testBudget';
@@ -10,6 +11,16 @@ const today = (budget, privacy = DEFAULT_PRIVACY) => snapshotOf(budget, privacy)
 test.each(Object.keys(SITUATIONS))('reaches the state %s', (state) => {
   const { snapshot, day } = SITUATIONS[state](DEFAULT_PRIVACY);
   expect(entryOn(snapshot, day).home.state).toBe(state);
+});
+
+test('a paycheck that the bank found is not called late, and leads to its split and not to a second entry', () => {
+  const bank = linkedBudget();
+  bank.earn(50_000);
+  bank.receive([bank.credit(50_000)]);
+  bank.wait(15);
+  expect(today(bank).home).toMatchObject({ footer: { text: 'Payday is late' }, route: '/log-income' });
+  bank.receive([bank.credit(48_000, { daysAgo: 1 })]);
+  expect(today(bank).home).toMatchObject({ footer: { text: 'Paycheck to split' }, route: '/' });
 });
 
 describe('with the app closed', () => {
