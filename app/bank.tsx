@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AccountList } from '@/components/bank/AccountList';
 import { BankNotices } from '@/components/bank/BankNotices';
@@ -8,7 +7,6 @@ import { FoundSubscriptions } from '@/components/bank/FoundSubscriptions';
 import { LinkButton } from '@/components/bank/LinkButton';
 import { refreshBank } from '@/components/bank/refreshBank';
 import { SampleBankControls } from '@/components/bank/SampleBankControls';
-import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Footnote, Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -38,15 +36,6 @@ export default function BankScreen(): ReactElement {
         </Notice>
       )}
       {hasNoBank && <Notice icon="construct-outline" title={NO_BANK_MESSAGE} />}
-      {isLinked && !active && (
-        <Notice
-          icon="pause-outline"
-          title="Sync is paused"
-          body="Your plan ended. Everything from before is still here."
-        >
-          <Button small label="See plans" onPress={() => router.push('/paywall?next=/bank')} />
-        </Notice>
-      )}
       <BankNotices />
       <Column gap="xs">
         {isLinked ? <AccountList accounts={accounts} canSync={active} /> : <BankPitch />}

@@ -5,8 +5,11 @@ import { ExportRow } from '@/components/account/ExportRow';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { usePremium } from '@/src/plans/usePremium';
 
 export default function DeleteAccount(): ReactElement {
+  const { plan, teens } = usePremium();
+  const coversTeens = plan === 'family' && teens.length > 0;
   return (
     <Screen title="Delete account" footer={<DeleteAccountButton />}>
       <BillingWarning />
@@ -21,7 +24,7 @@ export default function DeleteAccount(): ReactElement {
           <ListRow
             icon="people-outline"
             title="Your family links"
-            caption="Everyone else keeps their own budget"
+            caption={`Everyone else keeps their own budget${coversTeens ? ', but your plan stops covering your teens' : ''}`}
           />
           <ListRow icon="phone-portrait-outline" title="Your sign-ins" caption="On every device" />
         </ListCard>

@@ -28,7 +28,7 @@ export default function Home(): ReactElement {
       <SafeFigure />
       <NoticeStack above={<QuickActions />}>
         <RefusedNotice />
-        <BankNotices />
+        <BankNotices onHome />
         <PaydayNotice />
         <CarryNotice />
         <FamilyNotices />

@@ -1,4 +1,6 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { isStale, updatedLabel } from '@/core/bank/age';
 import { linkedAccounts } from '@/core/bank/figures';
@@ -15,11 +17,24 @@ const TROUBLES = {
   none: 'hasn’t synced lately',
 };
 
-/** The reconnect banner, or the age of figures that a sync could not refresh. */
-export function SyncNotice(): ReactElement | null {
+/** Whatever keeps a linked bank's purchases out of the figure: no plan, a sign-in, or a failed sync. */
+export function SyncNotice({ onHome }: { onHome?: boolean }): ReactElement | null {
   const accounts = linkedAccounts(useLedger());
   const now = useMinute();
-  if (!usePremium().active) return null;
+  const { active } = usePremium();
+
+  if (!active && accounts[0]) {
+    return (
+      <Notice
+        icon="pause-outline"
+        title="Bank sync is paused"
+        body={`No plan covers it now, so add new purchases by hand. Everything from before is still here. ${updatedLabel(accounts[0].lastSyncedAt, now)}.`}
+      >
+        <Button small kind="secondary" label="See plans" onPress={() => router.push('/paywall?next=/bank')} />
+        {onHome && <Button small kind="quiet" label="Manage bank" onPress={() => router.push('/bank')} />}
+      </Notice>
+    );
+  }
 
   const signedOut = accounts.find(({ status }) => status === 'needs_reauth');
   if (signedOut) {

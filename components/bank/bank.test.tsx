@@ -124,7 +124,7 @@ test('a goal’s purchase that joined a bank charge leads to the expense, as und
 
 test('a lapsed plan pauses sync and keeps the accounts', async () => {
   const server = await open({ until: '2027-01-01', account: {} });
-  expect(await screen.findByText('Sync is paused')).toBeTruthy();
+  expect(await screen.findByText('Bank sync is paused')).toBeTruthy();
   expect(screen.getByText('Checking ••4821')).toBeTruthy();
   expect(server.calls).not.toContain('POST /api/bank/sync');
 });
@@ -133,4 +133,9 @@ test('with no provider it says so, and offers nothing to link', async () => {
   await open({ provider: 'none' });
   expect(await screen.findByText(/isn’t available yet/)).toBeTruthy();
   expect(screen.queryByTestId('link-bank')).toBeNull();
+});
+
+test('Home says that sync is paused for as long as a linked bank has no plan', async () => {
+  await open({ url: '/', until: '2026-11-01', account: {} });
+  expect(await screen.findByText('Bank sync is paused')).toBeTruthy();
 });

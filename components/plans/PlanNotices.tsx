@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
+import { linkedAccounts } from '@/core/bank/figures';
 import { alertFor, type PlanAlert } from '@/core/plans/alerts';
 import { dateOf } from '@/core/time/day';
 import { useDismissed } from '@/src/plans/useDismissed';
 import { usePremium } from '@/src/plans/usePremium';
 import { alertWords } from '@/src/plans/words';
+import { useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 
 const ICONS: Record<PlanAlert['kind'], IconName> = {
@@ -22,7 +24,9 @@ export function PlanNotices(): ReactElement | null {
   const today = useToday();
   const alert = alertFor(usePremium(), dateOf(today).toISOString());
   const [dismissed, dismiss] = useDismissed();
-  if (!alert) return null;
+  const hasBank = linkedAccounts(useLedger()).length > 0;
+  // The bank's own notice tells of an end, for as long as it matters.
+  if (!alert || (hasBank && (alert.kind === 'ended' || alert.kind === 'coverEnded'))) return null;
   const key = `${alert.kind} ${alert.at}`;
   if (dismissed === undefined || dismissed === key) return null;
   return (
