@@ -2,9 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { refreshFamily } from '@/components/family/endLink';
 import { Invites } from '@/components/family/Invites';
+import { JoinForm } from '@/components/family/JoinForm';
 import { Notes } from '@/components/family/Notes';
 import { Parents } from '@/components/family/Parents';
-import { JoinForm, Teens } from '@/components/family/Teens';
+import { Teens } from '@/components/family/Teens';
+import { PlanNotices } from '@/components/plans/PlanNotices';
+import { PlanRow } from '@/components/plans/PlanRow';
 import { Loading, Unavailable } from '@/components/ui/EmptyState';
 import { MenuRow } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
@@ -24,11 +27,13 @@ export default function FamilyScreen(): ReactElement {
   const notes = encouragementsOf(useLedger()).slice(0, NOTES_SHOWN);
   return (
     <Screen title="Family" onRefresh={refreshFamily}>
+      {isParent && <PlanNotices />}
       {error ? <Unavailable message={error.message} onRetry={refetch} /> : !family && <Loading />}
       {family && (
         <>
           {(isParent || family.teens.length > 0) && <Teens {...family} />}
           <Parents {...family} />
+          {family.teens.length > 0 && <PlanRow />}
           {isParent ? <JoinForm /> : <Invites {...family} />}
           {role === 'solo' && family.parents.length === 0 && (
             <MenuRow

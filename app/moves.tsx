@@ -14,7 +14,7 @@ import { useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 
 const PAST_NOTES: Partial<Record<Checklist['status'], string>> = {
-  missed: 'The 7 days are up, but these moves are still worth making.',
+  missed: 'The 7 days are up, but these are still worth making.',
   history: 'This was logged after its 7 days, so it doesn’t affect your streak.',
 };
 

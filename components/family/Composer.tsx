@@ -1,10 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { Submit } from '@/components/forms/FormScreen';
+import { useAskBeforeBack } from '@/components/forms/useAskBeforeBack';
 import { readWith, useForm } from '@/components/forms/useForm';
 import { Section } from '@/components/ui/Section';
 import { TextField } from '@/components/ui/TextField';
 import { encouragementSchema, MESSAGE_LIMIT, messageLength, type TeenSummary } from '@/core/family/api';
 import { nameId } from '@/core/ids';
+import { countOf } from '@/core/text/countOf';
 import { api } from '@/src/api/client';
 import { refreshOnline } from '@/src/api/useOnline';
 import { newId } from '@/src/platform/newId';
@@ -13,6 +15,8 @@ import { Notes } from './Notes';
 export function Composer({ linkId, sent }: { linkId: string; sent: TeenSummary['sent'] }): ReactElement {
   const form = useForm({ message: '' });
   const [draftId, setDraftId] = useState(newId);
+  const length = messageLength(form.values.message);
+  useAskBeforeBack(form);
 
   const send = form.submit(async ({ message }) => {
     // The same words tried again after a lost answer arrive once.
@@ -30,10 +34,17 @@ export function Composer({ linkId, sent }: { linkId: string; sent: TeenSummary['
         hideLabel
         multiline
         placeholder="Proud of you for sticking with it!"
-        hint={`${messageLength(form.values.message)} of ${MESSAGE_LIMIT} characters`}
+        hint={`${length} of ${MESSAGE_LIMIT} characters`}
         {...form.field('message')}
       />
-      <Submit form={form} submitLabel="Send note" onSubmit={send} />
+      <Submit
+        form={form}
+        submitLabel="Send note"
+        onSubmit={send}
+        blockedBy={
+          length > MESSAGE_LIMIT ? `That’s ${countOf(length - MESSAGE_LIMIT, 'character')} too many.` : null
+        }
+      />
       <Notes notes={sent} />
     </Section>
   );

@@ -4,6 +4,7 @@ import { SplitBar } from '@/components/buckets/SplitBar';
 import { GoalBar } from '@/components/goals/GoalBar';
 import { Card, HeroCard } from '@/components/ui/Card';
 import { ListCard, ListRow } from '@/components/ui/List';
+import { Footnote } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { BUCKET_NAMES, BUCKETS } from '@/core/buckets/buckets';
@@ -25,11 +26,7 @@ export function TeenProgress({
       <HeroCard
         overline="Streak"
         figure={countOf(streak.current, 'payday')}
-        caption={
-          streak.best > 0
-            ? `Finished on time in a row. Their best is ${streak.best}.`
-            : 'It starts when they check off a paycheck’s moves within 7 days.'
-        }
+        caption={`It grows when they check off a paycheck’s moves within 7 days.${streak.best > 0 ? ` Their best is ${streak.best}.` : ''}`}
       />
       <Section title="Split" link={{ label: 'Change', onPress: onEditSplit }}>
         <Card>
@@ -47,6 +44,9 @@ export function TeenProgress({
             />
           ))}
         </ListCard>
+        <Footnote>
+          Each bucket’s share of their income. Leftovers they put away later aren’t counted.
+        </Footnote>
       </Section>
       <Section title="Goals">
         {goals.length === 0 ? (

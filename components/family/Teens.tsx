@@ -1,22 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Submit } from '@/components/forms/FormScreen';
-import { readWith, useForm } from '@/components/forms/useForm';
-import { Card, HeroCard } from '@/components/ui/Card';
+import { HeroCard } from '@/components/ui/Card';
 import { MenuRow } from '@/components/ui/List';
-import { Footnote } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
-import { TextField } from '@/components/ui/TextField';
-import { type Family, joinSchema } from '@/core/family/api';
-import { dayOf } from '@/core/time/day';
-import { shortDate } from '@/core/time/dayLabels';
-import { api } from '@/src/api/client';
-import { syncNow } from '@/src/store/budget';
-import { useToday } from '@/src/store/today';
-import { refreshFamily } from './endLink';
+import type { Family } from '@/core/family/api';
+import { formatMoneyShort } from '@/core/money/formatMoney';
+import { useMoney } from '@/src/store/profile';
+import { useSummaryOf } from './useTeenSummary';
 
 export function Teens({ teens }: Family): ReactElement {
-  const today = useToday();
   if (teens.length === 0) {
     return (
       <HeroCard
@@ -28,45 +20,28 @@ export function Teens({ teens }: Family): ReactElement {
   }
   return (
     <Section title="Your teens">
-      {teens.map(({ linkId, name, since }) => (
-        <MenuRow
-          key={linkId}
-          icon="happy-outline"
-          title={name}
-          caption={`Linked ${shortDate(dayOf(new Date(since)), today)}`}
-          onPress={() => router.push(`/teen/${linkId}`)}
-        />
+      {teens.map((teen) => (
+        <TeenRow key={teen.linkId} {...teen} />
       ))}
     </Section>
   );
 }
 
-export function JoinForm(): ReactElement {
-  const form = useForm({ code: '' });
-  const join = form.submit(async (values) => {
-    const body = readWith(joinSchema, values);
-    // The server must know this account's role and name before it links.
-    await syncNow();
-    await api.post('/api/family/join', body);
-    form.set({ code: '' });
-    await refreshFamily();
-  });
+function TeenRow({ linkId, name }: Family['teens'][number]): ReactElement {
+  const money = useMoney();
+  const summary = useSummaryOf(linkId).data;
+  const saved = summary?.allocatedCents.save;
+  const streak = summary?.streak.current;
+  const progress = [
+    saved && `${money(saved, formatMoneyShort)} put into Save`,
+    streak && `${streak}-payday streak`,
+  ];
   return (
-    <Section title="Link a teen">
-      <Card>
-        <TextField
-          label="Invite code"
-          hint="Your teen makes one in their app, under More, then Family."
-          icon="key-outline"
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          onSubmitEditing={join}
-          {...form.field('code')}
-        />
-        <Submit form={form} submitLabel="Link" onSubmit={join} />
-      </Card>
-      <Footnote>Linking is free. Your teen will see your name and email.</Footnote>
-    </Section>
+    <MenuRow
+      icon="happy-outline"
+      title={name}
+      caption={progress.filter(Boolean).join(' · ') || 'See their progress'}
+      onPress={() => router.push(`/teen/${linkId}`)}
+    />
   );
 }

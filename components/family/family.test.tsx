@@ -1,4 +1,6 @@
 import { changeTeenSplit, encourage } from '@/core/family/parentChanges';
+import { summaryFor } from '@/core/family/summary';
+import { playPayday } from '@/core/game/testing/playing';
 import { nameId } from '@/core/ids';
 import { testBudget } from '@/core/testing/testBudget';
 import { press, renderApp, screen, type, waitFor } from '@/src/testing/renderApp';
@@ -71,4 +73,25 @@ it('leads a parent who picked “Just me” to where a code goes', async () => {
   await press(/^A parent/);
   await press('submit');
   expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();
+});
+
+it('shows a parent each teen’s progress, and asks before dropping a note that is not sent', async () => {
+  const teen = testBudget();
+  playPayday(teen);
+  await renderApp({
+    budget: testBudget({ role: 'parent' }),
+    prepare({ routes }) {
+      routes['GET /api/family'] = () => ({ ...NO_FAMILY, teens: [{ linkId: '1', name: 'Maya', since: '' }] });
+      routes['GET /api/family/links/1/summary'] = () => ({
+        name: 'Maya',
+        ...summaryFor(teen.ledger, DANA.id, teen.today),
+      });
+    },
+  });
+  await press('Maya, $100 put into Save · 1-payday streak');
+  await type('Your note', 'x'.repeat(282));
+  expect(screen.getByText('That’s 2 characters too many.')).toBeOnTheScreen();
+  await press('Back');
+  await press('Keep editing');
+  expect(screen.getByLabelText('Your note')).toHaveDisplayValue('x'.repeat(282));
 });

@@ -3,8 +3,11 @@ import { useLocalSearchParams } from 'expo-router';
 import type { TeenSummary } from '@/core/family/api';
 import { useOnline } from '@/src/api/useOnline';
 
+export const useSummaryOf = (linkId: string): UseQueryResult<TeenSummary> =>
+  useOnline<TeenSummary>(`/api/family/links/${linkId}/summary`);
+
 /** The teen whose link the route names. */
 export function useTeenSummary(): { linkId: string; query: UseQueryResult<TeenSummary> } {
   const linkId = encodeURIComponent(useLocalSearchParams<{ id: string }>().id);
-  return { linkId, query: useOnline<TeenSummary>(`/api/family/links/${linkId}/summary`) };
+  return { linkId, query: useSummaryOf(linkId) };
 }

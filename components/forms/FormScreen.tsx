@@ -1,9 +1,8 @@
-import { useNavigation } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Problem } from '@/components/ui/Field';
 import { Screen, type ScreenProps } from '@/components/ui/Screen';
-import { askToLeave } from './askToLeave';
+import { useAskBeforeBack } from './useAskBeforeBack';
 import type { Form } from './useForm';
 
 type FormStatus = Pick<Form<object>, 'dirty' | 'busy' | 'problem' | 'isSubmitted'>;
@@ -40,20 +39,7 @@ export function FormScreen({
   blockedBy,
   ...screen
 }: SubmitProps & Omit<ScreenProps, 'footer'>): ReactElement {
-  const navigation = useNavigation();
-  const { dirty, isSubmitted } = form;
-
-  useEffect(() => {
-    // iOS finishes a back swipe before it can be questioned.
-    navigation.setOptions({ gestureEnabled: !dirty });
-    if (!dirty) return;
-    return navigation.addListener('beforeRemove', (event) => {
-      if (isSubmitted() || event.data.action.type !== 'GO_BACK') return;
-      event.preventDefault();
-      void askToLeave().then((leave) => leave && navigation.dispatch(event.data.action));
-    });
-  }, [navigation, dirty, isSubmitted]);
-
+  useAskBeforeBack(form);
   return (
     <Screen
       {...screen}

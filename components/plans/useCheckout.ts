@@ -56,7 +56,10 @@ export function useCheckout(onDone?: () => void): Checkout {
     result,
     buy: (plan, effect, overlap) =>
       attempt('buying', async () => {
-        if (overlap && !(await confirm({ ...overlapWarning(overlap), yes: 'Buy it anyway', no: 'Not now' })))
+        if (
+          overlap &&
+          !(await confirm({ ...overlapWarning(overlap), yes: 'Buy it anyway', no: 'Not now', danger: true }))
+        )
           return;
         const outcome = await billing.purchase(plan);
         if (outcome !== 'purchased') return outcome === 'pending' ? waiting : undefined;

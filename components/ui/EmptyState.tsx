@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { OFFLINE_MESSAGE } from '@/src/api/client';
 import { space } from '@/src/theme/scales';
 import { useColors } from '@/src/theme/theme';
 import { Button } from './Button';
@@ -39,7 +40,10 @@ export function Loading({ label = 'Loading' }: { label?: string }): ReactElement
 /** Stands in for online data that could not be fetched. */
 export function Unavailable({ message, onRetry }: { message: string; onRetry: () => unknown }): ReactElement {
   return (
-    <EmptyState icon="cloud-offline-outline" title={message}>
+    <EmptyState
+      icon={message === OFFLINE_MESSAGE ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      title={message}
+    >
       <Button kind="secondary" small label="Try again" onPress={() => void onRetry()} />
     </EmptyState>
   );

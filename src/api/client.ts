@@ -1,7 +1,7 @@
 import type { AxiosError, AxiosRequestConfig, AxiosResponse } from 'axios';
 import { Refused } from '@/core/commands/command';
 
-const OFFLINE_MESSAGE = 'Offline — try again';
+export const OFFLINE_MESSAGE = 'Offline — try again';
 
 /** The server could not be reached, or took too long. */
 export class Offline extends Refused {

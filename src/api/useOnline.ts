@@ -1,15 +1,18 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { api } from './client';
+import { api, Offline } from './client';
 import { queryClient } from './queryClient';
 
 const LIVE_EVERY_MS = 5_000;
 
-/** Data that lives on the server alone. It is dropped when the last screen that shows it closes. `live` polls. */
+/**
+ * Data that lives on the server alone. It is dropped when the last screen that shows it closes.
+ * It polls when `live`, and while the server cannot be reached.
+ */
 export function useOnline<Data>(path: string, { live = false } = {}): UseQueryResult<Data> {
   return useQuery(
     {
       queryKey: [path],
-      refetchInterval: live && LIVE_EVERY_MS,
+      refetchInterval: ({ state }) => (live || state.error instanceof Offline) && LIVE_EVERY_MS,
       queryFn: async () => (await api.get<Data>(path)).data,
     },
     queryClient,

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { Submit } from '@/components/forms/FormScreen';
+import { readWith, useForm } from '@/components/forms/useForm';
+import { Card } from '@/components/ui/Card';
+import { Footnote } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { TextField } from '@/components/ui/TextField';
+import { joinSchema } from '@/core/family/api';
+import { api } from '@/src/api/client';
+import { syncNow } from '@/src/store/budget';
+import { refreshFamily } from './endLink';
+
+export function JoinForm(): ReactElement {
+  const form = useForm({ code: '' });
+  const join = form.submit(async (values) => {
+    const body = readWith(joinSchema, values);
+    // The server must know this account's role and name before it links.
+    await syncNow();
+    await api.post('/api/family/join', body);
+    form.set({ code: '' });
+    await refreshFamily();
+  });
+  return (
+    <Section title="Link a teen">
+      <Card>
+        <TextField
+          label="Invite code"
+          hint="Your teen makes one in their app, under More, then Family."
+          icon="key-outline"
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          onSubmitEditing={join}
+          {...form.field('code')}
+        />
+        <Submit form={form} submitLabel="Link" onSubmit={join} />
+      </Card>
+      <Footnote>Linking is free. Your teen will see your name and email.</Footnote>
+    </Section>
+  );
+}

@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { MenuRow } from '@/components/ui/List';
+import { usePremium } from '@/src/plans/usePremium';
+import { summaryOf } from '@/src/plans/words';
+import { useToday } from '@/src/store/today';
+
+export function PlanRow(): ReactElement {
+  const { name, caption } = summaryOf(usePremium(), useToday());
+  return (
+    <MenuRow
+      icon="diamond-outline"
+      title={`Your plan: ${name}`}
+      caption={caption}
+      onPress={() => router.push('/plan')}
+    />
+  );
+}
