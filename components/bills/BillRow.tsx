@@ -27,6 +27,7 @@ export function BillRow({ standing }: { standing: BillStanding }): ReactElement 
           <IconButton
             icon="ellipse-outline"
             tone="muted"
+            givesWay
             label={`Mark paid: ${bill.name}`}
             onPress={() => void settleBill('pay', bill, dueOn)}
           />

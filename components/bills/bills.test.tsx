@@ -57,3 +57,16 @@ test.each([
   for (const label of [...presses, 'submit']) await press(label);
   await waitFor(() => expect(screen.getByTestId('safe-to-spend')).toHaveTextContent(safe));
 });
+
+test('a double tap on Home pays one due date, and a later tap the next', async () => {
+  const budget = withPhoneBill();
+  budget.today = '2027-03-15';
+  await renderApp({ budget });
+  const tap = () => press('Mark paid: Phone', { pageX: 80, pageY: 500 });
+  await tap();
+  await tap();
+  expect(screen.getByText('Overdue since Feb 15.')).toBeTruthy();
+  jest.setSystemTime(Date.now() + 1_000);
+  await tap();
+  expect(screen.getByText('Due today.')).toBeTruthy();
+});

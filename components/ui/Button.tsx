@@ -36,6 +36,7 @@ export function Button({
   return (
     <Touchable
       aria-busy={busy}
+      givesWay={small}
       onPress={busy ? undefined : onPress}
       style={[
         styles.button,

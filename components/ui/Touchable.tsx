@@ -7,11 +7,14 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import { isSecondTap } from './isSecondTap';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'aria-label'> {
   /** What a screen reader says. No control can be built without one. */
   label: string;
   style?: StyleProp<ViewStyle>;
+  /** Pressing it can bring another control under the finger, which a double tap must not press too. */
+  givesWay?: boolean;
 }
 
 /** A browser presses buttons on Space, but leaves checkboxes, radios, switches and tabs to the page. */
@@ -26,6 +29,8 @@ export function Touchable({
   role = 'button',
   style,
   disabled,
+  givesWay,
+  onPress,
   ...props
 }: TouchableProps): ReactElement {
   return (
@@ -33,6 +38,7 @@ export function Touchable({
       role={role}
       aria-label={label}
       disabled={disabled}
+      onPress={givesWay ? (event) => isSecondTap(event) || onPress?.(event) : onPress}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown: pressOnSpace })}
       {...props}

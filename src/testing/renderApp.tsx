@@ -41,11 +41,11 @@ export async function renderApp({ url = '/', budget = testBudget(), prepare = (s
 }
 
 /** Presses a control by its label or test id, and lets the work that it starts finish. */
-export async function press(labelOrTestId: string | RegExp) {
+export async function press(labelOrTestId: string | RegExp, nativeEvent = {}) {
   const control = await waitFor(
     () => screen.queryByTestId(labelOrTestId) ?? screen.getByLabelText(labelOrTestId),
   );
-  await act(async () => fireEvent.press(control));
+  await act(async () => fireEvent.press(control, { nativeEvent }));
 }
 
 export async function type(labelOrTestId: string, text: string) {
