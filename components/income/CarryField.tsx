@@ -1,41 +1,39 @@
 import type { ReactElement } from 'react';
 import { ChipField } from '@/components/ui/Chips';
-import type { Cents } from '@/core/money/formatMoney';
+import { Column } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
 import type { CarryAnswer, LeftoverChoice } from '@/core/period/carryChoices';
-import { saveShortfall } from '@/core/period/carryPreview';
-import type { Day } from '@/core/time/day';
+import { type Carry, carryShortfall } from '@/core/period/carryShortfall';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
-import { carryQuestion, shortfallWords } from './carryQuestion';
+import { useToday } from '@/src/store/today';
+import { carryQuestion } from './carryQuestion';
 
-interface CarryFieldProps {
-  cents: Cents;
-  payday: Day;
-  /** Save's share of a paycheck that is not logged yet. */
-  incomingSaveCents?: Cents;
+interface CarryFieldProps extends Carry {
   chosen: LeftoverChoice | null;
+  /** While no amount is typed, every paycheck would fall short. */
+  quiet?: boolean;
   onAnswer: (answer: CarryAnswer) => void;
 }
 
-export function CarryField({
-  cents,
-  payday,
-  incomingSaveCents,
-  chosen,
-  onAnswer,
-}: CarryFieldProps): ReactElement | null {
-  const money = useMoney();
-  const { title, question, options } = carryQuestion(cents, money);
-  const saveShortCents = saveShortfall(useLedger(), payday, cents, incomingSaveCents);
-  const warning = chosen === 'spend' ? '' : shortfallWords(saveShortCents, money);
-  if (cents === 0) return null;
+export function CarryField({ chosen, quiet, onAnswer, ...carry }: CarryFieldProps): ReactElement | null {
+  const shortCents = carryShortfall(useLedger(), useToday(), carry);
+  const { title, question, warning, options } = carryQuestion(carry.cents, shortCents, useMoney());
+  if (carry.cents === 0) return null;
   return (
-    <ChipField
-      label={title}
-      hint={`${chosen ? '' : question} ${warning}`.trim() || undefined}
-      options={options.map(({ answer, label }) => ({ value: answer, label }))}
-      value={options.find(({ value }) => value === chosen)?.answer}
-      onChange={onAnswer}
-    />
+    <Column gap="sm">
+      <ChipField
+        label={title}
+        hint={chosen ? undefined : question}
+        options={options.map(({ answer, label }) => ({ value: answer, label }))}
+        value={options.find(({ value }) => value === chosen)?.answer}
+        onChange={onAnswer}
+      />
+      {warning !== '' && chosen !== 'spend' && !quiet && (
+        <Text variant="label" tone={chosen ? 'danger' : 'muted'}>
+          {warning}
+        </Text>
+      )}
+    </Column>
   );
 }

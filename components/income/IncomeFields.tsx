@@ -34,7 +34,7 @@ interface IncomeFieldsProps {
   usualSource?: string;
   /** Shortcuts under the amount. */
   offers?: ReactNode;
-  payday?: PaydayPreview;
+  payday?: Omit<PaydayPreview, 'keepable'>;
   /** Goes under the preview. */
   children?: ReactNode;
 }

@@ -5,7 +5,9 @@ import { typedCents } from '@/components/forms/typedCents';
 import { readAmount, useForm } from '@/components/forms/useForm';
 import { celebrateIncome } from '@/components/game/celebrateIncome';
 import { confirm } from '@/components/ui/Confirm';
+import { ListCard } from '@/components/ui/List';
 import { Footnote } from '@/components/ui/Notice';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { showToast } from '@/components/ui/Toast';
 import { BUCKET_NAMES } from '@/core/buckets/buckets';
 import { splitAmount } from '@/core/buckets/split';
@@ -18,7 +20,7 @@ import { paydayPreview } from '@/core/period/paydayPreview';
 import { chosenFor } from '@/core/period/periods';
 import { safeToSpend } from '@/core/period/safeToSpend';
 import { isInRange } from '@/core/time/day';
-import { shortDate } from '@/core/time/dayLabels';
+import { shortDate, weekdayDate } from '@/core/time/dayLabels';
 import { newId } from '@/src/platform/newId';
 import { run, useLedger } from '@/src/store/budget';
 import { useMoney, useSplit } from '@/src/store/profile';
@@ -35,6 +37,7 @@ export function LogIncome({ kind }: { kind: IncomeKind }): ReactElement {
   // Made once, so a second tap on Save names the same row.
   const [id] = useState(newId);
   const [picked, setPicked] = useState<CarryAnswer>({});
+  const [keepsPayday, setKeepsPayday] = useState(false);
   const form = useForm<IncomeValues>({
     amountCents: '',
     kind,
@@ -50,7 +53,10 @@ export function LogIncome({ kind }: { kind: IncomeKind }): ReactElement {
   const usualSource = isPaycheck ? recent[0]?.source : undefined;
   const carry = isPaycheck && isInRange(date) ? carryPreview(ledger, date) : null;
   const answer = { ...carry?.answer, ...picked };
-  const shares = splitAmount(typedCents(form.values.amountCents), split);
+  const typed = typedCents(form.values.amountCents);
+  const payday = isPaycheck ? paydayPreview(ledger, today, date) : undefined;
+  const keptPayday = keepsPayday ? payday?.keepable : null;
+  const nextPayday = keptPayday ?? payday?.next ?? null;
 
   const save = form.submit(async (values) => {
     const amountCents = readAmount(values.amountCents);
@@ -64,6 +70,7 @@ export function LogIncome({ kind }: { kind: IncomeKind }): ReactElement {
       refuse('amountCents', 'This one is already logged, so it wasn’t added.');
     }
     await run('income.log', { ...income, ...answer, split });
+    if (keptPayday) await run('period.correctPayday', { lastPaidOn: date, date: keptPayday });
     if (returnedTo) showToast(`${money(amountCents)} is back in ${BUCKET_NAMES[returnedTo]}.`);
     else celebrateIncome(id);
     router.dismissTo('/');
@@ -83,13 +90,14 @@ export function LogIncome({ kind }: { kind: IncomeKind }): ReactElement {
         autoFocus
         usualSource={usualSource}
         offers={<RecentIncomeChips incomes={recent} onPick={form.set} />}
-        payday={isPaycheck ? paydayPreview(ledger, today, date) : undefined}
+        payday={payday && { ...payday, next: nextPayday }}
       >
         {carry && (
           <CarryField
             cents={carry.cents}
             payday={date}
-            incomingSaveCents={shares.save}
+            unlogged={{ shares: splitAmount(typed, split), nextPayday }}
+            quiet={typed === 0}
             chosen={chosenFor(carry.cents, answer)}
             onAnswer={(next) => setPicked({ ...picked, ...next })}
           />
@@ -101,6 +109,17 @@ export function LogIncome({ kind }: { kind: IncomeKind }): ReactElement {
           <Footnote>Bills that are still unpaid come out of this paycheck.</Footnote>
         )}
       </IncomeFields>
+      {payday?.keepable && (
+        <ListCard>
+          <SwitchRow
+            icon="calendar-outline"
+            label={`Keep ${weekdayDate(payday.keepable, today)} as payday`}
+            hint="If this is from a second job"
+            value={keepsPayday}
+            onChange={setKeepsPayday}
+          />
+        </ListCard>
+      )}
     </FormScreen>
   );
 }

@@ -5,6 +5,8 @@ import type { MoneyFormatter } from '@/src/store/profile';
 interface CarryQuestion {
   title: string;
   question: string;
+  /** Empty unless a sweep would go below zero. */
+  warning: string;
   options: { value: LeftoverChoice; label: string; answer: CarryAnswer }[];
 }
 
@@ -19,19 +21,18 @@ const OVERSPEND: CarryQuestion['options'] = [
   { value: 'save', label: 'Cover from Save', answer: { overspendChoice: 'save' } },
 ];
 
-export const shortfallWords = (cents: Cents, money: MoneyFormatter): string =>
-  cents > 0 ? `Covering it leaves Save ${money(cents)} below zero.` : '';
-
-export function carryQuestion(cents: Cents, money: MoneyFormatter): CarryQuestion {
+export function carryQuestion(cents: Cents, shortCents: Cents, money: MoneyFormatter): CarryQuestion {
   return cents > 0
     ? {
         title: `${money(cents)} left from before`,
         question: 'Keep it in Spend, or put it away?',
+        warning: shortCents > 0 ? `Putting it away leaves you over by ${money(shortCents)}.` : '',
         options: LEFTOVER,
       }
     : {
         title: `${money(-cents)} overspent before`,
         question: 'It happens. Where should it come from?',
+        warning: shortCents > 0 ? `Covering it leaves Save ${money(shortCents)} below zero.` : '',
         options: OVERSPEND,
       };
 }

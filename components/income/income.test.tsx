@@ -55,3 +55,22 @@ it('sends a refund back to its bucket without the four-bucket show', async () =>
   expect(screen.queryByTestId('celebration-done')).toBeNull();
   await expectSafe('$270.00');
 });
+
+it('lets a second job’s pay leave payday where it was, and warns before its bill money is put away', async () => {
+  const budget = paid();
+  budget.run('bill.add', {
+    id: budget.newId(),
+    name: 'Car',
+    amountCents: 20_000,
+    dueDay: 20,
+    recurring: true,
+  });
+  budget.today = '2027-01-12';
+  await renderApp({ budget, url: '/log-income' });
+  await type('amount', '100');
+  await press('Save it');
+  expect(screen.getByText('Putting it away leaves you over by $150.00.')).toBeOnTheScreen();
+  for (const step of ['Keep it', 'Keep Fri, Jan 22 as payday', 'submit', 'celebration-done'])
+    await press(step);
+  expect(await screen.findByText('$10.00 a day · Payday Fri, Jan 22')).toBeOnTheScreen();
+});

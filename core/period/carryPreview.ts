@@ -1,12 +1,11 @@
-import { balances, netChange } from '@/core/buckets/balances';
+import { netChange } from '@/core/buckets/balances';
 import type { Ledger } from '@/core/ledger/ledger';
 import type { Cents } from '@/core/money/formatMoney';
-import { sumCents } from '@/core/money/sum';
 import { settingOf } from '@/core/profile/profile';
 import { spentByDay } from '@/core/spending/spent';
 import { addDays, type Day, FIRST_DAY } from '@/core/time/day';
 import type { CarryAnswer } from './carryChoices';
-import { paydays, sweeps } from './periods';
+import { paydays } from './periods';
 
 export interface CarryPreview {
   /** Left over when positive, overspent when negative. */
@@ -29,11 +28,4 @@ export function carryPreview(ledger: Ledger, date: Day): CarryPreview {
     },
     spentThatDayCents: spentByDay(ledger).spend.between(date, date),
   };
-}
-
-/** How far below zero Save would go by covering what was overspent before `date`. */
-export function saveShortfall(ledger: Ledger, date: Day, carriedCents: Cents, incomingCents = 0): Cents {
-  if (carriedCents >= 0) return 0;
-  const covered = sweeps(ledger).filter((sweep) => sweep.date === date);
-  return Math.max(0, -carriedCents - balances(ledger).save - sumCents(covered) - incomingCents);
 }

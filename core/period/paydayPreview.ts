@@ -1,6 +1,6 @@
 import type { Ledger } from '@/core/ledger/ledger';
-import { type Day, isInRange } from '@/core/time/day';
-import { paydayAfter } from './nextPayday';
+import { type Day, daysBetween, isInRange } from '@/core/time/day';
+import { DAYS_PAID_EARLY, paydayAfter } from './nextPayday';
 import { safeToSpend, scheduleOf } from './safeToSpend';
 
 export interface PaydayPreview {
@@ -8,12 +8,18 @@ export interface PaydayPreview {
   missed: Day | null;
   /** The payday that follows, when this paycheck starts a new period. */
   next: Day | null;
+  /** The payday that was expected, when this paycheck is too early to be it and may be a second job's. */
+  keepable: Day | null;
 }
 
 export function paydayPreview(ledger: Ledger, today: Day, date: Day): PaydayPreview {
   const { nextPayday, period } = safeToSpend(ledger, today);
+  const next = isInRange(date) && date > (period.start ?? '') ? paydayAfter(date, scheduleOf(ledger)) : null;
+  const isStillAhead =
+    next && nextPayday && nextPayday > today && daysBetween(date, nextPayday) > DAYS_PAID_EARLY;
   return {
     missed: nextPayday && nextPayday < today ? nextPayday : null,
-    next: isInRange(date) && date > (period.start ?? '') ? paydayAfter(date, scheduleOf(ledger)) : null,
+    next,
+    keepable: isStillAhead && nextPayday !== next ? nextPayday : null,
   };
 }

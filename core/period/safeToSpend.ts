@@ -37,6 +37,20 @@ function nextPaydayOf(ledger: Ledger, lastPaidOn: Day | null): Day | null {
   return lastPaidOn && paydayAfter(lastPaidOn, scheduleOf(ledger));
 }
 
+export function billsAround(
+  ledger: Ledger,
+  today: Day,
+  payday: Day,
+): Pick<SafeToSpend, 'bills' | 'paydayBills'> {
+  const isLate = today > payday;
+  const lastBillDay = isLate ? today : addDays(payday, -1);
+  const unpaid = unpaidBillsThrough(ledger, isLate ? today : payday);
+  return {
+    bills: unpaid.filter(({ dueOn }) => dueOn <= lastBillDay),
+    paydayBills: unpaid.filter(({ dueOn }) => dueOn > lastBillDay),
+  };
+}
+
 /** The one figure. Home, its arithmetic and the widgets all read it from here. */
 export const safeToSpend = derive(
   ['incomes', 'transactions', 'transfers', 'bills', 'billPayments', 'splitSettings'],
@@ -47,10 +61,7 @@ export const safeToSpend = derive(
 
     // With no payday known, bills are set aside for one pay cycle ahead.
     const periodEnd = nextPayday ?? paydayAfter(today, scheduleOf(ledger));
-    const isLate = today > periodEnd;
-    const lastBillDay = isLate ? today : addDays(periodEnd, -1);
-    const unpaid = unpaidBillsThrough(ledger, isLate ? today : periodEnd);
-    const bills = unpaid.filter(({ dueOn }) => dueOn <= lastBillDay);
+    const { bills, paydayBills } = billsAround(ledger, today, periodEnd);
     const billsCents = sumCents(bills);
 
     const availableCents = availableIn(period);
@@ -61,7 +72,7 @@ export const safeToSpend = derive(
       hasEntries: hasEntries(ledger),
       bills,
       billsCents,
-      paydayBills: nextPayday ? unpaid.filter(({ dueOn }) => dueOn > lastBillDay) : [],
+      paydayBills: nextPayday ? paydayBills : [],
       nextPayday,
       daysToPayday,
       perDayCents: daysToPayday && daysToPayday > 0 && cents > 0 ? Math.floor(cents / daysToPayday) : null,
