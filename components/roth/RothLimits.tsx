@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
 import { ListCard, ListRow } from '@/components/ui/List';
-import { Footnote } from '@/components/ui/Notice';
+import { Footnote, Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { formatMoneyShort } from '@/core/money/formatMoney';
 import type { RothYear } from '@/core/roth/rothYear';
@@ -9,10 +10,19 @@ import { useMoney } from '@/src/store/profile';
 
 export function RothLimits({ year }: { year: RothYear }): ReactElement {
   const money = useMoney();
-  const { taxYear, limitCents, grossCents } = year;
+  const { taxYear, limitCents, grossCents, takeHomeCents } = year;
   const editGross = (): void => router.push({ pathname: '/roth-income', params: { taxYear } });
   return (
     <Section title="Your max is the lower one">
+      {grossCents !== null && grossCents < takeHomeCents && (
+        <Notice
+          icon="refresh-outline"
+          title="Your pay before tax looks out of date"
+          body={`You’ve logged ${money(takeHomeCents)} of take-home pay, which is more. Your max may be higher.`}
+        >
+          <Button small label="Update it" onPress={editGross} />
+        </Notice>
+      )}
       <ListCard>
         <ListRow
           testID="roth-limit"

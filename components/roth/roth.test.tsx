@@ -23,3 +23,14 @@ test('after April 15 there is no tax year to pick', async () => {
   await press('submit');
   expect(await screen.findByText('Saved for 2027.')).toBeTruthy();
 });
+
+test('pay before tax that take-home has overtaken asks to be updated', async () => {
+  const budget = testBudget();
+  budget.run('roth.setGrossIncome', { taxYear: 2027, amountCents: 40_000 });
+  budget.earn(50_000);
+  await renderApp({ url: '/roth', budget });
+  await press('Update it');
+  await type('amount', '620');
+  await press('submit');
+  expect(screen.queryByText(/out of date/)).toBeNull();
+});
