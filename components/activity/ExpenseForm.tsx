@@ -11,6 +11,7 @@ import { SplitAction } from '@/components/tabs/SplitAction';
 import { Chip, ChipField, optionsOf } from '@/components/ui/Chips';
 import { DateField } from '@/components/ui/DateField';
 import { Column, Row } from '@/components/ui/Layout';
+import { Footnote } from '@/components/ui/Notice';
 import { goBack } from '@/components/ui/Screen';
 import { MoneyField, TextField } from '@/components/ui/TextField';
 import { billNamedBy } from '@/core/bills/billNamedBy';
@@ -20,6 +21,7 @@ import { safeAfterSpending } from '@/core/period/safeAfterSpending';
 import { safeToSpend } from '@/core/period/safeToSpend';
 import { rememberedCategory, suggestMerchants } from '@/core/spending/merchants';
 import { CATEGORIES, type Category, CATEGORY_NAMES, type Transaction } from '@/core/spending/records';
+import { sharesOfCharge } from '@/core/tabs/items';
 import { newId } from '@/src/platform/newId';
 import { run, useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
@@ -94,6 +96,11 @@ export function ExpenseForm({
         onSubmitEditing={save}
         {...form.field('amountCents')}
       />
+      {changed.amountCents !== undefined && sharesOfCharge(ledger, id).length > 0 && (
+        <Footnote icon="people-outline">
+          Friends’ shares stay as they are. To change them, save this and split it again.
+        </Footnote>
+      )}
       <Column gap="sm">
         <TextField
           testID="merchant"

@@ -12,8 +12,8 @@ import { BUCKET_NAMES } from '@/core/buckets/buckets';
 import { splitAmount } from '@/core/buckets/split';
 import { type IncomeKind, incomeTitle } from '@/core/income/records';
 import { carryPreview } from '@/core/period/carryPreview';
+import { bucketThatPaid } from '@/core/tabs/bucketThatPaid';
 import type { Person } from '@/core/tabs/records';
-import { bucketThatPaid } from '@/core/tabs/tabs';
 import { countOf } from '@/core/text/countOf';
 import { friendlyDate, shortDate } from '@/core/time/dayLabels';
 import { useLedger } from '@/src/store/budget';
@@ -38,10 +38,10 @@ export function DepositNotice({ deposit, othersWaiting }: DepositNoticeProps): R
     if (kind === 'refund') showToast('Added to Spend.');
     else celebrateIncome(depositIncomeId(deposit));
   };
-  const repay = async ({ id: personId, name }: Person): Promise<void> => {
-    const bucket = bucketThatPaid(ledger, personId) ?? 'spend';
-    if (!(await act('bank.placeRepayment', { id, personId, bucket, split }))) return;
-    showToast(`Taken off ${name}’s tab and added to ${BUCKET_NAMES[bucket]}.`);
+  const repay = async (person: Person): Promise<void> => {
+    const bucket = bucketThatPaid(ledger, person) ?? 'spend';
+    if (!(await act('bank.placeRepayment', { id, personId: person.id, bucket, split }))) return;
+    showToast(`Taken off ${person.name}’s tab and added to ${BUCKET_NAMES[bucket]}.`);
   };
   const leaveOut = async (): Promise<void> => {
     if (!(await act('bank.leaveOut', { id, leftOut: true }))) return;

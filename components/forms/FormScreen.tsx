@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Problem } from '@/components/ui/Field';
 import { Screen, type ScreenProps } from '@/components/ui/Screen';
+import { hideToast } from '@/components/ui/Toast';
 import { useAskBeforeBack } from './useAskBeforeBack';
 import type { Form } from './useForm';
 
@@ -40,6 +41,8 @@ export function FormScreen({
   ...screen
 }: SubmitProps & Omit<ScreenProps, 'footer'>): ReactElement {
   useAskBeforeBack(form);
+  // The last screen's Undo would sit just above Save.
+  useEffect(hideToast, []);
   return (
     <Screen
       {...screen}

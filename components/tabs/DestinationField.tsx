@@ -34,12 +34,15 @@ export function DestinationField({
           caption="Your buckets stay as they are"
           {...choice('nowhere')}
         />
-        <OptionCard
-          icon={BUCKET_ICONS[bucket]}
-          title={`Back to ${BUCKET_NAMES[bucket]}`}
-          caption="Refill the bucket that paid"
-          {...choice(bucket)}
-        />
+        {[...new Set([bucket, 'spend'] as const)].map((each) => (
+          <OptionCard
+            key={each}
+            icon={BUCKET_ICONS[each]}
+            title={`Back to ${BUCKET_NAMES[each]}`}
+            caption={each === bucket ? 'Refill the bucket that paid' : 'Add it to what’s safe to spend'}
+            {...choice(each)}
+          />
+        ))}
         <OptionCard
           icon="sparkles-outline"
           title="Split as Extra Money"

@@ -11,12 +11,15 @@ import type { Person } from '@/core/tabs/records';
 import { TAB_STATE_NAMES, tabHistory, tabOf } from '@/core/tabs/tabs';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
+import { useToday } from '@/src/store/today';
 import { ActionRow } from './ActionRow';
 import { NudgeSheet } from './NudgeSheet';
+import { payBack } from './payBack';
 import { TabEntryRow } from './TabEntryRow';
 
 export function PersonTab({ person }: { person: Person }): ReactElement {
   const ledger = useLedger();
+  const today = useToday();
   const money = useMoney();
   const [nudging, setNudging] = useState(false);
   const tab = tabOf(ledger, person);
@@ -54,12 +57,21 @@ export function PersonTab({ person }: { person: Person }): ReactElement {
           label="Log repayment"
           onPress={() => router.navigate({ pathname: '/repayment', params })}
         />
-        <RoundAction
-          icon="paper-plane-outline"
-          label="Nudge"
-          disabled={tab.state !== 'owes'}
-          onPress={() => setNudging(true)}
-        />
+        {tab.state === 'overpaid' ? (
+          <RoundAction
+            givesWay
+            icon="checkmark"
+            label="I paid it back"
+            onPress={() => void payBack(ledger, tab, today)}
+          />
+        ) : (
+          <RoundAction
+            icon="paper-plane-outline"
+            label="Nudge"
+            disabled={tab.state !== 'owes'}
+            onPress={() => setNudging(true)}
+          />
+        )}
       </ActionRow>
       {history.length > 0 ? (
         <Section title="History">

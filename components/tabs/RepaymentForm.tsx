@@ -12,9 +12,10 @@ import { MoneyField } from '@/components/ui/TextField';
 import { isBucket } from '@/core/buckets/buckets';
 import { splitOf } from '@/core/buckets/split';
 import { formatForInput } from '@/core/money/formatMoney';
+import { bucketThatPaid } from '@/core/tabs/bucketThatPaid';
 import type { Person, Repayment } from '@/core/tabs/records';
 import { destinationOf } from '@/core/tabs/repayments';
-import { bucketThatPaid, tabOf } from '@/core/tabs/tabs';
+import { tabOf } from '@/core/tabs/tabs';
 import { newId } from '@/src/platform/newId';
 import { run, useLedger } from '@/src/store/budget';
 import { useSplit } from '@/src/store/profile';
@@ -35,9 +36,7 @@ export function RepaymentForm({
   const income = ledger.peek('incomes', id)?.row;
   const split = income ? splitOf(income) : currentSplit;
   const { netCents } = tabOf(ledger, person);
-  const destination = repayment
-    ? destinationOf(ledger, id)
-    : (bucketThatPaid(ledger, person.id) ?? 'nowhere');
+  const destination = repayment ? destinationOf(ledger, id) : (bucketThatPaid(ledger, person) ?? 'nowhere');
   const form = useForm({
     amountCents: repayment ? formatForInput(repayment.amountCents) : '',
     date: repayment?.date ?? today,
@@ -74,7 +73,7 @@ export function RepaymentForm({
       </Column>
       <DestinationField
         label="Where does it go?"
-        bucket={isBucket(destination) ? destination : (bucketThatPaid(ledger, person.id) ?? 'spend')}
+        bucket={isBucket(destination) ? destination : (bucketThatPaid(ledger, person) ?? 'spend')}
         split={split}
         {...form.field('destination')}
       />

@@ -1,16 +1,20 @@
 import { type ReactElement, useState } from 'react';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { onlyChanged } from '@/components/forms/onlyChanged';
+import { typedCents } from '@/components/forms/typedCents';
 import { useForm } from '@/components/forms/useForm';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Confirm';
+import { ListCard } from '@/components/ui/List';
 import { Footnote } from '@/components/ui/Notice';
 import { goBack } from '@/components/ui/Screen';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { MoneyField, TextField } from '@/components/ui/TextField';
+import { LAST_DUE_DAY } from '@/core/bills/records';
 import type { Ledger } from '@/core/ledger/ledger';
 import { formatForInput } from '@/core/money/formatMoney';
 import type { RecurringSplit } from '@/core/tabs/records';
-import { nextRunOn, runDayLabel } from '@/core/tabs/roommateBills';
+import { isInBills, nextRunOn, runDayLabel } from '@/core/tabs/roommateBills';
 import { isDividedEqually, ownShareOf } from '@/core/tabs/shares';
 import type { Day } from '@/core/time/day';
 import { shortDate } from '@/core/time/dayLabels';
@@ -35,7 +39,8 @@ function dayHint(dayOfMonth: number, today: Day, bill?: RecurringSplit): string 
   if (dayOfMonth < 1 || dayOfMonth > 31)
     return 'From 1 to 31. Days 29 to 31 mean the last day of each month.';
   const next = nextRunOn({ startedOn: today, lastRunOn: null, ...bill, dayOfMonth });
-  return `Goes on their tabs on ${runDayLabel(dayOfMonth)} of each month. Next: ${next <= today ? 'today' : shortDate(next, today)}.`;
+  const when = next <= today ? 'This month’s goes on today' : `Next: ${shortDate(next, today)}`;
+  return `Goes on their tabs on ${runDayLabel(dayOfMonth)} of each month. ${when}.`;
 }
 
 export function RoommateBillForm({ bill }: { bill?: RecurringSplit }): ReactElement {
@@ -47,10 +52,12 @@ export function RoommateBillForm({ bill }: { bill?: RecurringSplit }): ReactElem
     name: bill?.name ?? '',
     dayOfMonth: bill ? String(bill.dayOfMonth) : '',
     shares: bill ? draftOf(ledger, bill) : NO_SHARES,
+    addToBills: false,
   });
   const dayOfMonth = parseMonthDay(form.values.dayOfMonth);
+  const canAddToBills = !bill && !isInBills(ledger, typedCents(form.values.totalCents));
 
-  const save = form.submit(async ({ totalCents, shares, name }) => {
+  const save = form.submit(async ({ totalCents, shares, name, addToBills }) => {
     const division = readDivision(totalCents, shares);
     if (!bill) await run('roommateBill.add', { id, name, dayOfMonth, ...division });
     else if (form.dirty) {
@@ -59,6 +66,10 @@ export function RoommateBillForm({ bill }: { bill?: RecurringSplit }): ReactElem
         ...onlyChanged(form, { name, dayOfMonth }),
         ...division,
       });
+    }
+    if (canAddToBills && addToBills) {
+      const dueDay = Math.min(dayOfMonth, LAST_DUE_DAY);
+      await run('bill.add', { id, name, amountCents: division.totalCents, recurring: true, dueDay });
     }
     goBack();
   });
@@ -87,11 +98,17 @@ export function RoommateBillForm({ bill }: { bill?: RecurringSplit }): ReactElem
         {...form.field('dayOfMonth')}
       />
       <SharesField total={form.values.totalCents} {...form.field('shares')} />
-      <Footnote>
-        {bill
-          ? 'Changes apply from the next item on. Earlier ones stay as they are.'
-          : 'This only adds to their tabs. To leave room for it in Safe to Spend, add it in Bills too.'}
-      </Footnote>
+      {canAddToBills && (
+        <ListCard>
+          <SwitchRow
+            icon="receipt-outline"
+            label="Add it to my Bills too"
+            hint="Sets the total aside in Safe to Spend"
+            {...form.field('addToBills')}
+          />
+        </ListCard>
+      )}
+      {bill && <Footnote>Changes apply from the next item on. Earlier ones stay as they are.</Footnote>}
       {bill && <Button kind="danger" label="End this bill" onPress={() => void end(bill)} />}
     </FormScreen>
   );

@@ -4,16 +4,17 @@ import { FormSheet } from '@/components/forms/FormSheet';
 import { useForm } from '@/components/forms/useForm';
 import { DateField } from '@/components/ui/DateField';
 import { ListCard, ListRow } from '@/components/ui/List';
-import { Footnote } from '@/components/ui/Notice';
+import { Footnote, Notice } from '@/components/ui/Notice';
 import { MoneyField, TextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/Toast';
 import { formatForInput, formatMoney } from '@/core/money/formatMoney';
 import type { Transaction } from '@/core/spending/records';
+import { roommateBillFor } from '@/core/tabs/roommateBills';
 import { NAME_LIMIT } from '@/core/text/cleanText';
 import { countOf } from '@/core/text/countOf';
 import { friendlyDate } from '@/core/time/dayLabels';
 import { newId } from '@/src/platform/newId';
-import { run } from '@/src/store/budget';
+import { run, useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 import { NO_SHARES, readDivision } from './shareDraft';
 import { SharesField } from './SharesField';
@@ -28,6 +29,8 @@ export function SplitSheet({ charge, onClose }: SplitSheetProps): ReactElement {
   const today = useToday();
   const [id] = useState(newId);
   const form = useForm({ totalCents: '', description: '', date: today, shares: NO_SHARES });
+  const ledger = useLedger();
+  const monthly = charge && roommateBillFor(ledger, charge);
   const total = charge ? formatForInput(charge.amountCents) : form.values.totalCents;
 
   const save = form.submit(async ({ description, date, shares }) => {
@@ -56,6 +59,13 @@ export function SplitSheet({ charge, onClose }: SplitSheetProps): ReactElement {
           <TextField label="What for" placeholder="Pizza night" {...form.field('description')} />
           <DateField label="Date" today={today} {...form.field('date')} />
         </>
+      )}
+      {monthly && (
+        <Notice
+          icon="repeat-outline"
+          title={`${monthly.name} is a roommate bill`}
+          body="It already goes on their tabs each month, so splitting this would charge them twice."
+        />
       )}
       <SharesField total={total} {...form.field('shares')} />
       <Footnote>

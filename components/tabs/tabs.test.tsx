@@ -80,3 +80,37 @@ test('a name that has a tab already is refused, except as that person’s own', 
   await press('submit');
   expect(screen.getByRole('heading', { name: 'Sam B' })).toBeTruthy();
 });
+
+test.each([
+  ['nowhere', []],
+  ['save', [{ bucket: 'save', amountCents: 750 }]],
+])('an overpayment that went to %s is paid back in one tap', async (destination, expenses) => {
+  const budget = tabBudget();
+  budget.lend(1_250);
+  budget.repay(2_000, destination);
+  const server = await renderApp({ url: `/person?id=${budget.sam}`, budget });
+  await press('I paid it back');
+  expect(screen.getByText('Settled')).toBeTruthy();
+  await waitFor(() => expect(server.ledger().all('tabItems')).toHaveLength(2));
+  await waitFor(() => expect(server.ledger().all('transactions')).toMatchObject(expenses));
+});
+
+test('a roommate bill can be put in Bills as it is made', async () => {
+  const server = await renderApp({ url: '/roommate-bill', budget: tabBudget() });
+  await type('amount', '1,800');
+  await type('Name', 'Rent');
+  await type('Day of the month', '31');
+  for (const step of ['Sam', 'Add it to my Bills too', 'submit']) await press(step);
+  await waitFor(() =>
+    expect(server.ledger().all('bills')).toMatchObject([{ name: 'Rent', amountCents: 180_000, dueDay: 28 }]),
+  );
+});
+
+test('splitting a charge that a roommate bill already shares says so', async () => {
+  const budget = tabBudget();
+  budget.shareMonthly(8);
+  budget.spend(6_000, { merchant: 'internet' });
+  await renderApp({ url: '/activity', budget });
+  await press('Split internet');
+  expect(await screen.findByText('Internet is a roommate bill')).toBeTruthy();
+});

@@ -15,7 +15,7 @@ interface Toast {
 
 const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
-const hideToast = (): void => useToast.setState({ toast: null });
+export const hideToast = (): void => useToast.setState({ toast: null });
 
 export function showToast(message: string, undo?: Toast['undo']): void {
   useToast.setState({ toast: { message, undo } });

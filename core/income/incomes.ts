@@ -20,6 +20,8 @@ export const paychecksInOrder = derive(['incomes'], (ledger): Income[] =>
 export function recentIncomes(ledger: Ledger, paycheck: boolean, limit = 3): Income[] {
   const bySource = new Map<string, Income>();
   for (const income of incomesInOrder(ledger).slice(-40).reverse()) {
+    // Logged again as income, a repayment would miss its tab.
+    if (ledger.get('repayments', income.id)) continue;
     const source = income.source.toLowerCase();
     if ((income.kind === 'paycheck') === paycheck && !bySource.has(source)) bySource.set(source, income);
   }

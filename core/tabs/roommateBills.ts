@@ -1,4 +1,9 @@
+import { BILL_PERCENT } from '@/core/bank/billMatch';
+import { isWithinPercent } from '@/core/bank/patterns';
 import { derive, type Ledger } from '@/core/ledger/ledger';
+import type { Cents } from '@/core/money/formatMoney';
+import type { Transaction } from '@/core/spending/records';
+import { foldText } from '@/core/text/cleanText';
 import { addMonths, compareText, type Day, lastDayOfMonth, withDayOfMonth } from '@/core/time/day';
 import { monthDayLabel } from '@/core/time/monthDayLabel';
 import type { RecurringSplit } from './records';
@@ -42,4 +47,20 @@ export const roommateBills = derive(['recurringSplits'], (ledger): RecurringSpli
 /** A bill that has a month's items still to make. */
 export function firstBillBehind(ledger: Ledger, today: Day): RecurringSplit | undefined {
   return roommateBills(ledger).find((bill) => isBehind(bill, today));
+}
+
+/** Whether a monthly bill sets this whole amount aside, so that it is Spend that pays the others' shares. */
+export const isInBills = (ledger: Ledger, totalCents: Cents): boolean =>
+  ledger
+    .all('bills')
+    .some((bill) => bill.recurring && isWithinPercent(bill.amountCents, totalCents, BILL_PERCENT));
+
+/** A running roommate bill that already shares out this charge. */
+export function roommateBillFor(ledger: Ledger, charge: Transaction): RecurringSplit | undefined {
+  return roommateBills(ledger).find(
+    ({ endedOn, name, totalCents }) =>
+      !endedOn &&
+      (foldText(name) === foldText(charge.merchant) ||
+        (charge.category === 'bills' && totalCents === charge.amountCents)),
+  );
 }

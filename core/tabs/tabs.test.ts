@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { PRESET_SPLITS } from '@/core/buckets/split';
-import { allTabs, bucketThatPaid, settledTabs, tabTotals } from './tabs';
-import { divideEqually } from './shares';
+import { recentIncomes } from '@/core/income/incomes';
+import { allTabs, settledTabs, tabTotals } from './tabs';
 import { tabBudget } from './testing/tabBudget';
 
 const split = PRESET_SPLITS.balanced;
@@ -54,13 +54,11 @@ describe('a repayment', () => {
     expect(budget.ledger.all('incomes').filter(({ kind }) => kind !== 'refund')).toEqual([]);
   });
 
-  test('can go back to the bucket that paid for the split charge', () => {
+  test('is not offered again as Extra Money, which would miss the tab', () => {
     const budget = tabBudget();
-    expect(bucketThatPaid(budget.ledger, budget.sam)).toBeUndefined();
-    const id = budget.spend(3_000, { bucket: 'goals' });
-    const what = { id, sourceTxnId: id, description: 'Tickets', date: budget.today };
-    budget.run('expense.split', { ...what, ...divideEqually(3_000, [budget.sam]) });
-    expect(bucketThatPaid(budget.ledger, budget.sam)).toBe('goals');
+    budget.earn(6_000, { kind: 'side_gig', source: 'Mowing' });
+    budget.repay(2_000, 'split');
+    expect(recentIncomes(budget.ledger, false).map(({ source }) => source)).toEqual(['Mowing']);
   });
 
   test('keeps its income in step through edits, a delete and an undo', () => {

@@ -1,4 +1,3 @@
-import type { Bucket } from '@/core/buckets/buckets';
 import type { Id } from '@/core/ids';
 import { derive, type Ledger, tally } from '@/core/ledger/ledger';
 import { newestFirst } from '@/core/ledger/order';
@@ -113,12 +112,3 @@ export const settledTabs = derive(TAB_TABLES, (ledger): SettledTab[] =>
     }))
     .sort((a, b) => compareText(a.settledOn, b.settledOn)),
 );
-
-/** The bucket behind this person's latest split charge, if there is one. */
-export function bucketThatPaid(ledger: Ledger, personId: Id): Bucket | undefined {
-  for (const entry of tabHistory(ledger, personId)) {
-    const charge = !isRepayment(entry) && entry.sourceTxnId && ledger.get('transactions', entry.sourceTxnId);
-    if (charge) return charge.bucket;
-  }
-  return undefined;
-}
