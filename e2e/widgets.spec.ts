@@ -1,6 +1,15 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-import { addExpense, button, logPaycheck, onboard, openFromMore, signIn, signUp } from './support/actions';
+import {
+  addExpense,
+  button,
+  logPaycheck,
+  onboard,
+  openFromMore,
+  signIn,
+  savePaycheck,
+  signUp,
+} from './support/actions';
 import { expect, test } from './support/test';
 
 const preview = (page: Page, name: string) => page.getByRole('img', { name: new RegExp(`^${name} widget`) });
@@ -86,7 +95,9 @@ test('the smallest phone has room for $1,000,000 and for over by $12,345.67', as
   await button(page, 'Back').click();
 
   await logPaycheck(page, '1,000,000');
-  await logPaycheck(page, '1,000,000');
+  await savePaycheck(page, '1,000,000');
+  await button(page, 'Yes, I got it twice').click();
+  await page.getByTestId('celebration-done').click();
   await page.goto('/widgets');
   await expect(preview(page, 'Small')).toContainText('$1,000,000');
   await expectEverythingFits(page);
