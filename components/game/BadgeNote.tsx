@@ -36,12 +36,10 @@ export function BadgeNote({ note: { key, badges, level } }: { note: CelebrationO
         <View style={[styles.note, raised]}>
           {art && badges[0] && <art.Medal code={badges[0]} size={44} />}
           <Column grow gap="xs">
-            <Text variant="overline" tone="onHeroMuted">
+            <Text variant="overline" tone="link">
               {overline}
             </Text>
-            <Text variant="row" tone="onHero">
-              {names}
-            </Text>
+            <Text variant="row">{names}</Text>
           </Column>
         </View>
       </Pop>
@@ -58,6 +56,9 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.card,
     paddingVertical: 10,
     borderRadius: radius.feature,
-    backgroundColor: colors.hero,
+    // It often lands on a hero card, and must not look like part of one.
+    borderWidth: 1,
+    borderColor: colors.accent,
+    backgroundColor: colors.card,
   },
 }));

@@ -106,5 +106,5 @@ const useStyles = themedStyles((colors) => ({
     outlineStyle: 'solid',
   },
   largeInput: { ...type.figure, fontSize: 30 },
-  multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: 'top' },
+  multiline: { minHeight: 128, paddingVertical: space.md, textAlignVertical: 'top' },
 }));
