@@ -16,6 +16,7 @@ import { goBack } from '@/components/ui/Screen';
 import { MoneyField, TextField } from '@/components/ui/TextField';
 import { billNamedBy } from '@/core/bills/billNamedBy';
 import type { Bucket } from '@/core/buckets/buckets';
+import type { Id } from '@/core/ids';
 import { formatForInput } from '@/core/money/formatMoney';
 import { safeAfterSpending } from '@/core/period/safeAfterSpending';
 import { safeToSpend } from '@/core/period/safeToSpend';
@@ -54,9 +55,9 @@ export function ExpenseForm({
   const date = values.date ?? today;
   const typed = { ...values, date, amountCents: typedCents(values.amountCents) };
 
-  const [saidPaysBill, setSaidPaysBill] = useState<boolean>();
+  const [saidPays, setSaidPays] = useState<Record<Id, boolean>>({});
   const named = expense ? undefined : billNamedBy(ledger, today, typed);
-  const pays = (saidPaysBill ?? named?.isLikely) ? named : undefined;
+  const pays = named && (saidPays[named.bill.id] ?? named.isLikely) ? named : undefined;
 
   const category =
     values.category ?? (pays ? 'bills' : rememberedCategory(ledger, values.merchant)) ?? 'other';
@@ -119,7 +120,13 @@ export function ExpenseForm({
             ))}
           </Row>
         )}
-        {named && <PaysBillSwitch due={named} value={!!pays} onChange={setSaidPaysBill} />}
+        {named && (
+          <PaysBillSwitch
+            due={named}
+            value={!!pays}
+            onChange={(said) => setSaidPays({ [named.bill.id]: said })}
+          />
+        )}
       </Column>
       <BucketField label="From which bucket?" {...form.field('bucket')} />
       <ChipField label="Category" options={CATEGORY_OPTIONS} {...form.field('category')} value={category} />

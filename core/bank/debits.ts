@@ -4,6 +4,7 @@ import type { Budget } from '@/core/commands/command';
 import { type Id, nameId } from '@/core/ids';
 import { newTransaction } from '@/core/spending/newTransaction';
 import type { Transaction } from '@/core/spending/records';
+import { replaceExpense } from '@/core/spending/replaceExpense';
 import { matchBill } from './billMatch';
 import { payeeOf } from './payees';
 import type { BankRow } from './records';
@@ -41,17 +42,6 @@ export function addExpense(budget: Budget, row: BankRow, outcome: 'imported' | '
   budget.update('bankPayees', payee.id, { lastEntryId: id });
   budget.put('bankRows', { ...row, outcome, entryId: id, typedCents: null });
   return id;
-}
-
-/** Removes an imported expense. The bill that it paid and its split go to the expense that takes its place. */
-function replaceExpense(budget: Budget, id: Id, withId: Id): void {
-  budget.remove('transactions', id);
-  for (const { billId, dueOn } of budget.where('billPayments', 'transactionId', id)) {
-    recordPayment(budget, billId, dueOn, withId);
-  }
-  for (const item of budget.where('tabItems', 'sourceTxnId', id)) {
-    budget.update('tabItems', item.id, { sourceTxnId: withId });
-  }
 }
 
 export function joinDebit(budget: Budget, row: BankRow, typed: Transaction): Id {

@@ -73,6 +73,10 @@ export function readMerchant(descriptor: string): Merchant {
   return { name: UNKNOWN, key: keyOf(UNKNOWN) };
 }
 
+/** Whether a text has all of a name in it, as whole words: "my phone bill" holds "Phone". */
+export const holdsName = (text: string, name: string): boolean =>
+  keyOf(name) !== '' && ` ${keyOf(text)} `.includes(` ${keyOf(name)} `);
+
 const SHORTEST_CUT_NAME = 4;
 
 /** Whether a name that the user typed, or pasted from a statement, means the merchant with this key. */

@@ -1,36 +1,52 @@
 import { BILL_PERCENT, MOST_DAYS_EARLY } from '@/core/bank/billMatch';
-import { namesMerchant, readMerchant } from '@/core/bank/merchant';
+import { holdsName } from '@/core/bank/merchant';
 import { isWithinPercent } from '@/core/bank/patterns';
+import { datedWithin, JOIN_DAYS } from '@/core/bank/twins';
 import type { Ledger } from '@/core/ledger/ledger';
 import { safeToSpend } from '@/core/period/safeToSpend';
 import type { Transaction } from '@/core/spending/records';
-import { addDays, type Day } from '@/core/time/day';
+import { type Day, daysBetween } from '@/core/time/day';
 import type { Bill } from './records';
-import { type BillDue, unpaidBillsThrough } from './unpaid';
+import { type BillDue, nextUnpaidOn } from './unpaid';
 
 export interface NamedBill extends BillDue {
-  /** The amount agrees too, as closely as a bank charge must. */
+  /** Sure enough to mark it paid unless told otherwise. */
   isLikely: boolean;
 }
 
-/** Either may be the longer: "Phone bill" for Phone, or "Spotify" for Spotify Premium. */
-function isCalled({ name, matchMerchant }: Bill, typed: string): boolean {
-  return [name, matchMerchant].some(
-    (known) =>
-      known &&
-      (namesMerchant(known, readMerchant(typed).key) || namesMerchant(typed, readMerchant(known).key)),
+type Typed = Pick<Transaction, 'merchant' | 'amountCents' | 'date'>;
+
+const namesOf = ({ name, matchMerchant }: Bill): string[] => (matchMerchant ? [name, matchMerchant] : [name]);
+
+function seemsToPay(
+  ledger: Ledger,
+  { merchant, amountCents, date }: Typed,
+  { bill, dueOn }: BillDue,
+): boolean {
+  const wasJustPaid = datedWithin(ledger, 'transactions', date, JOIN_DAYS)
+    .flatMap(({ id }) => ledger.where('billPayments', 'transactionId', id))
+    .some(({ billId }) => billId === bill.id);
+  return (
+    // "Amazon" may be Amazon Prime, but is more likely a parcel.
+    namesOf(bill).some((name) => holdsName(merchant, name)) &&
+    isWithinPercent(amountCents, bill.amountCents, BILL_PERCENT) &&
+    daysBetween(date, dueOn) <= MOST_DAYS_EARLY &&
+    !wasJustPaid
   );
 }
 
 /** The unpaid bill that an expense being typed may be paying. Left unpaid, it would count twice. */
-export function billNamedBy(
-  ledger: Ledger,
-  today: Day,
-  { merchant, amountCents }: Pick<Transaction, 'merchant' | 'amountCents'>,
-): NamedBill | undefined {
-  const dueSoon = unpaidBillsThrough(ledger, addDays(today, MOST_DAYS_EARLY));
-  const named = [...safeToSpend(ledger, today).bills, ...dueSoon]
-    .filter(({ bill }) => isCalled(bill, merchant))
-    .map((due) => ({ ...due, isLikely: isWithinPercent(amountCents, due.amountCents, BILL_PERCENT) }));
+export function billNamedBy(ledger: Ledger, today: Day, typed: Typed): NamedBill | undefined {
+  const { merchant } = typed;
+  const named = ledger
+    .all('bills')
+    .filter((bill) => namesOf(bill).some((name) => holdsName(merchant, name) || holdsName(name, merchant)))
+    .flatMap((bill): NamedBill[] => {
+      const dueOn = nextUnpaidOn(ledger, bill);
+      const isSetAside = safeToSpend(ledger, today).bills.some((due) => due.bill.id === bill.id);
+      if (!dueOn || !(isSetAside || daysBetween(today, dueOn) <= MOST_DAYS_EARLY)) return [];
+      const due = { bill, dueOn, amountCents: bill.amountCents };
+      return [{ ...due, isLikely: seemsToPay(ledger, typed, due) }];
+    });
   return named.find(({ isLikely }) => isLikely) ?? named[0];
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { type Budget, command, refuse } from '@/core/commands/command';
 import { amountField, dayField, idField, optionalTextField, textField } from '@/core/commands/fields';
 import { newTransaction } from '@/core/spending/newTransaction';
+import { replaceExpense } from '@/core/spending/replaceExpense';
 import { type Day, dayOfMonth, withDayOfMonth } from '@/core/time/day';
 import { addBill } from './addBill';
 import { ownsTransaction, paymentId, putPayment, recordPayment, settledPayments } from './payments';
@@ -103,12 +104,9 @@ export const billCommands = {
     const { bill, id, dueOn, payment } = dueNamedBy(args, budget);
     const expense = budget.need('transactions', args.transactionId, 'expense');
     if (budget.where('billPayments', 'transactionId', expense.id).length > 0) return;
-    if (payment?.status === 'paid') {
-      if (!ownsTransaction(budget, payment)) return;
-      // Another device marked it paid meanwhile. The typed expense has the real amount.
-      budget.remove('transactions', id);
-    }
-    recordPayment(budget, bill.id, dueOn, expense.id);
+    if (payment?.status !== 'paid') recordPayment(budget, bill.id, dueOn, expense.id);
+    // Another device marked it paid meanwhile. The typed expense has the real amount.
+    else if (ownsTransaction(budget, payment)) replaceExpense(budget, id, expense.id);
   }),
 
   'bill.skip': command('Skip a bill', dueDate, (args, budget) => {
