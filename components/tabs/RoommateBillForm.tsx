@@ -55,7 +55,8 @@ export function RoommateBillForm({ bill }: { bill?: RecurringSplit }): ReactElem
     addToBills: false,
   });
   const dayOfMonth = parseMonthDay(form.values.dayOfMonth);
-  const canAddToBills = !bill && !isInBills(ledger, typedCents(form.values.totalCents));
+  const typed = { id, name: form.values.name, totalCents: typedCents(form.values.totalCents) };
+  const canAddToBills = !bill && !isInBills(ledger, typed);
 
   const save = form.submit(async ({ totalCents, shares, name, addToBills }) => {
     const division = readDivision(totalCents, shares);

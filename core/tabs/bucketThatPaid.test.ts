@@ -11,8 +11,8 @@ function splitFrom(budget, bucket, cents) {
   budget.run('expense.split', { ...what, ...divideEqually(cents, [budget.sam]) });
 }
 
-const addBill = (budget, amountCents) =>
-  budget.run('bill.add', { id: budget.newId(), name: 'Internet', amountCents, dueDay: 8, recurring: true });
+const addBill = (budget, amountCents, name = 'Internet') =>
+  budget.run('bill.add', { id: budget.newId(), name, amountCents, dueDay: 8, recurring: true });
 
 test('a split charge was paid by its bucket, and a plain item by none', () => {
   const budget = tabBudget();
@@ -26,6 +26,7 @@ test('a roommate’s share was paid by Spend only if the whole of it is a bill',
   const budget = tabBudget();
   budget.shareMonthly(8);
   addBill(budget, 2_000);
+  addBill(budget, 6_000, 'Phone');
   expect(bucketFor(budget)).toBeUndefined();
   addBill(budget, 6_000);
   expect(bucketFor(budget)).toBe('spend');

@@ -8,7 +8,7 @@ import { isRepayment, tabHistory, tabOf } from './tabs';
 function bucketOf(ledger: Ledger, { sourceTxnId, recurringBillId }: TabItem): Bucket | undefined {
   if (sourceTxnId) return ledger.get('transactions', sourceTxnId)?.bucket;
   const shared = recurringBillId && ledger.peek('recurringSplits', recurringBillId)?.row;
-  return shared && isInBills(ledger, shared.totalCents) ? 'spend' : undefined;
+  return shared && isInBills(ledger, shared) ? 'spend' : undefined;
 }
 
 /** The bucket that paid for most of what a person still owes, unless most of it never left the budget. */

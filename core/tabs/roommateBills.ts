@@ -1,7 +1,7 @@
 import { BILL_PERCENT } from '@/core/bank/billMatch';
+import { holdsName } from '@/core/bank/merchant';
 import { isWithinPercent } from '@/core/bank/patterns';
 import { derive, type Ledger } from '@/core/ledger/ledger';
-import type { Cents } from '@/core/money/formatMoney';
 import type { Transaction } from '@/core/spending/records';
 import { foldText } from '@/core/text/cleanText';
 import { addMonths, compareText, type Day, lastDayOfMonth, withDayOfMonth } from '@/core/time/day';
@@ -50,10 +50,15 @@ export function firstBillBehind(ledger: Ledger, today: Day): RecurringSplit | un
 }
 
 /** Whether a monthly bill sets this whole amount aside, so that it is Spend that pays the others' shares. */
-export const isInBills = (ledger: Ledger, totalCents: Cents): boolean =>
-  ledger
+export function isInBills(
+  ledger: Ledger,
+  { id, name, totalCents }: Pick<RecurringSplit, 'id' | 'name' | 'totalCents'>,
+): boolean {
+  return ledger
     .all('bills')
+    .filter((bill) => bill.id === id || holdsName(bill.name, name) || holdsName(name, bill.name))
     .some((bill) => bill.recurring && isWithinPercent(bill.amountCents, totalCents, BILL_PERCENT));
+}
 
 /** A running roommate bill that already shares out this charge. */
 export function roommateBillFor(ledger: Ledger, charge: Transaction): RecurringSplit | undefined {
