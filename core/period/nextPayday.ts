@@ -21,7 +21,7 @@ export interface PaySchedule {
 export const USUAL_SCHEDULE: PaySchedule = { payFrequency: 'biweekly', semimonthlyDays: '15_and_last' };
 
 /** Employers pay ahead of a weekend or holiday, and that still is the scheduled payday. */
-export const DAYS_PAID_EARLY = 3;
+const DAYS_PAID_EARLY = 3;
 
 export function paydayAfter(paidOn: Day, { payFrequency, semimonthlyDays }: PaySchedule): Day {
   switch (payFrequency) {

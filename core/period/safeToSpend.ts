@@ -31,7 +31,7 @@ export interface SafeToSpend {
 
 export const scheduleOf = (ledger: Ledger): PaySchedule => settingOf(ledger) ?? USUAL_SCHEDULE;
 
-function nextPaydayOf(ledger: Ledger, lastPaidOn: Day | null): Day | null {
+export function nextPaydayOf(ledger: Ledger, lastPaidOn: Day | null): Day | null {
   const setting = settingOf(ledger);
   if (setting?.correctedPayday && setting.correctedAfter === lastPaidOn) return setting.correctedPayday;
   return lastPaidOn && paydayAfter(lastPaidOn, scheduleOf(ledger));
