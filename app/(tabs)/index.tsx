@@ -34,7 +34,7 @@ export default function Home(): ReactElement {
         <FamilyNotices />
         <BillNotices />
         <OpenMoves />
-        <PlanNotices />
+        <PlanNotices onHome />
       </NoticeStack>
       <BucketCards />
       <BelowBuckets />

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Confirm';
 import { Loading, Unavailable } from '@/components/ui/EmptyState';
 import { Footnote } from '@/components/ui/Notice';
-import { goBack, Screen } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { usePremium } from '@/src/plans/usePremium';
 
 export default function Teen(): ReactElement {
@@ -24,7 +24,7 @@ export default function Teen(): ReactElement {
     const body = `You won’t see their progress any more. Their budget stays as it is.${cover}`;
     if (!(await confirm({ title: `Unlink ${summary?.name}?`, body, yes: 'Unlink', danger: true }))) return;
     if (!(await endLink(linkId))) return;
-    goBack();
+    router.dismissTo('/family');
     await refreshFamily();
   };
 

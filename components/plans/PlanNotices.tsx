@@ -20,13 +20,13 @@ const ICONS: Record<PlanAlert['kind'], IconName> = {
   coverEnded: 'leaf-outline',
 };
 
-export function PlanNotices(): ReactElement | null {
+export function PlanNotices({ onHome }: { onHome?: boolean }): ReactElement | null {
   const today = useToday();
   const alert = alertFor(usePremium(), dateOf(today).toISOString());
   const [dismissed, dismiss] = useDismissed();
   const hasBank = linkedAccounts(useLedger()).length > 0;
-  // The bank's own notice tells of an end, for as long as it matters.
-  if (!alert || (hasBank && (alert.kind === 'ended' || alert.kind === 'coverEnded'))) return null;
+  // On Home the bank's own notice tells of an end, for as long as it matters.
+  if (!alert || (onHome && hasBank && (alert.kind === 'ended' || alert.kind === 'coverEnded'))) return null;
   const key = `${alert.kind} ${alert.at}`;
   if (dismissed === undefined || dismissed === key) return null;
   return (

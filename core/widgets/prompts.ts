@@ -39,3 +39,12 @@ export const NO_PAYCHECK = prompt('noPaycheck', {
   word: 'Log pay',
   route: '/log-income',
 });
+
+export const FIRST_PAYCHECK_FOUND = prompt('noPaycheck', {
+  icon: 'paycheck',
+  title: 'Paycheck to split',
+  body: 'It takes one tap.',
+  line: 'Paycheck to split',
+  word: 'Paid',
+  route: '/',
+});

@@ -23,6 +23,12 @@ test('a paycheck that the bank found is not called late, and leads to its split 
   expect(today(bank).home).toMatchObject({ footer: { text: 'Paycheck to split' }, route: '/' });
 });
 
+test('a first paycheck that the bank found is not asked for by hand', () => {
+  const bank = linkedBudget();
+  bank.receive([bank.credit(50_000, { daysAgo: 14 }), bank.credit(50_000)]);
+  expect(today(bank).home).toMatchObject({ title: 'Paycheck to split', route: '/' });
+});
+
 describe('with the app closed', () => {
   const story = (budget) =>
     snapshotOf(budget).timeline.map(({ from, home }) => [

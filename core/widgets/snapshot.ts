@@ -1,3 +1,4 @@
+import { hasFoundPaycheck } from '@/core/bank/figures';
 import type { Ledger } from '@/core/ledger/ledger';
 import { safeToSpend } from '@/core/period/safeToSpend';
 import { profileOf } from '@/core/profile/profile';
@@ -5,7 +6,7 @@ import { addDays, type Day, FIRST_DAY } from '@/core/time/day';
 import type { Face } from './face';
 import { forecast } from './facts';
 import { figureFace } from './figureFace';
-import { NEVER_OPENED, NO_PAYCHECK, SIGNED_OUT } from './prompts';
+import { FIRST_PAYCHECK_FOUND, NEVER_OPENED, NO_PAYCHECK, SIGNED_OUT } from './prompts';
 
 /** Raise it when `Face` changes, so that a widget never reads what an older app wrote. */
 export const SNAPSHOT_VERSION = 1;
@@ -54,7 +55,7 @@ function entryStarts(daysToPayday: number | null): number[] {
 
 export function widgetSnapshot(ledger: Ledger, today: Day, privacy: WidgetPrivacy): WidgetSnapshot {
   const { hasEntries, daysToPayday } = safeToSpend(ledger, today);
-  if (!hasEntries) return always(NO_PAYCHECK);
+  if (!hasEntries) return always(hasFoundPaycheck(ledger) ? FIRST_PAYCHECK_FOUND : NO_PAYCHECK);
 
   const showAmounts = !privacy.hideEverywhere && !profileOf(ledger)?.hideAmounts;
   const factsFor = forecast(ledger, today);
