@@ -1,5 +1,5 @@
 import { testBudget } from '@/core/testing/testBudget';
-import { press, renderApp, screen, type, waitFor } from '@/src/testing/renderApp';
+import { expectSafe, press, renderApp, screen, type, waitFor } from '@/src/testing/renderApp';
 
 function withPhoneBill() {
   const budget = testBudget();
@@ -55,7 +55,7 @@ test.each([
   await type('amount', amount);
   await type('merchant', 'phone bill');
   for (const label of [...presses, 'submit']) await press(label);
-  await waitFor(() => expect(screen.getByTestId('safe-to-spend')).toHaveTextContent(safe));
+  await expectSafe(safe);
 });
 
 test('a double tap on Home pays one due date, and a later tap the next', async () => {

@@ -1,10 +1,7 @@
 import { testBudget } from '@/core/testing/testBudget';
 import { syncNow } from '@/src/store/budget';
-import { act, fireEvent, press, renderApp, screen, type, waitFor } from '@/src/testing/renderApp';
+import { act, expectSafe, fireEvent, press, renderApp, screen, type, waitFor } from '@/src/testing/renderApp';
 import { Failure } from '@/src/testing/standInServer';
-
-const expectSafe = (text) =>
-  waitFor(() => expect(screen.getByTestId('safe-to-spend')).toHaveTextContent(text));
 
 function paid() {
   const budget = testBudget();

@@ -1,8 +1,5 @@
 import { testBudget } from '@/core/testing/testBudget';
-import { press, renderApp, screen, type, waitFor } from '@/src/testing/renderApp';
-
-const expectSafe = (text) =>
-  waitFor(() => expect(screen.getByTestId('safe-to-spend')).toHaveTextContent(text));
+import { expectSafe, press, renderApp, screen, type } from '@/src/testing/renderApp';
 
 /** Paid 500 on Friday, Jan 8. */
 function paid() {

@@ -4,10 +4,7 @@ import { deviceStorage } from '@/src/platform/deviceStorage';
 import { run, syncNow, useBudget } from '@/src/store/budget';
 import { useSession } from '@/src/store/session';
 import { readHeadStart } from '@/src/sync/headStart';
-import { act, press, renderApp, screen, type, waitFor } from '@/src/testing/renderApp';
-
-const expectSafe = (text) =>
-  waitFor(() => expect(screen.getByTestId('safe-to-spend')).toHaveTextContent(text));
+import { act, expectSafe, press, renderApp, screen, type, waitFor } from '@/src/testing/renderApp';
 
 function paidAndSpent() {
   const budget = testBudget();

@@ -36,7 +36,8 @@ export function RepaymentForm({
   const income = ledger.peek('incomes', id)?.row;
   const split = income ? splitOf(income) : currentSplit;
   const { netCents } = tabOf(ledger, person);
-  const destination = repayment ? destinationOf(ledger, id) : (bucketThatPaid(ledger, person) ?? 'nowhere');
+  const paidFrom = bucketThatPaid(ledger, person);
+  const destination = repayment ? destinationOf(ledger, id) : (paidFrom ?? 'nowhere');
   const form = useForm({
     amountCents: repayment ? formatForInput(repayment.amountCents) : '',
     date: repayment?.date ?? today,
@@ -73,7 +74,7 @@ export function RepaymentForm({
       </Column>
       <DestinationField
         label="Where does it go?"
-        bucket={isBucket(destination) ? destination : (bucketThatPaid(ledger, person) ?? 'spend')}
+        bucket={isBucket(destination) ? destination : (paidFrom ?? 'spend')}
         split={split}
         {...form.field('destination')}
       />

@@ -1,4 +1,4 @@
-import { followTransaction, recordPayment } from '@/core/bills/payments';
+import { followTransaction, paysABill, recordPayment } from '@/core/bills/payments';
 import type { Bucket } from '@/core/buckets/buckets';
 import type { Budget } from '@/core/commands/command';
 import { type Id, nameId } from '@/core/ids';
@@ -9,9 +9,6 @@ import { matchBill } from './billMatch';
 import { payeeOf } from './payees';
 import type { BankRow } from './records';
 import { ownAmount, typedTwin, wasToldApart } from './twins';
-
-const paysABill = (budget: Budget, entryId: Id): boolean =>
-  budget.where('billPayments', 'transactionId', entryId).length > 0;
 
 /** Money to a broker is Invest every time. A shop that once sold a goal is not Goals every time. */
 function bucketFor(budget: Budget, row: BankRow, previous: Transaction | undefined): Bucket {

@@ -1,3 +1,4 @@
+import { paysABill } from '@/core/bills/payments';
 import type { Id } from '@/core/ids';
 import type { Income } from '@/core/income/records';
 import { derive } from '@/core/ledger/ledger';
@@ -6,8 +7,8 @@ import type { Transaction } from '@/core/spending/records';
 import { addDays, compareText, type Day, daysBetween } from '@/core/time/day';
 import { namesBill } from './billMatch';
 import { isWithinPercent } from './patterns';
-import { type BankRow, bankRowId } from './records';
-import { datedWithin, isTyped, JOIN_DAYS, typedTwin } from './twins';
+import type { BankRow } from './records';
+import { bankRowsOf, datedWithin, isTyped, JOIN_DAYS, typedTwin } from './twins';
 
 // Import joins only what is certain. These looser matches are put to the user as a question.
 
@@ -26,7 +27,7 @@ export interface Double {
   row: BankRow;
 }
 
-function live<Table extends EntryTable | 'bankRows' | 'bills'>(rows: RowSource, table: Table, id: Id) {
+function live<Table extends EntryTable | 'bills'>(rows: RowSource, table: Table, id: Id) {
   const stored = rows.peek(table, id);
   return stored?.deleted ? undefined : stored?.row;
 }
@@ -51,9 +52,9 @@ export function loggedFor(rows: RowSource, row: BankRow): Income | undefined {
 
 /** The bank rows near a day that have an entry of their own, and that the user has not told apart. */
 function importedNear(rows: RowSource, table: EntryTable, day: Day, days: number): BankRow[] {
-  return datedWithin(rows, table, day, days)
-    .flatMap(({ bankTxnId }) => (bankTxnId && live(rows, 'bankRows', bankRowId(bankTxnId))) || [])
-    .filter(({ outcome }) => outcome === 'imported');
+  return bankRowsOf(rows, datedWithin(rows, table, day, days)).filter(
+    ({ outcome }) => outcome === 'imported',
+  );
 }
 
 function chargesLike(rows: RowSource, typed: Transaction): BankRow[] {
@@ -64,7 +65,7 @@ function chargesLike(rows: RowSource, typed: Transaction): BankRow[] {
   if (!bill) return near(typed.date).filter(isSameAmount);
   return [...new Set([...near(typed.date), ...near(payment.dueOn)])].filter(
     (row) =>
-      rows.where('billPayments', 'transactionId', row.entryId!).length === 0 &&
+      !paysABill(rows, row.entryId!) &&
       (isSameAmount(row) ||
         (namesBill(bill, row) && isWithinPercent(row.amountCents, typed.amountCents, BILL_PERCENT))),
   );

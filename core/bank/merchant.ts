@@ -73,9 +73,13 @@ export function readMerchant(descriptor: string): Merchant {
   return { name: UNKNOWN, key: keyOf(UNKNOWN) };
 }
 
+const holdsKey = (key: string, wanted: string): boolean => ` ${key} `.includes(` ${wanted} `);
+
 /** Whether a text has all of a name in it, as whole words: "my phone bill" holds "Phone". */
 export const holdsName = (text: string, name: string): boolean =>
-  keyOf(name) !== '' && ` ${keyOf(text)} `.includes(` ${keyOf(name)} `);
+  keyOf(name) !== '' && holdsKey(keyOf(text), keyOf(name));
+
+export const namesOverlap = (a: string, b: string): boolean => holdsName(a, b) || holdsName(b, a);
 
 const SHORTEST_CUT_NAME = 4;
 
@@ -85,7 +89,7 @@ export function namesMerchant(typed: string, key: string): boolean {
   return [keyOf(typed), readMerchant(typed).key].some(
     (wanted) =>
       wanted !== '' &&
-      (` ${key} `.includes(` ${wanted} `) ||
+      (holdsKey(key, wanted) ||
         // Banks cut long names short, and run words together.
         (joined.length >= SHORTEST_CUT_NAME && wanted.replaceAll(' ', '').startsWith(joined))),
   );

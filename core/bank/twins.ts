@@ -27,6 +27,14 @@ export function datedWithin<Table extends 'transactions' | 'incomes'>(
   );
 }
 
+/** The bank rows behind those of the entries that have one. */
+export function bankRowsOf(rows: RowSource, entries: (Income | Transaction)[]): BankRow[] {
+  return entries.flatMap(({ bankTxnId }) => {
+    const stored = bankTxnId && rows.peek('bankRows', bankRowId(bankTxnId));
+    return stored && !stored.deleted ? stored.row : [];
+  });
+}
+
 /** The user's own entry for the same money: the same amount, on the nearest day. */
 export function typedTwin<Table extends 'transactions' | 'incomes'>(
   rows: RowSource,
@@ -45,8 +53,9 @@ export function wasToldApart(
   typed: Transaction,
   { merchantKey, amountCents }: BankRow,
 ): boolean {
-  return datedWithin(rows, 'transactions', typed.date, JOIN_DAYS)
-    .filter((charge) => charge.amountCents === amountCents)
-    .flatMap(({ bankTxnId }) => (bankTxnId && rows.peek('bankRows', bankRowId(bankTxnId))?.row) || [])
-    .some((row) => row.outcome === 'separated' && row.merchantKey === merchantKey);
+  const near = datedWithin(rows, 'transactions', typed.date, JOIN_DAYS);
+  const equal = near.filter((charge) => charge.amountCents === amountCents);
+  return bankRowsOf(rows, equal).some(
+    (row) => row.outcome === 'separated' && row.merchantKey === merchantKey,
+  );
 }

@@ -2,23 +2,8 @@ import { expect, test } from 'vitest';
 import { safeAfterSpending } from '@/core/period/safeAfterSpending';
 import { sharesOfCharge } from '@/core/tabs/items';
 import { divideEqually } from '@/core/tabs/shares';
-import { testBudget } from '@/core/testing/testBudget';
-import { billNamedBy } from './billNamedBy';
 import { paymentId } from './payments';
-
-/** Paid 500 on Jan 8, so Spend holds 250 and a $40 bill leaves 210. */
-function withBill(fields = {}, options = {}) {
-  const budget = testBudget(options);
-  budget.earn(50_000);
-  const bill = { id: budget.newId(), name: 'Phone', amountCents: 4_000, dueDay: 15, recurring: true };
-  const billId = budget.run('bill.add', { ...bill, ...fields });
-  return {
-    budget,
-    due: { billId, dueOn: '2027-01-15' },
-    named: (merchant, amountCents, date = budget.today) =>
-      billNamedBy(budget.ledger, budget.today, { merchant, amountCents, date }),
-  };
-}
+import { withBill } from './testing/withBill';
 
 test.each([
   [{}, ' phone ', 4_000, true],

@@ -1,5 +1,5 @@
 import { BILL_PERCENT, MOST_DAYS_EARLY } from '@/core/bank/billMatch';
-import { holdsName } from '@/core/bank/merchant';
+import { holdsName, namesOverlap } from '@/core/bank/merchant';
 import { isWithinPercent } from '@/core/bank/patterns';
 import { datedWithin, JOIN_DAYS } from '@/core/bank/twins';
 import type { Ledger } from '@/core/ledger/ledger';
@@ -40,7 +40,7 @@ export function billNamedBy(ledger: Ledger, today: Day, typed: Typed): NamedBill
   const { merchant } = typed;
   const named = ledger
     .all('bills')
-    .filter((bill) => namesOf(bill).some((name) => holdsName(merchant, name) || holdsName(name, merchant)))
+    .filter((bill) => namesOf(bill).some((name) => namesOverlap(merchant, name)))
     .flatMap((bill): NamedBill[] => {
       const dueOn = nextUnpaidOn(ledger, bill);
       const isSetAside = safeToSpend(ledger, today).bills.some((due) => due.bill.id === bill.id);

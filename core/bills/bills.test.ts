@@ -7,22 +7,7 @@ import { addBill } from './addBill';
 import { standingLabel } from './labels';
 import { paymentId, recordPayment } from './payments';
 import { billLists } from './standings';
-import { unpaidBillsThrough } from './unpaid';
-
-/** Paid 500 on Jan 8, so Spend holds 250 and payday is Jan 22. */
-function withBill(fields = {}, options = {}) {
-  const budget = testBudget(options);
-  budget.earn(50_000);
-  const bill = { id: budget.newId(), name: 'Phone', amountCents: 4_000, dueDay: 15, recurring: true };
-  const billId = budget.run('bill.add', { ...bill, ...fields });
-  return {
-    budget,
-    billId,
-    due: { billId, dueOn: '2027-01-15' },
-    bill: () => budget.ledger.get('bills', billId),
-    unpaid: (through) => unpaidBillsThrough(budget.ledger, through).map(({ dueOn }) => dueOn),
-  };
-}
+import { withBill } from './testing/withBill';
 
 describe('paying', () => {
   test('250 with a 40 bill is 210, before and after Mark paid, and undo removes both records', () => {

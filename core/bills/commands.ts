@@ -5,7 +5,14 @@ import { newTransaction } from '@/core/spending/newTransaction';
 import { replaceExpense } from '@/core/spending/replaceExpense';
 import { type Day, dayOfMonth, withDayOfMonth } from '@/core/time/day';
 import { addBill } from './addBill';
-import { ownsTransaction, paymentId, putPayment, recordPayment, settledPayments } from './payments';
+import {
+  ownsTransaction,
+  paymentId,
+  paysABill,
+  putPayment,
+  recordPayment,
+  settledPayments,
+} from './payments';
 import { type Bill, LAST_DUE_DAY } from './records';
 import { dueDateIn, firstDueOn } from './unpaid';
 
@@ -103,7 +110,7 @@ export const billCommands = {
   'bill.payWithExpense': command('Pay a bill', dueDate.extend({ transactionId: idField }), (args, budget) => {
     const { bill, id, dueOn, payment } = dueNamedBy(args, budget);
     const expense = budget.need('transactions', args.transactionId, 'expense');
-    if (budget.where('billPayments', 'transactionId', expense.id).length > 0) return;
+    if (paysABill(budget, expense.id)) return;
     if (payment?.status !== 'paid') recordPayment(budget, bill.id, dueOn, expense.id);
     // Another device marked it paid meanwhile. The typed expense has the real amount.
     else if (ownsTransaction(budget, payment)) replaceExpense(budget, id, expense.id);

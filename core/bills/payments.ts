@@ -11,6 +11,9 @@ export function settledPayments(rows: RowSource, billId: Id): BillPayment[] {
   return rows.where('billPayments', 'billId', billId).filter(({ status }) => status !== 'undone');
 }
 
+export const paysABill = (rows: RowSource, transactionId: Id): boolean =>
+  rows.where('billPayments', 'transactionId', transactionId).length > 0;
+
 /** Writes a payment and keeps its bill's `lastPaidOn` true. */
 export function putPayment(budget: Budget, payment: BillPayment): void {
   const { billId, paidOn } = payment;

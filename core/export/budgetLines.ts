@@ -1,6 +1,6 @@
 import type { BillTables } from '@/core/bills/records';
 import { type Bucket, BUCKET_NAMES } from '@/core/buckets/buckets';
-import type { BucketTables } from '@/core/buckets/records';
+import type { BucketTables, Transfer } from '@/core/buckets/records';
 import { formatSplit, splitOf } from '@/core/buckets/split';
 import { goalProgress } from '@/core/goals/progress';
 import type { GoalTables } from '@/core/goals/records';
@@ -13,14 +13,18 @@ import { type Exports, inWords, type Line, moneyOrNothing, yesOrNo } from './lin
 
 export const bucketName = (bucket: Bucket | null): string | null => bucket && BUCKET_NAMES[bucket];
 
-/** No row stores one, and the buckets do not add up without them. */
-export const sweepLine = ({ date, amountCents, fromBucket, toBucket }: Sweep): Line => ({
-  record: 'Transfer',
+const transferLine = ({ date, amountCents, fromBucket, toBucket }: Transfer | Sweep): Line => ({
+  record: fromBucket ? 'Transfer' : 'Starting balance',
   date,
-  name: `From ${BUCKET_NAMES[fromBucket]}`,
+  name: fromBucket ? `From ${BUCKET_NAMES[fromBucket]}` : '',
   cents: amountCents,
   bucket: toBucket,
-  category: toBucket === 'spend' ? 'Overspent before payday' : 'Left at payday',
+});
+
+/** No row stores one, and the buckets do not add up without them. */
+export const sweepLine = (sweep: Sweep): Line => ({
+  ...transferLine(sweep),
+  category: sweep.toBucket === 'spend' ? 'Overspent before payday' : 'Left at payday',
 });
 
 export const budgetLines: Exports<
@@ -69,13 +73,7 @@ export const budgetLines: Exports<
     };
   },
 
-  transfers: ({ date, amountCents, fromBucket, toBucket }) => ({
-    record: fromBucket ? 'Transfer' : 'Starting balance',
-    date,
-    name: fromBucket ? `From ${BUCKET_NAMES[fromBucket]}` : '',
-    cents: amountCents,
-    bucket: toBucket,
-  }),
+  transfers: transferLine,
 
   bills: (bill) => ({
     record: 'Bill',

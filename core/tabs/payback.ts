@@ -2,6 +2,7 @@ import type { Bucket } from '@/core/buckets/buckets';
 import { type Id, nameId } from '@/core/ids';
 import type { Ledger } from '@/core/ledger/ledger';
 import type { Cents } from '@/core/money/formatMoney';
+import { newestCentsBy } from './newestCentsBy';
 import { destinationOf } from './repayments';
 import { isRepayment, type Tab, tabHistory } from './tabs';
 
@@ -18,19 +19,12 @@ export function paybackOf(ledger: Ledger, { person, itemsCents, repaidCents, ope
   // One that was undone has used up its id.
   while (ledger.peek('tabItems', itemId)) itemId = nameId('payback', itemId);
 
-  const taken = new Map<Bucket, Cents>();
-  let leftCents = openCents;
-  for (const { id, amountCents } of tabHistory(ledger, person.id).filter(isRepayment)) {
-    if (leftCents <= 0) break;
+  const taken = newestCentsBy(tabHistory(ledger, person.id).filter(isRepayment), openCents, ({ id }) => {
     const wentTo = destinationOf(ledger, id);
-    const bucket = wentTo === 'split' ? 'spend' : wentTo;
-    if (bucket !== 'nowhere') taken.set(bucket, (taken.get(bucket) ?? 0) + Math.min(leftCents, amountCents));
-    leftCents -= amountCents;
-  }
-  const expenses = [...taken].map(([bucket, amountCents]) => ({
-    id: nameId(itemId, bucket),
-    bucket,
-    amountCents,
-  }));
+    return wentTo === 'split' ? 'spend' : wentTo;
+  });
+  const expenses = taken.flatMap(([bucket, amountCents]) =>
+    bucket === 'nowhere' ? [] : { id: nameId(itemId, bucket), bucket, amountCents },
+  );
   return { itemId, expenses };
 }

@@ -1,5 +1,5 @@
 import { BILL_PERCENT } from '@/core/bank/billMatch';
-import { holdsName } from '@/core/bank/merchant';
+import { namesOverlap } from '@/core/bank/merchant';
 import { isWithinPercent } from '@/core/bank/patterns';
 import { derive, type Ledger } from '@/core/ledger/ledger';
 import type { Transaction } from '@/core/spending/records';
@@ -56,7 +56,7 @@ export function isInBills(
 ): boolean {
   return ledger
     .all('bills')
-    .filter((bill) => bill.id === id || holdsName(bill.name, name) || holdsName(name, bill.name))
+    .filter((bill) => bill.id === id || namesOverlap(bill.name, name))
     .some((bill) => bill.recurring && isWithinPercent(bill.amountCents, totalCents, BILL_PERCENT));
 }
 

@@ -54,3 +54,6 @@ export async function type(labelOrTestId: string, text: string) {
   );
   fireEvent.changeText(field, text);
 }
+
+export const expectSafe = (text: string) =>
+  waitFor(() => expect(screen.getByTestId('safe-to-spend')).toHaveTextContent(text));
