@@ -70,7 +70,7 @@ for (const look of LOOKS) {
       await page.getByLabel('Invite code').fill(code);
       await audit(page, 'Family');
       await button(page, 'Link').click();
-      await button(page, /^Maya, /).click();
+      await button(page, /^Maya, .* put into Save/).click();
       await audit(page, 'a teen');
       await auditDialog(page, 'Unlink Maya', 'Unlink Maya?');
       await button(page, 'Cancel').click();

@@ -54,7 +54,7 @@ test('check 11: a parent’s split shows a banner and splits the next paycheck, 
   );
   await signUp(parent, server, { role: 'parent', name: 'Dana' });
   await enterCode(parent, code.toLowerCase());
-  await button(parent, /^Maya, /).click();
+  await button(parent, 'Maya, See their progress').click();
   await button(parent, 'Change: Split').click();
   await parent.getByRole('radio', { name: /^Custom/ }).click();
   await parent.getByLabel('Spend percent').fill('40');
