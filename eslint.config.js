@@ -37,6 +37,14 @@ const NODE = {
 const RANDOM_IDS = { regex: '^nanoid($|/)', message: 'core takes random ids as arguments.' };
 const IMPURE = 'core takes the time, randomness and settings as arguments.';
 
+/** The floors of `core/`, lowest first. */
+const FLOORS = ['basics', 'features', 'whole'];
+const floorsAbove = (floor) => ({
+  regex: `^(@/core/|(\\.\\./)+)(${FLOORS.slice(FLOORS.indexOf(floor) + 1).join('|')})/`,
+  allowTypeImports: true,
+  message: `No value comes from a higher floor of core: ${FLOORS.join(' < ')}.`,
+});
+
 const banImports = (...patterns) => ({
   'no-restricted-imports': ['error', { patterns: [BARRELS, ...patterns] }],
 });
@@ -125,4 +133,9 @@ module.exports = defineConfig([
       ],
     },
   },
+  ...FLOORS.slice(0, -1).map((floor) => ({
+    files: [`core/${floor}/**/*.ts`],
+    ignores: TESTS,
+    rules: banImports(NODE, REACT, RANDOM_IDS, floorsAbove(floor)),
+  })),
 ]);

@@ -4,9 +4,9 @@ import { LevelCard } from '@/components/game/badges/LevelCard';
 import { Footnote } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { badgeStandings } from '@/core/game/badges';
-import { BADGE_GROUPS, type BadgeGroup } from '@/core/game/catalogue';
-import { levelAt, pointsOf } from '@/core/game/levels';
+import { badgeStandings } from '@/core/features/game/badges';
+import { BADGE_GROUPS, type BadgeGroup } from '@/core/features/game/catalogue';
+import { levelAt, pointsOf } from '@/core/features/game/levels';
 import { useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 

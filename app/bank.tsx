@@ -10,16 +10,16 @@ import { SampleBankControls } from '@/components/bank/SampleBankControls';
 import { Column } from '@/components/ui/Layout';
 import { Footnote, Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { linkedAccounts } from '@/core/bank/figures';
-import { type BankOffer, NO_BANK_MESSAGE } from '@/core/bank/schemas';
-import { useOnline } from '@/src/api/useOnline';
+import { linkedAccounts } from '@/core/features/bank/figures';
+import { type BankOffer, NO_BANK_MESSAGE } from '@/core/features/bank/schemas';
+import { useServerQuery } from '@/src/api/useServerQuery';
 import { usePremium } from '@/src/plans/usePremium';
 import { useLedger } from '@/src/store/budget';
 
 export default function BankScreen(): ReactElement {
   const accounts = linkedAccounts(useLedger());
   const { active } = usePremium();
-  const { data: offer, error, refetch } = useOnline<BankOffer>('/api/bank');
+  const { data: offer, error, refetch } = useServerQuery<BankOffer>('/api/bank');
   const isLinked = accounts.length > 0;
   const hasNoBank = offer?.provider === 'none';
   const linkButton = !(active && hasNoBank) && <LinkButton linked={accounts.length} />;

@@ -12,16 +12,16 @@ import { Loading, Unavailable } from '@/components/ui/EmptyState';
 import { MenuRow } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import type { Family } from '@/core/family/api';
-import { encouragementsOf } from '@/core/family/notes';
-import { useOnline } from '@/src/api/useOnline';
+import type { Family } from '@/core/features/family/api';
+import { encouragementsOf } from '@/core/features/family/notes';
+import { useServerQuery } from '@/src/api/useServerQuery';
 import { useLedger } from '@/src/store/budget';
 import { useProfile } from '@/src/store/profile';
 
 const NOTES_SHOWN = 20;
 
 export default function FamilyScreen(): ReactElement {
-  const { data: family, error, refetch } = useOnline<Family>('/api/family', { live: true });
+  const { data: family, error, refetch } = useServerQuery<Family>('/api/family', { live: true });
   const role = useProfile()?.role;
   const isParent = role === 'parent';
   const notes = encouragementsOf(useLedger()).slice(0, NOTES_SHOWN);

@@ -8,8 +8,8 @@ import { Column } from '@/components/ui/Layout';
 import { Footnote } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { type Checklist, checklists, lateChecklists } from '@/core/game/moves';
-import type { Id } from '@/core/ids';
+import { type Checklist, checklists, lateChecklists } from '@/core/features/game/moves';
+import type { Id } from '@/core/basics/ids';
 import { useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 

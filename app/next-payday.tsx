@@ -3,7 +3,7 @@ import { FormScreen } from '@/components/forms/FormScreen';
 import { useForm } from '@/components/forms/useForm';
 import { DateField } from '@/components/ui/DateField';
 import { goBack } from '@/components/ui/Screen';
-import { safeToSpend } from '@/core/period/safeToSpend';
+import { safeToSpend } from '@/core/features/period/safeToSpend';
 import { run, useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 

@@ -3,7 +3,7 @@ import { FormScreen } from '@/components/forms/FormScreen';
 import { useForm } from '@/components/forms/useForm';
 import { SchedulePicker } from '@/components/split/SchedulePicker';
 import { goBack } from '@/components/ui/Screen';
-import { scheduleOf } from '@/core/period/safeToSpend';
+import { scheduleOf } from '@/core/features/period/safeToSpend';
 import { run, useLedger } from '@/src/store/budget';
 
 export default function PaySchedule(): ReactElement {

@@ -13,7 +13,7 @@ import { MenuRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { PLAN_NAMES } from '@/core/plans/products';
+import { PLAN_NAMES } from '@/core/features/plans/products';
 import { useCatalog } from '@/src/plans/useCatalog';
 import { useCheckedPlan } from '@/src/plans/useCheckedPlan';
 import { overlapWarning } from '@/src/plans/words';

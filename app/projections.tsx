@@ -9,9 +9,9 @@ import { MenuRow } from '@/components/ui/List';
 import { Footnote, NoAdviceNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { goalsOverview } from '@/core/goals/overview';
-import { RECENT_DAYS } from '@/core/goals/pace';
-import { safeToSpend } from '@/core/period/safeToSpend';
+import { goalsOverview } from '@/core/features/goals/overview';
+import { RECENT_DAYS } from '@/core/features/goals/pace';
+import { safeToSpend } from '@/core/features/period/safeToSpend';
 import { useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { GrossIncomeForm } from '@/components/roth/GrossIncomeForm';
-import { yearOf } from '@/core/time/day';
+import { yearOf } from '@/core/basics/time/day';
 import { useToday } from '@/src/store/today';
 
 export default function RothIncome(): ReactElement {

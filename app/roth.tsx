@@ -10,8 +10,8 @@ import { SegmentField } from '@/components/ui/Chips';
 import { Column } from '@/components/ui/Layout';
 import { Footnote, NoAdviceNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { rothYear, yearsToShow } from '@/core/roth/rothYear';
-import { yearOf } from '@/core/time/day';
+import { rothYear, yearsToShow } from '@/core/features/roth/rothYear';
+import { yearOf } from '@/core/basics/time/day';
 import { useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { SplitForm } from '@/components/split/SplitForm';
-import type { Split } from '@/core/buckets/split';
-import { unreadNews } from '@/core/family/notes';
+import type { Split } from '@/core/features/buckets/split';
+import { unreadNews } from '@/core/features/family/notes';
 import { run, useLedger } from '@/src/store/budget';
 import { useSplit } from '@/src/store/profile';
 

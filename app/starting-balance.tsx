@@ -4,9 +4,9 @@ import { FormScreen } from '@/components/forms/FormScreen';
 import { readAmount, useForm } from '@/components/forms/useForm';
 import { goBack } from '@/components/ui/Screen';
 import { MoneyField } from '@/components/ui/TextField';
-import { BUCKET_NAMES, isBucket } from '@/core/buckets/buckets';
-import { startingBalanceId } from '@/core/buckets/commands';
-import { formatForInput } from '@/core/money/formatMoney';
+import { BUCKET_NAMES, isBucket } from '@/core/features/buckets/buckets';
+import { startingBalanceId } from '@/core/features/buckets/commands';
+import { formatForInput } from '@/core/basics/money/formatMoney';
 import { run, useLedger } from '@/src/store/budget';
 
 export default function StartingBalance(): ReactElement {

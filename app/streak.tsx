@@ -12,9 +12,9 @@ import { Footnote } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { featuredBadges } from '@/core/game/badges';
-import { levelAt, pointsOf } from '@/core/game/levels';
-import { streakHistory, streakOf } from '@/core/game/streak';
+import { featuredBadges } from '@/core/features/game/badges';
+import { levelAt, pointsOf } from '@/core/features/game/levels';
+import { streakHistory, streakOf } from '@/core/features/game/streak';
 import { useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 

@@ -6,8 +6,8 @@ import { HeroCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
-import { goalsOverview } from '@/core/goals/overview';
-import { countOf } from '@/core/text/countOf';
+import { goalsOverview } from '@/core/features/goals/overview';
+import { countOf } from '@/core/basics/text/countOf';
 import { useLedger } from '@/src/store/budget';
 
 export default function TrophyCase(): ReactElement {

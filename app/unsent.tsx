@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { friendlyDate } from '@/core/time/dayLabels';
+import { friendlyDate } from '@/core/basics/time/dayLabels';
 import { syncNow, useBudget } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 

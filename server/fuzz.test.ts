@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
-import { FAULT } from '@/core/commands/runCommand';
-import { ledgerOf } from '@/core/ledger/rowStore';
-import { sampleCommands } from '@/core/sample/sampleCommands';
+import { FAULT } from '@/core/whole/commands/runCommand';
+import { ledgerOf } from '@/core/basics/ledger/rowStore';
+import { sampleCommands } from '@/core/whole/sample/sampleCommands';
 import { argSchemas, argsFor, commandNames, commandOf } from '@/core/testing/argsFor';
 import { seededRandom } from '@/core/testing/seededRandom';
 import { valueFor } from '@/core/testing/valueFor';

@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
-import { type Bucket, BUCKET_NAMES, BUCKETS } from '@/core/buckets/buckets';
+import { type Bucket, BUCKET_NAMES, BUCKETS } from '@/core/features/buckets/buckets';
 import { space } from '@/src/theme/scales';
 
 const FILTERS = [{ value: null, label: 'All' }, ...optionsOf(BUCKETS, BUCKET_NAMES)];

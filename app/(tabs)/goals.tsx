@@ -8,8 +8,8 @@ import { Column } from '@/components/ui/Layout';
 import { MenuRow } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { goalsOverview } from '@/core/goals/overview';
-import { countOf } from '@/core/text/countOf';
+import { goalsOverview } from '@/core/features/goals/overview';
+import { countOf } from '@/core/basics/text/countOf';
 import { useLedger } from '@/src/store/budget';
 
 const addGoal = (): void => router.push('/goal-form');

@@ -10,8 +10,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { LongList } from '@/components/ui/LongList';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { allTabs, tabTotals } from '@/core/tabs/tabs';
-import { countOf } from '@/core/text/countOf';
+import { allTabs, tabTotals } from '@/core/features/tabs/tabs';
+import { countOf } from '@/core/basics/text/countOf';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 

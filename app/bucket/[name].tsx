@@ -5,7 +5,7 @@ import { BUCKET_ICONS } from '@/components/buckets/bucketLook';
 import { BucketSummary } from '@/components/buckets/BucketSummary';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { BUCKET_NAMES, isBucket } from '@/core/buckets/buckets';
+import { BUCKET_NAMES, isBucket } from '@/core/features/buckets/buckets';
 
 export default function BucketScreen(): ReactElement {
   const { name } = useLocalSearchParams();

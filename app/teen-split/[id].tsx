@@ -4,7 +4,7 @@ import { SplitForm } from '@/components/split/SplitForm';
 import { Loading, Unavailable } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { api } from '@/src/api/client';
-import { refreshOnline } from '@/src/api/useOnline';
+import { refreshServerQueries } from '@/src/api/useServerQuery';
 
 export default function TeenSplit(): ReactElement {
   const { linkId, query } = useTeenSummary();
@@ -21,7 +21,7 @@ export default function TeenSplit(): ReactElement {
       title="Their split"
       note={`It starts with their next paycheck. ${summary.name} is told about it, and can change it again.`}
       current={summary.split}
-      onSave={(split) => api.put(`/api/family/links/${linkId}/split`, { split }).then(refreshOnline)}
+      onSave={(split) => api.put(`/api/family/links/${linkId}/split`, { split }).then(refreshServerQueries)}
     />
   );
 }

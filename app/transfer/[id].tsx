@@ -4,8 +4,8 @@ import { Gone } from '@/components/forms/Gone';
 import { useOpenedRow } from '@/components/forms/useOpenedRow';
 import { HeroCard } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
-import { transferEntry } from '@/core/activity/entries';
-import { friendlyDate } from '@/core/time/dayLabels';
+import { transferEntry } from '@/core/features/activity/entries';
+import { friendlyDate } from '@/core/basics/time/dayLabels';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { openStorePage } from '@/components/plans/openStorePage';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { PLAN_NAMES } from '@/core/plans/products';
+import { PLAN_NAMES } from '@/core/features/plans/products';
 import { usePremium } from '@/src/plans/usePremium';
 import { STORE_NAMES } from '@/src/plans/words';
 

@@ -1,9 +1,9 @@
 import { files } from 'expo-file-system';
 import * as Notifications from 'expo-notifications';
 import { shareAsync } from 'expo-sharing';
-import { NO_PLAN } from '@/core/plans/standing';
+import { NO_PLAN } from '@/core/features/plans/standing';
 import { testBudget } from '@/core/testing/testBudget';
-import { SIGNED_OUT_SNAPSHOT } from '@/core/widgets/snapshot';
+import { SIGNED_OUT_SNAPSHOT } from '@/core/whole/widgets/snapshot';
 import { deviceStorage } from '@/src/platform/deviceStorage';
 import { secrets } from '@/src/platform/secrets';
 import { widgetHost } from '@/src/platform/widgets';

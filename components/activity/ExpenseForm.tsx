@@ -14,15 +14,20 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Footnote } from '@/components/ui/Notice';
 import { goBack } from '@/components/ui/Screen';
 import { MoneyField, TextField } from '@/components/ui/TextField';
-import { billNamedBy } from '@/core/bills/billNamedBy';
-import type { Bucket } from '@/core/buckets/buckets';
-import type { Id } from '@/core/ids';
-import { formatForInput } from '@/core/money/formatMoney';
-import { safeAfterSpending } from '@/core/period/safeAfterSpending';
-import { safeToSpend } from '@/core/period/safeToSpend';
-import { rememberedCategory, suggestMerchants } from '@/core/spending/merchants';
-import { CATEGORIES, type Category, CATEGORY_NAMES, type Transaction } from '@/core/spending/records';
-import { sharesOfCharge } from '@/core/tabs/items';
+import { billNamedBy } from '@/core/features/bills/billNamedBy';
+import type { Bucket } from '@/core/features/buckets/buckets';
+import type { Id } from '@/core/basics/ids';
+import { formatForInput } from '@/core/basics/money/formatMoney';
+import { safeAfterSpending } from '@/core/features/period/safeAfterSpending';
+import { safeToSpend } from '@/core/features/period/safeToSpend';
+import { rememberedCategory, suggestMerchants } from '@/core/features/spending/merchants';
+import {
+  CATEGORIES,
+  type Category,
+  CATEGORY_NAMES,
+  type Transaction,
+} from '@/core/features/spending/records';
+import { sharesOfCharge } from '@/core/features/tabs/items';
 import { newId } from '@/src/platform/newId';
 import { run, useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';

@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/ui/Icon';
-import type { Category } from '@/core/spending/records';
+import type { Category } from '@/core/features/spending/records';
 
 export const CATEGORY_ICONS: Record<Category, IconName> = {
   food: 'fast-food-outline',

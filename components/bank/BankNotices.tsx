@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { recentDouble } from '@/core/bank/doubles';
-import { waitingDeposits } from '@/core/bank/figures';
+import { recentDouble } from '@/core/features/bank/doubles';
+import { waitingDeposits } from '@/core/features/bank/figures';
 import { useBudget, useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 import { DepositNotice } from './DepositNotice';

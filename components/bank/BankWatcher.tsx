@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { linkedAccounts } from '@/core/bank/figures';
+import { linkedAccounts } from '@/core/features/bank/figures';
 import { syncBankQuietly } from '@/src/bank/syncBank';
 import { usePremium } from '@/src/plans/usePremium';
 import { useBudget } from '@/src/store/budget';

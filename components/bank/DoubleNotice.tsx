@@ -3,9 +3,9 @@ import { act } from '@/components/forms/act';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/Toast';
-import type { Double } from '@/core/bank/doubles';
-import { incomeTitle } from '@/core/income/records';
-import { shortDate } from '@/core/time/dayLabels';
+import type { Double } from '@/core/features/bank/doubles';
+import { incomeTitle } from '@/core/features/income/records';
+import { shortDate } from '@/core/basics/time/dayLabels';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { showToast } from '@/components/ui/Toast';
-import { refreshOnline } from '@/src/api/useOnline';
+import { refreshServerQueries } from '@/src/api/useServerQuery';
 import { linkBank } from '@/src/bank/linkBank';
 import { usePremium } from '@/src/plans/usePremium';
 import { BusyButton } from './BusyButton';
@@ -18,7 +18,7 @@ export function LinkButton({ linked }: { linked: number }): ReactElement {
       showToast(
         ok ? 'No new account was linked.' : 'Your bank isn’t answering. Try again in a little while.',
       );
-    await refreshOnline();
+    await refreshServerQueries();
   };
 
   return (

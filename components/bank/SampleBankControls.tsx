@@ -3,9 +3,9 @@ import { orToast } from '@/components/forms/act';
 import { Card } from '@/components/ui/Card';
 import { ChipField, optionsOf } from '@/components/ui/Chips';
 import { Section } from '@/components/ui/Section';
-import { SAMPLE_BEHAVIOURS, type SampleBehaviour } from '@/core/bank/schemas';
+import { SAMPLE_BEHAVIOURS, type SampleBehaviour } from '@/core/features/bank/schemas';
 import { api } from '@/src/api/client';
-import { refreshOnline } from '@/src/api/useOnline';
+import { refreshServerQueries } from '@/src/api/useServerQuery';
 import { syncBank } from '@/src/bank/syncBank';
 
 const OPTIONS = optionsOf(SAMPLE_BEHAVIOURS, {
@@ -17,7 +17,7 @@ const OPTIONS = optionsOf(SAMPLE_BEHAVIOURS, {
 
 async function behave(behaviour: SampleBehaviour): Promise<void> {
   await api.post('/api/sample-bank/behaviour', { behaviour });
-  await refreshOnline();
+  await refreshServerQueries();
   await syncBank();
 }
 

@@ -1,7 +1,7 @@
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { AppState } from 'react-native';
-import { importInto, putAccounts } from '@/core/bank/testing/linkedBudget';
-import { NO_PLAN } from '@/core/plans/standing';
+import { importInto, putAccounts } from '@/core/features/bank/testing/linkedBudget';
+import { NO_PLAN } from '@/core/features/plans/standing';
 import { testBudget } from '@/core/testing/testBudget';
 import { act, press, renderApp, screen, type, waitFor } from '@/src/testing/renderApp';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/List';
-import { standingLabel } from '@/core/bills/labels';
-import type { BillStanding } from '@/core/bills/standings';
+import { standingLabel } from '@/core/features/bills/labels';
+import type { BillStanding } from '@/core/features/bills/standings';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 import { openBill, settleBill } from './billActions';

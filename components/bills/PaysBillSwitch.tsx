@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ListCard } from '@/components/ui/List';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { dueLabel } from '@/core/bills/labels';
-import type { BillDue } from '@/core/bills/unpaid';
+import { dueLabel } from '@/core/features/bills/labels';
+import type { BillDue } from '@/core/features/bills/unpaid';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 

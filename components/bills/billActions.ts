@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { act } from '@/components/forms/act';
 import { showToast } from '@/components/ui/Toast';
-import type { Bill } from '@/core/bills/records';
-import type { Day } from '@/core/time/day';
+import type { Bill } from '@/core/features/bills/records';
+import type { Day } from '@/core/basics/time/day';
 
 export const openBill = ({ id }: Bill): void => router.navigate({ pathname: '/bill', params: { id } });
 

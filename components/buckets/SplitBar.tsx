@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { BUCKET_NAMES, BUCKETS, type PerBucket } from '@/core/buckets/buckets';
-import type { Split } from '@/core/buckets/split';
+import { BUCKET_NAMES, BUCKETS, type PerBucket } from '@/core/features/buckets/buckets';
+import type { Split } from '@/core/features/buckets/split';
 import { useColors } from '@/src/theme/theme';
 
 /** A picture of a split, with each share in words under it. */

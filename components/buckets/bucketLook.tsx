@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type ChoiceProps, SegmentField } from '@/components/ui/Chips';
 import { IconBadge, type IconBadgeProps, type IconName } from '@/components/ui/Icon';
-import { type Bucket, BUCKET_NAMES, BUCKETS, type PerBucket } from '@/core/buckets/buckets';
+import { type Bucket, BUCKET_NAMES, BUCKETS, type PerBucket } from '@/core/features/buckets/buckets';
 import { useColors } from '@/src/theme/theme';
 
 export const BUCKET_ICONS: PerBucket<IconName> = {

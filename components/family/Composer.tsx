@@ -4,11 +4,16 @@ import { useAskBeforeBack } from '@/components/forms/useAskBeforeBack';
 import { readWith, useForm } from '@/components/forms/useForm';
 import { Section } from '@/components/ui/Section';
 import { TextField } from '@/components/ui/TextField';
-import { encouragementSchema, MESSAGE_LIMIT, messageLength, type TeenSummary } from '@/core/family/api';
-import { nameId } from '@/core/ids';
-import { countOf } from '@/core/text/countOf';
+import {
+  encouragementSchema,
+  MESSAGE_LIMIT,
+  messageLength,
+  type TeenSummary,
+} from '@/core/features/family/api';
+import { nameId } from '@/core/basics/ids';
+import { countOf } from '@/core/basics/text/countOf';
 import { api } from '@/src/api/client';
-import { refreshOnline } from '@/src/api/useOnline';
+import { refreshServerQueries } from '@/src/api/useServerQuery';
 import { newId } from '@/src/platform/newId';
 import { Notes } from './Notes';
 
@@ -24,7 +29,7 @@ export function Composer({ linkId, sent }: { linkId: string; sent: TeenSummary['
     await api.post(`/api/family/links/${linkId}/encouragements`, { id, message });
     form.set({ message: '' });
     setDraftId(newId());
-    await refreshOnline();
+    await refreshServerQueries();
   });
 
   return (

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { act } from '@/components/forms/act';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { formatSplit } from '@/core/buckets/split';
-import { encouragementsOf, unreadNews } from '@/core/family/notes';
-import type { FamilyNews } from '@/core/family/records';
+import { formatSplit } from '@/core/features/buckets/split';
+import { encouragementsOf, unreadNews } from '@/core/features/family/notes';
+import type { FamilyNews } from '@/core/features/family/records';
 import { useLedger } from '@/src/store/budget';
 
 function wordsFor({ kind, fromName, change }: FamilyNews): { title: string; body: string } {

@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Footnote } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { TextField } from '@/components/ui/TextField';
-import { joinSchema } from '@/core/family/api';
+import { joinSchema } from '@/core/features/family/api';
 import { api } from '@/src/api/client';
 import { syncNow } from '@/src/store/budget';
 import { refreshFamily } from './endLink';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { dayOf } from '@/core/time/day';
-import { friendlyDate } from '@/core/time/dayLabels';
+import { dayOf } from '@/core/basics/time/day';
+import { friendlyDate } from '@/core/basics/time/dayLabels';
 import { useToday } from '@/src/store/today';
 
 export function Notes({

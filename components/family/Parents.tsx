@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Confirm';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
-import type { Family } from '@/core/family/api';
+import type { Family } from '@/core/features/family/api';
 import { usePremium } from '@/src/plans/usePremium';
 import { endLink, refreshFamily } from './endLink';
 

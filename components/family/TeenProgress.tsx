@@ -7,9 +7,9 @@ import { ListCard, ListRow } from '@/components/ui/List';
 import { Footnote } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { BUCKET_NAMES, BUCKETS } from '@/core/buckets/buckets';
-import type { TeenSummary } from '@/core/family/api';
-import { countOf } from '@/core/text/countOf';
+import { BUCKET_NAMES, BUCKETS } from '@/core/features/buckets/buckets';
+import type { TeenSummary } from '@/core/features/family/api';
+import { countOf } from '@/core/basics/text/countOf';
 import { useMoney } from '@/src/store/profile';
 
 export function TeenProgress({

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { HeroCard } from '@/components/ui/Card';
 import { MenuRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
-import type { Family } from '@/core/family/api';
-import { formatMoneyShort } from '@/core/money/formatMoney';
+import type { Family } from '@/core/features/family/api';
+import { formatMoneyShort } from '@/core/basics/money/formatMoney';
 import { useMoney } from '@/src/store/profile';
 import { useSummaryOf } from './useTeenSummary';
 

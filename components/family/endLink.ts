@@ -1,11 +1,11 @@
 import { orToast } from '@/components/forms/act';
 import { api } from '@/src/api/client';
-import { refreshOnline } from '@/src/api/useOnline';
+import { refreshServerQueries } from '@/src/api/useServerQuery';
 import { syncNow } from '@/src/store/budget';
 
 /** A link changes both the online lists and the synced plan. */
 export async function refreshFamily(): Promise<void> {
-  await Promise.all([refreshOnline(), syncNow()]);
+  await Promise.all([refreshServerQueries(), syncNow()]);
 }
 
 /** Answers whether the link or invite was ended. */

@@ -1,7 +1,7 @@
-import { changeTeenSplit, encourage } from '@/core/family/parentChanges';
-import { summaryFor } from '@/core/family/summary';
-import { playPayday } from '@/core/game/testing/playing';
-import { nameId } from '@/core/ids';
+import { changeTeenSplit, encourage } from '@/core/features/family/parentChanges';
+import { summaryFor } from '@/core/features/family/summary';
+import { playPayday } from '@/core/features/game/testing/playing';
+import { nameId } from '@/core/basics/ids';
 import { testBudget } from '@/core/testing/testBudget';
 import { press, renderApp, screen, type, waitFor } from '@/src/testing/renderApp';
 import { Failure } from '@/src/testing/standInServer';

@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import type { TeenSummary } from '@/core/family/api';
-import { useOnline } from '@/src/api/useOnline';
+import type { TeenSummary } from '@/core/features/family/api';
+import { useServerQuery } from '@/src/api/useServerQuery';
 
 export const useSummaryOf = (linkId: string): UseQueryResult<TeenSummary> =>
-  useOnline<TeenSummary>(`/api/family/links/${linkId}/summary`);
+  useServerQuery<TeenSummary>(`/api/family/links/${linkId}/summary`);
 
 /** The teen whose link the route names. */
 export function useTeenSummary(): { linkId: string; query: UseQueryResult<TeenSummary> } {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Chip } from '@/components/ui/Chips';
 import { Row } from '@/components/ui/Layout';
-import { type Cents, formatForInput, formatMoneyShort } from '@/core/money/formatMoney';
+import { type Cents, formatForInput, formatMoneyShort } from '@/core/basics/money/formatMoney';
 import { useMoney } from '@/src/store/profile';
 import { typedCents } from './typedCents';
 

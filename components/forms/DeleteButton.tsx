@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { goBack } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
-import type { CommandName } from '@/core/commands/registry';
-import type { Id } from '@/core/ids';
+import type { CommandName } from '@/core/whole/commands/registry';
+import type { Id } from '@/core/basics/ids';
 import { act } from './act';
 import { type Form, useForm } from './useForm';
 

@@ -1,6 +1,6 @@
 import { showToast } from '@/components/ui/Toast';
-import { Refused } from '@/core/commands/command';
-import type { CommandArgs, CommandName } from '@/core/commands/registry';
+import { Refused } from '@/core/basics/commands/command';
+import type { CommandArgs, CommandName } from '@/core/whole/commands/registry';
 import { run } from '@/src/store/budget';
 
 /** For work that has no form: a refusal shows as a toast. Answers whether it went through. */

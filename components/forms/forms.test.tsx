@@ -1,4 +1,4 @@
-import { tabBudget } from '@/core/tabs/testing/tabBudget';
+import { tabBudget } from '@/core/features/tabs/testing/tabBudget';
 import { press, renderApp, screen, type } from '@/src/testing/renderApp';
 
 test('a sheet asks before Close drops what was typed, and keeps it', async () => {

@@ -1,5 +1,5 @@
-import type { Cents } from '@/core/money/formatMoney';
-import { parseAmount } from '@/core/money/parseAmount';
+import type { Cents } from '@/core/basics/money/formatMoney';
+import { parseAmount } from '@/core/basics/money/parseAmount';
 
 /** For live hints: 0 until the field holds an amount. */
 export function typedCents(typed = ''): Cents {

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 import type { z } from 'zod';
-import { type Refusal, refuse, Refused } from '@/core/commands/command';
-import type { Cents } from '@/core/money/formatMoney';
-import { parseAmount } from '@/core/money/parseAmount';
+import { type Refusal, refuse, Refused } from '@/core/basics/commands/command';
+import type { Cents } from '@/core/basics/money/formatMoney';
+import { parseAmount } from '@/core/basics/money/parseAmount';
 
 /** Name each value as its command or route names the argument, and a refusal lands beside its field. */
 export interface Form<Values> {

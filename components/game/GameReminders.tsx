@@ -1,7 +1,7 @@
 import { type Href, router } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { gameReminders } from '@/core/reminders/gameReminders';
+import { gameReminders } from '@/core/whole/reminders/gameReminders';
 import { notifier } from '@/src/platform/notifier';
 import { refreshPermission } from '@/src/reminders/permission';
 import { useReminders } from '@/src/reminders/useReminders';

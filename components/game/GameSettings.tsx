@@ -5,8 +5,8 @@ import { ListCard, ListRow } from '@/components/ui/List';
 import { Footnote } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { CELEBRATION_STYLES } from '@/core/game/records';
-import type { GameChoices } from '@/core/game/settings';
+import { CELEBRATION_STYLES } from '@/core/features/game/records';
+import type { GameChoices } from '@/core/features/game/settings';
 import { useGameChoices } from '@/src/game/settings';
 import { askPermission, usePermission } from '@/src/reminders/permission';
 

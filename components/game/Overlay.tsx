@@ -3,7 +3,7 @@ import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Text';
-import type { FullCelebration } from '@/core/game/celebrations';
+import type { FullCelebration } from '@/core/features/game/celebrations';
 import { finishCelebration } from '@/src/game/queue';
 import { useLedger } from '@/src/store/budget';
 import { COLUMN_WIDTH, space } from '@/src/theme/scales';

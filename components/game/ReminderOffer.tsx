@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
-import { paychecksInOrder } from '@/core/income/incomes';
+import { paychecksInOrder } from '@/core/features/income/incomes';
 import { useGameChoices } from '@/src/game/settings';
 import { askPermission, usePermission } from '@/src/reminders/permission';
 import { useLedger } from '@/src/store/budget';

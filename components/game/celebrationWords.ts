@@ -1,9 +1,9 @@
-import type { FullCelebration } from '@/core/game/celebrations';
-import type { Recap } from '@/core/game/recap';
-import { nextMilestone } from '@/core/game/streak';
-import type { Ledger } from '@/core/ledger/ledger';
-import { formatMoneyShort } from '@/core/money/formatMoney';
-import { countOf } from '@/core/text/countOf';
+import type { FullCelebration } from '@/core/features/game/celebrations';
+import type { Recap } from '@/core/features/game/recap';
+import { nextMilestone } from '@/core/features/game/streak';
+import type { Ledger } from '@/core/basics/ledger/ledger';
+import { formatMoneyShort } from '@/core/basics/money/formatMoney';
+import { countOf } from '@/core/basics/text/countOf';
 import type { MoneyFormatter } from '@/src/store/profile';
 
 const GOAL_HEADLINES: Record<number, string> = {

@@ -1,7 +1,7 @@
 import * as Haptics from 'expo-haptics';
 import * as Notifications from 'expo-notifications';
-import { BUCKETS } from '@/core/buckets/buckets';
-import { playPayday } from '@/core/game/testing/playing';
+import { BUCKETS } from '@/core/features/buckets/buckets';
+import { playPayday } from '@/core/features/game/testing/playing';
 import { testBudget } from '@/core/testing/testBudget';
 import { refreshPermission } from '@/src/reminders/permission';
 import { leave } from '@/src/store/session';

@@ -1,4 +1,4 @@
-import type { PerBucket } from '@/core/buckets/buckets';
+import type { PerBucket } from '@/core/features/buckets/buckets';
 
 /** Paint for pictures, the same in both themes. Text never takes these colours. */
 export const FIRE = { deep: '#D9482B', outer: '#F0702E', middle: '#FFA63D', core: '#FFE39A' } as const;

@@ -1,10 +1,10 @@
-import type { PerBucket } from '@/core/buckets/buckets';
-import { checkedCount, type Checklist } from '@/core/game/moves';
-import { INCOME_KIND_NAMES } from '@/core/income/records';
-import { formatMoneyShort } from '@/core/money/formatMoney';
-import type { Sweep } from '@/core/period/periods';
-import { countOf } from '@/core/text/countOf';
-import { type Day, daysBetween } from '@/core/time/day';
+import type { PerBucket } from '@/core/features/buckets/buckets';
+import { checkedCount, type Checklist } from '@/core/features/game/moves';
+import { INCOME_KIND_NAMES } from '@/core/features/income/records';
+import { formatMoneyShort } from '@/core/basics/money/formatMoney';
+import type { Sweep } from '@/core/features/period/periods';
+import { countOf } from '@/core/basics/text/countOf';
+import { type Day, daysBetween } from '@/core/basics/time/day';
 import type { MoneyFormatter } from '@/src/store/profile';
 
 /** What to do with each bucket's money, in the words before and after its amount. */

@@ -6,7 +6,7 @@ import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { goalsOverview } from '@/core/goals/overview';
+import { goalsOverview } from '@/core/features/goals/overview';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 

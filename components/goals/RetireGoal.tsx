@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { goBack } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
-import { stageOf } from '@/core/goals/overview';
-import type { Goal } from '@/core/goals/records';
+import { stageOf } from '@/core/features/goals/overview';
+import type { Goal } from '@/core/features/goals/records';
 import { useLedger } from '@/src/store/budget';
 
 export function RetireGoal({ goal }: { goal: Goal }): ReactElement {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BucketBadge } from '@/components/buckets/bucketLook';
 import { ListCard, ListRow } from '@/components/ui/List';
-import { goalsOverview } from '@/core/goals/overview';
+import { goalsOverview } from '@/core/features/goals/overview';
 import { useBudget, useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 

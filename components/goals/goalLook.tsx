@@ -3,8 +3,8 @@ import { BucketBadge } from '@/components/buckets/bucketLook';
 import type { Option } from '@/components/ui/Chips';
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/components/ui/Text';
-import type { PaceStatus } from '@/core/goals/pace';
-import { GOAL_ICONS, type GoalIcon } from '@/core/goals/records';
+import type { PaceStatus } from '@/core/features/goals/pace';
+import { GOAL_ICONS, type GoalIcon } from '@/core/features/goals/records';
 
 export const GOAL_LOOKS: Record<GoalIcon, { label: string; icon: IconName }> = {
   star: { label: 'Star', icon: 'star-outline' },

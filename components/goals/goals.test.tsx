@@ -1,4 +1,4 @@
-import { goalBudget } from '@/core/goals/testing/goalBudget';
+import { goalBudget } from '@/core/features/goals/testing/goalBudget';
 import { press, renderApp, screen, type } from '@/src/testing/renderApp';
 
 test('a bad target gets a message and keeps the name, then the goal is listed', async () => {

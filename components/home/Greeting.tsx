@@ -6,7 +6,7 @@ import { UnsentSign } from '@/components/sync/UnsentSign';
 import { IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { Heading, Text } from '@/components/ui/Text';
-import { weekdayDate } from '@/core/time/dayLabels';
+import { weekdayDate } from '@/core/basics/time/dayLabels';
 import { useProfile } from '@/src/store/profile';
 import { useSession } from '@/src/store/session';
 import { useToday } from '@/src/store/today';

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { hasFoundPaycheck } from '@/core/bank/figures';
-import { safeToSpend } from '@/core/period/safeToSpend';
-import { countOf } from '@/core/text/countOf';
+import { hasFoundPaycheck } from '@/core/features/bank/figures';
+import { safeToSpend } from '@/core/features/period/safeToSpend';
+import { countOf } from '@/core/basics/text/countOf';
 import { useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 

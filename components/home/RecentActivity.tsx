@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { EntryRow } from '@/components/activity/EntryRow';
 import { ListCard } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
-import { activity } from '@/core/activity/activity';
-import { isStandIn } from '@/core/sync/outline';
+import { activity } from '@/core/features/activity/activity';
+import { isStandIn } from '@/core/basics/sync/outline';
 import { useLedger } from '@/src/store/budget';
 
 export function RecentActivity(): ReactElement | null {

@@ -1,9 +1,9 @@
-import { BUCKET_NAMES } from '@/core/buckets/buckets';
-import { sumCents } from '@/core/money/sum';
-import type { SafeToSpend } from '@/core/period/safeToSpend';
-import { countOf } from '@/core/text/countOf';
-import type { Day } from '@/core/time/day';
-import { weekdayDate } from '@/core/time/dayLabels';
+import { BUCKET_NAMES } from '@/core/features/buckets/buckets';
+import { sumCents } from '@/core/basics/money/sum';
+import type { SafeToSpend } from '@/core/features/period/safeToSpend';
+import { countOf } from '@/core/basics/text/countOf';
+import type { Day } from '@/core/basics/time/day';
+import { weekdayDate } from '@/core/basics/time/dayLabels';
 import type { MoneyFormatter } from '@/src/store/profile';
 
 export function outlookLine(

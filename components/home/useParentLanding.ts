@@ -1,6 +1,6 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useRef } from 'react';
-import { safeToSpend } from '@/core/period/safeToSpend';
+import { safeToSpend } from '@/core/features/period/safeToSpend';
 import { useLedger } from '@/src/store/budget';
 import { useProfile } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';

@@ -7,13 +7,13 @@ import { ChipField, optionsOf, SegmentField } from '@/components/ui/Chips';
 import { DateField } from '@/components/ui/DateField';
 import { Column } from '@/components/ui/Layout';
 import { MoneyField, TextField } from '@/components/ui/TextField';
-import { type Bucket, BUCKET_NAMES, BUCKETS, perBucket } from '@/core/buckets/buckets';
-import { allTo, type Split, splitAmount } from '@/core/buckets/split';
-import { INCOME_KIND_NAMES, INCOME_KINDS, type IncomeKind } from '@/core/income/records';
-import { formatMoney } from '@/core/money/formatMoney';
-import type { PaydayPreview } from '@/core/period/paydayPreview';
-import type { Day } from '@/core/time/day';
-import { weekdayDate } from '@/core/time/dayLabels';
+import { type Bucket, BUCKET_NAMES, BUCKETS, perBucket } from '@/core/features/buckets/buckets';
+import { allTo, type Split, splitAmount } from '@/core/features/buckets/split';
+import { INCOME_KIND_NAMES, INCOME_KINDS, type IncomeKind } from '@/core/features/income/records';
+import { formatMoney } from '@/core/basics/money/formatMoney';
+import type { PaydayPreview } from '@/core/features/period/paydayPreview';
+import type { Day } from '@/core/basics/time/day';
+import { weekdayDate } from '@/core/basics/time/dayLabels';
 import { useToday } from '@/src/store/today';
 
 export interface IncomeValues {

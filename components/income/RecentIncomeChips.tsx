@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Chip } from '@/components/ui/Chips';
 import { Row } from '@/components/ui/Layout';
-import { type Income, incomeTitle } from '@/core/income/records';
-import { formatForInput, formatMoneyShort } from '@/core/money/formatMoney';
+import { type Income, incomeTitle } from '@/core/features/income/records';
+import { formatForInput, formatMoneyShort } from '@/core/basics/money/formatMoney';
 import { useMoney } from '@/src/store/profile';
 import type { IncomeValues } from './IncomeFields';
 

@@ -1,5 +1,5 @@
-import type { Cents } from '@/core/money/formatMoney';
-import type { CarryAnswer, LeftoverChoice } from '@/core/period/carryChoices';
+import type { Cents } from '@/core/basics/money/formatMoney';
+import type { CarryAnswer, LeftoverChoice } from '@/core/features/period/carryChoices';
 import type { MoneyFormatter } from '@/src/store/profile';
 
 interface CarryQuestion {

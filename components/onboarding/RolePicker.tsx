@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { IconName } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { OptionCard } from '@/components/ui/OptionCard';
-import { type Role, ROLES } from '@/core/profile/records';
+import { type Role, ROLES } from '@/core/features/profile/records';
 
 export const ROLE_LOOKS: Record<Role, { icon: IconName; title: string; caption: string }> = {
   solo: { icon: 'person-outline', title: 'Just me', caption: 'I run my own budget' },

@@ -7,7 +7,7 @@ import { Column, layout, Row } from '@/components/ui/Layout';
 import { Footnote, Notice, Tag } from '@/components/ui/Notice';
 import { goBack, Screen } from '@/components/ui/Screen';
 import { Heading, Text } from '@/components/ui/Text';
-import { effectOf, overlapOf, suggestedPlan } from '@/core/plans/choices';
+import { effectOf, overlapOf, suggestedPlan } from '@/core/features/plans/choices';
 import { useCatalog } from '@/src/plans/useCatalog';
 import { useCheckedPlan } from '@/src/plans/useCheckedPlan';
 import { overlapWarning, pitchFor, STORE_NAMES, TEST_STORE_LABEL } from '@/src/plans/words';

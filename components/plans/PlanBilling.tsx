@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
-import { PLAN_NAMES } from '@/core/plans/products';
-import type { Subscription } from '@/core/plans/records';
-import { type Standing, trialReminderAt } from '@/core/plans/standing';
+import { PLAN_NAMES } from '@/core/features/plans/products';
+import type { Subscription } from '@/core/features/plans/records';
+import { type Standing, trialReminderAt } from '@/core/features/plans/standing';
 import { useCatalog } from '@/src/plans/useCatalog';
 import { dateOn, STORE_NAMES, TEST_STORE_LABEL } from '@/src/plans/words';
 import { usePermission } from '@/src/reminders/permission';

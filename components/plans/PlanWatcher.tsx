@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { Refused } from '@/core/commands/command';
-import { TRIAL_REMINDER_DAYS, trialReminderAt } from '@/core/plans/standing';
+import { Refused } from '@/core/basics/commands/command';
+import { TRIAL_REMINDER_DAYS, trialReminderAt } from '@/core/features/plans/standing';
 import { usePremium } from '@/src/plans/usePremium';
 import { alertWords } from '@/src/plans/words';
 import { billing } from '@/src/platform/billing';

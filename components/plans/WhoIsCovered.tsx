@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
-import type { Standing } from '@/core/plans/standing';
+import type { Standing } from '@/core/features/plans/standing';
 
 export function WhoIsCovered({ standing: { plan, teens, coveredBy } }: { standing: Standing }): ReactElement {
   const otherwise = (coveredElsewhere: boolean): string =>

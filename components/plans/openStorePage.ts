@@ -1,6 +1,6 @@
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
-import type { Store } from '@/core/plans/records';
+import type { Store } from '@/core/features/plans/records';
 
 const PAGES = {
   app_store: 'https://apps.apple.com/account/subscriptions',

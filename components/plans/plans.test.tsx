@@ -1,6 +1,6 @@
 import { openURL } from 'expo-linking';
 import { getAllScheduledNotificationsAsync } from 'expo-notifications';
-import { NO_PLAN } from '@/core/plans/standing';
+import { NO_PLAN } from '@/core/features/plans/standing';
 import { queryClient } from '@/src/api/queryClient';
 import { syncNow } from '@/src/store/budget';
 import { act, press, renderApp, screen, waitFor } from '@/src/testing/renderApp';

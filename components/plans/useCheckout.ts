@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { confirm } from '@/components/ui/Confirm';
 import { showToast } from '@/components/ui/Toast';
-import { Refused } from '@/core/commands/command';
-import type { Effect, Overlap } from '@/core/plans/choices';
-import { PLAN_NAMES } from '@/core/plans/products';
-import type { PlanId } from '@/core/plans/records';
-import { refreshOnline } from '@/src/api/useOnline';
+import { Refused } from '@/core/basics/commands/command';
+import type { Effect, Overlap } from '@/core/features/plans/choices';
+import { PLAN_NAMES } from '@/core/features/plans/products';
+import type { PlanId } from '@/core/features/plans/records';
+import { refreshServerQueries } from '@/src/api/useServerQuery';
 import { overlapWarning } from '@/src/plans/words';
 import { billing } from '@/src/platform/billing';
 import { askPermission } from '@/src/reminders/permission';
@@ -46,7 +46,7 @@ export function useCheckout(onDone?: () => void): Checkout {
 
   function finish(message: string): void {
     showToast(message);
-    void refreshOnline();
+    void refreshServerQueries();
     onDone?.();
   }
 

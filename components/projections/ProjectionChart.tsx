@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { layout, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import type { Bucket } from '@/core/buckets/buckets';
-import type { BucketProjection } from '@/core/projections/projections';
+import type { Bucket } from '@/core/features/buckets/buckets';
+import type { BucketProjection } from '@/core/features/projections/projections';
 import { useColors } from '@/src/theme/theme';
 import { CHART_HEIGHT, chartShape } from './chartShape';
 

@@ -1,4 +1,4 @@
-import type { BucketProjection } from '@/core/projections/projections';
+import type { BucketProjection } from '@/core/features/projections/projections';
 
 export const CHART_HEIGHT = 132;
 /** Keeps the line's ends and dots inside the drawing. */

@@ -5,8 +5,8 @@ import { NoAdviceNotice } from '@/components/ui/Notice';
 import { goBack } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { MoneyField } from '@/components/ui/TextField';
-import { formatForInput } from '@/core/money/formatMoney';
-import { earningsIn } from '@/core/roth/rothYear';
+import { formatForInput } from '@/core/basics/money/formatMoney';
+import { earningsIn } from '@/core/features/roth/rothYear';
 import { run, useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 

@@ -5,8 +5,8 @@ import { ListRow } from '@/components/ui/List';
 import { LongList } from '@/components/ui/LongList';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import type { RothYear } from '@/core/roth/rothYear';
-import { friendlyDate } from '@/core/time/dayLabels';
+import type { RothYear } from '@/core/features/roth/rothYear';
+import { friendlyDate } from '@/core/basics/time/dayLabels';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 

@@ -4,10 +4,10 @@ import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { formatMoneyShort } from '@/core/money/formatMoney';
-import type { RothYear } from '@/core/roth/rothYear';
-import { deadlineFor } from '@/core/roth/taxYears';
-import { shortDate } from '@/core/time/dayLabels';
+import { formatMoneyShort } from '@/core/basics/money/formatMoney';
+import type { RothYear } from '@/core/features/roth/rothYear';
+import { deadlineFor } from '@/core/features/roth/taxYears';
+import { shortDate } from '@/core/basics/time/dayLabels';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 

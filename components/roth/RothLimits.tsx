@@ -4,8 +4,8 @@ import { Button } from '@/components/ui/Button';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Footnote, Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
-import { formatMoneyShort } from '@/core/money/formatMoney';
-import type { RothYear } from '@/core/roth/rothYear';
+import { formatMoneyShort } from '@/core/basics/money/formatMoney';
+import type { RothYear } from '@/core/features/roth/rothYear';
 import { useMoney } from '@/src/store/profile';
 
 export function RothLimits({ year }: { year: RothYear }): ReactElement {

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { type AnnualLimit, annualLimitsSchema, PUBLISHED_LIMITS } from '@/core/roth/limits';
-import { useOnline } from '@/src/api/useOnline';
+import { type AnnualLimit, annualLimitsSchema, PUBLISHED_LIMITS } from '@/core/features/roth/limits';
+import { useServerQuery } from '@/src/api/useServerQuery';
 import { deviceStorage } from '@/src/platform/deviceStorage';
 import { useBudget } from '@/src/store/budget';
 import { parseStored } from '@/src/sync/storage';
@@ -18,7 +18,7 @@ async function recall(): Promise<void> {
 
 /** The server's limits. Offline, the last ones heard, or else those that the app shipped with. */
 export function useAnnualLimits(): AnnualLimit[] {
-  const { data, refetch } = useOnline<{ limits: AnnualLimit[] }>('/api/roth/limits');
+  const { data, refetch } = useServerQuery<{ limits: AnnualLimit[] }>('/api/roth/limits');
 
   useEffect(
     () =>

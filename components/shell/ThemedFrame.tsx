@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
-import { PALETTES } from '@/core/look/palette';
+import { PALETTES } from '@/core/basics/look/palette';
 import { useProfile } from '@/src/store/profile';
 import { COLUMN_WIDTH } from '@/src/theme/scales';
 import { SchemeContext } from '@/src/theme/theme';

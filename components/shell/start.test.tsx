@@ -1,4 +1,4 @@
-import { importInto, putAccounts } from '@/core/bank/testing/linkedBudget';
+import { importInto, putAccounts } from '@/core/features/bank/testing/linkedBudget';
 import { testBudget } from '@/core/testing/testBudget';
 import { deviceStorage } from '@/src/platform/deviceStorage';
 import { run, syncNow, useBudget } from '@/src/store/budget';

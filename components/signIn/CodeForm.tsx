@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/Toast';
-import { signInCodeSchema } from '@/core/auth/schemas';
+import { signInCodeSchema } from '@/core/features/auth/schemas';
 import { api } from '@/src/api/client';
 import { signInWith } from '@/src/store/session';
 

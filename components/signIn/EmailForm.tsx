@@ -4,7 +4,7 @@ import { Submit } from '@/components/forms/FormScreen';
 import { readWith, useForm } from '@/components/forms/useForm';
 import { Card } from '@/components/ui/Card';
 import { TextField } from '@/components/ui/TextField';
-import { emailSchema } from '@/core/auth/schemas';
+import { emailSchema } from '@/core/features/auth/schemas';
 import { api } from '@/src/api/client';
 
 export function EmailForm({

@@ -4,7 +4,7 @@ import { useForm } from '@/components/forms/useForm';
 import { ownEntries } from '@/components/sync/ownEntries';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Confirm';
-import { countOf } from '@/core/text/countOf';
+import { countOf } from '@/core/basics/text/countOf';
 import { syncNow, useBudget } from '@/src/store/budget';
 import { signOut } from '@/src/store/session';
 

@@ -3,9 +3,9 @@ import { ActivityIndicator } from 'react-native';
 import { useForm } from '@/components/forms/useForm';
 import { Button } from '@/components/ui/Button';
 import { Problem } from '@/components/ui/Field';
-import type { Provider, SignInOptions } from '@/core/auth/storeSignIn';
+import type { Provider, SignInOptions } from '@/core/features/auth/storeSignIn';
 import { signInWithStore } from '@/src/account/signInWithStore';
-import { useOnline } from '@/src/api/useOnline';
+import { useServerQuery } from '@/src/api/useServerQuery';
 import { apple } from '@/src/platform/storeSignIn/apple';
 import { googleSignIn } from '@/src/platform/storeSignIn/google';
 import type { AskForToken } from '@/src/platform/storeSignIn/types';
@@ -13,7 +13,7 @@ import { useColors, useScheme } from '@/src/theme/theme';
 
 /** A button for each provider that this platform has and the server is set up for. */
 export function StoreSignIn(): ReactElement | null {
-  const options = useOnline<SignInOptions>('/auth/providers').data;
+  const options = useServerQuery<SignInOptions>('/auth/providers').data;
   const isDark = useScheme() === 'dark';
   const colors = useColors();
   const form = useForm({});

@@ -10,8 +10,8 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Heading, Text } from '@/components/ui/Text';
-import { BUCKET_NAMES, BUCKETS } from '@/core/buckets/buckets';
-import { useOnline } from '@/src/api/useOnline';
+import { BUCKET_NAMES, BUCKETS } from '@/core/features/buckets/buckets';
+import { useServerQuery } from '@/src/api/useServerQuery';
 import { signInWith, useSession } from '@/src/store/session';
 import { useToday } from '@/src/store/today';
 import { space } from '@/src/theme/scales';
@@ -20,7 +20,7 @@ import { EmailForm } from './EmailForm';
 import { StoreSignIn } from './StoreSignIn';
 
 export default function Welcome(): ReactElement {
-  const isLocal = useOnline<{ mode: string }>('/api/meta').data?.mode === 'local';
+  const isLocal = useServerQuery<{ mode: string }>('/api/meta').data?.mode === 'local';
   const expired = useSession((state) => state.expired);
   const today = useToday();
   const [{ email, sent }, setStep] = useState({ email: '', sent: false });

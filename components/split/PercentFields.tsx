@@ -6,8 +6,8 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { type Bucket, BUCKET_NAMES, BUCKETS } from '@/core/buckets/buckets';
-import { parsePercent } from '@/core/buckets/split';
+import { type Bucket, BUCKET_NAMES, BUCKETS } from '@/core/features/buckets/buckets';
+import { parsePercent } from '@/core/features/buckets/split';
 import { useColors } from '@/src/theme/theme';
 import type { SplitDraft } from './SplitPicker';
 

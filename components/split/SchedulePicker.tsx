@@ -8,7 +8,7 @@ import {
   PAY_FREQUENCY_NAMES,
   type PayFrequency,
   type PaySchedule,
-} from '@/core/period/nextPayday';
+} from '@/core/features/period/nextPayday';
 
 const LOOKS: Record<PayFrequency, { icon: IconName; caption: string }> = {
   weekly: { icon: 'today-outline', caption: 'Like every Friday' },

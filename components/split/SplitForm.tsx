@@ -3,8 +3,8 @@ import { FormScreen } from '@/components/forms/FormScreen';
 import { useForm } from '@/components/forms/useForm';
 import { goBack } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { type Split } from '@/core/buckets/split';
-import { splitProblem } from '@/core/buckets/splitSchema';
+import { type Split } from '@/core/features/buckets/split';
+import { splitProblem } from '@/core/features/buckets/splitSchema';
 import { draftOf, splitFrom, SplitPicker } from './SplitPicker';
 
 interface SplitFormProps {

@@ -4,7 +4,7 @@ import { ChipField, optionsOf } from '@/components/ui/Chips';
 import type { IconName } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { OptionCard } from '@/components/ui/OptionCard';
-import { perBucket, type PerBucket } from '@/core/buckets/buckets';
+import { perBucket, type PerBucket } from '@/core/features/buckets/buckets';
 import {
   parsePercent,
   PERSONALITIES,
@@ -13,7 +13,7 @@ import {
   personalityOf,
   PRESET_SPLITS,
   type Split,
-} from '@/core/buckets/split';
+} from '@/core/features/buckets/split';
 import { PercentFields } from './PercentFields';
 
 /** A split while it is being edited. The percentages are text, so half-typed input is kept. */

@@ -9,7 +9,7 @@ import { Problem } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Layout';
 import { Heading } from '@/components/ui/Text';
 import { MoneyField, TextField } from '@/components/ui/TextField';
-import type { CommandName } from '@/core/commands/registry';
+import type { CommandName } from '@/core/whole/commands/registry';
 import { discardRefused, run } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 import type { OutboxEntry } from '@/src/sync/outbox';

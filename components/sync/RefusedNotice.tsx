@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { countOf } from '@/core/text/countOf';
+import { countOf } from '@/core/basics/text/countOf';
 import { useBudget } from '@/src/store/budget';
 
 export function RefusedNotice(): ReactElement | null {

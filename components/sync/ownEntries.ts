@@ -1,4 +1,4 @@
-import type { CommandName } from '@/core/commands/registry';
+import type { CommandName } from '@/core/whole/commands/registry';
 import type { OutboxEntry } from '@/src/sync/outbox';
 
 const SENT_BY_THE_APP: CommandName[] = ['badges.claim', 'celebration.markPlayed', 'roommateBill.catchUp'];

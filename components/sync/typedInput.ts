@@ -1,6 +1,6 @@
-import { definitionOf } from '@/core/commands/registry';
-import { formatForInput } from '@/core/money/formatMoney';
-import type { Command } from '@/core/sync/protocol';
+import { definitionOf } from '@/core/whole/commands/registry';
+import { formatForInput } from '@/core/basics/money/formatMoney';
+import type { Command } from '@/core/basics/sync/protocol';
 
 export interface TypedInput {
   name: string;

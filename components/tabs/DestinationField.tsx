@@ -4,9 +4,9 @@ import { SplitBar } from '@/components/buckets/SplitBar';
 import { Field, type FieldProps } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Layout';
 import { OptionCard } from '@/components/ui/OptionCard';
-import { type Bucket, BUCKET_NAMES } from '@/core/buckets/buckets';
-import type { Split } from '@/core/buckets/split';
-import type { Destination } from '@/core/tabs/repayments';
+import { type Bucket, BUCKET_NAMES } from '@/core/features/buckets/buckets';
+import type { Split } from '@/core/features/buckets/split';
+import type { Destination } from '@/core/features/tabs/repayments';
 
 interface DestinationFieldProps extends FieldProps<Destination> {
   /** The bucket that paid. */

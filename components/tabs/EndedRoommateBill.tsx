@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Confirm';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { goBack, Screen } from '@/components/ui/Screen';
-import type { RecurringSplit } from '@/core/tabs/records';
+import type { RecurringSplit } from '@/core/features/tabs/records';
 
 export function EndedRoommateBill({ bill: { id, name } }: { bill: RecurringSplit }): ReactElement {
   async function remove(): Promise<void> {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
-import { HANDLE_SIGNS } from '@/core/tabs/handles';
-import type { LinkedApp } from '@/core/tabs/records';
+import { HANDLE_SIGNS } from '@/core/features/tabs/handles';
+import type { LinkedApp } from '@/core/features/tabs/records';
 
 export function HandleField({ app, onChange, ...field }: TextFieldProps & { app: LinkedApp }): ReactElement {
   return (

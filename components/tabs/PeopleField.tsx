@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/Chips';
 import { Field, type FieldProps } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Layout';
 import { TextField } from '@/components/ui/TextField';
-import { peopleByName, personNamed } from '@/core/tabs/tabs';
+import { peopleByName, personNamed } from '@/core/features/tabs/tabs';
 import { newId } from '@/src/platform/newId';
 import { run, useLedger } from '@/src/store/budget';
 import type { ShareDraft } from './shareDraft';

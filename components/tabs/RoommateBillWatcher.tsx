@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { act } from '@/components/forms/act';
-import { firstBillBehind } from '@/core/tabs/roommateBills';
+import { firstBillBehind } from '@/core/features/tabs/roommateBills';
 import { useBudget } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 

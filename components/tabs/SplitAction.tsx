@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { IconButton } from '@/components/ui/Button';
 import { later } from '@/components/ui/later';
-import type { Id } from '@/core/ids';
-import { sharesOfCharge } from '@/core/tabs/items';
+import type { Id } from '@/core/basics/ids';
+import { sharesOfCharge } from '@/core/features/tabs/items';
 import { useBudget } from '@/src/store/budget';
 
 const ChargeSheet = later(() => import('./ChargeSheet'));

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui/List';
-import { BUCKET_NAMES } from '@/core/buckets/buckets';
-import { type Destination, destinationOf } from '@/core/tabs/repayments';
-import { isRepayment, type TabEntry } from '@/core/tabs/tabs';
-import { friendlyDate } from '@/core/time/dayLabels';
+import { BUCKET_NAMES } from '@/core/features/buckets/buckets';
+import { type Destination, destinationOf } from '@/core/features/tabs/repayments';
+import { isRepayment, type TabEntry } from '@/core/features/tabs/tabs';
+import { friendlyDate } from '@/core/basics/time/dayLabels';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui/List';
-import { type Tab, TAB_STATE_NAMES } from '@/core/tabs/tabs';
+import { type Tab, TAB_STATE_NAMES } from '@/core/features/tabs/tabs';
 import { useMoney } from '@/src/store/profile';
 
 export function TabRow({ tab: { person, state, openCents } }: { tab: Tab }): ReactElement {

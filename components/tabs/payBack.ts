@@ -1,10 +1,10 @@
 import { act } from '@/components/forms/act';
 import { showToast } from '@/components/ui/Toast';
-import { BUCKET_NAMES } from '@/core/buckets/buckets';
-import type { Ledger } from '@/core/ledger/ledger';
-import { paybackOf } from '@/core/tabs/payback';
-import type { Tab } from '@/core/tabs/tabs';
-import type { Day } from '@/core/time/day';
+import { BUCKET_NAMES } from '@/core/features/buckets/buckets';
+import type { Ledger } from '@/core/basics/ledger/ledger';
+import { paybackOf } from '@/core/features/tabs/payback';
+import type { Tab } from '@/core/features/tabs/tabs';
+import type { Day } from '@/core/basics/time/day';
 
 /** Settles an overpaid tab, and offers Undo. */
 export async function payBack(ledger: Ledger, tab: Tab, date: Day): Promise<void> {

@@ -1,10 +1,10 @@
 import { typedCents } from '@/components/forms/typedCents';
 import { readAmount } from '@/components/forms/useForm';
-import { refuse } from '@/core/commands/command';
-import type { Id } from '@/core/ids';
-import { formatForInput } from '@/core/money/formatMoney';
-import { parseAmount } from '@/core/money/parseAmount';
-import { divideEqually, type Division } from '@/core/tabs/shares';
+import { refuse } from '@/core/basics/commands/command';
+import type { Id } from '@/core/basics/ids';
+import { formatForInput } from '@/core/basics/money/formatMoney';
+import { parseAmount } from '@/core/basics/money/parseAmount';
+import { divideEqually, type Division } from '@/core/features/tabs/shares';
 
 /** Stands for the user among people's ids. */
 export const OWN = 'own';

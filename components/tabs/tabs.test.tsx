@@ -1,5 +1,5 @@
 import { Share } from 'react-native';
-import { tabBudget } from '@/core/tabs/testing/tabBudget';
+import { tabBudget } from '@/core/features/tabs/testing/tabBudget';
 import { act, press, renderApp, screen, type, waitFor } from '@/src/testing/renderApp';
 
 test('an expense is split from Tabs, and a name that was typed but not added is not dropped', async () => {

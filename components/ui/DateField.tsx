@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { addDays, type Day } from '@/core/time/day';
-import { friendlyDate } from '@/core/time/dayLabels';
+import { addDays, type Day } from '@/core/basics/time/day';
+import { friendlyDate } from '@/core/basics/time/dayLabels';
 import { Chip } from './Chips';
 import { DatePicker } from './DatePicker';
 import { Field, type FieldProps } from './Field';

@@ -1,8 +1,8 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
-import { dateOf, dayOf } from '@/core/time/day';
-import { shortDate } from '@/core/time/dayLabels';
+import { dateOf, dayOf } from '@/core/basics/time/day';
+import { shortDate } from '@/core/basics/time/dayLabels';
 import { useColors, useScheme } from '@/src/theme/theme';
 import { Chip } from './Chips';
 import type { DatePickerProps } from './DatePicker.types';

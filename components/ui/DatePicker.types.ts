@@ -1,4 +1,4 @@
-import type { Day } from '@/core/time/day';
+import type { Day } from '@/core/basics/time/day';
 
 export interface DatePickerProps {
   label: string;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { LAST_DAY } from '@/core/time/day';
+import { LAST_DAY } from '@/core/basics/time/day';
 import { fonts, radius, TOUCH_TARGET } from '@/src/theme/scales';
 import { useColors, useScheme } from '@/src/theme/theme';
 import type { DatePickerProps } from './DatePicker.types';

@@ -3,7 +3,7 @@ import { ListCard } from '@/components/ui/List';
 import { Footnote } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { showToast } from '@/components/ui/Toast';
-import type { WidgetPrivacy } from '@/core/widgets/snapshot';
+import type { WidgetPrivacy } from '@/core/whole/widgets/snapshot';
 import { useProfile } from '@/src/store/profile';
 import { changeWidgetSettings } from '@/src/widgets/settings';
 

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, Text as NativeText, useWindowDimensions, View } from 'react-native';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import type { WidgetEntry } from '@/core/widgets/snapshot';
+import type { WidgetEntry } from '@/core/whole/widgets/snapshot';
 import { COLUMN_WIDTH, fonts, radius, space } from '@/src/theme/scales';
 import { fitToCell } from '@/widgets/android/fitToCell';
 import { type Family, type HomeFamily, type Size, SIZES } from '@/widgets/layouts/families';

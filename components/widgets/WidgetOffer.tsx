@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { paychecksInOrder } from '@/core/income/incomes';
+import { paychecksInOrder } from '@/core/features/income/incomes';
 import { useLedger } from '@/src/store/budget';
 import { changeWidgetSettings, useWidgetSettings } from '@/src/widgets/settings';
 

@@ -4,7 +4,7 @@ import { type Option, SegmentField } from '@/components/ui/Chips';
 import { Column } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { type WidgetEntry, type WidgetPrivacy, widgetSnapshot } from '@/core/widgets/snapshot';
+import { type WidgetEntry, type WidgetPrivacy, widgetSnapshot } from '@/core/whole/widgets/snapshot';
 import { useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 import { useScheme } from '@/src/theme/theme';

@@ -1,5 +1,5 @@
 import { testBudget } from '@/core/testing/testBudget';
-import { paidBudget } from '@/core/widgets/testing/situations';
+import { paidBudget } from '@/core/whole/widgets/testing/situations';
 import { press, renderApp, screen, type } from '@/src/testing/renderApp';
 import { urlOf } from '@/widgets/layouts/parts';
 

@@ -1,8 +1,8 @@
 import { AppState } from 'react-native';
 import { BUCKET_ICONS } from '@/components/buckets/bucketLook';
-import { perBucket } from '@/core/buckets/buckets';
-import { ledgerOf } from '@/core/ledger/rowStore';
-import { paidBudget } from '@/core/widgets/testing/situations';
+import { perBucket } from '@/core/features/buckets/buckets';
+import { ledgerOf } from '@/core/basics/ledger/rowStore';
+import { paidBudget } from '@/core/whole/widgets/testing/situations';
 import { deviceStorage } from '@/src/platform/deviceStorage';
 import { widgetHost } from '@/src/platform/widgets';
 import { run, syncNow, useBudget } from '@/src/store/budget';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { BUCKETS } from '@/core/buckets/buckets';
-import { addDays } from '@/core/time/day';
+import { BUCKETS } from '@/core/features/buckets/buckets';
+import { addDays } from '@/core/basics/time/day';
 
 export const anySplit = fc.tuple(fc.nat(100), fc.nat(100), fc.nat(100)).map((cuts) => {
   const [a, b, c] = [...cuts].sort((x, y) => x - y);

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { commands } from '@/core/commands/registry';
-import { runCommand } from '@/core/commands/runCommand';
-import { dueClaims } from '@/core/game/badges';
-import type { Ledger } from '@/core/ledger/ledger';
-import type { Command } from '@/core/sync/protocol';
-import type { Day } from '@/core/time/day';
+import { commands } from '@/core/whole/commands/registry';
+import { runCommand } from '@/core/whole/commands/runCommand';
+import { dueClaims } from '@/core/features/game/badges';
+import type { Ledger } from '@/core/basics/ledger/ledger';
+import type { Command } from '@/core/basics/sync/protocol';
+import type { Day } from '@/core/basics/time/day';
 import type { Random } from './seededRandom';
 import { valueFor } from './valueFor';
 

@@ -1,10 +1,10 @@
-import { PRESET_SPLITS } from '@/core/buckets/split';
-import { balances } from '@/core/buckets/balances';
-import { createDraft } from '@/core/commands/draft';
-import { budgetOver, runCommand } from '@/core/commands/runCommand';
-import { nameId } from '@/core/ids';
-import { createRowStore } from '@/core/ledger/rowStore';
-import { safeToSpend } from '@/core/period/safeToSpend';
+import { PRESET_SPLITS } from '@/core/features/buckets/split';
+import { balances } from '@/core/features/buckets/balances';
+import { createDraft } from '@/core/basics/commands/draft';
+import { budgetOver, runCommand } from '@/core/whole/commands/runCommand';
+import { nameId } from '@/core/basics/ids';
+import { createRowStore } from '@/core/basics/ledger/rowStore';
+import { safeToSpend } from '@/core/features/period/safeToSpend';
 
 /** One user's budget in memory, driven by real commands. Set `today` to move the clock. */
 export function testBudget({ today = '2027-01-08', split = PRESET_SPLITS.balanced, ...setUp } = {}) {

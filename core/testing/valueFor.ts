@@ -1,6 +1,6 @@
-import { BUCKETS } from '@/core/buckets/buckets';
-import { ownShareOf } from '@/core/tabs/shares';
-import { addDays, type Day, yearOf } from '@/core/time/day';
+import { BUCKETS } from '@/core/features/buckets/buckets';
+import { ownShareOf } from '@/core/features/tabs/shares';
+import { addDays, type Day, yearOf } from '@/core/basics/time/day';
 import type { Random } from './seededRandom';
 
 export interface Pools {

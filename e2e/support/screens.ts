@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
-import { ledgerOf } from '@/core/ledger/rowStore';
+import { ledgerOf } from '@/core/basics/ledger/rowStore';
 
 /** Calls the API as whoever is signed in on the page. */
 export async function callApi(page: Page, path: string, data = {}) {

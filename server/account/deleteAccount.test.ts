@@ -1,5 +1,5 @@
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
-import { ledgerOf } from '@/core/ledger/rowStore';
+import { ledgerOf } from '@/core/basics/ledger/rowStore';
 import { testBudget } from '@/core/testing/testBudget';
 import { sha256 } from '../auth/hash';
 import * as providers from '../bank/providerFor';

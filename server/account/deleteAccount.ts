@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import type { Id } from '@/core/ids';
+import type { Id } from '@/core/basics/ids';
 import { sha256 } from '../auth/hash';
 import { unlinkAllBanks } from '../bank/unlink';
 import { signInCodes, users } from '../db/schema/accounts';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emailSchema, sessionSchema, signInCodeSchema } from '@/core/auth/schemas';
+import { emailSchema, sessionSchema, signInCodeSchema } from '@/core/features/auth/schemas';
 import { OK, okSchema, type Routes } from '../http/routes';
 import { networkOf } from './network';
 import { createSession, endSession } from './sessions';

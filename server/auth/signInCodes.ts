@@ -1,7 +1,7 @@
 import { randomInt, scrypt } from 'node:crypto';
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import type { Transaction } from '../db/database';
+import type { DatabaseTransaction } from '../db/database';
 import { signInCodes } from '../db/schema/accounts';
 import { takeTurns } from '../db/takeTurns';
 import { HttpError } from '../http/errors';
@@ -74,7 +74,7 @@ function refusal(status: number, message: string): HttpError {
 
 /** Spends one try. The refusal is returned, since throwing it would roll the count back. */
 async function tryCode(
-  tx: Transaction,
+  tx: DatabaseTransaction,
   { emailHash, codeHash, networkHash }: Pick<StoredCode, 'emailHash' | 'codeHash' | 'networkHash'>,
   now: Date,
 ): Promise<HttpError | undefined> {

@@ -1,11 +1,11 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
-import { ACCOUNT_TYPES, type BankAccount } from '@/core/bank/records';
-import { bankIdField } from '@/core/bank/statement';
-import type { Occasion } from '@/core/commands/command';
-import { type Id, nameId } from '@/core/ids';
-import { cleanText, NAME_LIMIT } from '@/core/text/cleanText';
-import type { Database, Transaction } from '../db/database';
+import { ACCOUNT_TYPES, type BankAccount } from '@/core/features/bank/records';
+import { bankIdField } from '@/core/features/bank/statement';
+import type { Occasion } from '@/core/basics/commands/command';
+import { type Id, nameId } from '@/core/basics/ids';
+import { cleanText, NAME_LIMIT } from '@/core/basics/text/cleanText';
+import type { Database, DatabaseTransaction } from '../db/database';
 import { bankCursors } from '../db/schema/bank';
 import { changeBudget } from '../sync/changeBudget';
 import type { ProviderAccount } from './provider';
@@ -36,25 +36,25 @@ export function linksOf(db: Database, userId: Id, accountId?: Id): Promise<Link[
 }
 
 export async function updateAccounts(
-  tx: Transaction,
+  tx: DatabaseTransaction,
   occasion: Occasion,
   accountIds: Id[],
   fields: Partial<BankAccount>,
 ): Promise<void> {
-  await changeBudget(tx, occasion, (budget) =>
-    accountIds.forEach((id) => budget.update('bankAccounts', id, fields)),
+  await changeBudget(tx, occasion, (context) =>
+    accountIds.forEach((id) => context.update('bankAccounts', id, fields)),
   );
 }
 
 /** What was imported stays. */
-export async function forgetLink(tx: Transaction, occasion: Occasion, accountId: Id): Promise<void> {
+export async function forgetLink(tx: DatabaseTransaction, occasion: Occasion, accountId: Id): Promise<void> {
   await updateAccounts(tx, occasion, [accountId], { status: 'unlinked', problem: null });
   await tx.delete(bankCursors).where(isLink(occasion.userId, accountId));
 }
 
 /** Links the accounts that are newly shared, and unlinks those of `before` that no longer are. */
 export async function followAccounts(
-  tx: Transaction,
+  tx: DatabaseTransaction,
   occasion: Occasion,
   shared: ProviderAccount[],
   before: Link[],
@@ -72,8 +72,8 @@ export async function followAccounts(
       .returning();
     if (added.length === 0) continue;
     const { itemId, bankName, type, mask, balanceCents } = account;
-    await changeBudget(tx, occasion, (budget) =>
-      budget.put('bankAccounts', {
+    await changeBudget(tx, occasion, (context) =>
+      context.put('bankAccounts', {
         id,
         providerItemId: itemId,
         bankName,

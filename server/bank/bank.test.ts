@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
-import { ledgerOf } from '@/core/ledger/rowStore';
+import { ledgerOf } from '@/core/basics/ledger/rowStore';
 import { grantPlan } from '../plans/testing/grantPlan';
 import * as push from '../push/notifier';
 import { startTestServer } from '../testing/server';

@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
-import { dayIn } from '@/core/bank/dayIn';
-import type { Occasion } from '@/core/commands/command';
-import type { Id } from '@/core/ids';
+import { dayIn } from '@/core/features/bank/dayIn';
+import type { Occasion } from '@/core/basics/commands/command';
+import type { Id } from '@/core/basics/ids';
 import { parseSettings } from '../config';
-import type { Transaction } from '../db/database';
+import type { DatabaseTransaction } from '../db/database';
 import { bankUsers } from '../db/schema/bank';
 import type { Services } from '../services';
 import { lockUser } from '../sync/writeChanges';
@@ -21,7 +21,7 @@ export interface Connection {
   bank: Bank;
   occasion: Occasion;
   /** A transaction under the user's lock. It does nothing once an account has been unlinked since opening. */
-  write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result | undefined>;
+  write<Result>(work: (tx: DatabaseTransaction) => Promise<Result>): Promise<Result | undefined>;
 }
 
 function withTimeLimit(bank: Bank, ms: number): Bank {

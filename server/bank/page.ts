@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { FastifyReply } from 'fastify';
-import { PALETTES, type Palette } from '@/core/look/palette';
+import { PALETTES, type Palette } from '@/core/basics/look/palette';
 
 const colours = ({ page, card, border, text, muted, tint, primary, onPrimary }: Palette): string =>
   Object.entries({ page, card, border, text, muted, tint, primary, onPrimary })

@@ -1,6 +1,6 @@
-import type { BankAccount } from '@/core/bank/records';
-import type { BankTransaction } from '@/core/bank/statement';
-import type { Id } from '@/core/ids';
+import type { BankAccount } from '@/core/features/bank/records';
+import type { BankTransaction } from '@/core/features/bank/statement';
+import type { Id } from '@/core/basics/ids';
 
 export interface ProviderAccount extends Pick<BankAccount, 'bankName' | 'type' | 'mask' | 'balanceCents'> {
   /** The provider's own id, which its other calls take. */

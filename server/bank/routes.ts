@@ -2,9 +2,14 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { APP_RETURN_URL } from '@/core/bank/returnUrl';
-import { bankOfferSchema, linkRequestSchema, NO_BANK_MESSAGE, syncRequestSchema } from '@/core/bank/schemas';
-import { idField } from '@/core/commands/fields';
+import { APP_RETURN_URL } from '@/core/features/bank/returnUrl';
+import {
+  bankOfferSchema,
+  linkRequestSchema,
+  NO_BANK_MESSAGE,
+  syncRequestSchema,
+} from '@/core/features/bank/schemas';
+import { idField } from '@/core/basics/commands/fields';
 import { limitAttempts, requireUser } from '../auth';
 import { parseSettings } from '../config';
 import { bankUsers } from '../db/schema/bank';

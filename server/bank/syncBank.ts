@@ -1,11 +1,11 @@
 import { and, eq, gte, isNull, or } from 'drizzle-orm';
-import { importPage } from '@/core/bank/importPage';
-import type { BankAccount } from '@/core/bank/records';
-import { bankIdField, readLine } from '@/core/bank/statement';
-import type { Occasion } from '@/core/commands/command';
-import type { Id } from '@/core/ids';
-import { addMonths } from '@/core/time/day';
-import type { Transaction } from '../db/database';
+import { importPage } from '@/core/features/bank/importPage';
+import type { BankAccount } from '@/core/features/bank/records';
+import { bankIdField, readLine } from '@/core/features/bank/statement';
+import type { Occasion } from '@/core/basics/commands/command';
+import type { Id } from '@/core/basics/ids';
+import { addMonths } from '@/core/basics/time/day';
+import type { DatabaseTransaction } from '../db/database';
 import { bankCursors } from '../db/schema/bank';
 import { bills } from '../db/schema/bills';
 import { notifierFor } from '../push/notifier';
@@ -33,7 +33,7 @@ function troubleFrom(error: unknown): Partial<BankAccount> {
 }
 
 /** One-off bills that were paid long ago are left out, so that they add nothing to a sync. */
-async function payableBillIds(tx: Transaction, { userId, today }: Occasion): Promise<Id[]> {
+async function payableBillIds(tx: DatabaseTransaction, { userId, today }: Occasion): Promise<Id[]> {
   const isOpen = or(bills.recurring, isNull(bills.lastPaidOn), gte(bills.lastPaidOn, addMonths(today, -2)));
   const rows = await tx
     .select({ id: bills.id })
@@ -65,14 +65,14 @@ async function syncAccount(
       if ((await linksOf(tx, userId, accountId))[0]?.cursor !== link.cursor) return 0;
       await tx.update(bankCursors).set({ cursor: page.cursor }).where(isLink(userId, accountId));
       const billIds = await payableBillIds(tx, occasion);
-      return changeBudget(tx, occasion, (budget) => {
+      return changeBudget(tx, occasion, (context) => {
         const fresh = { balanceCents: account.balanceCents, lastSyncedAt: at };
-        budget.update('bankAccounts', accountId, {
+        context.update('bankAccounts', accountId, {
           status: 'active',
           problem: null,
           ...(!page.hasMore && fresh),
         });
-        return importPage(budget, { accountId, lines, removedTxnIds, billIds });
+        return importPage(context, { accountId, lines, removedTxnIds, billIds });
       });
     });
     if (paychecks) {

@@ -1,5 +1,5 @@
 import { gt } from 'drizzle-orm';
-import type { Id } from '@/core/ids';
+import type { Id } from '@/core/basics/ids';
 import { bankCursors } from '../db/schema/bank';
 import { hasPremium } from '../plans/access';
 import type { Services } from '../services';

@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-import type { Id } from '@/core/ids';
+import type { Id } from '@/core/basics/ids';
 import { bankUsers } from '../db/schema/bank';
 import type { Services } from '../services';
 import { lockUser } from '../sync/writeChanges';

@@ -16,7 +16,7 @@ interface RowsResult extends PgQueryResultHKT {
 export type Database = PgDatabase<RowsResult>;
 
 /** Inside a transaction use only its own handle: on the embedded database the outer one waits forever. */
-export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+export type DatabaseTransaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 
 export interface Connection {
   db: Database;

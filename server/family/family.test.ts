@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { inviteMessage } from '@/core/family/api';
-import { ledgerOf } from '@/core/ledger/rowStore';
+import { inviteMessage } from '@/core/features/family/api';
+import { ledgerOf } from '@/core/basics/ledger/rowStore';
 import { hasPremium } from '../plans/access';
 import { grantPlan } from '../plans/testing/grantPlan';
 import { liveRows } from '../sync/readChanges';

@@ -1,10 +1,16 @@
 import { addHours } from 'date-fns/addHours';
 import { and, eq, gt } from 'drizzle-orm';
 import { customAlphabet } from 'nanoid';
-import { type Family, INVITE_ALPHABET, INVITE_HOURS, INVITE_LENGTH, MAX_PARENTS } from '@/core/family/api';
-import { tellTeen } from '@/core/family/parentChanges';
-import type { Id } from '@/core/ids';
-import type { Database, Transaction } from '../db/database';
+import {
+  type Family,
+  INVITE_ALPHABET,
+  INVITE_HOURS,
+  INVITE_LENGTH,
+  MAX_PARENTS,
+} from '@/core/features/family/api';
+import { tellTeen } from '@/core/features/family/parentChanges';
+import type { Id } from '@/core/basics/ids';
+import type { Database, DatabaseTransaction } from '../db/database';
 import { profiles } from '../db/schema/budget';
 import { familyLinks } from '../db/schema/family';
 import { HttpError } from '../http/errors';
@@ -33,7 +39,7 @@ export async function openInvitesOf(db: Database, teenId: Id, now: Date): Promis
   return links.map(asInvite);
 }
 
-export async function createInvite(tx: Transaction, teenId: Id, now: Date): Promise<Invite> {
+export async function createInvite(tx: DatabaseTransaction, teenId: Id, now: Date): Promise<Invite> {
   await lockFamilies(tx, [teenId], teenId);
   if ((await activeParentsOf(tx, teenId)).length >= MAX_PARENTS) {
     throw new HttpError(409, `You can link up to ${MAX_PARENTS} parents. Remove one to invite another.`);
@@ -56,7 +62,7 @@ export async function createInvite(tx: Transaction, teenId: Id, now: Date): Prom
 
 /** Links a parent to the teen who made the code. */
 export async function acceptInvite(
-  tx: Transaction,
+  tx: DatabaseTransaction,
   parentId: Id,
   code: string,
   now: Date,
@@ -91,8 +97,8 @@ export async function acceptInvite(
     .set({ parentId, status: 'active', linkedAt: now })
     .where(eq(familyLinks.id, linkId));
   const { displayName } = (await activeParentsOf(tx, teenId)).find(({ id }) => id === parentId)!;
-  await changeTeenRows(tx, teenId, now, (budget) =>
-    tellTeen(budget, { id: parentId, name: displayName }, 'joined'),
+  await changeTeenRows(tx, teenId, now, (context) =>
+    tellTeen(context, { id: parentId, name: displayName }, 'joined'),
   );
   for (const id of household) await refreshCoverage(tx, id, now);
   return { linkId, teenId };

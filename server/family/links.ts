@@ -1,6 +1,6 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import type { Id } from '@/core/ids';
-import type { Database, Transaction } from '../db/database';
+import type { Id } from '@/core/basics/ids';
+import type { Database, DatabaseTransaction } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { profiles } from '../db/schema/budget';
 import { familyLinks } from '../db/schema/family';
@@ -42,7 +42,7 @@ export const activeTeensOf = (db: Database, parentId: Id): Promise<Member[]> =>
  * Makes changes to these teens' links take turns, then locks them, their parents and `userId` in id order.
  * Answers who was locked.
  */
-export async function lockFamilies(tx: Transaction, teenIds: Id[], userId: Id): Promise<Id[]> {
+export async function lockFamilies(tx: DatabaseTransaction, teenIds: Id[], userId: Id): Promise<Id[]> {
   const ids = [userId];
   for (const teenId of [...new Set(teenIds)].sort()) {
     await takeTurns(tx, `family ${teenId}`);

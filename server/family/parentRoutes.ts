@@ -1,13 +1,13 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
-import { splitSchema } from '@/core/buckets/splitSchema';
-import type { Budget } from '@/core/commands/command';
-import { idField } from '@/core/commands/fields';
-import { encouragementSchema, teenSummarySchema } from '@/core/family/api';
-import { changeTeenSplit, encourage, type Parent } from '@/core/family/parentChanges';
-import { SUMMARY_TABLES, summaryFor } from '@/core/family/summary';
-import type { Id } from '@/core/ids';
-import { ledgerOf } from '@/core/ledger/rowStore';
+import { splitSchema } from '@/core/features/buckets/splitSchema';
+import type { CommandContext } from '@/core/basics/commands/command';
+import { idField } from '@/core/basics/commands/fields';
+import { encouragementSchema, teenSummarySchema } from '@/core/features/family/api';
+import { changeTeenSplit, encourage, type Parent } from '@/core/features/family/parentChanges';
+import { SUMMARY_TABLES, summaryFor } from '@/core/features/family/summary';
+import type { Id } from '@/core/basics/ids';
+import { ledgerOf } from '@/core/basics/ledger/rowStore';
 import { limitAttempts } from '../auth';
 import { OK, okSchema, type Routes } from '../http/routes';
 import { notifierFor } from '../push/notifier';
@@ -36,7 +36,7 @@ export const parentRoutes: Routes = async (app, { services }) => {
     parentId: Id,
     linkId: Id,
     news: string,
-    rules: (budget: Budget, parent: Parent) => boolean,
+    rules: (context: CommandContext, parent: Parent) => boolean,
   ): Promise<typeof OK> {
     const teen = await teenOf(parentId, linkId);
     const changed = await db.transaction(async (tx) => {
@@ -44,8 +44,8 @@ export const parentRoutes: Routes = async (app, { services }) => {
       await lockUser(tx, teen.id);
       const parent = (await activeParentsOf(tx, teen.id)).find((member) => member.linkId === linkId);
       if (!parent) throw noSuchLink();
-      return changeTeenRows(tx, teen.id, now(), (budget) =>
-        rules(budget, { id: parentId, name: parent.displayName }),
+      return changeTeenRows(tx, teen.id, now(), (context) =>
+        rules(context, { id: parentId, name: parent.displayName }),
       );
     });
     if (changed)
@@ -84,8 +84,8 @@ export const parentRoutes: Routes = async (app, { services }) => {
       },
     },
     ({ userId, params, body }) =>
-      guide(userId, params.linkId, 'A parent changed your split', (budget, parent) =>
-        changeTeenSplit(budget, parent, body.split),
+      guide(userId, params.linkId, 'A parent changed your split', (context, parent) =>
+        changeTeenSplit(context, parent, body.split),
       ),
   );
 
@@ -101,8 +101,8 @@ export const parentRoutes: Routes = async (app, { services }) => {
     },
     async ({ userId, params, body }) => {
       await limitAttempts(services, `encouragement:${userId}`, MESSAGES_A_DAY, millisecondsInDay);
-      return guide(userId, params.linkId, 'A parent sent you a note', (budget, parent) =>
-        encourage(budget, parent, body.id, body.message),
+      return guide(userId, params.linkId, 'A parent sent you a note', (context, parent) =>
+        encourage(context, parent, body.id, body.message),
       );
     },
   );

@@ -1,6 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
-import { familySchema, inviteSchema, joinSchema } from '@/core/family/api';
+import { familySchema, inviteSchema, joinSchema } from '@/core/features/family/api';
 import { limitAttempts, networkOf, refundAttempt, requireUser } from '../auth';
 import { OK, okSchema, type Routes } from '../http/routes';
 import { notifierFor } from '../push/notifier';

@@ -1,8 +1,8 @@
 import { subHours } from 'date-fns/subHours';
-import { type Budget, Refused } from '@/core/commands/command';
-import type { Id } from '@/core/ids';
-import type { Day } from '@/core/time/day';
-import type { Transaction } from '../db/database';
+import { type CommandContext, Refused } from '@/core/basics/commands/command';
+import type { Id } from '@/core/basics/ids';
+import type { Day } from '@/core/basics/time/day';
+import type { DatabaseTransaction } from '../db/database';
 import { HttpError } from '../http/errors';
 import { changeBudget } from '../sync/changeBudget';
 
@@ -14,10 +14,10 @@ export function latestRunningDay(now: Date): Day {
 }
 
 export function changeTeenRows<Result>(
-  tx: Transaction,
+  tx: DatabaseTransaction,
   teenId: Id,
   now: Date,
-  rules: (budget: Budget) => Result,
+  rules: (context: CommandContext) => Result,
 ): Promise<Result> {
   return changeBudget(
     tx,

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { addDays } from '@/core/time/day';
+import { addDays } from '@/core/basics/time/day';
 import { startTestServer } from '../testing';
 import { openPlayer } from './testing/player';
 

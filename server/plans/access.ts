@@ -1,9 +1,9 @@
 import { eq, inArray } from 'drizzle-orm';
-import type { Id } from '@/core/ids';
-import { accessEndsAt, givesAccess, leadingSubscription } from '@/core/plans/lifecycle';
-import type { Cover, Subscription } from '@/core/plans/records';
-import { subscriptionFrom } from '@/core/plans/reports';
-import { latest } from '@/core/plans/standing';
+import type { Id } from '@/core/basics/ids';
+import { accessEndsAt, givesAccess, leadingSubscription } from '@/core/features/plans/lifecycle';
+import type { Cover, Subscription } from '@/core/features/plans/records';
+import { subscriptionFrom } from '@/core/features/plans/reports';
+import { latest } from '@/core/features/plans/standing';
 import type { Database } from '../db/database';
 import { planStatuses, storeSubscriptions, subscriptionOwners } from '../db/schema/plans';
 import { activeParentsOf } from '../family/links';

@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import { eq, inArray } from 'drizzle-orm';
-import type { Id } from '@/core/ids';
-import { accessEndsAt, daysAfter, givesAccess } from '@/core/plans/lifecycle';
-import type { LinkedTeen, PlanId, PlanStatus } from '@/core/plans/records';
-import { latest, NO_PLAN } from '@/core/plans/standing';
-import type { Database, Transaction } from '../db/database';
+import type { Id } from '@/core/basics/ids';
+import { accessEndsAt, daysAfter, givesAccess } from '@/core/features/plans/lifecycle';
+import type { LinkedTeen, PlanId, PlanStatus } from '@/core/features/plans/records';
+import { latest, NO_PLAN } from '@/core/features/plans/standing';
+import type { Database, DatabaseTransaction } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { activeParentsOf, activeTeensOf } from '../family/links';
 import type { Services } from '../services';
@@ -26,7 +26,7 @@ async function teensOf(db: Database, parentId: Id): Promise<LinkedTeen[]> {
 
 /** Rewrites the user's synced plan row, and the plan on their account. Lock several users in id order. */
 export async function refreshCoverage(
-  tx: Transaction,
+  tx: DatabaseTransaction,
   userId: Id,
   now: Date,
   news: Partial<Pick<PlanStatus, 'request' | 'trialUsed'>> = {},
@@ -41,10 +41,10 @@ export async function refreshCoverage(
     ...news,
   };
 
-  await changeBudget(tx, { userId, at, today: at.slice(0, 10) }, (budget) => {
-    const known = budget.get('planStatuses', userId) ?? { ...NO_PLAN, id: userId, updatedAt: at };
+  await changeBudget(tx, { userId, at, today: at.slice(0, 10) }, (context) => {
+    const known = context.get('planStatuses', userId) ?? { ...NO_PLAN, id: userId, updatedAt: at };
     const status = { ...known, ...facts };
-    if (!isDeepStrictEqual(status, known)) budget.put('planStatuses', { ...status, updatedAt: at });
+    if (!isDeepStrictEqual(status, known)) context.put('planStatuses', { ...status, updatedAt: at });
   });
 
   const endsAt = subscription && accessEndsAt(subscription);
@@ -57,7 +57,7 @@ export async function refreshCoverage(
     .where(eq(users.id, userId));
 }
 
-async function householdsOf(tx: Transaction, ownerIds: Id[]): Promise<Id[]> {
+async function householdsOf(tx: DatabaseTransaction, ownerIds: Id[]): Promise<Id[]> {
   const ids = new Set(ownerIds);
   for (const ownerId of new Set(ownerIds)) {
     for (const teen of await activeTeensOf(tx, ownerId))
@@ -67,7 +67,7 @@ async function householdsOf(tx: Transaction, ownerIds: Id[]): Promise<Id[]> {
 }
 
 /** Locks, in id order, everyone whose plan row tells of these users' plans: they, their teens and co-parents. */
-export async function lockHouseholds(tx: Transaction, ownerIds: Id[]): Promise<Id[]> {
+export async function lockHouseholds(tx: DatabaseTransaction, ownerIds: Id[]): Promise<Id[]> {
   if (ownerIds.length === 0) return [];
   const isMember = inArray(users.id, await householdsOf(tx, ownerIds));
   await tx.select({ id: users.id }).from(users).where(isMember).orderBy(users.id).for('no key update');

@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
-import type { Id } from '@/core/ids';
-import { givesAccess } from '@/core/plans/lifecycle';
-import type { Store } from '@/core/plans/records';
-import { mergeReports, type StoreReport, subscriptionFrom } from '@/core/plans/reports';
+import type { Id } from '@/core/basics/ids';
+import { givesAccess } from '@/core/features/plans/lifecycle';
+import type { Store } from '@/core/features/plans/records';
+import { mergeReports, type StoreReport, subscriptionFrom } from '@/core/features/plans/reports';
 import { sha256 } from '../auth/hash';
-import type { Database, Transaction } from '../db/database';
+import type { Database, DatabaseTransaction } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { storeSubscriptions, subscriptionOwners } from '../db/schema/plans';
 import type { Services } from '../services';
@@ -37,12 +37,15 @@ export async function ownershipOf(
   return (await tx.select().from(subscriptionOwners).where(eq(subscriptionOwners.key, key)))[0];
 }
 
-async function ifStillUser(tx: Transaction, id: Id | undefined): Promise<Id | undefined> {
+async function ifStillUser(tx: DatabaseTransaction, id: Id | undefined): Promise<Id | undefined> {
   return id && (await tx.select({ id: users.id }).from(users).where(eq(users.id, id)))[0]?.id;
 }
 
 /** Merges the news into what is known, and holds the subscription until the transaction ends. */
-async function saveReport(tx: Transaction, { store, storeId, report, merge = mergeReports }: StoreNews) {
+async function saveReport(
+  tx: DatabaseTransaction,
+  { store, storeId, report, merge = mergeReports }: StoreNews,
+) {
   const key = keyOf(store, storeId);
   const isThis = eq(storeSubscriptions.key, key);
   await tx.insert(storeSubscriptions).values({ key, store, report }).onConflictDoNothing();
@@ -58,7 +61,7 @@ async function saveReport(tx: Transaction, { store, storeId, report, merge = mer
 }
 
 /** Leaves a marker even for one never seen, so that its token cannot be redeemed later. */
-async function retire(tx: Transaction, { store, report }: StoreNews, storeId: string) {
+async function retire(tx: DatabaseTransaction, { store, report }: StoreNews, storeId: string) {
   const key = keyOf(store, storeId);
   await tx
     .insert(storeSubscriptions)

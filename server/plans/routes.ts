@@ -1,6 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
-import type { Id } from '@/core/ids';
+import type { Id } from '@/core/basics/ids';
 import {
   planField,
   type Receipt,
@@ -8,7 +8,7 @@ import {
   type ReceiptOutcome,
   receiptSchema,
   signedField,
-} from '@/core/plans/protocol';
+} from '@/core/features/plans/protocol';
 import { limitAttempts, requireUser } from '../auth';
 import { HttpError } from '../http/errors';
 import { OK, okSchema, type Routes } from '../http/routes';

@@ -1,4 +1,4 @@
-import type { Id } from '@/core/ids';
+import type { Id } from '@/core/basics/ids';
 import type { Services } from '../services';
 
 export interface Push {

@@ -1,4 +1,4 @@
-import { type AnnualLimit, PUBLISHED_LIMITS } from '@/core/roth/limits';
+import { type AnnualLimit, PUBLISHED_LIMITS } from '@/core/features/roth/limits';
 import type { Database } from '../db/database';
 import { annualLimits } from '../db/schema/roth';
 

@@ -1,6 +1,6 @@
-import { formatMoneyShort } from '@/core/money/formatMoney';
-import { parseAmount } from '@/core/money/parseAmount';
-import type { AnnualLimit } from '@/core/roth/limits';
+import { formatMoneyShort } from '@/core/basics/money/formatMoney';
+import { parseAmount } from '@/core/basics/money/parseAmount';
+import type { AnnualLimit } from '@/core/features/roth/limits';
 import { OperatorError } from '../operatorError';
 import type { Services } from '../services';
 import { listLimits, seedLimits, setLimit } from './annualLimits';

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { PUBLISHED_LIMITS } from '@/core/roth/limits';
+import { PUBLISHED_LIMITS } from '@/core/features/roth/limits';
 import { startTestServer } from '../testing';
 import { seedLimits } from './annualLimits';
 import { runLimitCommand } from './limitCommand';

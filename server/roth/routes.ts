@@ -1,4 +1,4 @@
-import { annualLimitsSchema } from '@/core/roth/limits';
+import { annualLimitsSchema } from '@/core/features/roth/limits';
 import { requireUser } from '../auth/sessions';
 import type { Routes } from '../http/routes';
 import { listLimits, seedLimits } from './annualLimits';

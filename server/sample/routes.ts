@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { sessionSchema } from '@/core/auth/schemas';
-import { dayField } from '@/core/commands/fields';
-import { sampleCommands } from '@/core/sample/sampleCommands';
+import { sessionSchema } from '@/core/features/auth/schemas';
+import { dayField } from '@/core/basics/commands/fields';
+import { sampleCommands } from '@/core/whole/sample/sampleCommands';
 import { createSession } from '../auth/sessions';
 import { users } from '../db/schema/accounts';
 import type { Routes } from '../http/routes';

@@ -1,6 +1,6 @@
 import { createRemoteJWKSet, type JWTPayload, type JWTVerifyGetKey } from 'jose';
 import { z } from 'zod';
-import type { Provider, SignInOptions } from '@/core/auth/storeSignIn';
+import type { Provider, SignInOptions } from '@/core/features/auth/storeSignIn';
 import { type Env, parseSettings } from '../config';
 
 const clientId = z.string().trim().optional();

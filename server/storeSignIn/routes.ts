@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { sessionSchema } from '@/core/auth/schemas';
-import { signInOptionsSchema, storeSignInSchema } from '@/core/auth/storeSignIn';
+import { sessionSchema } from '@/core/features/auth/schemas';
+import { signInOptionsSchema, storeSignInSchema } from '@/core/features/auth/storeSignIn';
 import { limitAttempts, networkOf, refundAttempt } from '../auth';
 import type { Routes } from '../http/routes';
 import { readProviders } from './providers';

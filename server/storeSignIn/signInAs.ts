@@ -1,9 +1,9 @@
 import { and, eq } from 'drizzle-orm';
-import type { Session } from '@/core/auth/schemas';
-import { signInFailed } from '@/core/auth/storeSignIn';
+import type { Session } from '@/core/features/auth/schemas';
+import { signInFailed } from '@/core/features/auth/storeSignIn';
 import { createSession, findOrCreateUserByEmail } from '../auth';
 import { sha256 } from '../auth/hash';
-import type { Transaction } from '../db/database';
+import type { DatabaseTransaction } from '../db/database';
 import { attemptCounters, type User, users } from '../db/schema/accounts';
 import { identities } from '../db/schema/identities';
 import { takeTurns } from '../db/takeTurns';
@@ -12,7 +12,11 @@ import type { Services } from '../services';
 import type { Identity } from './verifyIdentity';
 
 /** It is remembered for as long as its token is good, even if the account is deleted meanwhile. */
-async function useUpNonce(tx: Transaction, nonce: string, { provider, expiresAt }: Identity): Promise<void> {
+async function useUpNonce(
+  tx: DatabaseTransaction,
+  nonce: string,
+  { provider, expiresAt }: Identity,
+): Promise<void> {
   const [firstUse] = await tx
     .insert(attemptCounters)
     .values({ keyHash: sha256(`store-nonce:${nonce}`), attempts: 1, expiresAt })
@@ -23,7 +27,7 @@ async function useUpNonce(tx: Transaction, nonce: string, { provider, expiresAt 
 
 async function userForNewIdentity(
   services: Services,
-  tx: Transaction,
+  tx: DatabaseTransaction,
   { email, ownsEmail }: Identity,
 ): Promise<User> {
   if (email && ownsEmail) return findOrCreateUserByEmail(services, email, tx);

@@ -1,7 +1,12 @@
 import { createHash } from 'node:crypto';
 import { errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
-import { emailSchema } from '@/core/auth/schemas';
-import { type Provider, PROVIDER_NAMES, signInFailed, type StoreSignInBody } from '@/core/auth/storeSignIn';
+import { emailSchema } from '@/core/features/auth/schemas';
+import {
+  type Provider,
+  PROVIDER_NAMES,
+  signInFailed,
+  type StoreSignInBody,
+} from '@/core/features/auth/storeSignIn';
 import { HttpError } from '../http/errors';
 import type { ProviderRules } from './providers';
 

@@ -1,7 +1,7 @@
-import type { Budget, Occasion } from '@/core/commands/command';
-import { createDraft } from '@/core/commands/draft';
-import { budgetOver } from '@/core/commands/runCommand';
-import type { Transaction } from '../db/database';
+import type { CommandContext, Occasion } from '@/core/basics/commands/command';
+import { createDraft } from '@/core/basics/commands/draft';
+import { budgetOver } from '@/core/whole/commands/runCommand';
+import type { DatabaseTransaction } from '../db/database';
 import { withLookUps } from './lookUps';
 import { lockUser, writeChanges } from './writeChanges';
 
@@ -10,9 +10,9 @@ import { lockUser, writeChanges } from './writeChanges';
  * `rules` must be pure, as it runs more than once.
  */
 export async function changeBudget<Result>(
-  tx: Transaction,
+  tx: DatabaseTransaction,
   occasion: Occasion,
-  rules: (budget: Budget) => Result,
+  rules: (context: CommandContext) => Result,
 ): Promise<Result> {
   const version = await lockUser(tx, occasion.userId);
   const { draft, result } = await withLookUps(tx, occasion.userId, (rows) => {

@@ -1,10 +1,10 @@
 import { sql } from 'drizzle-orm';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
-import { commands } from '@/core/commands/registry';
-import { FAULT } from '@/core/commands/runCommand';
-import { nameId } from '@/core/ids';
-import { newTransaction } from '@/core/spending/newTransaction';
-import { ROWS_PER_PULL } from '@/core/sync/protocol';
+import { commands } from '@/core/whole/commands/registry';
+import { FAULT } from '@/core/whole/commands/runCommand';
+import { nameId } from '@/core/basics/ids';
+import { newTransaction } from '@/core/features/spending/newTransaction';
+import { ROWS_PER_PULL } from '@/core/basics/sync/protocol';
 import { seal, unseal } from '@/src/sync/seal';
 import { memoryStorage } from '@/src/sync/testing/memoryStorage';
 import { startTestServer } from '../testing';

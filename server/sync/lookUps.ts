@@ -1,7 +1,7 @@
-import type { Id } from '@/core/ids';
-import { createRowStore } from '@/core/ledger/rowStore';
-import type { Change, RowSource, TableName } from '@/core/ledger/tables';
-import type { Transaction } from '../db/database';
+import type { Id } from '@/core/basics/ids';
+import { createRowStore } from '@/core/basics/ledger/rowStore';
+import type { Change, RowSource, TableName } from '@/core/basics/ledger/tables';
+import type { DatabaseTransaction } from '../db/database';
 import type { Sql } from '../db/query';
 import { readChanges } from './readChanges';
 import { selectHaving } from './rowSql';
@@ -50,7 +50,7 @@ export function createLookUps(userId: Id): LookUps {
 
 /** Runs pure, synchronous rules against the database: again and again, until a pass lacks no row. */
 export async function withLookUps<Result>(
-  tx: Transaction,
+  tx: DatabaseTransaction,
   userId: Id,
   rules: (rows: RowSource) => Result,
 ): Promise<Result> {

@@ -1,16 +1,16 @@
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { balances } from '@/core/buckets/balances';
-import { BUCKETS } from '@/core/buckets/buckets';
-import { ledgerOf } from '@/core/ledger/rowStore';
-import { changeKey } from '@/core/ledger/tables';
-import { LEFTOVER_CHOICES, OVERSPEND_CHOICES } from '@/core/period/carryChoices';
-import { periods } from '@/core/period/periods';
-import { safeToSpend } from '@/core/period/safeToSpend';
-import { changesOf, isStandIn } from '@/core/sync/outline';
-import { COMMANDS_PER_SYNC, TRANSACTIONS_PER_OUTLINE } from '@/core/sync/protocol';
+import { balances } from '@/core/features/buckets/balances';
+import { BUCKETS } from '@/core/features/buckets/buckets';
+import { ledgerOf } from '@/core/basics/ledger/rowStore';
+import { changeKey } from '@/core/basics/ledger/tables';
+import { LEFTOVER_CHOICES, OVERSPEND_CHOICES } from '@/core/features/period/carryChoices';
+import { periods } from '@/core/features/period/periods';
+import { safeToSpend } from '@/core/features/period/safeToSpend';
+import { changesOf, isStandIn } from '@/core/basics/sync/outline';
+import { COMMANDS_PER_SYNC, TRANSACTIONS_PER_OUTLINE } from '@/core/basics/sync/protocol';
 import { seededRandom } from '@/core/testing/seededRandom';
 import { testBudget } from '@/core/testing/testBudget';
-import { addDays, dayOfMonth } from '@/core/time/day';
+import { addDays, dayOfMonth } from '@/core/basics/time/day';
 import { startTestServer } from '../testing';
 
 let server;

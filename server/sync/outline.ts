@@ -1,5 +1,5 @@
-import type { Id } from '@/core/ids';
-import { TRANSACTIONS_PER_OUTLINE } from '@/core/sync/protocol';
+import type { Id } from '@/core/basics/ids';
+import { TRANSACTIONS_PER_OUTLINE } from '@/core/basics/sync/protocol';
 import type { Database } from '../db/database';
 import { query, type Sql } from '../db/query';
 import { selectChanges, unionOf } from './rowSql';

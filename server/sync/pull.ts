@@ -1,5 +1,5 @@
-import type { Id } from '@/core/ids';
-import { ROWS_PER_PULL } from '@/core/sync/protocol';
+import type { Id } from '@/core/basics/ids';
+import { ROWS_PER_PULL } from '@/core/basics/sync/protocol';
 import { refuseSignedOut } from '../auth/sessions';
 import type { Database } from '../db/database';
 import { query, type Sql } from '../db/query';

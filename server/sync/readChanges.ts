@@ -1,5 +1,5 @@
-import type { Id } from '@/core/ids';
-import type { Change, TableName } from '@/core/ledger/tables';
+import type { Id } from '@/core/basics/ids';
+import type { Change, TableName } from '@/core/basics/ledger/tables';
 import type { Database } from '../db/database';
 import { query, type Sql } from '../db/query';
 import { selectChanges, unionOf } from './rowSql';

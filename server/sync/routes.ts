@@ -1,5 +1,5 @@
 import { constants } from 'node:zlib';
-import { syncRequestSchema } from '@/core/sync/protocol';
+import { syncRequestSchema } from '@/core/basics/sync/protocol';
 import { requireUser } from '../auth/sessions';
 import type { Routes } from '../http/routes';
 import { outline } from './outline';

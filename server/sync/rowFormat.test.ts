@@ -1,6 +1,6 @@
 import { getTableColumns } from 'drizzle-orm';
 import { expect, it } from 'vitest';
-import { ROW_FORMAT } from '@/core/sync/rowFormat';
+import { ROW_FORMAT } from '@/core/basics/sync/rowFormat';
 import { syncedTables, tableNames } from './tables';
 
 // A cached row never gains a field by itself. When a table's fields change, raise ROW_FORMAT, then update the file.

@@ -1,8 +1,8 @@
 import { type Column, getTableColumns, getTableName, is } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { PgEnumColumn } from 'drizzle-orm/pg-core';
-import type { Id } from '@/core/ids';
-import type { TableName } from '@/core/ledger/tables';
+import type { Id } from '@/core/basics/ids';
+import type { TableName } from '@/core/basics/ledger/tables';
 import { asJson, selectEach, type Sql } from '../db/query';
 import { syncedTables, tableNames } from './tables';
 

@@ -1,9 +1,9 @@
-import { createDraft } from '@/core/commands/draft';
-import { FAULT, tryCommand } from '@/core/commands/runCommand';
-import type { Id } from '@/core/ids';
-import type { Change, RowSource } from '@/core/ledger/tables';
-import type { Command, Outcome } from '@/core/sync/protocol';
-import type { Database, Transaction } from '../db/database';
+import { createDraft } from '@/core/basics/commands/draft';
+import { FAULT, tryCommand } from '@/core/whole/commands/runCommand';
+import type { Id } from '@/core/basics/ids';
+import type { Change, RowSource } from '@/core/basics/ledger/tables';
+import type { Command, Outcome } from '@/core/basics/sync/protocol';
+import type { Database, DatabaseTransaction } from '../db/database';
 import { selectEach, type Sql } from '../db/query';
 import { createLookUps } from './lookUps';
 import { lockUser, writeChanges } from './writeChanges';
@@ -78,7 +78,7 @@ export async function runAtVersion(db: Database, batch: Batch, version: number):
 }
 
 /** Waits its turn instead of giving up, and halves a batch that the database rejects until one command is to blame. */
-export async function runUnderLock(tx: Transaction, batch: Batch): Promise<Outcome[]> {
+export async function runUnderLock(tx: DatabaseTransaction, batch: Batch): Promise<Outcome[]> {
   const { userId, commands, onFault } = batch;
   const version = await lockUser(tx, userId);
   try {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { ledgerOf } from '@/core/ledger/rowStore';
-import { safeToSpend } from '@/core/period/safeToSpend';
-import { COMMANDS_PER_SYNC } from '@/core/sync/protocol';
+import { ledgerOf } from '@/core/basics/ledger/rowStore';
+import { safeToSpend } from '@/core/features/period/safeToSpend';
+import { COMMANDS_PER_SYNC } from '@/core/basics/sync/protocol';
 import { testBudget } from '@/core/testing/testBudget';
 import { startTestServer } from '../testing';
 

@@ -1,4 +1,4 @@
-import type { Outcome, SyncRequest } from '@/core/sync/protocol';
+import type { Outcome, SyncRequest } from '@/core/basics/sync/protocol';
 import type { Database } from '../db/database';
 import { type Page, pull } from './pull';
 import { type Batch, isBadRow, runAtVersion, runUnderLock } from './runCommands';

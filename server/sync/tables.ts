@@ -1,5 +1,5 @@
 import type { PgTable } from 'drizzle-orm/pg-core';
-import type { TableName, Tables } from '@/core/ledger/tables';
+import type { TableName, Tables } from '@/core/basics/ledger/tables';
 import { bankTables } from '../db/schema/bank';
 import { billTables } from '../db/schema/bills';
 import { budgetTables } from '../db/schema/budget';

@@ -1,10 +1,10 @@
 import { randomInt } from 'node:crypto';
 import { sql } from 'drizzle-orm';
-import type { Id } from '@/core/ids';
-import type { Change, TableName } from '@/core/ledger/tables';
-import type { Outcome } from '@/core/sync/protocol';
+import type { Id } from '@/core/basics/ids';
+import type { Change, TableName } from '@/core/basics/ledger/tables';
+import type { Outcome } from '@/core/basics/sync/protocol';
 import { refuseSignedOut } from '../auth/sessions';
-import type { Database, Transaction } from '../db/database';
+import type { Database, DatabaseTransaction } from '../db/database';
 import { asJson, query, type Sql } from '../db/query';
 import { unionOf, upsertRows } from './rowSql';
 
@@ -15,7 +15,7 @@ import { unionOf, upsertRows } from './rowSql';
 export const VERSIONS_PER_ROW = 2 ** 20;
 
 /** Holds off every other change to this user's rows until the transaction ends. Answers their version. */
-export async function lockUser(tx: Transaction, userId: Id): Promise<number> {
+export async function lockUser(tx: DatabaseTransaction, userId: Id): Promise<number> {
   const { rows } = await tx.execute(
     sql`select sync_version from users where id = ${userId} for no key update`,
   );

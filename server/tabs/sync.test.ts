@@ -1,8 +1,8 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { PRESET_SPLITS } from '@/core/buckets/split';
-import { ledgerOf } from '@/core/ledger/rowStore';
-import { divideEqually } from '@/core/tabs/shares';
-import { tabBudget } from '@/core/tabs/testing/tabBudget';
+import { PRESET_SPLITS } from '@/core/features/buckets/split';
+import { ledgerOf } from '@/core/basics/ledger/rowStore';
+import { divideEqually } from '@/core/features/tabs/shares';
+import { tabBudget } from '@/core/features/tabs/testing/tabBudget';
 import { startTestServer } from '../testing/server';
 
 let server;

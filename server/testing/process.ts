@@ -4,7 +4,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
-import type { Session } from '@/core/auth/schemas';
+import type { Session } from '@/core/features/auth/schemas';
 import type { Env } from '../config';
 import { packageRoot } from '../packageRoot';
 

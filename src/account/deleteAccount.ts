@@ -1,4 +1,4 @@
-import type { Id } from '@/core/ids';
+import type { Id } from '@/core/basics/ids';
 import { api } from '@/src/api/client';
 import { deviceStorage } from '@/src/platform/deviceStorage';
 import { exportFile } from '@/src/platform/exportFile';

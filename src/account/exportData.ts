@@ -1,5 +1,5 @@
-import { refuse } from '@/core/commands/command';
-import { exportCsv } from '@/core/export/exportCsv';
+import { refuse } from '@/core/basics/commands/command';
+import { exportCsv } from '@/core/whole/export/exportCsv';
 import { exportFile } from '@/src/platform/exportFile';
 import { useBudget } from '@/src/store/budget';
 import { useSession } from '@/src/store/session';

@@ -1,6 +1,6 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
-import { type Provider, signInFailed, type StoreSignInBody } from '@/core/auth/storeSignIn';
-import { refuse } from '@/core/commands/command';
+import { type Provider, signInFailed, type StoreSignInBody } from '@/core/features/auth/storeSignIn';
+import { refuse } from '@/core/basics/commands/command';
 import { newId } from '@/src/platform/newId';
 import type { AskForToken } from '@/src/platform/storeSignIn/types';
 import { signInWith } from '@/src/store/session';

@@ -1,5 +1,5 @@
 import type { AxiosError, AxiosRequestConfig, AxiosResponse } from 'axios';
-import { Refused } from '@/core/commands/command';
+import { Refused } from '@/core/basics/commands/command';
 
 export const OFFLINE_MESSAGE = 'Offline — try again';
 

@@ -1,8 +1,8 @@
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
-import { APP_RETURN_URL } from '@/core/bank/returnUrl';
-import { refuse } from '@/core/commands/command';
-import type { Id } from '@/core/ids';
+import { APP_RETURN_URL } from '@/core/features/bank/returnUrl';
+import { refuse } from '@/core/basics/commands/command';
+import type { Id } from '@/core/basics/ids';
 import { apiUrl } from '@/src/api/apiUrl';
 import { api } from '@/src/api/client';
 import { syncNow } from '@/src/store/budget';

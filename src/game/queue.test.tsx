@@ -1,5 +1,5 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
-import { incomeCelebration } from '@/core/game/celebrations';
+import { incomeCelebration } from '@/core/features/game/celebrations';
 import { celebrate, finishCelebration, startGame, usePlaying } from './queue';
 
 test('celebrations play in order, notes last, and a restart keeps only those that had not begun', async () => {

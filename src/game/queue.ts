@@ -1,7 +1,7 @@
 import { create } from 'zustand';
-import type { Celebration } from '@/core/game/celebrations';
-import { gameChoicesOf } from '@/core/game/settings';
-import type { Id } from '@/core/ids';
+import type { Celebration } from '@/core/features/game/celebrations';
+import { gameChoicesOf } from '@/core/features/game/settings';
+import type { Id } from '@/core/basics/ids';
 import { deviceStorage } from '@/src/platform/deviceStorage';
 import { run, useBudget } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';

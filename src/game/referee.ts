@@ -1,8 +1,8 @@
-import type { CommandArgs, CommandName } from '@/core/commands/registry';
-import { achievementOf, dueClaims } from '@/core/game/badges';
-import type { BadgeCode } from '@/core/game/catalogue';
-import { type Celebration, celebrationAfter } from '@/core/game/celebrations';
-import type { Day } from '@/core/time/day';
+import type { CommandArgs, CommandName } from '@/core/whole/commands/registry';
+import { achievementOf, dueClaims } from '@/core/features/game/badges';
+import type { BadgeCode } from '@/core/features/game/catalogue';
+import { type Celebration, celebrationAfter } from '@/core/features/game/celebrations';
+import type { Day } from '@/core/basics/time/day';
 import type { EngineState } from '@/src/sync/engine';
 
 interface RefereeOptions {

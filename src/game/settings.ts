@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
-import { type GameChoices, gameChoicesOf } from '@/core/game/settings';
+import { type GameChoices, gameChoicesOf } from '@/core/features/game/settings';
 import { haptics } from '@/src/platform/haptics';
 import type { Haptics } from '@/src/platform/haptics.types';
 import { useBudget } from '@/src/store/budget';

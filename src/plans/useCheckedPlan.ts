@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import type { Standing } from '@/core/plans/standing';
+import type { Standing } from '@/core/features/plans/standing';
 import { api } from '@/src/api/client';
 import { queryClient } from '@/src/api/queryClient';
 import { syncNow } from '@/src/store/budget';

@@ -1,5 +1,5 @@
 import { useMemo, useSyncExternalStore } from 'react';
-import { lastTurn, planStatusOf, type Standing, standingOf } from '@/core/plans/standing';
+import { lastTurn, planStatusOf, type Standing, planStandingOf } from '@/core/features/plans/standing';
 import { useBudget } from '@/src/store/budget';
 import { onTick } from '@/src/store/onTick';
 
@@ -7,5 +7,5 @@ import { onTick } from '@/src/store/onTick';
 export function usePremium(): Standing {
   const status = useBudget(({ ledger }) => planStatusOf(ledger));
   const turn = useSyncExternalStore(onTick, () => (status ? lastTurn(status, new Date().toISOString()) : ''));
-  return useMemo(() => standingOf(status, turn), [status, turn]);
+  return useMemo(() => planStandingOf(status, turn), [status, turn]);
 }

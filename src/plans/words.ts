@@ -1,13 +1,13 @@
-import type { PlanAlert } from '@/core/plans/alerts';
-import type { Effect, Overlap } from '@/core/plans/choices';
-import { accessEndsAt } from '@/core/plans/lifecycle';
-import { PLAN_NAMES } from '@/core/plans/products';
-import type { Offer } from '@/core/plans/protocol';
-import type { Store } from '@/core/plans/records';
-import type { Standing } from '@/core/plans/standing';
-import { countOf } from '@/core/text/countOf';
-import { type Day, dayOf, daysBetween, type Instant } from '@/core/time/day';
-import { inDays, shortDate } from '@/core/time/dayLabels';
+import type { PlanAlert } from '@/core/features/plans/alerts';
+import type { Effect, Overlap } from '@/core/features/plans/choices';
+import { accessEndsAt } from '@/core/features/plans/lifecycle';
+import { PLAN_NAMES } from '@/core/features/plans/products';
+import type { Offer } from '@/core/features/plans/protocol';
+import type { Store } from '@/core/features/plans/records';
+import type { Standing } from '@/core/features/plans/standing';
+import { countOf } from '@/core/basics/text/countOf';
+import { type Day, dayOf, daysBetween, type Instant } from '@/core/basics/time/day';
+import { inDays, shortDate } from '@/core/basics/time/dayLabels';
 
 export const TEST_STORE_LABEL = 'Test store: no charge';
 

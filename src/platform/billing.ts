@@ -1,6 +1,6 @@
-import { refuse, Refused } from '@/core/commands/command';
-import type { Receipt, ReceiptOutcome } from '@/core/plans/protocol';
-import { planStatusOf, type Standing, standingOf } from '@/core/plans/standing';
+import { refuse, Refused } from '@/core/basics/commands/command';
+import type { Receipt, ReceiptOutcome } from '@/core/features/plans/protocol';
+import { planStatusOf, type Standing, planStandingOf } from '@/core/features/plans/standing';
 import { api } from '@/src/api/client';
 import { testStorefront } from '@/src/plans/testStorefront';
 import { syncNow, useBudget } from '@/src/store/budget';
@@ -18,7 +18,7 @@ const needStorefront = async (): Promise<Storefront> =>
   (await openStorefront()) ?? refuse(null, `${NO_STORE_MESSAGE}.`);
 
 const standingNow = (): Standing =>
-  standingOf(planStatusOf(useBudget.getState().ledger), new Date().toISOString());
+  planStandingOf(planStatusOf(useBudget.getState().ledger), new Date().toISOString());
 
 /** One refused receipt does not hide a good one beside it. */
 async function redeem(receipts: Receipt[]): Promise<ReceiptOutcome> {

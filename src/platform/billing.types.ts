@@ -1,6 +1,6 @@
-import type { Offer, Receipt } from '@/core/plans/protocol';
-import type { PlanId, Store } from '@/core/plans/records';
-import type { Standing } from '@/core/plans/standing';
+import type { Offer, Receipt } from '@/core/features/plans/protocol';
+import type { PlanId, Store } from '@/core/features/plans/records';
+import type { Standing } from '@/core/features/plans/standing';
 
 export interface Catalog {
   /** Null in a build with no store, which has no offers either. */

@@ -1,6 +1,6 @@
 import { getRandomValues } from 'expo-crypto';
 import { customRandom } from 'nanoid';
-import type { Id } from '@/core/ids';
+import type { Id } from '@/core/basics/ids';
 
 // Hermes has no `crypto` of its own.
 const randomHex = customRandom('0123456789abcdef', 30, (size) => getRandomValues(new Uint8Array(size)));

@@ -1,4 +1,4 @@
-import type { Id } from '@/core/ids';
+import type { Id } from '@/core/basics/ids';
 
 export type Permission = 'granted' | 'denied' | 'unasked';
 

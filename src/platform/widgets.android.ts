@@ -1,6 +1,6 @@
 import { TurboModuleRegistry } from 'react-native';
-import { dayOf } from '@/core/time/day';
-import { entryOn, readSnapshot, type WidgetSnapshot } from '@/core/widgets/snapshot';
+import { dayOf } from '@/core/basics/time/day';
+import { entryOn, readSnapshot, type WidgetSnapshot } from '@/core/whole/widgets/snapshot';
 import { parseStored } from '@/src/sync/storage';
 import { fitToCell } from '@/widgets/android/fitToCell';
 import type { Size } from '@/widgets/layouts/families';

@@ -1,4 +1,4 @@
-import type { WidgetSnapshot } from '@/core/widgets/snapshot';
+import type { WidgetSnapshot } from '@/core/whole/widgets/snapshot';
 
 export interface WidgetHost {
   /** Writes the snapshot where the widgets read it, and has them drawn again. */

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import type { Reminder } from '@/core/reminders/gameReminders';
+import type { Reminder } from '@/core/whole/reminders/gameReminders';
 import { notifier } from '@/src/platform/notifier';
 import { useSession } from '@/src/store/session';
 import { refreshPermission, usePermission } from './permission';

@@ -1,11 +1,11 @@
 import { createContext, use, useSyncExternalStore } from 'react';
 import { create } from 'zustand';
-import { refuse } from '@/core/commands/command';
-import type { CommandArgs, CommandName } from '@/core/commands/registry';
-import type { Id } from '@/core/ids';
-import type { Ledger } from '@/core/ledger/ledger';
-import { ledgerOf } from '@/core/ledger/rowStore';
-import type { Outline } from '@/core/sync/protocol';
+import { refuse } from '@/core/basics/commands/command';
+import type { CommandArgs, CommandName } from '@/core/whole/commands/registry';
+import type { Id } from '@/core/basics/ids';
+import type { Ledger } from '@/core/basics/ledger/ledger';
+import { ledgerOf } from '@/core/basics/ledger/rowStore';
+import type { Outline } from '@/core/basics/sync/protocol';
 import { api } from '@/src/api/client';
 import { deviceStorage } from '@/src/platform/deviceStorage';
 import { newId } from '@/src/platform/newId';

@@ -1,7 +1,7 @@
-import { PRESET_SPLITS, type Split, splitOf } from '@/core/buckets/split';
-import { type Cents, formatMoney } from '@/core/money/formatMoney';
-import { profileOf, settingOf } from '@/core/profile/profile';
-import type { Profile } from '@/core/profile/records';
+import { PRESET_SPLITS, type Split, splitOf } from '@/core/features/buckets/split';
+import { type Cents, formatMoney } from '@/core/basics/money/formatMoney';
+import { profileOf, settingOf } from '@/core/features/profile/profile';
+import type { Profile } from '@/core/features/profile/records';
 import { useBudget, useLedger } from './budget';
 
 const HIDDEN_AMOUNT = '$••••';

@@ -1,8 +1,8 @@
-import { balances } from '@/core/buckets/balances';
-import { streakOf } from '@/core/game/streak';
-import type { Id } from '@/core/ids';
-import { safeToSpend } from '@/core/period/safeToSpend';
-import { dayOf } from '@/core/time/day';
+import { balances } from '@/core/features/buckets/balances';
+import { streakOf } from '@/core/features/game/streak';
+import type { Id } from '@/core/basics/ids';
+import { safeToSpend } from '@/core/features/period/safeToSpend';
+import { dayOf } from '@/core/basics/time/day';
 import { deviceStorage } from '@/src/platform/deviceStorage';
 import { type HeadStart, readHeadStart } from '@/src/sync/headStart';
 import { storedSession } from './storedSession';

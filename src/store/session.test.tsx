@@ -1,4 +1,4 @@
-import { PRESET_SPLITS } from '@/core/buckets/split';
+import { PRESET_SPLITS } from '@/core/features/buckets/split';
 import { http } from '@/src/api/http';
 import { deviceStorage } from '@/src/platform/deviceStorage';
 import { secrets } from '@/src/platform/secrets';

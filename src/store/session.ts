@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { Session } from '@/core/auth/schemas';
+import type { Session } from '@/core/features/auth/schemas';
 import { api, authorize, Offline } from '@/src/api/client';
 import { secrets } from '@/src/platform/secrets';
 import { tabChannel } from '@/src/platform/tabChannel';

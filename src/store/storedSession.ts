@@ -1,4 +1,4 @@
-import type { Session } from '@/core/auth/schemas';
+import type { Session } from '@/core/features/auth/schemas';
 import { secrets } from '@/src/platform/secrets';
 import { parseStored } from '@/src/sync/storage';
 

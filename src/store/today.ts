@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { type Day, dayOf } from '@/core/time/day';
+import { type Day, dayOf } from '@/core/basics/time/day';
 
 const CHECK_EVERY_MS = 5_000;
 

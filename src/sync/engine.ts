@@ -1,11 +1,16 @@
-import { refuse, Refused } from '@/core/commands/command';
-import type { CommandArgs, CommandName } from '@/core/commands/registry';
-import { tryCommand } from '@/core/commands/runCommand';
-import type { Id } from '@/core/ids';
-import type { Ledger } from '@/core/ledger/ledger';
-import { changesOf } from '@/core/sync/outline';
-import { BYTES_PER_COMMAND, type Command, type Outline, type SyncResponse } from '@/core/sync/protocol';
-import { dayOf } from '@/core/time/day';
+import { refuse, Refused } from '@/core/basics/commands/command';
+import type { CommandArgs, CommandName } from '@/core/whole/commands/registry';
+import { tryCommand } from '@/core/whole/commands/runCommand';
+import type { Id } from '@/core/basics/ids';
+import type { Ledger } from '@/core/basics/ledger/ledger';
+import { changesOf } from '@/core/basics/sync/outline';
+import {
+  BYTES_PER_COMMAND,
+  type Command,
+  type Outline,
+  type SyncResponse,
+} from '@/core/basics/sync/protocol';
+import { dayOf } from '@/core/basics/time/day';
 import type { TabChannel } from '@/src/platform/tabChannel.types';
 import { exchange, type Send } from './exchange';
 import type { HeadStart } from './headStart';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { Change } from '@/core/ledger/tables';
-import type { SyncRequest, SyncResponse } from '@/core/sync/protocol';
+import type { Change } from '@/core/basics/ledger/tables';
+import type { SyncRequest, SyncResponse } from '@/core/basics/sync/protocol';
 import { Offline } from '@/src/api/client';
 import { refusalSchema } from './outbox';
 

@@ -1,5 +1,5 @@
-import type { Id } from '@/core/ids';
-import { createRowStore, type RowStore } from '@/core/ledger/rowStore';
+import type { Id } from '@/core/basics/ids';
+import { createRowStore, type RowStore } from '@/core/basics/ledger/rowStore';
 import { outboxPrefix, rowsPrefix } from './keys';
 import { createRowCache, type RowCache } from './rowCache';
 import type { Storage } from './storage';

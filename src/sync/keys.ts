@@ -1,4 +1,4 @@
-import type { Id } from '@/core/ids';
+import type { Id } from '@/core/basics/ids';
 
 export const userPrefix = (userId: Id): string => `user/${userId}/`;
 export const rowsPrefix = (userId: Id): string => `${userPrefix(userId)}rows/`;

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import type { Id } from '@/core/ids';
-import { BYTES_PER_SYNC, type Command, commandSchema, COMMANDS_PER_SYNC } from '@/core/sync/protocol';
-import { compareText, FIRST_DAY } from '@/core/time/day';
+import type { Id } from '@/core/basics/ids';
+import { BYTES_PER_SYNC, type Command, commandSchema, COMMANDS_PER_SYNC } from '@/core/basics/sync/protocol';
+import { compareText } from '@/core/basics/text/compareText';
+import { FIRST_DAY } from '@/core/basics/time/day';
 import { parseStored, type Storage } from './storage';
 
 export const refusalSchema = z.object({ field: z.string().nullable(), message: z.string() });

@@ -1,9 +1,9 @@
-import { tryCommand } from '@/core/commands/runCommand';
-import type { Id } from '@/core/ids';
-import type { Ledger } from '@/core/ledger/ledger';
-import { createRowStore } from '@/core/ledger/rowStore';
-import { type Change, changeKey } from '@/core/ledger/tables';
-import type { Command } from '@/core/sync/protocol';
+import { tryCommand } from '@/core/whole/commands/runCommand';
+import type { Id } from '@/core/basics/ids';
+import type { Ledger } from '@/core/basics/ledger/ledger';
+import { createRowStore } from '@/core/basics/ledger/rowStore';
+import { type Change, changeKey } from '@/core/basics/ledger/tables';
+import type { Command } from '@/core/basics/sync/protocol';
 
 /** The server's rows with the unsent commands played on top. */
 export interface Replica {

@@ -1,6 +1,6 @@
-import { type Change, changeKey } from '@/core/ledger/tables';
-import { ROW_FORMAT } from '@/core/sync/rowFormat';
-import { compareText } from '@/core/time/day';
+import { type Change, changeKey } from '@/core/basics/ledger/tables';
+import { ROW_FORMAT } from '@/core/basics/sync/rowFormat';
+import { compareText } from '@/core/basics/text/compareText';
 import { seal, unseal } from './seal';
 import type { Storage } from './storage';
 

@@ -7,7 +7,7 @@ import { useBudget } from '@/src/store/budget';
 import { leave, useSession } from '@/src/store/session';
 import { refreshToday } from '@/src/store/today';
 import { removeAll } from '@/src/sync/storage';
-import { dateOf } from '@/core/time/day';
+import { dateOf } from '@/core/basics/time/day';
 import { standInServer } from './standInServer';
 
 export { act, fireEvent, screen, waitFor };

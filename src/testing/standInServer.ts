@@ -1,9 +1,9 @@
 import { AxiosError } from 'axios';
-import { nameId } from '@/core/ids';
-import { createRowStore } from '@/core/ledger/rowStore';
-import { createDraft } from '@/core/commands/draft';
-import { budgetOver, runCommand } from '@/core/commands/runCommand';
-import { dayOf } from '@/core/time/day';
+import { nameId } from '@/core/basics/ids';
+import { createRowStore } from '@/core/basics/ledger/rowStore';
+import { createDraft } from '@/core/basics/commands/draft';
+import { budgetOver, runCommand } from '@/core/whole/commands/runCommand';
+import { dayOf } from '@/core/basics/time/day';
 
 const STAND_IN_TOKEN = 'stand-in-token';
 

@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
-import { type Palette, PALETTES, type Scheme } from '@/core/look/palette';
+import { type Palette, PALETTES, type Scheme } from '@/core/basics/look/palette';
 
 export const SchemeContext = createContext<Scheme>('light');
 

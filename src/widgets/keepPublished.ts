@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import { SIGNED_OUT_SNAPSHOT, widgetSnapshot, type WidgetSnapshot } from '@/core/widgets/snapshot';
+import { SIGNED_OUT_SNAPSHOT, widgetSnapshot, type WidgetSnapshot } from '@/core/whole/widgets/snapshot';
 import type { WidgetHost } from '@/src/platform/widgets.types';
 import { useBudget } from '@/src/store/budget';
 import { useSession } from '@/src/store/session';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { create } from 'zustand';
-import type { Id } from '@/core/ids';
-import { DEFAULT_PRIVACY, type WidgetPrivacy } from '@/core/widgets/snapshot';
+import type { Id } from '@/core/basics/ids';
+import { DEFAULT_PRIVACY, type WidgetPrivacy } from '@/core/whole/widgets/snapshot';
 import { deviceStorage } from '@/src/platform/deviceStorage';
 import { userPrefix } from '@/src/sync/keys';
 import { parseStored } from '@/src/sync/storage';

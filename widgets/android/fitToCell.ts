@@ -1,4 +1,4 @@
-import type { WidgetEntry } from '@/core/widgets/snapshot';
+import type { WidgetEntry } from '@/core/whole/widgets/snapshot';
 import { CORNER_RADIUS, type HomeFamily, type Size, SIZES } from '../layouts/families';
 import { viewOf } from '../layouts/viewOf';
 import type { WidgetView } from '../view/nodes';

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { AppRegistry, NativeModules } from 'react-native';
-import { dateOf } from '@/core/time/day';
-import { HIDE_ALL, SHOW_ALL, SITUATIONS } from '@/core/widgets/testing/situations';
+import { dateOf } from '@/core/basics/time/day';
+import { HIDE_ALL, SHOW_ALL, SITUATIONS } from '@/core/whole/widgets/testing/situations';
 import { deviceStorage } from '@/src/platform/deviceStorage';
 import { EXPECTED } from '../testing/expected';
 

@@ -1,7 +1,7 @@
 import { createWidget } from 'expo-widgets';
-import { dateOf } from '@/core/time/day';
-import { DEFAULT_PRIVACY } from '@/core/widgets/snapshot';
-import { HIDE_ALL, SHOW_ALL, SITUATIONS } from '@/core/widgets/testing/situations';
+import { dateOf } from '@/core/basics/time/day';
+import { DEFAULT_PRIVACY } from '@/core/whole/widgets/snapshot';
+import { HIDE_ALL, SHOW_ALL, SITUATIONS } from '@/core/whole/widgets/testing/situations';
 import { widgetHost } from '@/src/platform/widgets';
 import { EXPECTED } from '../testing/expected';
 import { iosExtension, modifiersOf, NATIVE_MODIFIERS, NATIVE_VIEWS, nodesOf } from '../testing/iosExtension';

@@ -1,11 +1,11 @@
 import { startOfDay } from 'date-fns/startOfDay';
-import { dateOf } from '@/core/time/day';
+import { dateOf } from '@/core/basics/time/day';
 import {
   NEVER_OPENED_SNAPSHOT,
   SNAPSHOT_VERSION,
   type WidgetEntry,
   type WidgetSnapshot,
-} from '@/core/widgets/snapshot';
+} from '@/core/whole/widgets/snapshot';
 import { viewOf } from '../layouts/viewOf';
 import { ICONS } from '../view/icons';
 import { INKS } from '../view/inks';

@@ -1,5 +1,5 @@
-import { BUCKET_NAMES } from '@/core/buckets/buckets';
-import type { FigureFace } from '@/core/widgets/face';
+import { BUCKET_NAMES } from '@/core/features/buckets/buckets';
+import type { FigureFace } from '@/core/whole/widgets/face';
 import { type BoxNode, column, icon, row, spacer, type ViewNode } from '../view/nodes';
 import { text } from '../view/text';
 import { SIZES } from './families';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { entryOn } from '@/core/widgets/snapshot';
-import { SHOW_ALL, SITUATIONS } from '@/core/widgets/testing/situations';
+import { entryOn } from '@/core/whole/widgets/snapshot';
+import { SHOW_ALL, SITUATIONS } from '@/core/whole/widgets/testing/situations';
 import { INKS } from '../view/inks';
 import { SIZES } from './families';
 import { isHomeFamily, viewOf } from './viewOf';

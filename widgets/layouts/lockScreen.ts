@@ -1,4 +1,4 @@
-import type { Face } from '@/core/widgets/face';
+import type { Face } from '@/core/whole/widgets/face';
 import { type BoxNode, column, icon, row } from '../view/nodes';
 import { text } from '../view/text';
 import { SIZES } from './families';

@@ -1,4 +1,4 @@
-import type { FigureFace, Line, Tile, WidgetIcon, WidgetRoute } from '@/core/widgets/face';
+import type { FigureFace, Line, Tile, WidgetIcon, WidgetRoute } from '@/core/whole/widgets/face';
 import type { Ink } from '../view/inks';
 import { type BoxNode, column, icon, type Length, row, type ViewNode } from '../view/nodes';
 import { text } from '../view/text';

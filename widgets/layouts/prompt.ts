@@ -1,5 +1,5 @@
-import { BUCKETS } from '@/core/buckets/buckets';
-import type { PromptFace } from '@/core/widgets/face';
+import { BUCKETS } from '@/core/features/buckets/buckets';
+import type { PromptFace } from '@/core/whole/widgets/face';
 import { type BoxNode, column, icon, row, spacer } from '../view/nodes';
 import { text } from '../view/text';
 import type { HomeFamily } from './families';

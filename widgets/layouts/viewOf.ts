@@ -1,5 +1,5 @@
-import type { Face } from '@/core/widgets/face';
-import type { WidgetEntry } from '@/core/widgets/snapshot';
+import type { Face } from '@/core/whole/widgets/face';
+import type { WidgetEntry } from '@/core/whole/widgets/snapshot';
 import type { WidgetView } from '../view/nodes';
 import type { Family, HomeFamily } from './families';
 import { large, medium, small } from './homeScreen';

@@ -1,6 +1,6 @@
 import type glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import type { SFSymbol } from 'sf-symbols-typescript';
-import type { WidgetIcon } from '@/core/widgets/face';
+import type { WidgetIcon } from '@/core/whole/widgets/face';
 
 /** The iOS extension has no fonts of its own, so each icon has a twin among the system's symbols. */
 export const ICONS: Record<WidgetIcon, { ionicon: keyof typeof glyphs; symbol: SFSymbol }> = {

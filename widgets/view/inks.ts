@@ -1,5 +1,5 @@
-import { type Bucket, BUCKETS } from '@/core/buckets/buckets';
-import { type Palette, PALETTES, type Scheme } from '@/core/look/palette';
+import { type Bucket, BUCKETS } from '@/core/features/buckets/buckets';
+import { type Palette, PALETTES, type Scheme } from '@/core/basics/look/palette';
 
 type Role = Exclude<keyof Palette, 'buckets' | 'page' | 'link' | 'good' | 'scrim' | 'glass' | 'dangerTint'>;
 

@@ -1,4 +1,4 @@
-import type { WidgetIcon } from '@/core/widgets/face';
+import type { WidgetIcon } from '@/core/whole/widgets/face';
 import type { Ink } from './inks';
 
 /** Points, or an equal part of the room that is left. A box with no length hugs its content. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
-import { type BadgeCode, type BadgeGroup, badgeOf } from '@/core/game/catalogue';
+import { type BadgeCode, type BadgeGroup, badgeOf } from '@/core/features/game/catalogue';
 import { useColors } from '@/src/theme/theme';
 import { GOLD, ON_BRIGHT } from '../gameColors';
 import { EMBLEMS } from './emblems';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { BUCKET_ICONS } from '@/components/buckets/bucketLook';
 import { Icon } from '@/components/ui/Icon';
-import type { Bucket } from '@/core/buckets/buckets';
+import type { Bucket } from '@/core/features/buckets/buckets';
 import { useColors } from '@/src/theme/theme';
 import { BRIGHT, GOLD, ON_BRIGHT } from '../gameColors';
 import { Beat, FADE, type Frames, IsPlaying, Motion, SQUASH } from './Motion';

@@ -1,4 +1,4 @@
-import type { BadgeCode } from '@/core/game/catalogue';
+import type { BadgeCode } from '@/core/features/game/catalogue';
 
 const FLAME =
   'M12 2.5c1 4 6.5 6.5 6.5 12a6.5 6.5 0 0 1-13 0c0-2 .8-3.6 2-5 .5 1.3 1.2 2 2.2 2.3C9.3 8.5 10 5 12 2.5z';

@@ -3,8 +3,8 @@ import { HeroCard } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { type Level, POINTS } from '@/core/game/levels';
-import { countOf } from '@/core/text/countOf';
+import { type Level, POINTS } from '@/core/features/game/levels';
+import { countOf } from '@/core/basics/text/countOf';
 
 export function LevelCard({ level, caption }: { level: Level; caption: string }): ReactElement {
   const steps = countOf(

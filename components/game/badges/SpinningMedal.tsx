@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import type { BadgeCode } from '@/core/game/catalogue';
+import type { BadgeCode } from '@/core/features/game/catalogue';
 import { useIsStill } from '@/src/game/settings';
 import { Medal } from '../art/Medal';
 

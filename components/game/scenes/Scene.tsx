@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
-import type { FullCelebration } from '@/core/game/celebrations';
+import type { FullCelebration } from '@/core/features/game/celebrations';
 import { feel, useIsStill } from '@/src/game/settings';
 import { space } from '@/src/theme/scales';
 import { IsPlaying, MAKE_ROOM, Motion } from '../art/Motion';

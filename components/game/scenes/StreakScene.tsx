@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { Heading, Text } from '@/components/ui/Text';
-import { flameStage } from '@/core/game/streak';
+import { flameStage } from '@/core/features/game/streak';
 import { radius } from '@/src/theme/scales';
 import { useColors } from '@/src/theme/theme';
 import { Confetti } from '../art/Confetti';

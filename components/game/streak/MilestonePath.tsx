@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { milestonePath, nextMilestone } from '@/core/game/streak';
+import { milestonePath, nextMilestone } from '@/core/features/game/streak';
 import { radius } from '@/src/theme/scales';
 import { themedStyles, useColors } from '@/src/theme/theme';
 import { toNextMilestone } from '../celebrationWords';

@@ -4,11 +4,11 @@ import { Button } from '@/components/ui/Button';
 import { IconBadge, type IconName } from '@/components/ui/Icon';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
-import type { Checklist } from '@/core/game/moves';
-import type { Payday } from '@/core/game/streak';
-import { incomeTitle } from '@/core/income/records';
-import type { Day } from '@/core/time/day';
-import { shortDate } from '@/core/time/dayLabels';
+import type { Checklist } from '@/core/features/game/moves';
+import type { Payday } from '@/core/features/game/streak';
+import { incomeTitle } from '@/core/features/income/records';
+import type { Day } from '@/core/basics/time/day';
+import { shortDate } from '@/core/basics/time/dayLabels';
 import { useColors } from '@/src/theme/theme';
 import { checkedWords, timeLeft } from '../moveWords';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { sampleCommands } from '@/core/sample/sampleCommands';
+import { sampleCommands } from '@/core/whole/sample/sampleCommands';
 import { identities } from '../../db/schema/identities';
 import { link, member } from '../../family/testing/family';
 

@@ -1,9 +1,9 @@
 import { and, eq, gt } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
-import { dayIn } from '@/core/bank/dayIn';
-import { accountTitle } from '@/core/bank/figures';
-import { SAMPLE_BEHAVIOURS } from '@/core/bank/schemas';
+import { dayIn } from '@/core/features/bank/dayIn';
+import { accountTitle } from '@/core/features/bank/figures';
+import { SAMPLE_BEHAVIOURS } from '@/core/features/bank/schemas';
 import { requireUser } from '../../auth';
 import { sha256 } from '../../auth/hash';
 import { bankUsers, sampleBankCustomers as customers } from '../../db/schema/bank';

@@ -1,10 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { eq, sql } from 'drizzle-orm';
-import { dayIn } from '@/core/bank/dayIn';
-import type { SampleBehaviour } from '@/core/bank/schemas';
-import type { Id } from '@/core/ids';
-import { addDays } from '@/core/time/day';
+import { dayIn } from '@/core/features/bank/dayIn';
+import type { SampleBehaviour } from '@/core/features/bank/schemas';
+import type { Id } from '@/core/basics/ids';
+import { addDays } from '@/core/basics/time/day';
 import { sha256 } from '../../auth/hash';
 import { sampleBankCustomers as customers } from '../../db/schema/bank';
 import type { Services } from '../../services';

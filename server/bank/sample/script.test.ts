@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { linkedBudget } from '@/core/bank/testing/linkedBudget';
-import { addDays } from '@/core/time/day';
+import { linkedBudget } from '@/core/features/bank/testing/linkedBudget';
+import { addDays } from '@/core/basics/time/day';
 import { HISTORY_DAYS, statement } from './script';
 
 test('linked on any day, the sample has a paycheck, two purchases and one subscription, which stays the only one', () => {

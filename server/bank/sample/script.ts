@@ -1,6 +1,6 @@
-import type { BankTransaction } from '@/core/bank/statement';
-import type { Category } from '@/core/spending/records';
-import { addDays, type Day, dayOfMonth, daysBetween } from '@/core/time/day';
+import type { BankTransaction } from '@/core/features/bank/statement';
+import type { Category } from '@/core/features/spending/records';
+import { addDays, type Day, dayOfMonth, daysBetween } from '@/core/basics/time/day';
 
 export const SAMPLE_ACCOUNTS = [
   { accountId: 'sample-checking', type: 'checking', mask: '4821', openingCents: 18_420 },

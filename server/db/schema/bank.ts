@@ -20,9 +20,9 @@ import {
   type Sighting,
   SUBSCRIPTION_STATES,
   SYNC_PROBLEMS,
-} from '@/core/bank/records';
-import { SAMPLE_BEHAVIOURS } from '@/core/bank/schemas';
-import type { Category } from '@/core/spending/records';
+} from '@/core/features/bank/records';
+import { SAMPLE_BEHAVIOURS } from '@/core/features/bank/schemas';
+import type { Category } from '@/core/features/spending/records';
 import { users } from './accounts';
 import { instant, lookUpBy, syncedColumns, syncedKeys, validAmount } from './synced';
 

@@ -1,5 +1,5 @@
 import { boolean, date, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { PAYMENT_STATUSES } from '@/core/bills/records';
+import { PAYMENT_STATUSES } from '@/core/features/bills/records';
 import { between, childOf, lookUpBy, syncedColumns, syncedKeys, validAmount } from './synced';
 
 export const paymentStatus = pgEnum('payment_status', PAYMENT_STATUSES);

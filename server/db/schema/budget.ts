@@ -1,10 +1,10 @@
 import { boolean, date, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { PERSONALITIES } from '@/core/buckets/split';
-import { INCOME_KINDS, INCOME_STATUSES } from '@/core/income/records';
-import { LEFTOVER_CHOICES, OVERSPEND_CHOICES } from '@/core/period/carryChoices';
-import { PAY_FREQUENCIES, SEMIMONTHLY_DAYS } from '@/core/period/nextPayday';
-import { ROLES, THEMES } from '@/core/profile/records';
-import { type Category, ORIGINS } from '@/core/spending/records';
+import { PERSONALITIES } from '@/core/features/buckets/split';
+import { INCOME_KINDS, INCOME_STATUSES } from '@/core/features/income/records';
+import { LEFTOVER_CHOICES, OVERSPEND_CHOICES } from '@/core/features/period/carryChoices';
+import { PAY_FREQUENCIES, SEMIMONTHLY_DAYS } from '@/core/features/period/nextPayday';
+import { ROLES, THEMES } from '@/core/features/profile/records';
+import { type Category, ORIGINS } from '@/core/features/spending/records';
 import {
   bucket,
   childOf,

@@ -12,8 +12,8 @@ import {
   uuid,
   varchar,
 } from 'drizzle-orm/pg-core';
-import { INVITE_LENGTH, MESSAGE_LIMIT } from '@/core/family/api';
-import { FAMILY_NEWS_KINDS, type FamilyNews } from '@/core/family/records';
+import { INVITE_LENGTH, MESSAGE_LIMIT } from '@/core/features/family/api';
+import { FAMILY_NEWS_KINDS, type FamilyNews } from '@/core/features/family/records';
 import { users } from './accounts';
 import { instant, lookUpBy, syncedColumns, syncedKeys } from './synced';
 

@@ -1,5 +1,5 @@
 import { boolean, date, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
-import { CELEBRATION_STYLES } from '@/core/game/records';
+import { CELEBRATION_STYLES } from '@/core/features/game/records';
 import { instant, syncedColumns, syncedKeys } from './synced';
 
 export const celebrationStyle = pgEnum('celebration_style', CELEBRATION_STYLES);

@@ -1,6 +1,6 @@
 import { date, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { GOAL_ICONS, GOAL_STATUSES, STARTING_SOURCES } from '@/core/goals/records';
-import { MAX_CENTS } from '@/core/money/parseAmount';
+import { GOAL_ICONS, GOAL_STATUSES, STARTING_SOURCES } from '@/core/features/goals/records';
+import { MAX_CENTS } from '@/core/basics/money/parseAmount';
 import { childOf, instant, syncedColumns, syncedKeys, validAmount } from './synced';
 
 export const goalStatus = pgEnum('goal_status', GOAL_STATUSES);

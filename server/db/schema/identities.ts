@@ -1,5 +1,5 @@
 import { index, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { PROVIDERS } from '@/core/auth/storeSignIn';
+import { PROVIDERS } from '@/core/features/auth/storeSignIn';
 import { users } from './accounts';
 
 export const identityProvider = pgEnum('identity_provider', PROVIDERS);

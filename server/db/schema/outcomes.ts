@@ -1,5 +1,5 @@
 import { bigint, jsonb, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
-import type { Refusal } from '@/core/commands/command';
+import type { Refusal } from '@/core/basics/commands/command';
 import { users } from './accounts';
 
 /** Every command the server has run, so that one sent again gets the same answer and no second effect. */

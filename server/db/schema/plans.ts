@@ -5,9 +5,9 @@ import {
   type PlanRequest,
   STORES,
   type Subscription,
-} from '@/core/plans/records';
-import type { StoreReport } from '@/core/plans/reports';
-import type { Shopper } from '@/core/plans/testStore';
+} from '@/core/features/plans/records';
+import type { StoreReport } from '@/core/features/plans/reports';
+import type { Shopper } from '@/core/features/plans/testStore';
 import type { Signer } from '../../plans/testStore/signer';
 import { users } from './accounts';
 import { instant, syncedColumns, syncedKeys } from './synced';

@@ -1,5 +1,5 @@
 import { date, integer, pgTable } from 'drizzle-orm/pg-core';
-import { FIRST_TAX_YEAR, LAST_TAX_YEAR } from '@/core/roth/taxYears';
+import { FIRST_TAX_YEAR, LAST_TAX_YEAR } from '@/core/features/roth/taxYears';
 import { between, instant, syncedColumns, syncedKeys, validAmount } from './synced';
 
 export const rothContributions = pgTable(

@@ -16,8 +16,8 @@ import {
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { BUCKETS } from '@/core/buckets/buckets';
-import { MAX_CENTS } from '@/core/money/parseAmount';
+import { BUCKETS } from '@/core/features/buckets/buckets';
+import { MAX_CENTS } from '@/core/basics/money/parseAmount';
 import { users } from './accounts';
 
 interface Owned {

@@ -1,5 +1,5 @@
 import { boolean, date, integer, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { PAYMENT_APPS, type Share } from '@/core/tabs/records';
+import { PAYMENT_APPS, type Share } from '@/core/features/tabs/records';
 import { between, childOf, instant, lookUpBy, syncedColumns, syncedKeys, validAmount } from './synced';
 
 export const paymentApp = pgEnum('payment_app', PAYMENT_APPS);

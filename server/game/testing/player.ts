@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { BUCKETS } from '@/core/buckets/buckets';
-import { PRESET_SPLITS } from '@/core/buckets/split';
-import { streakOf } from '@/core/game/streak';
-import { earnedIn } from '@/core/game/testing/playing';
-import { dayOf } from '@/core/time/day';
+import { BUCKETS } from '@/core/features/buckets/buckets';
+import { PRESET_SPLITS } from '@/core/features/buckets/split';
+import { streakOf } from '@/core/features/game/streak';
+import { earnedIn } from '@/core/features/game/testing/playing';
+import { dayOf } from '@/core/basics/time/day';
 import { createReferee } from '@/src/game/referee';
 import { openEngine } from '@/src/sync/engine';
 

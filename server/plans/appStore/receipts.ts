@@ -1,8 +1,8 @@
 import type { X509Certificate } from 'node:crypto';
 import { z } from 'zod';
-import { planOfProduct } from '@/core/plans/products';
-import type { Store } from '@/core/plans/records';
-import type { StoreReport } from '@/core/plans/reports';
+import { planOfProduct } from '@/core/features/plans/products';
+import type { Store } from '@/core/features/plans/records';
+import type { StoreReport } from '@/core/features/plans/reports';
 import { HttpError } from '../../http/errors';
 import type { StoreNews } from '../recordNews';
 import { milliseconds, notGenuine, openSigned } from './signedData';

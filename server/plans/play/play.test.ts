@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { daysAfter } from '@/core/plans/lifecycle';
+import { daysAfter } from '@/core/features/plans/lifecycle';
 import { startTestServer } from '../../testing';
 import { planSettings } from '../settings';
 import { planOf } from '../testing/planOf';

@@ -1,7 +1,7 @@
 import { createRemoteJWKSet, jwtVerify } from 'jose';
 import { z } from 'zod';
-import type { Id } from '@/core/ids';
-import { planOfProduct, PRODUCT_IDS } from '@/core/plans/products';
+import type { Id } from '@/core/basics/ids';
+import { planOfProduct, PRODUCT_IDS } from '@/core/features/plans/products';
 import { HttpError } from '../../http/errors';
 import type { Services } from '../../services';
 import { noteRequest } from '../coverage';

@@ -1,6 +1,7 @@
-import { planOfProduct } from '@/core/plans/products';
-import { mergeReports, type StoreReport } from '@/core/plans/reports';
-import { compareText, type Instant } from '@/core/time/day';
+import { planOfProduct } from '@/core/features/plans/products';
+import { mergeReports, type StoreReport } from '@/core/features/plans/reports';
+import { compareText } from '@/core/basics/text/compareText';
+import type { Instant } from '@/core/basics/time/day';
 import type { StoreNews } from '../recordNews';
 import type { PlayPurchase } from './playApi';
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { PRODUCT_IDS } from '@/core/plans/products';
-import type { Receipt } from '@/core/plans/protocol';
-import type { Subscription } from '@/core/plans/records';
-import type { Instant } from '@/core/time/day';
+import { PRODUCT_IDS } from '@/core/features/plans/products';
+import type { Receipt } from '@/core/features/plans/protocol';
+import type { Subscription } from '@/core/features/plans/records';
+import type { Instant } from '@/core/basics/time/day';
 import { APP_ID } from '../settings';
 import { sign, type Signer } from './signer';
 

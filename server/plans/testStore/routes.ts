@@ -1,15 +1,15 @@
 import { eq } from 'drizzle-orm';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import type { Id } from '@/core/ids';
-import { formatMoney } from '@/core/money/formatMoney';
+import type { Id } from '@/core/basics/ids';
+import { formatMoney } from '@/core/basics/money/formatMoney';
 import {
   planField,
   testStoreAccountSchema,
   testStoreActionSchema,
   testStoreReceiptSchema,
-} from '@/core/plans/protocol';
-import { PLAN_IDS } from '@/core/plans/records';
+} from '@/core/features/plans/protocol';
+import { PLAN_IDS } from '@/core/features/plans/records';
 import {
   actionsFor,
   applyAction,
@@ -18,7 +18,7 @@ import {
   mayHaveTrial,
   TEST_PRICES,
   TEST_TRIAL_DAYS,
-} from '@/core/plans/testStore';
+} from '@/core/features/plans/testStore';
 import { requireUser } from '../../auth';
 import { sha256 } from '../../auth/hash';
 import { users } from '../../db/schema/accounts';

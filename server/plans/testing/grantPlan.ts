@@ -1,6 +1,6 @@
-import type { Id } from '@/core/ids';
-import { daysAfter } from '@/core/plans/lifecycle';
-import type { PlanId } from '@/core/plans/records';
+import type { Id } from '@/core/basics/ids';
+import { daysAfter } from '@/core/features/plans/lifecycle';
+import type { PlanId } from '@/core/features/plans/records';
 import { storeSubscriptions, subscriptionOwners } from '../../db/schema/plans';
 import type { Services } from '../../services';
 import { lockHouseholds, refreshCoverage } from '../coverage';

@@ -1,4 +1,4 @@
-import { standingOf } from '@/core/plans/standing';
+import { planStandingOf } from '@/core/features/plans/standing';
 import { hasPremium } from '../access';
 
 /** The plan as a device would show it after a sync, and whether the server would let a bank be linked. */
@@ -7,7 +7,7 @@ export async function planOf(server, user) {
   const status = changes.find(({ table }) => table === 'planStatuses')?.row;
   const now = server.clock.now();
   return {
-    ...standingOf(status, now.toISOString()),
+    ...planStandingOf(status, now.toISOString()),
     premium: await hasPremium(server.services.db, user.userId, now),
     cursor,
   };

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { balances } from '@/core/buckets/balances';
-import { streakOf } from '@/core/game/streak';
-import { goalProgress } from '@/core/goals/progress';
-import { safeToSpend } from '@/core/period/safeToSpend';
-import { standingOf, planStatusOf } from '@/core/plans/standing';
-import { tabTotals } from '@/core/tabs/tabs';
-import { dateOf } from '@/core/time/day';
+import { balances } from '@/core/features/buckets/balances';
+import { streakOf } from '@/core/features/game/streak';
+import { goalProgress } from '@/core/features/goals/progress';
+import { safeToSpend } from '@/core/features/period/safeToSpend';
+import { planStandingOf, planStatusOf } from '@/core/features/plans/standing';
+import { tabTotals } from '@/core/features/tabs/tabs';
+import { dateOf } from '@/core/basics/time/day';
 import { openEngine } from '@/src/sync/engine';
 import { readHeadStart } from '@/src/sync/headStart';
 import { memoryStorage } from '@/src/sync/testing/memoryStorage';
@@ -35,7 +35,7 @@ export async function openDevice(app, { userId, token, today }, stored = new Map
 /** What the user would see, drawn from every feature. */
 export function figuresOf({ state: { ledger } }, { today, at }) {
   const { cents, billsCents, nextPayday } = safeToSpend(ledger, today);
-  const { plan, coveredBy } = standingOf(planStatusOf(ledger), at);
+  const { plan, coveredBy } = planStandingOf(planStatusOf(ledger), at);
   const byName = (table, entryOf) => Object.fromEntries(ledger.all(table).map(entryOf));
   return {
     safeToSpend: { cents, billsCents, nextPayday },

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { PRESET_SPLITS } from '@/core/buckets/split';
+import { PRESET_SPLITS } from '@/core/features/buckets/split';
 import { fullAccount } from '../../account/testing/fullAccount';
 import { testStoreSigners } from '../../db/schema/plans';
 import { packageRoot } from '../../packageRoot';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import { balances } from '@/core/buckets/balances';
-import { totalOf } from '@/core/buckets/buckets';
-import { safeToSpend } from '@/core/period/safeToSpend';
+import { balances } from '@/core/features/buckets/balances';
+import { totalOf } from '@/core/features/buckets/buckets';
+import { safeToSpend } from '@/core/features/period/safeToSpend';
 import { tableNames } from '../tables';
 
 const centsIn = (rows) => rows.reduce((sum, { amountCents }) => sum + amountCents, 0);

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { eq, sql } from 'drizzle-orm';
-import { importInto, putAccounts } from '@/core/bank/testing/linkedBudget';
-import { createDraft } from '@/core/commands/draft';
-import { budgetOver, runCommand } from '@/core/commands/runCommand';
-import { createRowStore } from '@/core/ledger/rowStore';
-import { changeKey } from '@/core/ledger/tables';
+import { importInto, putAccounts } from '@/core/features/bank/testing/linkedBudget';
+import { createDraft } from '@/core/basics/commands/draft';
+import { budgetOver, runCommand } from '@/core/whole/commands/runCommand';
+import { createRowStore } from '@/core/basics/ledger/rowStore';
+import { changeKey } from '@/core/basics/ledger/tables';
 import { AMOUNTS } from '@/core/testing/valueFor';
-import { addDays } from '@/core/time/day';
+import { addDays } from '@/core/basics/time/day';
 import { users } from '../../db/schema/accounts';
 import { changeBudget } from '../changeBudget';
 import { answerSync } from '../sync';

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
-import { Refused } from '@/core/commands/command';
-import { dayOf } from '@/core/time/day';
+import { Refused } from '@/core/basics/commands/command';
+import { dayOf } from '@/core/basics/time/day';
 import { openEngine } from '@/src/sync/engine';
 import { readHeadStart } from '@/src/sync/headStart';
 import { memoryStorage } from '@/src/sync/testing/memoryStorage';

@@ -1,8 +1,8 @@
 import { millisecondsInDay as DAY } from 'date-fns/constants';
-import { balances } from '@/core/buckets/balances';
+import { balances } from '@/core/features/buckets/balances';
 import { argsFor, commandNames } from '@/core/testing/argsFor';
 import { seededRandom } from '@/core/testing/seededRandom';
-import { dayOf } from '@/core/time/day';
+import { dayOf } from '@/core/basics/time/day';
 import { assertConverged, assertMoneyAddsUp, assertNothingLost } from './invariants';
 import { simulatedAccount } from './simulatedAccount';
 import { settle, simulatedDevice } from './simulatedDevice';

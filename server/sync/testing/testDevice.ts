@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { PRESET_SPLITS } from '@/core/buckets/split';
+import { PRESET_SPLITS } from '@/core/features/buckets/split';
 import { openEngine } from '@/src/sync/engine';
 import { memoryStorage } from '@/src/sync/testing/memoryStorage';
 

@@ -2,7 +2,7 @@ import { AuthRequest, exchangeCodeAsync, makeRedirectUri, Prompt, ResponseType }
 import Constants from 'expo-constants';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { Platform } from 'react-native';
-import type { SignInOptions } from '@/core/auth/storeSignIn';
+import type { SignInOptions } from '@/core/features/auth/storeSignIn';
 import type { AskForToken } from './types';
 
 const RETURN_PATH = 'oauthredirect';

@@ -1,0 +1,48 @@
+import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
+import { millisecondsInDay } from 'date-fns/constants';
+import { lastDayOfMonth as lastDateOfMonth } from 'date-fns/lastDayOfMonth';
+
+/** `YYYY-MM-DD` on the user's own calendar. Days sort and compare as strings. */
+export type Day = string;
+
+/** An ISO 8601 moment in UTC. */
+export type Instant = string;
+
+export const FIRST_DAY: Day = '2000-01-01';
+export const LAST_DAY: Day = '2099-12-31';
+
+export const isInRange = (day: Day): boolean => day >= FIRST_DAY && day <= LAST_DAY;
+
+const pad = (value: number, length = 2): string => String(value).padStart(length, '0');
+
+const dayFrom = (year: number, monthIndex: number, date: number): Day =>
+  `${pad(year, 4)}-${pad(monthIndex + 1)}-${pad(date)}`;
+
+/** The day that `date` falls on in this device's time zone. */
+export const dayOf = (date: Date): Day => dayFrom(date.getFullYear(), date.getMonth(), date.getDate());
+
+export const yearOf = (day: Day): number => Number(day.slice(0, 4));
+export const monthOf = (day: Day): string => day.slice(0, 7);
+export const dayOfMonth = (day: Day): number => Number(day.slice(8));
+
+/** Local noon, which no clock change skips or repeats. */
+export function dateOf(day: Day): Date {
+  return new Date(yearOf(day), Number(day.slice(5, 7)) - 1, dayOfMonth(day), 12);
+}
+
+/** Counted in UTC, which spares a look-up of the time zone's rules for each payday in a history. */
+export function addDays(day: Day, count: number): Day {
+  const date = new Date(Date.parse(day) + count * millisecondsInDay);
+  return dayFrom(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate());
+}
+
+/** Clamps to a shorter month: Jan 31 plus one is Feb 28. */
+export const addMonths = (day: Day, count: number): Day => dayOf(addMonthsToDate(dateOf(day), count));
+
+export const daysBetween = (from: Day, to: Day): number =>
+  (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
+
+export const lastDayOfMonth = (day: Day): Day => dayOf(lastDateOfMonth(dateOf(day)));
+
+/** The same month, on a date from 1 to 28. */
+export const withDayOfMonth = (day: Day, date: number): Day => `${monthOf(day)}-${pad(date)}`;

@@ -1,0 +1,90 @@
+import { BUCKETS } from '@/core/features/buckets/buckets';
+import { PRESET_SPLITS, splitColumns, splitOf } from '@/core/features/buckets/split';
+import type { CommandContext } from '@/core/basics/commands/command';
+import { type Id, nameId } from '@/core/basics/ids';
+import { addIncome, allocate, allocationId, setIncomeDeleted } from '@/core/features/income/allocate';
+import type { Income } from '@/core/features/income/records';
+import { followIncome } from '@/core/features/tabs/repayments';
+import { isPaycheck } from './patterns';
+import { payeeOf } from './payees';
+import type { BankRow } from './records';
+import { ownAmount, typedTwin } from './twins';
+
+export const depositIncomeId = (row: BankRow): Id => nameId('bank income', row.bankTxnId);
+
+/** Writes a deposit's own income, over one that was pending or taken away. */
+export function putIncome(
+  context: CommandContext,
+  row: BankRow,
+  fields: Pick<Income, 'kind' | 'status'> & Partial<Income>,
+): Id {
+  const id = depositIncomeId(row);
+  const setting = context.get('splitSettings', context.userId);
+  const income = {
+    id,
+    amountCents: row.amountCents,
+    date: row.date,
+    source: row.merchant,
+    bankTxnId: row.bankTxnId,
+    loggedOn: context.today,
+    ...splitColumns(setting ? splitOf(setting) : PRESET_SPLITS.balanced),
+    ...fields,
+  };
+  if (addIncome(context, income)) return id;
+  setIncomeDeleted(context, id, false);
+  context.update('incomes', id, income);
+  allocate(context, id);
+  return id;
+}
+
+function editIncome(context: CommandContext, id: Id, fields: Partial<Income>): void {
+  context.update('incomes', id, fields);
+  allocate(context, id);
+  followIncome(context, id);
+}
+
+/** Gives the user's own income the day, the answers and the checked moves of the one that it replaces. */
+function inherit(context: CommandContext, typed: Income, placed: Income): void {
+  editIncome(context, typed.id, {
+    date: placed.date,
+    leftoverChoice: placed.leftoverChoice ?? undefined,
+    overspendChoice: placed.overspendChoice ?? undefined,
+  });
+  for (const bucket of BUCKETS) {
+    const done = context.get('allocations', allocationId(placed.id, bucket));
+    if (!done?.moved) continue;
+    const { moved, movedAt, movedOn } = done;
+    context.update('allocations', allocationId(typed.id, bucket), { moved, movedAt, movedOn });
+  }
+}
+
+export function joinDeposit(context: CommandContext, row: BankRow, typed: Income): void {
+  const placed = row.entryId ? context.get('incomes', row.entryId) : undefined;
+  if (placed?.status === 'split') inherit(context, typed, placed);
+  withdrawDeposit(context, row);
+  editIncome(context, typed.id, { bankTxnId: row.bankTxnId, amountCents: row.amountCents });
+  context.put('bankRows', { ...row, outcome: 'joined', entryId: typed.id, typedCents: typed.amountCents });
+}
+
+/** Takes a deposit out of the budget. An income that the user made stays, at their own amount. */
+export function withdrawDeposit(context: CommandContext, row: BankRow): void {
+  const { outcome, entryId } = row;
+  if (!entryId) return;
+  if (outcome !== 'joined') return setIncomeDeleted(context, entryId, true);
+  const income = context.get('incomes', entryId);
+  if (income) editIncome(context, entryId, { bankTxnId: null, amountCents: ownAmount(income, row) });
+}
+
+/** Joins a credit to an income that the user logged, or leaves it waiting. Answers whether it is a new paycheck. */
+export function placeCredit(context: CommandContext, row: BankRow): boolean {
+  const typed = typedTwin(context, 'incomes', row);
+  if (typed) {
+    joinDeposit(context, row, typed);
+    return false;
+  }
+  const payer = payeeOf(context, row);
+  const isPay = !payer.notPaycheck && isPaycheck(row, payer.sightings);
+  const entryId = isPay ? putIncome(context, row, { kind: 'paycheck', status: 'pending_split' }) : null;
+  context.put('bankRows', { ...row, outcome: 'waiting', entryId });
+  return isPay;
+}

@@ -1,0 +1,64 @@
+import { balances } from '@/core/features/buckets/balances';
+import { derive } from '@/core/basics/ledger/ledger';
+import type { RowSource } from '@/core/basics/ledger/tables';
+import type { Cents } from '@/core/basics/money/formatMoney';
+import { shareOf } from '@/core/basics/money/sum';
+import { compareText } from '@/core/basics/text/compareText';
+import { LAST_DAY } from '@/core/basics/time/day';
+import { goalProgress } from './progress';
+import { purchaseOf } from './purchase';
+import type { Goal, GoalContribution } from './records';
+
+export type GoalStage = Goal['status'] | 'bought';
+
+export const stageOf = (rows: RowSource, goal: Goal): GoalStage =>
+  purchaseOf(rows, goal.id) ? 'bought' : goal.status;
+
+export interface GoalsOverview {
+  /** Soonest due first. */
+  active: Goal[];
+  /** Finished, bought or not. Newest first. */
+  trophies: Goal[];
+  archived: Goal[];
+  bucketCents: Cents;
+  /** Held by goals that are neither archived nor bought. */
+  assignedCents: Cents;
+  /** Negative when goals hold more than the bucket does. */
+  unassignedCents: Cents;
+  assignedShare: number;
+}
+
+const byCreation = (a: Goal, b: Goal): number =>
+  compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id);
+
+export const goalsOverview = derive(
+  ['goals', 'goalContributions', 'incomes', 'transactions', 'transfers'],
+  (ledger): GoalsOverview => {
+    const goals = [...ledger.all('goals')].sort(byCreation);
+    const at = (...stages: GoalStage[]): Goal[] =>
+      goals.filter((goal) => stages.includes(stageOf(ledger, goal)));
+    const bucketCents = balances(ledger).goals;
+    const assignedCents = at('active', 'completed').reduce(
+      (total, goal) => total + goalProgress(ledger, goal).savedCents,
+      0,
+    );
+    return {
+      active: at('active').sort((a, b) => compareText(a.targetDate ?? LAST_DAY, b.targetDate ?? LAST_DAY)),
+      trophies: at('completed', 'bought').sort((a, b) =>
+        compareText(b.completedAt ?? '', a.completedAt ?? ''),
+      ),
+      archived: at('archived'),
+      bucketCents,
+      assignedCents,
+      unassignedCents: bucketCents - assignedCents,
+      assignedShare: shareOf(assignedCents, bucketCents),
+    };
+  },
+);
+
+/** How much of an amount the unassigned money does not cover. An entry being edited frees its own. */
+export const shortfall = (
+  { unassignedCents }: GoalsOverview,
+  cents: Cents,
+  replacing?: GoalContribution,
+): Cents => Math.max(0, cents - (replacing?.amountCents ?? 0) - Math.max(0, unassignedCents));

@@ -1,0 +1,62 @@
+import { type Bucket, BUCKETS, type PerBucket } from '@/core/features/buckets/buckets';
+import { allTo, splitAmount, splitOf } from '@/core/features/buckets/split';
+import type { CommandContext } from '@/core/basics/commands/command';
+import { type Id, nameId } from '@/core/basics/ids';
+import type { Cents } from '@/core/basics/money/formatMoney';
+import type { Income } from './records';
+
+export const allocationId = (incomeId: Id, bucket: Bucket): Id => nameId('allocation', incomeId, bucket);
+
+export function sharesOf(income: Income): PerBucket<Cents> {
+  return splitAmount(income.amountCents, income.returnedTo ? allTo(income.returnedTo) : splitOf(income));
+}
+
+/** Makes an income's four allocations match it, keeping the checks already made. */
+export function allocate(context: CommandContext, incomeId: Id): void {
+  const income = context.get('incomes', incomeId);
+  if (income?.status !== 'split') return;
+  const shares = sharesOf(income);
+  for (const bucket of BUCKETS) {
+    const id = allocationId(incomeId, bucket);
+    const amountCents = shares[bucket];
+    context.insert('allocations', {
+      id,
+      incomeId,
+      bucket,
+      amountCents,
+      moved: false,
+      movedAt: null,
+      movedOn: null,
+    });
+    context.update('allocations', id, { amountCents });
+  }
+}
+
+type NewIncome = Omit<Income, 'loggedOn' | 'createdAt' | keyof typeof INCOME_DEFAULTS> & Partial<Income>;
+
+const INCOME_DEFAULTS = {
+  bankTxnId: null,
+  status: 'split',
+  returnedTo: null,
+  leftoverChoice: null,
+  overspendChoice: null,
+} as const;
+
+/** Answers false when the id was used before. */
+export function addIncome(context: CommandContext, income: NewIncome): boolean {
+  const added = context.insert('incomes', {
+    ...INCOME_DEFAULTS,
+    loggedOn: context.today,
+    createdAt: context.at,
+    ...income,
+  });
+  if (added) allocate(context, income.id);
+  return added;
+}
+
+/** Deletes or brings back an income with its allocations. */
+export function setIncomeDeleted(context: CommandContext, incomeId: Id, deleted: boolean): void {
+  const apply = deleted ? context.remove : context.restore;
+  apply('incomes', incomeId);
+  for (const bucket of BUCKETS) apply('allocations', allocationId(incomeId, bucket));
+}

@@ -1,0 +1,54 @@
+import type { Bucket } from '@/core/features/buckets/buckets';
+import type { SplitColumns } from '@/core/features/buckets/split';
+import type { Id } from '@/core/basics/ids';
+import type { Cents } from '@/core/basics/money/formatMoney';
+import type { LeftoverChoice, OverspendChoice } from '@/core/features/period/carryChoices';
+import type { Day, Instant } from '@/core/basics/time/day';
+
+export const INCOME_KINDS = ['paycheck', 'gift', 'side_gig', 'refund'] as const;
+export type IncomeKind = (typeof INCOME_KINDS)[number];
+
+export const INCOME_KIND_NAMES: Record<IncomeKind, string> = {
+  paycheck: 'Paycheck',
+  gift: 'Gift',
+  side_gig: 'Side gig',
+  refund: 'Refund',
+};
+
+export const INCOME_STATUSES = ['pending_split', 'split'] as const;
+
+/** It keeps the percentages it was previewed with. Until it is split it counts in no figure. */
+export interface Income extends SplitColumns {
+  id: Id;
+  amountCents: Cents;
+  date: Day;
+  kind: IncomeKind;
+  source: string;
+  bankTxnId: string | null;
+  status: (typeof INCOME_STATUSES)[number];
+  /** Set when the whole amount went back to one bucket instead of being split. */
+  returnedTo: Bucket | null;
+  /** A paycheck's answers for what Spend held before it. Both are kept, as a back-dated edit can flip the sign. */
+  leftoverChoice: LeftoverChoice | null;
+  overspendChoice: OverspendChoice | null;
+  loggedOn: Day;
+  createdAt: Instant;
+}
+
+export interface Allocation {
+  id: Id;
+  incomeId: Id;
+  bucket: Bucket;
+  amountCents: Cents;
+  moved: boolean;
+  movedAt: Instant | null;
+  /** The user's own day of `movedAt`, which the streak goes by. */
+  movedOn: Day | null;
+}
+
+export interface IncomeTables {
+  incomes: Income;
+  allocations: Allocation;
+}
+
+export const incomeTitle = (income: Income): string => income.source || INCOME_KIND_NAMES[income.kind];

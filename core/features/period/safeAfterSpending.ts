@@ -1,0 +1,20 @@
+import type { BillDue } from '@/core/features/bills/unpaid';
+import type { Ledger } from '@/core/basics/ledger/ledger';
+import type { Cents } from '@/core/basics/money/formatMoney';
+import { sumCents } from '@/core/basics/money/sum';
+import type { Transaction } from '@/core/features/spending/records';
+import type { Day } from '@/core/basics/time/day';
+import { safeToSpend } from './safeToSpend';
+
+/** What Safe to Spend would be after an expense, or null when it falls outside this period's Spend. */
+export function safeAfterSpending(
+  ledger: Ledger,
+  today: Day,
+  expense: Pick<Transaction, 'amountCents' | 'bucket' | 'date'>,
+  pays?: BillDue,
+): Cents | null {
+  const { cents, period, hasEntries, bills } = safeToSpend(ledger, today);
+  const counts = hasEntries && expense.bucket === 'spend' && expense.date >= (period.start ?? '');
+  const setAside = bills.filter(({ bill, dueOn }) => bill.id === pays?.bill.id && dueOn === pays.dueOn);
+  return counts ? cents - expense.amountCents + sumCents(setAside) : null;
+}

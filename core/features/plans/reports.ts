@@ -1,0 +1,31 @@
+import type { Instant } from '@/core/basics/time/day';
+import type { Renewal, Store, Subscription, Term } from './records';
+
+type Signed<Facts> = Facts & { signedAt: Instant };
+
+/** What a store has said about one subscription. A receipt may come without the renewal part. */
+export interface StoreReport {
+  term: Signed<Term>;
+  renewal: Signed<Renewal> | null;
+}
+
+/**
+ * Stores repeat themselves and speak out of order, and old receipts stay validly signed for ever. So the later
+ * term wins, and within one term the later word on each part: the order of arrival makes no difference.
+ */
+export function mergeReports(known: StoreReport, heard: StoreReport): StoreReport {
+  if (heard.term.startedAt !== known.term.startedAt)
+    return heard.term.startedAt > known.term.startedAt ? heard : known;
+  const isLater = (part: keyof StoreReport): boolean =>
+    (heard[part]?.signedAt ?? '') >= (known[part]?.signedAt ?? '');
+  return {
+    term: isLater('term') ? heard.term : known.term,
+    renewal: isLater('renewal') ? heard.renewal : known.renewal,
+  };
+}
+
+export function subscriptionFrom(store: Store, { term, renewal }: StoreReport): Subscription {
+  const { plan, startedAt, expiresAt, isTrial, isRefunded } = term;
+  const { renewsAs = plan, isRetrying = false, graceEndsAt = null } = renewal ?? {};
+  return { store, plan, startedAt, expiresAt, isTrial, isRefunded, renewsAs, isRetrying, graceEndsAt };
+}

@@ -1,0 +1,115 @@
+import type { Id } from '@/core/basics/ids';
+import { derive, type Ledger, tally } from '@/core/basics/ledger/ledger';
+import { newestFirst } from '@/core/basics/ledger/order';
+import type { Cents } from '@/core/basics/money/formatMoney';
+import { foldText } from '@/core/basics/text/cleanText';
+import { compareText } from '@/core/basics/text/compareText';
+import type { Day } from '@/core/basics/time/day';
+import type { Person, Repayment, TabItem } from './records';
+
+const STATES = ['owes', 'overpaid', 'empty', 'settled'] as const;
+export type TabState = (typeof STATES)[number];
+
+export const TAB_STATE_NAMES: Record<TabState, string> = {
+  owes: 'Owes you',
+  overpaid: 'You owe',
+  empty: 'Nothing on the tab yet',
+  settled: 'Settled',
+};
+
+export interface Tab {
+  person: Person;
+  itemsCents: Cents;
+  repaidCents: Cents;
+  /** Items less repayments: negative when the user owes. */
+  netCents: Cents;
+  /** What is owed, whichever way. */
+  openCents: Cents;
+  state: TabState;
+}
+
+const totalsByPerson = (table: 'tabItems' | 'repayments') =>
+  tally(
+    table,
+    () => new Map<Id, Cents>(),
+    (totals, { personId, amountCents }, sign) =>
+      totals.set(personId, (totals.get(personId) ?? 0) + sign * amountCents),
+  );
+const [itemTotals, repaidTotals] = [totalsByPerson('tabItems'), totalsByPerson('repayments')];
+
+export function tabOf(ledger: Ledger, person: Person): Tab {
+  const itemsCents = itemTotals(ledger).get(person.id) ?? 0;
+  const repaidCents = repaidTotals(ledger).get(person.id) ?? 0;
+  const netCents = itemsCents - repaidCents;
+  const state = netCents > 0 ? 'owes' : netCents < 0 ? 'overpaid' : itemsCents > 0 ? 'settled' : 'empty';
+  return { person, itemsCents, repaidCents, netCents, openCents: Math.abs(netCents), state };
+}
+
+export const peopleByName = derive(['people'], (ledger): Person[] =>
+  [...ledger.all('people')].sort(
+    (a, b) => compareText(foldText(a.name), foldText(b.name)) || compareText(a.id, b.id),
+  ),
+);
+
+export function personNamed(ledger: Ledger, name: string): Person | undefined {
+  return peopleByName(ledger).find((person) => foldText(person.name) === foldText(name));
+}
+
+const TAB_TABLES = ['people', 'tabItems', 'repayments'] as const;
+
+/** Open tabs first, the largest on top. */
+export const allTabs = derive(TAB_TABLES, (ledger): Tab[] =>
+  peopleByName(ledger)
+    .map((person) => tabOf(ledger, person))
+    .sort((a, b) => STATES.indexOf(a.state) - STATES.indexOf(b.state) || b.netCents - a.netCents),
+);
+
+export interface TabTotals {
+  owedCents: Cents;
+  debtorCount: number;
+  overpaidCents: Cents;
+}
+
+/** One friend's overpayment does not lower what another owes. */
+export function tabTotals(ledger: Ledger): TabTotals {
+  const totals = { owedCents: 0, debtorCount: 0, overpaidCents: 0 };
+  for (const { netCents } of allTabs(ledger)) {
+    totals.owedCents += Math.max(netCents, 0);
+    totals.debtorCount += Number(netCents > 0);
+    totals.overpaidCents += Math.max(-netCents, 0);
+  }
+  return totals;
+}
+
+export type TabEntry = TabItem | Repayment;
+
+export const isRepayment = (entry: TabEntry): entry is Repayment => 'routedToBuckets' in entry;
+
+function entriesOf(ledger: Ledger, personId: Id): TabEntry[] {
+  return [
+    ...ledger.where('tabItems', 'personId', personId),
+    ...ledger.where('repayments', 'personId', personId),
+  ];
+}
+
+/** One person's items and repayments, newest first. */
+export const tabHistory = derive(TAB_TABLES, (ledger, personId: Id): TabEntry[] =>
+  entriesOf(ledger, personId).sort(newestFirst),
+);
+
+export interface SettledTab {
+  person: Person;
+  /** The date of the entry that brought it to zero. */
+  settledOn: Day;
+}
+
+/** The tabs that have items and stand at zero, the first settled first. */
+export const settledTabs = derive(TAB_TABLES, (ledger): SettledTab[] =>
+  allTabs(ledger)
+    .filter(({ state }) => state === 'settled')
+    .map(({ person }) => ({
+      person,
+      settledOn: entriesOf(ledger, person.id).reduce((last, { date }) => (date > last ? date : last), ''),
+    }))
+    .sort((a, b) => compareText(a.settledOn, b.settledOn)),
+);
