@@ -8,8 +8,8 @@ export interface Ledger extends RowSource {
   /** The values that a field has in live rows. */
   valuesOf<Table extends TableName>(table: Table, field: Field<Table>): Iterable<string>;
   running<Table extends TableName, State>(definition: Tally<Table, State>): State;
-  /** The last value for `key`, until one of `tables` or `args` changes. */
-  cached<Value>(key: object, tables: readonly TableName[], args: unknown[], compute: () => Value): Value;
+  /** The last value for `key`, until `args` or a table that `compute` read changes. */
+  cached<Value>(key: object, args: unknown[], compute: () => Value): Value;
 }
 
 export interface Tally<Table extends TableName, State> {
@@ -31,12 +31,11 @@ export function tally<Table extends TableName, State>(
   return (ledger) => ledger.running(definition);
 }
 
-/** A figure that is worked out again only when one of `tables`, or an argument, has changed. */
+/** A figure that is worked out again only when a table that it read, or an argument, has changed. */
 export function derive<Args extends unknown[], Value>(
-  tables: readonly TableName[],
   compute: (ledger: Ledger, ...args: Args) => Value,
 ): (ledger: Ledger, ...args: Args) => Value {
-  return (ledger, ...args) => ledger.cached(compute, tables, args, () => compute(ledger, ...args));
+  return (ledger, ...args) => ledger.cached(compute, args, () => compute(ledger, ...args));
 }
 
 export type Groups<Row> = Map<string, Row[]>;

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { derive } from './ledger';
 import { createRowStore } from './rowStore';
 
 const DATES = ['2027-01-01', '2027-01-02', '2027-01-03'];
@@ -33,4 +34,25 @@ it('keeps an index equal to a search of the live rows', () => {
       }
     }),
   );
+});
+
+it('a figure is worked out again when a table that it read changes, even through another figure', () => {
+  const store = createRowStore();
+  const put = (table, id) => store.put({ table, row: { id }, deleted: false });
+  const billCount = derive((ledger) => ledger.all('bills').length);
+  let runs = 0;
+  const total = derive((ledger) => {
+    runs += 1;
+    return billCount(ledger) > 0 ? billCount(ledger) + ledger.all('goals').length : 0;
+  });
+
+  billCount(store.ledger);
+  expect(total(store.ledger)).toBe(0);
+  put('goals', 'bike');
+  put('people', 'sam');
+  expect([total(store.ledger), runs]).toEqual([0, 1]);
+  put('bills', 'phone');
+  expect(total(store.ledger)).toBe(2);
+  put('goals', 'car');
+  expect([total(store.ledger), runs]).toEqual([3, 3]);
 });

@@ -1,3 +1,4 @@
+import { createFigureCache } from './figureCache';
 import { grouping, type Groups, type Ledger, type Tally } from './ledger';
 import type { Change, Field, TableName, Tables } from './tables';
 
@@ -24,12 +25,9 @@ function recount({ tallies }: TableState, previous: Change | undefined, next: Ch
   });
 }
 
-const areSame = (a: unknown[], b: unknown[]): boolean =>
-  a.length === b.length && a.every((value, at) => value === b[at]);
-
 export function createRowStore(): RowStore {
   const tables = new Map<TableName, TableState>();
-  const figures = new WeakMap<object, { revision: number; args: unknown[]; value: unknown }>();
+  const figures = createFigureCache();
 
   function stateOf(table: TableName): TableState {
     let state = tables.get(table);
@@ -39,6 +37,8 @@ export function createRowStore(): RowStore {
     }
     return state;
   }
+
+  const read = (table: TableName): TableState => figures.noteRead(stateOf(table));
 
   function indexOf<Table extends TableName>(table: Table, field: Field<Table>): Groups<Tables[Table]> {
     const { indexes } = stateOf(table);
@@ -61,23 +61,22 @@ export function createRowStore(): RowStore {
   }
 
   const ledger: Ledger = {
-    peek: (table, id) => stateOf(table).rows.get(id) as Change<typeof table> | undefined,
+    peek: (table, id) => read(table).rows.get(id) as Change<typeof table> | undefined,
     get(table, id) {
       const stored = ledger.peek(table, id);
       return stored?.deleted ? undefined : stored?.row;
     },
     all(table) {
-      const state = stateOf(table);
-      return ledger.cached(state, [table], [], () => {
+      return figures.cached(stateOf(table), [], () => {
         const live: Row[] = [];
-        state.rows.forEach(({ row, deleted }) => deleted || live.push(row));
+        read(table).rows.forEach(({ row, deleted }) => deleted || live.push(row));
         return live as Tables[typeof table][];
       });
     },
     where: (table, field, value) => indexOf(table, field).get(value)?.slice() ?? [],
     valuesOf: (table, field) => indexOf(table, field).keys(),
     running<Table extends TableName, State>(definition: Tally<Table, State>) {
-      const state = stateOf(definition.table);
+      const state = read(definition.table);
       const tallies = state.tallies as Map<unknown, unknown>;
       if (!tallies.has(definition)) {
         const running = definition.start();
@@ -88,17 +87,7 @@ export function createRowStore(): RowStore {
       }
       return tallies.get(definition) as State;
     },
-    cached<Value>(key: object, names: readonly TableName[], args: unknown[], compute: () => Value) {
-      // Revisions only rise, so their sum changes whenever one does.
-      const revision = names.reduce((sum, name) => sum + stateOf(name).revision, 0);
-      const last = figures.get(key);
-      if (last?.revision === revision && areSame(last.args, args)) {
-        return last.value as Value;
-      }
-      const value = compute();
-      figures.set(key, { revision, args, value });
-      return value;
-    },
+    cached: figures.cached,
   };
 
   return {

@@ -15,7 +15,7 @@ export interface ActivityFilter {
 
 const DATED_TABLES = ['transactions', 'incomes', 'transfers'] as const;
 
-const daysNewestFirst = derive(DATED_TABLES, (ledger): Day[] =>
+const daysNewestFirst = derive((ledger): Day[] =>
   [...new Set(DATED_TABLES.flatMap((table) => [...ledger.valuesOf(table, 'date')]))].sort().reverse(),
 );
 

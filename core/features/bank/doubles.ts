@@ -87,17 +87,14 @@ export function doublesOf(rows: RowSource, entryId: Id): Double[] {
 }
 
 /** The latest of the past few weeks. An older one is asked about when its entry is opened. */
-export const recentDouble = derive(
-  ['bankAccounts', 'bankRows', 'transactions', 'incomes', 'bills', 'billPayments'],
-  (ledger, today: Day): Double | undefined => {
-    if (ledger.all('bankAccounts').length === 0) return undefined;
-    for (let daysAgo = 0; daysAgo <= RECENT_DAYS; daysAgo += 1) {
-      const day = addDays(today, -daysAgo);
-      const [double] = [...ledger.where('incomes', 'date', day), ...ledger.where('transactions', 'date', day)]
-        .filter(isTyped)
-        .flatMap(({ id }) => doublesOf(ledger, id));
-      if (double) return double;
-    }
-    return undefined;
-  },
-);
+export const recentDouble = derive((ledger, today: Day): Double | undefined => {
+  if (ledger.all('bankAccounts').length === 0) return undefined;
+  for (let daysAgo = 0; daysAgo <= RECENT_DAYS; daysAgo += 1) {
+    const day = addDays(today, -daysAgo);
+    const [double] = [...ledger.where('incomes', 'date', day), ...ledger.where('transactions', 'date', day)]
+      .filter(isTyped)
+      .flatMap(({ id }) => doublesOf(ledger, id));
+    if (double) return double;
+  }
+  return undefined;
+});

@@ -7,7 +7,7 @@ import { isChargeFor } from './billMatch';
 import { namesMerchant } from './merchant';
 import { type BankAccount, type BankRow, bankRowId, type DetectedSubscription } from './records';
 
-export const linkedAccounts = derive(['bankAccounts'], (ledger): BankAccount[] =>
+export const linkedAccounts = derive((ledger): BankAccount[] =>
   ledger
     .all('bankAccounts')
     .filter(({ status }) => status !== 'unlinked')
@@ -22,7 +22,7 @@ export const accountTitle = ({ type, mask }: Pick<BankAccount, 'type' | 'mask'>)
 export const isFoundPaycheck = (row: BankRow): boolean => row.outcome === 'waiting' && row.entryId !== null;
 
 /** Paychecks first, then oldest first. */
-export const waitingDeposits = derive(['bankRows'], (ledger): BankRow[] =>
+export const waitingDeposits = derive((ledger): BankRow[] =>
   [...ledger.where('bankRows', 'outcome', 'waiting')].sort(
     (a, b) =>
       Number(isFoundPaycheck(b)) - Number(isFoundPaycheck(a)) || compareText(a.date + a.id, b.date + b.id),
@@ -35,13 +35,11 @@ export const debtorIn = (ledger: Ledger, { merchantKey }: BankRow): Person | und
     ?.person;
 
 /** Those still to answer, less any that the user already has as a monthly bill. */
-export const foundSubscriptions = derive(
-  ['detectedSubscriptions', 'bills'],
-  (ledger): DetectedSubscription[] =>
-    ledger
-      .where('detectedSubscriptions', 'state', 'new')
-      .filter((found) => !ledger.all('bills').some((bill) => bill.recurring && isChargeFor(bill, found)))
-      .sort((a, b) => compareText(a.merchant + a.id, b.merchant + b.id)),
+export const foundSubscriptions = derive((ledger): DetectedSubscription[] =>
+  ledger
+    .where('detectedSubscriptions', 'state', 'new')
+    .filter((found) => !ledger.all('bills').some((bill) => bill.recurring && isChargeFor(bill, found)))
+    .sort((a, b) => compareText(a.merchant + a.id, b.merchant + b.id)),
 );
 
 export function bankRowOf(ledger: Ledger, entryId: Id): BankRow | undefined {

@@ -36,21 +36,18 @@ export interface BillLists {
   monthlyCents: Cents;
 }
 
-export const billLists = derive(
-  ['bills', 'billPayments', 'incomes', 'splitSettings'],
-  (ledger, today: Day): BillLists => {
-    const dayOf = ({ settledBy, nextDueOn }: BillStanding): Day => settledBy?.dueOn ?? nextDueOn ?? '';
-    const standings = ledger
-      .all('bills')
-      .map((bill) => billStandingOf(ledger, bill, today))
-      .sort((a, b) => compareText(dayOf(a), dayOf(b)) || compareText(a.bill.id, b.bill.id));
-    return {
-      toPay: standings.filter(({ settledBy }) => !settledBy),
-      settled: standings.filter(({ settledBy }) => settledBy).reverse(),
-      monthlyCents: sumCents(ledger.all('bills').filter(({ recurring }) => recurring)),
-    };
-  },
-);
+export const billLists = derive((ledger, today: Day): BillLists => {
+  const dayOf = ({ settledBy, nextDueOn }: BillStanding): Day => settledBy?.dueOn ?? nextDueOn ?? '';
+  const standings = ledger
+    .all('bills')
+    .map((bill) => billStandingOf(ledger, bill, today))
+    .sort((a, b) => compareText(dayOf(a), dayOf(b)) || compareText(a.bill.id, b.bill.id));
+  return {
+    toPay: standings.filter(({ settledBy }) => !settledBy),
+    settled: standings.filter(({ settledBy }) => settledBy).reverse(),
+    monthlyCents: sumCents(ledger.all('bills').filter(({ recurring }) => recurring)),
+  };
+});
 
 /** Latest first. */
 export function paymentHistory(ledger: Ledger, bill: Bill): BillPayment[] {

@@ -67,7 +67,7 @@ const soonestFirst = (a: BillDue, b: BillDue): number =>
   compareText(a.dueOn, b.dueOn) || compareText(a.bill.id, b.bill.id);
 
 /** Every due date up to and including `lastDay` that is neither paid nor skipped, soonest first. */
-export const unpaidBillsThrough = derive(['bills', 'billPayments'], (ledger, lastDay: Day): BillDue[] =>
+export const unpaidBillsThrough = derive((ledger, lastDay: Day): BillDue[] =>
   ledger
     .all('bills')
     .flatMap((bill) =>

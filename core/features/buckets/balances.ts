@@ -22,7 +22,7 @@ export function netChange(ledger: Ledger, from: Day, to: Day): PerBucket<Cents> 
   );
 }
 
-export const balances = derive(['incomes', 'transactions', 'transfers'], (ledger): PerBucket<Cents> =>
+export const balances = derive((ledger): PerBucket<Cents> =>
   withSweeps(
     perBucket(
       (bucket) =>

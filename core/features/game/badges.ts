@@ -26,23 +26,8 @@ export function claimFor({ code, measure, target }: Badge, ledger: Ledger, today
   return { code, earnedOn: steps[last]!.on, about };
 }
 
-const WATCHED_TABLES = [
-  'achievements',
-  'incomes',
-  'allocations',
-  'goals',
-  'goalContributions',
-  'people',
-  'tabItems',
-  'repayments',
-  'rothContributions',
-] as const;
-
-/**
- * Earned by the records, and not yet written down. Expenses and transfers are not watched, so adding one costs
- * nothing here: they count only in a closed period, and a back-dated one is noticed by the next day.
- */
-export const dueClaims = derive(WATCHED_TABLES, (ledger, today: Day): Claim[] =>
+/** Earned by the records, and not yet written down. */
+export const dueClaims = derive((ledger, today: Day): Claim[] =>
   BADGES.flatMap((badge) =>
     achievementOf(ledger, badge.code) ? [] : (claimFor(badge, ledger, today) ?? []),
   ),
@@ -56,15 +41,13 @@ export interface BadgeStanding extends Badge {
   share: number;
 }
 
-export const badgeStandings = derive(
-  [...WATCHED_TABLES, 'transactions', 'transfers'],
-  (ledger, today: Day): BadgeStanding[] =>
-    BADGES.map((badge) => {
-      const earnedOn = achievementOf(ledger, badge.code)?.earnedOn ?? null;
-      const reached = earnedOn ? badge.target : (badge.measure.steps(ledger, today).at(-1)?.value ?? 0);
-      const value = Math.min(badge.target, reached);
-      return { ...badge, earnedOn, value, share: shareOf(value, badge.target) };
-    }),
+export const badgeStandings = derive((ledger, today: Day): BadgeStanding[] =>
+  BADGES.map((badge) => {
+    const earnedOn = achievementOf(ledger, badge.code)?.earnedOn ?? null;
+    const reached = earnedOn ? badge.target : (badge.measure.steps(ledger, today).at(-1)?.value ?? 0);
+    const value = Math.min(badge.target, reached);
+    return { ...badge, earnedOn, value, share: shareOf(value, badge.target) };
+  }),
 );
 
 /** Three badges: up to two of the newest earned, then the locked ones that are furthest along. */

@@ -24,7 +24,7 @@ const NAMES = [
 export const badgePoints = (codes: BadgeCode[]): number =>
   POINTS * codes.filter((code) => !badgeOf(code).measure.inCents).length;
 
-export const pointsOf = derive(['incomes', 'allocations', 'achievements'], (ledger, today: Day): number => {
+export const pointsOf = derive((ledger, today: Day): number => {
   const paydays = paydayChecklists(ledger, today).filter(({ status }) => status === 'done').length;
   return POINTS * paydays + badgePoints(BADGE_CODES.filter((code) => achievementOf(ledger, code)));
 });

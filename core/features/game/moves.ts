@@ -41,34 +41,34 @@ function checklistFrom(income: Income, allocations: readonly Allocation[], today
 /** Kept for each income, so that a change to one leaves the others as they are. */
 export function checklistOf(ledger: Ledger, income: Income, today: Day): Checklist {
   const allocations = ledger.where('allocations', 'incomeId', income.id);
-  return ledger.cached(income, [], [today, ...allocations], () => checklistFrom(income, allocations, today));
+  return ledger.cached(income, [today, ...allocations], () => checklistFrom(income, allocations, today));
 }
 
 /** One for each income that was split, oldest first. */
-export const checklists = derive(['incomes', 'allocations'], (ledger, today: Day): Checklist[] =>
+export const checklists = derive((ledger, today: Day): Checklist[] =>
   incomesInOrder(ledger)
     .filter(({ returnedTo }) => returnedTo === null)
     .map((income) => checklistOf(ledger, income, today)),
 );
 
 /** The checklists of paychecks, which are the ones that the streak counts. Oldest first. */
-export const paydayChecklists = derive(['incomes', 'allocations'], (ledger, today: Day): Checklist[] =>
+export const paydayChecklists = derive((ledger, today: Day): Checklist[] =>
   checklists(ledger, today).filter(({ income }) => income.kind === 'paycheck'),
 );
 
-export const openChecklists = derive(['incomes', 'allocations'], (ledger, today: Day): Checklist[] =>
+export const openChecklists = derive((ledger, today: Day): Checklist[] =>
   checklists(ledger, today).filter(({ status }) => status === 'open'),
 );
 
 /** Past their 7 days with a move unchecked. The money is still worth moving. */
-export const lateChecklists = derive(['incomes', 'allocations'], (ledger, today: Day): Checklist[] => {
+export const lateChecklists = derive((ledger, today: Day): Checklist[] => {
   const oldest = addDays(today, -DAYS_IN_VIEW_LATE);
   return checklists(ledger, today).filter(
     ({ status, finishedOn, deadline }) => status === 'missed' && !finishedOn && deadline >= oldest,
   );
 });
 
-export const finishedToday = derive(['incomes', 'allocations'], (ledger, today: Day): Checklist[] =>
+export const finishedToday = derive((ledger, today: Day): Checklist[] =>
   checklists(ledger, today).filter(({ finishedOn }) => finishedOn === today),
 );
 

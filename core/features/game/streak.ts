@@ -16,7 +16,7 @@ export interface Payday {
 }
 
 /** Oldest first. A payday that is still open, or is history, leaves the run as it was. */
-export const streakHistory = derive(['incomes', 'allocations'], (ledger, today: Day): Payday[] => {
+export const streakHistory = derive((ledger, today: Day): Payday[] => {
   let run = 0;
   return paydayChecklists(ledger, today).map((checklist) => {
     if (checklist.status === 'missed') run = 0;
@@ -25,7 +25,7 @@ export const streakHistory = derive(['incomes', 'allocations'], (ledger, today: 
   });
 });
 
-export const streakOf = derive(['incomes', 'allocations'], (ledger, today: Day): Streak => {
+export const streakOf = derive((ledger, today: Day): Streak => {
   const streak: Streak = { current: 0, best: 0, lastPaydayCompleted: null };
   for (const { checklist, run } of streakHistory(ledger, today)) {
     streak.current = run;

@@ -31,30 +31,25 @@ export interface GoalsOverview {
 const byCreation = (a: Goal, b: Goal): number =>
   compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id);
 
-export const goalsOverview = derive(
-  ['goals', 'goalContributions', 'incomes', 'transactions', 'transfers'],
-  (ledger): GoalsOverview => {
-    const goals = [...ledger.all('goals')].sort(byCreation);
-    const at = (...stages: GoalStage[]): Goal[] =>
-      goals.filter((goal) => stages.includes(stageOf(ledger, goal)));
-    const bucketCents = balances(ledger).goals;
-    const assignedCents = at('active', 'completed').reduce(
-      (total, goal) => total + goalProgress(ledger, goal).savedCents,
-      0,
-    );
-    return {
-      active: at('active').sort((a, b) => compareText(a.targetDate ?? LAST_DAY, b.targetDate ?? LAST_DAY)),
-      trophies: at('completed', 'bought').sort((a, b) =>
-        compareText(b.completedAt ?? '', a.completedAt ?? ''),
-      ),
-      archived: at('archived'),
-      bucketCents,
-      assignedCents,
-      unassignedCents: bucketCents - assignedCents,
-      assignedShare: shareOf(assignedCents, bucketCents),
-    };
-  },
-);
+export const goalsOverview = derive((ledger): GoalsOverview => {
+  const goals = [...ledger.all('goals')].sort(byCreation);
+  const at = (...stages: GoalStage[]): Goal[] =>
+    goals.filter((goal) => stages.includes(stageOf(ledger, goal)));
+  const bucketCents = balances(ledger).goals;
+  const assignedCents = at('active', 'completed').reduce(
+    (total, goal) => total + goalProgress(ledger, goal).savedCents,
+    0,
+  );
+  return {
+    active: at('active').sort((a, b) => compareText(a.targetDate ?? LAST_DAY, b.targetDate ?? LAST_DAY)),
+    trophies: at('completed', 'bought').sort((a, b) => compareText(b.completedAt ?? '', a.completedAt ?? '')),
+    archived: at('archived'),
+    bucketCents,
+    assignedCents,
+    unassignedCents: bucketCents - assignedCents,
+    assignedShare: shareOf(assignedCents, bucketCents),
+  };
+});
 
 /** How much of an amount the unassigned money does not cover. An entry being edited frees its own. */
 export const shortfall = (

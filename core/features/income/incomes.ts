@@ -4,7 +4,7 @@ import { foldText } from '@/core/basics/text/cleanText';
 import type { Income } from './records';
 
 /** Split income, oldest first. */
-export const incomesInOrder = derive(['incomes'], (ledger): Income[] =>
+export const incomesInOrder = derive((ledger): Income[] =>
   ledger
     .all('incomes')
     .filter((income) => income.status === 'split')
@@ -12,7 +12,7 @@ export const incomesInOrder = derive(['incomes'], (ledger): Income[] =>
 );
 
 /** Split paychecks, oldest first. */
-export const paychecksInOrder = derive(['incomes'], (ledger): Income[] =>
+export const paychecksInOrder = derive((ledger): Income[] =>
   incomesInOrder(ledger).filter((income) => income.kind === 'paycheck'),
 );
 

@@ -29,7 +29,7 @@ export interface Period {
 export const availableIn = (period: Period): Cents =>
   period.keptCents + period.allocatedCents + period.transferredCents;
 
-export const paydays = derive(['incomes'], (ledger) => {
+export const paydays = derive((ledger) => {
   const answers = new Map<Day, CarryAnswer>();
   for (const { date, leftoverChoice, overspendChoice } of paychecksInOrder(ledger)) {
     const earlier = answers.get(date);
@@ -47,7 +47,7 @@ export function chosenFor(carriedCents: Cents, answer: CarryAnswer | undefined):
 }
 
 /** Every period, oldest first. Carries are derived, never stored, so they follow back-dated edits. */
-export const periods = derive(['incomes', 'transactions', 'transfers'], (ledger): Period[] => {
+export const periods = derive((ledger): Period[] => {
   const { starts, answers } = paydays(ledger);
   const allocated = allocatedByDay(ledger).spend.perPeriod(starts);
   const transferred = transferredByDay(ledger).spend.perPeriod(starts);
@@ -84,7 +84,7 @@ export interface Sweep {
   amountCents: Cents;
 }
 
-export const sweeps = derive(['incomes', 'transactions', 'transfers'], (ledger): Sweep[] =>
+export const sweeps = derive((ledger): Sweep[] =>
   periods(ledger)
     .filter(({ carriedTo }) => carriedTo && carriedTo !== 'spend')
     .map(({ start, carriedCents, carriedTo }) => ({

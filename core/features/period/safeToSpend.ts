@@ -52,34 +52,31 @@ export function billsAround(
 }
 
 /** The one figure. Home, its arithmetic and the widgets all read it from here. */
-export const safeToSpend = derive(
-  ['incomes', 'transactions', 'transfers', 'bills', 'billPayments', 'splitSettings'],
-  (ledger, today: Day): SafeToSpend => {
-    const period = periods(ledger).at(-1)!;
-    const nextPayday = nextPaydayOf(ledger, period.start);
-    const daysToPayday = nextPayday === null ? null : daysBetween(today, nextPayday);
+export const safeToSpend = derive((ledger, today: Day): SafeToSpend => {
+  const period = periods(ledger).at(-1)!;
+  const nextPayday = nextPaydayOf(ledger, period.start);
+  const daysToPayday = nextPayday === null ? null : daysBetween(today, nextPayday);
 
-    // With no payday known, bills are set aside for one pay cycle ahead.
-    const periodEnd = nextPayday ?? paydayAfter(today, scheduleOf(ledger));
-    const { bills, paydayBills } = billsAround(ledger, today, periodEnd);
-    const billsCents = sumCents(bills);
+  // With no payday known, bills are set aside for one pay cycle ahead.
+  const periodEnd = nextPayday ?? paydayAfter(today, scheduleOf(ledger));
+  const { bills, paydayBills } = billsAround(ledger, today, periodEnd);
+  const billsCents = sumCents(bills);
 
-    const availableCents = availableIn(period);
-    const cents = availableCents - period.spentCents - billsCents;
-    return {
-      cents,
-      period,
-      hasEntries: hasEntries(ledger),
-      bills,
-      billsCents,
-      paydayBills: nextPayday ? paydayBills : [],
-      nextPayday,
-      daysToPayday,
-      perDayCents: daysToPayday && daysToPayday > 0 && cents > 0 ? Math.floor(cents / daysToPayday) : null,
-      shareLeft: shareOf(cents, availableCents),
-    };
-  },
-);
+  const availableCents = availableIn(period);
+  const cents = availableCents - period.spentCents - billsCents;
+  return {
+    cents,
+    period,
+    hasEntries: hasEntries(ledger),
+    bills,
+    billsCents,
+    paydayBills: nextPayday ? paydayBills : [],
+    nextPayday,
+    daysToPayday,
+    perDayCents: daysToPayday && daysToPayday > 0 && cents > 0 ? Math.floor(cents / daysToPayday) : null,
+    shareLeft: shareOf(cents, availableCents),
+  };
+});
 
 function hasEntries(ledger: Ledger): boolean {
   const hasRows = (table: 'transactions' | 'transfers'): boolean =>

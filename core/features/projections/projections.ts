@@ -36,34 +36,31 @@ function recentChange(ledger: Ledger, today: Day): PerBucket<Cents> {
 }
 
 /** Each bucket carried on to December 31 at its recent daily average, with no interest or returns. */
-export const projections = derive(
-  ['incomes', 'transactions', 'transfers'],
-  (ledger, today: Day): Projections => {
-    const year = yearOf(today);
-    const yearEnd = `${year}-12-31`;
-    const daysLeft = daysBetween(today, yearEnd);
-    const daysBack = Math.max(RECENT_DAYS, daysBetween(`${year}-01-01`, today));
-    const current = balances(ledger);
-    const recent = recentChange(ledger, today);
-    const atYearEnd = perBucket(
-      (bucket) => current[bucket] + Math.round((recent[bucket] * daysLeft) / RECENT_DAYS),
-    );
-    const changesSince = Array.from({ length: HISTORY_STEPS }, (_, step) => {
-      const daysAgo = Math.round(daysBack * (1 - step / HISTORY_STEPS));
-      return netChange(ledger, addDays(today, 1 - daysAgo), LAST_DAY);
-    });
+export const projections = derive((ledger, today: Day): Projections => {
+  const year = yearOf(today);
+  const yearEnd = `${year}-12-31`;
+  const daysLeft = daysBetween(today, yearEnd);
+  const daysBack = Math.max(RECENT_DAYS, daysBetween(`${year}-01-01`, today));
+  const current = balances(ledger);
+  const recent = recentChange(ledger, today);
+  const atYearEnd = perBucket(
+    (bucket) => current[bucket] + Math.round((recent[bucket] * daysLeft) / RECENT_DAYS),
+  );
+  const changesSince = Array.from({ length: HISTORY_STEPS }, (_, step) => {
+    const daysAgo = Math.round(daysBack * (1 - step / HISTORY_STEPS));
+    return netChange(ledger, addDays(today, 1 - daysAgo), LAST_DAY);
+  });
 
-    return {
-      historyStart: addDays(today, -daysBack),
-      yearEnd,
-      todayShare: daysBack / (daysBack + daysLeft),
-      buckets: perBucket((bucket) => ({
-        history: [...changesSince.map((change) => current[bucket] - change[bucket]), current[bucket]],
-        currentCents: current[bucket],
-        dailyCents: Math.round(recent[bucket] / RECENT_DAYS),
-        yearEndCents: atYearEnd[bucket],
-      })),
-      totalYearEndCents: totalOf(atYearEnd),
-    };
-  },
-);
+  return {
+    historyStart: addDays(today, -daysBack),
+    yearEnd,
+    todayShare: daysBack / (daysBack + daysLeft),
+    buckets: perBucket((bucket) => ({
+      history: [...changesSince.map((change) => current[bucket] - change[bucket]), current[bucket]],
+      currentCents: current[bucket],
+      dailyCents: Math.round(recent[bucket] / RECENT_DAYS),
+      yearEndCents: atYearEnd[bucket],
+    })),
+    totalYearEndCents: totalOf(atYearEnd),
+  };
+});

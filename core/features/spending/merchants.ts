@@ -13,7 +13,7 @@ interface Merchant {
 const bySpelling = grouping('transactions', (transaction) => transaction.merchant);
 
 /** By folded name, most used first. Typing reads this and copies no transactions. */
-const merchants = derive(['transactions'], (ledger): Map<string, Merchant> => {
+const merchants = derive((ledger): Map<string, Merchant> => {
   const byName = new Map<string, Merchant>();
   bySpelling(ledger).forEach((group, spelling) => {
     if (isStandIn(group[0]!.id)) return;

@@ -38,7 +38,7 @@ export function isBehind(bill: RecurringSplit, today: Day): boolean {
 }
 
 /** Running ones first. */
-export const roommateBills = derive(['recurringSplits'], (ledger): RecurringSplit[] =>
+export const roommateBills = derive((ledger): RecurringSplit[] =>
   [...ledger.all('recurringSplits')].sort(
     (a, b) =>
       compareText(a.endedOn ?? '', b.endedOn ?? '') || compareText(a.name, b.name) || compareText(a.id, b.id),

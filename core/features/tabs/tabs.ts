@@ -45,7 +45,7 @@ export function tabOf(ledger: Ledger, person: Person): Tab {
   return { person, itemsCents, repaidCents, netCents, openCents: Math.abs(netCents), state };
 }
 
-export const peopleByName = derive(['people'], (ledger): Person[] =>
+export const peopleByName = derive((ledger): Person[] =>
   [...ledger.all('people')].sort(
     (a, b) => compareText(foldText(a.name), foldText(b.name)) || compareText(a.id, b.id),
   ),
@@ -55,10 +55,8 @@ export function personNamed(ledger: Ledger, name: string): Person | undefined {
   return peopleByName(ledger).find((person) => foldText(person.name) === foldText(name));
 }
 
-const TAB_TABLES = ['people', 'tabItems', 'repayments'] as const;
-
 /** Open tabs first, the largest on top. */
-export const allTabs = derive(TAB_TABLES, (ledger): Tab[] =>
+export const allTabs = derive((ledger): Tab[] =>
   peopleByName(ledger)
     .map((person) => tabOf(ledger, person))
     .sort((a, b) => STATES.indexOf(a.state) - STATES.indexOf(b.state) || b.netCents - a.netCents),
@@ -93,7 +91,7 @@ function entriesOf(ledger: Ledger, personId: Id): TabEntry[] {
 }
 
 /** One person's items and repayments, newest first. */
-export const tabHistory = derive(TAB_TABLES, (ledger, personId: Id): TabEntry[] =>
+export const tabHistory = derive((ledger, personId: Id): TabEntry[] =>
   entriesOf(ledger, personId).sort(newestFirst),
 );
 
@@ -104,7 +102,7 @@ export interface SettledTab {
 }
 
 /** The tabs that have items and stand at zero, the first settled first. */
-export const settledTabs = derive(TAB_TABLES, (ledger): SettledTab[] =>
+export const settledTabs = derive((ledger): SettledTab[] =>
   allTabs(ledger)
     .filter(({ state }) => state === 'settled')
     .map(({ person }) => ({

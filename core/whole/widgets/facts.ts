@@ -26,8 +26,7 @@ export interface Facts {
 /** A figure remembers only its last day, so looking ahead must leave today's in the cache for Home. */
 const lookingAhead = (ledger: Ledger): Ledger => ({
   ...ledger,
-  cached: (key, tables, args, compute) =>
-    args.length > 0 ? compute() : ledger.cached(key, tables, args, compute),
+  cached: (key, args, compute) => (args.length > 0 ? compute() : ledger.cached(key, args, compute)),
 });
 
 /** Gives the facts from `firstDay` to `lastDay`, if nothing is logged after `today`. */
