@@ -1,7 +1,9 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { gunzipSync } from 'node:zlib';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { changeKey } from '@/core/basics/ledger/tables';
+import { rowsPrefix } from '@/src/sync/keys';
+import { createRowCache } from '@/src/sync/rowCache';
+import { memoryStorage } from '@/src/sync/testing/memoryStorage';
 import { buildApp } from '../app';
 import { loadConfig } from '../config';
 import { migrationOptions } from '../db/options';
@@ -9,20 +11,13 @@ import { createJobs } from '../jobs';
 import { createMailer } from '../mailer';
 import { openDump } from './testing/databaseDump';
 import { figuresOf, openDevice } from './testing/device';
+import { cachedRows, fixtureNames, readFixture } from './testing/readFixture';
 
-const FIXTURES = new URL('testing/fixtures/', import.meta.url);
-
-describe.each(readdirSync(FIXTURES))('%s', (format) => {
-  const file = (name) => readFileSync(new URL(`${format}/${name}`, FIXTURES));
-  const unzipped = (name) => gunzipSync(file(name)).toString();
-
-  const account = JSON.parse(file('account.json'));
-  const cache = Object.entries(JSON.parse(unzipped('cache.json.gz')));
-  const outbox = Object.entries(JSON.parse(file('outbox.json')));
+describe.each(fixtureNames)('%s', (format) => {
+  const { account, cache, outbox, dump } = readFixture(format);
 
   let connection, app;
   beforeAll(async () => {
-    const dump = unzipped('database.sql.gz');
     const [{ hash, folderMillis }] = readMigrationFiles(migrationOptions);
     if (!dump.includes(`"hash":"${hash}","created_at":${folderMillis}`))
       throw new Error(
@@ -54,6 +49,28 @@ describe.each(readdirSync(FIXTURES))('%s', (format) => {
     const device = await openDevice(null, account, new Map([...cache, ...outbox]));
     expect(device.state).toMatchObject({ ready: true, refused: [], unsent: { length: 3 } });
     expect(figuresOf(device, account)).toEqual(account.onDevice);
+  });
+
+  test('each cached row is upgraded to what the migrated database holds', async () => {
+    const device = await openDevice(app, account);
+    await device.engine.sync();
+    for (const change of await cachedRows(format))
+      expect(change).toEqual(device.state.ledger.peek(change.table, change.row.id));
+  });
+
+  test('the first sync stores every row in today’s format, and the next pulls nothing', async () => {
+    const [updated, fresh] = [await openDevice(app, account, new Map(cache)), await openDevice(app, account)];
+    await Promise.all([updated.engine.sync(), fresh.engine.sync()]);
+    const stored = ({ stored }) => createRowCache(memoryStorage(stored), rowsPrefix(account.userId)).load();
+    const rows = await stored(updated);
+    expect(rows).toMatchObject({ isOutdated: false });
+    expect(new Set(rows.changes.map(changeKey))).toEqual(
+      new Set((await stored(fresh)).changes.map(changeKey)),
+    );
+
+    const keys = [...updated.stored.keys()];
+    await updated.engine.sync();
+    expect([...updated.stored.keys()]).toEqual(keys);
   });
 
   test('the database opens with the figures that it had, and the outbox drains into it once', async () => {

@@ -72,6 +72,8 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
   const entries = new Map<Id, OutboxEntry>();
   let replica = createReplica(userId, headStart?.rows);
   let cursor = headStart?.cursor ?? null;
+  /** The rows come from an earlier release. They serve until the next sync replaces them all. */
+  let isOutdated = false;
   let isOutlined = false;
   let lastRun: Command | null = null;
   let lastOrder = 0;
@@ -121,9 +123,9 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
 
   /** Rows are stored before the outbox is trimmed, so a crash or a failed write can only cause a harmless resend. */
   async function commit({ outcomes, ...span }: SyncResponse): Promise<void> {
-    const isNews = span.cursor !== cursor || span.since !== cursor;
+    const isNews = isOutdated || span.cursor !== cursor || span.since !== cursor;
     if (closed || (!isNews && outcomes.length === 0)) return;
-    const startsOver = cursor !== null && span.since !== cursor;
+    const startsOver = isOutdated || (cursor !== null && span.since !== cursor);
     const answered = outcomes.flatMap(({ id, refusal }) => {
       const entry = entries.get(id);
       return entry ? { ...entry, refusal: refusal ?? undefined } : [];
@@ -135,6 +137,7 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
     for (const id of acceptedIds) entries.delete(id);
     if (startsOver || isOutlined) replica = createReplica(userId);
     isOutlined = false;
+    isOutdated = false;
     cursor = span.cursor;
     replay(span.changes);
 
@@ -175,6 +178,7 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
     if (headStart) return replay();
     const cached = await cache.load().catch(() => void (isCaching = false));
     cursor = cached?.cursor ?? null;
+    isOutdated = cached?.isOutdated ?? false;
     replay(cached?.changes);
   });
 
@@ -208,7 +212,8 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
       await onDevice(needOutbox).catch(ignore);
       showOutline().catch(ignore);
       do {
-        const answer = await exchange(send, { cursor: cursor ?? 0, commands: firstBatch(unsentCommands()) });
+        const since = isOutdated ? 0 : (cursor ?? 0);
+        const answer = await exchange(send, { cursor: since, commands: firstBatch(unsentCommands()) });
         await onDevice(() => commit(answer));
       } while (unsent().length > 0);
     }),

@@ -21,7 +21,7 @@ export async function readHeadStart(storage: Storage, userId: Id): Promise<HeadS
     .entries(outboxPrefix(userId))
     .then((waiting) => (waiting.length === 0 ? cache.load() : null))
     .catch(() => null);
-  if (!stored) return null;
+  if (!stored || stored.isOutdated) return null;
   const rows = createRowStore();
   stored.changes.forEach(rows.put);
   return { cache, rows, cursor: stored.cursor };

@@ -1,6 +1,7 @@
 import { type Change, changeKey } from '@/core/basics/ledger/tables';
 import { ROW_FORMAT } from '@/core/basics/sync/rowFormat';
 import { compareText } from '@/core/basics/text/compareText';
+import { upgradeRow } from '@/core/whole/sync/upgradeRow';
 import { seal, unseal } from './seal';
 import type { Storage } from './storage';
 
@@ -20,14 +21,20 @@ interface Page extends Span {
   pageCount: number;
 }
 
+export interface CachedRows extends Span {
+  /** An earlier release stored them. They are upgraded, but the server may have filled in more. */
+  isOutdated: boolean;
+}
+
 interface StoredSpan extends Span {
+  format: number;
   keys: string[];
   isWhole: boolean;
 }
 
 export interface RowCache {
-  /** Null when nothing is stored, or what is stored is damaged or in another format. */
-  load(): Promise<Span | null>;
+  /** Null when nothing is stored, or what is stored is damaged or from a later release. */
+  load(): Promise<CachedRows | null>;
   /** `spanId` must be new. */
   append(span: Span, spanId: string): Promise<void>;
   clear(): Promise<void>;
@@ -38,9 +45,9 @@ function spansIn(entries: [string, string][]): StoredSpan[] | null {
   const spans = new Map<string, StoredSpan>();
   for (const [key, text] of entries) {
     const page = unseal(text) as Page | undefined;
-    if (page?.format !== ROW_FORMAT) return null;
+    if (!page || page.format > ROW_FORMAT) return null;
     const span = spans.get(page.spanId) ?? { ...page, changes: [], keys: [], isWhole: false };
-    span.changes.push(...page.changes);
+    span.changes.push(...(page.format < ROW_FORMAT ? page.changes.map(upgradeRow) : page.changes));
     span.isWhole = span.keys.push(key) === page.pageCount;
     spans.set(page.spanId, span);
   }
@@ -86,7 +93,8 @@ export function createRowCache(storage: Storage, prefix: string): RowCache {
       // A span past the cursor may be one that another tab is still writing.
       const covered = spans.filter((span) => span.cursor <= cursor && !chain.includes(span));
       if (covered.length > 0) await tidy(covered.flatMap(({ keys }) => keys));
-      return { since: 0, cursor, changes: chain.flatMap(({ changes }) => changes) };
+      const isOutdated = chain.some(({ format }) => format < ROW_FORMAT);
+      return { since: 0, cursor, changes: chain.flatMap(({ changes }) => changes), isOutdated };
     },
 
     async append(span, spanId) {

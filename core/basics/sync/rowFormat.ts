@@ -1,2 +1,2 @@
-/** Raise it when the rows that devices have cached no longer fit the records. They are then pulled again. */
-export const ROW_FORMAT = 1;
+/** Raise it in a release that changes a synced table, and list each new field in `ADDED_FIELDS`. */
+export const ROW_FORMAT = 2;
