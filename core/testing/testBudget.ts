@@ -1,7 +1,7 @@
 import { PRESET_SPLITS } from '@/core/features/buckets/split';
 import { balances } from '@/core/features/buckets/balances';
 import { createDraft } from '@/core/basics/commands/draft';
-import { budgetOver, runCommand } from '@/core/whole/commands/runCommand';
+import { commandContext, runCommand } from '@/core/whole/commands/runCommand';
 import { nameId } from '@/core/basics/ids';
 import { createRowStore } from '@/core/basics/ledger/rowStore';
 import { safeToSpend } from '@/core/features/period/safeToSpend';
@@ -38,7 +38,7 @@ export function testBudget({ today = '2027-01-08', split = PRESET_SPLITS.balance
     /** Runs a change that only the server can make. */
     change(write) {
       const draft = createDraft(store.ledger);
-      const result = write(budgetOver(draft, { userId, at: now(), today: budget.today }));
+      const result = write(commandContext(draft, { userId, at: now(), today: budget.today }));
       draft.changes.forEach((change) => store.put(change));
       return result;
     },

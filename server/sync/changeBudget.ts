@@ -1,6 +1,6 @@
 import type { CommandContext, Occasion } from '@/core/basics/commands/command';
 import { createDraft } from '@/core/basics/commands/draft';
-import { budgetOver } from '@/core/whole/commands/runCommand';
+import { commandContext } from '@/core/whole/commands/runCommand';
 import type { DatabaseTransaction } from '../db/database';
 import { withLookUps } from './lookUps';
 import { lockUser, writeChanges } from './writeChanges';
@@ -17,7 +17,7 @@ export async function changeBudget<Result>(
   const version = await lockUser(tx, occasion.userId);
   const { draft, result } = await withLookUps(tx, occasion.userId, (rows) => {
     const draft = createDraft(rows);
-    return { draft, result: rules(budgetOver(draft, occasion)) };
+    return { draft, result: rules(commandContext(draft, occasion)) };
   });
   const changes = [...draft.changes.values()];
   if (changes.length > 0) await writeChanges(tx, { userId: occasion.userId, version, changes });

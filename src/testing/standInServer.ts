@@ -2,7 +2,7 @@ import { AxiosError } from 'axios';
 import { nameId } from '@/core/basics/ids';
 import { createRowStore } from '@/core/basics/ledger/rowStore';
 import { createDraft } from '@/core/basics/commands/draft';
-import { budgetOver, runCommand } from '@/core/whole/commands/runCommand';
+import { commandContext, runCommand } from '@/core/whole/commands/runCommand';
 import { dayOf } from '@/core/basics/time/day';
 
 const STAND_IN_TOKEN = 'stand-in-token';
@@ -49,7 +49,7 @@ export function standInServer() {
     change(write) {
       const draft = createDraft(account.store.ledger);
       write(
-        budgetOver(draft, {
+        commandContext(draft, {
           userId: account.user.id,
           at: new Date().toISOString(),
           today: dayOf(new Date()),

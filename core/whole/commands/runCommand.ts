@@ -25,7 +25,7 @@ export function runCommand(command: Command, userId: Id, rows: RowSource): Comma
     const parsed = definition.schema.safeParse(command.args);
     const issue = parsed.error?.issues[0];
     if (issue) refuse(issue.path[0]?.toString() ?? null, issue.message);
-    definition.run(parsed.data, budgetOver(draft, { userId, at: command.at, today: command.day }));
+    definition.run(parsed.data, commandContext(draft, { userId, at: command.at, today: command.day }));
     return { ok: true, changes: [...draft.changes.values()] };
   } catch (error) {
     if (error instanceof Refused) return { ok: false, refusal: error.refusal };
@@ -53,7 +53,7 @@ export function tryCommand(
   }
 }
 
-export function budgetOver(draft: Draft, occasion: Occasion): CommandContext {
+export function commandContext(draft: Draft, occasion: Occasion): CommandContext {
   function setDeleted(table: TableName, id: Id, deleted: boolean): void {
     const stored = draft.peek(table, id);
     if (stored && stored.deleted !== deleted) draft.write({ ...stored, deleted });

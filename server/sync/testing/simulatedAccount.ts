@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { eq, sql } from 'drizzle-orm';
 import { importInto, putAccounts } from '@/core/features/bank/testing/linkedBudget';
 import { createDraft } from '@/core/basics/commands/draft';
-import { budgetOver, runCommand } from '@/core/whole/commands/runCommand';
+import { commandContext, runCommand } from '@/core/whole/commands/runCommand';
 import { createRowStore } from '@/core/basics/ledger/rowStore';
 import { changeKey } from '@/core/basics/ledger/tables';
 import { AMOUNTS } from '@/core/testing/valueFor';
@@ -44,7 +44,7 @@ export async function simulatedAccount(db, random, { accepted, beforeRequest }) 
   async function change(today, rules) {
     const occasion = { userId, today, at: `${today}T12:00:00.000Z` };
     const draft = createDraft(ledger);
-    rules(budgetOver(draft, occasion));
+    rules(commandContext(draft, occasion));
     draft.changes.forEach(record);
     await db.transaction((tx) => changeBudget(tx, occasion, rules));
   }
