@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { AMOUNT_MESSAGES, MAX_CENTS } from '@/core/basics/money/parseAmount';
 import { cleanText, NAME_LIMIT } from '@/core/basics/text/cleanText';
+import { measuredText } from '@/core/basics/text/measuredText';
 import { type Day, isInRange } from '@/core/basics/time/day';
 import { type Occasion, refuse } from './command';
 
@@ -15,7 +16,8 @@ export const dayField = z.iso.date('Pick a date.').refine(isInRange, 'Pick a dat
 
 /** A line of text that may be empty. */
 export function optionalTextField(limit = NAME_LIMIT): z.ZodString {
-  return z.string().overwrite(cleanText).max(limit, `Keep it to ${limit} characters or fewer.`);
+  const tooLong = `Keep it to ${limit} characters or fewer.`;
+  return measuredText(tooLong).overwrite(cleanText).max(limit, tooLong);
 }
 
 export function textField(whenEmpty: string, limit = NAME_LIMIT): z.ZodString {

@@ -16,7 +16,7 @@ function isTimeZone(name: string): boolean {
 
 const timeZone = z
   .string()
-  .max(64, 'That time zone’s name is too long.')
+  .max(64, { error: 'That time zone’s name is too long.', abort: true })
   .refine(isTimeZone, 'This device’s time zone isn’t one we know. Check its date settings.');
 
 export const syncRequestSchema = z.object({ timeZone });

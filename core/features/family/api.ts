@@ -3,6 +3,7 @@ import { perBucket } from '@/core/features/buckets/buckets';
 import { idField } from '@/core/basics/commands/fields';
 import { GOAL_ICONS } from '@/core/features/goals/records';
 import { cleanText } from '@/core/basics/text/cleanText';
+import { measuredText } from '@/core/basics/text/measuredText';
 
 export const MAX_PARENTS = 4;
 export const INVITE_HOURS = 48;
@@ -15,9 +16,11 @@ export const INVITE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 export const inviteMessage = (code: string): string =>
   `Join me on Teen Budget Planner. Open Family and enter this code: ${code}`;
 
+const NOT_A_CODE = `An invite code is ${INVITE_LENGTH} letters and numbers.`;
+const MESSAGE_TOO_LONG = `Keep it to ${MESSAGE_LIMIT} characters or fewer.`;
+
 export const joinSchema = z.object({
-  code: z
-    .string()
+  code: measuredText(NOT_A_CODE)
     // The whole shared message may be pasted.
     .overwrite((typed) =>
       typed
@@ -26,10 +29,7 @@ export const joinSchema = z.object({
         .replace(/[\s\p{Cf}.-]/gu, '')
         .toUpperCase(),
     )
-    .regex(
-      new RegExp(`^[A-Z0-9]{${INVITE_LENGTH}}$`),
-      `An invite code is ${INVITE_LENGTH} letters and numbers.`,
-    ),
+    .regex(new RegExp(`^[A-Z0-9]{${INVITE_LENGTH}}$`), NOT_A_CODE),
 });
 
 /** An emoji counts as one. */
@@ -37,14 +37,10 @@ export const messageLength = (message: string): number => [...message].length;
 
 export const encouragementSchema = z.object({
   id: idField,
-  message: z
-    .string()
+  message: measuredText(MESSAGE_TOO_LONG)
     .overwrite(cleanText)
     .min(1, 'Write a few words first.')
-    .refine(
-      (message) => messageLength(message) <= MESSAGE_LIMIT,
-      `Keep it to ${MESSAGE_LIMIT} characters or fewer.`,
-    ),
+    .refine((message) => messageLength(message) <= MESSAGE_LIMIT, MESSAGE_TOO_LONG),
 });
 
 const member = z.object({ linkId: z.string(), name: z.string(), since: z.string() });
