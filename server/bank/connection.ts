@@ -1,13 +1,15 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { dayIn } from '@/core/features/bank/dayIn';
+import type { BankAccount } from '@/core/features/bank/records';
 import type { Occasion } from '@/core/basics/commands/command';
 import type { Id } from '@/core/basics/ids';
 import { parseSettings } from '../config';
 import type { DatabaseTransaction } from '../db/database';
-import { bankUsers } from '../db/schema/bank';
+import { bankAccounts, bankCursors, bankUsers } from '../db/schema/bank';
 import type { Services } from '../services';
 import { lockUser } from '../sync/writeChanges';
+import type { Link } from './accounts';
 import type { Bank } from './provider';
 import { providerFor } from './providerFor';
 
@@ -20,6 +22,8 @@ export interface Connection {
   /** Each call throws `TooSlow` when the bank does not answer in time. */
   bank: Bank;
   occasion: Occasion;
+  /** The linked accounts, as they stood on opening. */
+  linked: { link: Link; account: BankAccount }[];
   /** A transaction under the user's lock. It does nothing once an account has been unlinked since opening. */
   write<Result>(work: (tx: DatabaseTransaction) => Promise<Result>): Promise<Result | undefined>;
 }
@@ -43,7 +47,13 @@ function withTimeLimit(bank: Bank, ms: number): Bank {
 export async function openConnection(services: Services, userId: Id): Promise<Connection | null> {
   const provider = providerFor(services);
   const isUser = eq(bankUsers.userId, userId);
-  const [user] = await services.db.select().from(bankUsers).where(isUser);
+  const found = await services.db
+    .select({ user: bankUsers, link: bankCursors, account: bankAccounts })
+    .from(bankUsers)
+    .leftJoin(bankCursors, eq(bankCursors.userId, bankUsers.userId))
+    .leftJoin(bankAccounts, and(eq(bankAccounts.userId, userId), eq(bankAccounts.id, bankCursors.accountId)))
+    .where(isUser);
+  const user = found[0]?.user;
   if (!provider || !user) return null;
 
   const now = services.now();
@@ -51,6 +61,7 @@ export async function openConnection(services: Services, userId: Id): Promise<Co
   return {
     bank: withTimeLimit(provider.bankOf({ userId, timeZone: user.timeZone }), BANK_TIMEOUT_MS),
     occasion: { userId, at: now.toISOString(), today: dayIn(user.timeZone, now) },
+    linked: found.flatMap(({ link, account }) => (link && account ? [{ link, account }] : [])),
     write: (work) =>
       services.db.transaction(async (tx) => {
         await lockUser(tx, userId);

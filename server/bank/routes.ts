@@ -23,7 +23,7 @@ import { providerFor } from './providerFor';
 import { sampleBankRoutes } from './sample/routes';
 import { sampleBehaviourOf } from './sample/sampleBank';
 import { syncBank } from './syncBank';
-import { syncEveryone } from './syncEveryone';
+import { scheduleBankSync } from './syncEveryone';
 import { unlinkAccount } from './unlink';
 
 const DONE_PATH = '/api/bank/done';
@@ -33,7 +33,7 @@ export const bankRoutes: Routes = async (app, { services }) => {
   const { config, db } = services;
   // A wrong setting stops the server at start-up, not at the first sync.
   parseSettings(bankSettingsSchema, config.env);
-  services.jobs.every('bank-sync', '10,40 * * * *', () => syncEveryone(services, app.log));
+  scheduleBankSync(services, app.log);
   if (config.mode === 'local') await app.register(sampleBankRoutes, { services });
 
   async function requirePlan({ userId }: FastifyRequest): Promise<void> {
@@ -116,7 +116,8 @@ export const bankRoutes: Routes = async (app, { services }) => {
     },
     async ({ userId, body, log }) => {
       await db.update(bankUsers).set({ timeZone: body.timeZone }).where(eq(bankUsers.userId, userId));
-      return syncBank(services, userId, log);
+      const ok = await syncBank(services, userId, log);
+      return { ok, accounts: (await linksOf(db, userId)).length };
     },
   );
 

@@ -5,6 +5,7 @@ import { bankIdField, readLine } from '@/core/features/bank/statement';
 import type { Occasion } from '@/core/basics/commands/command';
 import type { Id } from '@/core/basics/ids';
 import { addMonths } from '@/core/basics/time/day';
+import { sha256 } from '../auth/hash';
 import type { DatabaseTransaction } from '../db/database';
 import { bankCursors } from '../db/schema/bank';
 import { bills } from '../db/schema/bills';
@@ -13,17 +14,10 @@ import type { Services } from '../services';
 import { changeBudget } from '../sync/changeBudget';
 import { accountIdOf, followAccounts, isLink, linksOf, readAccounts, updateAccounts } from './accounts';
 import { type Connection, openConnection, TooSlow } from './connection';
-import { NeedsReauth, type ProviderAccount } from './provider';
+import { NeedsReauth, type ProviderAccount, type TransactionPage } from './provider';
 
 /** A longer statement is read on from the same place at the next sync. */
 const MOST_PAGES = 50;
-
-export interface SyncResult {
-  /** False when any account could not be brought up to date. */
-  ok: boolean;
-  /** How many accounts are linked. */
-  accounts: number;
-}
 
 export type ErrorLog = { warn(details: object, text: string): void };
 
@@ -42,28 +36,50 @@ async function payableBillIds(tx: DatabaseTransaction, { userId, today }: Occasi
   return rows.map(({ id }) => id);
 }
 
+const hashOf = ({ transactions, removedTxnIds }: TransactionPage): string =>
+  sha256(JSON.stringify([transactions, removedTxnIds]));
+
+/** Whether saving this page would change nothing but a time of sync that is later than `notedSince`. */
+function isOldNews(
+  { link, account }: Connection['linked'][number],
+  { balanceCents }: ProviderAccount,
+  page: TransactionPage,
+  notedSince: number,
+): boolean {
+  const isEmpty = page.transactions.length + page.removedTxnIds.length === 0;
+  const isInOrder = account.status === 'active' && !account.problem && account.balanceCents === balanceCents;
+  const isNoted = account.lastSyncedAt !== null && Date.parse(account.lastSyncedAt) > notedSince;
+  return isInOrder && isNoted && !page.hasMore && (isEmpty || hashOf(page) === link.pageHash);
+}
+
 /** Each page commits with its cursor. The bank is never called inside a transaction. */
 async function syncAccount(
   services: Services,
-  { bank, occasion, write }: Connection,
+  { bank, occasion, linked, write }: Connection,
   account: ProviderAccount,
   ownMasks: string[],
+  notedSince: number,
 ): Promise<void> {
   if (account.needsReauth) throw new NeedsReauth();
   const { userId, today, at } = occasion;
   const accountId = accountIdOf(account);
 
   for (let pages = 0; pages < MOST_PAGES; pages += 1) {
-    const [link] = await linksOf(services.db, userId, accountId);
+    const known = pages === 0 ? linked.find(({ link }) => link.accountId === accountId) : undefined;
+    const link = known?.link ?? (await linksOf(services.db, userId, accountId))[0];
     if (!link) return;
     const page = await bank.syncTransactions(account.accountId, link.cursor);
+    if (known && isOldNews(known, account, page, notedSince)) return;
     const lines = page.transactions.flatMap((sent) => readLine(sent, today, ownMasks) ?? []);
     const removedTxnIds = page.removedTxnIds.filter((id) => bankIdField.safeParse(id).success);
 
     const paychecks = await write(async (tx) => {
       // Another sync has read this page already, and the cursor must not go back.
       if ((await linksOf(tx, userId, accountId))[0]?.cursor !== link.cursor) return 0;
-      await tx.update(bankCursors).set({ cursor: page.cursor }).where(isLink(userId, accountId));
+      await tx
+        .update(bankCursors)
+        .set({ cursor: page.cursor, pageHash: hashOf(page) })
+        .where(isLink(userId, accountId));
       const billIds = await payableBillIds(tx, occasion);
       return changeBudget(tx, occasion, (context) => {
         const fresh = { balanceCents: account.balanceCents, lastSyncedAt: at };
@@ -84,11 +100,21 @@ async function syncAccount(
   }
 }
 
-/** Brings a user's accounts up to date. A failure is noted on the account, whose figures stay as they were. */
-export async function syncBank(services: Services, userId: Id, log: ErrorLog): Promise<SyncResult> {
+/**
+ * Brings a user's accounts up to date, and answers whether all of them are. A failure is noted on the account,
+ * whose figures stay as they were.
+ * With nothing new, the time of the sync is written only if the last one written is `noteAfterMs` old.
+ */
+export async function syncBank(
+  services: Services,
+  userId: Id,
+  log: ErrorLog,
+  noteAfterMs = 0,
+): Promise<boolean> {
   const connection = await openConnection(services, userId);
-  if (!connection) return { ok: true, accounts: 0 };
-  const { bank, occasion, write } = connection;
+  if (!connection) return true;
+  const { bank, occasion, linked, write } = connection;
+  const notedSince = Date.parse(occasion.at) - noteAfterMs;
 
   let ok = true;
   async function noting(accountIds: Id[], work: () => Promise<void>): Promise<void> {
@@ -99,19 +125,22 @@ export async function syncBank(services: Services, userId: Id, log: ErrorLog): P
     });
   }
 
-  const before = await linksOf(services.db, userId);
+  const before = linked.map(({ link }) => link);
   await noting(
     before.map(({ accountId }) => accountId),
     async () => {
       const shared = readAccounts(await bank.listAccounts());
-      await write((tx) => followAccounts(tx, occasion, shared, before));
+      const ids = shared.map(accountIdOf);
+      if (ids.length !== before.length || before.some(({ accountId }) => !ids.includes(accountId))) {
+        await write((tx) => followAccounts(tx, occasion, shared, before));
+      }
       const masks = shared.map(({ mask }) => mask);
       await Promise.all(
         shared.map((account) =>
-          noting([accountIdOf(account)], () => syncAccount(services, connection, account, masks)),
+          noting([accountIdOf(account)], () => syncAccount(services, connection, account, masks, notedSince)),
         ),
       );
     },
   );
-  return { ok, accounts: (await linksOf(services.db, userId)).length };
+  return ok;
 }

@@ -25,10 +25,11 @@ export async function sampleBehaviourOf(services: Services, userId: Id): Promise
 
 function bankOf(services: Services, userId: Id, timeZone: string): Bank {
   const today = dayIn(timeZone, services.now());
+  let lookUp: ReturnType<typeof customerOf> | undefined;
 
   /** The customer's record, if the bank is in the mood to answer. */
   async function answering() {
-    const customer = await customerOf(services, userId);
+    const customer = await (lookUp ??= customerOf(services, userId));
     if (customer?.behaviour === 'refuse') throw new Error('The sample bank is set to refuse.');
     if (customer?.behaviour === 'stall') await new Promise(() => {});
     return {

@@ -126,6 +126,8 @@ export const bankCursors = pgTable(
     accountId: uuid().notNull(),
     providerAccountId: text().notNull(),
     cursor: text(),
+    /** Of the page read last, since a bank may send the newest lines again and again. */
+    pageHash: text(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.accountId] })],
 );

@@ -1,0 +1,1 @@
+ALTER TABLE "bank_cursors" ADD COLUMN "page_hash" text;
