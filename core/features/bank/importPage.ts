@@ -3,6 +3,7 @@ import type { Id } from '@/core/basics/ids';
 import { compareText } from '@/core/basics/text/compareText';
 import { placeDebit, settleDebit, withdrawDebit } from './debits';
 import { placeCredit, withdrawDeposit } from './deposits';
+import { adoptFormerKey } from './merchants/formerKey';
 import { addSighting, dropSighting } from './payees';
 import { type BankAccount, type BankRow, bankRowId } from './records';
 import type { Line } from './statement';
@@ -25,7 +26,8 @@ function importLine(
   line: Line,
   billIds: readonly Id[],
 ): boolean {
-  const { replacesTxnId, ...facts } = line;
+  const { replacesTxnId, formerKey, ...facts } = line;
+  adoptFormerKey(context, line, formerKey);
   const id = bankRowId(line.bankTxnId);
   const row: BankRow = {
     ...facts,

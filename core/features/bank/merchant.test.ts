@@ -29,6 +29,34 @@ test.each([
   ['寿司 太郎', '寿司 太郎'],
   ['PAYMENT', 'Payment'],
   ['***', 'Unknown'],
+  ['Recurring Card Purchase 02/11 Hulu 877-555-0100 CA Card 1180', 'Hulu'],
+  ['Card Purchase With Pin 02/11 Corner Deli San Antonio TX Card 1180', 'Corner Deli'],
+  ['VISA DDA PUR AP 100200     BOBA BARN        SALT LAKE CITY  * UT', 'Boba Barn'],
+  ['POS Debit- Debit Card 1180 02-11-27 SQ *BLUE DOOR TULSA OK', 'Blue Door'],
+  ['DEBIT PURCHASE -VISA SONIC #4410 TULSA OK', 'Sonic'],
+  ['RECURRING DEBIT CARD XXXXX1180 CRUNCHYROLL 415-5550100 CA', 'Crunchyroll'],
+  ['DEBIT CARD PURCHASE AT BLUE DOOR, TOLEDO, OH ON 021127 FROM CARD#: XXXX1180', 'Blue Door'],
+  ['Point of Sale Withdrawal WENDYS 0231 TOLEDO OH', 'Wendys'],
+  ['DBT CRD 1423 02/11/27 55012345 ULTA #881 TOLEDO OH', 'Ulta'],
+  ['Debit Card Purchase 02/11 07:12p #1180 SHAKE SHACK NEW YORK NY 27042', 'Shake Shack'],
+  ['NON-PIN PURCHASE CKE*BLUE DOOR TOLEDO OH', 'Blue Door'],
+  ['Withdrawal Debit Card/BOBA BARN TOLEDO OH Date 02/11/27 5501234 Card 1180', 'Boba Barn'],
+  ['DEBIT CARD PURCHASE BOBA BARN TOLEDO OH021127 K3354 (Cash)', 'Boba Barn'],
+  ['AplPay BLUE DOOR PUBTOLEDO              OH', 'Blue Door Pub'],
+  ['Deposit ACH CORNER MARKET/TYPE: PAYROLL', 'Corner Market'],
+  ['Deposit from CORNER MARKET PAYROLL', 'Corner Market'],
+  ['THE CORNER CA PAYROLL 270211 5501 SAM LEE', 'The Corner Ca'],
+  ['Zelle money sent to JORDAN LEE', 'Jordan Lee'],
+  ['Zelle payment to Jordan Lee for "tacos, my half"; Conf# h8w', 'Jordan Lee'],
+  ['UBER *EATS HELP.UBER.COM CA', 'Uber Eats'],
+  ['UPS*1Z44710293', 'Ups'],
+  ['BLUE DOOR, INC TOLEDO OH', 'Blue Door'],
+  ['CARD KINGDOM 0412', 'Card Kingdom'],
+  ['POS DEBIT CREDIT KARMA', 'Credit Karma'],
+  ['DEBIT CARD PURCHASE ON THE BORDER 0412', 'On The Border'],
+  ['CHECKCARD 0211 24 HOUR FITNESS 0412', '24 Hour Fitness'],
+  ['DIGITAL OCEAN', 'Digital Ocean'],
+  ['DENVER BISCUIT CO', 'Denver Biscuit'],
 ])('%s is %s', (descriptor, name) => {
   expect(readMerchant(descriptor).name).toBe(name);
 });
@@ -45,6 +73,16 @@ test.each([
   ['!!!', 'netflix', false],
 ])('"%s" naming %s is %s', (typed, key, matches) => {
   expect(namesMerchant(typed, key)).toBe(matches);
+});
+
+test('a code after the star is no part of the name, whatever its letters', () => {
+  fc.assert(
+    fc.property(fc.stringMatching(/^[A-Za-z0-9]{6,12}$/), fc.constantFrom('*', '* ', ' *'), (code, star) => {
+      expect(readMerchant(`Recurring Card Purchase 01/04 Dropbox${star}${code} Db.Tt CA`).key).toBe(
+        'dropbox',
+      );
+    }),
+  );
 });
 
 const prefixes = fc.array(fc.constantFrom('SQ *', 'TST* ', 'PAYPAL *', 'POS DEBIT ', 'CHECKCARD 0104 '), {

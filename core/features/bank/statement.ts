@@ -5,6 +5,7 @@ import { CATEGORIES } from '@/core/features/spending/records';
 import { cleanText } from '@/core/basics/text/cleanText';
 import type { Day } from '@/core/basics/time/day';
 import { readMerchant } from './merchant';
+import { formerKeyOf } from './merchants/formerKey';
 import type { BankRow } from './records';
 
 export const bankIdField = z
@@ -34,6 +35,7 @@ export type BankTransaction = z.input<typeof bankTransactionSchema>;
 /** A transaction that has been checked and cleaned. */
 export type Line = Omit<BankRow, 'id' | 'accountId' | 'outcome' | 'entryId' | 'typedCents'> & {
   replacesTxnId: string | null;
+  formerKey: string;
 };
 
 /** "TRANSFER TO SAV ...7730", where 7730 ends one of the user's accounts. */
@@ -58,6 +60,7 @@ export function readLine(sent: BankTransaction, today: Day, ownMasks: readonly s
     date: data.date > today ? today : data.date,
     merchant: name,
     merchantKey: key,
+    formerKey: formerKeyOf(data.descriptor),
     category: data.category ?? 'other',
     pending: data.pending,
   };
