@@ -1,0 +1,57 @@
+import type { Ledger } from '@/core/basics/ledger/ledger';
+import { dateOf, type Day } from '@/core/basics/time/day';
+import { bankSync, deposit, double } from './entries/bank';
+import { bill } from './entries/bill';
+import { carry } from './entries/carry';
+import { refused, reminderOffer, widgetOffer } from './entries/device';
+import { familyNews, familyNote } from './entries/family';
+import { goalMoney } from './entries/goalMoney';
+import { lateMoves, moves } from './entries/moves';
+import { payday } from './entries/payday';
+import { plan } from './entries/plan';
+import { type Device, URGENCIES } from './todo';
+
+/** Every kind. Among entries of one urgency, this is the order. */
+const SOURCES = {
+  refused,
+  deposit,
+  double,
+  bankSync,
+  payday,
+  familyNews,
+  moves,
+  carry,
+  bill,
+  familyNote,
+  plan,
+  lateMoves,
+  goalMoney,
+  reminderOffer,
+  widgetOffer,
+};
+
+export type TodoKind = keyof typeof SOURCES;
+export type TodoOf<Kind extends TodoKind> = ReturnType<(typeof SOURCES)[Kind]>[number] & {
+  kind: Kind;
+  key: string;
+};
+export type Todo = { [Kind in TodoKind]: TodoOf<Kind> }[TodoKind];
+
+/** Widgets and reminders speak of the rows alone, as they stand at noon. */
+const noDevice = (day: Day): Device => ({
+  now: dateOf(day).toISOString(),
+  refusedCount: 0,
+  dismissedAlert: undefined,
+  mayOfferReminders: false,
+  mayOfferWidgets: false,
+});
+
+/** What needs doing, most urgent first. A later day gives what will need doing if nothing is logged. */
+export function todosOf(ledger: Ledger, today: Day, device: Device = noDevice(today)): Todo[] {
+  const all = Object.entries(SOURCES).flatMap(([kind, source]) =>
+    source(ledger, today, device).map(
+      (entry) => ({ ...entry, kind, key: `${kind}/${entry.id ?? ''}` }) as Todo,
+    ),
+  );
+  return URGENCIES.flatMap((urgency) => all.filter((todo) => todo.urgency === urgency));
+}
