@@ -21,7 +21,7 @@ jest.mock('expo-auth-session', () => ({
 jest.mock('expo-apple-authentication', () => ({
   ...jest.requireActual('expo-apple-authentication'),
   AppleAuthenticationButton: require('react-native').Pressable,
-  signInAsync: jest.fn(async () => ({ identityToken: 'apple-token' })),
+  signInAsync: jest.fn(async () => ({ identityToken: 'apple-token', authorizationCode: 'apple-code' })),
 }));
 jest.mock('expo-constants', () => ({
   __esModule: true,
@@ -134,7 +134,11 @@ if (Platform.OS === 'ios') {
 
     const [[sent]] = store.mock.calls;
     const [closed, used] = signInAsync.mock.calls.map(([{ nonce }]) => nonce);
-    expect(sent).toMatchObject({ provider: 'apple', identityToken: 'apple-token' });
+    expect(sent).toMatchObject({
+      provider: 'apple',
+      identityToken: 'apple-token',
+      authorizationCode: 'apple-code',
+    });
     expect(used).toBe(hash(sent.nonce, 'hex'));
     expect(closed).not.toBe(used);
   });

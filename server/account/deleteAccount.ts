@@ -5,10 +5,12 @@ import { unlinkAllBanks } from '../bank/unlink';
 import { signInCodes, users } from '../db/schema/accounts';
 import { leaveAllFamilies } from '../family/unlink';
 import type { Services } from '../services';
+import { readAppleGrants } from '../storeSignIn/appleGrants';
 
 /** Every table that holds a user's rows, sessions included, cascades from `users`. */
 export async function deleteAccount(services: Services, userId: Id): Promise<void> {
   await unlinkAllBanks(services, userId);
+  await readAppleGrants(services)?.revoke(userId);
   await services.db.transaction(async (tx) => {
     await leaveAllFamilies(tx, userId, services.now());
     const [user] = await tx.delete(users).where(eq(users.id, userId)).returning();

@@ -4,7 +4,7 @@ import type { Provider, SignInOptions } from '@/core/features/auth/storeSignIn';
 import { type Env, parseSettings } from '../config';
 
 const clientId = z.string().trim().optional();
-const address = z.url({ protocol: /^https?$/, error: 'expected an http:// or https:// address' });
+export const address = z.url({ protocol: /^https?$/, error: 'expected an http:// or https:// address' });
 
 const settingsSchema = z.object({
   APPLE_CLIENT_ID: clientId,

@@ -3,6 +3,7 @@ import { sessionSchema } from '@/core/features/auth/schemas';
 import { signInOptionsSchema, storeSignInSchema } from '@/core/features/auth/storeSignIn';
 import { limitAttempts, networkOf, refundAttempt } from '../auth';
 import type { Routes } from '../http/routes';
+import { readAppleGrants } from './appleGrants';
 import { readProviders } from './providers';
 import { signInAs } from './signInAs';
 import { verifyIdentity } from './verifyIdentity';
@@ -12,6 +13,9 @@ const FAILURE_WINDOW_MS = 10 * millisecondsInMinute;
 
 export const storeSignInRoutes: Routes = async (app, { services }) => {
   const { rules, options } = readProviders(services.config.env);
+  const appleGrants = readAppleGrants(services);
+  if (options.apple && !appleGrants)
+    app.log.warn('Set APPLE_PRIVATE_KEY: without it, deleting an account cannot revoke its Apple sign-in.');
 
   app.get(
     '/auth/providers',
@@ -41,6 +45,12 @@ export const storeSignInRoutes: Routes = async (app, { services }) => {
       await limitAttempts(services, limitKey, MAX_FAILURES, FAILURE_WINDOW_MS);
       const identity = await verifyIdentity(rules[body.provider], body, services.now());
       const session = await signInAs(services, identity, body.nonce);
+      if (body.provider === 'apple' && body.authorizationCode) {
+        // The user has proved who they are, so Apple being down does not keep them out.
+        await appleGrants
+          ?.keep(identity.subject, body.authorizationCode)
+          .catch((error: unknown) => request.log.warn({ err: error }, 'Apple gave no refresh token.'));
+      }
       // A whole school can share one address, so only failures count.
       await refundAttempt(services, limitKey);
       return session;

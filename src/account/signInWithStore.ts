@@ -10,11 +10,10 @@ const POP_UP_BLOCKED = 'Your browser blocked the sign-in window. Allow pop-ups a
 /** Does nothing if the user backs out. Throws `Refused`. */
 export async function signInWithStore(provider: Provider, ask: AskForToken): Promise<void> {
   const nonce = newId();
-  const identityToken = await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce)
+  const proof = await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce)
     .then(ask)
     .catch(({ code }: { code?: string }) =>
       refuse(null, code === 'ERR_WEB_BROWSER_BLOCKED' ? POP_UP_BLOCKED : signInFailed(provider)),
     );
-  if (identityToken)
-    await signInWith('/auth/store', { provider, identityToken, nonce } satisfies StoreSignInBody);
+  if (proof) await signInWith('/auth/store', { provider, nonce, ...proof } satisfies StoreSignInBody);
 }

@@ -23,5 +23,7 @@ export const storeSignInSchema = z.object({
   identityToken: z.string().max(8192),
   /** Made by the device. The provider is given only its SHA-256, in hex, so a token alone signs no one in. */
   nonce: z.string().min(32).max(128),
+  /** Apple's one-time code. The server trades it for the token that revokes the grant if the account is deleted. */
+  authorizationCode: z.string().max(1024).optional(),
 });
 export type StoreSignInBody = z.infer<typeof storeSignInSchema>;

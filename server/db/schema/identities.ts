@@ -14,6 +14,8 @@ export const identities = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
+    /** Apple's, kept only to revoke the grant. It is of no use without the team's private key. */
+    refreshToken: text(),
   },
   (table) => [primaryKey({ columns: [table.provider, table.subject] }), index().on(table.userId)],
 );

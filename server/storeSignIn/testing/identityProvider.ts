@@ -1,7 +1,8 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { exportJWK, generateKeyPair, SignJWT } from 'jose';
+import { text } from 'node:stream/consumers';
+import { exportJWK, exportPKCS8, generateKeyPair, jwtVerify, SignJWT } from 'jose';
 
 const USUAL_CLAIMS = {
   apple: { iss: 'https://appleid.apple.com', aud: 'app.teenbudgetplanner' },
@@ -10,7 +11,7 @@ const USUAL_CLAIMS = {
 
 /**
  * A stand-in for Apple and Google on loopback. It serves a key set for each, and a Google sign-in page that
- * answers at once with `pageClaims`.
+ * answers at once with `pageClaims`. Apple's token endpoints check the client secret, and keep `appleGrants`.
  */
 export async function startIdentityProvider(now = () => new Date()) {
   const keys = { apple: await generateKeyPair('RS256'), google: await generateKeyPair('RS256') };
@@ -20,6 +21,24 @@ export async function startIdentityProvider(now = () => new Date()) {
     return new SignJWT({ ...USUAL_CLAIMS[provider], sub: randomUUID(), iat, exp: iat + 600, ...claims })
       .setProtectedHeader({ alg: 'RS256', kid: provider, ...header })
       .sign(key);
+  }
+
+  const teamKey = await generateKeyPair('ES256', { extractable: true });
+
+  async function answerForApple(action, form) {
+    const { protectedHeader } = await jwtVerify(form.get('client_secret'), teamKey.publicKey, {
+      issuer: 'TEAM',
+      subject: form.get('client_id'),
+      audience: USUAL_CLAIMS.apple.iss,
+      requiredClaims: ['iat', 'exp'],
+      currentDate: now(),
+    });
+    if (protectedHeader.kid !== 'KEY') throw new Error('invalid_client');
+    if (action === 'revoke') return void standIn.appleGrants.delete(form.get('token'));
+    if (form.get('grant_type') !== 'authorization_code') throw new Error('unsupported_grant_type');
+    const refresh_token = `refresh-${form.get('code')}`;
+    standIn.appleGrants.add(refresh_token);
+    return JSON.stringify({ refresh_token });
   }
 
   const http = createServer(async (request, response) => {
@@ -35,6 +54,11 @@ export async function startIdentityProvider(now = () => new Date()) {
         id_token: await sign('google', claims),
       });
       response.writeHead(302, { location: `${query.get('redirect_uri')}#${answer}` }).end();
+    } else if (pathname.startsWith('/apple/auth/') && !standIn.isDown) {
+      await answerForApple(pathname.split('/').at(-1), new URLSearchParams(await text(request))).then(
+        (body) => response.end(body),
+        () => response.writeHead(400).end(),
+      );
     } else response.writeHead(503).end();
   });
   await once(http.listen(0, '127.0.0.1'), 'listening');
@@ -43,9 +67,14 @@ export async function startIdentityProvider(now = () => new Date()) {
   const standIn = {
     isDown: false,
     pageClaims: {},
+    appleGrants: new Set(),
     env: {
       APPLE_CLIENT_ID: USUAL_CLAIMS.apple.aud,
       APPLE_KEYS_URL: `${url}/apple/keys`,
+      APPLE_AUTH_URL: `${url}/apple/auth`,
+      APPLE_TEAM_ID: 'TEAM',
+      APPLE_KEY_ID: 'KEY',
+      APPLE_PRIVATE_KEY: await exportPKCS8(teamKey.privateKey),
       GOOGLE_WEB_CLIENT_ID: USUAL_CLAIMS.google.aud,
       GOOGLE_IOS_CLIENT_ID: 'ios-client',
       GOOGLE_KEYS_URL: `${url}/google/keys`,

@@ -12,7 +12,8 @@ import type { AppleSignIn } from './types';
 export const apple: AppleSignIn | null = {
   ask: (nonce) =>
     signInAsync({ nonce, requestedScopes: [AppleAuthenticationScope.EMAIL] }).then(
-      ({ identityToken }) => identityToken,
+      ({ identityToken, authorizationCode }) =>
+        identityToken ? { identityToken, authorizationCode: authorizationCode ?? undefined } : null,
       (error: { code?: string }) => {
         if (error.code === 'ERR_REQUEST_CANCELED') return null;
         throw error;

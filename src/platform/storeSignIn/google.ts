@@ -43,6 +43,6 @@ export function googleSignIn({ clientIds, ...endpoints }: SignInOptions['google'
       ? givenToken
       : (await exchangeCodeAsync({ clientId, redirectUri, code, extraParams }, endpoints)).idToken;
     if (!token) throw new Error('Google sent no identity token.');
-    return token;
+    return { identityToken: token };
   };
 }

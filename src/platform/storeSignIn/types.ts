@@ -1,7 +1,10 @@
 import type { ComponentType } from 'react';
+import type { StoreSignInBody } from '@/core/features/auth/storeSignIn';
 
-/** Shows the provider's own sheet. Answers the identity token, or null if the user backed out. */
-export type AskForToken = (hashedNonce: string) => Promise<string | null>;
+export type Proof = Pick<StoreSignInBody, 'identityToken' | 'authorizationCode'>;
+
+/** Shows the provider's own sheet. Answers null if the user backed out. */
+export type AskForToken = (hashedNonce: string) => Promise<Proof | null>;
 
 export interface AppleSignIn {
   ask: AskForToken;
