@@ -1,5 +1,4 @@
 import { TurboModuleRegistry } from 'react-native';
-import { dayOf } from '@/core/basics/time/day';
 import { entryOn, readSnapshot, type WidgetSnapshot } from '@/core/whole/widgets/snapshot';
 import { parseStored } from '@/src/sync/storage';
 import { fitToCell } from '@/widgets/android/fitToCell';
@@ -7,6 +6,7 @@ import type { Size } from '@/widgets/layouts/families';
 import { WIDGET_NAME } from '@/widgets/name';
 import { INKS } from '@/widgets/view/inks';
 import { deviceStorage } from './deviceStorage';
+import { dayHere } from './localTime';
 import type { WidgetHost } from './widgets.types';
 
 const SNAPSHOT_KEY = 'widgets/snapshot';
@@ -20,7 +20,7 @@ function connect(): WidgetHost {
   /* eslint-enable @typescript-eslint/no-require-imports */
 
   function render(snapshot: WidgetSnapshot, size: Size) {
-    const view = fitToCell(entryOn(snapshot, dayOf(new Date())), size);
+    const view = fitToCell(entryOn(snapshot, dayHere(new Date())), size);
     return { light: drawWidget(view, INKS.light), dark: drawWidget(view, INKS.dark) };
   }
 
