@@ -18,6 +18,11 @@ test.each([
   [{ HOST: '0.0.0.0', LOCAL_MODE: '1' }, 'local'],
   [{ HOST: '0.0.0.0' }, 'production'],
   [{ HOST: '0.0.0.0', LOCAL_MODE: '0' }, 'production'],
+  [{ PUBLIC_URL: 'http://[::1]:8080' }, 'local'],
+  [{ PUBLIC_URL: 'https://budget.example' }, 'production'],
+  [{ PUBLIC_URL: 'http://budget.example' }, 'production'],
+  [{ TRUST_PROXY: 'loopback' }, 'production'],
+  [{ TRUST_PROXY: 'loopback', LOCAL_MODE: '1' }, 'local'],
   [{ NODE_ENV: 'production' }, 'production'],
   [{ NODE_ENV: 'production', LOCAL_MODE: '1' }, 'production'],
 ])('%j is %s mode', (env, mode) => expect(loadConfig(env).mode).toBe(mode));

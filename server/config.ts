@@ -17,6 +17,8 @@ export interface Config {
   databaseUrl?: string;
   smtpUrl?: string;
   mailFrom: string;
+  /** How long a request waits for the mail server. A slower mail is still sent. */
+  mailWaitMs: number;
   /** The addresses or ranges of the proxies whose X-Forwarded-For is believed. */
   trustedProxies: string[];
   /** Requests a minute from one address; 0 is no limit. */
@@ -51,6 +53,7 @@ const settingsSchema = z.object({
     .optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// address' }).optional(),
   MAIL_FROM: z.string().optional(),
+  MAIL_WAIT_MS: z.coerce.number().int().min(1).default(9000),
   TRUST_PROXY: z
     .string()
     .transform((list) => list.split(',').map((entry) => entry.trim()))
@@ -76,10 +79,18 @@ export function httpAddress(host: string, port: number): string {
   return `http://${isIP(host) === 6 ? `[${host}]` : host}:${port}`;
 }
 
+/** A server on loopback is still public when a proxy stands in front of it. */
+function isReachedByOthers({ HOST, PUBLIC_URL, TRUST_PROXY }: z.output<typeof settingsSchema>): boolean {
+  const { protocol, hostname } = new URL(PUBLIC_URL ?? 'http://localhost');
+  const hosts = [HOST, hostname.replace(/^\[|\]$/g, '')];
+  return (
+    TRUST_PROXY.length > 0 || protocol === 'https:' || hosts.some((host) => !LOOPBACK_HOSTS.includes(host))
+  );
+}
+
 export function loadConfig(env: Env): Config {
   const settings = parseSettings(settingsSchema, env);
-  const isLocal =
-    settings.NODE_ENV !== 'production' && (LOOPBACK_HOSTS.includes(settings.HOST) || settings.LOCAL_MODE);
+  const isLocal = settings.NODE_ENV !== 'production' && (!isReachedByOthers(settings) || settings.LOCAL_MODE);
   const publicUrl = settings.PUBLIC_URL?.replace(/\/+$/, '') ?? httpAddress(settings.HOST, settings.PORT);
   return {
     mode: isLocal ? 'local' : 'production',
@@ -91,6 +102,7 @@ export function loadConfig(env: Env): Config {
     databaseUrl: settings.DATABASE_URL,
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM ?? `Teen Budget Planner <no-reply@${new URL(publicUrl).hostname}>`,
+    mailWaitMs: settings.MAIL_WAIT_MS,
     trustedProxies: settings.TRUST_PROXY,
     rateLimit: settings.RATE_LIMIT ?? (isLocal ? 0 : 6000),
     logLevel: settings.LOG_LEVEL ?? (isLocal ? 'warn' : 'info'),

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import { SESSION_IDLE_MS } from './auth/sessions';
-import { attemptCounters, sessions, signInCodes, users } from './db/schema/accounts';
+import { attemptCounters, deletedSessions, sessions, signInCodes, users } from './db/schema/accounts';
 import type { Services } from './services';
 
 const SAMPLE_LIFE_MS = 2 * millisecondsInDay;
@@ -12,9 +12,11 @@ export function scheduleHousekeeping(services: Services): void {
   jobs.every('clean-up', '*/15 * * * *', async () => {
     const now = services.now();
     const oldestSample = new Date(now.getTime() - SAMPLE_LIFE_MS);
+    const oldestSession = new Date(now.getTime() - SESSION_IDLE_MS);
     await db.delete(signInCodes).where(lte(signInCodes.expiresAt, now));
     await db.delete(attemptCounters).where(lte(attemptCounters.expiresAt, now));
-    await db.delete(sessions).where(lte(sessions.lastUsedAt, new Date(now.getTime() - SESSION_IDLE_MS)));
+    await db.delete(sessions).where(lte(sessions.lastUsedAt, oldestSession));
+    await db.delete(deletedSessions).where(lte(deletedSessions.deletedAt, oldestSession));
     await db.delete(users).where(and(eq(users.isSample, true), lte(users.createdAt, oldestSample)));
   });
 

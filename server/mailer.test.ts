@@ -1,10 +1,11 @@
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { startTestServer } from './testing';
 
 const inbox = [];
 let isRefusing = false;
+let held = Promise.resolve();
 let logs = '';
 const smtp = new SMTPServer({
   disabledCommands: ['STARTTLS'],
@@ -16,7 +17,7 @@ const smtp = new SMTPServer({
   onData: (stream, { envelope }, done) =>
     text(stream).then((body) => {
       inbox.push({ from: envelope.mailFrom.address, to: envelope.rcptTo.map((to) => to.address), body });
-      done();
+      return held.then(() => done());
     }),
 });
 
@@ -65,6 +66,19 @@ test('a refused mail is reported, costs no tries and leaves the earlier code wor
   expect((await verify(mailedCode())).statusCode).toBe(200);
   expect(logs).toContain('EENVELOPE');
   expect(logs).not.toContain(email);
+});
+
+test('a slow mail server is not waited for, and the code that it delivers works', async () => {
+  isRefusing = false;
+  inbox.length = 0;
+  let accept;
+  held = new Promise((resolve) => (accept = resolve));
+  server.services.config.mailWaitMs = 50;
+  expect((await ask()).statusCode).toBe(200);
+  server.services.config.mailWaitMs = 9000;
+  await vi.waitUntil(() => inbox.length > 0, 20_000);
+  accept();
+  expect((await verify(mailedCode())).statusCode).toBe(200);
 });
 
 test('a mail server that is down is reported', async () => {

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { emailSchema, sessionSchema, signInCodeSchema } from '@/core/features/auth/schemas';
 import { OK, okSchema, type Routes } from '../http/routes';
-import { networkOf } from './network';
 import { createSession, endSession } from './sessions';
 import { redeemSignInCode, sendSignInCode } from './signInCodes';
 import { findOrCreateUserByEmail } from './users';
@@ -18,7 +17,7 @@ export const authRoutes: Routes = async (app, { services }) => {
       },
     },
     async (request) => {
-      await sendSignInCode(services, request.body.email, networkOf(request));
+      await sendSignInCode(services, request.body.email, request);
       return OK;
     },
   );
@@ -35,7 +34,7 @@ export const authRoutes: Routes = async (app, { services }) => {
     },
     async (request) => {
       const { email, code } = request.body;
-      await redeemSignInCode(services, email, code, networkOf(request));
+      await redeemSignInCode(services, email, code, request);
       const user = await findOrCreateUserByEmail(services, email);
       return { token: await createSession(services, user.id), user };
     },

@@ -1,11 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { millisecondsInDay } from 'date-fns/constants';
-import { eq } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { ACCOUNT_DELETED } from '@/core/features/auth/accountDeleted';
+import { cleanText } from '@/core/basics/text/cleanText';
 import type { Database } from '../db/database';
-import { inBatches } from '../db/inBatches';
-import { query, selectEach } from '../db/query';
-import { sessions } from '../db/schema/accounts';
+import { deletedSessions, sessions, users } from '../db/schema/accounts';
 import { HttpError } from '../http/errors';
 import type { Services } from '../services';
 import { sha256 } from './hash';
@@ -13,16 +13,11 @@ import { sha256 } from './hash';
 /** Over a year, so that someone who works only in summer stays signed in. */
 export const SESSION_IDLE_MS = 400 * millisecondsInDay;
 
-interface Session {
-  tokenHash: string;
-  userId: string;
-  syncVersion: number;
-  lastUsedMs: number;
-}
+const DEVICE_NAME_LIMIT = 40;
 
 declare module 'fastify' {
   interface FastifyInstance {
-    findSession(tokenHash: string): Promise<Session | undefined>;
+    sessionQuery: ReturnType<typeof sessionQuery>;
   }
   interface FastifyRequest {
     /** Set by `requireUser`. */
@@ -32,22 +27,18 @@ declare module 'fastify' {
   }
 }
 
-const SESSION = `select json_build_object('tokenHash', token_hash, 'userId', user_id,
-    'syncVersion', (select sync_version from users where id = user_id),
-    'lastUsedMs', date_part('epoch', last_used_at) * 1000) as session
-  from sessions where token_hash = sought`;
+function sessionQuery(db: Database) {
+  return db
+    .select({ session: sessions, syncVersion: users.syncVersion })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('find_session');
+}
 
 /** Readies an app for `requireUser`. */
 export function useSessions(app: FastifyInstance, db: Database): void {
-  async function findAll(tokenHashes: string[]): Promise<Map<string, Session>> {
-    const rows = await query<{ session: Session }>(
-      db,
-      selectEach(tokenHashes, () => SESSION),
-      { prepared: true },
-    );
-    return new Map(rows.map(({ session }) => [session.tokenHash, session]));
-  }
-  app.decorate('findSession', inBatches(findAll));
+  app.decorate('sessionQuery', sessionQuery(db));
   app.decorateRequest('userId', '');
   app.decorateRequest('syncVersion', 0);
 }
@@ -68,28 +59,38 @@ function bearerTokenHash(request: FastifyRequest): string {
   return sha256(request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1] ?? '');
 }
 
+export const isOwnSession = (request: FastifyRequest): SQL =>
+  eq(sessions.tokenHash, bearerTokenHash(request));
+
 export function refuseSignedOut(): never {
   throw new HttpError(401, 'Sign in to keep going.');
 }
 
+/** Turns a 401 into news of the account's deletion, when that is its cause. Any other error passes through. */
+export async function explainSignOut(error: Error, request: FastifyRequest): Promise<Error> {
+  if (!(error instanceof HttpError) || error.status !== 401) return error;
+  const isDeleted = eq(deletedSessions.tokenHash, bearerTokenHash(request));
+  const count = await request.server.services.db.$count(deletedSessions, isDeleted);
+  return count > 0 ? new HttpError(401, 'This account was deleted.', undefined, ACCOUNT_DELETED) : error;
+}
+
 /** An `onRequest` hook that sets `request.userId`, or answers 401. */
 export async function requireUser(request: FastifyRequest): Promise<void> {
-  const { findSession, services } = request.server;
-  const session = (await findSession(bearerTokenHash(request))) ?? refuseSignedOut();
+  const { sessionQuery, services } = request.server;
+  const [found] = await sessionQuery.execute({ tokenHash: bearerTokenHash(request) });
+  const { session, syncVersion } = found ?? refuseSignedOut();
   const now = services.now();
-  const idleMs = now.getTime() - session.lastUsedMs;
+  const idleMs = now.getTime() - session.lastUsedAt.getTime();
   if (idleMs >= SESSION_IDLE_MS) refuseSignedOut();
+  const givenName = String(request.headers['x-device-name'] ?? '').slice(0, DEVICE_NAME_LIMIT);
+  const deviceName = session.deviceName ?? (cleanText(givenName) || null);
   // Use is noted once a day, so that a poll stays a read.
-  if (idleMs >= millisecondsInDay) {
-    await services.db
-      .update(sessions)
-      .set({ lastUsedAt: now })
-      .where(eq(sessions.tokenHash, session.tokenHash));
-  }
+  if (idleMs >= millisecondsInDay || deviceName !== session.deviceName)
+    await services.db.update(sessions).set({ lastUsedAt: now, deviceName }).where(isOwnSession(request));
   request.userId = session.userId;
-  request.syncVersion = session.syncVersion;
+  request.syncVersion = syncVersion;
 }
 
 export async function endSession({ db }: Services, request: FastifyRequest): Promise<void> {
-  await db.delete(sessions).where(eq(sessions.tokenHash, bearerTokenHash(request)));
+  await db.delete(sessions).where(isOwnSession(request));
 }

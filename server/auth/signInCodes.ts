@@ -1,13 +1,16 @@
 import { randomInt, scrypt } from 'node:crypto';
-import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
 import type { DatabaseTransaction } from '../db/database';
 import { signInCodes } from '../db/schema/accounts';
 import { takeTurns } from '../db/takeTurns';
 import { HttpError } from '../http/errors';
 import type { Services } from '../services';
-import { limitAttempts, refundAttempt } from './attempts';
+import { limitCodes, refundCode } from './codeLimits';
 import { sha256 } from './hash';
+import { networkOf } from './network';
 
 // Anyone can type anyone's address. So a code is tied to the network that asked for it: a stranger elsewhere
 // cannot replace it, and their guesses come out of a separate allowance.
@@ -16,20 +19,6 @@ const CODE_LIFE_MS = 10 * millisecondsInMinute;
 const MAX_TRIES = 5;
 
 type StoredCode = typeof signInCodes.$inferSelect;
-
-/** Narrowest first, so that one network is stopped well before it uses up the address's allowance. */
-function sendLimits(email: string, network: string): { key: string; max: number; windowMs: number }[] {
-  return [
-    { key: `code-burst:${network}:${email}`, max: 5, windowMs: CODE_LIFE_MS },
-    { key: `code-daily:${network}:${email}`, max: 15, windowMs: millisecondsInDay },
-    { key: `code-network:${network}`, max: 1000, windowMs: millisecondsInHour },
-    { key: `code-email:${email}`, max: 50, windowMs: millisecondsInDay },
-  ];
-}
-
-async function refundSend(services: Services, email: string, network: string): Promise<void> {
-  for (const { key } of sendLimits(email, network)) await refundAttempt(services, key);
-}
 
 /** A slow hash, since a fast one of six digits is reversed at once. */
 function hashCode(email: string, code: string): Promise<string> {
@@ -40,30 +29,40 @@ function hashCode(email: string, code: string): Promise<string> {
   });
 }
 
-export async function sendSignInCode(services: Services, email: string, network: string): Promise<void> {
-  for (const { key, max, windowMs } of sendLimits(email, network))
-    await limitAttempts(services, key, max, windowMs);
-
+export async function sendSignInCode(
+  services: Services,
+  email: string,
+  request: FastifyRequest,
+): Promise<void> {
+  await limitCodes(services, email, request.ip);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const codeHash = await hashCode(email, code);
+
   // Sent before it is stored, so a failed resend leaves the earlier code working.
-  try {
-    await services.mailer.sendSignInCode(email, code);
-  } catch (cause) {
-    await refundSend(services, email, network);
-    const message = 'We couldn’t send the email. Check the address, or try again in a minute.';
-    throw Object.assign(new HttpError(503, message, 'email'), { cause });
-  }
+  const sending = services.mailer.sendSignInCode(email, code).then(
+    () => 'sent' as const,
+    async (err: unknown) => {
+      request.log.error({ err }, 'mail failed');
+      await refundCode(services, email, request.ip);
+      return 'failed' as const;
+    },
+  );
+  const outcome = await Promise.race([sending, sleep(services.config.mailWaitMs, 'slow', { ref: false })]);
+  if (outcome === 'failed')
+    throw new HttpError(
+      503,
+      'We couldn’t send the email. Check the address, or try again in a minute.',
+      'email',
+    );
 
   const emailHash = sha256(email);
-  const networkHash = sha256(network);
+  const networkHash = sha256(networkOf(request));
   const expiresAt = new Date(services.now().getTime() + CODE_LIFE_MS);
+  const isEarlier = and(eq(signInCodes.emailHash, emailHash), eq(signInCodes.networkHash, networkHash));
   await services.db.transaction(async (tx) => {
     await takeTurns(tx, emailHash);
-    await tx
-      .update(signInCodes)
-      .set({ isReplaced: true })
-      .where(and(eq(signInCodes.emailHash, emailHash), eq(signInCodes.networkHash, networkHash)));
+    // A slow mail may yet arrive or fail, so its code and the earlier one both work.
+    if (outcome === 'sent') await tx.update(signInCodes).set({ isReplaced: true }).where(isEarlier);
     await tx.insert(signInCodes).values({ emailHash, networkHash, codeHash, expiresAt });
   });
 }
@@ -121,15 +120,15 @@ export async function redeemSignInCode(
   services: Services,
   email: string,
   code: string,
-  network: string,
+  request: FastifyRequest,
 ): Promise<void> {
   const attempt = {
     emailHash: sha256(email),
     codeHash: await hashCode(email, code),
-    networkHash: sha256(network),
+    networkHash: sha256(networkOf(request)),
   };
   const refused = await services.db.transaction((tx) => tryCode(tx, attempt, services.now()));
   if (refused) throw refused;
   // A code that its owner used was no abuse.
-  await refundSend(services, email, network);
+  await refundCode(services, email, request.ip);
 }

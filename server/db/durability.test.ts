@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
@@ -49,6 +50,33 @@ async function logPaycheck(server, device) {
   Object.assign(device, { cursor: answer.cursor, unsent: null });
   return true;
 }
+
+test.runIf(process.platform === 'linux')(
+  'a disk that takes no more gets a 503 and a failing health check, and loses nothing acknowledged',
+  { timeout: 240_000 },
+  async () => {
+    const dataDir = temporaryFolder();
+    const server = await startServerProcess({ DATA_DIR: dataDir });
+    const device = { cursor: 0, acknowledged: [], ...(await server.openSession('sam@example.com')) };
+    expect(await logPaycheck(server, device)).toBe(true);
+
+    // A limit on the size of this one process's files stands in for a full disk.
+    execFileSync('prlimit', [`--pid=${server.pid}`, '--fsize=1']);
+    device.unsent = newPaycheck();
+    const send = () => server.post('/sync', { cursor: 0, commands: [device.unsent] }, device.token);
+    expect([(await send()).status, (await send()).status]).toEqual([503, 503]);
+    expect((await fetch(`${server.url}/health`)).status).toBe(503);
+    await server.stop('SIGTERM');
+
+    const restarted = await startServerProcess({ DATA_DIR: dataDir });
+    expect(await logPaycheck(restarted, device)).toBe(true);
+    const { changes } = await (
+      await restarted.post('/sync', { cursor: 0, commands: [] }, device.token)
+    ).json();
+    const stored = changes.filter(({ table }) => table === 'incomes').map(({ row }) => row.id);
+    expect(stored.sort()).toEqual(device.acknowledged.sort());
+  },
+);
 
 test(
   `${KILL_ROUNDS} rounds of kill -9 lose no acknowledged command, and leave none half done`,

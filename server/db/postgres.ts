@@ -2,10 +2,27 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { OperatorError } from '../operatorError';
-import type { Connection } from './database';
+import type { Connection, Database } from './database';
 import { drizzleOptions, migrationOptions } from './options';
 
 const CONNECT_TIMEOUT_MS = 10_000;
+const PROBE_QUIET_LINK_AFTER_MS = 10_000;
+
+/** A transaction whose process has vanished would otherwise hold its user's lock for hours. */
+const END_ORPHANS = `set idle_in_transaction_session_timeout = '60s'`;
+
+/** Drizzle's own never gives a connection back to the pool if it is lost before BEGIN is answered. */
+function transactionsOn(pool: pg.Pool): Database['transaction'] {
+  const handles = new WeakMap<pg.PoolClient, Database>();
+  return async (work, config) => {
+    const client = await pool.connect();
+    if (!handles.has(client)) handles.set(client, drizzle(client, drizzleOptions));
+    return handles
+      .get(client)!
+      .transaction(work, config)
+      .finally(() => client.release());
+  };
+}
 
 async function underSchemaLock(pool: pg.Pool, work: () => Promise<void>): Promise<void> {
   const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
@@ -21,14 +38,20 @@ async function underSchemaLock(pool: pg.Pool, work: () => Promise<void>): Promis
 }
 
 export async function openPostgres(connectionString: string): Promise<Connection> {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
   // A lost connection fails its own queries and the pool replaces it. Unheard, its event would end the process.
   const ignore = (): void => {};
-  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: PROBE_QUIET_LINK_AFTER_MS,
+    onConnect: (client) => client.on('error', ignore).query(END_ORPHANS),
+  });
+  pool.on('error', ignore);
   const db = drizzle(pool, drizzleOptions);
   await underSchemaLock(pool, () => migrate(db, migrationOptions));
   return {
-    db,
+    db: Object.assign(db as Database, { transaction: transactionsOn(pool) }),
     exclusively: (work) => underSchemaLock(pool, work),
     executeSql: (text, values) => pool.query(text, values),
     close: () => pool.end(),

@@ -1,8 +1,14 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { ACCOUNT_DELETED } from '@/core/features/auth/accountDeleted';
+import { isDatabaseUnavailable } from '../db/unavailable';
 
-export const errorBodySchema = z.object({ message: z.string(), field: z.string().optional() });
+export const errorBodySchema = z.object({
+  message: z.string(),
+  field: z.string().optional(),
+  reason: z.literal(ACCOUNT_DELETED).optional(),
+});
 
 /** A refusal whose message is written for the user, to be shown beside `field` when there is one. */
 export class HttpError extends Error {
@@ -10,6 +16,8 @@ export class HttpError extends Error {
     readonly status: number,
     message: string,
     readonly field?: string,
+    /** For the app to act on. */
+    readonly reason?: typeof ACCOUNT_DELETED,
   ) {
     super(message);
   }
@@ -36,13 +44,16 @@ function asRefusal(error: FastifyError, request: FastifyRequest): HttpError | un
   if (error.statusCode && error.statusCode >= 400 && error.statusCode < 500) {
     return new HttpError(error.statusCode, error.message);
   }
+  if (isDatabaseUnavailable(error)) {
+    return new HttpError(503, 'We can’t reach your records right now. Try again in a little while.');
+  }
   return undefined;
 }
 
-export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { status, message, field } =
-    asRefusal(error, request) ??
+export function replyWithError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, message, field, reason } =
+    asRefusal(error as FastifyError, request) ??
     new HttpError(500, 'Something went wrong on our side. Try again in a moment.');
   if (status >= 500) request.log.error({ err: error }, 'request failed');
-  void reply.code(status).send({ message, field });
+  void reply.code(status).send({ message, field, reason });
 }

@@ -37,7 +37,7 @@ export function runCli(args: string[], env: Env) {
       if (ended) throw new Error(`The process ended without printing ${pattern}:\n${output}`);
     }
   }
-  return { finished, stop, printed };
+  return { pid: child.pid, finished, stop, printed };
 }
 
 /** A server in local mode, in a process of its own. */

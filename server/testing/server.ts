@@ -48,7 +48,10 @@ export async function startTestServer({
   const sentCodes: { email: string; code: string }[] = [];
   const mailer = config.smtpUrl
     ? createMailer(config)
-    : { sendSignInCode: async (email: string, code: string) => void sentCodes.push({ email, code }) };
+    : {
+        ...createMailer(config),
+        sendSignInCode: async (email: string, code: string) => void sentCodes.push({ email, code }),
+      };
   const connection = await openTestDatabase();
   const services: Services = {
     config,

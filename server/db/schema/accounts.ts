@@ -27,15 +27,26 @@ export const sessions = pgTable(
   'sessions',
   {
     tokenHash: text().primaryKey(),
+    /** Names it in the list of devices. */
+    id: uuid().notNull().defaultRandom(),
+    deviceName: text(),
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     createdAt: timestamp({ withTimezone: true }).notNull(),
+    /** When its user last proved who they are, if they have since signing in. */
+    confirmedAt: timestamp({ withTimezone: true }),
     /** Up to a day behind. */
     lastUsedAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
   },
   (table) => [index().on(table.userId)],
 );
+
+/** The tokens of deleted accounts, so that their devices can be told. They name no one. */
+export const deletedSessions = pgTable('deleted_sessions', {
+  tokenHash: text().primaryKey(),
+  deletedAt: timestamp({ withTimezone: true }).notNull(),
+});
 
 // Codes and counters exist before an account does, so they cannot cascade. They hold only hashes, and expire.
 
