@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { PRESET_SPLITS } from '@/core/features/buckets/split';
 import { testBudget } from '@/core/testing/testBudget';
 import { addMonths } from '@/core/basics/time/day';
-import { badgeStandings, dueClaims } from './badges';
+import { badgeStandings } from './badges';
 import { BADGE_CODES } from './catalogue';
 import { levelAt, pointsOf } from './levels';
 import { checkMoves, claimBadges, playPayday } from './testing/playing';
