@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { inviteMessage } from '@/core/features/family/api';
+import { unreadNews } from '@/core/features/family/notes';
 import { ledgerOf } from '@/core/basics/ledger/rowStore';
 import { hasPremium } from '../plans/access';
 import { grantPlan } from '../plans/testing/grantPlan';
@@ -63,6 +64,22 @@ describe('an invite', () => {
     expect(await join(await member(server, 'parent'), spare.code)).toEqual(refusal('cancelled'));
   });
 
+  it('links again, telling no one twice, when the first answer was lost', async () => {
+    const [teen, parent] = await teenAndParent();
+    const code = await invite(teen);
+    const first = await join(parent, code);
+    const news = await rowsOf(teen, 'familyNews');
+    server.clock.advance(49 * HOUR);
+    expect(await join(parent, code)).toEqual(first);
+    expect(await rowsOf(teen, 'familyNews')).toEqual(news);
+  });
+
+  it('never links a sample account to a real one', async () => {
+    const day = server.clock.now().toISOString().slice(0, 10);
+    const sample = server.withToken((await server.anonymous.post('/auth/sample', { day })).json().token);
+    expect(await join(await member(server, 'parent'), await invite(sample))).toEqual(refusal('sample'));
+  });
+
   it('allows ten guesses an hour', async () => {
     const [teen, parent] = await teenAndParent();
     for (let guess = 0; guess < 10; guess++)
@@ -94,6 +111,9 @@ describe('a linked parent', () => {
     expect((await parent.get(`${url}/summary`)).json()).toEqual({
       name: 'Maya',
       split: { spend: 50, save: 20, invest: 15, goals: 15 },
+      splitSet: { by: 'teen', at: expect.any(String), replacedYours: false },
+      week: { paychecks: 1, savedCents: 10000, goalsFunded: [] },
+      milestones: [],
       allocatedCents: { spend: 25000, save: 10000, invest: 7500, goals: 7500 },
       streak: { current: 0, best: 0 },
       goals: [],
@@ -139,6 +159,54 @@ describe('a linked parent', () => {
     expect((await other.delete(url)).statusCode).toBe(404);
   });
 
+  it('keeps a note’s line breaks, and hears the teen’s answer to it', async () => {
+    const [teen, parent] = await teenAndParent();
+    const url = await link(teen, parent);
+    await cheer(parent, url, ' Well  done!\r\n\r\n\r\nLove,\nMom\n');
+    teen.budget.run('family.react', { id: (await rowsOf(teen, 'encouragements'))[0].id, reaction: 'heart' });
+    await teen.push();
+    expect((await parent.get(`${url}/summary`)).json().sent).toEqual([
+      { message: 'Well done!\n\nLove,\nMom', sentAt: expect.any(String), reaction: 'heart' },
+    ]);
+  });
+
+  it('sees gifts join the totals once a month, and exactly what the teen can see', async () => {
+    server.clock.set('2026-06-20T15:00:00Z');
+    const [teen, parent] = await teenAndParent();
+    const url = await link(teen, parent);
+    async function savedAfter(change) {
+      change?.();
+      await teen.push();
+      const summary = (await parent.get(`${url}/summary`)).json();
+      expect((await teen.get(`${url}/summary`)).json()).toEqual(summary);
+      return summary.allocatedCents.save;
+    }
+    const gift = teen.budget.earn(5000, { kind: 'gift' });
+    expect(await savedAfter(() => teen.budget.earn(2500, { kind: 'side_gig' }))).toBe(0);
+    expect(await savedAfter(() => teen.budget.earn(1000, { kind: 'refund' }))).toBe(0);
+
+    server.clock.set('2026-07-02T15:00:00Z');
+    teen.budget.today = '2026-07-02';
+    expect(await savedAfter()).toBe(1500);
+    expect(await savedAfter(() => teen.budget.earn(500, { kind: 'gift', date: '2026-06-01' }))).toBe(1500);
+    expect(await savedAfter(() => teen.budget.run('income.delete', { id: gift }))).toBe(1500);
+    server.clock.set('2026-08-02T15:00:00Z');
+    expect(await savedAfter()).toBe(600);
+  });
+
+  it('names a teen who has given no name', async () => {
+    const parent = await member(server, 'parent');
+    const teen = await member(server, 'teen');
+    const url = await link(teen, parent);
+    const teens = async () => (await parent.get('/api/family')).json().teens;
+    expect(await teens()).toEqual([
+      { linkId: expect.any(String), since: expect.any(String), name: 'Your teen', isNamed: false },
+    ]);
+    expect((await teen.put(`${url}/name`, { name: 'Me' })).statusCode).toBe(404);
+    await parent.put(`${url}/name`, { name: ' Sam ' });
+    expect(await teens()).toMatchObject([{ name: 'Sam', isNamed: true }]);
+  });
+
   it('covers the teen with Family for as long as any such link lasts', async () => {
     const [teen, parent] = await teenAndParent();
     const other = await member(server, 'parent', 'Lee');
@@ -166,5 +234,44 @@ describe('a linked parent', () => {
     const { body } = await teen.post('/sync', { cursor: 0, commands: [] });
     for (const trace of ['Dana', 'So proud', parent.userId]) expect(body).not.toContain(trace);
     expect(await rowsOf(teen, 'splitSettings')).toMatchObject([{ spendPct: 40 }]);
+  });
+});
+
+describe('when a link ends', () => {
+  const banners = async ({ userId }) =>
+    unreadNews(ledgerOf(await liveRows(server.services.db, userId)))
+      .map(({ kind, fromName }) => `${kind} ${fromName}`.trim())
+      .sort();
+  const unlink = (who, url) => who.delete(url);
+  const deleteAccount = ({ userId }) =>
+    server.services.db.transaction((tx) => leaveAllFamilies(tx, userId, server.clock.now()));
+
+  it.each([
+    ['teen', 'unlinks', unlink, ['split Dana'], ['teenLeft Maya']],
+    ['parent', 'unlinks', unlink, ['left Dana', 'split Dana'], []],
+    ['teen', 'deletes their account', deleteAccount, null, ['teenLeft']],
+    ['parent', 'deletes their account', deleteAccount, ['left', 'split'], null],
+  ])('because the %s %s, the other is told', async (side, _, end, teens, parents) => {
+    const [teen, parent] = await teenAndParent();
+    const url = await link(teen, parent);
+    await parent.put(`${url}/split`, { split: NEW_SPLIT });
+    await cheer(parent, url, 'So proud');
+    await end({ teen, parent }[side], url);
+
+    if (parents) expect(await banners(parent)).toEqual(parents);
+    if (!teens) return;
+    expect(await banners(teen)).toEqual(teens);
+    expect((await rowsOf(teen, 'encouragements')).filter(({ read }) => !read)).toEqual([]);
+    expect((await teen.get(`${url}/summary`)).statusCode).toBe(404);
+  });
+
+  it('linking again takes the news down, and a deleted teen’s name goes', async () => {
+    const [teen, parent] = await teenAndParent();
+    await teen.delete(await link(teen, parent));
+    const url = await link(teen, parent);
+    expect(await banners(parent)).toEqual([]);
+    await teen.delete(url);
+    await deleteAccount(teen);
+    expect((await parent.post('/sync', { cursor: 0, commands: [] })).body).not.toContain('Maya');
   });
 });

@@ -1,5 +1,5 @@
 import { addHours } from 'date-fns/addHours';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, inArray } from 'drizzle-orm';
 import { customAlphabet } from 'nanoid';
 import {
   type Family,
@@ -8,15 +8,16 @@ import {
   INVITE_LENGTH,
   MAX_PARENTS,
 } from '@/core/features/family/api';
-import { tellTeen } from '@/core/features/family/parentChanges';
+import { tell, withdrawNews } from '@/core/features/family/tell';
 import type { Id } from '@/core/basics/ids';
 import type { Database, DatabaseTransaction } from '../db/database';
+import { users } from '../db/schema/accounts';
 import { profiles } from '../db/schema/budget';
 import { familyLinks } from '../db/schema/family';
 import { HttpError } from '../http/errors';
 import { refreshCoverage } from '../plans/coverage';
 import { activeParentsOf, lockFamilies } from './links';
-import { changeTeenRows } from './teenRows';
+import { changeMemberRows } from './memberRows';
 
 type Invite = Family['invites'][number];
 
@@ -60,17 +61,18 @@ export async function createInvite(tx: DatabaseTransaction, teenId: Id, now: Dat
   }
 }
 
-/** Links a parent to the teen who made the code. */
+/** Links a parent to the teen who made the code. Trying again after a lost answer finds the same link. */
 export async function acceptInvite(
   tx: DatabaseTransaction,
   parentId: Id,
   code: string,
   now: Date,
-): Promise<{ linkId: Id; teenId: Id }> {
+): Promise<{ linkId: Id; teenId: Id; isNew: boolean }> {
   const refusal = (message: string): HttpError => new HttpError(400, message, 'code');
   async function findInvite(): Promise<typeof familyLinks.$inferSelect> {
     const [link] = await tx.select().from(familyLinks).where(eq(familyLinks.inviteCode, code));
     if (!link) throw refusal('We can’t find that code. Check it with your teen.');
+    if (link.status === 'active' && link.parentId === parentId) return link;
     if (link.status !== 'pending')
       throw refusal('That code was already used or cancelled. Ask for a new one.');
     if (link.expiresAt <= now)
@@ -84,9 +86,15 @@ export async function acceptInvite(
 
   const { teenId } = await findInvite();
   if (teenId === parentId) throw refusal('That’s your own code.');
+  const samples = await tx.$count(
+    users,
+    and(inArray(users.id, [teenId, parentId]), eq(users.isSample, true)),
+  );
+  if (samples === 1) throw refusal('A sample account can’t be linked to a real one.');
   const household = await lockFamilies(tx, [teenId], parentId);
   // Read again: it may have been used while this request waited for the lock.
-  const { id: linkId } = await findInvite();
+  const { id: linkId, status } = await findInvite();
+  if (status === 'active') return { linkId, teenId, isNew: false };
   const parents = await activeParentsOf(tx, teenId);
   if (parents.some(({ id }) => id === parentId)) throw refusal('You’re already linked to this teen.');
   if (parents.length >= MAX_PARENTS)
@@ -96,10 +104,9 @@ export async function acceptInvite(
     .update(familyLinks)
     .set({ parentId, status: 'active', linkedAt: now })
     .where(eq(familyLinks.id, linkId));
-  const { displayName } = (await activeParentsOf(tx, teenId)).find(({ id }) => id === parentId)!;
-  await changeTeenRows(tx, teenId, now, (context) =>
-    tellTeen(context, { id: parentId, name: displayName }, 'joined'),
-  );
+  const parent = (await activeParentsOf(tx, teenId)).find(({ id }) => id === parentId)!;
+  await changeMemberRows(tx, teenId, now, (context) => tell(context, parent, 'joined'));
+  await changeMemberRows(tx, parentId, now, (context) => withdrawNews(context, teenId, 'link'));
   for (const id of household) await refreshCoverage(tx, id, now);
-  return { linkId, teenId };
+  return { linkId, teenId, isNew: true };
 }

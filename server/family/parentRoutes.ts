@@ -1,77 +1,37 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { splitSchema } from '@/core/features/buckets/splitSchema';
 import type { CommandContext } from '@/core/basics/commands/command';
-import { idField } from '@/core/basics/commands/fields';
-import { encouragementSchema, teenSummarySchema } from '@/core/features/family/api';
-import { changeTeenSplit, encourage, type Parent } from '@/core/features/family/parentChanges';
-import { SUMMARY_TABLES, summaryFor } from '@/core/features/family/summary';
+import { encouragementSchema, NOTES_A_DAY, teenNameSchema } from '@/core/features/family/api';
+import { changeTeenSplit, encourage } from '@/core/features/family/parentChanges';
+import type { Sender } from '@/core/features/family/tell';
 import type { Id } from '@/core/basics/ids';
-import { ledgerOf } from '@/core/basics/ledger/rowStore';
 import { limitAttempts } from '../auth';
+import { familyLinks } from '../db/schema/family';
 import { OK, okSchema, type Routes } from '../http/routes';
-import { notifierFor } from '../push/notifier';
-import { liveRows } from '../sync/readChanges';
-import { lockUser } from '../sync/writeChanges';
-import { activeParentsOf, activeTeensOf, type Member } from './links';
-import { changeTeenRows, latestRunningDay } from './teenRows';
-import { noSuchLink } from './unlink';
+import { refreshCoverage } from '../plans/coverage';
+import { linkParams, lockLink } from './links';
+import { changeMemberRows, notifyMember } from './memberRows';
 
-const MESSAGES_A_DAY = 50;
-
-export const linkParams = z.object({ linkId: idField });
-
-/** What a linked parent may see and do. */
+/** What a linked parent may do. */
 export const parentRoutes: Routes = async (app, { services }) => {
   const { db, now } = services;
-
-  async function teenOf(parentId: Id, linkId: Id): Promise<Member> {
-    const teen = (await activeTeensOf(db, parentId)).find((member) => member.linkId === linkId);
-    if (!teen) throw noSuchLink();
-    return teen;
-  }
 
   /** `rules` answers whether it changed anything, in which case the teen is notified. */
   async function guide(
     parentId: Id,
     linkId: Id,
     news: string,
-    rules: (context: CommandContext, parent: Parent) => boolean,
+    rules: (context: CommandContext, parent: Sender) => boolean,
   ): Promise<typeof OK> {
-    const teen = await teenOf(parentId, linkId);
-    const changed = await db.transaction(async (tx) => {
-      // Checked again under the teen's lock, so that nothing lands after a revoke.
-      await lockUser(tx, teen.id);
-      const parent = (await activeParentsOf(tx, teen.id)).find((member) => member.linkId === linkId);
-      if (!parent) throw noSuchLink();
-      return changeTeenRows(tx, teen.id, now(), (context) =>
-        rules(context, { id: parentId, name: parent.displayName }),
-      );
+    const told = await db.transaction(async (tx) => {
+      const { teen, parent } = await lockLink(tx, linkId, 'parent', parentId);
+      return (await changeMemberRows(tx, teen.id, now(), (context) => rules(context, parent))) && teen.id;
     });
-    if (changed)
-      await notifierFor(services).send(teen.id, {
-        kind: 'family',
-        title: news,
-        body: 'Open the app to see it.',
-      });
+    if (told) await notifyMember(services, told, news);
     return OK;
   }
-
-  app.get(
-    '/api/family/links/:linkId/summary',
-    {
-      schema: {
-        summary: 'A linked teen’s totals, split, goals and streak',
-        params: linkParams,
-        response: { 200: teenSummarySchema },
-      },
-    },
-    async ({ userId, params }) => {
-      const teen = await teenOf(userId, params.linkId);
-      const ledger = ledgerOf(await liveRows(db, teen.id, SUMMARY_TABLES));
-      return { name: teen.displayName, ...summaryFor(ledger, userId, latestRunningDay(now())) };
-    },
-  );
 
   app.put(
     '/api/family/links/:linkId/split',
@@ -100,10 +60,29 @@ export const parentRoutes: Routes = async (app, { services }) => {
       },
     },
     async ({ userId, params, body }) => {
-      await limitAttempts(services, `encouragement:${userId}`, MESSAGES_A_DAY, millisecondsInDay);
+      await limitAttempts(services, `encouragement:${userId}`, NOTES_A_DAY, millisecondsInDay);
       return guide(userId, params.linkId, 'A parent sent you a note', (context, parent) =>
         encourage(context, parent, body.id, body.message),
       );
     },
+  );
+
+  app.put(
+    '/api/family/links/:linkId/name',
+    {
+      schema: {
+        summary: 'Say what to call a linked teen who has given no name',
+        params: linkParams,
+        body: teenNameSchema,
+        response: { 200: okSchema },
+      },
+    },
+    ({ userId, params: { linkId }, body }) =>
+      db.transaction(async (tx) => {
+        await lockLink(tx, linkId, 'parent', userId);
+        await tx.update(familyLinks).set({ teenName: body.name }).where(eq(familyLinks.id, linkId));
+        await refreshCoverage(tx, userId, now());
+        return OK;
+      }),
   );
 };

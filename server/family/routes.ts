@@ -1,21 +1,19 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
-import { familySchema, inviteSchema, joinSchema } from '@/core/features/family/api';
+import { familySchema, inviteSchema, joinSchema, teenSummarySchema } from '@/core/features/family/api';
 import { limitAttempts, networkOf, refundAttempt, requireUser } from '../auth';
 import { OK, okSchema, type Routes } from '../http/routes';
-import { notifierFor } from '../push/notifier';
 import { acceptInvite, createInvite, openInvitesOf } from './invites';
-import { activeParentsOf, activeTeensOf, type Member } from './links';
-import { linkParams, parentRoutes } from './parentRoutes';
+import { activeParentsOf, activeTeensOf, linkParams, type Member, noSuchLink, sidesOf } from './links';
+import { notifyMember } from './memberRows';
+import { parentRoutes } from './parentRoutes';
+import { summaryOf } from './summary';
 import { revokeLink } from './unlink';
 
 const HOURLY_LIMITS = { invites: 20, guessesByAccount: 10, guessesByNetwork: 100 };
 
-const describe = ({ linkId, displayName, linkedAt }: Member) => ({
-  linkId,
-  name: displayName,
-  since: linkedAt!.toISOString(),
-});
+/** The response's schema keeps what each side may see. */
+const describe = (member: Member) => ({ ...member, since: member.linkedAt!.toISOString() });
 
 export const familyRoutes: Routes = async (app, { services }) => {
   const { db, now } = services;
@@ -30,7 +28,7 @@ export const familyRoutes: Routes = async (app, { services }) => {
       parents: (await activeParentsOf(db, userId)).map((parent) => ({
         ...describe(parent),
         userId: parent.id,
-        email: parent.email,
+        isAskedToPay: parent.askedToPayAt !== null,
       })),
       teens: (await activeTeensOf(db, userId)).map(describe),
     }),
@@ -58,16 +56,28 @@ export const familyRoutes: Routes = async (app, { services }) => {
       const [account, network] = [`invite guess:${request.userId}`, `invite guess:${networkOf(request)}`];
       await limitAttempts(services, account, HOURLY_LIMITS.guessesByAccount, millisecondsInHour);
       await limitAttempts(services, network, HOURLY_LIMITS.guessesByNetwork, millisecondsInHour);
-      const { linkId, teenId } = await db.transaction((tx) =>
+      const { linkId, teenId, isNew } = await db.transaction((tx) =>
         acceptInvite(tx, request.userId, request.body.code, now()),
       );
       for (const key of [account, network]) await refundAttempt(services, key);
-      await notifierFor(services).send(teenId, {
-        kind: 'family',
-        title: 'A parent joined',
-        body: 'Open the app to see who.',
-      });
+      if (isNew) await notifyMember(services, teenId, 'A parent joined');
       return { linkId };
+    },
+  );
+
+  app.get(
+    '/api/family/links/:linkId/summary',
+    {
+      schema: {
+        summary: 'A linked teen’s totals, split, goals and streak, the same for the parent and the teen',
+        params: linkParams,
+        response: { 200: teenSummarySchema },
+      },
+    },
+    async ({ userId, params }) => {
+      const sides = await sidesOf(db, params.linkId);
+      if (sides?.parent.id !== userId && sides?.teen.id !== userId) throw noSuchLink();
+      return summaryOf(db, sides, now());
     },
   );
 
@@ -77,7 +87,8 @@ export const familyRoutes: Routes = async (app, { services }) => {
       schema: { summary: 'End a link, or cancel an invite', params: linkParams, response: { 200: okSchema } },
     },
     async ({ userId, params }) => {
-      await db.transaction((tx) => revokeLink(tx, userId, params.linkId, now()));
+      const told = await db.transaction((tx) => revokeLink(tx, userId, params.linkId, now()));
+      if (told) await notifyMember(services, told, 'A family link has ended');
       return OK;
     },
   );

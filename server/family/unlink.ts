@@ -1,43 +1,59 @@
 import { and, eq, or } from 'drizzle-orm';
-import { forgetParent, tellTeen } from '@/core/features/family/parentChanges';
+import { forgetMember, stopHearingFrom } from '@/core/features/family/parentChanges';
+import { FORMER_MEMBER, tell } from '@/core/features/family/tell';
 import type { Id } from '@/core/basics/ids';
 import type { DatabaseTransaction } from '../db/database';
 import { familyLinks } from '../db/schema/family';
-import { HttpError } from '../http/errors';
 import { refreshCoverage } from '../plans/coverage';
-import { activeParentsOf, lockFamilies } from './links';
-import { changeTeenRows } from './teenRows';
-
-export const noSuchLink = (): HttpError => new HttpError(404, 'That family link has ended.');
+import { lockFamilies, noSuchLink, sidesOf } from './links';
+import { changeMemberRows } from './memberRows';
 
 const involving = (userId: Id) => or(eq(familyLinks.teenId, userId), eq(familyLinks.parentId, userId));
 
-/** Ends a link, or cancels an invite. Only the link's own teen or parent can. */
-export async function revokeLink(tx: DatabaseTransaction, userId: Id, linkId: Id, now: Date): Promise<void> {
+/** Ends a link, or cancels an invite. Only the link's own teen or parent can. Answers who was told. */
+export async function revokeLink(
+  tx: DatabaseTransaction,
+  userId: Id,
+  linkId: Id,
+  now: Date,
+): Promise<Id | undefined> {
   const [link] = await tx
     .select()
     .from(familyLinks)
     .where(and(eq(familyLinks.id, linkId), involving(userId)));
   if (!link || link.status === 'revoked') throw noSuchLink();
   const household = await lockFamilies(tx, [link.teenId], userId);
-  const leaving = (await activeParentsOf(tx, link.teenId)).find(({ id }) => id === userId);
-
+  const sides = await sidesOf(tx, linkId);
   await tx.update(familyLinks).set({ status: 'revoked' }).where(eq(familyLinks.id, linkId));
-  if (leaving) {
-    await changeTeenRows(tx, link.teenId, now, (context) =>
-      tellTeen(context, { id: userId, name: leaving.displayName }, 'left'),
-    );
-  }
+  if (!sides) return undefined;
+
+  const isTeen = userId === link.teenId;
+  const [leaver, other] = isTeen ? [sides.teen, sides.parent] : [sides.parent, sides.teen];
+  await changeMemberRows(tx, userId, now, (context) => stopHearingFrom(context, other.id));
+  await changeMemberRows(tx, other.id, now, (context) => {
+    stopHearingFrom(context, userId);
+    tell(context, leaver, isTeen ? 'teenLeft' : 'left');
+  });
   for (const id of household) await refreshCoverage(tx, id, now);
+  return other.id;
 }
 
-/** Before an account is deleted. Each teen keeps their records and split, and loses this parent's messages. */
+/** Before an account is deleted. Whoever is still linked to it is told, and keeps their records and split. */
 export async function leaveAllFamilies(tx: DatabaseTransaction, userId: Id, now: Date): Promise<void> {
-  const teenIds = (await tx.select().from(familyLinks).where(involving(userId))).map(({ teenId }) => teenId);
-  const household = await lockFamilies(tx, teenIds, userId);
-  await tx.delete(familyLinks).where(involving(userId));
-  for (const id of household.filter((id) => id !== userId)) {
-    if (teenIds.includes(id)) await changeTeenRows(tx, id, now, (context) => forgetParent(context, userId));
-    await refreshCoverage(tx, id, now);
+  const known = await tx.select().from(familyLinks).where(involving(userId));
+  const household = await lockFamilies(
+    tx,
+    known.map(({ teenId }) => teenId),
+    userId,
+    ...known.flatMap(({ parentId }) => parentId ?? []),
+  );
+  const links = await tx.delete(familyLinks).where(involving(userId)).returning();
+  for (const { teenId, parentId, status } of links) {
+    if (!parentId) continue;
+    await changeMemberRows(tx, teenId === userId ? parentId : teenId, now, (context) => {
+      forgetMember(context, userId);
+      if (status === 'active') tell(context, FORMER_MEMBER, teenId === userId ? 'teenLeft' : 'left');
+    });
   }
+  for (const id of household) if (id !== userId) await refreshCoverage(tx, id, now);
 }

@@ -53,13 +53,13 @@ export async function coversOf(db: Database, teenId: Id): Promise<Cover[]> {
     db,
     parents.map(({ id }) => id),
   );
-  return parents.flatMap(({ id, displayName }) => {
+  return parents.flatMap(({ id, name }) => {
     const until = latest(
       owned
         .filter(({ userId, subscription }) => userId === id && subscription.plan === 'family')
         .flatMap(({ subscription }) => accessEndsAt(subscription) ?? []),
     );
-    return until ? [{ id, name: displayName, until }] : [];
+    return until ? [{ id, name, until }] : [];
   });
 }
 

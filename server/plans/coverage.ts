@@ -17,9 +17,9 @@ const REQUEST_DAYS = 1;
 
 async function teensOf(db: Database, parentId: Id): Promise<LinkedTeen[]> {
   const teens: LinkedTeen[] = [];
-  for (const { id, displayName } of await activeTeensOf(db, parentId)) {
+  for (const { id, name } of await activeTeensOf(db, parentId)) {
     const others = (await coversOf(db, id)).filter((cover) => cover.id !== parentId);
-    teens.push({ id, name: displayName, coveredElsewhereUntil: latest(others.map(({ until }) => until)) });
+    teens.push({ id, name, coveredElsewhereUntil: latest(others.map(({ until }) => until)) });
   }
   return teens;
 }

@@ -2,23 +2,31 @@ import type { Split } from '@/core/features/buckets/split';
 import type { Id } from '@/core/basics/ids';
 import type { Instant } from '@/core/basics/time/day';
 
-/** Sits among the teen's rows. Only the server writes one; the teen marks it read. */
-interface FromParent {
+/** Sits among its reader's rows. The server writes it, and the reader marks it read. */
+interface FromFamily {
   id: Id;
   fromId: Id;
+  /** Empty once the sender's account is deleted. */
   fromName: string;
   sentAt: Instant;
   read: boolean;
 }
 
-export interface Encouragement extends FromParent {
+export const REACTIONS = ['heart', 'thanks', 'party', 'strong'] as const;
+export type Reaction = (typeof REACTIONS)[number];
+
+export interface Encouragement extends FromFamily {
   message: string;
+  /** The teen's answer, which the sender sees. */
+  reaction: Reaction | null;
 }
 
-export const FAMILY_NEWS_KINDS = ['joined', 'left', 'split'] as const;
+/** `teenLeft` goes to a parent, and the others to a teen. */
+export const FAMILY_NEWS_KINDS = ['joined', 'left', 'split', 'teenLeft', 'covered', 'declinedToPay'] as const;
+export type NewsKind = (typeof FAMILY_NEWS_KINDS)[number];
 
-export interface FamilyNews extends FromParent {
-  kind: (typeof FAMILY_NEWS_KINDS)[number];
+export interface FamilyNews extends FromFamily {
+  kind: NewsKind;
   change: { before: Split; after: Split } | null;
 }
 

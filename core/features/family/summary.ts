@@ -1,47 +1,82 @@
-import { type Bucket, perBucket } from '@/core/features/buckets/buckets';
 import { PRESET_SPLITS, splitOf } from '@/core/features/buckets/split';
 import { streakOf } from '@/core/features/game/streak';
-import { goalProgress } from '@/core/features/goals/progress';
+import { contributionsTo, goalProgress } from '@/core/features/goals/progress';
+import type { Goal } from '@/core/features/goals/records';
 import type { Id } from '@/core/basics/ids';
-import { allocatedByDay } from '@/core/features/income/allocated';
-import { incomesInOrder } from '@/core/features/income/incomes';
+import { sharesOf } from '@/core/features/income/allocate';
 import type { Ledger } from '@/core/basics/ledger/ledger';
-import type { Cents } from '@/core/basics/money/formatMoney';
 import { sumCents } from '@/core/basics/money/sum';
 import { settingOf } from '@/core/features/profile/profile';
 import { compareText } from '@/core/basics/text/compareText';
-import type { Day } from '@/core/basics/time/day';
-import type { TeenSummary } from './api';
+import { addDays, type Day } from '@/core/basics/time/day';
+import { GOAL_STEP_PERCENT, NOTES_A_DAY, type TeenSummary } from './api';
+import { milestonesOf } from './milestones';
 import { encouragementsOf } from './notes';
+import { noteId } from './parentChanges';
+import { extrasToShare, type SharedExtras, sharedPaychecks, sharedTotals, sumOfShares } from './sharedTotals';
 
 /** The server loads nothing else, so a summary cannot depend on spending or on the bank. */
 export const SUMMARY_TABLES = [
   'splitSettings',
   'incomes',
   'allocations',
+  'repayments',
   'goals',
   'goalContributions',
   'encouragements',
+  'familyNews',
 ] as const;
 
-const MESSAGES_SHOWN = 5;
+/** In steps, as a gift's Goals share would otherwise show in a goal to the cent. */
+function roughProgress(ledger: Ledger, goal: Goal): TeenSummary['goals'][number] {
+  const { name, icon, targetCents } = goal;
+  const percent = Math.floor(goalProgress(ledger, goal).percent / GOAL_STEP_PERCENT) * GOAL_STEP_PERCENT;
+  return { name, icon, targetCents, percent, savedCents: Math.floor((targetCents * percent) / 100) };
+}
 
-export function summaryFor(ledger: Ledger, parentId: Id, today: Day): Omit<TeenSummary, 'name'> {
+function lastWeek(ledger: Ledger, goals: Goal[], today: Day): TeenSummary['week'] {
+  const isRecent = ({ date }: { date: Day }): boolean => date > addDays(today, -7);
+  const paychecks = sharedPaychecks(ledger).filter(isRecent);
+  return {
+    paychecks: paychecks.length,
+    savedCents: sumOfShares(paychecks.map(sharesOf)).save,
+    goalsFunded: goals
+      .filter((goal) => sumCents(contributionsTo(ledger, goal).filter(isRecent)) > 0)
+      .map(({ name }) => name),
+  };
+}
+
+function whoSetSplit(ledger: Ledger, parentId: Id): TeenSummary['splitSet'] {
   const setting = settingOf(ledger);
-  // A refund sent back to one bucket would show what a purchase cost.
-  const returned = (bucket: Bucket): Cents =>
-    sumCents(incomesInOrder(ledger).filter(({ returnedTo }) => returnedTo === bucket));
+  if (!setting) return null;
+  const by = setting.setBy === setting.id ? 'teen' : setting.setBy === parentId ? 'you' : 'anotherParent';
+  const hadSetOne = ledger.where('familyNews', 'fromId', parentId).some(({ kind }) => kind === 'split');
+  return { by, at: setting.updatedAt, replacedYours: hadSetOne && by !== 'you' };
+}
+
+export function summaryFor(
+  ledger: Ledger,
+  parentId: Id,
+  today: Day,
+  extras: SharedExtras = extrasToShare(ledger, today),
+): Omit<TeenSummary, 'name'> {
+  const setting = settingOf(ledger);
+  const goals = ledger
+    .all('goals')
+    .filter(({ status }) => status !== 'archived')
+    .sort((a, b) => compareText(b.createdAt, a.createdAt));
   return {
     split: setting ? splitOf(setting) : PRESET_SPLITS.balanced,
-    allocatedCents: perBucket((bucket) => allocatedByDay(ledger)[bucket].total - returned(bucket)),
+    splitSet: whoSetSplit(ledger, parentId),
+    allocatedCents: sharedTotals(ledger, extras),
     streak: streakOf(ledger, today),
-    goals: ledger
-      .all('goals')
-      .filter(({ status }) => status !== 'archived')
-      .sort((a, b) => compareText(b.createdAt, a.createdAt))
-      .map((goal) => ({ ...goal, ...goalProgress(ledger, goal) })),
+    week: lastWeek(ledger, goals, today),
+    goals: goals.map((goal) => roughProgress(ledger, goal)),
+    milestones: milestonesOf(ledger, goals, today).filter(
+      ({ id }) => !ledger.get('encouragements', noteId(parentId, id)),
+    ),
     sent: encouragementsOf(ledger)
       .filter(({ fromId }) => fromId === parentId)
-      .slice(0, MESSAGES_SHOWN),
+      .slice(0, NOTES_A_DAY),
   };
 }

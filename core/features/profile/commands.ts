@@ -4,6 +4,7 @@ import { splitSchema } from '@/core/features/buckets/splitSchema';
 import { type CommandContext, command } from '@/core/basics/commands/command';
 import { optionalTextField } from '@/core/basics/commands/fields';
 import type { Id } from '@/core/basics/ids';
+import { yieldsToLaterSplit } from '@/core/features/family/laterSplit';
 import { PAY_FREQUENCIES, SEMIMONTHLY_DAYS } from '@/core/features/period/nextPayday';
 import { ROLES, THEMES } from './records';
 
@@ -51,8 +52,12 @@ export const profileCommands = {
     (fields, context) => context.update('profiles', context.userId, fields),
   ),
 
-  'split.set': command('Your split', z.object({ split: splitSchema }), ({ split }, context) =>
-    setSplit(context, split, context.userId),
+  'split.set': command(
+    'Your split',
+    z.object({ split: splitSchema, seen: z.iso.datetime().max(30).optional() }),
+    ({ split, seen }, context) => {
+      if (!yieldsToLaterSplit(context, split, seen)) setSplit(context, split, context.userId);
+    },
   ),
 
   'schedule.set': command('Pay schedule', z.object(schedule), (paySchedule, context) =>

@@ -10,17 +10,25 @@ import { dayOf } from '@/core/basics/time/day';
 import { bucketName } from './budgetLines';
 import { type Exports, inWords, yesOrNo } from './line';
 
-const NEWS = { joined: 'Joined', left: 'Left', split: 'Changed your split' };
+const NEWS = {
+  joined: 'Joined',
+  left: 'Left',
+  teenLeft: 'Left',
+  split: 'Changed your split',
+  covered: 'Covered you with Family',
+  declinedToPay: 'Said not now to Family',
+};
 
 const namesOf = (members: Member[]): string => members.map(({ name }) => name).join(', ');
 
 export const accountLines: Exports<keyof (FamilyTables & GameTables & PlanTables & ProfileTables)> = {
-  encouragements: ({ sentAt, message, fromName, read }) => ({
+  encouragements: ({ sentAt, message, fromName, read, reaction }) => ({
     record: 'Note from a parent',
     date: dayOf(new Date(sentAt)),
     name: message,
     person: fromName,
     status: read ? 'Read' : 'Unread',
+    details: { Reaction: reaction && inWords(reaction) },
   }),
 
   familyNews: ({ sentAt, kind, fromName, change }) => ({

@@ -6,4 +6,6 @@ type Fillers<Row> = { [Field in keyof Row]?: Row[Field] | ((older: Row) => Row[F
  * Each field that a table has gained since its first release, with the value that an older row gets: a default, or a
  * function of that row. It must be the value that the server's migration gives the same row.
  */
-export const ADDED_FIELDS: { [Table in TableName]?: Fillers<Tables[Table]> } = {};
+export const ADDED_FIELDS: { [Table in TableName]?: Fillers<Tables[Table]> } = {
+  encouragements: { reaction: null },
+};

@@ -42,6 +42,7 @@ export async function fullAccount(server, { parentName = 'Renée' } = {}) {
   await buyPlan(parent, 'family');
   await succeed(parent.put(`${family}/split`, { split: { spend: 40, save: 30, invest: 15, goals: 15 } }));
   await succeed(parent.post(`${family}/encouragements`, { id: randomUUID(), message: 'Proud of you 🎉' }));
+  await succeed(parent.get(`${family}/summary`));
   return { teen, parent };
 }
 

@@ -13,12 +13,14 @@ import {
   varchar,
 } from 'drizzle-orm/pg-core';
 import { INVITE_LENGTH, MESSAGE_LIMIT } from '@/core/features/family/api';
-import { FAMILY_NEWS_KINDS, type FamilyNews } from '@/core/features/family/records';
+import { FAMILY_NEWS_KINDS, type FamilyNews, REACTIONS } from '@/core/features/family/records';
+import type { SharedExtras } from '@/core/features/family/sharedTotals';
 import { users } from './accounts';
 import { instant, lookUpBy, syncedColumns, syncedKeys } from './synced';
 
 export const linkStatus = pgEnum('link_status', ['pending', 'active', 'revoked']);
 export const familyNewsKind = pgEnum('family_news_kind', FAMILY_NEWS_KINDS);
+export const reaction = pgEnum('reaction', REACTIONS);
 
 /** An invite, and then the link that it became. */
 export const familyLinks = pgTable(
@@ -33,6 +35,10 @@ export const familyLinks = pgTable(
     inviteCode: varchar({ length: INVITE_LENGTH }).notNull().unique(),
     expiresAt: timestamp({ withTimezone: true }).notNull(),
     linkedAt: timestamp({ withTimezone: true }),
+    /** What the parent calls a teen who has given no name. */
+    teenName: text(),
+    /** Set while the teen waits to hear whether this parent will pay for Family. */
+    askedToPayAt: timestamp({ withTimezone: true }),
   },
   (table) => [
     index().on(table.teenId),
@@ -47,7 +53,16 @@ export const familyLinks = pgTable(
   ],
 );
 
-const fromParentColumns = () => ({
+/** The gifts and side gigs that a teen's parents' totals hold during one month. */
+export const sharedExtras = pgTable('shared_extras', {
+  teenId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  month: text().notNull(),
+  extras: jsonb().$type<SharedExtras>().notNull(),
+});
+
+const fromFamilyColumns = () => ({
   ...syncedColumns(),
   fromId: uuid().notNull(),
   fromName: text().notNull(),
@@ -57,13 +72,13 @@ const fromParentColumns = () => ({
 
 export const encouragements = pgTable(
   'encouragements',
-  { ...fromParentColumns(), message: varchar({ length: MESSAGE_LIMIT }).notNull() },
+  { ...fromFamilyColumns(), message: varchar({ length: MESSAGE_LIMIT }).notNull(), reaction: reaction() },
   (table) => [...syncedKeys('encouragements', table), lookUpBy('encouragements_from', table, table.fromId)],
 );
 
 export const familyNews = pgTable(
   'family_news',
-  { ...fromParentColumns(), kind: familyNewsKind().notNull(), change: jsonb().$type<FamilyNews['change']>() },
+  { ...fromFamilyColumns(), kind: familyNewsKind().notNull(), change: jsonb().$type<FamilyNews['change']>() },
   (table) => [...syncedKeys('family_news', table), lookUpBy('family_news_from', table, table.fromId)],
 );
 
