@@ -37,7 +37,8 @@ export default withLargerStorage({
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    'expo-router',
+    // An app built with Xcode 27 stops at launch without scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       {
@@ -55,7 +56,7 @@ export default withLargerStorage({
     'expo-apple-authentication',
     './widgets/plugin.js',
   ],
-  experiments: { typedRoutes: true, reactCompiler: true },
+  experiments: { reactCompiler: true },
   extra: {
     apiUrl: process.env.API_URL || undefined,
     // In development the API is on the dev server's host, at this port.

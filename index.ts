@@ -1,3 +1,6 @@
-import 'expo-router/entry';
-// Android draws its widget with no screen open, so the handler is registered here and not by a route.
+import { registerRootComponent } from 'expo';
+// Android draws its widget with no screen open, so the handler is registered here and not by a screen.
 import '@/src/platform/widgets';
+import RootLayout from './app/_layout';
+
+registerRootComponent(RootLayout);

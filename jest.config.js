@@ -1,7 +1,16 @@
 /** Packages that ship only ES modules or untranspiled source. A name here matches as a prefix. */
 const NEEDS_BABEL = [
   ...['react-native', '@react-native', '@react-navigation', 'expo', '@expo'],
-  ...['@gorhom', '@shopify/flash-list', 'nanoid', 'uuid'],
+  ...['@gorhom', '@shopify/flash-list', 'nanoid', 'uuid', 'standard-navigation'],
+  ...[
+    'htmlparser2',
+    'entities',
+    'domhandler',
+    'domutils',
+    'domelementtype',
+    'dom-serializer',
+    '@exodus/bytes',
+  ],
 ];
 
 const project = (platform) => ({

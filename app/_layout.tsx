@@ -1,25 +1,30 @@
-import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useFonts } from 'expo-font';
-import { SplashScreen, Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useEffect } from 'react';
 import { Platform } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashGuard } from '@/components/shell/CrashGuard';
 import { Gate } from '@/components/shell/Gate';
+import { Navigation } from '@/components/shell/Navigation';
+import type { RouteScreen } from '@/components/shell/screen';
 import { ThemedFrame } from '@/components/shell/ThemedFrame';
 import { WithHistory } from '@/components/shell/WithHistory';
 import { ConfirmHost } from '@/components/ui/Confirm';
 import { Loading } from '@/components/ui/EmptyState';
 import { later } from '@/components/ui/later';
 import { ToastHost } from '@/components/ui/Toast';
+import { linkConfig } from '@/src/navigation/links';
+import { TAB_GROUP } from '@/src/navigation/routes';
 import { prepareOffline } from '@/src/platform/prepareOffline';
 import { restoreSession, useSession } from '@/src/store/session';
 import { watchToday } from '@/src/store/today';
 import { fontFiles } from '@/src/theme/fontFiles';
-import { useColors, useScheme } from '@/src/theme/theme';
+import TabLayout from './(tabs)/_layout';
+import { SCREENS } from './_routes';
 
-export { Crashed as ErrorBoundary } from '@/components/shell/Crashed';
-
-/** A screen opened by a link has Home behind it. */
-export const unstable_settings = { anchor: '(tabs)' };
+const Stack = createNativeStackNavigator();
+const LINKS = linkConfig(Object.keys(SCREENS));
 
 const WidgetPublisher = later(() => import('@/components/widgets/WidgetPublisher'));
 
@@ -42,33 +47,38 @@ export default function RootLayout(): ReactElement {
     requestAnimationFrame(() => setTimeout(prepareOffline));
   }, [canDraw]);
 
-  if (!canDraw)
-    return (
-      <ThemedFrame>
-        <Loading />
-      </ThemedFrame>
-    );
   return (
-    <ThemedFrame>
-      <Gate>
-        <Screens />
-      </Gate>
-      <WidgetPublisher />
-      <ToastHost />
-      <ConfirmHost />
-    </ThemedFrame>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <ThemedFrame>
+        {canDraw ? (
+          <CrashGuard>
+            <Gate>
+              <Screens />
+            </Gate>
+            <WidgetPublisher />
+            <ToastHost />
+            <ConfirmHost />
+          </CrashGuard>
+        ) : (
+          <Loading />
+        )}
+      </ThemedFrame>
+    </SafeAreaProvider>
   );
 }
 
 function Screens(): ReactElement {
-  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
-  const { page } = useColors();
   return (
-    <ThemeProvider value={{ ...base, colors: { ...base.colors, background: page } }}>
-      <Stack
+    <Navigation links={LINKS}>
+      <Stack.Navigator
         screenLayout={({ route, children }) => <WithHistory routeName={route.name}>{children}</WithHistory>}
         screenOptions={{ headerShown: false }}
-      />
-    </ThemeProvider>
+      >
+        <Stack.Screen name={TAB_GROUP} component={TabLayout} />
+        {Object.entries(SCREENS).map(([path, screen]) => (
+          <Stack.Screen key={path} name={path} component={screen as RouteScreen<object>} />
+        ))}
+      </Stack.Navigator>
+    </Navigation>
   );
 }

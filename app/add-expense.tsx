@@ -1,9 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ExpenseForm } from '@/components/activity/ExpenseForm';
 import { isBucket } from '@/core/features/buckets/buckets';
 
-export default function AddExpense(): ReactElement {
-  const { bucket } = useLocalSearchParams();
+export default function AddExpense({ bucket }: { bucket?: string }): ReactElement {
   return <ExpenseForm bucket={isBucket(bucket) ? bucket : undefined} />;
 }

@@ -1,11 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BillDetails } from '@/components/bills/BillDetails';
 import { Gone } from '@/components/forms/Gone';
 import { useLedger } from '@/src/store/budget';
 
-export default function BillScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+export default function BillScreen({ id }: { id: string }): ReactElement {
   const bill = useLedger().get('bills', id);
   return bill ? <BillDetails bill={bill} /> : <Gone title="Bill" />;
 }

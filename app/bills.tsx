@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FoundSubscriptions } from '@/components/bank/FoundSubscriptions';
 import { BillRow } from '@/components/bills/BillRow';
@@ -10,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { billLists, type BillStanding } from '@/core/features/bills/standings';
 import { safeToSpend } from '@/core/features/period/safeToSpend';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { refreshFamily } from '@/components/family/endLink';
 import { Invites } from '@/components/family/Invites';
@@ -15,6 +14,7 @@ import { Section } from '@/components/ui/Section';
 import type { Family } from '@/core/features/family/api';
 import { encouragementsOf } from '@/core/features/family/notes';
 import { useServerQuery } from '@/src/api/useServerQuery';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useProfile } from '@/src/store/profile';
 
@@ -40,7 +40,7 @@ export default function FamilyScreen(): ReactElement {
               icon="key-outline"
               title="Are you the parent?"
               caption="Pick “A parent”, then enter your teen’s code here"
-              onPress={() => router.push('/profile')}
+              onPress={() => router.navigate('/profile')}
             />
           )}
         </>

@@ -1,14 +1,18 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Gone } from '@/components/forms/Gone';
 import { useOpenedRow } from '@/components/forms/useOpenedRow';
 import { ContributionForm } from '@/components/goals/ContributionForm';
 import { useLedger } from '@/src/store/budget';
 
-export default function GoalEntry(): ReactElement {
-  const { goalId, id, move } = useLocalSearchParams<{ goalId: string; id?: string; move?: string }>();
+interface Params {
+  goalId: string;
+  id?: string;
+  move?: string;
+}
+
+export default function GoalEntry({ goalId, id, move }: Params): ReactElement {
   const goal = useLedger().get('goals', goalId);
-  const entry = useOpenedRow('goalContributions');
+  const entry = useOpenedRow('goalContributions', id);
   if (!goal || (id && !entry)) return <Gone title="Goal" />;
   return (
     <ContributionForm

@@ -3,7 +3,7 @@ import { Gone } from '@/components/forms/Gone';
 import { useOpenedRow } from '@/components/forms/useOpenedRow';
 import { PurchaseForm } from '@/components/goals/PurchaseForm';
 
-export default function GoalPurchase(): ReactElement {
-  const goal = useOpenedRow('goals');
+export default function GoalPurchase({ id }: { id: string }): ReactElement {
+  const goal = useOpenedRow('goals', id);
   return goal ? <PurchaseForm goal={goal} /> : <Gone title="Bought it" />;
 }

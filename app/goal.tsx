@@ -1,4 +1,3 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Gone } from '@/components/forms/Gone';
 import { GoalHistory } from '@/components/goals/GoalHistory';
@@ -7,13 +6,13 @@ import { GoalStanding } from '@/components/goals/GoalStanding';
 import { RetireGoal } from '@/components/goals/RetireGoal';
 import { IconButton } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 
-export default function GoalScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+export default function GoalScreen({ id }: { id: string }): ReactElement {
   const goal = useLedger().get('goals', id);
   if (!goal) return <Gone title="Goal" />;
-  const edit = (): void => router.push({ pathname: '/goal-form', params: { id } });
+  const edit = (): void => router.navigate('/goal-form', { id });
   return (
     <Screen title={goal.name} action={<IconButton icon="create-outline" label="Edit goal" onPress={edit} />}>
       <GoalRing goal={goal} />

@@ -1,9 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { LogIncome } from '@/components/income/LogIncome';
 import { INCOME_KINDS } from '@/core/features/income/records';
 
-export default function LogIncomeScreen(): ReactElement {
-  const { kind } = useLocalSearchParams();
+export default function LogIncomeScreen({ kind }: { kind?: string }): ReactElement {
   return <LogIncome kind={INCOME_KINDS.find((known) => known === kind) ?? 'paycheck'} />;
 }

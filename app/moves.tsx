@@ -1,4 +1,3 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { MovesCard } from '@/components/game/MovesCard';
 import { NO_MONEY_MOVES } from '@/components/game/moveWords';
@@ -10,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { type Checklist, checklists, lateChecklists } from '@/core/features/game/moves';
 import type { Id } from '@/core/basics/ids';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 
@@ -19,8 +19,7 @@ const PAST_NOTES: Partial<Record<Checklist['status'], string>> = {
 };
 
 /** This week's checklists and the late ones, or the one named by `income`. */
-export default function Moves(): ReactElement {
-  const { income: onlyId } = useLocalSearchParams<{ income?: Id }>();
+export default function Moves({ income: onlyId }: { income?: string }): ReactElement {
   const ledger = useLedger();
   const today = useToday();
   // One that was touched stays listed, so that a mis-tap can be undone.
@@ -40,7 +39,7 @@ export default function Moves(): ReactElement {
           title="No moves to make"
           body="Each paycheck you log comes with a short checklist."
         >
-          <Button small label="Log a paycheck" onPress={() => router.push('/log-income')} />
+          <Button small label="Log a paycheck" onPress={() => router.navigate('/log-income')} />
         </EmptyState>
       )}
       <Column>

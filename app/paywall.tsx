@@ -1,9 +1,8 @@
-import { type Href, router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Paywall } from '@/components/plans/Paywall';
+import { router, targetOf } from '@/src/navigation/router';
 import { inAppPath } from '@/src/plans/inAppPath';
 
-export default function PaywallScreen(): ReactElement {
-  const { next } = useLocalSearchParams();
-  return <Paywall onDone={() => router.dismissTo((inAppPath(next) ?? '/plan') as Href)} />;
+export default function PaywallScreen({ next }: { next?: string }): ReactElement {
+  return <Paywall onDone={() => router.popTo(...targetOf(inAppPath(next) ?? '/plan'))} />;
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BankPerks } from '@/components/bank/BankPerks';
 import { AlwaysFree } from '@/components/plans/AlwaysFree';
@@ -14,6 +13,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { PLAN_NAMES } from '@/core/features/plans/products';
+import { router } from '@/src/navigation/router';
 import { useCatalog } from '@/src/plans/useCatalog';
 import { useCheckedPlan } from '@/src/plans/useCheckedPlan';
 import { overlapWarning } from '@/src/plans/words';
@@ -35,7 +35,7 @@ export default function MyPlanScreen(): ReactElement {
         <Button
           kind={active ? 'secondary' : 'primary'}
           label={plan ? 'Change plan' : 'See plans'}
-          onPress={() => router.push('/paywall')}
+          onPress={() => router.navigate('/paywall')}
         />
       }
     >
@@ -66,7 +66,7 @@ export default function MyPlanScreen(): ReactElement {
               caption={
                 waitingFor ? 'Answer the request as a parent' : 'Try a renewal, a failed payment or a refund'
               }
-              onPress={() => router.push('/test-store')}
+              onPress={() => router.navigate('/test-store')}
             />
           )}
           <Button

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { GoalList } from '@/components/goals/GoalList';
 import { BucketOutlook } from '@/components/projections/BucketOutlook';
@@ -12,6 +11,7 @@ import { Section } from '@/components/ui/Section';
 import { goalsOverview } from '@/core/features/goals/overview';
 import { RECENT_DAYS } from '@/core/features/goals/pace';
 import { safeToSpend } from '@/core/features/period/safeToSpend';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 
@@ -29,7 +29,7 @@ export default function Projections(): ReactElement {
           title="Nothing to chart yet"
           body="Log a paycheck to see where each bucket could be by year end."
         >
-          <Button small label="Log a paycheck" onPress={() => router.push('/log-income')} />
+          <Button small label="Log a paycheck" onPress={() => router.navigate('/log-income')} />
         </EmptyState>
       )}
       <Section title="Goal pace">
@@ -40,7 +40,7 @@ export default function Projections(): ReactElement {
             icon="flag-outline"
             title="Start a goal"
             caption="Its pace will show here"
-            onPress={() => router.push('/goal-form')}
+            onPress={() => router.navigate('/goal-form')}
           />
         )}
       </Section>

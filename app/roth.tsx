@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { RothContributions } from '@/components/roth/RothContributions';
 import { RothHero } from '@/components/roth/RothHero';
@@ -12,6 +11,7 @@ import { Footnote, NoAdviceNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { rothYear, yearsToShow } from '@/core/features/roth/rothYear';
 import { yearOf } from '@/core/basics/time/day';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 
@@ -22,7 +22,7 @@ export default function Roth(): ReactElement {
   const years = yearsToShow(ledger, today);
   const taxYear = years.find((year) => year === chosen) ?? yearOf(today);
   const year = rothYear(ledger, useAnnualLimits(), taxYear);
-  const add = (): void => router.push({ pathname: '/roth-contribution', params: { taxYear } });
+  const add = (): void => router.navigate('/roth-contribution', { taxYear: String(taxYear) });
 
   return (
     <Screen title="Roth IRA" footer={<Button icon="add" label="Add contribution" onPress={add} />}>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AccountSettings } from '@/components/account/AccountSettings';
 import { act } from '@/components/forms/act';
@@ -16,6 +15,7 @@ import { PAY_FREQUENCY_NAMES } from '@/core/features/period/nextPayday';
 import { safeToSpend, scheduleOf } from '@/core/features/period/safeToSpend';
 import { THEMES } from '@/core/features/profile/records';
 import { friendlyDate } from '@/core/basics/time/dayLabels';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useProfile, useSplit } from '@/src/store/profile';
 import { useSession } from '@/src/store/session';
@@ -39,7 +39,7 @@ export default function Settings(): ReactElement | null {
           icon="person-outline"
           title={profile.displayName || 'Add your name'}
           caption={[ROLE_LOOKS[profile.role].title, email].filter(Boolean).join(' · ')}
-          onPress={() => router.push('/profile')}
+          onPress={() => router.navigate('/profile')}
         />
       </ListCard>
       <Section title="Paychecks">
@@ -48,19 +48,19 @@ export default function Settings(): ReactElement | null {
             icon="pie-chart-outline"
             title="Money personality"
             caption={`${PERSONALITY_NAMES[personalityOf(split)]} · ${formatSplit(split)}`}
-            onPress={() => router.push('/split')}
+            onPress={() => router.navigate('/split')}
           />
           <ListRow
             icon="repeat-outline"
             title="Pay frequency"
             caption={PAY_FREQUENCY_NAMES[scheduleOf(ledger).payFrequency]}
-            onPress={() => router.push('/pay-schedule')}
+            onPress={() => router.navigate('/pay-schedule')}
           />
           <ListRow
             icon="calendar-outline"
             title="Next payday"
             caption={nextPayday ? friendlyDate(nextPayday, today) : 'Not set yet'}
-            onPress={() => router.push('/next-payday')}
+            onPress={() => router.navigate('/next-payday')}
           />
         </ListCard>
       </Section>
@@ -85,8 +85,8 @@ export default function Settings(): ReactElement | null {
       <GameSettings />
       <AccountSettings />
       <ListCard>
-        <ListRow icon="document-text-outline" title="Terms" onPress={() => router.push('/terms')} />
-        <ListRow icon="lock-closed-outline" title="Privacy" onPress={() => router.push('/privacy')} />
+        <ListRow icon="document-text-outline" title="Terms" onPress={() => router.navigate('/terms')} />
+        <ListRow icon="lock-closed-outline" title="Privacy" onPress={() => router.navigate('/privacy')} />
       </ListCard>
       <SignOutButton />
       <NoAdviceNotice />

@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { readAmount, useForm } from '@/components/forms/useForm';
@@ -9,9 +8,8 @@ import { startingBalanceId } from '@/core/features/buckets/commands';
 import { formatForInput } from '@/core/basics/money/formatMoney';
 import { run, useLedger } from '@/src/store/budget';
 
-export default function StartingBalance(): ReactElement {
-  const params = useLocalSearchParams();
-  const bucket = isBucket(params.bucket) ? params.bucket : 'save';
+export default function StartingBalance({ bucket: asked }: { bucket?: string }): ReactElement {
+  const bucket = isBucket(asked) ? asked : 'save';
   const current = useLedger().get('transfers', startingBalanceId(bucket));
   const form = useForm({ amountCents: current ? formatForInput(current.amountCents) : '' });
 

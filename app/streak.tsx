@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BadgeGrid } from '@/components/game/badges/BadgeGrid';
 import { toNextMilestone } from '@/components/game/celebrationWords';
@@ -15,6 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { featuredBadges } from '@/core/features/game/badges';
 import { levelAt, pointsOf } from '@/core/features/game/levels';
 import { streakHistory, streakOf } from '@/core/features/game/streak';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 
@@ -33,14 +33,14 @@ export default function Streak(): ReactElement {
           <Text variant="row">{toNextMilestone(streak.current)}</Text>
           <MilestonePath run={streak.current} />
         </Card>
-        {hasOpenPayday && <Button label="Finish your moves" onPress={() => router.push('/moves')} />}
+        {hasOpenPayday && <Button label="Finish your moves" onPress={() => router.navigate('/moves')} />}
         {!hasOpenPayday && streak.current === 0 && (
-          <Button label="Log a paycheck" onPress={() => router.push('/log-income')} />
+          <Button label="Log a paycheck" onPress={() => router.navigate('/log-income')} />
         )}
       </Column>
       <Section
         title={`Level ${level.number}: ${level.name}`}
-        link={{ label: 'All achievements', onPress: () => router.push('/achievements') }}
+        link={{ label: 'All achievements', onPress: () => router.navigate('/achievements') }}
       >
         <BadgeGrid badges={featuredBadges(ledger, today)} />
       </Section>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { GoalList } from '@/components/goals/GoalList';
 import { Button } from '@/components/ui/Button';
@@ -8,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { goalsOverview } from '@/core/features/goals/overview';
 import { countOf } from '@/core/basics/text/countOf';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 
 export default function TrophyCase(): ReactElement {
@@ -30,7 +30,7 @@ export default function TrophyCase(): ReactElement {
           title="No trophies yet"
           body="Reach a goal’s target and it lands here."
         >
-          <Button small label="See your goals" onPress={() => router.dismissTo('/goals')} />
+          <Button small label="See your goals" onPress={() => router.popTo('/goals')} />
         </EmptyState>
       )}
     </Screen>

@@ -1,6 +1,6 @@
 // `npm test` runs every check, and `npm test -- lint types` only those named.
 import { installIfNeeded } from './lib/install.mjs';
-import { announce, binOf, expo, node } from './lib/run.mjs';
+import { announce, binOf, node } from './lib/run.mjs';
 
 // The first has daylight saving time; the second is as far ahead of UTC as a zone gets.
 const ZONES = ['America/Los_Angeles', 'Pacific/Kiritimati'];
@@ -10,11 +10,7 @@ const vitest = (args, env) => node([binOf('vitest'), 'run', ...args], { env });
 const CHECKS = {
   lint: () => node([binOf('eslint'), '.', '--max-warnings=0', '--cache', '--cache-location=.expo/eslint/']),
   format: () => node([binOf('prettier'), '.', '--check', '--cache']),
-  types() {
-    // Despite its name, this is Expo's command for writing the routes' types.
-    expo(['customize', 'tsconfig.json']);
-    node([binOf('typescript', 'tsc'), '--noEmit']);
-  },
+  types: () => node([binOf('typescript', 'tsc'), '--noEmit']),
   unit: () => vitest([], { TZ: 'UTC' }),
   zones() {
     for (const TZ of ZONES) {

@@ -1,22 +1,24 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { Tabs } from 'expo-router';
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { type Tab, TabBar } from '@/components/shell/TabBar';
 import { TabScene } from '@/components/shell/TabScene';
 import { WithHistory } from '@/components/shell/WithHistory';
+import { TABS } from '../_routes';
 
-const TABS: Tab[] = [
-  { name: 'index', label: 'Home', icon: 'home-outline' },
-  { name: 'activity', label: 'Activity', icon: 'receipt-outline' },
-  { name: 'goals', label: 'Goals', icon: 'flag-outline' },
-  { name: 'tabs', label: 'Tabs', icon: 'people-outline' },
-  { name: 'more', label: 'More', icon: 'ellipsis-horizontal-outline' },
+const Tabs = createBottomTabNavigator();
+
+const BUTTONS: Tab[] = [
+  { name: '/', label: 'Home', icon: 'home-outline' },
+  { name: '/activity', label: 'Activity', icon: 'receipt-outline' },
+  { name: '/goals', label: 'Goals', icon: 'flag-outline' },
+  { name: '/tabs', label: 'Tabs', icon: 'people-outline' },
+  { name: '/more', label: 'More', icon: 'ellipsis-horizontal-outline' },
 ];
 
 function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   return (
     <TabBar
-      tabs={TABS}
+      tabs={BUTTONS}
       active={state.routes[state.index]?.name}
       onSelect={(name) => navigation.navigate(name)}
     />
@@ -25,7 +27,7 @@ function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 
 export default function TabLayout(): ReactElement {
   return (
-    <Tabs
+    <Tabs.Navigator
       tabBar={renderTabBar}
       screenLayout={({ route, navigation, children }) => (
         <TabScene routeKey={route.key} navigation={navigation}>
@@ -36,7 +38,9 @@ export default function TabLayout(): ReactElement {
       )}
       screenOptions={{ headerShown: false }}
     >
-      <Tabs.Screen name="index" />
-    </Tabs>
+      {Object.entries(TABS).map(([path, screen]) => (
+        <Tabs.Screen key={path} name={path} component={screen} />
+      ))}
+    </Tabs.Navigator>
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { EntryList } from '@/components/activity/EntryList';
@@ -9,6 +8,7 @@ import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { type Bucket, BUCKET_NAMES, BUCKETS } from '@/core/features/buckets/buckets';
+import { router } from '@/src/navigation/router';
 import { space } from '@/src/theme/scales';
 
 const FILTERS = [{ value: null, label: 'All' }, ...optionsOf(BUCKETS, BUCKET_NAMES)];

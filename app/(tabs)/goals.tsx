@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { GoalList } from '@/components/goals/GoalList';
 import { GoalsHero } from '@/components/goals/GoalsHero';
@@ -10,9 +9,10 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { goalsOverview } from '@/core/features/goals/overview';
 import { countOf } from '@/core/basics/text/countOf';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 
-const addGoal = (): void => router.push('/goal-form');
+const addGoal = (): void => router.navigate('/goal-form');
 
 export default function Goals(): ReactElement {
   const { active, trophies, archived } = goalsOverview(useLedger());
@@ -37,13 +37,13 @@ export default function Goals(): ReactElement {
           icon="trophy-outline"
           title="Trophy Case"
           caption={trophies.length > 0 ? countOf(trophies.length, 'finished goal') : 'Finished goals go here'}
-          onPress={() => router.push('/trophy-case')}
+          onPress={() => router.navigate('/trophy-case')}
         />
         <MenuRow
           icon="analytics-outline"
           title="Projections"
           caption="Where you could be by year end"
-          onPress={() => router.push('/projections')}
+          onPress={() => router.navigate('/projections')}
         />
       </Column>
       {archived.length > 0 && (

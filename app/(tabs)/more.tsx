@@ -1,12 +1,13 @@
-import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { IconName } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { MenuRow } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { Heading } from '@/components/ui/Text';
+import { router } from '@/src/navigation/router';
+import type { PlainRoute } from '@/src/navigation/routes';
 
-const MENU: Record<string, { icon: IconName; title: string; caption: string; href: Href }[]> = {
+const MENU: Record<string, { icon: IconName; title: string; caption: string; href: PlainRoute }[]> = {
   'Your money': [
     {
       icon: 'calendar-outline',
@@ -69,7 +70,7 @@ export default function More(): ReactElement {
             {group}
           </Heading>
           {rows.map(({ href, ...row }) => (
-            <MenuRow key={row.title} {...row} onPress={() => router.push(href)} />
+            <MenuRow key={row.title} {...row} onPress={() => router.navigate(href)} />
           ))}
         </Column>
       ))}

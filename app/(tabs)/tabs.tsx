@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { ActionRow } from '@/components/tabs/ActionRow';
 import { RoommateBillList } from '@/components/tabs/RoommateBillList';
@@ -12,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { allTabs, tabTotals } from '@/core/features/tabs/tabs';
 import { countOf } from '@/core/basics/text/countOf';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 

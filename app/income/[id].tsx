@@ -3,7 +3,7 @@ import { Gone } from '@/components/forms/Gone';
 import { useOpenedRow } from '@/components/forms/useOpenedRow';
 import { EditIncome } from '@/components/income/EditIncome';
 
-export default function IncomeDetails(): ReactElement {
-  const income = useOpenedRow('incomes');
+export default function IncomeDetails({ id }: { id: string }): ReactElement {
+  const income = useOpenedRow('incomes', id);
   return income ? <EditIncome income={income} /> : <Gone title="Edit income" />;
 }

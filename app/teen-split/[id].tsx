@@ -6,8 +6,8 @@ import { Screen } from '@/components/ui/Screen';
 import { api } from '@/src/api/client';
 import { refreshServerQueries } from '@/src/api/useServerQuery';
 
-export default function TeenSplit(): ReactElement {
-  const { linkId, query } = useTeenSummary();
+export default function TeenSplit({ id }: { id: string }): ReactElement {
+  const { linkId, query } = useTeenSummary(id);
   const { data: summary, error, refetch } = query;
   if (!summary) {
     return (

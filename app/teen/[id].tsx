@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Composer } from '@/components/family/Composer';
 import { endLink, refreshFamily } from '@/components/family/endLink';
@@ -9,10 +8,11 @@ import { confirm } from '@/components/ui/Confirm';
 import { Loading, Unavailable } from '@/components/ui/EmptyState';
 import { Footnote } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { router } from '@/src/navigation/router';
 import { usePremium } from '@/src/plans/usePremium';
 
-export default function Teen(): ReactElement {
-  const { linkId, query } = useTeenSummary();
+export default function Teen({ id }: { id: string }): ReactElement {
+  const { linkId, query } = useTeenSummary(id);
   const { data: summary, error, refetch } = query;
   const { plan } = usePremium();
 
@@ -24,7 +24,7 @@ export default function Teen(): ReactElement {
     const body = `You won’t see their progress any more. Their budget stays as it is.${cover}`;
     if (!(await confirm({ title: `Unlink ${summary?.name}?`, body, yes: 'Unlink', danger: true }))) return;
     if (!(await endLink(linkId))) return;
-    router.dismissTo('/family');
+    router.popTo('/family');
     await refreshFamily();
   };
 
@@ -33,7 +33,10 @@ export default function Teen(): ReactElement {
       {error ? <Unavailable message={error.message} onRetry={refetch} /> : !summary && <Loading />}
       {summary && (
         <>
-          <TeenProgress summary={summary} onEditSplit={() => router.push(`/teen-split/${linkId}`)} />
+          <TeenProgress
+            summary={summary}
+            onEditSplit={() => router.navigate('/teen-split/:id', { id: linkId })}
+          />
           <Composer linkId={linkId} sent={summary.sent} />
           <Footnote icon="lock-closed-outline">Their purchases, balances and bank stay private.</Footnote>
           <Button

@@ -9,8 +9,8 @@ import { friendlyDate } from '@/core/basics/time/dayLabels';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 
-export default function TransferDetails(): ReactElement {
-  const transfer = useOpenedRow('transfers');
+export default function TransferDetails({ id }: { id: string }): ReactElement {
+  const transfer = useOpenedRow('transfers', id);
   const today = useToday();
   const money = useMoney();
   const entry = transfer && transferEntry(transfer, null);

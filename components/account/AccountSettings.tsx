@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { IconBadge } from '@/components/ui/Icon';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
+import { router } from '@/src/navigation/router';
 import { useColors } from '@/src/theme/theme';
 import { ExportRow } from './ExportRow';
 
@@ -16,7 +16,7 @@ export function AccountSettings(): ReactElement {
           icon={<IconBadge name="trash-outline" ink={colors.danger} tint={colors.dangerTint} />}
           title="Delete account"
           caption="Erase everything, for good"
-          onPress={() => router.push('/delete-account')}
+          onPress={() => router.navigate('/delete-account')}
         />
       </ListCard>
     </Section>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from '@/components/forms/useForm';
 import { Button } from '@/components/ui/Button';
@@ -23,7 +22,7 @@ export function DeleteAccountButton(): ReactElement {
 
   const remove = form.submit(async () => {
     if (!userId) return;
-    await deleteAccount(userId, () => router.dismissTo('/'));
+    await deleteAccount(userId);
     showToast('Your account is deleted.');
   });
 

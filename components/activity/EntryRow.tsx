@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { BucketBadge } from '@/components/buckets/bucketLook';
 import { IconBadge } from '@/components/ui/Icon';
@@ -6,6 +5,7 @@ import { ListRow } from '@/components/ui/List';
 import { type Entry, signedCents } from '@/core/features/activity/entries';
 import { formatMoney, formatMoneySigned } from '@/core/basics/money/formatMoney';
 import { friendlyDate } from '@/core/basics/time/dayLabels';
+import { router } from '@/src/navigation/router';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 import { useColors } from '@/src/theme/theme';
@@ -13,7 +13,10 @@ import { CATEGORY_ICONS } from './categoryIcons';
 
 function opener({ kind, id, bucket }: Entry): (() => void) | undefined {
   if (kind === 'sweep') return undefined;
-  return () => router.push(kind === 'start' ? `/starting-balance?bucket=${bucket}` : `/${kind}/${id}`);
+  return () =>
+    kind === 'start'
+      ? router.navigate('/starting-balance', { bucket: bucket ?? undefined })
+      : router.navigate(`/${kind}/:id`, { id });
 }
 
 export function EntryRow({

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { showToast } from '@/components/ui/Toast';
 import { refreshServerQueries } from '@/src/api/useServerQuery';
 import { linkBank } from '@/src/bank/linkBank';
+import { router } from '@/src/navigation/router';
 import { usePremium } from '@/src/plans/usePremium';
 import { BusyButton } from './BusyButton';
 
@@ -11,7 +11,7 @@ export function LinkButton({ linked }: { linked: number }): ReactElement {
   const { active } = usePremium();
 
   const link = async (): Promise<void> => {
-    if (!active) return router.push('/paywall?next=/bank');
+    if (!active) return router.navigate('/paywall', { next: '/bank' });
     const { ok, accounts } = await linkBank();
     if (accounts > linked) showToast('Linked. Purchases count from today.');
     else

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -7,6 +6,7 @@ import { linkedAccounts } from '@/core/features/bank/figures';
 import { linkBank } from '@/src/bank/linkBank';
 import { syncBank } from '@/src/bank/syncBank';
 import { useMinute } from '@/src/bank/useMinute';
+import { router } from '@/src/navigation/router';
 import { usePremium } from '@/src/plans/usePremium';
 import { useLedger } from '@/src/store/budget';
 import { BusyButton } from './BusyButton';
@@ -30,8 +30,13 @@ export function SyncNotice({ onHome }: { onHome?: boolean }): ReactElement | nul
         title="Bank sync is paused"
         body={`No plan covers it now, so add new purchases by hand. Everything from before is still here. ${updatedLabel(accounts[0].lastSyncedAt, now)}.`}
       >
-        <Button small kind="secondary" label="See plans" onPress={() => router.push('/paywall?next=/bank')} />
-        {onHome && <Button small kind="quiet" label="Manage bank" onPress={() => router.push('/bank')} />}
+        <Button
+          small
+          kind="secondary"
+          label="See plans"
+          onPress={() => router.navigate('/paywall', { next: '/bank' })}
+        />
+        {onHome && <Button small kind="quiet" label="Manage bank" onPress={() => router.navigate('/bank')} />}
       </Notice>
     );
   }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { DeleteButton } from '@/components/forms/DeleteButton';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -13,6 +12,7 @@ import type { Bill } from '@/core/features/bills/records';
 import { paymentHistory, billStandingOf } from '@/core/features/bills/standings';
 import { shortDate } from '@/core/basics/time/dayLabels';
 import { monthDayLabel } from '@/core/basics/time/monthDayLabel';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
@@ -50,7 +50,7 @@ export function BillDetails({ bill }: { bill: Bill }): ReactElement {
         <IconButton
           icon="create-outline"
           label="Edit bill"
-          onPress={() => router.navigate({ pathname: '/bill-form', params: { id } })}
+          onPress={() => router.navigate('/bill-form', { id })}
         />
       }
     >

@@ -1,4 +1,3 @@
-import { type Href, router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
@@ -11,13 +10,15 @@ import { NoAdviceNotice } from '@/components/ui/Notice';
 import { balances, shareOfAll } from '@/core/features/buckets/balances';
 import { type Bucket, BUCKET_NAMES, type PerBucket } from '@/core/features/buckets/buckets';
 import { PALETTES } from '@/core/basics/look/palette';
+import { router } from '@/src/navigation/router';
+import type { PlainRoute } from '@/src/navigation/routes';
 import { useLedger } from '@/src/store/budget';
 import { useMoney, useSplit } from '@/src/store/profile';
 import { space } from '@/src/theme/scales';
 import { BUCKET_ICONS, BUCKET_PURPOSES } from './bucketLook';
 import { MoveMoneySheet } from './MoveMoneySheet';
 
-const RELATED: PerBucket<{ icon: IconName; title: string; caption: string; href: Href }> = {
+const RELATED: PerBucket<{ icon: IconName; title: string; caption: string; href: PlainRoute }> = {
   spend: {
     icon: 'calendar-outline',
     title: 'Bills & Subscriptions',
@@ -84,14 +85,11 @@ export function BucketSummary({ bucket }: { bucket: Bucket }): ReactElement {
           kind="secondary"
           text="Starting balance"
           label={`Starting balance for ${BUCKET_NAMES[bucket]}`}
-          onPress={() => router.push(`/starting-balance?bucket=${bucket}`)}
+          onPress={() => router.navigate('/starting-balance', { bucket })}
           style={styles.action}
         />
       </Row>
-      <MenuRow
-        {...related}
-        onPress={() => (bucket === 'goals' ? router.dismissTo(href) : router.push(href))}
-      />
+      <MenuRow {...related} onPress={() => router.navigate(href)} />
       {bucket === 'invest' && <NoAdviceNotice />}
       {moving && <MoveMoneySheet from={bucket} onClose={() => setMoving(false)} />}
     </Column>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { act } from '@/components/forms/act';
 import { Button } from '@/components/ui/Button';
@@ -6,6 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { formatSplit } from '@/core/features/buckets/split';
 import { encouragementsOf, unreadNews } from '@/core/features/family/notes';
 import type { FamilyNews } from '@/core/features/family/records';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 
 function wordsFor({ kind, fromName, change }: FamilyNews): { title: string; body: string } {
@@ -36,7 +36,7 @@ export function FamilyNotices(): ReactElement {
             small
             kind="secondary"
             label={news.change ? 'Change it' : 'See Family'}
-            onPress={() => router.push(news.change ? '/split' : '/family')}
+            onPress={() => router.navigate(news.change ? '/split' : '/family')}
           />
         </Notice>
       ))}

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { HeroCard } from '@/components/ui/Card';
 import { MenuRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
 import type { Family } from '@/core/features/family/api';
 import { formatMoneyShort } from '@/core/basics/money/formatMoney';
+import { router } from '@/src/navigation/router';
 import { useMoney } from '@/src/store/profile';
 import { useSummaryOf } from './useTeenSummary';
 
@@ -41,7 +41,7 @@ function TeenRow({ linkId, name }: Family['teens'][number]): ReactElement {
       icon="happy-outline"
       title={name}
       caption={progress.filter(Boolean).join(' · ') || 'See their progress'}
-      onPress={() => router.push(`/teen/${linkId}`)}
+      onPress={() => router.navigate('/teen/:id', { id: linkId })}
     />
   );
 }

@@ -1,5 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
 import type { TeenSummary } from '@/core/features/family/api';
 import { useServerQuery } from '@/src/api/useServerQuery';
 
@@ -7,7 +6,7 @@ export const useSummaryOf = (linkId: string): UseQueryResult<TeenSummary> =>
   useServerQuery<TeenSummary>(`/api/family/links/${linkId}/summary`);
 
 /** The teen whose link the route names. */
-export function useTeenSummary(): { linkId: string; query: UseQueryResult<TeenSummary> } {
-  const linkId = encodeURIComponent(useLocalSearchParams<{ id: string }>().id);
+export function useTeenSummary(id: string): { linkId: string; query: UseQueryResult<TeenSummary> } {
+  const linkId = encodeURIComponent(id);
   return { linkId, query: useSummaryOf(linkId) };
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { askToLeave } from './askToLeave';
 import type { Form } from './useForm';

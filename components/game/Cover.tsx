@@ -45,5 +45,5 @@ function PlainCover({ onClose, children }: Omit<CoverProps, 'label'>): ReactElem
 }
 
 const useStyles = themedStyles((colors) => ({
-  cover: { ...StyleSheet.absoluteFillObject, alignItems: 'center', backgroundColor: colors.page },
+  cover: { ...StyleSheet.absoluteFill, alignItems: 'center', backgroundColor: colors.page },
 }));

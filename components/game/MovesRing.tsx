@@ -48,7 +48,7 @@ export function MovesRing({ checklist }: { checklist: Checklist }): ReactElement
 const useStyles = themedStyles((colors) => ({
   ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
   track: {
-    ...StyleSheet.absoluteFillObject,
+    ...StyleSheet.absoluteFill,
     borderRadius: SIZE / 2,
     borderWidth: THICKNESS,
     borderColor: `${colors.accent}26`,

@@ -1,4 +1,4 @@
-import { router, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ListCard, ListRow } from '@/components/ui/List';
@@ -7,6 +7,7 @@ import { finishedToday, lateChecklists, openChecklists, uncheckedCount } from '@
 import type { Id } from '@/core/basics/ids';
 import { incomeTitle } from '@/core/features/income/records';
 import { countOf } from '@/core/basics/text/countOf';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 import { MovesCard } from './MovesCard';
@@ -37,7 +38,7 @@ export function OpenMoves(): ReactElement | null {
             kind="quiet"
             small
             label={`See ${countOf(others, 'more checklist')}`}
-            onPress={() => router.push('/moves')}
+            onPress={() => router.navigate('/moves')}
           />
         )}
       </MovesCard>
@@ -53,7 +54,7 @@ export function OpenMoves(): ReactElement | null {
           past.finishedOn ? checklistTitle(past) : `${countOf(uncheckedCount(late), 'move')} still to make`
         }
         caption={past.finishedOn ? incomeTitle(past.income) : 'The 7 days are up, but it’s still worth it'}
-        onPress={() => router.push('/moves')}
+        onPress={() => router.navigate('/moves')}
       />
     </ListCard>
   );

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { streakOf } from '@/core/features/game/streak';
 import { countOf } from '@/core/basics/text/countOf';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 import { radius, TOUCH_TARGET } from '@/src/theme/scales';
@@ -20,7 +20,7 @@ export function StreakPill(): ReactElement {
   return (
     <Touchable
       label={`Streak: ${countOf(current, 'payday')}`}
-      onPress={() => router.push('/streak')}
+      onPress={() => router.navigate('/streak')}
       style={[styles.pill, isLit && styles.lit]}
     >
       <Pop on={current}>

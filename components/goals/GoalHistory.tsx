@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui/List';
 import { LongList } from '@/components/ui/LongList';
@@ -10,6 +9,7 @@ import type { Goal, GoalContribution } from '@/core/features/goals/records';
 import { newestFirst } from '@/core/basics/ledger/order';
 import { formatMoneySigned } from '@/core/basics/money/formatMoney';
 import { friendlyDate } from '@/core/basics/time/dayLabels';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
@@ -37,9 +37,7 @@ export function GoalHistory({ goal }: { goal: Goal }): ReactElement {
       title={amountCents > 0 ? 'Added' : 'Taken back'}
       caption={friendlyDate(date, today)}
       value={money(amountCents, formatMoneySigned)}
-      onPress={
-        canEdit ? () => router.push({ pathname: '/goal-entry', params: { goalId: goal.id, id } }) : undefined
-      }
+      onPress={canEdit ? () => router.navigate('/goal-entry', { goalId: goal.id, id }) : undefined}
     />
   );
   const items = goal.startingCents > 0 ? [...entries, null] : entries;

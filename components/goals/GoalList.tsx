@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Icon } from '@/components/ui/Icon';
 import { layout, Row } from '@/components/ui/Layout';
@@ -11,13 +10,14 @@ import { purchaseOf } from '@/core/features/goals/purchase';
 import type { Goal } from '@/core/features/goals/records';
 import { formatMoneyShort } from '@/core/basics/money/formatMoney';
 import { shortDate } from '@/core/basics/time/dayLabels';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 import { GoalBar, savedOfTarget } from './GoalBar';
 import { GoalBadge, PACE_LOOKS } from './goalLook';
 
-const open = ({ id }: Goal): void => router.push({ pathname: '/goal', params: { id } });
+const open = ({ id }: Goal): void => router.navigate('/goal', { id });
 
 export function GoalList({ goals }: { goals: Goal[] }): ReactElement {
   const ledger = useLedger();

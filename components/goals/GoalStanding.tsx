@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { act } from '@/components/forms/act';
@@ -10,6 +9,7 @@ import { goalProgress } from '@/core/features/goals/progress';
 import { purchaseId, purchaseOf } from '@/core/features/goals/purchase';
 import type { Goal } from '@/core/features/goals/records';
 import { shortDate } from '@/core/basics/time/dayLabels';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
@@ -42,7 +42,7 @@ export function GoalStanding({ goal }: { goal: Goal }): ReactElement {
             small
             kind="secondary"
             label="See the expense"
-            onPress={() => router.push(`/expense/${purchase.id}`)}
+            onPress={() => router.navigate('/expense/:id', { id: purchase.id })}
           />
         ) : (
           <Button small kind="secondary" label="Undo purchase" onPress={() => void undoPurchase()} />
@@ -67,8 +67,7 @@ export function GoalStanding({ goal }: { goal: Goal }): ReactElement {
   }
 
   const isReached = goal.status === 'completed';
-  const open = (move: 'add' | 'take') => (): void =>
-    router.push({ pathname: '/goal-entry', params: { goalId: id, move } });
+  const open = (move: 'add' | 'take') => (): void => router.navigate('/goal-entry', { goalId: id, move });
   return (
     <Column>
       <Row wrap gap="sm">
@@ -77,7 +76,7 @@ export function GoalStanding({ goal }: { goal: Goal }): ReactElement {
             icon="bag-check-outline"
             label="Bought it"
             style={styles.action}
-            onPress={() => router.push({ pathname: '/goal-purchase', params: { id } })}
+            onPress={() => router.navigate('/goal-purchase', { id })}
           />
         ) : (
           <Button icon="add" label="Add money" style={styles.action} onPress={open('add')} />

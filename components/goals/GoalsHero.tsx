@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/Card';
@@ -7,6 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { goalsOverview } from '@/core/features/goals/overview';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 
@@ -35,7 +35,7 @@ export function GoalsHero(): ReactElement {
             small
             kind="secondary"
             label="Open Goals bucket"
-            onPress={() => router.push('/bucket/goals')}
+            onPress={() => router.navigate('/bucket/:name', { name: 'goals' })}
           />
         </Notice>
       )}

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BucketBadge } from '@/components/buckets/bucketLook';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { goalsOverview } from '@/core/features/goals/overview';
+import { router } from '@/src/navigation/router';
 import { useBudget, useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 
@@ -20,9 +20,7 @@ export function UnassignedRow(): ReactElement | null {
         title={`${money(unassignedCents)} is ready for a goal`}
         caption={active.length === 1 ? `Add it to ${active[0]!.name}` : 'Choose which one gets it'}
         onPress={() =>
-          router.navigate(
-            active.length === 1 ? { pathname: '/goal', params: { id: active[0]!.id } } : '/goals',
-          )
+          active.length === 1 ? router.navigate('/goal', { id: active[0]!.id }) : router.navigate('/goals')
         }
       />
     </ListCard>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { act } from '@/components/forms/act';
 import { CarryField } from '@/components/income/CarryField';
@@ -13,6 +12,7 @@ import { formatMoney, formatMoneySigned } from '@/core/basics/money/formatMoney'
 import { arithmeticOf } from '@/core/features/period/arithmetic';
 import { safeToSpend } from '@/core/features/period/safeToSpend';
 import { countOf } from '@/core/basics/text/countOf';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
@@ -59,7 +59,7 @@ export default function ArithmeticSheet({ onClose }: { onClose: () => void }): R
         label="Change next payday"
         onPress={() => {
           onClose();
-          router.push('/next-payday');
+          router.navigate('/next-payday');
         }}
       />
     </Sheet>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { BUCKET_PURPOSES, BucketBadge } from '@/components/buckets/bucketLook';
@@ -9,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { balances } from '@/core/features/buckets/balances';
 import { BUCKET_NAMES, BUCKETS } from '@/core/features/buckets/buckets';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useMoney, useSplit } from '@/src/store/profile';
 import { tabular } from '@/src/theme/scales';
@@ -22,13 +22,13 @@ export function BucketCards(): ReactElement {
   const colors = useColors();
   const isCramped = useIsCramped();
   return (
-    <Section title="Your buckets" link={{ label: 'Edit split', onPress: () => router.push('/split') }}>
+    <Section title="Your buckets" link={{ label: 'Edit split', onPress: () => router.navigate('/split') }}>
       <Row wrap style={styles.grid}>
         {BUCKETS.map((bucket) => (
           <Touchable
             key={bucket}
             label={`${BUCKET_NAMES[bucket]} bucket, ${money(held[bucket])}, ${split[bucket]}% of each paycheck`}
-            onPress={() => router.push(`/bucket/${bucket}`)}
+            onPress={() => router.navigate('/bucket/:name', { name: bucket })}
             style={[styles.cell, isCramped && styles.wide]}
           >
             <Card style={styles.card}>

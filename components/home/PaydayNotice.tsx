@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { hasFoundPaycheck } from '@/core/features/bank/figures';
 import { safeToSpend } from '@/core/features/period/safeToSpend';
 import { countOf } from '@/core/basics/text/countOf';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 
@@ -35,7 +35,7 @@ export function PaydayNotice(): ReactElement | null {
       body="Log it when it lands. Until then, your figure keeps counting from your last paycheck."
     >
       <Button small label="I got paid" onPress={log} />
-      <Button small kind="secondary" label="Change payday" onPress={() => router.push('/next-payday')} />
+      <Button small kind="secondary" label="Change payday" onPress={() => router.navigate('/next-payday')} />
     </Notice>
   );
 }

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RoundAction } from '@/components/ui/Button';
+import { router } from '@/src/navigation/router';
 
 export function QuickActions(): ReactElement {
   return (
@@ -15,7 +15,7 @@ export function QuickActions(): ReactElement {
       <RoundAction
         icon="gift-outline"
         label="Extra Money"
-        onPress={() => router.navigate('/log-income?kind=gift')}
+        onPress={() => router.navigate('/log-income', { kind: 'gift' })}
       />
       <RoundAction
         testID="add-expense"

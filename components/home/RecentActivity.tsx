@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { EntryRow } from '@/components/activity/EntryRow';
 import { ListCard } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
 import { activity } from '@/core/features/activity/activity';
 import { isStandIn } from '@/core/basics/sync/outline';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 
 export function RecentActivity(): ReactElement | null {

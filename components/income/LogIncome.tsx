@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { typedCents } from '@/components/forms/typedCents';
@@ -21,6 +20,7 @@ import { chosenFor } from '@/core/features/period/periods';
 import { safeToSpend } from '@/core/features/period/safeToSpend';
 import { isInRange } from '@/core/basics/time/day';
 import { shortDate, weekdayDate } from '@/core/basics/time/dayLabels';
+import { router } from '@/src/navigation/router';
 import { newId } from '@/src/platform/newId';
 import { run, useLedger } from '@/src/store/budget';
 import { useMoney, useSplit } from '@/src/store/profile';
@@ -73,7 +73,7 @@ export function LogIncome({ kind }: { kind: IncomeKind }): ReactElement {
     if (keptPayday) await run('period.correctPayday', { lastPaidOn: date, date: keptPayday });
     if (returnedTo) showToast(`${money(amountCents)} is back in ${BUCKET_NAMES[returnedTo]}.`);
     else celebrateIncome(id);
-    router.dismissTo('/');
+    router.popTo('/');
   });
 
   return (

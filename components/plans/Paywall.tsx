@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -8,6 +7,7 @@ import { Footnote, Notice, Tag } from '@/components/ui/Notice';
 import { goBack, Screen } from '@/components/ui/Screen';
 import { Heading, Text } from '@/components/ui/Text';
 import { effectOf, overlapOf, suggestedPlan } from '@/core/features/plans/choices';
+import { router } from '@/src/navigation/router';
 import { useCatalog } from '@/src/plans/useCatalog';
 import { useCheckedPlan } from '@/src/plans/useCheckedPlan';
 import { overlapWarning, pitchFor, STORE_NAMES, TEST_STORE_LABEL } from '@/src/plans/words';
@@ -104,8 +104,8 @@ export function Paywall({ onDone }: { onDone: () => void }): ReactElement {
               />
             )}
             <Row gap="xs">
-              <Button small kind="quiet" label="Terms" onPress={() => router.push('/terms')} />
-              <Button small kind="quiet" label="Privacy" onPress={() => router.push('/privacy')} />
+              <Button small kind="quiet" label="Terms" onPress={() => router.navigate('/terms')} />
+              <Button small kind="quiet" label="Privacy" onPress={() => router.navigate('/privacy')} />
             </Row>
           </Row>
         </Column>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
@@ -6,6 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { linkedAccounts } from '@/core/features/bank/figures';
 import { alertFor, type PlanAlert } from '@/core/features/plans/alerts';
 import { dateOf } from '@/core/basics/time/day';
+import { router } from '@/src/navigation/router';
 import { useDismissed } from '@/src/plans/useDismissed';
 import { usePremium } from '@/src/plans/usePremium';
 import { alertWords } from '@/src/plans/words';
@@ -31,7 +31,7 @@ export function PlanNotices({ onHome }: { onHome?: boolean }): ReactElement | nu
   if (dismissed === undefined || dismissed === key) return null;
   return (
     <Notice testID="plan-notice" icon={ICONS[alert.kind]} {...alertWords(alert, today)}>
-      <Button small kind="secondary" label="See my plan" onPress={() => router.push('/plan')} />
+      <Button small kind="secondary" label="See my plan" onPress={() => router.navigate('/plan')} />
       <Button
         small
         kind="quiet"

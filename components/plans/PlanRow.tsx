@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { MenuRow } from '@/components/ui/List';
+import { router } from '@/src/navigation/router';
 import { usePremium } from '@/src/plans/usePremium';
 import { summaryOf } from '@/src/plans/words';
 import { useToday } from '@/src/store/today';
@@ -12,7 +12,7 @@ export function PlanRow(): ReactElement {
       icon="diamond-outline"
       title={`Your plan: ${name}`}
       caption={caption}
-      onPress={() => router.push('/plan')}
+      onPress={() => router.navigate('/plan')}
     />
   );
 }

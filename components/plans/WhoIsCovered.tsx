@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
 import type { Standing } from '@/core/features/plans/standing';
+import { router } from '@/src/navigation/router';
 
 export function WhoIsCovered({ standing: { plan, teens, coveredBy } }: { standing: Standing }): ReactElement {
   const otherwise = (coveredElsewhere: boolean): string =>
@@ -14,7 +14,7 @@ export function WhoIsCovered({ standing: { plan, teens, coveredBy } }: { standin
           icon="person-outline"
           title="You"
           caption="Link or manage your bank"
-          onPress={() => router.push('/bank')}
+          onPress={() => router.navigate('/bank')}
         />
         {teens.map(({ id, name, coveredElsewhere }) => (
           <ListRow
@@ -29,7 +29,7 @@ export function WhoIsCovered({ standing: { plan, teens, coveredBy } }: { standin
             icon="person-add-outline"
             title="Link a teen"
             caption="Every linked teen is covered"
-            onPress={() => router.push('/family')}
+            onPress={() => router.navigate('/family')}
           />
         )}
       </ListCard>

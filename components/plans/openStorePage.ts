@@ -1,6 +1,6 @@
 import { openURL } from 'expo-linking';
-import { router } from 'expo-router';
 import type { Store } from '@/core/features/plans/records';
+import { router } from '@/src/navigation/router';
 
 const PAGES = {
   app_store: 'https://apps.apple.com/account/subscriptions',
@@ -9,6 +9,6 @@ const PAGES = {
 
 /** Only the store can cancel a plan or change how it is paid. */
 export function openStorePage(store: Store): void {
-  if (store === 'test') router.push('/test-store');
+  if (store === 'test') router.navigate('/test-store');
   else void openURL(PAGES[store]);
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BucketBadge } from '@/components/buckets/bucketLook';
 import { ListRow } from '@/components/ui/List';
@@ -7,6 +6,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import type { RothYear } from '@/core/features/roth/rothYear';
 import { friendlyDate } from '@/core/basics/time/dayLabels';
+import { router } from '@/src/navigation/router';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 
@@ -28,7 +28,7 @@ export function RothContributions({ year }: { year: RothYear }): ReactElement {
               icon={<BucketBadge bucket="invest" />}
               title={friendlyDate(date, today)}
               value={money(amountCents)}
-              onPress={() => router.push({ pathname: '/roth-contribution', params: { id } })}
+              onPress={() => router.navigate('/roth-contribution', { id })}
             />
           )}
         />

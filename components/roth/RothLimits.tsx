@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ListCard, ListRow } from '@/components/ui/List';
@@ -6,12 +5,13 @@ import { Footnote, Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { formatMoneyShort } from '@/core/basics/money/formatMoney';
 import type { RothYear } from '@/core/features/roth/rothYear';
+import { router } from '@/src/navigation/router';
 import { useMoney } from '@/src/store/profile';
 
 export function RothLimits({ year }: { year: RothYear }): ReactElement {
   const money = useMoney();
   const { taxYear, limitCents, grossCents, takeHomeCents } = year;
-  const editGross = (): void => router.push({ pathname: '/roth-income', params: { taxYear } });
+  const editGross = (): void => router.navigate('/roth-income', { taxYear: String(taxYear) });
   return (
     <Section title="Your max is the lower one">
       {grossCents !== null && grossCents < takeHomeCents && (

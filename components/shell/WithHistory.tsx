@@ -3,7 +3,7 @@ import { useBudget } from '@/src/store/budget';
 import { FirstSync } from './FirstSync';
 
 /** An outline of the account is enough for the core job. Other screens list or search what it only sums. */
-const WORK_FROM_OUTLINE = ['(tabs)', 'index', 'log-income', 'add-expense'];
+const WORK_FROM_OUTLINE = ['(tabs)', '/', '/log-income', '/add-expense'];
 
 interface WithHistoryProps {
   routeName: string;

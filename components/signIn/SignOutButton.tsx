@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from '@/components/forms/useForm';
 import { ownEntries } from '@/components/sync/ownEntries';
@@ -30,7 +29,6 @@ export function SignOutButton(): ReactElement {
   const form = useForm({});
   const leave = form.submit(async () => {
     if (!(await mayLeave())) return;
-    router.dismissTo('/');
     await signOut();
   });
   return <Button kind="secondary" icon="log-out-outline" label="Sign out" busy={form.busy} onPress={leave} />;

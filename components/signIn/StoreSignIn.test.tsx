@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { signInAsync } from 'expo-apple-authentication';
 import { exchangeCodeAsync } from 'expo-auth-session';
-import { router } from 'expo-router';
+import { navigationRef } from '@/src/navigation/router';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { queryClient } from '@/src/api/queryClient';
@@ -120,7 +120,7 @@ test('backing out says nothing, and a failure says what to do', async () => {
 test('Google’s return link ends on Home, with nothing behind it', async () => {
   await renderApp({ url: '/oauthredirect' });
   await screen.findByTestId('log-paycheck');
-  expect(router.canGoBack()).toBe(false);
+  expect(navigationRef.canGoBack()).toBe(false);
 });
 
 if (Platform.OS === 'ios') {

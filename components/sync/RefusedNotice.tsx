@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { countOf } from '@/core/basics/text/countOf';
+import { router } from '@/src/navigation/router';
 import { useBudget } from '@/src/store/budget';
 
 export function RefusedNotice(): ReactElement | null {
@@ -15,7 +15,7 @@ export function RefusedNotice(): ReactElement | null {
       title={`${countOf(refused.length, 'change')} couldn’t be saved`}
       body={refused[0]?.refusal?.message}
     >
-      <Button small label="Take a look" onPress={() => router.push('/unsent')} />
+      <Button small label="Take a look" onPress={() => router.navigate('/unsent')} />
     </Notice>
   );
 }

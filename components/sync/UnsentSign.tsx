@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { router } from '@/src/navigation/router';
 import { useBudget } from '@/src/store/budget';
 import { space, TOUCH_TARGET } from '@/src/theme/scales';
 import { ownEntries } from './ownEntries';
@@ -27,7 +27,7 @@ export function UnsentSign({ children }: { children: ReactElement }): ReactEleme
   if (count === 0 || !(failing || slowId === oldestId)) return children;
   const label = `${count} not sent yet`;
   return (
-    <Touchable label={label} onPress={() => router.push('/unsent')} style={styles.sign}>
+    <Touchable label={label} onPress={() => router.navigate('/unsent')} style={styles.sign}>
       <Icon name="cloud-offline-outline" size={14} tone="muted" />
       <Text variant="caption" tone="muted" style={layout.shrink}>
         {label}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { DeleteButton } from '@/components/forms/DeleteButton';
 import { FormScreen } from '@/components/forms/FormScreen';
@@ -10,6 +9,7 @@ import { refuse } from '@/core/basics/commands/command';
 import { HANDLE_NAMES } from '@/core/features/tabs/handles';
 import { PAYMENT_APP_NAMES, PAYMENT_APPS, type Person } from '@/core/features/tabs/records';
 import { personNamed } from '@/core/features/tabs/tabs';
+import { router } from '@/src/navigation/router';
 import { newId } from '@/src/platform/newId';
 import { run, useLedger } from '@/src/store/budget';
 import { HandleField } from './HandleField';
@@ -36,7 +36,7 @@ export function PersonForm({ person }: { person?: Person }): ReactElement {
       return goBack();
     }
     await run('person.add', { id, ...values });
-    router.replace({ pathname: '/person', params: { id } });
+    router.replace('/person', { id });
   });
 
   return (
@@ -80,7 +80,7 @@ export function PersonForm({ person }: { person?: Person }): ReactElement {
           id={id}
           form={form}
           what={`${person.name} and their tab`}
-          leave={() => router.dismissTo('/tabs')}
+          leave={() => router.popTo('/tabs')}
         />
       )}
     </FormScreen>

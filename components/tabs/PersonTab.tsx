@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { IconButton, RoundAction } from '@/components/ui/Button';
@@ -9,6 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import type { Person } from '@/core/features/tabs/records';
 import { TAB_STATE_NAMES, tabHistory, tabOf } from '@/core/features/tabs/tabs';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
@@ -33,7 +33,7 @@ export function PersonTab({ person }: { person: Person }): ReactElement {
         <IconButton
           icon="create-outline"
           label="Edit person"
-          onPress={() => router.navigate({ pathname: '/person-form', params: { id: person.id } })}
+          onPress={() => router.navigate('/person-form', { id: person.id })}
         />
       }
     >
@@ -47,15 +47,11 @@ export function PersonTab({ person }: { person: Person }): ReactElement {
         />
       </View>
       <ActionRow>
-        <RoundAction
-          icon="add"
-          label="Add item"
-          onPress={() => router.navigate({ pathname: '/tab-item', params })}
-        />
+        <RoundAction icon="add" label="Add item" onPress={() => router.navigate('/tab-item', params)} />
         <RoundAction
           icon="cash-outline"
           label="Log repayment"
-          onPress={() => router.navigate({ pathname: '/repayment', params })}
+          onPress={() => router.navigate('/repayment', params)}
         />
         {tab.state === 'overpaid' ? (
           <RoundAction

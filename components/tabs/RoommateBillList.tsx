@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui/List';
 import { LongList } from '@/components/ui/LongList';
 import { Section } from '@/components/ui/Section';
 import { roommateBills, runDayLabel } from '@/core/features/tabs/roommateBills';
 import { shortDate } from '@/core/basics/time/dayLabels';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
@@ -28,7 +28,7 @@ export function RoommateBillList(): ReactElement | null {
             }
             value={money(totalCents)}
             valueTone={endedOn ? 'muted' : 'text'}
-            onPress={() => router.navigate({ pathname: '/roommate-bill', params: { id } })}
+            onPress={() => router.navigate('/roommate-bill', { id })}
           />
         )}
       />

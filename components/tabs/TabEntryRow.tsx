@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui/List';
 import { BUCKET_NAMES } from '@/core/features/buckets/buckets';
 import { type Destination, destinationOf } from '@/core/features/tabs/repayments';
 import { isRepayment, type TabEntry } from '@/core/features/tabs/tabs';
 import { friendlyDate } from '@/core/basics/time/dayLabels';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
@@ -27,7 +27,7 @@ export function TabEntryRow({ entry }: { entry: TabEntry }): ReactElement {
       caption={date + destinationNote(destinationOf(ledger, entry.id))}
       value={`−${money(entry.amountCents)}`}
       valueTone="good"
-      onPress={() => router.navigate({ pathname: '/repayment', params })}
+      onPress={() => router.navigate('/repayment', params)}
     />
   ) : (
     <ListRow
@@ -35,7 +35,7 @@ export function TabEntryRow({ entry }: { entry: TabEntry }): ReactElement {
       title={entry.description}
       caption={date}
       value={money(entry.amountCents)}
-      onPress={() => router.navigate({ pathname: '/tab-item', params })}
+      onPress={() => router.navigate('/tab-item', params)}
     />
   );
 }

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui/List';
 import { type Tab, TAB_STATE_NAMES } from '@/core/features/tabs/tabs';
+import { router } from '@/src/navigation/router';
 import { useMoney } from '@/src/store/profile';
 
 export function TabRow({ tab: { person, state, openCents } }: { tab: Tab }): ReactElement {
@@ -14,7 +14,7 @@ export function TabRow({ tab: { person, state, openCents } }: { tab: Tab }): Rea
       captionTone={state === 'settled' ? 'good' : 'muted'}
       value={openCents > 0 ? money(openCents) : undefined}
       valueTone={state === 'overpaid' ? 'danger' : 'text'}
-      onPress={() => router.navigate({ pathname: '/person', params: { id: person.id } })}
+      onPress={() => router.navigate('/person', { id: person.id })}
     />
   );
 }

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { router } from '@/src/navigation/router';
 import { HEADER_HEIGHT, space, TAB_BAR, TOUCH_TARGET } from '@/src/theme/scales';
 import { themedStyles, useColors } from '@/src/theme/theme';
 import { IconButton } from './Button';
@@ -9,11 +9,7 @@ import { layout } from './Layout';
 import { RevealContext, useReveal } from './reveal';
 import { Heading } from './Text';
 
-/** A screen opened by a link has nothing behind it, so Back goes Home. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
+export const goBack = (): void => router.back();
 
 /** The room that a tab screen leaves at its end to scroll clear of the floating bar. */
 export function useTabBarClearance(): number {

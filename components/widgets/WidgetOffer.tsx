@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { paychecksInOrder } from '@/core/features/income/incomes';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { changeWidgetSettings, useWidgetSettings } from '@/src/widgets/settings';
 
@@ -16,7 +16,7 @@ export function WidgetOffer(): ReactElement | null {
       title="See it without opening the app"
       body="Put Safe to Spend on your Home Screen."
     >
-      <Button small label="See widgets" onPress={() => router.push('/widgets')} />
+      <Button small label="See widgets" onPress={() => router.navigate('/widgets')} />
       <Button
         small
         kind="quiet"

@@ -1,6 +1,6 @@
 import { testBudget } from '@/core/testing/testBudget';
 import { paidBudget } from '@/core/whole/widgets/testing/situations';
-import { press, renderApp, screen, type } from '@/src/testing/renderApp';
+import { currentRoute, press, renderApp, screen, type } from '@/src/testing/renderApp';
 import { urlOf } from '@/widgets/layouts/parts';
 
 const SCREENS = [
@@ -21,7 +21,7 @@ test.each(SCREENS)(
   async (route, title) => {
     await renderApp({ url: urlOf(route), budget: paidBudget() });
     await findTitle(title);
-    expect(screen).toHavePathname(route);
+    expect(currentRoute().path).toBe(route.slice(1));
     await press('Back');
     expect(await screen.findByTestId('safe-to-spend')).toHaveTextContent('$210.00');
   },
@@ -50,5 +50,5 @@ test('a link that is opened while signed out leads to its screen after sign-in',
   await type('code', '123456');
   await press('submit');
   await findTitle('Add expense');
-  expect(screen).toHavePathname('/add-expense');
+  expect(currentRoute().name).toBe('/add-expense');
 });

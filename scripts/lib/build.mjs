@@ -17,16 +17,7 @@ const SERVER_SOURCES = [...SHARED_SOURCES, 'server'];
 const WEB_SOURCES = [
   ...SHARED_SOURCES,
   ...['app', 'components', 'src', 'widgets', 'assets', 'public'],
-  ...[
-    'index.ts',
-    'index.web.tsx',
-    'early.web.ts',
-    'scripts/lib/packWeb.mjs',
-    'scripts/lib/splitScript.mjs',
-    'app.config.ts',
-    'babel.config.js',
-    'metro.config.js',
-  ],
+  ...['index.ts', 'scripts/lib/packWeb.mjs', 'app.config.ts', 'babel.config.js', 'metro.config.js'],
 ];
 const TEST_FILE = /\.test\.\w+$|\/testing$/;
 

@@ -7,9 +7,8 @@ import { userPrefix } from '@/src/sync/keys';
 import { removeAll } from '@/src/sync/storage';
 
 /** The device is cleared only once the server has answered, so a `Refused` leaves it as it was. */
-export async function deleteAccount(userId: Id, beforeLeaving: () => void): Promise<void> {
+export async function deleteAccount(userId: Id): Promise<void> {
   await api.delete('/api/account');
-  beforeLeaving();
   // Leaving stops everything that writes for this user, and clears the widgets and reminders.
   await leave();
   await removeAll(deviceStorage, userPrefix(userId));

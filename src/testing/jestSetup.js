@@ -2,8 +2,8 @@
 require('react-native-gesture-handler/jestSetup');
 
 jest.mock('react-native-reanimated', () => require('./mocks/reanimated'));
-// expo-router's test library installs Reanimated's own mock over ours, so that one gets the same additions.
-jest.mock('react-native-reanimated/mock', () => require('./mocks/reanimated'));
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('expo-linking', () => require('./mocks/linking'));
 jest.mock('@gorhom/bottom-sheet', () => require('./mocks/bottomSheet'));
 jest.mock('expo-secure-store', () => require('./mocks/secureStore'));
 jest.mock('expo-crypto', () => require('./mocks/crypto'));

@@ -1,6 +1,9 @@
-import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { receiveLink } from 'expo-linking';
+import RootLayout from '@/app/_layout';
 import { testBudget } from '@/core/testing/testBudget';
 import { http } from '@/src/api/http';
+import { navigationRef } from '@/src/navigation/router';
 import { deviceStorage } from '@/src/platform/deviceStorage';
 import { secrets } from '@/src/platform/secrets';
 import { useBudget } from '@/src/store/budget';
@@ -32,13 +35,22 @@ export async function renderApp({ url = '/', budget = testBudget(), prepare = (s
   }
   prepare(server);
 
-  renderRouter('app', { initialUrl: url });
-  // renderRouter restarts the fake clock.
-  jest.setSystemTime(now);
-  act(refreshToday);
+  receiveLink(asLink(url));
+  refreshToday();
+  render(<RootLayout />);
   await waitFor(() => expect(budget ? useBudget.getState().ready : useSession.getState().loaded).toBe(true));
+  // The first screen's code loads now.
+  await act(async () => {});
   return server;
 }
+
+const asLink = (url: string) => (url.startsWith('/') ? `teenbudget://${url}` : url);
+
+/** A link that arrives while the app is open. */
+export const openLink = (url: string) => act(async () => receiveLink(asLink(url)));
+
+/** The route on show, such as `{ name: '/bucket/:name', params: { name: 'save' } }`. */
+export const currentRoute = () => navigationRef.getCurrentRoute();
 
 /** Presses a control by its label or test id, and lets the work that it starts finish. */
 export async function press(labelOrTestId: string | RegExp, nativeEvent = {}) {

@@ -6,7 +6,7 @@ import { HIDE_ALL, SHOW_ALL, SITUATIONS } from '@/core/whole/widgets/testing/sit
 import { deviceStorage } from '@/src/platform/deviceStorage';
 import { EXPECTED } from '../testing/expected';
 
-jest.mock('expo-router/entry', () => ({}));
+jest.mock('@/app/_layout', () => () => null);
 
 const registerTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
 require('@/index');

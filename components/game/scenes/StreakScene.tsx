@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
   flame: { transformOrigin: 'center bottom' },
   old: { position: 'absolute', opacity: 0 },
   ripple: {
-    ...StyleSheet.absoluteFillObject,
+    ...StyleSheet.absoluteFill,
     borderRadius: radius.pill,
     borderWidth: 4,
     borderColor: FIRE.middle,

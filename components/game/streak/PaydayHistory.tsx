@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { IconBadge, type IconName } from '@/components/ui/Icon';
@@ -9,6 +8,7 @@ import type { Payday } from '@/core/features/game/streak';
 import { incomeTitle } from '@/core/features/income/records';
 import type { Day } from '@/core/basics/time/day';
 import { shortDate } from '@/core/basics/time/dayLabels';
+import { router } from '@/src/navigation/router';
 import { useColors } from '@/src/theme/theme';
 import { checkedWords, timeLeft } from '../moveWords';
 
@@ -47,7 +47,7 @@ export function PaydayHistory({ paydays, today }: { paydays: Payday[]; today: Da
                 icon={<IconBadge name={ICONS[status]} {...(status === 'done' && colors.buckets.spend)} />}
                 title={`${shortDate(income.date, today)} · ${incomeTitle(income)}`}
                 caption={statusWords(payday, today)}
-                onPress={() => router.push({ pathname: '/moves', params: { income: income.id } })}
+                onPress={() => router.navigate('/moves', { income: income.id })}
               />
             );
           })}

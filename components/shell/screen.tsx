@@ -1,0 +1,20 @@
+import type { ComponentType, ReactElement } from 'react';
+import { Loading } from '@/components/ui/EmptyState';
+import { later } from '@/components/ui/later';
+
+export type RouteScreen<Params extends object> = (props: { route: { params?: Params } }) => ReactElement;
+
+/** Gives a screen its route's params as props. A link to the same screen with other params starts it afresh. */
+export function withParams<Params extends object>(Screen: ComponentType<Params>): RouteScreen<Params> {
+  return function WithParams({ route }): ReactElement {
+    const params = (route.params ?? {}) as Params;
+    return <Screen {...params} key={JSON.stringify(params)} />;
+  };
+}
+
+/** A screen whose code loads when it is first opened. */
+export function screen<Params extends object>(
+  load: () => Promise<{ default: ComponentType<Params> }>,
+): RouteScreen<Params> {
+  return withParams(later(load, <Loading />));
+}
