@@ -2,7 +2,8 @@ import { BUCKETS } from '@/core/features/buckets/buckets';
 import { PRESET_SPLITS, splitColumns, splitOf } from '@/core/features/buckets/split';
 import type { CommandContext } from '@/core/basics/commands/command';
 import { type Id, nameId } from '@/core/basics/ids';
-import { addIncome, allocate, allocationId, setIncomeDeleted } from '@/core/features/income/allocate';
+import { addIncome, allocate, setIncomeDeleted } from '@/core/features/income/allocate';
+import { allocationId, checkMove } from '@/core/features/income/moved';
 import type { Income } from '@/core/features/income/records';
 import { followIncome } from '@/core/features/tabs/repayments';
 import { isPaycheck } from './patterns';
@@ -47,14 +48,13 @@ function editIncome(context: CommandContext, id: Id, fields: Partial<Income>): v
 function inherit(context: CommandContext, typed: Income, placed: Income): void {
   editIncome(context, typed.id, {
     date: placed.date,
+    amountCents: placed.amountCents,
     leftoverChoice: placed.leftoverChoice ?? undefined,
     overspendChoice: placed.overspendChoice ?? undefined,
   });
   for (const bucket of BUCKETS) {
     const done = context.get('allocations', allocationId(placed.id, bucket));
-    if (!done?.moved) continue;
-    const { moved, movedAt, movedOn } = done;
-    context.update('allocations', allocationId(typed.id, bucket), { moved, movedAt, movedOn });
+    if (done?.moved) checkMove(context, typed.id, bucket, true, done.movedOn ?? undefined);
   }
 }
 

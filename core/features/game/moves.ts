@@ -1,5 +1,6 @@
 import { BUCKETS } from '@/core/features/buckets/buckets';
 import { incomesInOrder, paychecksInOrder } from '@/core/features/income/incomes';
+import { wasChecked } from '@/core/features/income/moved';
 import type { Allocation, Income } from '@/core/features/income/records';
 import { derive, type Ledger } from '@/core/basics/ledger/ledger';
 import { type Sweep, sweeps } from '@/core/features/period/periods';
@@ -29,7 +30,7 @@ function checklistFrom(income: Income, allocations: readonly Allocation[], today
     .sort((a, b) => BUCKETS.indexOf(a.bucket) - BUCKETS.indexOf(b.bucket));
   const deadline = addDays(income.date, DAYS_TO_MOVE);
   const finishedOn = moves.reduce<Day | null>(
-    (latest, { movedOn }) => latest && movedOn && laterOf(latest, movedOn),
+    (latest, move) => (latest && wasChecked(move) ? laterOf(latest, move.movedOn ?? latest) : null),
     income.date,
   );
   const doneInTime = finishedOn !== null && finishedOn <= deadline;

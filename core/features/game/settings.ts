@@ -8,6 +8,10 @@ export const USUAL_CHOICES: GameChoices = {
   haptics: true,
   paydayReminder: true,
   deadlineReminder: true,
+  billReminder: true,
+  checkInReminder: false,
+  flameStyle: 'classic',
+  accent: 'aubergine',
 };
 
 export const gameChoicesOf = (ledger: Ledger): GameChoices => ledger.all('gameSettings')[0] ?? USUAL_CHOICES;

@@ -1,11 +1,10 @@
-import { type Bucket, BUCKETS, type PerBucket } from '@/core/features/buckets/buckets';
+import { BUCKETS, type PerBucket } from '@/core/features/buckets/buckets';
 import { allTo, splitAmount, splitOf } from '@/core/features/buckets/split';
 import type { CommandContext } from '@/core/basics/commands/command';
-import { type Id, nameId } from '@/core/basics/ids';
+import type { Id } from '@/core/basics/ids';
 import type { Cents } from '@/core/basics/money/formatMoney';
+import { allocationId, resized, wasChecked } from './moved';
 import type { Income } from './records';
-
-export const allocationId = (incomeId: Id, bucket: Bucket): Id => nameId('allocation', incomeId, bucket);
 
 export function sharesOf(income: Income): PerBucket<Cents> {
   return splitAmount(income.amountCents, income.returnedTo ? allTo(income.returnedTo) : splitOf(income));
@@ -16,20 +15,20 @@ export function allocate(context: CommandContext, incomeId: Id): void {
   const income = context.get('incomes', incomeId);
   if (income?.status !== 'split') return;
   const shares = sharesOf(income);
-  for (const bucket of BUCKETS) {
-    const id = allocationId(incomeId, bucket);
-    const amountCents = shares[bucket];
+  const before = BUCKETS.map((bucket) => context.get('allocations', allocationId(incomeId, bucket)));
+  const isFinished = before.every((share) => share && (share.amountCents === 0 || wasChecked(share)));
+  BUCKETS.forEach((bucket, index) => {
+    const [share, amountCents] = [before[index], shares[bucket]];
+    if (share) return context.update('allocations', share.id, resized(share, amountCents, isFinished));
+    const unchecked = { moved: false, movedAt: null, movedOn: null, earlierCents: null };
     context.insert('allocations', {
-      id,
+      id: allocationId(incomeId, bucket),
       incomeId,
       bucket,
       amountCents,
-      moved: false,
-      movedAt: null,
-      movedOn: null,
+      ...unchecked,
     });
-    context.update('allocations', id, { amountCents });
-  }
+  });
 }
 
 type NewIncome = Omit<Income, 'loggedOn' | 'createdAt' | keyof typeof INCOME_DEFAULTS> & Partial<Income>;

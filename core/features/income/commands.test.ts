@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { PRESET_SPLITS } from '@/core/features/buckets/split';
 import { testBudget } from '@/core/testing/testBudget';
+import { movedCents } from './moved';
 
 const paycheck = (budget, fields) => ({
   id: budget.newId(),
@@ -48,8 +49,8 @@ it('keeps its own percentages and checks through a new split and an edit', () =>
   budget.run('split.set', { split: PRESET_SPLITS.saver });
   budget.run('income.edit', { id, amountCents: 60000 });
   expect(budget.balances()).toEqual({ spend: 30000, save: 12000, invest: 9000, goals: 9000 });
-  expect(budget.ledger.all('allocations').filter(({ moved }) => moved)).toMatchObject([
-    { bucket: 'save', amountCents: 12000 },
+  expect(budget.ledger.all('allocations').filter(movedCents)).toMatchObject([
+    { bucket: 'save', amountCents: 12000, earlierCents: 10000 },
   ]);
 });
 

@@ -12,7 +12,7 @@ import {
 } from '@/core/basics/commands/fields';
 import { carryAnswerFields, rememberCarryAnswer } from '@/core/features/period/commands';
 import { followIncome } from '@/core/features/tabs/repayments';
-import { addIncome, allocate, allocationId, setIncomeDeleted } from './allocate';
+import { addIncome, allocate, setIncomeDeleted } from './allocate';
 import { INCOME_KINDS } from './records';
 
 const details = z.object({
@@ -63,19 +63,4 @@ export const incomeCommands = {
     setIncomeDeleted(context, id, false);
     followIncome(context, id);
   }),
-
-  'move.check': command(
-    'Check off a move',
-    z.object({ incomeId: idField, bucket: bucketField, moved: z.boolean() }),
-    ({ incomeId, bucket, moved }, context) => {
-      const allocation = context.need('allocations', allocationId(incomeId, bucket), 'income');
-      // When two devices check the same box, the earlier check counts, whichever synced first.
-      if (moved && allocation.movedOn && allocation.movedOn <= context.today) return;
-      context.update('allocations', allocation.id, {
-        moved,
-        movedAt: moved ? context.at : null,
-        movedOn: moved ? context.today : null,
-      });
-    },
-  ),
 };

@@ -40,10 +40,13 @@ export interface Allocation {
   incomeId: Id;
   bucket: Bucket;
   amountCents: Cents;
+  /** The whole amount is checked off. */
   moved: boolean;
   movedAt: Instant | null;
-  /** The user's own day of `movedAt`, which the streak goes by. */
+  /** The user's own day of the first check, which the streak goes by. It outlasts an uncheck. */
   movedOn: Day | null;
+  /** What had been checked off when the amount was last changed. */
+  earlierCents: Cents | null;
 }
 
 export interface IncomeTables {

@@ -1,7 +1,5 @@
 import { formatSplit, PERSONALITY_NAMES, splitOf } from '@/core/features/buckets/split';
 import type { FamilyTables } from '@/core/features/family/records';
-import { BADGES } from '@/core/features/game/catalogue';
-import type { GameTables } from '@/core/features/game/records';
 import { PAY_FREQUENCY_NAMES } from '@/core/features/period/nextPayday';
 import { PLAN_NAMES } from '@/core/features/plans/products';
 import type { Member, PlanTables } from '@/core/features/plans/records';
@@ -21,7 +19,7 @@ const NEWS = {
 
 const namesOf = (members: Member[]): string => members.map(({ name }) => name).join(', ');
 
-export const accountLines: Exports<keyof (FamilyTables & GameTables & PlanTables & ProfileTables)> = {
+export const accountLines: Exports<keyof (FamilyTables & PlanTables & ProfileTables)> = {
   encouragements: ({ sentAt, message, fromName, read, reaction }) => ({
     record: 'Note from a parent',
     date: dayOf(new Date(sentAt)),
@@ -38,14 +36,6 @@ export const accountLines: Exports<keyof (FamilyTables & GameTables & PlanTables
     person: fromName,
     details: { Before: change && formatSplit(change.before), After: change && formatSplit(change.after) },
   }),
-
-  achievements: ({ code, earnedOn }) => ({
-    record: 'Badge',
-    date: earnedOn,
-    name: BADGES.find((badge) => badge.code === code)?.name ?? code,
-  }),
-
-  playedCelebrations: { leftOut: 'Marks that an animation has played, with nothing to read.' },
 
   planStatuses: ({ subscription, trialUsed, covers, teens }) => ({
     record: 'Plan',
@@ -79,17 +69,6 @@ export const accountLines: Exports<keyof (FamilyTables & GameTables & PlanTables
       'Payday you set': setting.correctedPayday,
       'Leftover goes to': bucketName(setting.leftoverDefault),
       'Overspending comes from': bucketName(setting.overspendDefault),
-    },
-  }),
-
-  gameSettings: (setting) => ({
-    record: 'Settings',
-    name: 'Celebrations and reminders',
-    details: {
-      Celebrations: inWords(setting.celebrations),
-      Haptics: yesOrNo(setting.haptics),
-      'Payday reminder': yesOrNo(setting.paydayReminder),
-      'Streak reminder': yesOrNo(setting.deadlineReminder),
     },
   }),
 };

@@ -4,6 +4,7 @@ import type { BucketTables, Transfer } from '@/core/features/buckets/records';
 import { formatSplit, splitOf } from '@/core/features/buckets/split';
 import { goalProgress } from '@/core/features/goals/progress';
 import type { GoalTables } from '@/core/features/goals/records';
+import { movedCents } from '@/core/features/income/moved';
 import { INCOME_KIND_NAMES, type IncomeTables, incomeTitle } from '@/core/features/income/records';
 import { formatMoney } from '@/core/basics/money/formatMoney';
 import type { Sweep } from '@/core/features/period/periods';
@@ -68,8 +69,8 @@ export const budgetLines: Exports<
       cents: allocation.amountCents,
       bucket: allocation.bucket,
       category: INCOME_KIND_NAMES[income.kind],
-      status: allocation.moved ? 'Moved' : 'Not moved',
-      details: { 'Moved on': allocation.movedOn },
+      status: allocation.moved ? 'Moved' : movedCents(allocation) > 0 ? 'Partly moved' : 'Not moved',
+      details: { 'Moved on': movedCents(allocation) > 0 ? allocation.movedOn : null },
     };
   },
 

@@ -5,12 +5,19 @@ import { compareText } from '@/core/basics/text/compareText';
 import { accountLines } from './accountLines';
 import { bankLines } from './bankLines';
 import { budgetLines, sweepLine } from './budgetLines';
+import { gameLines } from './gameLines';
 import type { Exports, Line, ToLine } from './line';
 import { tabLines } from './tabLines';
 import { writeCsv } from './writeCsv';
 
 /** In the file's order. A synced table that is missing here does not compile. */
-const EXPORTS: Exports<TableName> = { ...budgetLines, ...tabLines, ...bankLines, ...accountLines };
+const EXPORTS: Exports<TableName> = {
+  ...budgetLines,
+  ...tabLines,
+  ...bankLines,
+  ...gameLines,
+  ...accountLines,
+};
 
 const newestFirst = (a: Line, b: Line): number =>
   compareText(b.date ?? '', a.date ?? '') || compareText(a.name ?? '', b.name ?? '');

@@ -13,12 +13,47 @@ CREATE TABLE "shared_extras" (
 	"extras" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "challenges" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"kind" text NOT NULL,
+	"starts_on" date NOT NULL,
+	"ends_on" date NOT NULL,
+	"target" integer NOT NULL,
+	"category" text,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "challenges_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "check_ins" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"date" date NOT NULL,
+	"answer" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "check_ins_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "id" uuid DEFAULT gen_random_uuid() NOT NULL;--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "device_name" text;--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "confirmed_at" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "bank_cursors" ADD COLUMN "page_hash" text;--> statement-breakpoint
+ALTER TABLE "allocations" ADD COLUMN "earlier_cents" integer;--> statement-breakpoint
 ALTER TABLE "encouragements" ADD COLUMN "reaction" "reaction";--> statement-breakpoint
 ALTER TABLE "family_links" ADD COLUMN "teen_name" text;--> statement-breakpoint
 ALTER TABLE "family_links" ADD COLUMN "asked_to_pay_at" timestamp with time zone;--> statement-breakpoint
+ALTER TABLE "achievements" ADD COLUMN "proven_at" timestamp(3) with time zone;--> statement-breakpoint
+ALTER TABLE "game_settings" ADD COLUMN "bill_reminder" boolean DEFAULT true NOT NULL;--> statement-breakpoint
+ALTER TABLE "game_settings" ADD COLUMN "check_in_reminder" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "game_settings" ADD COLUMN "flame_style" text DEFAULT 'classic' NOT NULL;--> statement-breakpoint
+ALTER TABLE "game_settings" ADD COLUMN "accent" text DEFAULT 'aubergine' NOT NULL;--> statement-breakpoint
 ALTER TABLE "identities" ADD COLUMN "refresh_token" text;--> statement-breakpoint
-ALTER TABLE "shared_extras" ADD CONSTRAINT "shared_extras_teen_id_users_id_fk" FOREIGN KEY ("teen_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
+ALTER TABLE "shared_extras" ADD CONSTRAINT "shared_extras_teen_id_users_id_fk" FOREIGN KEY ("teen_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenges" ADD CONSTRAINT "challenges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "challenges_version_index" ON "challenges" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "check_ins_version_index" ON "check_ins" USING btree ("user_id","version");

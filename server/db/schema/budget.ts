@@ -93,6 +93,7 @@ export const allocations = pgTable(
     moved: boolean().notNull(),
     movedAt: instant(),
     movedOn: date(),
+    earlierCents: integer(),
   },
   (table) => [
     ...syncedKeys('allocations', table),
