@@ -21,7 +21,7 @@ import { StoreSignIn } from './StoreSignIn';
 
 export default function Welcome(): ReactElement {
   const isLocal = useServerQuery<{ mode: string }>('/api/meta').data?.mode === 'local';
-  const expired = useSession((state) => state.expired);
+  const ending = useSession((state) => state.ending);
   const today = useToday();
   const [{ email, sent }, setStep] = useState({ email: '', sent: false });
   const [openingSample, setOpeningSample] = useState(false);
@@ -56,7 +56,14 @@ export default function Welcome(): ReactElement {
           ))}
         </Row>
       </Column>
-      {expired && (
+      {ending === 'deleted' && (
+        <Notice
+          icon="trash-outline"
+          title="This account was deleted"
+          body="Nothing of it is left on this device."
+        />
+      )}
+      {ending === 'expired' && (
         <Notice
           icon="log-in-outline"
           title="Please sign in again"

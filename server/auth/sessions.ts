@@ -5,7 +5,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { ACCOUNT_DELETED } from '@/core/features/auth/accountDeleted';
 import { cleanText } from '@/core/basics/text/cleanText';
 import type { Database } from '../db/database';
-import { deletedSessions, sessions, users } from '../db/schema/accounts';
+import { deletedSessions, sessions, type User, users } from '../db/schema/accounts';
 import { HttpError } from '../http/errors';
 import type { Services } from '../services';
 import { sha256 } from './hash';
@@ -29,7 +29,7 @@ declare module 'fastify' {
 
 function sessionQuery(db: Database) {
   return db
-    .select({ session: sessions, syncVersion: users.syncVersion })
+    .select({ session: sessions, user: users })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
@@ -74,11 +74,18 @@ export async function explainSignOut(error: Error, request: FastifyRequest): Pro
   return count > 0 ? new HttpError(401, 'This account was deleted.', undefined, ACCOUNT_DELETED) : error;
 }
 
+/** The caller's session and account as they are now, or a 401. */
+export async function ownSession(
+  request: FastifyRequest,
+): Promise<{ session: typeof sessions.$inferSelect; user: User }> {
+  const [found] = await request.server.sessionQuery.execute({ tokenHash: bearerTokenHash(request) });
+  return found ?? refuseSignedOut();
+}
+
 /** An `onRequest` hook that sets `request.userId`, or answers 401. */
 export async function requireUser(request: FastifyRequest): Promise<void> {
-  const { sessionQuery, services } = request.server;
-  const [found] = await sessionQuery.execute({ tokenHash: bearerTokenHash(request) });
-  const { session, syncVersion } = found ?? refuseSignedOut();
+  const { services } = request.server;
+  const { session, user } = await ownSession(request);
   const now = services.now();
   const idleMs = now.getTime() - session.lastUsedAt.getTime();
   if (idleMs >= SESSION_IDLE_MS) refuseSignedOut();
@@ -88,7 +95,7 @@ export async function requireUser(request: FastifyRequest): Promise<void> {
   if (idleMs >= millisecondsInDay || deviceName !== session.deviceName)
     await services.db.update(sessions).set({ lastUsedAt: now, deviceName }).where(isOwnSession(request));
   request.userId = session.userId;
-  request.syncVersion = syncVersion;
+  request.syncVersion = user.syncVersion;
 }
 
 export async function endSession({ db }: Services, request: FastifyRequest): Promise<void> {

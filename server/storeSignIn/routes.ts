@@ -1,11 +1,12 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { sessionSchema } from '@/core/features/auth/schemas';
 import { signInOptionsSchema, storeSignInSchema } from '@/core/features/auth/storeSignIn';
-import { limitAttempts, networkOf, refundAttempt } from '../auth';
-import type { Routes } from '../http/routes';
+import { limitAttempts, networkOf, refundAttempt, requireUser } from '../auth';
+import { noteConfirmed } from '../auth/confirmation';
+import { OK, okSchema, type Routes } from '../http/routes';
 import { readAppleGrants } from './appleGrants';
 import { readProviders } from './providers';
-import { signInAs } from './signInAs';
+import { checkIdentityOf, signInAs } from './signInAs';
 import { verifyIdentity } from './verifyIdentity';
 
 const MAX_FAILURES = 60;
@@ -54,6 +55,26 @@ export const storeSignInRoutes: Routes = async (app, { services }) => {
       // A whole school can share one address, so only failures count.
       await refundAttempt(services, limitKey);
       return session;
+    },
+  );
+
+  app.post(
+    '/api/account/confirm-store',
+    {
+      onRequest: requireUser,
+      schema: {
+        summary: 'Prove who the caller is, with an Apple or Google identity token',
+        body: storeSignInSchema,
+        response: { 200: okSchema },
+      },
+    },
+    async (request) => {
+      const { body, userId } = request;
+      await limitAttempts(services, `store-confirm:${userId}`, MAX_FAILURES, FAILURE_WINDOW_MS);
+      const identity = await verifyIdentity(rules[body.provider], body, services.now());
+      await checkIdentityOf(services, userId, identity, body.nonce);
+      await noteConfirmed(request);
+      return OK;
     },
   );
 };

@@ -1,6 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
+import type { Id } from '@/core/basics/ids';
 import type { Session } from '@/core/features/auth/schemas';
-import { signInFailed } from '@/core/features/auth/storeSignIn';
+import { PROVIDER_NAMES, signInFailed } from '@/core/features/auth/storeSignIn';
 import { createSession, findOrCreateUserByEmail } from '../auth';
 import { sha256 } from '../auth/hash';
 import type { DatabaseTransaction } from '../db/database';
@@ -10,6 +11,9 @@ import { takeTurns } from '../db/takeTurns';
 import { HttpError } from '../http/errors';
 import type { Services } from '../services';
 import type { Identity } from './verifyIdentity';
+
+const isIdentity = ({ provider, subject }: Identity): SQL | undefined =>
+  and(eq(identities.provider, provider), eq(identities.subject, subject));
 
 /** It is remembered for as long as its token is good, even if the account is deleted meanwhile. */
 async function useUpNonce(
@@ -39,6 +43,21 @@ async function userForNewIdentity(
   return user!;
 }
 
+/** Refuses an identity that is not one of this user's. */
+export function checkIdentityOf(
+  { db }: Services,
+  userId: Id,
+  identity: Identity,
+  nonce: string,
+): Promise<void> {
+  return db.transaction(async (tx) => {
+    await useUpNonce(tx, nonce, identity);
+    if ((await tx.$count(identities, and(isIdentity(identity), eq(identities.userId, userId)))) > 0) return;
+    const name = PROVIDER_NAMES[identity.provider];
+    throw new HttpError(403, `That’s a different ${name} account. Use the one that you sign in here with.`);
+  });
+}
+
 export function signInAs(services: Services, identity: Identity, nonce: string): Promise<Session> {
   const { provider, subject } = identity;
   return services.db.transaction(async (tx) => {
@@ -49,7 +68,7 @@ export function signInAs(services: Services, identity: Identity, nonce: string):
       .select({ user: users })
       .from(identities)
       .innerJoin(users, eq(users.id, identities.userId))
-      .where(and(eq(identities.provider, provider), eq(identities.subject, subject)));
+      .where(isIdentity(identity));
     const user = known?.user ?? (await userForNewIdentity(services, tx, identity));
     if (!known) await tx.insert(identities).values({ provider, subject, userId: user.id });
     return { token: await createSession(services, user.id, tx), user };

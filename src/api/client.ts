@@ -1,5 +1,7 @@
 import type { AxiosError, AxiosRequestConfig, AxiosResponse } from 'axios';
 import { Refused } from '@/core/basics/commands/command';
+import { ACCOUNT_DELETED } from '@/core/features/auth/accountDeleted';
+import { deviceName } from './deviceName';
 
 export const OFFLINE_MESSAGE = 'Offline — try again';
 
@@ -10,24 +12,31 @@ export class Offline extends Refused {
   }
 }
 
-let signedIn: { token: string; onExpired(): void } | null = null;
+/** Why the server no longer takes a token. */
+export type Ending = 'expired' | 'deleted';
+
+let signedIn: { token: string; onEnded(ending: Ending): void } | null = null;
 
 export function authorize(session: typeof signedIn): void {
   signedIn = session;
 }
 
 async function request<Data>(config: AxiosRequestConfig): Promise<AxiosResponse<Data>> {
-  const headers = { Authorization: signedIn && `Bearer ${signedIn.token}`, ...config.headers };
+  const headers = {
+    Authorization: signedIn && `Bearer ${signedIn.token}`,
+    'X-Device-Name': deviceName,
+    ...config.headers,
+  };
   // Home opens from the device's own rows, so it does not wait for axios to load.
   const { http } = await import('./http');
   return http
     .request<Data>({ ...config, headers })
-    .catch(({ response }: AxiosError<{ message?: string; field?: string } | undefined>) => {
+    .catch(({ response }: AxiosError<{ message?: string; field?: string; reason?: string } | undefined>) => {
       // An answer without our error body came from a proxy or a Wi-Fi sign-in page, and signs no one out.
       if (!response?.data?.message) throw new Offline();
       // A late answer to an earlier session says nothing about this one.
       if (response.status === 401 && headers.Authorization === `Bearer ${signedIn?.token}`)
-        signedIn?.onExpired();
+        signedIn?.onEnded(response.data.reason === ACCOUNT_DELETED ? 'deleted' : 'expired');
       throw new Refused({ field: response.data.field ?? null, message: response.data.message });
     });
 }

@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { PRESET_SPLITS } from '@/core/features/buckets/split';
 import { http } from '@/src/api/http';
 import { deviceStorage } from '@/src/platform/deviceStorage';
@@ -85,12 +86,10 @@ test.each([
 test('a session that ends while its budget is opening stays ended', async () => {
   await secrets.write('session', JSON.stringify(server.signIn('maya@example.com')));
   let leaving;
-  jest
-    .spyOn(deviceStorage, 'entries')
-    .mockImplementationOnce(async () => ((leaving = leave({ expired: true })), []));
+  jest.spyOn(deviceStorage, 'entries').mockImplementationOnce(async () => ((leaving = leave('expired')), []));
   await restoreSession();
   await leaving;
-  expect(useSession.getState()).toEqual({ loaded: true, session: null, expired: true });
+  expect(useSession.getState()).toEqual({ loaded: true, session: null, ending: 'expired' });
   expect(await syncNow()).toBe(false);
 });
 
@@ -106,6 +105,38 @@ test('with storage blocked the app opens and signs in, and no save is claimed', 
   await expect(setUp('Maya')).rejects.toThrow('Not saved');
   await signOut();
   expect(useSession.getState().session).toBeNull();
+});
+
+test('signing out offline ends the token once the server is reached, even after a restart', async () => {
+  const ended = () => server.calls.filter((call) => call === 'POST /auth/sign-out').length;
+  jest.useFakeTimers();
+  await signIn('maya');
+  server.online = false;
+  await signOut();
+  await jest.advanceTimersByTimeAsync(25_000);
+  jest.clearAllTimers();
+  expect([ended(), await secrets.read('session')]).toEqual([3, null]);
+
+  server.online = true;
+  const adapter = jest.spyOn(http.defaults, 'adapter');
+  await restoreSession();
+  await jest.advanceTimersByTimeAsync(60_000);
+  jest.useRealTimers();
+  expect(adapter.mock.calls.map(([{ headers }]) => headers.Authorization)).toEqual(['Bearer maya']);
+  expect(await secrets.read('signed-out')).toBeNull();
+});
+
+test('a device that hears its account was deleted keeps nothing of it', async () => {
+  await signIn('maya');
+  server.routes['POST /sync'] = () => new Failure(503, { message: 'Busy.' });
+  await setUp('Maya');
+  await syncNow();
+  expect(await deviceStorage.entries('user/')).not.toEqual([]);
+
+  server.routes['POST /sync'] = () => new Failure(401, { message: 'Deleted.', reason: 'account_deleted' });
+  await syncNow();
+  await waitFor(async () => expect(await secrets.read('session')).toBeNull());
+  expect([useSession.getState().ending, await deviceStorage.entries('user/')]).toEqual(['deleted', []]);
 });
 
 test('a Wi-Fi sign-in page is not a session', async () => {
