@@ -1,0 +1,89 @@
+import type { Cents } from '@/core/basics/money/formatMoney';
+import type { Day } from '@/core/basics/time/day';
+
+export interface FileLine {
+  date: Day;
+  descriptor: string;
+  /** Negative for money out. */
+  amountCents: Cents;
+  /** The file's own word for it, if any. */
+  category: string;
+  /** The file says that the other side is the same person's account. */
+  isOwnTransfer: boolean;
+}
+
+export const SKIP_REASONS = {
+  pending: 'Still pending. It comes in once it posts.',
+  failed: 'It failed or was cancelled.',
+  funding: 'A hold, or the wallet topping itself up for a payment.',
+  zero: 'No money moved.',
+  currency: 'It isn’t in US dollars.',
+  date: 'Its date can’t be read.',
+  amount: 'Its amount can’t be read, or is over $1,000,000.',
+  direction: 'The file doesn’t say if it went in or out.',
+} as const;
+export type SkipReason = keyof typeof SKIP_REASONS;
+
+export interface Skipped {
+  reason: SkipReason;
+  /** The row as the file has it. */
+  text: string;
+}
+
+export interface FileAccount {
+  type: 'checking' | 'savings' | 'card' | 'wallet';
+  mask: string;
+  bankName: string;
+}
+
+export type DateOrder = 'mdy' | 'dmy' | 'ymd';
+
+/** Places in a row. A file has either `amount`, or `out` and `in`. */
+export type MainColumns = Partial<Record<'date' | 'description' | 'amount' | 'out' | 'in', number>>;
+
+/** What the user has said about one layout. */
+export interface Answers {
+  columns?: MainColumns;
+  dateOrder?: DateOrder;
+  /** Money in and out are the other way round from how they were read. */
+  swapped?: boolean;
+}
+
+export interface Layout {
+  /** The same for every file that one bank writes this way. */
+  key: string;
+  columns: { heading: string; example: string }[];
+  chosen: MainColumns;
+}
+
+export type Problem =
+  | { kind: 'file' | 'columns'; message: string }
+  | { kind: 'dates'; message: string; choices: { order: DateOrder; day: Day }[] };
+
+export interface Reading {
+  /** The settled lines, in the file's order. Empty while there is a problem. */
+  lines: FileLine[];
+  skipped: Skipped[];
+  account: FileAccount;
+  /** Null when the file holds no table at all. */
+  layout: Layout | null;
+  problem: Problem | null;
+}
+
+export const UNKNOWN_ACCOUNT: FileAccount = { type: 'checking', mask: '', bankName: '' };
+
+export const unread = (problem: Problem, layout: Layout | null = null): Reading => ({
+  lines: [],
+  skipped: [],
+  account: UNKNOWN_ACCOUNT,
+  layout,
+  problem,
+});
+
+/** Rows of cells under their headings, which are blank when the file has none. */
+export interface Table {
+  headings: string[];
+  rows: string[][];
+  /** What the file says outside its rows. */
+  account?: Partial<FileAccount>;
+}

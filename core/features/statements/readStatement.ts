@@ -1,0 +1,100 @@
+import { remembered } from '@/core/basics/remembered';
+import { type Columns, findColumns, isComplete, sampleOf } from './read/columns';
+import { csvTable } from './read/csvTable';
+import { dayIn, isDay, possibleOrders } from './read/days';
+import { waysOf } from './read/direction';
+import { accountOf, fileLine, paysCard } from './read/fileLine';
+import { FILE_MESSAGES, refusalOf, textOf } from './read/fileText';
+import { plainHeading } from './read/headings';
+import { isOfx, ofxTable } from './read/ofxTable';
+import {
+  type Answers,
+  type DateOrder,
+  type Layout,
+  type Problem,
+  type Reading,
+  type Table,
+  unread,
+} from './read/reading';
+import { cellAt, settledRows, skippedForDirection } from './read/settled';
+import { widthsOf } from './read/shifted';
+
+const fileProblem = (message: string): Reading => unread({ kind: 'file', message });
+
+function layoutOf(key: string, { headings }: Table, sample: string[][], columns: Columns): Layout {
+  const { date, description, amount, out } = columns;
+  return {
+    key,
+    chosen: { date, description, amount, out, in: columns.in },
+    columns: headings.map((heading, at) => ({
+      heading: heading.slice(0, 60),
+      example: (sample.map((row) => cellAt(row, at)).find(Boolean) ?? '').slice(0, 60),
+    })),
+  };
+}
+
+function columnsProblem({ date, description }: Columns): Problem {
+  const missing =
+    date === undefined ? 'a full date' : description === undefined ? 'the shop or person' : 'the amount';
+  return { kind: 'columns', message: `It isn’t clear which column holds ${missing}.` };
+}
+
+function datesProblem(cells: string[], orders: DateOrder[]): Problem {
+  const example =
+    cells.find((cell) => new Set(orders.map((order) => dayIn(cell, order))).size > 1) ?? cells[0]!;
+  return {
+    kind: 'dates',
+    message: `The dates could be day first or month first. Which day is ${example}?`,
+    choices: orders.flatMap((order) => {
+      const day = dayIn(example, order);
+      return day ? { order, day } : [];
+    }),
+  };
+}
+
+/** Enough different dates to hold a day past the 12th, if the file has one. */
+const DATES_TRIED = 60;
+
+function readTable(table: Table, known: Record<string, Answers>): Reading {
+  const sample = sampleOf(table.rows);
+  const key = table.headings.map((heading, at) => plainHeading(heading) || isDay(sample[0]?.[at])).join();
+  const answers = known[key] ?? {};
+  const columns = findColumns(table, sample, answers.columns);
+  const layout = layoutOf(key, table, sample, columns);
+  if (!isComplete(columns)) return unread(columnsProblem(columns), layout);
+
+  const dates = [...new Set(table.rows.map((row) => cellAt(row, columns.date)))];
+  const step = Math.ceil(dates.length / DATES_TRIED);
+  const orders = possibleOrders(dates.filter((_, at) => at % step === 0));
+  const order = orders.length > 1 ? orders.find((each) => each === answers.dateOrder) : orders[0];
+  if (!order) return unread(datesProblem(dates, orders), layout);
+
+  const dayOfCell = remembered((cell: string) => dayIn(cell, order));
+  const { settled, skipped } = settledRows(table.rows, widthsOf(table.headings, sample), columns, dayOfCell);
+  const ways = waysOf(settled, columns).map((way) => (answers.swapped ? -way : way));
+  const rows = settled.filter((_, at) => ways[at]);
+  const lines = settled.flatMap((row, at) => (ways[at] ? fileLine(row, ways[at], columns) : []));
+  const account = { ...accountOf(lines, rows, columns), ...table.account };
+  if (account.type === 'card') {
+    lines.forEach((line, at) => (line.isOwnTransfer ||= paysCard(line, rows[at]!, columns)));
+  }
+  const unclear = settled.filter((_, at) => !ways[at]).map(skippedForDirection);
+  return { lines, skipped: skipped.concat(unclear), account, layout, problem: null };
+}
+
+/**
+ * Reads a CSV, OFX or QFX file by what its columns mean. It never throws: a file that cannot be read, or needs
+ * a question, has a `problem`. `known` holds the user's earlier answers, by the key of each layout.
+ */
+export function readStatement(bytes: Uint8Array, known: Record<string, Answers> = {}): Reading {
+  const refusal = refusalOf(bytes);
+  if (refusal) return fileProblem(refusal);
+  const text = textOf(bytes);
+  if (/[\0-\x08]{2}|\0.\0/.test(text.slice(0, 1000))) return fileProblem(FILE_MESSAGES.other);
+  const table = isOfx(text) ? ofxTable(text) : csvTable(text);
+  if (!table) return fileProblem(FILE_MESSAGES.tooLong);
+  if (!table.rows.some((row) => row.length > 1 && row.some((cell) => /\d/.test(cell)))) {
+    return fileProblem(FILE_MESSAGES.empty);
+  }
+  return readTable(table, known);
+}
