@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AccountSettings } from '@/components/account/AccountSettings';
+import { SignInSettings } from '@/components/account/SignInSettings';
 import { act } from '@/components/forms/act';
 import { GameSettings } from '@/components/game/GameSettings';
 import { ROLE_LOOKS } from '@/components/onboarding/RolePicker';
@@ -83,6 +84,7 @@ export default function Settings(): ReactElement | null {
         </ListCard>
       </Section>
       <GameSettings />
+      <SignInSettings />
       <AccountSettings />
       <ListCard>
         <ListRow icon="document-text-outline" title="Terms" onPress={() => router.navigate('/terms')} />

@@ -66,13 +66,15 @@ test('a deleted account stays deleted, whatever an old device still holds', asyn
   await expect(page.getByText('Offline — try again')).toBeVisible();
   await page.context().setOffline(false);
   await deleteAccount(page);
-  await expect(page.getByText('Your account is deleted.')).toBeVisible();
+  await expect(page.getByText('This account was deleted')).toBeVisible();
   expect(await storedKeys(page)).toEqual([]);
 
   await signUp(page, server, { email });
   await logPaycheck(page, '100');
   await tablet.unroute('**/sync');
   await tablet.reload();
+  await expect(tablet.getByText('This account was deleted')).toBeVisible();
+  await expect.poll(() => storedKeys(tablet)).toEqual([]);
   await signIn(tablet, server, email);
   await expectSafeToSpend(tablet, '$50.00');
 });

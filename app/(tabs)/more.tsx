@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { LeaveSampleNotice } from '@/components/account/LeaveSample';
 import type { IconName } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { MenuRow } from '@/components/ui/List';
@@ -64,6 +65,7 @@ const MENU: Record<string, { icon: IconName; title: string; caption: string; hre
 export default function More(): ReactElement {
   return (
     <Screen tab title="More">
+      <LeaveSampleNotice />
       {Object.entries(MENU).map(([group, rows]) => (
         <Column key={group} gap="sm">
           <Heading variant="overline" tone="muted">

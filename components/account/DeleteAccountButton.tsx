@@ -3,9 +3,9 @@ import { useForm } from '@/components/forms/useForm';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Confirm';
 import { Problem } from '@/components/ui/Field';
-import { showToast } from '@/components/ui/Toast';
+import type { Account } from '@/core/features/auth/account';
 import { deleteAccount } from '@/src/account/deleteAccount';
-import { useSession } from '@/src/store/session';
+import { api } from '@/src/api/client';
 import { BILLING_CONTINUES } from './BillingWarning';
 
 const QUESTION = {
@@ -16,14 +16,17 @@ const QUESTION = {
   danger: true,
 };
 
-export function DeleteAccountButton(): ReactElement {
-  const userId = useSession(({ session }) => session?.user.id);
+export function DeleteAccountButton({
+  onUnconfirmed,
+}: {
+  onUnconfirmed: (account: Account) => void;
+}): ReactElement {
   const form = useForm({});
 
   const remove = form.submit(async () => {
-    if (!userId) return;
-    await deleteAccount(userId);
-    showToast('Your account is deleted.');
+    const { data: account } = await api.get<Account>('/api/account');
+    if (account.isConfirmed) await deleteAccount();
+    else onUnconfirmed(account);
   });
 
   return (

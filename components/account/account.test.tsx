@@ -94,7 +94,7 @@ test('deleting clears the device, its widgets and its reminders, and nothing com
 
   await press(/^Delete account/);
   await deleteIt();
-  await screen.findByText('Your account is deleted.');
+  await screen.findByText('This account was deleted');
   held[0]();
   await pass(60_000);
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { LeaveSampleLink } from '@/components/account/LeaveSample';
 import { act } from '@/components/forms/act';
 import { StreakPill } from '@/components/game/StreakPill';
 import { UnsentSign } from '@/components/sync/UnsentSign';
@@ -23,9 +24,13 @@ export function Greeting(): ReactElement {
           {displayName ? `Hi, ${displayName}` : 'Hi there'}
         </Heading>
         <UnsentSign>
-          <Text variant="caption" tone="muted">
-            {isSample ? 'You’re looking at sample data' : weekdayDate(today, today)}
-          </Text>
+          {isSample ? (
+            <LeaveSampleLink />
+          ) : (
+            <Text variant="caption" tone="muted">
+              {weekdayDate(today, today)}
+            </Text>
+          )}
         </UnsentSign>
       </Column>
       <IconButton

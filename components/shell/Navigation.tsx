@@ -13,7 +13,7 @@ interface NavigationProps {
 
 /** Whoever comes next starts on Home. A session that merely ran out keeps its link for the sign-in. */
 function forgetLink(): void {
-  if (!useSession.getState().expired) openingLink.forget();
+  if (useSession.getState().ending !== 'expired') openingLink.forget();
 }
 
 export function Navigation({ links, children }: NavigationProps): ReactElement {

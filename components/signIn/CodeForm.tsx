@@ -10,19 +10,19 @@ import { TextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/Toast';
 import { signInCodeSchema } from '@/core/features/auth/schemas';
 import { api } from '@/src/api/client';
-import { signInWith } from '@/src/store/session';
+import { useIsLocal } from '@/src/api/useIsLocal';
 
 interface CodeFormProps {
   email: string;
-  isLocal: boolean;
+  submitLabel: string;
+  onCode: (code: string) => Promise<unknown>;
   onBack: () => void;
 }
 
-export function CodeForm({ email, isLocal, onBack }: CodeFormProps): ReactElement {
+export function CodeForm({ email, submitLabel, onCode, onBack }: CodeFormProps): ReactElement {
+  const isLocal = useIsLocal();
   const form = useForm({ code: '' });
-  const verify = form.submit((values) =>
-    signInWith('/auth/verify', { email, ...readWith(z.object({ code: signInCodeSchema }), values) }),
-  );
+  const verify = form.submit((values) => onCode(readWith(z.object({ code: signInCodeSchema }), values).code));
   const resend = form.submit(async () => {
     await api.post('/auth/code', { email });
     showToast('A new code is on its way.');
@@ -32,7 +32,7 @@ export function CodeForm({ email, isLocal, onBack }: CodeFormProps): ReactElemen
     <Screen
       title="Enter your code"
       onBack={onBack}
-      footer={<Submit form={form} submitLabel="Sign in" onSubmit={verify} />}
+      footer={<Submit form={form} submitLabel={submitLabel} onSubmit={verify} />}
     >
       <Text tone="muted">
         A 6-digit code is on its way to <Text variant="label">{email}</Text>. It works for 10 minutes.

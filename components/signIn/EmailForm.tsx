@@ -7,13 +7,19 @@ import { TextField } from '@/components/ui/TextField';
 import { emailSchema } from '@/core/features/auth/schemas';
 import { api } from '@/src/api/client';
 
+interface EmailFormProps {
+  email: string;
+  label?: string;
+  hint?: string;
+  onSent: (email: string) => void;
+}
+
 export function EmailForm({
   email,
+  label = 'Email',
+  hint = 'New or returning, we’ll send you a code. No password.',
   onSent,
-}: {
-  email: string;
-  onSent: (email: string) => void;
-}): ReactElement {
+}: EmailFormProps): ReactElement {
   const form = useForm({ email });
 
   const send = form.submit(async (values) => {
@@ -26,8 +32,8 @@ export function EmailForm({
     <Card>
       <TextField
         testID="email"
-        label="Email"
-        hint="New or returning, we’ll send you a code. No password."
+        label={label}
+        hint={hint}
         icon="mail-outline"
         placeholder="you@example.com"
         inputMode="email"

@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { useForm } from '@/components/forms/useForm';
 import { Button } from '@/components/ui/Button';
 import { Problem } from '@/components/ui/Field';
-import type { Provider, SignInOptions } from '@/core/features/auth/storeSignIn';
+import { type Provider, PROVIDERS, type SignInOptions } from '@/core/features/auth/storeSignIn';
 import { signInWithStore } from '@/src/account/signInWithStore';
 import { useServerQuery } from '@/src/api/useServerQuery';
 import { apple } from '@/src/platform/storeSignIn/apple';
@@ -11,18 +11,26 @@ import { googleSignIn } from '@/src/platform/storeSignIn/google';
 import type { AskForToken } from '@/src/platform/storeSignIn/types';
 import { useColors, useScheme } from '@/src/theme/theme';
 
+interface StoreSignInProps {
+  providers?: readonly Provider[];
+  onAsk?: typeof signInWithStore;
+}
+
 /** A button for each provider that this platform has and the server is set up for. */
-export function StoreSignIn(): ReactElement | null {
+export function StoreSignIn({
+  providers = PROVIDERS,
+  onAsk = signInWithStore,
+}: StoreSignInProps): ReactElement | null {
   const options = useServerQuery<SignInOptions>('/auth/providers').data;
   const isDark = useScheme() === 'dark';
   const colors = useColors();
   const form = useForm({});
   if (!options) return null;
 
-  const appleSheet = options.apple ? apple : null;
-  const askGoogle = googleSignIn(options.google);
+  const appleSheet = options.apple && providers.includes('apple') ? apple : null;
+  const askGoogle = providers.includes('google') && googleSignIn(options.google);
   const start = (provider: Provider, ask: AskForToken): void =>
-    void form.submit(() => signInWithStore(provider, ask))();
+    void form.submit(() => onAsk(provider, ask))();
 
   return (
     <>

@@ -11,7 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Heading, Text } from '@/components/ui/Text';
 import { BUCKET_NAMES, BUCKETS } from '@/core/features/buckets/buckets';
-import { useServerQuery } from '@/src/api/useServerQuery';
+import { useIsLocal } from '@/src/api/useIsLocal';
 import { signInWith, useSession } from '@/src/store/session';
 import { useToday } from '@/src/store/today';
 import { space } from '@/src/theme/scales';
@@ -20,7 +20,7 @@ import { EmailForm } from './EmailForm';
 import { StoreSignIn } from './StoreSignIn';
 
 export default function Welcome(): ReactElement {
-  const isLocal = useServerQuery<{ mode: string }>('/api/meta').data?.mode === 'local';
+  const isLocal = useIsLocal();
   const ending = useSession((state) => state.ending);
   const today = useToday();
   const [{ email, sent }, setStep] = useState({ email: '', sent: false });
@@ -34,7 +34,14 @@ export default function Welcome(): ReactElement {
 
   if (reading) return <LegalPage {...reading} onClose={() => setReading(null)} />;
   if (sent)
-    return <CodeForm email={email} isLocal={isLocal} onBack={() => setStep({ email, sent: false })} />;
+    return (
+      <CodeForm
+        email={email}
+        submitLabel="Sign in"
+        onCode={(code) => signInWith('/auth/verify', { email, code })}
+        onBack={() => setStep({ email, sent: false })}
+      />
+    );
   return (
     <Screen>
       <Column center style={styles.brand}>

@@ -7,13 +7,18 @@ import { signInWith } from '@/src/store/session';
 
 const POP_UP_BLOCKED = 'Your browser blocked the sign-in window. Allow pop-ups and try again.';
 
-/** Does nothing if the user backs out. Throws `Refused`. */
-export async function signInWithStore(provider: Provider, ask: AskForToken): Promise<void> {
+/** Null if the user backs out. Throws `Refused`. */
+export async function askStore(provider: Provider, ask: AskForToken): Promise<StoreSignInBody | null> {
   const nonce = newId();
   const proof = await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce)
     .then(ask)
     .catch(({ code }: { code?: string }) =>
       refuse(null, code === 'ERR_WEB_BROWSER_BLOCKED' ? POP_UP_BLOCKED : signInFailed(provider)),
     );
-  if (proof) await signInWith('/auth/store', { provider, nonce, ...proof } satisfies StoreSignInBody);
+  return proof ? { provider, nonce, ...proof } : null;
+}
+
+export async function signInWithStore(provider: Provider, ask: AskForToken): Promise<void> {
+  const body = await askStore(provider, ask);
+  if (body) await signInWith('/auth/store', body);
 }

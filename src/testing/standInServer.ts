@@ -60,6 +60,7 @@ export function standInServer() {
     /** Add or replace a route to try other answers. */
     routes: {
       'GET /api/meta': () => ({ mode: 'production' }),
+      'GET /api/account': () => ({ user: account.user, providers: [], isConfirmed: true, devices: [] }),
       'POST /auth/code': () => ({}),
       'POST /auth/sign-out': () => ({}),
       'POST /auth/verify': ({ email, code }) =>
