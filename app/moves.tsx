@@ -18,7 +18,7 @@ const PAST_NOTES: Partial<Record<Checklist['status'], string>> = {
   history: 'This was logged after its 7 days, so it doesn’t affect your streak.',
 };
 
-/** This week's checklists and the late ones, or the one named by `income`. */
+/** This week's checklists, the late ones and any logged today, or the one named by `income`. */
 export default function Moves({ income: onlyId }: { income?: string }): ReactElement {
   const ledger = useLedger();
   const today = useToday();
@@ -26,8 +26,12 @@ export default function Moves({ income: onlyId }: { income?: string }): ReactEle
   const [touched, setTouched] = useState<Id[]>([]);
   const kept = [...touched, ...lateChecklists(ledger, today).map(({ income }) => income.id)];
   const shown = checklists(ledger, today)
-    .filter(({ income: { id }, deadline, finishedOn }) =>
-      onlyId ? id === onlyId : deadline >= today || finishedOn === today || kept.includes(id),
+    .filter(({ incomes, deadline, finishedOn }) =>
+      onlyId
+        ? incomes.some(({ id }) => id === onlyId)
+        : deadline >= today ||
+          finishedOn === today ||
+          incomes.some(({ id, loggedOn }) => loggedOn === today || kept.includes(id)),
     )
     .reverse();
 

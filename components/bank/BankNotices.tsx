@@ -8,7 +8,7 @@ import { DoubleNotice } from './DoubleNotice';
 import { SyncNotice } from './SyncNotice';
 
 /** One likely double and one deposit at a time, and whatever is holding up the sync. */
-export function BankNotices({ onHome }: { onHome?: boolean }): ReactElement | null {
+export function BankNotices(): ReactElement | null {
   const ledger = useLedger();
   const double = recentDouble(ledger, useToday());
   const [deposit, ...others] = waitingDeposits(ledger);
@@ -18,7 +18,7 @@ export function BankNotices({ onHome }: { onHome?: boolean }): ReactElement | nu
     <>
       {double && <DoubleNotice {...double} />}
       {deposit && <DepositNotice key={deposit.id} deposit={deposit} othersWaiting={others.length} />}
-      <SyncNotice onHome={onHome} />
+      <SyncNotice />
     </>
   );
 }

@@ -2,19 +2,16 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { dueLabel } from '@/core/features/bills/labels';
-import { unpaidBillsThrough } from '@/core/features/bills/unpaid';
+import type { TodoOf } from '@/core/whole/todos/todos';
 import { router } from '@/src/navigation/router';
-import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 import { settleBill } from './billActions';
 
-/** The oldest bill that is overdue or due today. The others wait their turn, to keep Home short. */
-export function BillNotices(): ReactElement | null {
+/** The oldest bill that is overdue or nearly due. The others wait their turn, to keep Home short. */
+export function BillNotices({ due, others }: TodoOf<'bill'>): ReactElement {
   const today = useToday();
   const money = useMoney();
-  const [due, ...others] = unpaidBillsThrough(useLedger(), today);
-  if (!due) return null;
   const { bill, dueOn } = due;
   return (
     <Notice

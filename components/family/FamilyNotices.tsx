@@ -3,10 +3,8 @@ import { act } from '@/components/forms/act';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { formatSplit } from '@/core/features/buckets/split';
-import { encouragementsOf, unreadNews } from '@/core/features/family/notes';
-import type { FamilyNews } from '@/core/features/family/records';
+import type { Encouragement, FamilyNews } from '@/core/features/family/records';
 import { router } from '@/src/navigation/router';
-import { useLedger } from '@/src/store/budget';
 
 function wordsFor({ kind, fromName, change }: FamilyNews): { title: string; body: string } {
   if (change) {
@@ -23,33 +21,31 @@ function wordsFor({ kind, fromName, change }: FamilyNews): { title: string; body
     : { title: `${fromName} is no longer linked`, body: 'Your budget and your split stay as they are.' };
 }
 
-export function FamilyNotices(): ReactElement {
-  const ledger = useLedger();
-  const note = encouragementsOf(ledger).findLast(({ read }) => !read);
-  const markRead = (id: string) => () => void act('family.markRead', { id });
+const markRead = (id: string) => (): void => void act('family.markRead', { id });
+
+export function FamilyNewsNotice({ news }: { news: FamilyNews }): ReactElement {
   return (
-    <>
-      {unreadNews(ledger).map((news) => (
-        <Notice key={news.id} icon={news.change ? 'pie-chart-outline' : 'people-outline'} {...wordsFor(news)}>
-          <Button small text="Got it" label={`Got it: ${wordsFor(news).title}`} onPress={markRead(news.id)} />
-          <Button
-            small
-            kind="secondary"
-            label={news.change ? 'Change it' : 'See Family'}
-            onPress={() => router.navigate(news.change ? '/split' : '/family')}
-          />
-        </Notice>
-      ))}
-      {note && (
-        <Notice icon="heart-outline" title={`A note from ${note.fromName}`} body={note.message}>
-          <Button
-            small
-            text="Got it"
-            label={`Got it: a note from ${note.fromName}`}
-            onPress={markRead(note.id)}
-          />
-        </Notice>
-      )}
-    </>
+    <Notice icon={news.change ? 'pie-chart-outline' : 'people-outline'} {...wordsFor(news)}>
+      <Button small text="Got it" label={`Got it: ${wordsFor(news).title}`} onPress={markRead(news.id)} />
+      <Button
+        small
+        kind="secondary"
+        label={news.change ? 'Change it' : 'See Family'}
+        onPress={() => router.navigate(news.change ? '/split' : '/family')}
+      />
+    </Notice>
+  );
+}
+
+export function FamilyNoteNotice({ note }: { note: Encouragement }): ReactElement {
+  return (
+    <Notice icon="heart-outline" title={`A note from ${note.fromName}`} body={note.message}>
+      <Button
+        small
+        text="Got it"
+        label={`Got it: a note from ${note.fromName}`}
+        onPress={markRead(note.id)}
+      />
+    </Notice>
   );
 }

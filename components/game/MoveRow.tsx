@@ -1,59 +1,69 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BucketBadge } from '@/components/buckets/bucketLook';
-import { act } from '@/components/forms/act';
 import { Icon } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import type { Allocation } from '@/core/features/income/records';
 import { formatMoneyShort } from '@/core/basics/money/formatMoney';
-import { feel } from '@/src/game/settings';
+import type { Move } from '@/core/features/game/moves';
 import { useMoney } from '@/src/store/profile';
 import { fonts, radius, space, TOUCH_TARGET } from '@/src/theme/scales';
 import { themedStyles, useColors } from '@/src/theme/theme';
 import { useIsCramped } from '@/src/theme/useIsCramped';
+import { checkMoves } from './checkMoves';
 import { MOVE_WORDS } from './moveWords';
 import { Pop } from './Pop';
 
 interface MoveRowProps {
-  move: Allocation;
+  move: Move;
+  /** Home sets them two abreast, and its tiles carry the test ids, which must be unique. */
+  onHome?: boolean;
   onPress?: () => void;
-  testID?: string;
 }
 
-export function MoveRow({ move, onPress, testID }: MoveRowProps): ReactElement {
+export function MoveRow({ move, onHome, onPress }: MoveRowProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const money = useMoney();
   const isCramped = useIsCramped();
-  const { incomeId, bucket, moved } = move;
+  const { bucket, moved, amountCents, leftCents } = move;
   const { ink } = colors.buckets[bucket];
-  const amount = useMoney()(move.amountCents, formatMoneyShort);
+  const isDifference = !moved && leftCents < amountCents;
+  const amount = money(moved ? amountCents : leftCents, formatMoneyShort) + (isDifference ? ' more' : '');
   const [before, after] = MOVE_WORDS[bucket];
-
-  function check(): void {
-    onPress?.();
-    feel(moved ? 'tick' : 'thump');
-    void act('move.check', { incomeId, bucket, moved: !moved });
-  }
+  const isTile = onHome && !isCramped;
+  const figure = (
+    <Text color={ink} style={styles.amount}>
+      {amount}
+    </Text>
+  );
 
   return (
     <Touchable
       role="checkbox"
       aria-checked={moved}
       label={`${before} ${amount} ${after}`}
-      onPress={check}
-      testID={testID}
-      style={styles.row}
+      onPress={() => {
+        onPress?.();
+        void checkMoves([move], !moved);
+      }}
+      testID={onHome ? `move-${bucket}` : undefined}
+      style={[styles.row, isTile && styles.tile]}
     >
-      {!isCramped && <BucketBadge bucket={bucket} size={32} />}
-      <Text tone={moved ? 'muted' : 'text'} style={layout.grow}>
-        {before}{' '}
-        <Text color={ink} style={styles.amount}>
-          {amount}
-        </Text>{' '}
-        {after}
-      </Text>
+      {!isCramped && !isTile && <BucketBadge bucket={bucket} size={32} />}
+      {isTile ? (
+        <View style={layout.grow}>
+          {figure}
+          <Text variant="caption" tone="muted">
+            {after}
+          </Text>
+        </View>
+      ) : (
+        <Text tone={moved ? 'muted' : 'text'} style={layout.grow}>
+          {before} {figure} {after}
+        </Text>
+      )}
       <Pop on={moved}>
         <View style={[styles.box, moved && { borderColor: ink, backgroundColor: ink }]}>
           {moved && <Icon name="checkmark" size={18} color={colors.card} />}
@@ -66,12 +76,17 @@ export function MoveRow({ move, onPress, testID }: MoveRowProps): ReactElement {
 const useStyles = themedStyles((colors) => ({
   row: {
     minHeight: TOUCH_TARGET,
+    flexGrow: 1,
+    flexBasis: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: space.md,
-    paddingVertical: space.xs,
+    paddingVertical: 6,
+    borderRadius: 14,
+    backgroundColor: colors.card,
   },
+  tile: { flexBasis: '45%', gap: space.xs, paddingRight: 10, paddingVertical: space.xs },
   amount: { fontFamily: fonts.bold },
   box: {
     width: 26,

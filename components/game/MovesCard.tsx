@@ -1,80 +1,78 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
-import { Footnote, Tag } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { type Checklist, sweepWith } from '@/core/features/game/moves';
-import { incomeTitle } from '@/core/features/income/records';
-import { shortDate } from '@/core/basics/time/dayLabels';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
-import { radius, space } from '@/src/theme/scales';
-import { themedStyles, useColors } from '@/src/theme/theme';
+import { space, TOUCH_TARGET } from '@/src/theme/scales';
 import { useIsCramped } from '@/src/theme/useIsCramped';
+import { checkMoves } from './checkMoves';
 import { MoveRow } from './MoveRow';
 import { MovesRing } from './MovesRing';
-import { checklistTitle, sweepWords, timeLeft } from './moveWords';
+import { checklistCaption, checklistTitle, sweepWords } from './moveWords';
 
 interface MovesCardProps {
   checklist: Checklist;
-  /** Home's card carries the test ids, which must be unique. */
   onHome?: boolean;
   onCheck?: () => void;
   children?: ReactNode;
 }
 
 export function MovesCard({ checklist, onHome, onCheck, children }: MovesCardProps): ReactElement {
-  const styles = useStyles();
-  const colors = useColors();
   const today = useToday();
   const money = useMoney();
   const isCramped = useIsCramped();
-  const { income, moves, status, deadline } = checklist;
-  const sweep = sweepWith(useLedger(), income);
+  const sweep = sweepWith(useLedger(), checklist);
+  const left = checklist.moves.filter(({ moved }) => !moved);
+
+  function checkAll(): void {
+    onCheck?.();
+    void checkMoves(left, true);
+  }
+
   return (
     <Card tinted style={styles.card}>
-      <Row wrap={isCramped} style={styles.head}>
+      <Row gap="sm" wrap={isCramped} style={styles.head}>
         <MovesRing checklist={checklist} />
-        <Column grow style={styles.words}>
+        <Column grow style={[styles.words, isCramped && styles.wide]}>
           <Text variant="row">{checklistTitle(checklist)}</Text>
-          <Text variant="caption" tone="muted" numberOfLines={2}>
-            {incomeTitle(income)} · {shortDate(income.date, today)}
+          <Text variant="caption" tone="muted" numberOfLines={onHome && !isCramped ? 1 : undefined}>
+            {checklistCaption(checklist, today)}
           </Text>
         </Column>
-        {status === 'open' && (
-          <View style={[styles.tag, isCramped && styles.ownLine]}>
-            <Tag tint={colors.card}>{timeLeft(deadline, today)}</Tag>
-          </View>
+        {left.length > 1 && (
+          <Button
+            small
+            kind="secondary"
+            text="Done all"
+            label={`Done all: ${checklistTitle(checklist)}`}
+            onPress={checkAll}
+          />
         )}
       </Row>
-      <View style={styles.rows}>
-        {moves.map((move) => (
-          <MoveRow
-            key={move.id}
-            move={move}
-            onPress={onCheck}
-            testID={onHome ? `move-${move.bucket}` : undefined}
-          />
+      <View style={styles.moves}>
+        {checklist.moves.map((move) => (
+          <MoveRow key={move.bucket} move={move} onHome={onHome} onPress={onCheck} />
         ))}
-        {sweep && (
-          <View style={styles.sweep}>
-            <Footnote icon="swap-horizontal-outline">{sweepWords(sweep, money)}</Footnote>
-          </View>
-        )}
       </View>
+      {sweep && (
+        <Text variant="caption" center>
+          {sweepWords(sweep, money)}
+        </Text>
+      )}
       {children}
     </Card>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  card: { gap: space.sm, padding: space.sm },
-  head: { paddingHorizontal: space.sm, paddingTop: space.xs },
+const styles = StyleSheet.create({
+  card: { gap: 6, padding: space.sm },
+  head: { minHeight: TOUCH_TARGET, paddingLeft: space.xs },
   words: { gap: 1 },
-  tag: { flexShrink: 1 },
-  sweep: { paddingHorizontal: space.md, paddingVertical: space.sm },
-  ownLine: { width: '100%' },
-  rows: { paddingVertical: space.xs, borderRadius: radius.card, backgroundColor: colors.card },
-}));
+  wide: { minWidth: '70%' },
+  moves: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+});

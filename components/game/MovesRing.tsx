@@ -19,6 +19,7 @@ export function MovesRing({ checklist }: { checklist: Checklist }): ReactElement
   const art = useArt();
   const isStill = useIsStill();
   const checked = checkedCount(checklist);
+  const isDone = checked === checklist.moves.length;
   return (
     <View accessible role="img" aria-label={`${checkedWords(checklist)} moves done`} style={styles.ring}>
       <View style={styles.track} />
@@ -30,12 +31,12 @@ export function MovesRing({ checklist }: { checklist: Checklist }): ReactElement
           rotation={0}
           lineCap="round"
           duration={isStill ? 0 : 350}
-          tintColor={checklist.finishedOn ? colors.good : colors.accent}
+          tintColor={isDone ? colors.good : colors.accent}
           style={StyleSheet.absoluteFill}
         />
       )}
       <Pop on={checked}>
-        {checklist.finishedOn ? (
+        {isDone ? (
           <Icon name="checkmark" tone="good" />
         ) : (
           <Text variant="tab">{`${checked}/${checklist.moves.length}`}</Text>

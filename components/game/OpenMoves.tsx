@@ -1,61 +1,66 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
+import { useKeepCard } from '@/components/home/keepCard';
 import { Button } from '@/components/ui/Button';
-import { ListCard, ListRow } from '@/components/ui/List';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { finishedToday, lateChecklists, openChecklists, uncheckedCount } from '@/core/features/game/moves';
 import type { Id } from '@/core/basics/ids';
-import { incomeTitle } from '@/core/features/income/records';
 import { countOf } from '@/core/basics/text/countOf';
+import { checklistOf, isPayday, openChecklists } from '@/core/features/game/moves';
+import type { TodoOf } from '@/core/whole/todos/todos';
 import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 import { MovesCard } from './MovesCard';
-import { MovesRing } from './MovesRing';
-import { checklistTitle, NO_MONEY_MOVES } from './moveWords';
+import { NO_MONEY_MOVES } from './moveWords';
 
+/** Home's checklist: the payday that runs out first, or else the newest. */
 export function OpenMoves(): ReactElement | null {
   const ledger = useLedger();
   const today = useToday();
+  const { isKept, keep } = useKeepCard();
   const open = openChecklists(ledger, today);
-  const late = lateChecklists(ledger, today);
-  const finished = finishedToday(ledger, today);
 
-  // A checklist stays in place after its last check until Home is left, so that a mis-tap can be undone.
+  // One that was touched stays in place until Home is left, so that a mis-tap can be undone.
   const [touchedId, setTouchedId] = useState<Id | null>(null);
-  useFocusEffect(useCallback(() => () => setTouchedId(null), []));
-  const shown = finished.find(({ income }) => income.id === touchedId) ?? open.at(-1);
-  const others = open.filter((checklist) => checklist !== shown).length + late.length;
+  const shown =
+    (isKept && touchedId ? checklistOf(ledger, touchedId, today) : undefined) ??
+    open.find((checklist) => isPayday(checklist) && checklist.status === 'open') ??
+    open.at(-1);
+  if (!shown) return null;
 
-  if (shown) {
-    return (
-      <MovesCard checklist={shown} onHome onCheck={() => setTouchedId(shown.income.id)}>
-        <Text variant="caption" tone="muted" center>
-          {NO_MONEY_MOVES}
-        </Text>
-        {others > 0 && (
-          <Button
-            kind="quiet"
-            small
-            label={`See ${countOf(others, 'more checklist')}`}
-            onPress={() => router.navigate('/moves')}
-          />
-        )}
-      </MovesCard>
-    );
-  }
-  const past = late.at(-1) ?? finished.at(-1);
-  if (!past) return null;
+  const others = open.filter(({ income }) => income.id !== shown.income.id).length;
   return (
-    <ListCard>
-      <ListRow
-        icon={<MovesRing checklist={past} />}
-        title={
-          past.finishedOn ? checklistTitle(past) : `${countOf(uncheckedCount(late), 'move')} still to make`
-        }
-        caption={past.finishedOn ? incomeTitle(past.income) : 'The 7 days are up, but it’s still worth it'}
-        onPress={() => router.navigate('/moves')}
-      />
-    </ListCard>
+    <MovesCard
+      checklist={shown}
+      onHome
+      onCheck={() => {
+        keep();
+        setTouchedId(shown.income.id);
+      }}
+    >
+      <Text variant="caption" tone="muted" center>
+        {NO_MONEY_MOVES}
+      </Text>
+      {others > 0 && (
+        <Button
+          kind="quiet"
+          small
+          label={`See ${countOf(others, 'more checklist')}`}
+          onPress={() => router.navigate('/moves')}
+        />
+      )}
+    </MovesCard>
+  );
+}
+
+export function LateMoves({ title }: Pick<TodoOf<'lateMoves'>, 'title'>): ReactElement {
+  return (
+    <Notice
+      icon="checkmark-done-outline"
+      title={title}
+      body="They’re over a week old, and the money is still worth moving."
+    >
+      <Button small label="See moves" onPress={() => router.navigate('/moves')} />
+    </Notice>
   );
 }

@@ -1,16 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { act } from '@/components/forms/act';
-import { Button, IconButton } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/Toast';
 import { paychecksInOrder } from '@/core/features/income/incomes';
 import { useGameChoices } from '@/src/game/settings';
 import { askPermission, usePermission } from '@/src/reminders/permission';
 import { useLedger } from '@/src/store/budget';
-import { space } from '@/src/theme/scales';
 
 /** Waits on Home from the first paycheck's celebration until it is answered. */
 export function ReminderOffer(): ReactElement | null {
@@ -29,27 +25,9 @@ export function ReminderOffer(): ReactElement | null {
   }
 
   return (
-    <Card style={styles.offer}>
-      <Column grow gap="xs" style={styles.words}>
-        <Text variant="row">Payday reminders?</Text>
-        <Text variant="caption" tone="muted">
-          Just a nudge, never at night
-        </Text>
-      </Column>
+    <Notice icon="notifications-outline" title="Payday reminders?" body="Just a nudge, never at night.">
       <Button small label="Turn on reminders" text="Turn on" onPress={() => void accept()} />
-      <IconButton icon="close" tone="muted" label="No reminders" onPress={() => void decline()} />
-    </Card>
+      <Button small kind="quiet" label="No reminders" onPress={() => void decline()} />
+    </Notice>
   );
 }
-
-const styles = StyleSheet.create({
-  offer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: 0,
-    paddingVertical: space.sm,
-    paddingRight: 0,
-  },
-  words: { minWidth: 120, paddingRight: space.sm },
-});

@@ -103,7 +103,8 @@ test('moves left unchecked stay on Home after their 7 days, and can still be mad
   const budget = paidBudget();
   budget.today = '2027-01-16';
   await renderApp({ budget });
-  await press(/^4 moves still to make/);
+  await screen.findByText('4 moves still to make');
+  await press('See moves');
   await press('Move $100 to savings');
   await press('Back');
   expect(await screen.findByText('3 moves still to make')).toBeOnTheScreen();

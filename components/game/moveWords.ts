@@ -1,10 +1,11 @@
 import type { PerBucket } from '@/core/features/buckets/buckets';
-import { checkedCount, type Checklist } from '@/core/features/game/moves';
-import { INCOME_KIND_NAMES } from '@/core/features/income/records';
+import { checkedCount, type Checklist, isPayday } from '@/core/features/game/moves';
+import { INCOME_KIND_NAMES, incomeTitle } from '@/core/features/income/records';
 import { formatMoneyShort } from '@/core/basics/money/formatMoney';
 import type { Sweep } from '@/core/features/period/periods';
 import { countOf } from '@/core/basics/text/countOf';
 import { type Day, daysBetween } from '@/core/basics/time/day';
+import { shortDate } from '@/core/basics/time/dayLabels';
 import type { MoneyFormatter } from '@/src/store/profile';
 
 /** What to do with each bucket's money, in the words before and after its amount. */
@@ -29,9 +30,21 @@ export function timeLeft(deadline: Day, today: Day): string {
   return days === 0 ? 'Last day' : `${countOf(days, 'day')} left`;
 }
 
-export function checklistTitle({ income, finishedOn }: Checklist): string {
-  if (finishedOn) return 'All moves done';
-  return income.kind === 'paycheck' ? 'Payday moves' : `${INCOME_KIND_NAMES[income.kind]} moves`;
+export function checklistTitle(checklist: Checklist): string {
+  const { income, incomes, moves } = checklist;
+  if (moves.every(({ moved }) => moved)) return 'All moves done';
+  if (isPayday(checklist)) return 'Payday moves';
+  return incomes.length > 1 ? 'Extra Money moves' : `${INCOME_KIND_NAMES[income.kind]} moves`;
+}
+
+/** "Sunny Scoops", or "Tips + 2 more" */
+export const sourceWords = ({ income, incomes }: Checklist): string =>
+  incomeTitle(income) + (incomes.length > 1 ? ` + ${incomes.length - 1} more` : '');
+
+export function checklistCaption(checklist: Checklist, today: Day): string {
+  const { status, deadline, income } = checklist;
+  const when = status === 'open' ? timeLeft(deadline, today) : shortDate(income.date, today);
+  return `${when} · ${sourceWords(checklist)}`;
 }
 
 export const checkedWords = (checklist: Checklist): string =>

@@ -1,37 +1,27 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { hasFoundPaycheck } from '@/core/features/bank/figures';
-import { safeToSpend } from '@/core/features/period/safeToSpend';
-import { countOf } from '@/core/basics/text/countOf';
+import type { TodoOf } from '@/core/whole/todos/todos';
 import { router } from '@/src/navigation/router';
-import { useLedger } from '@/src/store/budget';
-import { useToday } from '@/src/store/today';
 
 /** Asks for a paycheck: the first one, today's, or one that is late. */
-export function PaydayNotice(): ReactElement | null {
-  const ledger = useLedger();
-  const { period, daysToPayday } = safeToSpend(ledger, useToday());
+export function PaydayNotice({ state, title }: TodoOf<'payday'>): ReactElement {
   const log = (): void => router.navigate('/log-income');
-
-  // The bank's own notice asks for the split. Logging it by hand as well would count it twice.
-  if (hasFoundPaycheck(ledger)) return null;
-  if (period.start === null) {
+  if (state === 'first') {
     return (
       <Notice
         icon="sparkles-outline"
-        title="Log your first paycheck"
+        title={title}
         body="Type the amount and watch it split into your four buckets. It takes a few seconds."
       >
         <Button small label="Start now" onPress={log} />
       </Notice>
     );
   }
-  if (daysToPayday === null || daysToPayday > 0) return null;
   return (
     <Notice
-      icon={daysToPayday === 0 ? 'sunny-outline' : 'time-outline'}
-      title={daysToPayday === 0 ? 'It’s payday' : `Payday is ${countOf(-daysToPayday, 'day')} late`}
+      icon={state === 'today' ? 'sunny-outline' : 'time-outline'}
+      title={title}
       body="Log it when it lands. Until then, your figure keeps counting from your last paycheck."
     >
       <Button small label="I got paid" onPress={log} />

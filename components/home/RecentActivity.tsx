@@ -7,7 +7,7 @@ import { isStandIn } from '@/core/basics/sync/outline';
 import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 
-export function RecentActivity(): ReactElement | null {
+export default function RecentActivity(): ReactElement | null {
   const entries = activity(useLedger(), { limit: 4 }).entries.filter(({ id }) => !isStandIn(id));
   if (entries.length === 0) return null;
   return (

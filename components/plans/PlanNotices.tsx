@@ -2,14 +2,12 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
-import { linkedAccounts } from '@/core/features/bank/figures';
 import { alertFor, type PlanAlert } from '@/core/features/plans/alerts';
 import { dateOf } from '@/core/basics/time/day';
 import { router } from '@/src/navigation/router';
 import { useDismissed } from '@/src/plans/useDismissed';
 import { usePremium } from '@/src/plans/usePremium';
 import { alertWords } from '@/src/plans/words';
-import { useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 
 const ICONS: Record<PlanAlert['kind'], IconName> = {
@@ -20,13 +18,11 @@ const ICONS: Record<PlanAlert['kind'], IconName> = {
   coverEnded: 'leaf-outline',
 };
 
-export function PlanNotices({ onHome }: { onHome?: boolean }): ReactElement | null {
+export function PlanNotices(): ReactElement | null {
   const today = useToday();
   const alert = alertFor(usePremium(), dateOf(today).toISOString());
   const [dismissed, dismiss] = useDismissed();
-  const hasBank = linkedAccounts(useLedger()).length > 0;
-  // On Home the bank's own notice tells of an end, for as long as it matters.
-  if (!alert || (onHome && hasBank && (alert.kind === 'ended' || alert.kind === 'coverEnded'))) return null;
+  if (!alert) return null;
   const key = `${alert.kind} ${alert.at}`;
   if (dismissed === undefined || dismissed === key) return null;
   return (

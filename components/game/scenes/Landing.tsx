@@ -4,14 +4,24 @@ import { IconBadge } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Divider } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
-import { checklistOf } from '@/core/features/game/moves';
+import { type Checklist, checklistOf, isPayday, uncheckedCount } from '@/core/features/game/moves';
 import type { Income } from '@/core/features/income/records';
 import { safeToSpend } from '@/core/features/period/safeToSpend';
 import { countOf } from '@/core/basics/text/countOf';
+import type { Day } from '@/core/basics/time/day';
 import { weekdayDate } from '@/core/basics/time/dayLabels';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
+
+const isForStreak = (checklist: Checklist): boolean => isPayday(checklist) && checklist.status === 'open';
+
+function adviceFor(checklist: Checklist, today: Day): string {
+  if (isForStreak(checklist)) return `Finish by ${weekdayDate(checklist.deadline, today)} for your streak.`;
+  return isPayday(checklist) && checklist.status === 'history'
+    ? 'This pay is over a week old, so your streak stays as it is.'
+    : 'Check them off once the money is moved.';
+}
 
 /** Where an income's celebration ends: the new Safe to Spend, and the moves to make. */
 export function Landing({ income }: { income: Income }): ReactElement {
@@ -19,8 +29,8 @@ export function Landing({ income }: { income: Income }): ReactElement {
   const today = useToday();
   const money = useMoney();
   const { cents } = safeToSpend(ledger, today);
-  const { moves, status, deadline } = checklistOf(ledger, income, today);
-  const isPayday = income.kind === 'paycheck';
+  const checklist = checklistOf(ledger, income.id, today);
+  const count = checklist ? uncheckedCount([checklist]) : 0;
   return (
     <Card>
       <Column center gap="xs">
@@ -31,17 +41,15 @@ export function Landing({ income }: { income: Income }): ReactElement {
           {cents < 0 ? `over by ${money(Math.abs(cents))}` : money(cents)}
         </Text>
       </Column>
-      {status === 'open' && !income.returnedTo && (
+      {checklist && count > 0 && (
         <>
           <Divider />
           <Row>
-            <IconBadge name={isPayday ? 'flame-outline' : 'checkmark-done-outline'} />
+            <IconBadge name={isForStreak(checklist) ? 'flame-outline' : 'checkmark-done-outline'} />
             <Column grow gap="xs">
-              <Text variant="row">{countOf(moves.length, 'move')} to make</Text>
+              <Text variant="row">{countOf(count, 'move')} to make</Text>
               <Text variant="caption" tone="muted">
-                {isPayday
-                  ? `Finish by ${weekdayDate(deadline, today)} for your streak.`
-                  : 'Check off on Home once the money is moved.'}
+                {adviceFor(checklist, today)}
               </Text>
             </Column>
           </Row>

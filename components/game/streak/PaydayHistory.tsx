@@ -5,12 +5,11 @@ import { ListCard, ListRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
 import type { Checklist } from '@/core/features/game/moves';
 import type { Payday } from '@/core/features/game/streak';
-import { incomeTitle } from '@/core/features/income/records';
 import type { Day } from '@/core/basics/time/day';
 import { shortDate } from '@/core/basics/time/dayLabels';
 import { router } from '@/src/navigation/router';
 import { useColors } from '@/src/theme/theme';
-import { checkedWords, timeLeft } from '../moveWords';
+import { checkedWords, sourceWords, timeLeft } from '../moveWords';
 
 const PAGE = 8;
 
@@ -45,7 +44,7 @@ export function PaydayHistory({ paydays, today }: { paydays: Payday[]; today: Da
               <ListRow
                 key={income.id}
                 icon={<IconBadge name={ICONS[status]} {...(status === 'done' && colors.buckets.spend)} />}
-                title={`${shortDate(income.date, today)} · ${incomeTitle(income)}`}
+                title={`${shortDate(income.date, today)} · ${sourceWords(payday.checklist)}`}
                 caption={statusWords(payday, today)}
                 onPress={() => router.navigate('/moves', { income: income.id })}
               />

@@ -34,9 +34,11 @@ export function incomeCelebration(incomeId: Id): Celebration {
 }
 
 function streakMoment({ name, args }: Command, ledger: Ledger, today: Day): Moment | null {
-  const income = name === 'move.check' && ledger.get('incomes', (args as { incomeId: Id }).incomeId);
-  if (!income || income.kind !== 'paycheck' || checklistOf(ledger, income, today).status !== 'done')
-    return null;
+  const { incomeId, moves } = args as { incomeId?: Id; moves?: { incomeId: Id }[] };
+  const checklist =
+    /^moves?\.check$/.test(name) && checklistOf(ledger, incomeId ?? moves![0]!.incomeId, today);
+  if (!checklist || checklist.income.kind !== 'paycheck' || checklist.status !== 'done') return null;
+  const { income } = checklist;
   const count = streakOf(ledger, today).current;
   return count > 0 ? { kind: 'streak', key: `streak/${income.id}`, incomeId: income.id, count } : null;
 }

@@ -42,6 +42,22 @@ test('Extra Money, old paychecks and time without pay change nothing', () => {
   expect(openChecklists(budget.ledger, budget.today)).toEqual([]);
 });
 
+test('unchecking an old move and checking it again gives back its first day', () => {
+  const budget = testBudget();
+  const ids = [0, 0, 0, 0].map(() => playPayday(budget));
+  for (const moved of [false, true]) checkMoves(budget, ids[3], ['save'], moved);
+  expect(streak(budget)).toMatchObject({ current: 4, best: 4 });
+});
+
+test('paychecks on one date are one payday, finished when all of their moves are', () => {
+  const budget = testBudget();
+  const [last, ...others] = [100, 200, 300, 400].map((cents) => budget.earn(cents));
+  for (const id of others) checkMoves(budget, id);
+  expect(streak(budget).current).toBe(0);
+  checkMoves(budget, last);
+  expect(streak(budget).current).toBe(1);
+});
+
 test('a bucket that got nothing needs no check, and unchecking takes the payday back', () => {
   const budget = testBudget({ split: { spend: 50, save: 50, invest: 0, goals: 0 } });
   const id = budget.earn(4_000);

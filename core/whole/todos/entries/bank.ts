@@ -2,8 +2,8 @@ import { isStale } from '@/core/features/bank/age';
 import { type Double, recentDouble } from '@/core/features/bank/doubles';
 import { isFoundPaycheck, linkedAccounts, waitingDeposits } from '@/core/features/bank/figures';
 import type { BankRow } from '@/core/features/bank/records';
-import { planStandingOf, planStatusOf } from '@/core/features/plans/standing';
 import type { Source } from '../todo';
+import { standingAt } from './plan';
 
 /** One at a time, paychecks first. */
 export const deposit: Source<{ deposit: BankRow; isPaycheck: boolean; othersWaiting: number }> = (ledger) => {
@@ -32,7 +32,7 @@ export const double: Source<{ double: Double }> = (ledger, today) => {
 export const bankSync: Source = (ledger, _today, { now }) => {
   const accounts = linkedAccounts(ledger);
   if (accounts.length === 0) return [];
-  if (!planStandingOf(planStatusOf(ledger), now).active)
+  if (!standingAt(ledger, now).active)
     return [{ urgency: 'soon', title: 'Bank sync is paused', route: '/bank' }];
   if (accounts.some(({ status }) => status === 'needs_reauth'))
     return [{ urgency: 'urgent', title: 'Reconnect your bank', route: '/bank' }];

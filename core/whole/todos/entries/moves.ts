@@ -1,6 +1,12 @@
 import { countOf } from '@/core/basics/text/countOf';
 import type { Day } from '@/core/basics/time/day';
-import { type Checklist, lateChecklists, openChecklists, uncheckedCount } from '@/core/features/game/moves';
+import {
+  type Checklist,
+  isPayday,
+  lateChecklists,
+  openChecklists,
+  uncheckedCount,
+} from '@/core/features/game/moves';
 import type { Source } from '../todo';
 
 interface Moves {
@@ -14,7 +20,7 @@ export const moves: Source<Moves & { streakDueOn: Day | undefined }> = (ledger, 
   const checklists = openChecklists(ledger, today);
   if (!checklists[0]) return [];
   const count = uncheckedCount(checklists);
-  const streakDueOn = checklists.find(({ income }) => income.kind === 'paycheck')?.deadline;
+  const streakDueOn = checklists.find((list) => isPayday(list) && list.status === 'open')?.deadline;
   return [
     {
       urgency: streakDueOn === today ? 'urgent' : 'today',

@@ -1,10 +1,17 @@
+import type { Ledger } from '@/core/basics/ledger/ledger';
+import { dateOf, type Instant } from '@/core/basics/time/day';
 import { linkedAccounts } from '@/core/features/bank/figures';
 import { alertFor } from '@/core/features/plans/alerts';
-import { planStandingOf, planStatusOf } from '@/core/features/plans/standing';
+import { lastTurn, planStandingOf, planStatusOf, type Standing } from '@/core/features/plans/standing';
 import type { Source } from '../todo';
 
-export const plan: Source = (ledger, _today, { now, dismissedAlert }) => {
-  const alert = alertFor(planStandingOf(planStatusOf(ledger), now), now);
+export function standingAt(ledger: Ledger, now: Instant): Standing {
+  const status = planStatusOf(ledger);
+  return planStandingOf(status, status ? lastTurn(status, now) : now);
+}
+
+export const plan: Source = (ledger, today, { now, dismissedAlert }) => {
+  const alert = alertFor(standingAt(ledger, now), dateOf(today).toISOString());
   if (!alert || dismissedAlert === undefined || dismissedAlert === `${alert.kind} ${alert.at}`) return [];
   // The bank's own entry tells of an end, for as long as it matters.
   const hasEnded = alert.kind === 'ended' || alert.kind === 'coverEnded';

@@ -1,0 +1,56 @@
+import type { ComponentType, ReactElement } from 'react';
+import { DepositNotice } from '@/components/bank/DepositNotice';
+import { DoubleNotice } from '@/components/bank/DoubleNotice';
+import { SyncNotice } from '@/components/bank/SyncNotice';
+import { BillNotices } from '@/components/bills/BillNotices';
+import { FamilyNewsNotice, FamilyNoteNotice } from '@/components/family/FamilyNotices';
+import { LateMoves, OpenMoves } from '@/components/game/OpenMoves';
+import { ReminderOffer } from '@/components/game/ReminderOffer';
+import { UnassignedRow } from '@/components/goals/UnassignedRow';
+import { PlanNotices } from '@/components/plans/PlanNotices';
+import { RefusedNotice } from '@/components/sync/RefusedNotice';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { WidgetOffer } from '@/components/widgets/WidgetOffer';
+import type { Entry } from '@/core/whole/todos/todo';
+import type { Todo, TodoKind, TodoOf } from '@/core/whole/todos/todos';
+import { router, targetOf } from '@/src/navigation/router';
+import { CarryNotice } from './CarryNotice';
+import { PaydayNotice } from './PaydayNotice';
+
+/** A card's props are its entry in the ranked list. */
+const CARDS: { [Kind in TodoKind]?: ComponentType<TodoOf<Kind>> } = {
+  refused: RefusedNotice,
+  deposit: DepositNotice,
+  double: ({ double }) => <DoubleNotice {...double} />,
+  bankSync: () => <SyncNotice onHome />,
+  payday: PaydayNotice,
+  familyNews: FamilyNewsNotice,
+  moves: OpenMoves,
+  carry: CarryNotice,
+  bill: BillNotices,
+  familyNote: FamilyNoteNotice,
+  plan: PlanNotices,
+  lateMoves: LateMoves,
+  goalMoney: UnassignedRow,
+  reminderOffer: ReminderOffer,
+  widgetOffer: WidgetOffer,
+};
+
+function PlainCard({ title, route, urgency }: Entry): ReactElement {
+  return (
+    <Notice icon="notifications-outline" title={title} urgent={urgency === 'urgent'}>
+      <Button
+        small
+        text="Take a look"
+        label={`Take a look: ${title}`}
+        onPress={() => router.navigate(...targetOf(route))}
+      />
+    </Notice>
+  );
+}
+
+export function TodoCard({ todo: { key, ...todo } }: { todo: Todo }): ReactElement {
+  const Card = (CARDS[todo.kind] ?? PlainCard) as ComponentType<Entry>;
+  return <Card key={key} {...todo} />;
+}
