@@ -12,8 +12,7 @@ export function ExportRow({ title }: { title: string }): ReactElement {
   const start = (): void => {
     if (busy) return;
     setBusy(true);
-    // Years of history take a moment, so the spinner is drawn first.
-    setTimeout(() => void orToast(exportData()).finally(() => setBusy(false)));
+    void orToast(exportData()).finally(() => setBusy(false));
   };
 
   return (

@@ -7,8 +7,11 @@ import { createRowStore } from '@/core/basics/ledger/rowStore';
 import { nameId } from '@/core/basics/ids';
 import { anyAction, play } from '@/core/testing/arbitraries';
 import { testBudget } from '@/core/testing/testBudget';
-import { exportCsv } from './exportCsv';
-import { writeCsv } from './writeCsv';
+import { csvParts } from './exportCsv';
+import { HEADER, writeLines } from './writeCsv';
+
+const exportCsv = (ledger, email) => [...csvParts(ledger, email)].join('');
+const writeCsv = (lines) => HEADER + writeLines(lines);
 
 const read = (csv) => Papa.parse(csv, { header: true, skipEmptyLines: true }).data;
 const only = (rows, record) => rows.filter(({ Record }) => Record === record);

@@ -8,7 +8,7 @@ import { budgetLines, sweepLine } from './budgetLines';
 import { gameLines } from './gameLines';
 import type { Exports, Line, ToLine } from './line';
 import { tabLines } from './tabLines';
-import { writeCsv } from './writeCsv';
+import { HEADER, writeLines } from './writeCsv';
 
 /** In the file's order. A synced table that is missing here does not compile. */
 const EXPORTS: Exports<TableName> = {
@@ -19,21 +19,38 @@ const EXPORTS: Exports<TableName> = {
   ...accountLines,
 };
 
-const newestFirst = (a: Line, b: Line): number =>
-  compareText(b.date ?? '', a.date ?? '') || compareText(a.name ?? '', b.name ?? '');
+/** About a frame's work on a phone. */
+const LINES_PER_PART = 100;
 
-function linesOf<Table extends TableName>(ledger: Ledger, table: Table): Line[] {
+const byName = (a: Line, b: Line): number => compareText(a.name ?? '', b.name ?? '');
+
+/** Newest first. Lines are filed by day, since one sort of them all could not be cut into parts. */
+function* partsOf<Table extends TableName>(ledger: Ledger, table: Table): Generator<string> {
   const toLine: ToLine<Tables[Table]> | { leftOut: string } = EXPORTS[table];
-  if (typeof toLine !== 'function') return [];
-  return ledger
-    .all(table)
-    .flatMap((row) => toLine(row, ledger) ?? [])
-    .concat(table === 'transfers' ? sweeps(ledger).map(sweepLine) : [])
-    .sort(newestFirst);
+  if (typeof toLine !== 'function') return;
+
+  const days = new Map<string, Line[]>();
+  function file(line: Line | null): void {
+    const day = line?.date ?? '';
+    if (line && !days.get(day)?.push(line)) days.set(day, [line]);
+  }
+  for (const [index, row] of ledger.all(table).entries()) {
+    file(toLine(row, ledger));
+    if (index % LINES_PER_PART === 0) yield '';
+  }
+  if (table === 'transfers') sweeps(ledger).map(sweepLine).forEach(file);
+
+  const lines: Line[] = [];
+  for (const day of [...days.keys()].sort().reverse()) {
+    lines.push(...days.get(day)!.sort(byName));
+    while (lines.length >= LINES_PER_PART) yield writeLines(lines.splice(0, LINES_PER_PART));
+  }
+  yield writeLines(lines);
 }
 
-/** All of a user's data as one spreadsheet. */
-export function exportCsv(ledger: Ledger, email: string | null): string {
-  const lines = (Object.keys(EXPORTS) as TableName[]).flatMap((table) => linesOf(ledger, table));
-  return writeCsv(email ? [...lines, { record: 'Email', name: email }] : lines);
+/** All of a user's data as one spreadsheet, in parts that are each quick to make. Join them for the file. */
+export function* csvParts(ledger: Ledger, email: string | null = null): Generator<string> {
+  yield HEADER;
+  for (const table of Object.keys(EXPORTS) as TableName[]) yield* partsOf(ledger, table);
+  if (email) yield writeLines([{ record: 'Email', name: email }]);
 }

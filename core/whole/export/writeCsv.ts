@@ -31,11 +31,15 @@ const COLUMNS: Record<string, (line: Line) => string | null | undefined> = {
   Details: (line) => asText(detailsOf(line)),
 };
 
-export function writeCsv(lines: Line[]): string {
-  const fields = Object.keys(COLUMNS);
-  const cells = Object.values(COLUMNS);
-  const data = lines.map((line) => cells.map((cell) => cell(line)));
-  // A spreadsheet may take whatever is quoted as text, so dates and amounts stay bare.
-  const quotes = fields.map((field) => field !== 'Date' && field !== 'Amount');
-  return BYTE_ORDER_MARK + Papa.unparse({ fields, data }, { quotes, newline: NEWLINE }) + NEWLINE;
-}
+const FIELDS = Object.keys(COLUMNS);
+const CELLS = Object.values(COLUMNS);
+// A spreadsheet may take whatever is quoted as text, so dates and amounts stay bare.
+const FORMAT = { quotes: FIELDS.map((field) => field !== 'Date' && field !== 'Amount'), newline: NEWLINE };
+
+const writeRows = (rows: unknown[][]): string =>
+  rows.length > 0 ? Papa.unparse(rows, FORMAT) + NEWLINE : '';
+
+export const HEADER = BYTE_ORDER_MARK + writeRows([FIELDS]);
+
+export const writeLines = (lines: Line[]): string =>
+  writeRows(lines.map((line) => CELLS.map((cell) => cell(line))));

@@ -53,7 +53,7 @@ function entryStarts(daysToPayday: number | null): number[] {
     : [0, 1, 2, 3, 4, 5];
 }
 
-export function widgetSnapshot(ledger: Ledger, today: Day, privacy: WidgetPrivacy): WidgetSnapshot {
+export function widgetSnapshot(ledger: Ledger, today: Day, privacy = DEFAULT_PRIVACY): WidgetSnapshot {
   const { hasEntries, daysToPayday } = safeToSpend(ledger, today);
   if (!hasEntries) return always(hasFoundPaycheck(ledger) ? FIRST_PAYCHECK_FOUND : NO_PAYCHECK);
 
