@@ -1,23 +1,30 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
 const APP_ID = 'app.teenbudgetplanner';
 const AUBERGINE = '#20142A';
 
-/** Android caps AsyncStorage at 6 MB, which years of history outgrow. */
-const withLargerStorage: ConfigPlugin = (config) =>
-  withGradleProperties(config, (gradle) => {
-    const key = 'AsyncStorage_db_size_in_MB';
-    gradle.modResults = [
-      ...gradle.modResults.filter((item) => item.type !== 'property' || item.key !== key),
-      { type: 'property', key, value: '200' },
-    ];
-    return gradle;
-  });
+/** Added by libraries or by the template, and never used: no files, overlays, push service or icon badges. */
+const UNUSED_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.READ_APP_BADGE',
+  'com.google.android.c2dm.permission.RECEIVE',
+];
 
-export default withLargerStorage({
+/** What the privacy page says is kept. All of it is tied to the account, and none is used for tracking. */
+const COLLECTED = [
+  'EmailAddress',
+  'Name',
+  'UserID',
+  'OtherFinancialInfo',
+  'PurchaseHistory',
+  'OtherUserContent',
+];
+
+export default {
   name: 'Teen Budget Planner',
   slug: 'teen-budget-planner',
   version,
@@ -26,9 +33,32 @@ export default withLargerStorage({
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, usesAppleSignIn: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID || undefined,
+    usesAppleSignIn: true,
+    config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.developer.declared-age-range': true },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      // The App Group that the widgets read. `pod install` adds the reasons that the libraries give.
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          NSPrivacyAccessedAPITypeReasons: ['1C8F.1', 'CA92.1'],
+        },
+      ],
+      NSPrivacyCollectedDataTypes: COLLECTED.map((type) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
+    },
+  },
   android: {
     package: APP_ID,
+    blockedPermissions: UNUSED_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: './assets/icon-foreground.png',
       monochromeImage: './assets/icon-monochrome.png',
@@ -39,22 +69,22 @@ export default withLargerStorage({
   plugins: [
     // An app built with Xcode 27 stops at launch without scenes.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // One for both themes: the system picks a splash by its own theme, and not by the one chosen in the app.
     [
       'expo-splash-screen',
-      {
-        image: './assets/splash-light.png',
-        imageWidth: 180,
-        backgroundColor: '#FAF9FB',
-        dark: { image: './assets/splash-dark.png', backgroundColor: '#130D19' },
-      },
+      { image: './assets/splash-dark.png', imageWidth: 180, backgroundColor: '#130D19' },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-secure-store',
+    ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks your budget when App lock is on.' }],
+    'expo-background-task',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#735380' }],
     '@react-native-community/datetimepicker',
     'expo-font',
     'expo-web-browser',
     'expo-apple-authentication',
     './widgets/plugin.js',
+    './native/plugins/largerStorage.js',
+    './native/plugins/blankInRecents.js',
   ],
   experiments: { reactCompiler: true },
   extra: {
@@ -62,4 +92,4 @@ export default withLargerStorage({
     // In development the API is on the dev server's host, at this port.
     apiPort: Number(process.env.API_PORT || 3000),
   },
-} satisfies ExpoConfig);
+} satisfies ExpoConfig;

@@ -73,7 +73,7 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/no-redeclare': 'off' },
   },
   {
-    files: ['*.js', '**/*.mjs', 'widgets/**/*.js', 'src/testing/**/*.js'],
+    files: ['*.js', '**/*.mjs', '{widgets,native}/**/*.js', 'src/testing/**/*.js'],
     languageOptions: { ecmaVersion: 'latest', globals: { __dirname: 'readonly', Buffer: 'readonly' } },
   },
   {

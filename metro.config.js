@@ -10,4 +10,15 @@ config.transformer.getTransformOptions = async () => ({
 // The web build inlines these settings into a cached module, which would otherwise keep the old values.
 config.cacheVersion = [config.cacheVersion, process.env.API_URL, process.env.API_PORT].join('|');
 
+// Xcode and Gradle bundle the app through these commands. Without an address, it would call the phone itself.
+const isBuildingApp = /^(export:embed|run)/.test(process.argv[2] ?? '');
+const hasSecureApi = /^https:\/\/[^\s/]+(\/\S*)?$/.test(process.env.API_URL ?? '');
+
+if (isBuildingApp && !hasSecureApi) {
+  config.resolver.resolveRequest = (context, name, platform) => {
+    if (context.dev) return context.resolveRequest(context, name, platform);
+    throw new Error('A release build needs its server: set API_URL to an https:// address.');
+  };
+}
+
 module.exports = config;

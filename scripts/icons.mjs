@@ -6,16 +6,12 @@ import { findChromium } from './lib/chromium.mjs';
 
 const GROUND = 'main { background: #20142A }';
 const WHITE = 'path { fill: #fff; stroke: #fff }';
-const DEEP_INKS = Object.entries({ spend: '#96531F', save: '#456651', invest: '#486081', goals: '#735380' })
-  .map(([bucket, ink]) => `.${bucket} { fill: ${ink}; stroke: ${ink} }`)
-  .join('');
 
 // `scale` is the mark's share of the width. Android crops adaptive icons and splashes to a circle.
 const PICTURES = [
   { name: 'icon', size: 1024, scale: 0.72, css: GROUND },
   { name: 'icon-foreground', size: 432, scale: 0.48, css: '' },
   { name: 'icon-monochrome', size: 432, scale: 0.48, css: WHITE },
-  { name: 'splash-light', size: 720, scale: 0.8, css: DEEP_INKS },
   { name: 'splash-dark', size: 720, scale: 0.8, css: '' },
   { name: 'notification-icon', size: 96, scale: 0.92, css: WHITE },
   { name: 'favicon', size: 96, scale: 0.82, css: `${GROUND} main { border-radius: 22% }` },

@@ -8,5 +8,5 @@ function besideTheApp(): string {
   return `http://${Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost'}:${apiPort}`;
 }
 
-/** The API_URL of the build, or else the machine that served the app. */
+/** The API_URL of the build, which a phone's release must have, or else the machine that served the app. */
 export const apiUrl: string = configured ?? besideTheApp();

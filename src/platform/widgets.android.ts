@@ -2,8 +2,9 @@ import { TurboModuleRegistry } from 'react-native';
 import { entryOn, readSnapshot, type WidgetSnapshot } from '@/core/whole/widgets/snapshot';
 import { parseStored } from '@/src/sync/storage';
 import { fitToCell } from '@/widgets/android/fitToCell';
+import catalogue from '@/widgets/catalogue.json';
 import type { Size } from '@/widgets/layouts/families';
-import { WIDGET_NAME } from '@/widgets/name';
+
 import { INKS } from '@/widgets/view/inks';
 import { deviceStorage } from './deviceStorage';
 import { dayHere } from './localTime';
@@ -34,11 +35,11 @@ function connect(): WidgetHost {
     async show(snapshot) {
       await deviceStorage.set(SNAPSHOT_KEY, JSON.stringify(snapshot));
       await library.requestWidgetUpdate({
-        widgetName: WIDGET_NAME,
+        widgetName: catalogue.safe.name,
         renderWidget: (size) => render(snapshot, size),
       });
     },
-    pin: () => library.requestPinWidget({ widgetName: WIDGET_NAME }),
+    pin: () => library.requestPinWidget({ widgetName: catalogue.safe.name }),
   };
 }
 

@@ -1,4 +1,5 @@
 import { requireOptionalNativeModule } from 'expo';
+import catalogue from '@/widgets/catalogue.json';
 import type { WidgetHost } from './widgets.types';
 
 function connect(): WidgetHost {
@@ -8,11 +9,10 @@ function connect(): WidgetHost {
     iosLayout,
     iosTimeline,
   }: typeof import('@/widgets/ios/timeline') = require('@/widgets/ios/timeline');
-  const { WIDGET_NAME }: typeof import('@/widgets/name') = require('@/widgets/name');
   /* eslint-enable @typescript-eslint/no-require-imports */
 
   // Typed as a function, but what the library takes is that function's source.
-  const widget = createWidget(WIDGET_NAME, iosLayout() as never);
+  const widget = createWidget(catalogue.safe.name, iosLayout() as never);
   return { show: async (snapshot) => widget.updateTimeline(iosTimeline(snapshot)) };
 }
 
