@@ -4,6 +4,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useEffect } from 'react';
 import { Platform } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppLock } from '@/components/lock/AppLock';
 import { CrashGuard } from '@/components/shell/CrashGuard';
 import { Gate } from '@/components/shell/Gate';
 import { Navigation } from '@/components/shell/Navigation';
@@ -12,8 +13,10 @@ import { ThemedFrame } from '@/components/shell/ThemedFrame';
 import { WithHistory } from '@/components/shell/WithHistory';
 import { ConfirmHost } from '@/components/ui/Confirm';
 import { Loading } from '@/components/ui/EmptyState';
+import { KeyboardProvider } from '@/components/ui/keyboard';
 import { later } from '@/components/ui/later';
 import { ToastHost } from '@/components/ui/Toast';
+import { useAppLock, watchAppLock } from '@/src/lock/appLock';
 import { linkConfig } from '@/src/navigation/links';
 import { TAB_GROUP } from '@/src/navigation/routes';
 import { prepareOffline } from '@/src/platform/prepareOffline';
@@ -32,13 +35,16 @@ void SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout(): ReactElement {
   const [fontsLoaded] = useFonts(fontFiles);
+  const isLockKnown = useAppLock((state) => state.loaded);
   // A browser redraws text when its font arrives. A phone does not, so it waits.
-  const canDraw = useSession((state) => state.loaded) && (fontsLoaded || Platform.OS === 'web');
+  const canDraw =
+    useSession((state) => state.loaded) && isLockKnown && (fontsLoaded || Platform.OS === 'web');
 
   useEffect(() => {
     void restoreSession();
     return watchToday();
   }, []);
+  useEffect(() => watchAppLock(), []);
 
   useEffect(() => {
     if (!canDraw) return;
@@ -49,20 +55,24 @@ export default function RootLayout(): ReactElement {
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <ThemedFrame>
-        {canDraw ? (
-          <CrashGuard>
-            <Gate>
-              <Screens />
-            </Gate>
-            <WidgetPublisher />
-            <ToastHost />
-            <ConfirmHost />
-          </CrashGuard>
-        ) : (
-          <Loading />
-        )}
-      </ThemedFrame>
+      <KeyboardProvider>
+        <ThemedFrame>
+          {canDraw ? (
+            <AppLock>
+              <CrashGuard>
+                <Gate>
+                  <Screens />
+                </Gate>
+                <WidgetPublisher />
+                <ToastHost />
+                <ConfirmHost />
+              </CrashGuard>
+            </AppLock>
+          ) : (
+            <Loading />
+          )}
+        </ThemedFrame>
+      </KeyboardProvider>
     </SafeAreaProvider>
   );
 }
@@ -72,7 +82,8 @@ function Screens(): ReactElement {
     <Navigation links={LINKS}>
       <Stack.Navigator
         screenLayout={({ route, children }) => <WithHistory routeName={route.name}>{children}</WithHistory>}
-        screenOptions={{ headerShown: false }}
+        // From iOS 26 a swipe anywhere goes back, which takes the drag from sliders and cards.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       >
         <Stack.Screen name={TAB_GROUP} component={TabLayout} />
         {Object.entries(SCREENS).map(([path, screen]) => (

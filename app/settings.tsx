@@ -3,6 +3,7 @@ import { AccountSettings } from '@/components/account/AccountSettings';
 import { SignInSettings } from '@/components/account/SignInSettings';
 import { act } from '@/components/forms/act';
 import { GameSettings } from '@/components/game/GameSettings';
+import { AppLockRow } from '@/components/lock/AppLockRow';
 import { ROLE_LOOKS } from '@/components/onboarding/RolePicker';
 import { SignOutButton } from '@/components/signIn/SignOutButton';
 import { optionsOf, SegmentField } from '@/components/ui/Chips';
@@ -17,6 +18,7 @@ import { safeToSpend, scheduleOf } from '@/core/features/period/safeToSpend';
 import { THEMES } from '@/core/features/profile/records';
 import { friendlyDate } from '@/core/basics/time/dayLabels';
 import { router } from '@/src/navigation/router';
+import { deviceLock } from '@/src/platform/deviceLock';
 import { useLedger } from '@/src/store/budget';
 import { useProfile, useSplit } from '@/src/store/profile';
 import { useSession } from '@/src/store/session';
@@ -65,7 +67,7 @@ export default function Settings(): ReactElement | null {
           />
         </ListCard>
       </Section>
-      <Section title="Look">
+      <Section title="Look and privacy">
         <SegmentField
           label="Theme"
           hideLabel
@@ -81,6 +83,7 @@ export default function Settings(): ReactElement | null {
             value={profile.hideAmounts}
             onChange={(hideAmounts) => void act('profile.edit', { hideAmounts })}
           />
+          {deviceLock.isOffered && <AppLockRow />}
         </ListCard>
       </Section>
       <GameSettings />

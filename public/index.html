@@ -19,9 +19,16 @@
         background: #faf9fb;
       }
       @media (prefers-color-scheme: dark) {
-        html {
+        html:not([data-theme='light']) {
           background: #130d19;
         }
+      }
+      html[data-theme='light'] {
+        color-scheme: light;
+      }
+      html[data-theme='dark'] {
+        color-scheme: dark;
+        background: #130d19;
       }
       body {
         margin: 0;
@@ -32,6 +39,7 @@
         flex: 1;
       }
     </style>
+    <script src="/theme.js"></script>
   </head>
   <body>
     <noscript>Teen Budget Planner needs JavaScript. Turn it on, then reload this page.</noscript>

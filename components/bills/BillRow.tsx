@@ -27,7 +27,6 @@ export function BillRow({ standing }: { standing: BillStanding }): ReactElement 
           <IconButton
             icon="ellipse-outline"
             tone="muted"
-            givesWay
             label={`Mark paid: ${bill.name}`}
             onPress={() => void settleBill('pay', bill, dueOn)}
           />

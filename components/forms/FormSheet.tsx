@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Sheet } from '@/components/ui/Sheet';
 import type { SheetProps } from '@/components/ui/SheetPanel';
 import { askToLeave } from './askToLeave';
@@ -9,16 +9,10 @@ interface FormSheetProps extends Omit<SheetProps, 'dirty'> {
 }
 
 /** A sheet that asks before Close drops what was typed. */
-export function FormSheet({ form, onClose, ...sheet }: FormSheetProps): ReactElement | null {
-  const [asking, setAsking] = useState(false);
-
+export function FormSheet({ form, onClose, ...sheet }: FormSheetProps): ReactElement {
   async function close(): Promise<void> {
-    if (!form.dirty || form.isSubmitted()) return onClose();
-    setAsking(true);
-    if (await askToLeave()) onClose();
-    else setAsking(false);
+    if (!form.dirty || form.isSubmitted() || (await askToLeave())) onClose();
   }
 
-  // iOS shows one modal at a time, so the sheet steps aside for the question.
-  return asking ? null : <Sheet {...sheet} dirty={form.dirty} onClose={() => void close()} />;
+  return <Sheet {...sheet} dirty={form.dirty} onClose={() => void close()} />;
 }

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { Animated, Modal, Platform, StyleSheet, View } from 'react-native';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { Layer } from '@/components/ui/Layer';
 import { useIsStill } from '@/src/game/settings';
 import { themedStyles } from '@/src/theme/theme';
 
@@ -14,19 +15,12 @@ export function Cover({ label, onClose, children }: CoverProps): ReactElement {
   const styles = useStyles();
   const isStill = useIsStill();
 
-  // iOS drops a modal that opens while a sheet is closing, which is just when a goal's celebration starts.
+  // On iOS a share sheet or a question could not open while a modal is fading.
   if (Platform.OS === 'ios') return <PlainCover onClose={onClose}>{children}</PlainCover>;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isStill ? 'none' : 'fade'}
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <Layer label={label} fades={!isStill} onClose={onClose}>
       <View style={styles.cover}>{children}</View>
-    </Modal>
+    </Layer>
   );
 }
 
@@ -38,7 +32,11 @@ function PlainCover({ onClose, children }: Omit<CoverProps, 'label'>): ReactElem
     [opacity],
   );
   return (
-    <Animated.View aria-modal onAccessibilityEscape={onClose} style={[styles.cover, { opacity }]}>
+    <Animated.View
+      accessibilityViewIsModal
+      onAccessibilityEscape={onClose}
+      style={[styles.cover, { opacity }]}
+    >
       {children}
     </Animated.View>
   );

@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect, useState } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Submit } from '@/components/forms/FormScreen';
 import { readWith, useForm } from '@/components/forms/useForm';
 import { SchedulePicker } from '@/components/split/SchedulePicker';
@@ -51,14 +51,6 @@ export default function Onboarding(): ReactElement {
     readWith(profileCommands['profile.edit'].schema, answers);
     setStep(step + 1);
   });
-
-  useEffect(() => {
-    if (step === 0 || Platform.OS !== 'android') return;
-    return BackHandler.addEventListener('hardwareBackPress', () => {
-      setStep(step - 1);
-      return true;
-    }).remove;
-  }, [step]);
 
   return (
     <Screen

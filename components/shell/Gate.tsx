@@ -1,5 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { dropQuestion } from '@/components/ui/Confirm';
 import { later } from '@/components/ui/later';
+import { hideToast } from '@/components/ui/Toast';
 import { useBudget } from '@/src/store/budget';
 import { keepSynced } from '@/src/store/keepSynced';
 import { useProfile } from '@/src/store/profile';
@@ -18,6 +20,14 @@ export function Gate({ children }: { children: ReactNode }): ReactElement {
   const isSetUp = useProfile() !== undefined;
 
   useEffect(() => (userId ? keepSynced() : undefined), [userId]);
+  // What was said to one person is not for the next.
+  useEffect(
+    () => () => {
+      hideToast();
+      dropQuestion();
+    },
+    [userId],
+  );
 
   if (!userId) return <Welcome />;
   if (!ready) return <FirstSync awaited="budget" />;

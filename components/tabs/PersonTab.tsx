@@ -55,7 +55,6 @@ export function PersonTab({ person }: { person: Person }): ReactElement {
         />
         {tab.state === 'overpaid' ? (
           <RoundAction
-            givesWay
             icon="checkmark"
             label="I paid it back"
             onPress={() => void payBack(ledger, tab, today)}

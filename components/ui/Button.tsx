@@ -36,7 +36,6 @@ export function Button({
   return (
     <Touchable
       aria-busy={busy}
-      givesWay={small}
       onPress={busy ? undefined : onPress}
       style={[
         styles.button,

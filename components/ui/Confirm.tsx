@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 import { radius, space } from '@/src/theme/scales';
 import { themedStyles } from '@/src/theme/theme';
 import { Button } from './Button';
+import { Layer } from './Layer';
 import { Column } from './Layout';
 import { Heading, Text } from './Text';
 
@@ -19,8 +20,12 @@ const useQuestion = create<{ asked: (Question & { answer(yes: boolean): void }) 
   asked: null,
 }));
 
-/** Asks before something that cannot be undone. Close any sheet first: iOS shows one modal at a time. */
+/** Answers no to the open question, if there is one. */
+export const dropQuestion = (): void => useQuestion.getState().asked?.answer(false);
+
+/** Asks before something that cannot be undone. */
 export function confirm(question: Question): Promise<boolean> {
+  dropQuestion();
   return new Promise((resolve) => {
     const answer = (yes: boolean): void => {
       useQuestion.setState({ asked: null });
@@ -35,13 +40,7 @@ export function ConfirmHost(): ReactElement | null {
   const { asked } = useQuestion();
   if (!asked) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={asked.title}
-      onRequestClose={() => asked.answer(false)}
-    >
+    <Layer label={asked.title} onClose={() => asked.answer(false)}>
       <ScrollView contentContainerStyle={styles.scrim}>
         <View style={styles.dialog}>
           <Column gap="sm">
@@ -58,7 +57,7 @@ export function ConfirmHost(): ReactElement | null {
           </Column>
         </View>
       </ScrollView>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -34,10 +34,12 @@ export function DatePicker({ value, onChange, today, min, max, chosen }: DatePic
           themeVariant={scheme}
           accentColor={colors.link}
           style={styles.calendar}
-          onChange={({ type }, date) => {
-            setOpen(false);
-            if (type === 'set' && date) onChange(dayOf(date));
+          onValueChange={(_event, date) => {
+            // The iOS calendar also reports a turn of its month or year wheel, so its chip closes it.
+            setOpen(Platform.OS === 'ios');
+            onChange(dayOf(date));
           }}
+          onDismiss={() => setOpen(false)}
         />
       )}
     </>

@@ -1,13 +1,18 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { router } from '@/src/navigation/router';
 import { HEADER_HEIGHT, space, TAB_BAR, TOUCH_TARGET } from '@/src/theme/scales';
 import { themedStyles, useColors } from '@/src/theme/theme';
 import { IconButton } from './Button';
+import { KeyboardFooter, KeyboardRoom, KeyboardScroll } from './keyboard';
 import { layout } from './Layout';
 import { RevealContext, useReveal } from './reveal';
 import { Heading } from './Text';
+import { useAndroidBack } from './useAndroidBack';
+
+/** Enough for a field's hint or refusal. */
+const ROOM_UNDER_FIELD = 56;
 
 export const goBack = (): void => router.back();
 
@@ -22,6 +27,7 @@ export interface ScreenProps {
   /** One of the five tabs: a large title, no Back, and room for the tab bar. */
   tab?: boolean;
   action?: ReactNode;
+  /** In place of leaving the route, for the Back button and for Android's. */
   onBack?: () => void;
   /** Stays in view above the keyboard. */
   footer?: ReactNode;
@@ -36,7 +42,7 @@ export function Screen({
   title,
   tab,
   action,
-  onBack = goBack,
+  onBack,
   footer,
   onRefresh,
   scroll = true,
@@ -49,6 +55,8 @@ export function Screen({
   const tabBarClearance = useTabBarClearance();
   const [scroller, content, reveal] = useReveal();
   const [refreshing, setRefreshing] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+  useAndroidBack(onBack);
   const paddingBottom = tab ? tabBarClearance : space.section + (footer ? 0 : insets.bottom);
 
   const refresh = (): void => {
@@ -71,34 +79,40 @@ export function Screen({
       )}
       {title !== undefined && !tab && (
         <View style={styles.header}>
-          <IconButton icon="chevron-back" label="Back" onPress={onBack} />
+          <IconButton icon="chevron-back" label="Back" onPress={onBack ?? goBack} />
           <Heading level={1} center numberOfLines={2} maxFontSizeMultiplier={1.4} style={layout.grow}>
             {title}
           </Heading>
           <View style={styles.action}>{action}</View>
         </View>
       )}
-      <KeyboardAvoidingView behavior="padding" style={layout.grow}>
-        {scroll ? (
-          <ScrollView
-            ref={scroller}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.fill}
-            refreshControl={
-              onRefresh && (
-                <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colors.muted} />
-              )
-            }
-          >
-            <View ref={content} collapsable={false} style={[styles.content, { paddingBottom }]}>
-              <RevealContext value={reveal}>{children}</RevealContext>
-            </View>
-          </ScrollView>
-        ) : (
-          children
-        )}
-        {footer && <View style={styles.footer}>{footer}</View>}
-      </KeyboardAvoidingView>
+      {scroll ? (
+        <KeyboardScroll
+          ref={scroller}
+          bottomOffset={footerHeight + ROOM_UNDER_FIELD}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.fill}
+          refreshControl={
+            onRefresh && (
+              <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colors.muted} />
+            )
+          }
+        >
+          <View ref={content} collapsable={false} style={[styles.content, { paddingBottom }]}>
+            <RevealContext value={reveal}>{children}</RevealContext>
+          </View>
+        </KeyboardScroll>
+      ) : (
+        <KeyboardRoom style={layout.grow}>{children}</KeyboardRoom>
+      )}
+      {footer && (
+        <KeyboardFooter
+          style={styles.footer}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
+          {footer}
+        </KeyboardFooter>
+      )}
     </View>
   );
 }
@@ -122,5 +136,6 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.md,
     borderTopWidth: 1,
     borderColor: colors.border,
+    backgroundColor: colors.page,
   },
 }));

@@ -1,11 +1,13 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, radius, space } from '@/src/theme/scales';
 import { themedStyles } from '@/src/theme/theme';
 import { IconButton } from './Button';
+import { isSecondTap } from './doubleTap';
+import { Layer } from './Layer';
 import { layout, Row } from './Layout';
 import { RevealContext, useReveal } from './reveal';
 import { SheetInput } from './sheetInput';
@@ -27,18 +29,12 @@ export default function SheetPanel({ title, onClose, dirty, children }: SheetPro
   const insets = useSafeAreaInsets();
   const [scroller, content, reveal] = useReveal();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Layer label={title} onClose={onClose}>
       <GestureHandlerRootView style={styles.scrim}>
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={dirty ? undefined : onClose}
+          onPress={dirty ? undefined : (event) => isSecondTap(event) || onClose()}
           style={StyleSheet.absoluteFill}
         />
         <View style={styles.column}>
@@ -71,7 +67,7 @@ export default function SheetPanel({ title, onClose, dirty, children }: SheetPro
           </BottomSheet>
         </View>
       </GestureHandlerRootView>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -7,14 +7,14 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
-import { isSecondTap } from './isSecondTap';
+import { isSecondTap } from './doubleTap';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'aria-label'> {
   /** What a screen reader says. No control can be built without one. */
   label: string;
   style?: StyleProp<ViewStyle>;
-  /** Pressing it can bring another control under the finger, which a double tap must not press too. */
-  givesWay?: boolean;
+  /** Made to be tapped several times running, as a stepper is. Any other control takes a double tap as one. */
+  repeats?: boolean;
 }
 
 /** A browser presses buttons on Space, but leaves checkboxes, radios, switches and tabs to the page. */
@@ -29,7 +29,7 @@ export function Touchable({
   role = 'button',
   style,
   disabled,
-  givesWay,
+  repeats,
   onPress,
   ...props
 }: TouchableProps): ReactElement {
@@ -38,7 +38,7 @@ export function Touchable({
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={givesWay ? (event) => isSecondTap(event) || onPress?.(event) : onPress}
+      onPress={repeats ? onPress : (event) => isSecondTap(event) || onPress?.(event)}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown: pressOnSpace })}
       {...props}

@@ -6,6 +6,7 @@ jest.mock('react-native-keyboard-controller', () => require('react-native-keyboa
 jest.mock('expo-linking', () => require('./mocks/linking'));
 jest.mock('@gorhom/bottom-sheet', () => require('./mocks/bottomSheet'));
 jest.mock('expo-secure-store', () => require('./mocks/secureStore'));
+jest.mock('expo-local-authentication', () => require('./mocks/localAuthentication'));
 jest.mock('expo-crypto', () => require('./mocks/crypto'));
 jest.mock('expo-network', () => require('./mocks/network'));
 jest.mock('expo-notifications', () => require('./mocks/notifications'));

@@ -57,7 +57,7 @@ export async function press(labelOrTestId: string | RegExp, nativeEvent = {}) {
   const control = await waitFor(
     () => screen.queryByTestId(labelOrTestId) ?? screen.getByLabelText(labelOrTestId),
   );
-  await act(async () => fireEvent.press(control, { nativeEvent }));
+  await act(async () => fireEvent.press(control, { nativeEvent, timeStamp: Date.now() }));
 }
 
 export async function type(labelOrTestId: string, text: string) {

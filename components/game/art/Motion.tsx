@@ -67,7 +67,12 @@ export function Motion({
       animationTimingFunction: ease,
       animationFillMode: 'both' as const,
     };
-  return <Animated.View style={[style, animation]}>{children}</Animated.View>;
+  // On iOS a view that loses its animation keeps the frame it was on, so a still one takes its place.
+  return (
+    <Animated.View key={animation ? 'playing' : 'still'} style={[style, animation]}>
+      {children}
+    </Animated.View>
+  );
 }
 
 /** Pops in by itself, outside any scene. */
