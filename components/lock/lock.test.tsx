@@ -1,3 +1,4 @@
+import { render } from '@testing-library/react-native';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import { AppState } from 'react-native';
 import RootLayout from '@/app/_layout';
@@ -61,7 +62,8 @@ test('a minute away locks the app over an open sheet, and unlocking brings back 
 test('the app starts locked, and opens on a phone whose passcode was removed', async () => {
   await openWithLock();
   refuseOnce();
-  screen.rerender(<RootLayout key="restarted" />);
+  screen.unmount();
+  render(<RootLayout />);
   await screen.findByText('Your budget is locked');
   expect(screen.queryByTestId('safe-to-spend')).toBeNull();
   getEnrolledLevelAsync.mockResolvedValueOnce(SecurityLevel.NONE);

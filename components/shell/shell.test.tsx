@@ -4,7 +4,16 @@ import { showToast } from '@/components/ui/Toast';
 import { tabBudget } from '@/core/features/tabs/testing/tabBudget';
 import { testBudget } from '@/core/testing/testBudget';
 import { signOut } from '@/src/store/session';
-import { act, currentRoute, fireEvent, openLink, press, renderApp, screen, type } from '@/src/testing/renderApp';
+import {
+  act,
+  currentRoute,
+  fireEvent,
+  openLink,
+  press,
+  renderApp,
+  screen,
+  type,
+} from '@/src/testing/renderApp';
 
 async function signIn() {
   await type('email', 'maya@example.com');
@@ -111,7 +120,8 @@ if (Platform.OS === 'ios') {
       handlers.add(handler);
       return { remove: () => handlers.delete(handler) };
     });
-    const back = () => act(async () => expect([...handlers].reverse().some((handler) => handler())).toBe(true));
+    const back = () =>
+      act(async () => expect([...handlers].reverse().some((handler) => handler())).toBe(true));
     await renderApp({ budget: null });
     await press('Terms');
     await back();

@@ -22,6 +22,8 @@ export { act, fireEvent, screen, waitFor };
  */
 export async function renderApp({ url = '/', budget = testBudget(), prepare = (server) => {} } = {}) {
   await leave();
+  // A new clock drops the last test's timers, so a sheet that it left closing finishes first.
+  if ('clock' in setTimeout) jest.advanceTimersByTime(100);
   await removeAll(deviceStorage, '');
   useSession.setState({ loaded: false });
 
