@@ -33,6 +33,7 @@ export const SCREENS = {
   '/moves': screen(() => import('./moves')),
   '/next-payday': screen(() => import('./next-payday')),
   '/pay-schedule': screen(() => import('./pay-schedule')),
+  '/pay-back': screen(() => import('./pay-back')),
   '/paywall': screen(() => import('./paywall')),
   '/person': screen(() => import('./person')),
   '/person-form': screen(() => import('./person-form')),

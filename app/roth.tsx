@@ -40,8 +40,8 @@ export default function Roth(): ReactElement {
       <RothContributions year={year} />
       <Column gap="sm">
         <Footnote icon="leaf-outline">
-          A Roth IRA is a retirement account for money you earn. This screen only keeps count: it moves no
-          money and changes no bucket.
+          A Roth IRA is a retirement account for money you earn. This screen only keeps count: the app moves
+          no money.
         </Footnote>
         <NoAdviceNotice />
       </Column>

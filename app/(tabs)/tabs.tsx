@@ -20,17 +20,21 @@ export default function TabsScreen(): ReactElement {
   const money = useMoney();
   const [splitting, setSplitting] = useState(false);
   const tabs = allTabs(ledger);
-  const { owedCents, debtorCount, overpaidCents } = tabTotals(ledger);
+  const { owedCents, debtorCount, youOweCents } = tabTotals(ledger);
   const who =
     debtorCount > 0 ? `From ${countOf(debtorCount, 'person', 'people')}` : 'Nobody owes you right now';
 
   return (
     <Screen tab title="Tabs">
-      <HeroCard
-        overline="Owed to you"
-        figure={money(owedCents)}
-        caption={overpaidCents > 0 ? `${who}. You owe ${money(overpaidCents)}.` : who}
-      />
+      {owedCents === 0 && youOweCents > 0 ? (
+        <HeroCard overline="You owe" figure={money(youOweCents)} caption={who} />
+      ) : (
+        <HeroCard
+          overline="Owed to you"
+          figure={money(owedCents)}
+          caption={youOweCents > 0 ? `${who}. You owe ${money(youOweCents)}.` : who}
+        />
+      )}
       <ActionRow>
         <RoundAction
           icon="person-add-outline"
@@ -52,7 +56,7 @@ export default function TabsScreen(): ReactElement {
         <EmptyState
           icon="people-outline"
           title="Covered for a friend?"
-          body="Add a person or split an expense, and Tabs remembers who owes you what."
+          body="Add a person or split an expense, and Tabs remembers who owes what, both ways."
         />
       )}
       <RoommateBillList />

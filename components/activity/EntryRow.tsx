@@ -5,18 +5,27 @@ import { ListRow } from '@/components/ui/List';
 import { type Entry, signedCents } from '@/core/features/activity/entries';
 import { formatMoney, formatMoneySigned } from '@/core/basics/money/formatMoney';
 import { friendlyDate } from '@/core/basics/time/dayLabels';
+import { startingBalanceId } from '@/core/features/buckets/commands';
+import { goalStartedBy } from '@/core/features/goals/upkeep';
 import { router } from '@/src/navigation/router';
+import { useBudget } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 import { useColors } from '@/src/theme/theme';
 import { CATEGORY_ICONS } from './categoryIcons';
 
-function opener({ kind, id, bucket }: Entry): (() => void) | undefined {
+/** A starting balance is a bucket's own, or what a goal brought with it. */
+function openStart({ id, bucket }: Entry): void {
+  const goal = goalStartedBy(useBudget.getState().ledger, id);
+  if (goal) router.navigate('/goal-form', { id: goal.id });
+  else if (bucket && id === startingBalanceId(bucket)) router.navigate('/starting-balance', { bucket });
+  else router.navigate('/transfer/:id', { id });
+}
+
+function opener(entry: Entry): (() => void) | undefined {
+  const { kind, id } = entry;
   if (kind === 'sweep') return undefined;
-  return () =>
-    kind === 'start'
-      ? router.navigate('/starting-balance', { bucket: bucket ?? undefined })
-      : router.navigate(`/${kind}/:id`, { id });
+  return () => (kind === 'start' ? openStart(entry) : router.navigate(`/${kind}/:id`, { id }));
 }
 
 export function EntryRow({

@@ -2,16 +2,17 @@ import { type ReactElement, useState } from 'react';
 import { BankMatch } from '@/components/bank/BankMatch';
 import { PaysBillSwitch } from '@/components/bills/PaysBillSwitch';
 import { BucketField } from '@/components/buckets/bucketLook';
-import { DeleteButton } from '@/components/forms/DeleteButton';
+import { useOverdraftNote } from '@/components/buckets/useOverdraftNote';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { onlyChanged } from '@/components/forms/onlyChanged';
 import { typedCents } from '@/components/forms/typedCents';
 import { readAmount, useForm } from '@/components/forms/useForm';
+import { DeleteExpenseButton } from '@/components/tabs/DeleteExpenseButton';
+import { SharesSwitch } from '@/components/tabs/SharesSwitch';
 import { SplitAction } from '@/components/tabs/SplitAction';
 import { Chip, ChipField, optionsOf } from '@/components/ui/Chips';
 import { DateField } from '@/components/ui/DateField';
 import { Column, Row } from '@/components/ui/Layout';
-import { Footnote } from '@/components/ui/Notice';
 import { goBack } from '@/components/ui/Screen';
 import { MoneyField, TextField } from '@/components/ui/TextField';
 import { billNamedBy } from '@/core/features/bills/billNamedBy';
@@ -69,11 +70,19 @@ export function ExpenseForm({
   const suggestions = expense && !changed.merchant ? [] : suggestMerchants(ledger, values.merchant, 2);
   const left = !expense && typed.amountCents > 0 ? safeAfterSpending(ledger, today, typed, pays) : null;
   const isBeforePayday = values.bucket === 'spend' && date < (safeToSpend(ledger, today).period.start ?? '');
+  const isOtherBucket = values.bucket !== 'spend' && !form.isSubmitted();
+  const overdraft = useOverdraftNote(isOtherBucket ? values.bucket : null, typed.amountCents, expense);
+
+  const [withShares, setWithShares] = useState(true);
+  const editCommand =
+    withShares && sharesOfCharge(ledger, id).length > 0 ? 'expense.editWithShares' : 'expense.edit';
+  const edits = form.dirty && typed.amountCents > 0 ? onlyChanged(form, typed) : undefined;
+  const leaveSaved = form.submit(async () => edits && goBack());
 
   const save = form.submit(async () => {
     const amountCents = readAmount(values.amountCents);
     if (!expense) await run('expense.add', { ...values, id, amountCents, category, date });
-    else if (form.dirty) await run('expense.edit', { id, ...onlyChanged(form, { ...values, amountCents }) });
+    else if (form.dirty) await run(editCommand, { id, ...onlyChanged(form, { ...values, amountCents }) });
     if (pays)
       await run('bill.payWithExpense', { billId: pays.bill.id, dueOn: pays.dueOn, transactionId: id });
     goBack();
@@ -82,7 +91,7 @@ export function ExpenseForm({
   return (
     <FormScreen
       title={expense ? 'Edit expense' : 'Add expense'}
-      action={expense && <SplitAction transactionId={id} />}
+      action={expense && <SplitAction transactionId={id} edits={edits} onSplit={leaveSaved} />}
       form={form}
       submitLabel="Save expense"
       onSubmit={save}
@@ -94,7 +103,7 @@ export function ExpenseForm({
         autoFocus={!expense}
         hint={
           left === null
-            ? undefined
+            ? overdraft
             : left < 0
               ? `This puts you over by ${money(-left)}.`
               : `That leaves ${money(left)} safe to spend.`
@@ -102,10 +111,13 @@ export function ExpenseForm({
         onSubmitEditing={save}
         {...form.field('amountCents')}
       />
-      {changed.amountCents !== undefined && sharesOfCharge(ledger, id).length > 0 && (
-        <Footnote icon="people-outline">
-          Friends’ shares stay as they are. To change them, save this and split it again.
-        </Footnote>
+      {expense && (
+        <SharesSwitch
+          expense={expense}
+          amountCents={typed.amountCents}
+          value={withShares}
+          onChange={setWithShares}
+        />
       )}
       <Column gap="sm">
         <TextField
@@ -143,7 +155,7 @@ export function ExpenseForm({
         value={date}
       />
       {expense && <BankMatch entryId={id} />}
-      {expense && <DeleteButton kind="expense" id={id} form={form} />}
+      {expense && <DeleteExpenseButton id={id} form={form} />}
     </FormScreen>
   );
 }

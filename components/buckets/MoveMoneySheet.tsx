@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { act } from '@/components/forms/act';
 import { Submit } from '@/components/forms/FormScreen';
 import { FormSheet } from '@/components/forms/FormSheet';
+import { typedCents } from '@/components/forms/typedCents';
 import { readAmount, useForm } from '@/components/forms/useForm';
 import { Footnote } from '@/components/ui/Notice';
 import { MoneyField } from '@/components/ui/TextField';
@@ -21,10 +22,11 @@ export function MoveMoneySheet({ from, onClose }: { from: Bucket; onClose: () =>
   const [id] = useState(newId);
   const form = useForm({ amountCents: '', toBucket: others[0]! });
   const available = `${BUCKET_NAMES[from]} has ${money(held)}.`;
+  const tooMuch = `That’s more than there is. ${available}`;
 
   const save = form.submit(async (values) => {
     const amountCents = readAmount(values.amountCents);
-    if (amountCents > held) refuse('amountCents', `That’s more than there is. ${available}`);
+    if (amountCents > held) refuse('amountCents', tooMuch);
     await run('transfer.add', { ...values, id, fromBucket: from, amountCents });
     onClose();
     showToast(`Moved ${money(amountCents)} to ${BUCKET_NAMES[values.toBucket]}.`, () =>
@@ -38,7 +40,7 @@ export function MoveMoneySheet({ from, onClose }: { from: Bucket; onClose: () =>
         testID="amount"
         label="How much?"
         large
-        hint={available}
+        hint={!form.busy && typedCents(form.values.amountCents) > held ? tooMuch : available}
         onSubmitEditing={save}
         {...form.field('amountCents')}
       />

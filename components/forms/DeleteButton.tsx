@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
+import { confirm } from '@/components/ui/Confirm';
 import { goBack } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
 import type { CommandName } from '@/core/whole/commands/registry';
@@ -22,7 +23,7 @@ const NOUNS: Record<Restorable, string> = {
   transfer: 'move',
 };
 
-interface DeleteButtonProps {
+export interface DeleteButtonProps {
   kind: Restorable;
   id: Id;
   /** The form around it, which then does not ask about unsaved edits. */
@@ -30,10 +31,19 @@ interface DeleteButtonProps {
   /** What the toast says went. */
   what?: string;
   leave?: () => void;
+  /** For a delete that takes more with it than the screen shows. */
+  askFirst?: Parameters<typeof confirm>[0];
 }
 
 /** Deletes at once, and offers Undo. */
-export function DeleteButton({ kind, id, form, what, leave = goBack }: DeleteButtonProps): ReactElement {
+export function DeleteButton({
+  kind,
+  id,
+  form,
+  what,
+  leave = goBack,
+  askFirst,
+}: DeleteButtonProps): ReactElement {
   const ownForm = useForm({});
   const remove = (form ?? ownForm).submit(async () => {
     // First, so that the screen does not slide away saying that its subject is gone.
@@ -41,5 +51,15 @@ export function DeleteButton({ kind, id, form, what, leave = goBack }: DeleteBut
     if (await act(`${kind}.delete`, { id }))
       showToast(`Deleted ${what ?? `that ${NOUNS[kind]}`}.`, () => act(`${kind}.restore`, { id }));
   });
-  return <Button kind="danger" icon="trash-outline" label={`Delete ${NOUNS[kind]}`} onPress={remove} />;
+  async function askAndRemove(): Promise<void> {
+    if (!askFirst || (await confirm(askFirst))) await remove();
+  }
+  return (
+    <Button
+      kind="danger"
+      icon="trash-outline"
+      label={`Delete ${NOUNS[kind]}`}
+      onPress={() => void askAndRemove()}
+    />
+  );
 }

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { useOverdraftNote } from '@/components/buckets/useOverdraftNote';
 import { FormScreen } from '@/components/forms/FormScreen';
+import { typedCents } from '@/components/forms/typedCents';
 import { readAmount, useForm } from '@/components/forms/useForm';
 import { HeroCard } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DateField';
@@ -17,6 +19,9 @@ export function PurchaseForm({ goal }: { goal: Goal }): ReactElement {
   const money = useMoney();
   const { savedCents } = goalProgress(useLedger(), goal);
   const form = useForm({ amountCents: formatForInput(goal.targetCents), date: today });
+  const cents = form.isSubmitted() ? 0 : typedCents(form.values.amountCents);
+  const overCents = cents - savedCents;
+  const overdraft = useOverdraftNote('goals', cents);
 
   const save = form.submit(async ({ amountCents, date }) => {
     await run('goal.buy', { id: goal.id, amountCents: readAmount(amountCents), date });
@@ -31,7 +36,11 @@ export function PurchaseForm({ goal }: { goal: Goal }): ReactElement {
         label="How much did you pay?"
         onSubmitEditing={save}
         testID="amount"
-        hint="It comes out of your Goals bucket. Anything left over becomes unassigned."
+        hint={
+          overCents > 0
+            ? `That’s ${money(overCents)} more than this goal holds. ${overdraft ?? 'The rest comes out of your other Goals money.'}`
+            : 'It comes out of your Goals bucket. Anything left over can go to another goal.'
+        }
         {...form.field('amountCents')}
       />
       <DateField label="Date" today={today} {...form.field('date')} />

@@ -22,11 +22,12 @@ export function RothContributions({ year }: { year: RothYear }): ReactElement {
       ) : (
         <LongList
           items={year.contributions}
-          row={({ id, date, amountCents }) => (
+          row={({ id, date, amountCents, fromInvest }) => (
             <ListRow
               key={id}
               icon={<BucketBadge bucket="invest" />}
               title={friendlyDate(date, today)}
+              caption={fromInvest ? 'From Invest' : undefined}
               value={money(amountCents)}
               onPress={() => router.navigate('/roth-contribution', { id })}
             />

@@ -1,20 +1,32 @@
 import { type ReactElement, useState } from 'react';
-import { DeleteButton } from '@/components/forms/DeleteButton';
+import { DeleteButton, type DeleteButtonProps } from '@/components/forms/DeleteButton';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { useForm } from '@/components/forms/useForm';
 import { optionsOf, SegmentField } from '@/components/ui/Chips';
 import { goBack } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { refuse } from '@/core/basics/commands/command';
+import { formatMoney } from '@/core/basics/money/formatMoney';
 import { HANDLE_NAMES } from '@/core/features/tabs/handles';
 import { PAYMENT_APP_NAMES, PAYMENT_APPS, type Person } from '@/core/features/tabs/records';
-import { personNamed } from '@/core/features/tabs/tabs';
+import { personNamed, type Tab, tabOf } from '@/core/features/tabs/tabs';
 import { router } from '@/src/navigation/router';
 import { newId } from '@/src/platform/newId';
 import { run, useLedger } from '@/src/store/budget';
 import { HandleField } from './HandleField';
 
 const APPS = optionsOf(PAYMENT_APPS, PAYMENT_APP_NAMES);
+
+function deleteQuestion({ person: { name }, state, openCents }: Tab): DeleteButtonProps['askFirst'] {
+  if (openCents === 0) return undefined;
+  return {
+    title: `${state === 'owes' ? `${name} still owes you` : `You still owe ${name}`} ${formatMoney(openCents)}`,
+    body: 'Deleting them deletes their tab too.',
+    yes: 'Delete anyway',
+    no: 'Keep the tab',
+    danger: true,
+  };
+}
 
 export function PersonForm({ person }: { person?: Person }): ReactElement {
   const ledger = useLedger();
@@ -80,6 +92,7 @@ export function PersonForm({ person }: { person?: Person }): ReactElement {
           id={id}
           form={form}
           what={`${person.name} and their tab`}
+          askFirst={deleteQuestion(tabOf(ledger, person))}
           leave={() => router.popTo('/tabs')}
         />
       )}

@@ -7,23 +7,23 @@ import { LongList } from '@/components/ui/LongList';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import type { Person } from '@/core/features/tabs/records';
-import { TAB_STATE_NAMES, tabHistory, tabOf } from '@/core/features/tabs/tabs';
+import { isRepayment, TAB_STATE_NAMES, tabHistory, tabOf } from '@/core/features/tabs/tabs';
 import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
-import { useToday } from '@/src/store/today';
 import { ActionRow } from './ActionRow';
 import { NudgeSheet } from './NudgeSheet';
-import { payBack } from './payBack';
 import { TabEntryRow } from './TabEntryRow';
 
 export function PersonTab({ person }: { person: Person }): ReactElement {
   const ledger = useLedger();
-  const today = useToday();
   const money = useMoney();
   const [nudging, setNudging] = useState(false);
   const tab = tabOf(ledger, person);
   const history = tabHistory(ledger, person.id);
+  const isOneWay = history.every(
+    (entry) => isRepayment(entry) || (entry.amountCents > 0 && !entry.isPayback),
+  );
   const params = { personId: person.id };
 
   return (
@@ -42,22 +42,29 @@ export function PersonTab({ person }: { person: Person }): ReactElement {
           overline={TAB_STATE_NAMES[tab.state]}
           figure={money(tab.openCents)}
           caption={
-            history.length > 0 ? `${money(tab.repaidCents)} of ${money(tab.itemsCents)} paid back` : undefined
+            history.length > 0 && isOneWay
+              ? `${money(tab.repaidCents)} of ${money(tab.itemsCents)} paid back`
+              : undefined
           }
         />
       </View>
       <ActionRow>
         <RoundAction icon="add" label="Add item" onPress={() => router.navigate('/tab-item', params)} />
         <RoundAction
+          icon="hand-left-outline"
+          label="I owe"
+          onPress={() => router.navigate('/tab-item', { ...params, who: 'me' })}
+        />
+        <RoundAction
           icon="cash-outline"
           label="Log repayment"
           onPress={() => router.navigate('/repayment', params)}
         />
-        {tab.state === 'overpaid' ? (
+        {tab.state === 'youOwe' ? (
           <RoundAction
-            icon="checkmark"
+            icon="arrow-redo-outline"
             label="I paid it back"
-            onPress={() => void payBack(ledger, tab, today)}
+            onPress={() => router.navigate('/pay-back', params)}
           />
         ) : (
           <RoundAction
@@ -76,7 +83,7 @@ export function PersonTab({ person }: { person: Person }): ReactElement {
         <EmptyState
           icon="receipt-outline"
           title="Start the tab"
-          body={`Add an item when you pay for something for ${person.name}.`}
+          body={`Add an item when you cover for ${person.name}, or tap I owe when they cover for you.`}
         />
       )}
       {nudging && <NudgeSheet tab={tab} onClose={() => setNudging(false)} />}

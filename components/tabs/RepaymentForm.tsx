@@ -3,6 +3,7 @@ import { AmountChips } from '@/components/forms/AmountChips';
 import { DeleteButton } from '@/components/forms/DeleteButton';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { onlyChanged } from '@/components/forms/onlyChanged';
+import { typedCents } from '@/components/forms/typedCents';
 import { readAmount, useForm } from '@/components/forms/useForm';
 import { celebrateIncome } from '@/components/game/celebrateIncome';
 import { DateField } from '@/components/ui/DateField';
@@ -18,9 +19,10 @@ import { destinationOf } from '@/core/features/tabs/repayments';
 import { tabOf } from '@/core/features/tabs/tabs';
 import { newId } from '@/src/platform/newId';
 import { run, useLedger } from '@/src/store/budget';
-import { useSplit } from '@/src/store/profile';
+import { useMoney, useSplit } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 import { DestinationField } from './DestinationField';
+import { tabAfter } from './tabAfter';
 
 export function RepaymentForm({
   person,
@@ -43,6 +45,8 @@ export function RepaymentForm({
     date: repayment?.date ?? today,
     destination,
   });
+  const money = useMoney();
+  const typed = form.isSubmitted() ? 0 : typedCents(form.values.amountCents);
 
   const save = form.submit(async (values) => {
     const fields = { ...values, amountCents: readAmount(values.amountCents) };
@@ -65,6 +69,7 @@ export function RepaymentForm({
           label={`How much did ${person.name} pay?`}
           testID="amount"
           autoFocus={!repayment}
+          hint={tabAfter({ person, netCents: netCents + (repayment?.amountCents ?? 0) }, -typed, money)}
           onSubmitEditing={save}
           {...form.field('amountCents')}
         />

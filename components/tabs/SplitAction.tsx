@@ -4,10 +4,14 @@ import { later } from '@/components/ui/later';
 import type { Id } from '@/core/basics/ids';
 import { sharesOfCharge } from '@/core/features/tabs/items';
 import { useBudget } from '@/src/store/budget';
+import type { SplitSheetProps } from './SplitSheet';
 
 const ChargeSheet = later(() => import('./ChargeSheet'));
 
-export function SplitAction({ transactionId }: { transactionId: Id }): ReactElement | null {
+export function SplitAction({
+  transactionId,
+  ...fromForm
+}: { transactionId: Id } & Pick<SplitSheetProps, 'edits' | 'onSplit'>): ReactElement | null {
   const charge = useBudget(({ ledger }) => ledger.get('transactions', transactionId));
   const isSplit = useBudget(({ ledger }) => sharesOfCharge(ledger, transactionId).length > 0);
   // Held by id, because a list can hand this row to another charge while the sheet is open.
@@ -23,7 +27,7 @@ export function SplitAction({ transactionId }: { transactionId: Id }): ReactElem
         label={`Split ${charge.merchant}${isSplit ? ', already split' : ''}`}
         onPress={() => setOpenId(transactionId)}
       />
-      {opened && <ChargeSheet charge={opened} onClose={() => setOpenId(null)} />}
+      {opened && <ChargeSheet {...fromForm} charge={opened} onClose={() => setOpenId(null)} />}
     </>
   );
 }

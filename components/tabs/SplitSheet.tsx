@@ -1,13 +1,18 @@
 import { type ReactElement, useState } from 'react';
 import { Submit } from '@/components/forms/FormScreen';
 import { FormSheet } from '@/components/forms/FormSheet';
+import { typedCents } from '@/components/forms/typedCents';
 import { useForm } from '@/components/forms/useForm';
 import { DateField } from '@/components/ui/DateField';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Footnote, Notice } from '@/components/ui/Notice';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { MoneyField, TextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/Toast';
 import { formatForInput, formatMoney } from '@/core/basics/money/formatMoney';
+import { rememberedCategory } from '@/core/features/spending/merchants';
+import { unsplitExpenseLike } from '@/core/features/tabs/unsplitExpenseLike';
+import type { CommandArgs } from '@/core/whole/commands/registry';
 import type { Transaction } from '@/core/features/spending/records';
 import { roommateBillFor } from '@/core/features/tabs/roommateBills';
 import { NAME_LIMIT } from '@/core/basics/text/cleanText';
@@ -19,27 +24,41 @@ import { useToday } from '@/src/store/today';
 import { NO_SHARES, readDivision } from './shareDraft';
 import { SharesField } from './SharesField';
 
-interface SplitSheetProps {
+export interface SplitSheetProps {
   /** The expense to split. Without one, the user types the total. */
   charge?: Transaction;
+  /** What its open form has changed, which is saved with the split. */
+  edits?: CommandArgs<'expense.split'>['edits'];
+  onSplit?: () => void;
   onClose: () => void;
 }
 
-export function SplitSheet({ charge, onClose }: SplitSheetProps): ReactElement {
+export function SplitSheet({ charge: stored, edits, onSplit, onClose }: SplitSheetProps): ReactElement {
   const today = useToday();
   const [id] = useState(newId);
-  const form = useForm({ totalCents: '', description: '', date: today, shares: NO_SHARES });
+  const form = useForm({ totalCents: '', description: '', date: today, shares: NO_SHARES, isExpense: true });
   const ledger = useLedger();
+  const charge = stored && { ...stored, ...edits };
   const monthly = charge && roommateBillFor(ledger, charge);
   const total = charge ? formatForInput(charge.amountCents) : form.values.totalCents;
+  const typed = { amountCents: typedCents(total), date: form.values.date, merchant: form.values.description };
+  const logged = charge || form.busy ? undefined : unsplitExpenseLike(ledger, typed);
 
-  const save = form.submit(async ({ description, date, shares }) => {
+  const save = form.submit(async ({ description, date, shares, isExpense }) => {
+    const logAs = { bucket: 'spend', category: rememberedCategory(ledger, description) ?? 'other' } as const;
+    const expense = isExpense && (logged ? { sourceTxnId: logged.id } : { logAs });
     const what = charge
-      ? { sourceTxnId: charge.id, description: charge.merchant.slice(0, NAME_LIMIT), date: charge.date }
-      : { description, date };
+      ? {
+          sourceTxnId: charge.id,
+          edits,
+          description: charge.merchant.slice(0, NAME_LIMIT),
+          date: charge.date,
+        }
+      : { description, date, ...expense };
     await run('expense.split', { id, ...what, ...readDivision(total, shares) });
     onClose();
-    showToast(`Added to ${countOf(shares.personIds.length, 'tab')}.`);
+    onSplit?.();
+    showToast(`Added to ${countOf(shares.personIds.length, 'tab')}${'logAs' in what ? ', and logged' : ''}.`);
   });
 
   return (
@@ -68,11 +87,22 @@ export function SplitSheet({ charge, onClose }: SplitSheetProps): ReactElement {
         />
       )}
       <SharesField total={total} {...form.field('shares')} />
-      <Footnote>
-        {charge
-          ? 'The whole expense stays in your budget. Their shares go on their tabs.'
-          : 'This only adds to their tabs. To count it in your budget, add it as an expense too.'}
-      </Footnote>
+      {charge ? (
+        <Footnote>The whole expense stays in your budget. Their shares go on their tabs.</Footnote>
+      ) : (
+        <ListCard>
+          <SwitchRow
+            icon="receipt-outline"
+            label={logged ? `This is your ${logged.merchant} expense` : 'Log it as an expense'}
+            hint={
+              logged
+                ? 'It’s logged already, so it counts once'
+                : 'The total comes out of Spend until they pay you back'
+            }
+            {...form.field('isExpense')}
+          />
+        </ListCard>
+      )}
       <Submit form={form} submitLabel="Add to tabs" onSubmit={save} />
     </FormSheet>
   );

@@ -3,22 +3,31 @@ import { DeleteButton } from '@/components/forms/DeleteButton';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { onlyChanged } from '@/components/forms/onlyChanged';
 import { readAmount, useForm } from '@/components/forms/useForm';
+import { SegmentField } from '@/components/ui/Chips';
 import { DateField } from '@/components/ui/DateField';
 import { goBack } from '@/components/ui/Screen';
 import { MoneyField, TextField } from '@/components/ui/TextField';
 import { formatForInput } from '@/core/basics/money/formatMoney';
+import { canTurnRound } from '@/core/features/tabs/items';
 import type { Person, TabItem } from '@/core/features/tabs/records';
 import { newId } from '@/src/platform/newId';
 import { run } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 
-export function TabItemForm({ person, item }: { person: Person; item?: TabItem }): ReactElement {
+interface TabItemFormProps {
+  person: Person;
+  item?: TabItem;
+  iOwe: boolean;
+}
+
+export function TabItemForm({ person, item, iOwe }: TabItemFormProps): ReactElement {
   const today = useToday();
   const [id] = useState(() => item?.id ?? newId());
   const form = useForm({
-    amountCents: item ? formatForInput(item.amountCents) : '',
+    amountCents: item ? formatForInput(Math.abs(item.amountCents)) : '',
     description: item?.description ?? '',
     date: item?.date ?? today,
+    iOwe: item ? item.amountCents < 0 : iOwe,
   });
 
   const save = form.submit(async (values) => {
@@ -28,11 +37,28 @@ export function TabItemForm({ person, item }: { person: Person; item?: TabItem }
     goBack();
   });
 
+  const question = item?.isPayback
+    ? 'How much did you pay?'
+    : form.values.iOwe
+      ? `How much do you owe ${person.name}?`
+      : `How much does ${person.name} owe?`;
   return (
     <FormScreen title={item ? 'Edit item' : 'Add item'} form={form} submitLabel="Save item" onSubmit={save}>
+      {(!item || canTurnRound(item)) && (
+        <SegmentField
+          hideLabel
+          label="Who owes"
+          options={[
+            { value: false, label: 'They owe me' },
+            { value: true, label: 'I owe them' },
+          ]}
+          {...form.field('iOwe')}
+        />
+      )}
       <MoneyField
         large
-        label={`How much does ${person.name} owe?`}
+        label={question}
+        hint={form.values.iOwe ? 'It leaves your budget when you pay it back.' : undefined}
         testID="amount"
         autoFocus={!item}
         {...form.field('amountCents')}

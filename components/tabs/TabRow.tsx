@@ -13,7 +13,7 @@ export function TabRow({ tab: { person, state, openCents } }: { tab: Tab }): Rea
       caption={TAB_STATE_NAMES[state]}
       captionTone={state === 'settled' ? 'good' : 'muted'}
       value={openCents > 0 ? money(openCents) : undefined}
-      valueTone={state === 'overpaid' ? 'danger' : 'text'}
+      valueTone={state === 'youOwe' ? 'danger' : 'text'}
       onPress={() => router.navigate('/person', { id: person.id })}
     />
   );

@@ -35,6 +35,8 @@ test('a deleted person comes back with their tab', async () => {
   await press(/^Sam, Owes you/);
   await press('Edit person');
   await press('Delete person');
+  expect(screen.getByText('Sam still owes you $12.50')).toBeTruthy();
+  await press('Delete anyway');
   expect(screen.queryByLabelText(/^Sam/)).toBeNull();
   await press('Undo');
   expect(screen.getByLabelText('Sam, Owes you, $12.50')).toBeTruthy();
@@ -84,12 +86,13 @@ test('a name that has a tab already is refused, except as that person’s own', 
 test.each([
   ['nowhere', []],
   ['save', [{ bucket: 'save', amountCents: 750 }]],
-])('an overpayment that went to %s is paid back in one tap', async (destination, expenses) => {
+])('an overpayment that went to %s is paid back from there', async (destination, expenses) => {
   const budget = tabBudget();
   budget.lend(1_250);
   budget.repay(2_000, destination);
   const server = await renderApp({ url: `/person?id=${budget.sam}`, budget });
   await press('I paid it back');
+  await press('submit');
   expect(screen.getByText('Settled')).toBeTruthy();
   await waitFor(() => expect(server.ledger().all('tabItems')).toHaveLength(2));
   await waitFor(() => expect(server.ledger().all('transactions')).toMatchObject(expenses));

@@ -27,6 +27,7 @@ export async function screenUrls(page: Page): Promise<string[]> {
     '/goal': [`/goal?id=${goalId}`],
     '/goal-entry': [`/goal-entry?goalId=${goalId}`],
     '/goal-purchase': [`/goal-purchase?id=${goalId}`],
+    '/pay-back': [`/pay-back?personId=${idOf('people')}`],
     '/person': [`/person?id=${idOf('people')}`],
     '/repayment': [`/repayment?personId=${idOf('people')}`],
     '/tab-item': [`/tab-item?personId=${idOf('people')}`],

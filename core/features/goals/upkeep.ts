@@ -1,5 +1,6 @@
 import { type CommandContext, refuse } from '@/core/basics/commands/command';
 import { type Id, nameId } from '@/core/basics/ids';
+import type { Ledger } from '@/core/basics/ledger/ledger';
 import { goalProgress } from './progress';
 import { purchaseOf } from './purchase';
 import type { Goal } from './records';
@@ -39,3 +40,7 @@ export function settleGoal(context: CommandContext, id: Id, field: string | null
     completedOn: isReached ? (goal.completedOn ?? context.today) : null,
   });
 }
+
+/** The goal whose starting amount this transfer brought in. */
+export const goalStartedBy = (ledger: Ledger, transferId: Id): Goal | undefined =>
+  ledger.all('goals').find(({ id }) => startingTransferId(id) === transferId);

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { testBudget } from '@/core/testing/testBudget';
+import { goalBudget } from '@/core/features/goals/testing/goalBudget';
 import { projections } from './projections';
 
 const outlook = (budget) => projections(budget.ledger, budget.today);
@@ -37,4 +38,16 @@ test('on December 31 the projection is the balance, and a day later it looks a y
   expect(outlook(budget)).toMatchObject({ totalYearEndCents: 60_000, todayShare: 1 });
   budget.today = '2028-01-01';
   expect(outlook(budget)).toMatchObject({ yearEnd: '2028-12-31', totalYearEndCents: 425_000 });
+});
+
+test('buying a goal lowers where a projection starts, and not its slope, even once the goal is deleted', () => {
+  const budget = goalBudget();
+  const id = budget.addGoal(15_000, { startingCents: 14_000, startingSource: 'outside' });
+  budget.run('bucket.setStartingBalance', { bucket: 'goals', amountCents: 3_000 });
+  budget.contribute(id, 1_000);
+  budget.buy(id, 15_000);
+  const level = { currentCents: 2_000, dailyCents: 0, yearEndCents: 2_000 };
+  expect(projections(budget.ledger, budget.today).buckets.goals).toMatchObject(level);
+  budget.run('goal.delete', { id });
+  expect(projections(budget.ledger, budget.today).buckets.goals).toMatchObject(level);
 });

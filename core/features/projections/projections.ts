@@ -3,7 +3,8 @@ import { perBucket, type PerBucket, totalOf } from '@/core/features/buckets/buck
 import { firstRecentDay, RECENT_DAYS } from '@/core/features/goals/pace';
 import { derive, type Ledger } from '@/core/basics/ledger/ledger';
 import type { Cents } from '@/core/basics/money/formatMoney';
-import { sumCents } from '@/core/basics/money/sum';
+import { purchaseOf } from '@/core/features/goals/purchase';
+import type { Transaction } from '@/core/features/spending/records';
 import { addDays, type Day, daysBetween, LAST_DAY, yearOf } from '@/core/basics/time/day';
 
 const HISTORY_STEPS = 12;
@@ -25,14 +26,29 @@ export interface Projections {
   totalYearEndCents: Cents;
 }
 
-/** A starting balance was saved long before it was entered, so it sets no pace. */
+/** What a goal or the Roth IRA took in one go. A deleted goal is known by its contributions. */
+function lumpsTaken(ledger: Ledger): Transaction[] {
+  const goalIds = [
+    ...ledger.all('goals').map(({ id }) => id),
+    ...ledger.all('goalContributions').map(({ goalId }) => goalId),
+  ];
+  return [
+    ...[...new Set(goalIds)].flatMap((id) => purchaseOf(ledger, id) ?? []),
+    ...ledger.all('rothContributions').flatMap(({ id }) => ledger.get('transactions', id) ?? []),
+  ];
+}
+
+/** A starting balance was saved long before it was entered, and a lump taken out is no habit. Neither sets a pace. */
 function recentChange(ledger: Ledger, today: Day): PerBucket<Cents> {
   const from = firstRecentDay(today);
+  const isRecent = ({ date }: { date: Day }): boolean => date >= from && date <= today;
   const net = netChange(ledger, from, today);
   const starts = ledger
     .all('transfers')
-    .filter(({ fromBucket, date }) => fromBucket === null && date >= from && date <= today);
-  return perBucket((bucket) => net[bucket] - sumCents(starts.filter(({ toBucket }) => toBucket === bucket)));
+    .filter((transfer) => transfer.fromBucket === null && isRecent(transfer));
+  for (const { toBucket, amountCents } of starts) net[toBucket] -= amountCents;
+  for (const { bucket, amountCents } of lumpsTaken(ledger).filter(isRecent)) net[bucket] += amountCents;
+  return net;
 }
 
 /** Each bucket carried on to December 31 at its recent daily average, with no interest or returns. */

@@ -8,6 +8,12 @@ export function rothSample({ on, id, daysAgo }: Story): void {
     [3, 7_500],
   ] as const) {
     const date = daysAgo(age);
-    on(date, 'roth.add', { id: id('roth', age), amountCents, date, taxYear: yearOf(date) });
+    on(date, 'roth.add', {
+      id: id('roth', age),
+      amountCents,
+      date,
+      taxYear: yearOf(date),
+      fromInvest: age > 3,
+    });
   }
 }

@@ -13,7 +13,9 @@ function bucketOf(ledger: Ledger, { sourceTxnId, recurringBillId }: TabItem): Bu
 
 /** The bucket that paid for most of what a person still owes, unless most of it never left the budget. */
 export function bucketThatPaid(ledger: Ledger, person: Person): Bucket | undefined {
-  const items = tabHistory(ledger, person.id).filter((entry): entry is TabItem => !isRepayment(entry));
+  const items = tabHistory(ledger, person.id).filter(
+    (entry): entry is TabItem => !isRepayment(entry) && !entry.isPayback && entry.amountCents > 0,
+  );
   // Repayments clear the oldest items, so what is owed is the newest.
   const owed = newestCentsBy(items, tabOf(ledger, person).netCents, (item) => bucketOf(ledger, item));
   return owed.sort(([, a], [, b]) => b - a)[0]?.[0];

@@ -1,27 +1,40 @@
 import { z } from 'zod';
-import { command, refuse } from '@/core/basics/commands/command';
+import { command } from '@/core/basics/commands/command';
 import { amountField, dayField, idField, refuseFuture, textField } from '@/core/basics/commands/fields';
-import { type Id, nameId } from '@/core/basics/ids';
-import { addItem, sharesOfCharge } from './items';
-import { divisionFields, refuseBadDivision } from './shares';
+import { bucketField } from '@/core/features/buckets/bucketField';
+import { runOnExpense } from '@/core/features/spending/runOnExpense';
+import { addItem, canTurnRound } from './items';
 
-const description = textField('Say what it was for, like “Pizza night”.');
-const details = z.object({ description, amountCents: amountField, date: dayField });
+export const descriptionField = textField('Say what it was for, like “Pizza night”.');
+const details = z.object({
+  description: descriptionField,
+  amountCents: amountField,
+  date: dayField,
+  iOwe: z.boolean().optional(),
+});
 
 export const itemCommands = {
-  'tabItem.add': command('Tab item', details.extend({ id: idField, personId: idField }), (item, context) => {
-    context.need('people', item.personId, 'person');
-    refuseFuture(item.date, context);
-    addItem(context, item);
-  }),
+  'tabItem.add': command(
+    'Tab item',
+    details.extend({ id: idField, personId: idField }),
+    ({ iOwe, ...item }, context) => {
+      context.need('people', item.personId, 'person');
+      refuseFuture(item.date, context);
+      addItem(context, { ...item, amountCents: iOwe ? -item.amountCents : item.amountCents });
+    },
+  ),
 
   'tabItem.edit': command(
     'Edit tab item',
     details.partial().extend({ id: idField }),
-    ({ id, ...fields }, context) => {
-      context.need('tabItems', id, 'item');
+    ({ id, iOwe, amountCents, ...fields }, context) => {
+      const item = context.need('tabItems', id, 'item');
       refuseFuture(fields.date, context);
-      context.update('tabItems', id, fields);
+      const isOwed = (canTurnRound(item) ? iOwe : undefined) ?? item.amountCents < 0;
+      context.update('tabItems', id, {
+        ...fields,
+        amountCents: (isOwed ? -1 : 1) * (amountCents ?? Math.abs(item.amountCents)),
+      });
     },
   ),
 
@@ -33,34 +46,35 @@ export const itemCommands = {
     context.restore('tabItems', id),
   ),
 
-  // The charge keeps its whole amount: the user did pay all of it.
-  'expense.split': command(
-    'Split an expense',
+  'tab.payBack': command(
+    'Paid someone back',
     z.object({
       id: idField,
-      description,
+      personId: idField,
+      amountCents: amountField,
       date: dayField,
-      sourceTxnId: idField.optional(),
-      ...divisionFields,
+      bucket: bucketField.nullable(),
     }),
-    ({ id, description, date, sourceTxnId = null, ...division }, context) => {
-      const itemId = (personId: Id): Id => nameId('share', id, personId);
-      if (division.shares.some(({ personId }) => context.peek('tabItems', itemId(personId)))) return;
-      if (sourceTxnId) {
-        context.need('transactions', sourceTxnId, 'expense');
-        if (sharesOfCharge(context, sourceTxnId).length > 0) refuse(null, 'That expense is already split.');
-      } else refuseFuture(date, context);
-      refuseBadDivision(context, division);
-      for (const { personId, cents } of division.shares) {
-        addItem(context, {
-          id: itemId(personId),
-          personId,
-          description,
-          amountCents: cents,
+    ({ bucket, ...item }, context) => {
+      const { id, personId, amountCents, date } = item;
+      const { name } = context.need('people', personId, 'person');
+      if (context.peek('tabItems', id)) return;
+      refuseFuture(date, context);
+      if (bucket)
+        runOnExpense(context, 'expense.add', {
+          id,
+          amountCents,
           date,
-          sourceTxnId,
+          bucket,
+          merchant: name,
+          category: 'other',
         });
-      }
+      addItem(context, {
+        ...item,
+        description: 'You paid them back',
+        isPayback: true,
+        sourceTxnId: bucket && id,
+      });
     },
   ),
 };

@@ -24,9 +24,12 @@ export interface TabItem {
   id: Id;
   personId: Id;
   description: string;
+  /** Negative for what the user owes. */
   amountCents: Cents;
   date: Day;
-  /** The charge that was split. */
+  /** The user paid some of what they owed. */
+  isPayback: boolean;
+  /** The charge that was split, or that paid them back. */
   sourceTxnId: Id | null;
   /** The roommate bill that made it. */
   recurringBillId: Id | null;

@@ -3,7 +3,7 @@ import { type CommandContext, refuse } from '@/core/basics/commands/command';
 import { amountField, amountOrZeroField, idField } from '@/core/basics/commands/fields';
 import type { Id } from '@/core/basics/ids';
 import { type Cents, formatMoney } from '@/core/basics/money/formatMoney';
-import type { Share } from './records';
+import type { Share, TabItem } from './records';
 
 export const MAX_PARTICIPANTS = 50;
 
@@ -41,6 +41,19 @@ export function divideEqually(totalCents: Cents, personIds: readonly Id[]): Divi
 
 export function isDividedEqually({ totalCents, shares }: Omit<Division, 'ownCents'>): boolean {
   return shares.every(({ cents }) => cents === Math.floor(totalCents / (shares.length + 1)));
+}
+
+/** The same shares of a new total. Equal ones stay equal, others keep their proportion, and none falls to nothing. */
+export function rescaled(items: readonly TabItem[], fromCents: Cents, toCents: Cents): TabItem[] {
+  if (fromCents === toCents) return [...items];
+  const shares = items.map(({ personId, amountCents }) => ({ personId, cents: amountCents }));
+  const isEqual = isDividedEqually({ totalCents: fromCents, shares });
+  return items.map((item) => {
+    const exact = isEqual
+      ? toCents / (items.length + 1)
+      : (Math.min(item.amountCents, fromCents) * toCents) / fromCents;
+    return { ...item, amountCents: Math.max(1, Math.floor(exact)) };
+  });
 }
 
 /** How far the shares are from the total, or null when they meet it. */

@@ -20,8 +20,8 @@ test('net owed is items less repayments: empty, owing, settled, then overpaid', 
 
   budget.repay(300);
   budget.lend(700, { personId: budget.ana });
-  expect(budget.tab()).toMatchObject({ netCents: -300, openCents: 300, state: 'overpaid' });
-  expect(tabTotals(budget.ledger)).toEqual({ owedCents: 700, debtorCount: 1, overpaidCents: 300 });
+  expect(budget.tab()).toMatchObject({ netCents: -300, openCents: 300, state: 'youOwe' });
+  expect(tabTotals(budget.ledger)).toEqual({ owedCents: 700, debtorCount: 1, youOweCents: 300 });
 });
 
 test('deleting a person hides their tab, keeps the money they repaid, and can be undone', () => {

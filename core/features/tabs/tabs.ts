@@ -7,12 +7,12 @@ import { compareText } from '@/core/basics/text/compareText';
 import type { Day } from '@/core/basics/time/day';
 import type { Person, Repayment, TabItem } from './records';
 
-const STATES = ['owes', 'overpaid', 'empty', 'settled'] as const;
+const STATES = ['owes', 'youOwe', 'empty', 'settled'] as const;
 export type TabState = (typeof STATES)[number];
 
 export const TAB_STATE_NAMES: Record<TabState, string> = {
   owes: 'Owes you',
-  overpaid: 'You owe',
+  youOwe: 'You owe',
   empty: 'Nothing on the tab yet',
   settled: 'Settled',
 };
@@ -36,12 +36,18 @@ const totalsByPerson = (table: 'tabItems' | 'repayments') =>
       totals.set(personId, (totals.get(personId) ?? 0) + sign * amountCents),
   );
 const [itemTotals, repaidTotals] = [totalsByPerson('tabItems'), totalsByPerson('repayments')];
+const itemCounts = tally(
+  'tabItems',
+  () => new Map<Id, number>(),
+  (counts, { personId }, sign) => counts.set(personId, (counts.get(personId) ?? 0) + sign),
+);
 
 export function tabOf(ledger: Ledger, person: Person): Tab {
   const itemsCents = itemTotals(ledger).get(person.id) ?? 0;
   const repaidCents = repaidTotals(ledger).get(person.id) ?? 0;
   const netCents = itemsCents - repaidCents;
-  const state = netCents > 0 ? 'owes' : netCents < 0 ? 'overpaid' : itemsCents > 0 ? 'settled' : 'empty';
+  const state =
+    netCents > 0 ? 'owes' : netCents < 0 ? 'youOwe' : itemCounts(ledger).get(person.id) ? 'settled' : 'empty';
   return { person, itemsCents, repaidCents, netCents, openCents: Math.abs(netCents), state };
 }
 
@@ -59,22 +65,22 @@ export function personNamed(ledger: Ledger, name: string): Person | undefined {
 export const allTabs = derive((ledger): Tab[] =>
   peopleByName(ledger)
     .map((person) => tabOf(ledger, person))
-    .sort((a, b) => STATES.indexOf(a.state) - STATES.indexOf(b.state) || b.netCents - a.netCents),
+    .sort((a, b) => STATES.indexOf(a.state) - STATES.indexOf(b.state) || b.openCents - a.openCents),
 );
 
 export interface TabTotals {
   owedCents: Cents;
   debtorCount: number;
-  overpaidCents: Cents;
+  youOweCents: Cents;
 }
 
-/** One friend's overpayment does not lower what another owes. */
+/** What the user owes one friend does not lower what another owes them. */
 export function tabTotals(ledger: Ledger): TabTotals {
-  const totals = { owedCents: 0, debtorCount: 0, overpaidCents: 0 };
+  const totals = { owedCents: 0, debtorCount: 0, youOweCents: 0 };
   for (const { netCents } of allTabs(ledger)) {
     totals.owedCents += Math.max(netCents, 0);
     totals.debtorCount += Number(netCents > 0);
-    totals.overpaidCents += Math.max(-netCents, 0);
+    totals.youOweCents += Math.max(-netCents, 0);
   }
   return totals;
 }

@@ -124,8 +124,9 @@ export const budgetLines: Exports<
       : null;
   },
 
-  rothContributions: ({ date, amountCents, taxYear }) => ({
+  rothContributions: ({ date, amountCents, taxYear, fromInvest }) => ({
     record: 'Roth IRA contribution',
+    details: { 'From Invest': yesOrNo(fromInvest) },
     date,
     name: `Tax year ${taxYear}`,
     cents: amountCents,

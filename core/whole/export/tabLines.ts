@@ -27,6 +27,7 @@ export const tabLines: Exports<keyof TabTables> = {
       date: item.date,
       name: item.description,
       cents: item.amountCents,
+      status: item.isPayback ? 'You paid back' : item.amountCents < 0 ? 'You owe' : 'They owe',
       details: {
         'Split from': ledger.get('transactions', item.sourceTxnId ?? '')?.merchant,
         'Roommate bill': ledger.get('recurringSplits', item.recurringBillId ?? '')?.name,

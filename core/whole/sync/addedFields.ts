@@ -9,6 +9,8 @@ type Fillers<Row> = { [Field in keyof Row]?: Row[Field] | ((older: Row) => Row[F
 export const ADDED_FIELDS: { [Table in TableName]?: Fillers<Tables[Table]> } = {
   encouragements: { reaction: null },
   achievements: { provenAt: null },
+  tabItems: { isPayback: false },
+  rothContributions: { fromInvest: false },
   allocations: { earlierCents: null },
   gameSettings: { billReminder: true, checkInReminder: false, flameStyle: 'classic', accent: 'aubergine' },
 };

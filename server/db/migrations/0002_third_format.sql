@@ -38,6 +38,7 @@ CREATE TABLE "check_ins" (
 	CONSTRAINT "check_ins_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+ALTER TABLE "tab_items" DROP CONSTRAINT "tab_items_amount_range";--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "id" uuid DEFAULT gen_random_uuid() NOT NULL;--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "device_name" text;--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "confirmed_at" timestamp with time zone;--> statement-breakpoint
@@ -52,8 +53,11 @@ ALTER TABLE "game_settings" ADD COLUMN "check_in_reminder" boolean DEFAULT false
 ALTER TABLE "game_settings" ADD COLUMN "flame_style" text DEFAULT 'classic' NOT NULL;--> statement-breakpoint
 ALTER TABLE "game_settings" ADD COLUMN "accent" text DEFAULT 'aubergine' NOT NULL;--> statement-breakpoint
 ALTER TABLE "identities" ADD COLUMN "refresh_token" text;--> statement-breakpoint
+ALTER TABLE "roth_contributions" ADD COLUMN "from_invest" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "tab_items" ADD COLUMN "is_payback" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "shared_extras" ADD CONSTRAINT "shared_extras_teen_id_users_id_fk" FOREIGN KEY ("teen_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "challenges" ADD CONSTRAINT "challenges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "challenges_version_index" ON "challenges" USING btree ("user_id","version");--> statement-breakpoint
-CREATE INDEX "check_ins_version_index" ON "check_ins" USING btree ("user_id","version");
+CREATE INDEX "check_ins_version_index" ON "check_ins" USING btree ("user_id","version");--> statement-breakpoint
+ALTER TABLE "tab_items" ADD CONSTRAINT "tab_items_amount_range" CHECK ("tab_items"."amount_cents" between -100000000 and 100000000);

@@ -1,4 +1,4 @@
-import { date, integer, pgTable } from 'drizzle-orm/pg-core';
+import { boolean, date, integer, pgTable } from 'drizzle-orm/pg-core';
 import { FIRST_TAX_YEAR, LAST_TAX_YEAR } from '@/core/features/roth/taxYears';
 import { between, instant, syncedColumns, syncedKeys, validAmount } from './synced';
 
@@ -9,6 +9,7 @@ export const rothContributions = pgTable(
     amountCents: integer().notNull(),
     date: date().notNull(),
     taxYear: integer().notNull(),
+    fromInvest: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (table) => [

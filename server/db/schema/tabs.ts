@@ -1,4 +1,5 @@
 import { boolean, date, integer, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { MAX_CENTS } from '@/core/basics/money/parseAmount';
 import { PAYMENT_APPS, type Share } from '@/core/features/tabs/records';
 import { between, childOf, instant, lookUpBy, syncedColumns, syncedKeys, validAmount } from './synced';
 
@@ -42,6 +43,7 @@ export const tabItems = pgTable(
     description: text().notNull(),
     amountCents: integer().notNull(),
     date: date().notNull(),
+    isPayback: boolean().notNull().default(false),
     sourceTxnId: uuid(),
     recurringBillId: uuid(),
     createdAt: instant().notNull(),
@@ -51,7 +53,7 @@ export const tabItems = pgTable(
     ...childOf('tab_items_person', table, table.personId, people),
     lookUpBy('tab_items_source', table, table.sourceTxnId),
     lookUpBy('tab_items_recurring', table, table.recurringBillId),
-    validAmount('tab_items', table.amountCents),
+    validAmount('tab_items', table.amountCents, -MAX_CENTS),
   ],
 );
 
