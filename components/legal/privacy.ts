@@ -8,6 +8,7 @@ export const PRIVACY: LegalText = {
     'What we keep': [
       'Your email address, the name you choose and your settings. If you sign in with Apple or Google, the id they give us.',
       'What you log: income, spending, buckets, bills, goals, Roth IRA entries and tabs, with the names and payment handles you add.',
+      'The kind of each device that’s signed in, and about when it was last used, so that you can sign it out.',
       'It’s stored on the app’s server, with a copy on each device you sign in to so that it works offline.',
     ],
     'If you link a bank': [
