@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { EntryList } from '@/components/activity/EntryList';
+import { SpendingCard } from '@/components/spending/SpendingCard';
 import { Button, IconButton } from '@/components/ui/Button';
 import { optionsOf, SegmentField } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -8,7 +9,10 @@ import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { type Bucket, BUCKET_NAMES, BUCKETS } from '@/core/features/buckets/buckets';
+import { safeToSpend } from '@/core/features/period/safeToSpend';
 import { router } from '@/src/navigation/router';
+import { useLedger } from '@/src/store/budget';
+import { useToday } from '@/src/store/today';
 import { space } from '@/src/theme/scales';
 
 const FILTERS = [{ value: null, label: 'All' }, ...optionsOf(BUCKETS, BUCKET_NAMES)];
@@ -16,13 +20,15 @@ const FILTERS = [{ value: null, label: 'All' }, ...optionsOf(BUCKETS, BUCKET_NAM
 export default function Activity(): ReactElement {
   const [search, setSearch] = useState('');
   const [bucket, setBucket] = useState<Bucket | null>(null);
+  const { hasEntries } = safeToSpend(useLedger(), useToday());
+  const hasSpending = hasEntries && !search && (bucket === null || bucket === 'spend');
 
   const empty =
     search || bucket ? (
       <EmptyState
         icon="search-outline"
         title="Nothing matches"
-        body="Try a place, a category or an amount, or look in all buckets."
+        body="Try a place, a category, an amount or a date, or look in all buckets."
       />
     ) : (
       <EmptyState
@@ -54,7 +60,7 @@ export default function Activity(): ReactElement {
           label="Search activity"
           hideLabel
           icon="search-outline"
-          placeholder="Search a place or amount"
+          placeholder="Search a place, amount or date"
           value={search}
           onChange={setSearch}
           autoCorrect={false}
@@ -72,7 +78,12 @@ export default function Activity(): ReactElement {
         />
         <SegmentField label="Bucket" hideLabel options={FILTERS} value={bucket} onChange={setBucket} />
       </Column>
-      <EntryList search={search} bucket={bucket} empty={empty} />
+      <EntryList
+        search={search}
+        bucket={bucket}
+        header={hasSpending ? <SpendingCard /> : undefined}
+        empty={empty}
+      />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { SplitAction } from '@/components/tabs/SplitAction';
 import { Divider } from '@/components/ui/List';
@@ -22,15 +22,21 @@ interface Item {
   closesDay: boolean;
 }
 
-interface EntryListProps extends Omit<ActivityFilter, 'limit'> {
+interface EntryListProps extends Pick<ActivityFilter, 'search' | 'bucket'> {
   header?: ReactElement;
   empty: ReactElement;
 }
 
 /** History by day, read a page at a time as it is scrolled. */
 export function EntryList({ search, bucket, header, empty }: EntryListProps): ReactElement {
-  const [limit, setLimit] = useState(PAGE);
-  const { entries, more } = activity(useLedger(), { search, bucket, limit });
+  const list = useRef<FlashListRef<Item>>(null);
+  // Another search starts from its own top, with one page.
+  const filter = `${bucket} ${search}`;
+  const [read, setRead] = useState({ filter, limit: PAGE });
+  const limit = read.filter === filter ? read.limit : PAGE;
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
+
+  const { entries, more } = activity(useLedger(), { search, bucket, limit, today: useToday() });
   const items = entries.map((entry, index): Item => ({
     entry,
     opensDay: entries[index - 1]?.date !== entry.date,
@@ -38,11 +44,12 @@ export function EntryList({ search, bucket, header, empty }: EntryListProps): Re
   }));
   return (
     <FlashList
+      ref={list}
       data={items}
       renderItem={({ item }) => <DayItem {...item} />}
       keyExtractor={({ entry }) => `${entry.kind} ${entry.id}`}
       getItemType={({ opensDay }) => (opensDay ? 'with heading' : 'row')}
-      onEndReached={() => more && setLimit(limit * 2)}
+      onEndReached={() => more && setRead({ filter, limit: limit * 2 })}
       // Half the usual rows beyond the edge, which each opening and each keystroke must draw.
       drawDistance={125}
       // A screenful in one pass. It would be drawn and measured two rows at a time.

@@ -8,8 +8,8 @@ import type { BucketProjection } from '@/core/features/projections/projections';
 import { useColors } from '@/src/theme/theme';
 import { CHART_HEIGHT, chartShape } from './chartShape';
 
-const STROKE = { strokeWidth: 3, strokeLinecap: 'round', fill: 'none' } as const;
-const DOTTED = '1 7';
+export const STROKE = { strokeWidth: 3, strokeLinecap: 'round', fill: 'none' } as const;
+export const DOTTED = '1 7';
 
 interface ProjectionChartProps {
   bucket: Bucket;
@@ -60,13 +60,19 @@ export function ProjectionChart({
   );
 }
 
-export function ChartKey({ bucket }: { bucket: Bucket }): ReactElement {
+interface ChartKeyProps {
+  bucket: Bucket;
+  solid?: string;
+  dotted?: string;
+}
+
+export function ChartKey({ bucket, solid = 'So far', dotted = 'Projected' }: ChartKeyProps): ReactElement {
   const { ink } = useColors().buckets[bucket];
   return (
     <Row wrap gap="card" style={styles.key}>
       {[
-        { name: 'So far', dashes: undefined },
-        { name: 'Projected', dashes: DOTTED },
+        { name: solid, dashes: undefined },
+        { name: dotted, dashes: DOTTED },
       ].map(({ name, dashes }) => (
         <Row key={name} gap="sm">
           <Svg width={22} height={4}>

@@ -12,7 +12,8 @@ function filled() {
   return budget.ledger;
 }
 
-const titles = (filter) => activity(filled(), { limit: 10, ...filter }).entries.map(({ title }) => title);
+const titles = (filter) =>
+  activity(filled(), { limit: 10, today: '2027-01-08', ...filter }).entries.map(({ title }) => title);
 
 it('lists the newest first, and says when there is more', () => {
   expect(titles({})).toEqual(['cafe ole', 'Moe’s Bikes', 'Café Olé', 'Sunny Scoops']);
@@ -27,6 +28,20 @@ it.each([
   ['1,200', ['Moe’s Bikes']],
   ['paycheck', ['Sunny Scoops']],
   ['.*', []],
+  ['moesbikes', ['Moe’s Bikes']],
+  ['sunny-scoops', ['Sunny Scoops']],
+  ['12,50', ['Café Olé']],
+  ['1.200,00', ['Moe’s Bikes']],
+  ['1/3', ['Café Olé']],
+  ['01/03/2027', ['Café Olé']],
+  ['1/3/26', []],
+  ['2027-01-03', ['Café Olé']],
+  ['Sun, Jan 3', ['Café Olé']],
+  ['3rd January', ['Café Olé']],
+  ['cafe jan 8, 2027', ['cafe ole']],
+  ['today', ['cafe ole', 'Moe’s Bikes']],
+  ['january scoops', ['Sunny Scoops']],
+  ['1.03', []],
 ])('finds %j', (search, found) => {
   expect(titles({ search })).toEqual(found);
 });

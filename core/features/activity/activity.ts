@@ -1,14 +1,15 @@
 import type { Bucket } from '@/core/features/buckets/buckets';
 import { derive, type Ledger } from '@/core/basics/ledger/ledger';
 import { newestFirst } from '@/core/basics/ledger/order';
-import { formatDecimal } from '@/core/basics/money/formatMoney';
 import { sweeps } from '@/core/features/period/periods';
-import { foldText } from '@/core/basics/text/cleanText';
 import type { Day } from '@/core/basics/time/day';
 import { type Entry, expenseEntry, incomeEntry, sweepEntry, transferEntry } from './entries';
+import { matcherFor } from './search';
 
 export interface ActivityFilter {
   search?: string;
+  /** Lets a search say "today" or "yesterday". */
+  today?: Day;
   bucket?: Bucket | null;
   limit: number;
 }
@@ -19,31 +20,12 @@ const daysNewestFirst = derive((ledger): Day[] =>
   [...new Set(DATED_TABLES.flatMap((table) => [...ledger.valuesOf(table, 'date')]))].sort().reverse(),
 );
 
-/** Every word must be in the entry's text, or begin its amount. */
-function matcherFor(search: string): (entry: Entry) => boolean {
-  const words = foldText(search).split(' ').filter(Boolean);
-  const terms = words.map((word) => {
-    const amount = word.replace(/[$,+−-]/g, '');
-    return { word, amount, isAmount: /^[\d.]*$/.test(amount) };
-  });
-  const folded = new Map<string, string>();
-  const has = (text: string, word: string): boolean => {
-    if (!folded.has(text)) folded.set(text, foldText(text));
-    return folded.get(text)!.includes(word);
-  };
-  return ({ title, caption, cents }) =>
-    terms.every(
-      ({ word, amount, isAmount }) =>
-        has(title, word) || has(caption, word) || (isAmount && formatDecimal(cents).startsWith(amount)),
-    );
-}
-
 /** The newest entries that match. It stops at `limit`, so a long history costs nothing until it is scrolled. */
 export function activity(
   ledger: Ledger,
-  { search = '', bucket = null, limit }: ActivityFilter,
+  { search = '', today, bucket = null, limit }: ActivityFilter,
 ): { entries: Entry[]; more: boolean } {
-  const matches = matcherFor(search);
+  const matches = matcherFor(search, today);
   const sweepOn = new Map(sweeps(ledger).map((sweep) => [sweep.date, sweep]));
   const entries: Entry[] = [];
   for (const day of daysNewestFirst(ledger)) {

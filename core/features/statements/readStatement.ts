@@ -1,21 +1,14 @@
 import { remembered } from '@/core/basics/remembered';
+import { type DateOrder, parseDay } from '@/core/basics/time/parseDay';
 import { type Columns, findColumns, isComplete, sampleOf } from './read/columns';
 import { csvTable } from './read/csvTable';
-import { dayIn, isDay, possibleOrders } from './read/days';
+import { isDay, possibleOrders } from './read/days';
 import { waysOf } from './read/direction';
 import { accountOf, fileLine, paysCard } from './read/fileLine';
 import { FILE_MESSAGES, refusalOf, textOf } from './read/fileText';
 import { plainHeading } from './read/headings';
 import { isOfx, ofxTable } from './read/ofxTable';
-import {
-  type Answers,
-  type DateOrder,
-  type Layout,
-  type Problem,
-  type Reading,
-  type Table,
-  unread,
-} from './read/reading';
+import { type Answers, type Layout, type Problem, type Reading, type Table, unread } from './read/reading';
 import { cellAt, settledRows, skippedForDirection } from './read/settled';
 import { widthsOf } from './read/shifted';
 
@@ -41,12 +34,12 @@ function columnsProblem({ date, description }: Columns): Problem {
 
 function datesProblem(cells: string[], orders: DateOrder[]): Problem {
   const example =
-    cells.find((cell) => new Set(orders.map((order) => dayIn(cell, order))).size > 1) ?? cells[0]!;
+    cells.find((cell) => new Set(orders.map((order) => parseDay(cell, order))).size > 1) ?? cells[0]!;
   return {
     kind: 'dates',
     message: `The dates could be day first or month first. Which day is ${example}?`,
     choices: orders.flatMap((order) => {
-      const day = dayIn(example, order);
+      const day = parseDay(example, order);
       return day ? { order, day } : [];
     }),
   };
@@ -69,7 +62,7 @@ function readTable(table: Table, known: Record<string, Answers>): Reading {
   const order = orders.length > 1 ? orders.find((each) => each === answers.dateOrder) : orders[0];
   if (!order) return unread(datesProblem(dates, orders), layout);
 
-  const dayOfCell = remembered((cell: string) => dayIn(cell, order));
+  const dayOfCell = remembered((cell: string) => parseDay(cell, order));
   const { settled, skipped } = settledRows(table.rows, widthsOf(table.headings, sample), columns, dayOfCell);
   const ways = waysOf(settled, columns).map((way) => (answers.swapped ? -way : way));
   const rows = settled.filter((_, at) => ways[at]);

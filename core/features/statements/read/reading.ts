@@ -1,5 +1,6 @@
 import type { Cents } from '@/core/basics/money/formatMoney';
 import type { Day } from '@/core/basics/time/day';
+import type { DateOrder } from '@/core/basics/time/parseDay';
 
 export interface FileLine {
   date: Day;
@@ -35,8 +36,6 @@ export interface FileAccount {
   mask: string;
   bankName: string;
 }
-
-export type DateOrder = 'mdy' | 'dmy' | 'ymd';
 
 /** Places in a row. A file has either `amount`, or `out` and `in`. */
 export type MainColumns = Partial<Record<'date' | 'description' | 'amount' | 'out' | 'in', number>>;
