@@ -60,7 +60,7 @@ export default function SpendingScreen(params: SpanParams): ReactElement {
             <Card tinted>
               {facts.map((fact) => (
                 <Row key={fact}>
-                  <Icon name="sparkles-outline" size={18} />
+                  <Icon name="stats-chart-outline" size={18} />
                   <Text style={layout.grow}>{fact}</Text>
                 </Row>
               ))}

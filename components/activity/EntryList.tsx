@@ -1,5 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { SplitAction } from '@/components/tabs/SplitAction';
 import { Divider } from '@/components/ui/List';
@@ -12,6 +11,7 @@ import { useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 import { radius, space } from '@/src/theme/scales';
 import { themedStyles } from '@/src/theme/theme';
+import { EndlessList } from './EndlessList';
 import { EntryRow } from './EntryRow';
 
 const PAGE = 60;
@@ -29,12 +29,10 @@ interface EntryListProps extends Pick<ActivityFilter, 'search' | 'bucket'> {
 
 /** History by day, read a page at a time as it is scrolled. */
 export function EntryList({ search, bucket, header, empty }: EntryListProps): ReactElement {
-  const list = useRef<FlashListRef<Item>>(null);
   // Another search starts from its own top, with one page.
   const filter = `${bucket} ${search}`;
   const [read, setRead] = useState({ filter, limit: PAGE });
   const limit = read.filter === filter ? read.limit : PAGE;
-  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
 
   const { entries, more } = activity(useLedger(), { search, bucket, limit, today: useToday() });
   const items = entries.map((entry, index): Item => ({
@@ -43,22 +41,14 @@ export function EntryList({ search, bucket, header, empty }: EntryListProps): Re
     closesDay: entries[index + 1]?.date !== entry.date,
   }));
   return (
-    <FlashList
-      ref={list}
+    <EndlessList
+      subject={filter}
       data={items}
       renderItem={({ item }) => <DayItem {...item} />}
       keyExtractor={({ entry }) => `${entry.kind} ${entry.id}`}
-      getItemType={({ opensDay }) => (opensDay ? 'with heading' : 'row')}
+      shapeOf={({ opensDay }) => (opensDay ? 'with heading' : 'row')}
       onEndReached={() => more && setRead({ filter, limit: limit * 2 })}
-      // Half the usual rows beyond the edge, which each opening and each keystroke must draw.
-      drawDistance={125}
-      // A screenful in one pass. It would be drawn and measured two rows at a time.
-      overrideProps={{ initialDrawBatchSize: 10 }}
       onEndReachedThreshold={2}
-      // A new entry arrives at the top, and should be seen.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       contentContainerStyle={{ paddingHorizontal: space.gutter, paddingBottom: useTabBarClearance() }}

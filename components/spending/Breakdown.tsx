@@ -4,7 +4,6 @@ import { BucketBadge } from '@/components/buckets/bucketLook';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
 import type { Cents } from '@/core/basics/money/formatMoney';
-import { countOf } from '@/core/basics/text/countOf';
 import type { Compared, SpendingReport } from '@/core/features/insights/report';
 import { CATEGORY_NAMES } from '@/core/features/spending/records';
 import { router } from '@/src/navigation/router';
@@ -48,7 +47,7 @@ export function Breakdown({ report }: { report: SpendingReport }): ReactElement 
                 key={total.key}
                 icon="storefront-outline"
                 title={total.name}
-                caption={caption(countOf(total.count, 'time'), total)}
+                caption={caption(total.count === 1 ? 'Once' : `${total.count} times`, total)}
                 value={money(total.cents)}
                 onPress={() => router.navigate('/spending-entries', { unit, from, place: total.name })}
               />

@@ -26,6 +26,7 @@ export function SpanPicker({ span, onChange }: { span: Span; onChange: (span: Sp
       <Row gap="sm">
         <IconButton
           icon="chevron-back"
+          repeats
           label={`Earlier ${span.unit}`}
           disabled={!before}
           onPress={() => before && onChange(before)}
@@ -35,6 +36,7 @@ export function SpanPicker({ span, onChange }: { span: Span; onChange: (span: Sp
         </Text>
         <IconButton
           icon="chevron-forward"
+          repeats
           label={`Later ${span.unit}`}
           disabled={!after}
           onPress={() => after && onChange(after)}

@@ -19,7 +19,7 @@ import { themedStyles } from '@/src/theme/theme';
 import { useIsCramped } from '@/src/theme/useIsCramped';
 
 const BARS = { width: 112, height: 44, stub: 3 };
-const CATEGORIES_NAMED = 3;
+const CATEGORIES_NAMED = 2;
 
 /** The head of Activity, which opens Spending. */
 export function SpendingCard(): ReactElement {
