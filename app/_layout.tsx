@@ -29,7 +29,7 @@ import { SCREENS } from './_routes';
 const Stack = createNativeStackNavigator();
 const LINKS = linkConfig(Object.keys(SCREENS));
 
-const WidgetPublisher = later(() => import('@/components/widgets/WidgetPublisher'));
+const OutsideWatcher = later(() => import('@/components/shell/OutsideWatcher'));
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -63,7 +63,7 @@ export default function RootLayout(): ReactElement {
                 <Gate>
                   <Screens />
                 </Gate>
-                <WidgetPublisher />
+                <OutsideWatcher />
                 <ToastHost />
                 <ConfirmHost />
               </CrashGuard>

@@ -5,7 +5,7 @@ import { SyncNotice } from '@/components/bank/SyncNotice';
 import { BillNotices } from '@/components/bills/BillNotices';
 import { FamilyNewsNotice, FamilyNoteNotice } from '@/components/family/FamilyNotices';
 import { LateMoves, OpenMoves } from '@/components/game/OpenMoves';
-import { ReminderOffer } from '@/components/game/ReminderOffer';
+import { ReminderOffer } from '@/components/reminders/ReminderOffer';
 import { UnassignedRow } from '@/components/goals/UnassignedRow';
 import { PlanNotices } from '@/components/plans/PlanNotices';
 import { RefusedNotice } from '@/components/sync/RefusedNotice';

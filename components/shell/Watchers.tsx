@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { BankWatcher } from '@/components/bank/BankWatcher';
-import { GameReminders } from '@/components/game/GameReminders';
+import { ReminderTaps } from '@/components/reminders/ReminderTaps';
 import { PlanWatcher } from '@/components/plans/PlanWatcher';
 import { RoommateBillWatcher } from '@/components/tabs/RoommateBillWatcher';
 
@@ -8,7 +8,7 @@ import { RoommateBillWatcher } from '@/components/tabs/RoommateBillWatcher';
 export default function Watchers(): ReactElement {
   return (
     <>
-      <GameReminders />
+      <ReminderTaps />
       <PlanWatcher />
       <BankWatcher />
       <RoommateBillWatcher />

@@ -1,4 +1,3 @@
-import { AppState } from 'react-native';
 import { BUCKET_ICONS } from '@/components/buckets/bucketLook';
 import { perBucket } from '@/core/features/buckets/buckets';
 import { ledgerOf } from '@/core/basics/ledger/rowStore';
@@ -7,6 +6,7 @@ import { deviceStorage } from '@/src/platform/deviceStorage';
 import { widgetHost } from '@/src/platform/widgets';
 import { run, syncNow, useBudget } from '@/src/store/budget';
 import { signOut } from '@/src/store/session';
+import { changeAppState, pass } from '@/src/testing/device';
 import { act, press, renderApp, screen, waitFor } from '@/src/testing/renderApp';
 import { ICONS } from '@/widgets/view/icons';
 
@@ -14,7 +14,6 @@ jest.mock('@/src/platform/widgets', () => ({ widgetHost: { show: jest.fn(async (
 
 const shown = () => widgetHost.show.mock.lastCall?.[0].timeline[0];
 const expectShown = (face) => waitFor(() => expect(shown()?.home).toMatchObject(face));
-const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 const ID = '3b241101-e2bb-4255-8caf-4136c566a962';
 const lunch = {
@@ -47,11 +46,7 @@ test('an entry and its undoing each reach the widgets, after the save and not du
 test('leaving the app straight after a save publishes at once', async () => {
   await open();
   await act(() => run('expense.add', lunch));
-  await act(async () =>
-    AppState.addEventListener.mock.calls.forEach(
-      ([event, listener]) => event === 'change' && listener('inactive'),
-    ),
-  );
+  await changeAppState('inactive');
   expect(shown().home.figure).toBe('$200');
 });
 

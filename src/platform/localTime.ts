@@ -19,8 +19,12 @@ function driftAt(moment: Date): number {
   return onDevice + moment.getMilliseconds() - moment.getTime() + moment.getTimezoneOffset() * 60_000;
 }
 
+const onDeviceClock = (moment: Date): Date => new Date(moment.getTime() + driftAt(moment));
+
 /** The day on the device's calendar, also after travel. */
-export const dayHere = (moment: Date): Day => dayOf(new Date(moment.getTime() + driftAt(moment)));
+export const dayHere = (moment: Date): Day => dayOf(onDeviceClock(moment));
+
+export const hourHere = (moment: Date): number => onDeviceClock(moment).getHours();
 
 /** When the device's clock reads this hour of this day. */
 export function momentHere(day: Day, hour: number): Date {

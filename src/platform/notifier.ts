@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Linking } from 'react-native';
 import type { Notifier, Permission } from './notifier.types';
 
 const channelId = 'reminders';
@@ -30,6 +31,8 @@ export const notifier: Notifier = {
     await openChannel();
     return permissionOf(await Notifications.requestPermissionsAsync());
   },
+
+  openSettings: () => Linking.openSettings(),
 
   async schedule(when, title, body, { id, route }) {
     await openChannel();

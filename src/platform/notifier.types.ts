@@ -14,6 +14,8 @@ export interface Payload {
 export interface Notifier {
   permission(): Promise<Permission>;
   requestPermission(): Promise<Permission>;
+  /** The app's page in the device's settings. A browser has none. */
+  openSettings?(): Promise<void>;
   /** Replaces whatever was scheduled under the same id. */
   schedule(when: Date, title: string, body: string, tag: { id: string; route: string }): Promise<void>;
   scheduledIds(): Promise<string[]>;
