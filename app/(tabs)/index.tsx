@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { syncNow } from '@/src/store/budget';
 
 // It is mostly out of view and moves nothing above it, so the figure does not wait for it.
-const RecentActivity = later(() => import('@/components/home/RecentActivity'));
+const RecentActivity = later('RecentActivity');
 
 export default function Home(): ReactElement {
   useParentLanding();

@@ -9,8 +9,8 @@ const useLoaded = create<{ art: Art | null }>(() => ({ art: null }));
 
 /** A browser that is offline may fail to fetch it. The game then shows its words alone, and tries again later. */
 function loadArt(): void {
-  import('./art').then(
-    (art) => useLoaded.setState({ art }),
+  import('@/later').then(
+    ({ art }) => useLoaded.setState({ art }),
     () => undefined,
   );
 }

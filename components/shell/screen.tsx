@@ -1,6 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 import { Loading } from '@/components/ui/EmptyState';
-import { later } from '@/components/ui/later';
+import { later, type LaterName, type LaterProps } from '@/components/ui/later';
 
 export type RouteScreen<Params extends object> = (props: { route: { params?: Params } }) => ReactElement;
 
@@ -12,9 +12,11 @@ export function withParams<Params extends object>(Screen: ComponentType<Params>)
   };
 }
 
-/** A screen whose code loads when it is first opened. */
+/** A screen from `later.ts`. */
+export function screen<Name extends LaterName>(name: Name): RouteScreen<LaterProps<Name>>;
 export function screen<Params extends object>(
   load: () => Promise<{ default: ComponentType<Params> }>,
-): RouteScreen<Params> {
-  return withParams(later(load, <Loading />));
+): RouteScreen<Params>;
+export function screen(name: unknown): RouteScreen<object> {
+  return withParams(later(name as 'Welcome', <Loading />));
 }

@@ -6,7 +6,7 @@ import { sharesOfCharge } from '@/core/features/tabs/items';
 import { useBudget } from '@/src/store/budget';
 import type { SplitSheetProps } from './SplitSheet';
 
-const ChargeSheet = later(() => import('./ChargeSheet'));
+const ChargeSheet = later('ChargeSheet');
 
 export function SplitAction({
   transactionId,

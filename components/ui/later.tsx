@@ -1,34 +1,63 @@
-import { type ComponentType, type ReactNode, useSyncExternalStore } from 'react';
+import { type ComponentType, type ReactNode, useEffect } from 'react';
+import { create } from 'zustand';
 
 const RETRY_MS = 2_000;
 
+type Parts = typeof import('@/later');
+
+export type LaterName = Exclude<keyof Parts, 'art'>;
+
+export type LaterProps<Name extends LaterName> =
+  Parameters<Parts[Name]> extends [infer Props] ? Props & object : object;
+
+const useLoaded = create<{ parts: Parts | null }>(() => ({ parts: null }));
+let isAsked = false;
+
+function load(): void {
+  import('@/later').then(
+    (parts) => useLoaded.setState({ parts }),
+    // A browser can lose its connection before it has kept the whole app.
+    () => setTimeout(load, RETRY_MS),
+  );
+}
+
+/** Something from `later.ts`, or undefined until that has loaded. The first use loads it. */
+function useLater<Name extends LaterName>(name: Name): Parts[Name] | undefined {
+  useEffect(() => {
+    if (!isAsked) load();
+    isAsked = true;
+  }, []);
+  return useLoaded(({ parts }) => parts?.[name]);
+}
+
 /**
- * A component whose code loads when it is first shown, so that Home opens without it.
+ * A component from `later.ts`, so that Home opens without its code.
  * React's own `lazy` would hold it back for 300 ms even when the code is at hand.
  */
+export function later<Name extends LaterName>(
+  name: Name,
+  meanwhile?: ReactNode,
+): ComponentType<LaterProps<Name>>;
 export function later<Props extends object>(
   load: () => Promise<{ default: ComponentType<Props> }>,
+  meanwhile?: ReactNode,
+): ComponentType<Props>;
+export function later(
+  name: LaterName | (() => Promise<{ default: ComponentType }>),
   meanwhile: ReactNode = null,
-): ComponentType<Props> {
-  let loaded: ComponentType<Props> | undefined;
+): ComponentType {
+  if (typeof name === 'function') return ownFile(name, meanwhile);
+  return function Later(props): ReactNode {
+    const Loaded = useLater(name) as ComponentType | undefined;
+    return Loaded ? <Loaded {...props} /> : meanwhile;
+  };
+}
 
-  function subscribe(onLoad: () => void): () => void {
-    let retry: ReturnType<typeof setTimeout> | undefined;
-    const attempt = (): void =>
-      void load().then(
-        (module) => {
-          loaded = module.default;
-          onLoad();
-        },
-        // A browser can lose its connection before it has kept the whole app.
-        () => (retry = setTimeout(attempt, RETRY_MS)),
-      );
-    attempt();
-    return () => clearTimeout(retry);
-  }
-
-  return function Later(props: Props): ReactNode {
-    const Loaded = useSyncExternalStore(subscribe, () => loaded);
+function ownFile(load: () => Promise<{ default: ComponentType }>, meanwhile: ReactNode): ComponentType {
+  const useFile = create<{ Loaded?: ComponentType }>(() => ({}));
+  return function Later(props): ReactNode {
+    const { Loaded } = useFile();
+    useEffect(() => void load().then((file) => useFile.setState({ Loaded: file.default })), []);
     return Loaded ? <Loaded {...props} /> : meanwhile;
   };
 }

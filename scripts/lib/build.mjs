@@ -17,7 +17,14 @@ const SERVER_SOURCES = [...SHARED_SOURCES, 'server'];
 const WEB_SOURCES = [
   ...SHARED_SOURCES,
   ...['app', 'components', 'src', 'widgets', 'assets', 'public'],
-  ...['index.ts', 'scripts/lib/packWeb.mjs', 'app.config.ts', 'babel.config.js', 'metro.config.js'],
+  ...[
+    'index.ts',
+    'later.ts',
+    'scripts/lib/packWeb.mjs',
+    'app.config.ts',
+    'babel.config.js',
+    'metro.config.js',
+  ],
 ];
 const TEST_FILE = /\.test\.\w+$|\/testing$/;
 
