@@ -63,5 +63,4 @@ export { default as Watchers } from './components/shell/Watchers';
 export { default as Welcome } from './components/signIn/Welcome';
 export { default as ChargeSheet } from './components/tabs/ChargeSheet';
 export { default as SheetPanel } from './components/ui/SheetPanel';
-export { default as WidgetPublisher } from './components/widgets/WidgetPublisher';
 export * as art from './components/game/art';
