@@ -83,6 +83,7 @@ export default {
     'expo-web-browser',
     'expo-apple-authentication',
     './widgets/plugin.js',
+    './native/store-bridge/plugin.js',
     './native/plugins/largerStorage.js',
     './native/plugins/blankInRecents.js',
   ],

@@ -4,6 +4,7 @@ import { AlwaysFree } from '@/components/plans/AlwaysFree';
 import { CheckoutResult } from '@/components/plans/CheckoutResult';
 import { PlanBilling } from '@/components/plans/PlanBilling';
 import { PlanHero } from '@/components/plans/PlanHero';
+import { TrialWorth } from '@/components/plans/TrialWorth';
 import { useCheckout } from '@/components/plans/useCheckout';
 import { WhoIsCovered } from '@/components/plans/WhoIsCovered';
 import { Button } from '@/components/ui/Button';
@@ -14,17 +15,19 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { PLAN_NAMES } from '@/core/features/plans/products';
 import { router } from '@/src/navigation/router';
-import { useCatalog } from '@/src/plans/useCatalog';
+import { overlapWarning } from '@/src/plans/pitch';
+import { useCatalog, useMaySell } from '@/src/plans/useCatalog';
 import { useCheckedPlan } from '@/src/plans/useCheckedPlan';
-import { overlapWarning } from '@/src/plans/words';
 import { syncNow } from '@/src/store/budget';
 
 export default function MyPlanScreen(): ReactElement {
   const standing = useCheckedPlan();
   const store = useCatalog().data?.store;
+  const maySell = useMaySell();
   const checkout = useCheckout();
   const { active, plan, state, subscription, waitingFor, coveredBy } = standing;
   const held = plan || state === 'retry' ? subscription : null;
+  const trial = plan && held?.isTrial ? held : null;
   const paysTwice = held?.renewsAs && coveredBy.length > 0;
   return (
     <Screen
@@ -32,11 +35,13 @@ export default function MyPlanScreen(): ReactElement {
       testID="my-plan"
       onRefresh={syncNow}
       footer={
-        <Button
-          kind={active ? 'secondary' : 'primary'}
-          label={plan ? 'Change plan' : 'See plans'}
-          onPress={() => router.navigate('/paywall')}
-        />
+        maySell && (
+          <Button
+            kind={active ? 'secondary' : 'primary'}
+            label={plan ? 'Change plan' : 'See plans'}
+            onPress={() => router.navigate('/paywall')}
+          />
+        )
       }
     >
       <PlanHero />
@@ -49,14 +54,15 @@ export default function MyPlanScreen(): ReactElement {
           {...overlapWarning({ kind: 'covered', names: coveredBy.map(({ name }) => name) })}
         />
       )}
+      {trial && <TrialWorth trial={trial} />}
       {held && <PlanBilling standing={standing} held={held} />}
       {active && <WhoIsCovered standing={standing} />}
-      {!active && !held && (
+      {!active && !held && maySell && (
         <Section title="With a linked bank">
           <BankPerks />
         </Section>
       )}
-      {!active && <AlwaysFree />}
+      {(!active || trial) && <AlwaysFree />}
       {store && (
         <Column gap="sm">
           {store === 'test' && (held || waitingFor) && (

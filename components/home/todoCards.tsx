@@ -7,6 +7,7 @@ import { FamilyNewsNotice, FamilyNoteNotice } from '@/components/family/FamilyNo
 import { LateMoves, OpenMoves } from '@/components/game/OpenMoves';
 import { ReminderOffer } from '@/components/reminders/ReminderOffer';
 import { UnassignedRow } from '@/components/goals/UnassignedRow';
+import { AskNotice } from '@/components/plans/AskNotice';
 import { PlanNotices } from '@/components/plans/PlanNotices';
 import { RefusedNotice } from '@/components/sync/RefusedNotice';
 import { Button } from '@/components/ui/Button';
@@ -31,6 +32,7 @@ const CARDS: { [Kind in TodoKind]?: ComponentType<TodoOf<Kind>> } = {
   bill: BillNotices,
   familyNote: FamilyNoteNotice,
   plan: PlanNotices,
+  askToPay: AskNotice,
   lateMoves: LateMoves,
   goalMoney: UnassignedRow,
   reminderOffer: ReminderOffer,

@@ -4,9 +4,11 @@ import { Icon, IconBadge, type IconName } from '@/components/ui/Icon';
 import { Column, layout, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { PLAN_NAMES } from '@/core/features/plans/products';
+import { heldProduct, isSameProduct, PLAN_NAMES, type Product } from '@/core/features/plans/products';
 import type { Offer } from '@/core/features/plans/protocol';
 import type { PlanId } from '@/core/features/plans/records';
+import type { Standing } from '@/core/features/plans/standing';
+import { priceOf } from '@/src/plans/pitch';
 import { radius, space } from '@/src/theme/scales';
 import { themedStyles, useColors } from '@/src/theme/theme';
 import { useIsCramped } from '@/src/theme/useIsCramped';
@@ -21,27 +23,31 @@ const PERKS: Record<PlanId, string[]> = {
 
 interface OfferCardsProps {
   offers: Offer[];
-  chosen: PlanId;
-  current: PlanId | null;
-  onChoose: (plan: PlanId) => void;
+  chosen: Product;
+  standing: Standing;
+  onChoose: (product: Product) => void;
 }
 
-export function OfferCards({ offers, chosen, current, onChoose }: OfferCardsProps): ReactElement {
+/** The price that renews is the largest text on the Paywall. */
+export function OfferCards({ offers, chosen, standing, onChoose }: OfferCardsProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const sideBySide = !useIsCramped();
+  const current = standing.plan && standing.subscription && heldProduct(standing.subscription);
   return (
     <View role="radiogroup" aria-label="Plans" style={[styles.cards, sideBySide && styles.sideBySide]}>
-      {offers.map(({ plan, price }) => {
-        const isChosen = plan === chosen;
-        const name = plan === current ? `${PLAN_NAMES[plan]} · yours` : PLAN_NAMES[plan];
+      {offers.map((offer) => {
+        const { plan, period, price } = offer;
+        if (period !== chosen.period) return null;
+        const isChosen = plan === chosen.plan;
+        const name = isSameProduct(offer, current) ? `${PLAN_NAMES[plan]} · yours` : PLAN_NAMES[plan];
         return (
           <Touchable
             key={plan}
             role="radio"
             aria-checked={isChosen}
-            label={`${name}, ${price} a month. ${PERKS[plan].join('. ')}`}
-            onPress={() => onChoose(plan)}
+            label={`${name}, ${priceOf(offer)}. ${PERKS[plan].join('. ')}`}
+            onPress={() => onChoose({ plan, period })}
             style={[styles.card, sideBySide && layout.grow, isChosen && styles.chosen]}
           >
             <Row spread>
@@ -59,12 +65,8 @@ export function OfferCards({ offers, chosen, current, onChoose }: OfferCardsProp
             </Row>
             <Column gap="xs">
               <Text variant="row">{name}</Text>
-              <Row wrap style={styles.price}>
-                <Text variant="title">{price}</Text>
-                <Text variant="caption" tone="muted">
-                  a month
-                </Text>
-              </Row>
+              <Text variant={price.length > 7 ? 'title' : 'figure'}>{price}</Text>
+              <Text variant="caption" tone="muted">{`a ${period}`}</Text>
             </Column>
             <Checklist items={PERKS[plan]} />
           </Touchable>
@@ -87,5 +89,4 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   chosen: { borderColor: colors.accent },
-  price: { alignItems: 'baseline', gap: 0, columnGap: space.xs },
 }));

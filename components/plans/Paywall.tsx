@@ -6,37 +6,53 @@ import { Column, layout, Row } from '@/components/ui/Layout';
 import { Footnote, Notice, Tag } from '@/components/ui/Notice';
 import { goBack, Screen } from '@/components/ui/Screen';
 import { Heading, Text } from '@/components/ui/Text';
-import { effectOf, overlapOf, suggestedPlan } from '@/core/features/plans/choices';
+import { type Effect, effectOf, overlapOf, suggestedProduct } from '@/core/features/plans/choices';
+import { isSameProduct } from '@/core/features/plans/products';
+import type { PlanId } from '@/core/features/plans/records';
 import { router } from '@/src/navigation/router';
+import { NO_STORE_MESSAGE } from '@/src/plans/createBilling';
+import { overlapWarning, pitchFor } from '@/src/plans/pitch';
 import { useCatalog } from '@/src/plans/useCatalog';
 import { useCheckedPlan } from '@/src/plans/useCheckedPlan';
-import { overlapWarning, pitchFor, STORE_NAMES, TEST_STORE_LABEL } from '@/src/plans/words';
-import { NO_STORE_MESSAGE } from '@/src/platform/billing';
+import { STORE_NAMES, summaryOf, TEST_STORE_LABEL } from '@/src/plans/words';
 import { useProfile } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 import { space } from '@/src/theme/scales';
 import { AlwaysFree } from './AlwaysFree';
+import { AskParent } from './AskParent';
 import { CheckoutResult } from './CheckoutResult';
 import { OfferCards } from './OfferCards';
-import { PlanHero } from './PlanHero';
+import { openStorePage } from './openStorePage';
+import { PeriodChoice } from './PeriodChoice';
 import { TestStoreSheet } from './TestStoreSheet';
 import { TrialTimeline } from './TrialTimeline';
 import { useCheckout } from './useCheckout';
 
-export function Paywall({ onDone }: { onDone: () => void }): ReactElement {
+interface PaywallProps {
+  /** The plan to open on. */
+  plan?: PlanId;
+  /** With no effect after a restore. */
+  onDone: (effect?: Effect) => void;
+}
+
+export function Paywall({ plan, onDone }: PaywallProps): ReactElement {
   const today = useToday();
   const standing = useCheckedPlan();
   const role = useProfile()?.role ?? 'solo';
   const catalog = useCatalog();
   const checkout = useCheckout(onDone);
-  const [chosen, choose] = useState(() => suggestedPlan(standing, role));
+  const [chosen, choose] = useState(() => ({ ...suggestedProduct(standing, role), ...(plan && { plan }) }));
 
   const { store, offers = [] } = (!catalog.error && catalog.data) || {};
-  const offer = offers.find(({ plan }) => plan === chosen) ?? offers[0];
+  const offer =
+    offers.find((one) => isSameProduct(one, chosen)) ??
+    offers.find(({ period }) => period === chosen.period) ??
+    offers[0];
   const sale = store && offer ? { store, offer, effect: effectOf(standing, offer, store) } : null;
   const [action, terms] = sale ? pitchFor(sale.effect, sale.offer, standing, today) : ['', ''];
   const canBuy = sale?.effect !== 'none' && sale?.effect !== 'otherStore';
   const overlap = offer && canBuy ? overlapOf(standing, offer.plan, role) : null;
+  const current = summaryOf(standing, today);
 
   const footer = sale && (
     <>
@@ -46,9 +62,13 @@ export function Paywall({ onDone }: { onDone: () => void }): ReactElement {
         label={action}
         disabled={!canBuy}
         busy={checkout.busy === 'buying'}
-        onPress={() => checkout.buy(sale.offer.plan, sale.effect, overlap)}
+        onPress={() =>
+          sale.effect === 'fixPayment'
+            ? openStorePage(sale.store)
+            : checkout.buy(sale.offer, sale.effect, overlap)
+        }
       />
-      <Text variant="caption" tone="muted" center>
+      <Text variant="label" center>
         {terms}
       </Text>
     </>
@@ -63,26 +83,23 @@ export function Paywall({ onDone }: { onDone: () => void }): ReactElement {
         <IconButton icon="close" label="Close" bordered onPress={goBack} />
       </Row>
       <ScrollView contentContainerStyle={styles.content}>
-        <PlanHero />
         {catalog.isPending && <Loading label="Loading plans" />}
         {catalog.error && <Unavailable message={catalog.error.message} onRetry={catalog.refetch} />}
-        {catalog.isSuccess && !sale && (
-          <EmptyState
-            icon="storefront-outline"
-            title={NO_STORE_MESSAGE}
-            body="If you or a linked parent have a plan from another device, it works here too."
-          />
-        )}
+        {catalog.isSuccess && !sale && <EmptyState icon="storefront-outline" title={NO_STORE_MESSAGE} />}
         {sale && (
           <Column>
-            <Row spread wrap gap="sm">
-              <Heading>Pick a plan</Heading>
-              {sale.store === 'test' && <Tag>{TEST_STORE_LABEL}</Tag>}
-            </Row>
-            <OfferCards offers={offers} chosen={sale.offer.plan} current={standing.plan} onChoose={choose} />
+            <Text tone="muted">
+              {current.badge
+                ? current.caption
+                : 'Link your bank, and paychecks and purchases log themselves.'}
+            </Text>
+            {sale.store === 'test' && <Tag>{TEST_STORE_LABEL}</Tag>}
+            <PeriodChoice offers={offers} chosen={sale.offer} onChoose={choose} />
+            <OfferCards offers={offers} chosen={sale.offer} standing={standing} onChoose={choose} />
             {overlap && <Notice icon="people-outline" {...overlapWarning(overlap)} />}
           </Column>
         )}
+        {sale && !standing.active && role !== 'parent' && <AskParent isTeen={role === 'teen'} />}
         {sale?.effect === 'trial' && (
           <TrialTimeline days={sale.offer.trialDays ?? 0} price={sale.offer.price} />
         )}
@@ -90,7 +107,7 @@ export function Paywall({ onDone }: { onDone: () => void }): ReactElement {
         <Column gap="xs">
           {sale && (
             <Footnote>
-              {`Plans renew every month until you cancel, and ${STORE_NAMES[sale.store]} handles payment. Cancel at least a day before a renewal, and keep the plan until then. Under 18? Check with a parent first.`}
+              {`This plan renews every ${sale.offer.period} until you cancel, and ${STORE_NAMES[sale.store]} handles payment. Cancel at least a day before a renewal, and keep the plan until then. Under 18? Check with a parent first.`}
             </Footnote>
           )}
           <Row wrap gap="xs" style={styles.links}>

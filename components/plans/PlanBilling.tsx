@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
-import { PLAN_NAMES } from '@/core/features/plans/products';
+import { isSameProduct, nextProduct, PERIOD_NAMES, PLAN_NAMES } from '@/core/features/plans/products';
 import type { Subscription } from '@/core/features/plans/records';
 import { type Standing, trialReminderAt } from '@/core/features/plans/standing';
 import { useCatalog } from '@/src/plans/useCatalog';
@@ -16,9 +16,10 @@ export function PlanBilling({ standing, held }: { standing: Standing; held: Subs
   const catalog = useCatalog().data;
   const mayNotify = usePermission() === 'granted';
   const { state, trialEndsSoon } = standing;
-  const { store, renewsAs, expiresAt } = held;
+  const { store, expiresAt } = held;
+  const next = nextProduct(held);
   const price =
-    catalog?.store === store ? catalog.offers.find(({ plan }) => plan === renewsAs)?.price : undefined;
+    catalog?.store === store ? catalog.offers.find((offer) => isSameProduct(offer, next))?.price : undefined;
   const inStore = { caption: `Opens ${STORE_NAMES[store]}`, onPress: () => openStorePage(store) };
   return (
     <Section title="Billing">
@@ -30,13 +31,15 @@ export function PlanBilling({ standing, held }: { standing: Standing; held: Subs
             caption={mayNotify ? 'A notification, and a note on Home' : 'A note on Home'}
           />
         )}
-        {(state === 'trial' || state === 'active') && renewsAs && (
+        {(state === 'trial' || state === 'active') && next && (
           <ListRow
             testID="next-charge"
             icon="calendar-outline"
             title={`${state === 'trial' ? 'First' : 'Next'} charge on ${dateOn(expiresAt, today)}`}
             caption={
-              store === 'test' ? TEST_STORE_LABEL : `${PLAN_NAMES[renewsAs]}, billed by ${STORE_NAMES[store]}`
+              store === 'test'
+                ? TEST_STORE_LABEL
+                : `${PLAN_NAMES[next.plan]} ${PERIOD_NAMES[next.period]}, billed by ${STORE_NAMES[store]}`
             }
             value={price}
           />
@@ -44,7 +47,7 @@ export function PlanBilling({ standing, held }: { standing: Standing; held: Subs
         {(state === 'grace' || state === 'retry') && (
           <ListRow icon="card-outline" title="Update payment" {...inStore} />
         )}
-        {renewsAs ? (
+        {next ? (
           <ListRow icon="close-circle-outline" title="Cancel plan" {...inStore} />
         ) : (
           <ListRow icon="refresh-outline" title="Turn renewal back on" {...inStore} />

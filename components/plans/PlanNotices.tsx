@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
-import { alertFor, type PlanAlert } from '@/core/features/plans/alerts';
+import { alertFor, alertKey, type PlanAlert } from '@/core/features/plans/alerts';
 import { dateOf } from '@/core/basics/time/day';
 import { router } from '@/src/navigation/router';
 import { useDismissed } from '@/src/plans/useDismissed';
@@ -14,6 +14,10 @@ const ICONS: Record<PlanAlert['kind'], IconName> = {
   trialEnding: 'hourglass-outline',
   grace: 'card-outline',
   retry: 'pause-outline',
+  unchecked: 'cloud-offline-outline',
+  declined: 'hand-left-outline',
+  unanswered: 'time-outline',
+  coverEnding: 'hourglass-outline',
   ended: 'leaf-outline',
   coverEnded: 'leaf-outline',
 };
@@ -23,7 +27,7 @@ export function PlanNotices(): ReactElement | null {
   const alert = alertFor(usePremium(), dateOf(today).toISOString());
   const [dismissed, dismiss] = useDismissed();
   if (!alert) return null;
-  const key = `${alert.kind} ${alert.at}`;
+  const key = alertKey(alert);
   if (dismissed === undefined || dismissed === key) return null;
   return (
     <Notice testID="plan-notice" icon={ICONS[alert.kind]} {...alertWords(alert, today)}>

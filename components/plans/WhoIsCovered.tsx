@@ -6,7 +6,7 @@ import { router } from '@/src/navigation/router';
 
 export function WhoIsCovered({ standing: { plan, teens, coveredBy } }: { standing: Standing }): ReactElement {
   const otherwise = (coveredElsewhere: boolean): string =>
-    coveredElsewhere ? 'Covered by another parent' : 'Not covered. Family would cover them.';
+    coveredElsewhere ? 'Covered by another parent' : 'Not covered';
   return (
     <Section title="Who’s covered">
       <ListCard>

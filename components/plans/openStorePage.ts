@@ -1,4 +1,4 @@
-import { openURL } from 'expo-linking';
+import { Linking } from 'react-native';
 import type { Store } from '@/core/features/plans/records';
 import { router } from '@/src/navigation/router';
 
@@ -10,5 +10,5 @@ const PAGES = {
 /** Only the store can cancel a plan or change how it is paid. */
 export function openStorePage(store: Store): void {
   if (store === 'test') router.navigate('/test-store');
-  else void openURL(PAGES[store]);
+  else void Linking.openURL(PAGES[store]);
 }

@@ -1,6 +1,11 @@
 import { eq, inArray } from 'drizzle-orm';
 import type { Id } from '@/core/basics/ids';
-import { accessEndsAt, givesAccess, leadingSubscription } from '@/core/features/plans/lifecycle';
+import {
+  accessEndsAt,
+  givesAccess,
+  isDueToRenew,
+  leadingSubscription,
+} from '@/core/features/plans/lifecycle';
 import type { Cover, Subscription } from '@/core/features/plans/records';
 import { subscriptionFrom } from '@/core/features/plans/reports';
 import { latest } from '@/core/features/plans/standing';
@@ -54,12 +59,12 @@ export async function coversOf(db: Database, teenId: Id): Promise<Cover[]> {
     parents.map(({ id }) => id),
   );
   return parents.flatMap(({ id, name }) => {
-    const until = latest(
-      owned
-        .filter(({ userId, subscription }) => userId === id && subscription.plan === 'family')
-        .flatMap(({ subscription }) => accessEndsAt(subscription) ?? []),
+    const plans = owned.flatMap(({ userId, subscription }) =>
+      userId === id && subscription.plan === 'family' ? subscription : [],
     );
-    return until ? [{ id, name, until }] : [];
+    const until = latest(plans.flatMap((plan) => accessEndsAt(plan) ?? []));
+    const isEnding = !plans.some((plan) => isDueToRenew(plan) && plan.renewsAs === 'family');
+    return until ? [{ id, name, until, isEnding }] : [];
   });
 }
 

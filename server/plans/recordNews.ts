@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Id } from '@/core/basics/ids';
 import { givesAccess } from '@/core/features/plans/lifecycle';
+import { isSameProduct, nextProduct } from '@/core/features/plans/products';
 import type { Store } from '@/core/features/plans/records';
 import { mergeReports, type StoreReport, subscriptionFrom } from '@/core/features/plans/reports';
 import { sha256 } from '../auth/hash';
@@ -104,9 +105,13 @@ export function recordNews(services: Services, news: StoreNews, claimantId?: Id)
       .onConflictDoUpdate({ target: subscriptionOwners.key, set: ownership });
 
     const isNewTerm = !earlier || saved.report.term.startedAt !== known.report.term.startedAt;
+    const [renewedAs, renewsAs] = [known, saved].map(({ store, report }) =>
+      nextProduct(subscriptionFrom(store, report)),
+    );
     const ownerNews = {
       ...(saved.firstTrialAt && { trialUsed: true }),
-      ...(isLive && isNewTerm && { request: null }),
+      ...(isLive &&
+        (isNewTerm || (renewsAs && !isSameProduct(renewsAs, renewedAs ?? null))) && { request: null }),
     };
     for (const id of affected) await refreshCoverage(tx, id, now, id === ownerId ? ownerNews : {});
     return {

@@ -7,16 +7,22 @@ import {
   receiptAnswerSchema,
   type ReceiptOutcome,
   receiptSchema,
+  shopSchema,
   signedField,
 } from '@/core/features/plans/protocol';
+import { STORES } from '@/core/features/plans/records';
 import { limitAttempts, requireUser } from '../auth';
 import { HttpError } from '../http/errors';
 import { OK, okSchema, type Routes } from '../http/routes';
-import { noteRequest, refreshCoverage } from './coverage';
-import { type Issuer, readNotification, readReceipt } from './appStore/receipts';
+import { providerFor } from '../bank/providerFor';
+import { askRoutes } from './askRoutes';
+import { refreshCoverage } from './coverage';
+import { type Issuer, readReceipt } from './appStore/receipts';
+import { appStoreRoutes } from './appStore/routes';
 import { notGenuine } from './appStore/signedData';
 import { createPlay, PLAY_NOTIFICATIONS_PATH } from './play/play';
 import { type Recorded, recordNews } from './recordNews';
+import { noteRequest } from './requests';
 import { planSettings } from './settings';
 import { forgetTestPlans } from './testStore/forgetTestPlans';
 import { testStoreRoutes } from './testStore/routes';
@@ -49,6 +55,8 @@ export const planRoutes: Routes = async (app, { services }) => {
 
   const issuers = async (): Promise<Issuer[]> =>
     [appStore, await testStore?.issuer()].filter((issuer) => issuer !== undefined);
+  await app.register(appStoreRoutes, { services, settings, issuers });
+  await app.register(askRoutes, { services });
 
   async function redeem(receipt: Receipt, userId: Id): Promise<ReceiptOutcome> {
     if (receipt.store === 'app_store') {
@@ -60,6 +68,21 @@ export const planRoutes: Routes = async (app, { services }) => {
     if (!recorded) throw notGenuine();
     return recorded === 'pending' ? recorded : outcomeFor(userId, recorded);
   }
+
+  app.get(
+    '/api/plans/shop',
+    {
+      onRequest: requireUser,
+      schema: {
+        summary: 'Whether there is anything to sell, and through which stores',
+        response: { 200: shopSchema },
+      },
+    },
+    async () => ({
+      hasBank: providerFor(services) !== null,
+      stores: STORES.filter((store) => ({ app_store: appStore, play, test: testStore })[store]),
+    }),
+  );
 
   app.post(
     '/api/plans/receipts',
@@ -98,23 +121,6 @@ export const planRoutes: Routes = async (app, { services }) => {
     },
     ({ userId }) =>
       services.db.transaction((tx) => refreshCoverage(tx, userId, services.now())).then(() => OK),
-  );
-
-  app.post(
-    '/api/plans/notifications/app-store',
-    {
-      schema: {
-        summary: 'App Store Server Notifications V2',
-        security: [],
-        body: z.object({ signedPayload: signedField }),
-        response: { 200: okSchema },
-      },
-    },
-    async ({ body }) => {
-      const news = await readNotification(await issuers(), body.signedPayload);
-      if (news) await recordNews(services, news);
-      return OK;
-    },
   );
 
   if (!play) return;

@@ -28,6 +28,9 @@ const settingsSchema = z
     APP_STORE_ROOT_CERT: fileWith('a certificate', (bytes) => new X509Certificate(bytes)).optional(),
     APP_STORE_BUNDLE_ID: z.string().default(APP_ID),
     APP_STORE_SANDBOX: z.stringbool().default(false),
+    APP_STORE_PURCHASE_KEY: fileWith('an In-App Purchase key', (bytes) => createPrivateKey(bytes)).optional(),
+    APP_STORE_KEY_ID: z.string().optional(),
+    APP_STORE_ISSUER_ID: z.string().optional(),
     PLAY_SERVICE_ACCOUNT: fileWith('a service account’s JSON key', (bytes) =>
       serviceAccountSchema.parse(JSON.parse(bytes.toString())),
     ).optional(),
@@ -37,6 +40,11 @@ const settingsSchema = z
     PLAY_API_URL: z.url().default('https://androidpublisher.googleapis.com'),
     PLAY_PUSH_KEYS_URL: z.url().default('https://www.googleapis.com/oauth2/v3/certs'),
   })
+  .refine(
+    (settings) =>
+      !settings.APP_STORE_PURCHASE_KEY || (settings.APP_STORE_KEY_ID && settings.APP_STORE_ISSUER_ID),
+    { path: ['APP_STORE_PURCHASE_KEY'], message: 'needs APP_STORE_KEY_ID and APP_STORE_ISSUER_ID' },
+  )
   .refine((settings) => !settings.PLAY_SERVICE_ACCOUNT || settings.PLAY_PUSH_ACCOUNT, {
     path: ['PLAY_PUSH_ACCOUNT'],
     message: 'needed with PLAY_SERVICE_ACCOUNT, or renewals and refunds would go unheard',

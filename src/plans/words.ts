@@ -1,8 +1,13 @@
 import type { PlanAlert } from '@/core/features/plans/alerts';
-import type { Effect, Overlap } from '@/core/features/plans/choices';
-import { accessEndsAt } from '@/core/features/plans/lifecycle';
-import { PLAN_NAMES } from '@/core/features/plans/products';
-import type { Offer } from '@/core/features/plans/protocol';
+import { endOf } from '@/core/features/plans/lifecycle';
+import {
+  heldProduct,
+  isSameProduct,
+  nextProduct,
+  PERIOD_NAMES,
+  PLAN_NAMES,
+  type Product,
+} from '@/core/features/plans/products';
 import type { Store } from '@/core/features/plans/records';
 import type { Standing } from '@/core/features/plans/standing';
 import { countOf } from '@/core/basics/text/countOf';
@@ -18,6 +23,8 @@ export const STORE_NAMES: Record<Store, string> = {
 };
 
 const ALL_KEPT = 'Everything you logged is still here.';
+const UNCHECKED = 'Couldn’t check your plan';
+const WILL_CHECK = 'It was due to renew. We’ll check when you’re back online.';
 
 /** "Feb 5", which a line break never splits. */
 export const dateOn = (at: Instant, today: Day): string =>
@@ -25,8 +32,14 @@ export const dateOn = (at: Instant, today: Day): string =>
 export const daysUntil = (at: Instant, today: Day): number =>
   Math.max(0, daysBetween(today, dayOf(new Date(at))));
 
-function listNames(names: string[]): string {
+export function listNames(names: string[]): string {
   return names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)}` : names.join('');
+}
+
+/** What `to` is called beside `from`: its plan, its length or both, whichever differ. */
+export function changeName(from: Product, to: Product): string {
+  if (from.period === to.period) return PLAN_NAMES[to.plan];
+  return `${PLAN_NAMES[to.plan]} ${PERIOD_NAMES[to.period]}`;
 }
 
 export interface Summary {
@@ -36,10 +49,17 @@ export interface Summary {
 }
 
 export function summaryOf(standing: Standing, today: Day): Summary {
-  const { state, plan, subscription, coveredBy, waitingFor } = standing;
+  const { state, plan, subscription, coveredBy, coverEndsAt, waitingFor, uncheckedSince } = standing;
+  if (uncheckedSince || state === 'unchecked')
+    return {
+      name: PLAN_NAMES[plan ?? 'family'],
+      badge: 'Not checked',
+      caption: `${UNCHECKED}. ${WILL_CHECK}`,
+    };
   if (!plan && coveredBy.length > 0) {
     const parents = listNames(coveredBy.map(({ name }) => name));
-    return { name: 'Family', badge: 'Covered', caption: `Covered by ${parents}. You pay nothing.` };
+    const until = coverEndsAt ? ` until ${dateOn(coverEndsAt, today)}` : '';
+    return { name: 'Family', badge: 'Covered', caption: `Covered by ${parents}${until}. You pay nothing.` };
   }
   if (state === 'pending' && waitingFor)
     return {
@@ -47,15 +67,21 @@ export function summaryOf(standing: Standing, today: Day): Summary {
       badge: 'Waiting',
       caption: `${PLAN_NAMES[waitingFor]} starts when a parent approves it.`,
     };
+  if (!plan && standing.closedRequest?.isDeclined && !subscription)
+    return {
+      name: 'Free',
+      badge: 'Declined',
+      caption: 'Your parent said no for now, so nothing was bought.',
+    };
   if (!subscription || state === 'free' || state === 'pending')
-    return { name: 'Free', badge: null, caption: 'Budgeting by hand is free. A plan adds bank linking.' };
+    return { name: 'Free', badge: null, caption: 'Budgeting by hand is free, for as long as you like.' };
 
   const held = PLAN_NAMES[subscription.plan];
-  const endsAt = accessEndsAt(subscription) ?? subscription.expiresAt;
+  const endsAt = endOf(subscription);
   const end = dateOn(endsAt, today);
   const daysLeft = daysUntil(endsAt, today);
-  const { renewsAs } = subscription;
-  const changes = renewsAs && renewsAs !== plan ? `Changes to ${PLAN_NAMES[renewsAs]} on ${end}.` : null;
+  const [from, to] = [heldProduct(subscription), nextProduct(subscription)];
+  const changes = to && !isSameProduct(from, to) ? `Changes to ${changeName(from, to)} on ${end}.` : null;
   const trialLeft =
     daysLeft > 0 ? `${countOf(daysLeft, 'day')} left in your free trial.` : 'Your free trial ends today.';
   const [badge, caption] = (
@@ -72,54 +98,6 @@ export function summaryOf(standing: Standing, today: Day): Summary {
   return { name: plan ? held : 'Free', badge, caption };
 }
 
-/** The Paywall's button, and the line under it that says what would be charged and when. */
-export function pitchFor(
-  effect: Effect,
-  offer: Offer,
-  standing: Standing,
-  today: Day,
-): [button: string, terms: string] {
-  const { subscription } = standing;
-  const name = PLAN_NAMES[offer.plan];
-  const monthly = `${offer.price} a month`;
-  const end = subscription ? dateOn(subscription.expiresAt, today) : '';
-  const billedBy = subscription ? STORE_NAMES[subscription.store] : '';
-  const upgrade =
-    subscription?.isTrial && standing.state !== 'grace'
-      ? 'Your free trial ends and Family starts today'
-      : 'Family starts today';
-  const pitches: Record<Effect, [string, string]> = {
-    trial: [`Try ${name} free for ${offer.trialDays} days`, `Then ${monthly} until you cancel.`],
-    subscribe: [`Get ${name} for ${monthly}`, `${offer.price} today, then every month until you cancel.`],
-    upgrade: ['Switch to Family', `${upgrade}, at ${monthly}.`],
-    downgrade: ['Switch to Solo', `You keep Family until ${end}. Then it’s Solo, at ${monthly}.`],
-    keep: [`Keep ${name}`, `Nothing to pay today. It renews on ${end}, at ${monthly}.`],
-    none: [
-      standing.plan === offer.plan ? `You have ${name}` : `${name} starts on ${end}`,
-      `${monthly} until you cancel.`,
-    ],
-    otherStore: ['You already have a plan', `It’s billed by ${billedBy}, so change it there.`],
-  };
-  return pitches[effect];
-}
-
-export function overlapWarning(overlap: Overlap): { title: string; body: string } {
-  if (overlap.kind === 'noTeens')
-    return {
-      title: 'Family is for a parent’s account',
-      body: 'It covers a parent and the teens linked to them. On this account it would cover only you, like Solo.',
-    };
-  if (overlap.kind === 'covered')
-    return {
-      title: 'You’re already covered',
-      body: `You have bank linking through ${listNames(overlap.names)}. Your own plan would add nothing while that lasts.`,
-    };
-  return {
-    title: 'Another parent already has Family',
-    body: `Their plan covers ${listNames(overlap.names)}. Solo is enough to link your own bank.`,
-  };
-}
-
 export function alertWords({ kind, at }: PlanAlert, today: Day): { title: string; body: string } {
   const date = dateOn(at, today);
   return {
@@ -132,6 +110,19 @@ export function alertWords({ kind, at }: PlanAlert, today: Day): { title: string
       body: `It happens. Your plan keeps working until ${date}.`,
     },
     retry: { title: 'Your plan is paused', body: `It comes back when a payment goes through. ${ALL_KEPT}` },
+    unchecked: { title: UNCHECKED, body: WILL_CHECK },
+    declined: {
+      title: 'Your parent said no for now',
+      body: 'Nothing was bought, and you can keep budgeting by hand.',
+    },
+    unanswered: {
+      title: 'Your plan wasn’t approved',
+      body: 'Nothing was bought. If a parent approves it later, it starts by itself.',
+    },
+    coverEnding: {
+      title: `Your parent’s plan stops covering you ${inDays(daysUntil(at, today))}`,
+      body: `Bank sync stops on ${date} unless it’s renewed. Everything you logged stays.`,
+    },
     ended: { title: 'Your plan has ended', body: `Bank sync is off. ${ALL_KEPT}` },
     coverEnded: { title: 'Your parent’s plan has ended', body: `Bank sync is off. ${ALL_KEPT}` },
   }[kind];

@@ -5,7 +5,7 @@ import { effectOf, overlapOf } from './choices';
 import { daysAfter, leadingSubscription } from './lifecycle';
 import { mergeReports } from './reports';
 import { lastTurn, NO_PLAN, planStandingOf } from './standing';
-import { monthAfter } from './testStore';
+import { periodAfter } from './testStore';
 
 const day = (count) => daysAfter('2027-01-01T00:00:00.000Z', count);
 const paid = {
@@ -21,7 +21,10 @@ const paid = {
 };
 const failing = { isRetrying: true, graceEndsAt: day(46) };
 const standing = (changes, on, rest = {}) =>
-  planStandingOf({ ...NO_PLAN, subscription: changes && { ...paid, ...changes }, ...rest }, day(on));
+  planStandingOf(
+    { ...NO_PLAN, subscription: changes && { ...paid, ...changes }, updatedAt: day(on), ...rest },
+    day(on),
+  );
 const mom = { id: 'mom', name: 'Mom', until: day(20) };
 
 describe('a plan’s state', () => {
@@ -39,7 +42,8 @@ describe('a plan’s state', () => {
     [failing, 46, 'retry', false, 'retry'],
     [{ isRetrying: true }, 30, 'retry', false, 'retry'],
     [failing, 90, 'expired', false, undefined],
-    [{ graceEndsAt: day(46) }, 31, 'expired', false, 'ended'],
+    [{ graceEndsAt: day(46), renewsAs: null }, 45.99, 'cancelled', true, undefined],
+    [{ graceEndsAt: day(46), renewsAs: null }, 59, 'expired', false, 'ended'],
     [{ isRefunded: true, expiresAt: day(5) }, 4, 'refunded', false, 'ended'],
   ])('%j on day %d is %s', (changes, on, state, active, alert) => {
     expect(standing(changes, on)).toMatchObject({ state, active });
@@ -57,6 +61,35 @@ describe('a plan’s state', () => {
     const covers = [mom, { id: 'dad', name: 'Dad', until: day(25) }];
     expect(standing(null, 20, { covers })).toMatchObject({ active: true, coveredBy: [{ name: 'Dad' }] });
     expect(alertFor(standing(null, 25, { covers }), day(25))).toEqual({ kind: 'coverEnded', at: day(25) });
+  });
+
+  test('a renewal that the server has not spoken of is unchecked, for a buyer and for their teen', () => {
+    for (const [own, rest] of [
+      [{}, {}],
+      [null, { covers: [{ ...mom, until: day(30) }] }],
+    ]) {
+      const offline = standing(own, 31, { ...rest, updatedAt: day(0) });
+      expect(offline.active).toBe(true);
+      expect(alertFor(offline, day(31))).toEqual({ kind: 'unchecked', at: day(30) });
+      expect(standing(own, 31, rest).active).toBe(false);
+    }
+    expect(standing({ renewsAs: null }, 31, { updatedAt: day(0) }).state).toBe('expired');
+  });
+
+  test('a teen is warned a week before the last cover that will not renew ends', () => {
+    const alertOn = (on, own, ...covers) => alertFor(standing(own, on, { covers }), day(on))?.kind;
+    const ending = { ...mom, isEnding: true };
+    expect([alertOn(12.9, null, ending), alertOn(13, null, ending)]).toEqual([undefined, 'coverEnding']);
+    expect([alertOn(19, {}, ending), alertOn(19, null, ending, { ...mom, id: 'dad' })]).toEqual([
+      undefined,
+      undefined,
+    ]);
+  });
+
+  test('a request that is declined or lapses is news', () => {
+    const alertWith = (request) => alertFor(standing(null, 2, { request }), day(2))?.kind;
+    expect(alertWith({ plan: 'solo', expiresAt: day(1) })).toBe('unanswered');
+    expect(alertWith({ plan: 'solo', expiresAt: day(1), isDeclined: true })).toBe('declined');
   });
 
   test('of two stores’ subscriptions, a working one leads, then Family', () => {
@@ -101,7 +134,9 @@ test('reports in any order, repeated or not, add up to the same thing', () => {
   const reports = words.map((list) =>
     list.map(([term, flag, hasRenewal], index) => ({
       term: { startedAt: day(term), isRefunded: flag, signedAt: day(index) },
-      renewal: hasRenewal ? { isRetrying: flag, signedAt: day(index) } : null,
+      renewal: hasRenewal
+        ? { isRetrying: flag, graceEndsAt: flag ? day(16) : null, signedAt: day(index) }
+        : null,
     })),
   );
   const orders = reports.chain((list) =>
@@ -119,14 +154,19 @@ test.each([
   [null, 'solo', null, 'subscribe'],
   [{}, 'solo', null, 'none'],
   [{}, 'family', null, 'upgrade'],
-  [{ plan: 'family', renewsAs: 'family' }, 'solo', null, 'downgrade'],
+  [{ plan: 'family', renewsAs: 'family' }, 'solo', null, 'atRenewal'],
+  [{ period: 'year', renewsEvery: 'year' }, 'solo', null, 'atRenewal'],
+  [{ plan: 'family', renewsAs: 'family', expiresAt: day(0), ...failing }, 'solo', null, 'replace'],
+  [{ expiresAt: day(0), ...failing }, 'solo', null, 'fixPayment'],
   [{ plan: 'family', renewsAs: 'solo' }, 'family', null, 'keep'],
   [{ renewsAs: null }, 'solo', null, 'keep'],
   [{ store: 'play' }, 'family', null, 'otherStore'],
   [{ store: 'play', expiresAt: day(0), isRetrying: true }, 'solo', null, 'otherStore'],
   [{ store: 'play', expiresAt: day(0) }, 'solo', null, 'subscribe'],
 ])('holding %j, buying %s (trial %s) is: %s', (changes, plan, trialDays, effect) => {
-  expect(effectOf(standing(changes, 1), { plan, price: '$1', trialDays }, 'app_store')).toBe(effect);
+  expect(effectOf(standing(changes, 1), { plan, period: 'month', price: '$1', trialDays }, 'app_store')).toBe(
+    effect,
+  );
 });
 
 test('a purchase that adds nothing is pointed out', () => {
@@ -149,5 +189,5 @@ test.each([
   ['2028-01-30', '2028-02-29'],
   ['2027-12-31', '2028-01-31'],
 ])('a month from %s ends on %s', (from, to) => {
-  expect(monthAfter(`${from}T23:30:00.000Z`)).toBe(`${to}T23:30:00.000Z`);
+  expect(periodAfter(`${from}T23:30:00.000Z`, 'month')).toBe(`${to}T23:30:00.000Z`);
 });

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { PLAN_IDS } from './records';
+import { PERIODS, PLAN_IDS, STORES } from './records';
 
 export const planField = z.enum(PLAN_IDS, 'Choose Solo or Family.');
+export const periodField = z.enum(PERIODS, 'Choose monthly or yearly.');
 
 export const signedField = z.string().max(60_000, 'That is too long to be from a store.');
 
@@ -23,12 +24,23 @@ export type ReceiptOutcome = z.infer<typeof receiptAnswerSchema>['outcome'];
 
 const offerSchema = z.object({
   plan: planField,
-  /** For one month, as the store writes it. */
+  period: periodField,
+  /** For one period, as the store writes it. */
   price: z.string(),
+  /** The same in millionths of the store's currency, to compare. */
+  micros: z.number(),
   /** Null for someone who has had their trial. */
   trialDays: z.number().nullable(),
 });
 export type Offer = z.infer<typeof offerSchema>;
+
+export const shopSchema = z.object({
+  /** Without a bank to link, a plan would buy nothing. */
+  hasBank: z.boolean(),
+  /** The stores whose receipts the server can verify. */
+  stores: z.array(z.enum(STORES)),
+});
+export type Shop = z.infer<typeof shopSchema>;
 
 export const testStoreActionSchema = z.enum([
   'cancel',

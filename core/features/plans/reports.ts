@@ -1,4 +1,5 @@
 import type { Instant } from '@/core/basics/time/day';
+import { heldProduct, nextProduct, renewingAs } from './products';
 import type { Renewal, Store, Subscription, Term } from './records';
 
 type Signed<Facts> = Facts & { signedAt: Instant };
@@ -18,14 +19,20 @@ export function mergeReports(known: StoreReport, heard: StoreReport): StoreRepor
     return heard.term.startedAt > known.term.startedAt ? heard : known;
   const isLater = (part: keyof StoreReport): boolean =>
     (heard[part]?.signedAt ?? '') >= (known[part]?.signedAt ?? '');
+  const [earlier, later] = isLater('renewal')
+    ? [known.renewal, heard.renewal]
+    : [heard.renewal, known.renewal];
   return {
     term: isLater('term') ? heard.term : known.term,
-    renewal: isLater('renewal') ? heard.renewal : known.renewal,
+    // Stores drop the grace period from their word once the plan is cancelled or paused.
+    renewal: later && { ...later, graceEndsAt: later.graceEndsAt ?? earlier?.graceEndsAt ?? null },
   };
 }
 
 export function subscriptionFrom(store: Store, { term, renewal }: StoreReport): Subscription {
-  const { plan, startedAt, expiresAt, isTrial, isRefunded } = term;
-  const { renewsAs = plan, isRetrying = false, graceEndsAt = null } = renewal ?? {};
-  return { store, plan, startedAt, expiresAt, isTrial, isRefunded, renewsAs, isRetrying, graceEndsAt };
+  const { startedAt, expiresAt, isTrial, isRefunded } = term;
+  const { isRetrying = false, graceEndsAt = null } = renewal ?? {};
+  const held = heldProduct(term);
+  const next = renewingAs(renewal ? nextProduct(renewal) : held);
+  return { store, ...held, startedAt, expiresAt, isTrial, isRefunded, ...next, isRetrying, graceEndsAt };
 }

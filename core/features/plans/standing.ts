@@ -1,7 +1,17 @@
+import type { Id } from '@/core/basics/ids';
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import type { Instant } from '@/core/basics/time/day';
-import { accessEndsAt, daysAfter, givesAccess, type PlanState, RETRY_DAYS, stateOf } from './lifecycle';
-import type { Cover, Member, PlanId, PlanStatus, Subscription } from './records';
+import {
+  accessEndsAt,
+  daysAfter,
+  givesAccess,
+  isDueToRenew,
+  isRunning,
+  type PlanState,
+  RETRY_DAYS,
+  stateOf,
+} from './lifecycle';
+import type { Cover, Member, PlanId, PlanRequest, PlanStatus, Subscription } from './records';
 
 export const TRIAL_REMINDER_DAYS = 2;
 
@@ -14,14 +24,25 @@ export interface Standing {
   /** Their own plan, while it gives access. */
   plan: PlanId | null;
   subscription: Subscription | null;
+  /** Its term has time left, as against a grace period after it. */
+  isTermRunning: boolean;
+  /**
+   * When a renewal fell due that the server has said nothing of since, as when the device is offline. The plan is
+   * taken to go on meanwhile, which grants nothing: only the server syncs a bank.
+   */
+  uncheckedSince: Instant | null;
   waitingFor: PlanId | null;
+  /** A request to a parent that was declined or has lapsed. */
+  closedRequest: PlanRequest | null;
   trialUsed: boolean;
   /** The trial is in its last days, and will turn into a paid plan. */
   trialEndsSoon: boolean;
   coveredBy: Cover[];
+  /** When bank linking will stop, if it rests on parents' plans and none of them will renew. */
+  coverEndsAt: Instant | null;
   /** When the last parent's plan ran out, if none covers them now. */
   coverEndedAt: Instant | null;
-  teens: (Member & { coveredElsewhere: boolean })[];
+  teens: (Member & { coveredElsewhere: boolean; asksThrough?: Id })[];
 }
 
 export const NO_PLAN: Omit<PlanStatus, 'id' | 'updatedAt'> = {
@@ -41,26 +62,37 @@ export function latest(instants: Instant[]): Instant | null {
   return [...instants].sort().at(-1) ?? null;
 }
 
-export function planStandingOf(status: typeof NO_PLAN | undefined, now: Instant): Standing {
+export function planStandingOf(status: Omit<PlanStatus, 'id'> | undefined, now: Instant): Standing {
   const { subscription, request, trialUsed, covers, teens } = status ?? NO_PLAN;
-  const plan = subscription && givesAccess(subscription, now) ? subscription.plan : null;
+  const isUnheard = (dueAt: Instant): boolean => dueAt <= now && (status?.updatedAt ?? now) < dueAt;
+  const isOwnUnheard =
+    subscription !== null && isDueToRenew(subscription) && isUnheard(subscription.expiresAt);
+  const isOwnSure = givesAccess(subscription, now);
+  const plan = subscription && (isOwnSure || isOwnUnheard) ? subscription.plan : null;
+  const ownState = !subscription ? 'free' : plan && !isOwnSure ? 'unchecked' : stateOf(subscription, now);
   const waitingFor = request && now < request.expiresAt ? request.plan : null;
-  const state = waitingFor && !plan ? 'pending' : subscription ? stateOf(subscription, now) : 'free';
-  const coveredBy = covers.filter(({ until }) => now < until);
+
+  const coveredBy = covers.filter(({ until, isEnding }) => now < until || (!isEnding && isUnheard(until)));
+  const coveredUntil = latest(covers.map(({ until }) => until));
+  const active = plan !== null || coveredBy.length > 0;
+  const isSure = isOwnSure || now < (coveredUntil ?? now);
   return {
-    active: plan !== null || coveredBy.length > 0,
-    state,
+    isTermRunning: subscription !== null && isRunning(subscription, now),
+    active,
+    state: waitingFor && !plan ? 'pending' : ownState,
     plan,
     subscription,
+    uncheckedSince: !active || isSure ? null : plan && subscription ? subscription.expiresAt : coveredUntil,
     waitingFor,
+    closedRequest: request && !waitingFor && request.plan !== plan && coveredBy.length === 0 ? request : null,
     trialUsed,
     trialEndsSoon:
-      state === 'trial' && subscription !== null && now >= trialReminderAt(subscription.expiresAt),
+      ownState === 'trial' && subscription !== null && now >= trialReminderAt(subscription.expiresAt),
     coveredBy,
-    coverEndedAt: coveredBy.length > 0 ? null : latest(covers.map(({ until }) => until)),
-    teens: teens.map(({ id, name, coveredElsewhereUntil }) => ({
-      id,
-      name,
+    coverEndsAt: active && !plan && coveredBy.every(({ isEnding }) => isEnding) ? coveredUntil : null,
+    coverEndedAt: coveredBy.length > 0 ? null : coveredUntil,
+    teens: teens.map(({ coveredElsewhereUntil, ...teen }) => ({
+      ...teen,
       coveredElsewhere: now < (coveredElsewhereUntil ?? now),
     })),
   };

@@ -8,7 +8,7 @@ import { familyNews, familyNote } from './entries/family';
 import { goalMoney } from './entries/goalMoney';
 import { lateMoves, moves } from './entries/moves';
 import { payday } from './entries/payday';
-import { plan } from './entries/plan';
+import { askToPay, plan } from './entries/plan';
 import { type Device, URGENCIES } from './todo';
 
 /** Every kind. Among entries of one urgency, this is the order. */
@@ -24,6 +24,7 @@ const SOURCES = {
   bill,
   familyNote,
   plan,
+  askToPay,
   lateMoves,
   goalMoney,
   reminderOffer,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sampleCommands } from '@/core/whole/sample/sampleCommands';
 import { identities } from '../../db/schema/identities';
 import { link, member } from '../../family/testing/family';
+import { noteDownload } from '../../plans/consent';
 
 async function succeed(request) {
   const answer = await request;
@@ -45,6 +46,7 @@ export async function fullAccount(server, { parentName = 'Renée' } = {}) {
   await succeed(parent.put(`${family}/split`, { split: { spend: 40, save: 30, invest: 15, goals: 15 } }));
   await succeed(parent.post(`${family}/encouragements`, { id: randomUUID(), message: 'Proud of you 🎉' }));
   await succeed(parent.get(`${family}/summary`));
+  await noteDownload(server.services, teen.userId, { environment: 'Production', id: randomUUID() });
   return { teen, parent };
 }
 

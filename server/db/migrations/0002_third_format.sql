@@ -38,6 +38,12 @@ CREATE TABLE "check_ins" (
 	CONSTRAINT "check_ins_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "store_downloads" (
+	"key" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"since" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "tab_items" DROP CONSTRAINT "tab_items_amount_range";--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "id" uuid DEFAULT gen_random_uuid() NOT NULL;--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "device_name" text;--> statement-breakpoint
@@ -58,6 +64,8 @@ ALTER TABLE "tab_items" ADD COLUMN "is_payback" boolean DEFAULT false NOT NULL;-
 ALTER TABLE "shared_extras" ADD CONSTRAINT "shared_extras_teen_id_users_id_fk" FOREIGN KEY ("teen_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "challenges" ADD CONSTRAINT "challenges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "store_downloads" ADD CONSTRAINT "store_downloads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "challenges_version_index" ON "challenges" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "check_ins_version_index" ON "check_ins" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "store_downloads_user_id_index" ON "store_downloads" USING btree ("user_id");--> statement-breakpoint
 ALTER TABLE "tab_items" ADD CONSTRAINT "tab_items_amount_range" CHECK ("tab_items"."amount_cents" between -100000000 and 100000000);

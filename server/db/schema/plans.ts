@@ -54,6 +54,21 @@ export const subscriptionOwners = pgTable(
   (table) => [index().on(table.userId)],
 );
 
+/** Who last used an App Store download, which is all that names a child when a parent withdraws consent. */
+export const storeDownloads = pgTable(
+  'store_downloads',
+  {
+    /** A hash of the store's own id for it. */
+    key: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    /** When this user was first seen on it. */
+    since: instant().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
 // The test store's own books. They are empty in production, and a store keeps them when an account is deleted.
 
 export const testStoreSigners = pgTable('test_store_signers', {

@@ -6,7 +6,9 @@ import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { z } from 'zod';
 import { users } from '../../db/schema/accounts';
+import { member } from '../../family/testing/family';
 import { startTestServer } from '../../testing';
+import { liveRows } from '../../sync/readChanges';
 import { planOf } from '../testing/planOf';
 import { createSigner, sign } from '../testStore/signer';
 import { openSigned } from './signedData';
@@ -71,7 +73,9 @@ test('a receipt sets the plan and its end on the account, and access stops then 
   server.clock.set(new Date(day(30) - 1));
   expect(await plan()).toMatchObject({ state: 'active', premium: true });
   travel(30);
-  expect(await plan()).toMatchObject({ state: 'expired', premium: false });
+  expect(await plan()).toMatchObject({ state: 'unchecked', premium: false });
+  await user.post('/api/plans/refresh', {});
+  expect(await plan()).toMatchObject({ state: 'expired', active: false });
 });
 
 describe('grants nothing for', () => {
@@ -177,6 +181,54 @@ test('notifications carry a plan through its life, and hearing them again backwa
     for (const payload of heard.slice(0, 3)) await deliver(payload);
     expect(await plan()).toEqual(current);
   }
+});
+
+test('cancelling in the grace period keeps the access that was shown', async () => {
+  travel(30);
+  const grace = { isInBillingRetryPeriod: true, gracePeriodExpiresDate: day(46) };
+  await deliver(notification('DID_FAIL_TO_RENEW', {}, grace));
+  travel(32);
+  await deliver(notification('EXPIRED', {}, { autoRenewStatus: 0 }));
+  expect(await plan()).toMatchObject({ state: 'cancelled', premium: true });
+  travel(46);
+  expect(await plan()).toMatchObject({ state: 'expired', premium: false });
+});
+
+test('a withdrawn consent signs the child out and unlinks their bank, once', async () => {
+  const download = () =>
+    sign(apple, {
+      ...APP,
+      receiptType: 'Production',
+      appTransactionId: user.userId,
+      receiptCreationDate: day(0),
+    });
+  const open = async (who) => who.post('/api/plans/downloads', { signedDownload: await download() });
+  const linkedBanks = async (who) =>
+    (await liveRows(server.services.db, who.userId, ['bankAccounts'])).filter(
+      ({ row }) => row.status !== 'unlinked',
+    );
+  user = await member(server, 'teen');
+  const parent = await member(server, 'parent');
+  await redeem(sale());
+  const timeZone = 'UTC';
+  await server.anonymous.post((await user.post('/api/bank/link', { timeZone, returnTo: 'app' })).json().url);
+  await user.post('/api/bank/sync', { timeZone });
+  expect(await linkedBanks(user)).not.toEqual([]);
+  for (const who of [user, parent]) await open(who);
+
+  travel(1);
+  const appData = { ...APP, signedAppTransactionInfo: await download() };
+  const withdrawal = await signed({ notificationType: 'RESCIND_CONSENT', appData });
+  expect((await deliver(withdrawal)).statusCode).toBe(200);
+  expect((await user.get('/api/family')).statusCode).toBe(401);
+  expect((await parent.get('/api/family')).statusCode).toBe(200);
+  expect(await linkedBanks(user)).toEqual([]);
+
+  travel(2);
+  const back = await server.signIn(user.email);
+  await open(back);
+  await deliver(withdrawal);
+  expect((await back.get('/api/family')).statusCode).toBe(200);
 });
 
 test('a notification about no purchase is accepted', async () => {

@@ -1,6 +1,6 @@
 import type { X509Certificate } from 'node:crypto';
 import { z } from 'zod';
-import { planOfProduct } from '@/core/features/plans/products';
+import { productWithId, renewingAs } from '@/core/features/plans/products';
 import type { Store } from '@/core/features/plans/records';
 import type { StoreReport } from '@/core/features/plans/reports';
 import { HttpError } from '../../http/errors';
@@ -14,6 +14,12 @@ export interface Issuer {
   bundleId: string;
   environments: string[];
 }
+
+const downloadSchema = z.object({
+  bundleId: z.string(),
+  receiptType: z.string(),
+  appTransactionId: z.string(),
+});
 
 const transactionSchema = z.object({
   originalTransactionId: z.string(),
@@ -40,6 +46,9 @@ const renewalSchema = z.object({
 });
 
 const notificationSchema = z.object({
+  notificationType: z.string().optional(),
+  signedDate: milliseconds,
+  appData: z.object({ signedAppTransactionInfo: z.string() }).optional(),
   data: z
     .object({
       bundleId: z.string(),
@@ -68,15 +77,15 @@ export async function readReceipt(
 ): Promise<StoreNews> {
   const { issuer, payload: sale } = await openSigned(signedTransaction, issuers, transactionSchema);
   checkApp(issuer, sale);
-  const plan = planOfProduct(sale.productId);
-  if (!plan) throw new HttpError(400, 'That purchase isn’t one of our plans.');
+  const product = productWithId(sale.productId);
+  if (!product) throw new HttpError(400, 'That purchase isn’t one of our plans.');
 
   const endsAt = Math.min(
     sale.expiresDate,
     sale.revocationDate ?? (sale.isUpgraded ? sale.signedDate : Infinity),
   );
   const term = {
-    plan,
+    ...product,
     startedAt: instantOf(sale.purchaseDate),
     expiresAt: instantOf(endsAt),
     isTrial: sale.offerDiscountType === 'FREE_TRIAL',
@@ -90,7 +99,7 @@ export async function readReceipt(
     if (next.originalTransactionId !== sale.originalTransactionId || next.environment !== sale.environment)
       throw notGenuine();
     renewal = {
-      renewsAs: next.autoRenewStatus === 1 ? (planOfProduct(next.autoRenewProductId) ?? plan) : null,
+      ...renewingAs(next.autoRenewStatus === 1 ? (productWithId(next.autoRenewProductId) ?? product) : null),
       isRetrying: next.isInBillingRetryPeriod,
       graceEndsAt: next.gracePeriodExpiresDate ? instantOf(next.gracePeriodExpiresDate) : null,
       signedAt: instantOf(next.signedDate),
@@ -104,11 +113,35 @@ export async function readReceipt(
   };
 }
 
-/** Each notification carries the whole state, so its type is not read. Null when it is about no purchase. */
-export async function readNotification(issuers: Issuer[], signedPayload: string): Promise<StoreNews | null> {
+/** One Apple Account's download of the app. Its id lasts across devices. */
+export interface Download {
+  environment: string;
+  id: string;
+}
+
+export async function readDownload(issuers: Issuer[], signedDownload: string): Promise<Download> {
+  const { issuer, payload } = await openSigned(signedDownload, issuers, downloadSchema);
+  checkApp(issuer, { ...payload, environment: payload.receiptType });
+  return { environment: payload.receiptType, id: payload.appTransactionId };
+}
+
+export interface Notification {
+  news?: StoreNews;
+  /** A parent withdrew their consent to this download. */
+  withdrawn?: { download: Download; at: Date };
+}
+
+/** A notification about a purchase carries its whole state, so its type is not read. */
+export async function readNotification(issuers: Issuer[], signedPayload: string): Promise<Notification> {
   const { issuer, payload } = await openSigned(signedPayload, issuers, notificationSchema);
-  if (!payload.data) return null;
+  if (payload.notificationType === 'RESCIND_CONSENT' && payload.appData) {
+    const download = await readDownload([issuer], payload.appData.signedAppTransactionInfo);
+    return { withdrawn: { download, at: new Date(payload.signedDate) } };
+  }
+  if (!payload.data) return {};
   checkApp(issuer, payload.data);
   const { signedTransactionInfo, signedRenewalInfo } = payload.data;
-  return signedTransactionInfo ? readReceipt([issuer], signedTransactionInfo, signedRenewalInfo) : null;
+  return signedTransactionInfo
+    ? { news: await readReceipt([issuer], signedTransactionInfo, signedRenewalInfo) }
+    : {};
 }

@@ -10,7 +10,11 @@ export const RECEIPT_AUTHORITY_OID = '1.2.840.113635.100.6.2.1';
 export const milliseconds = z.number().min(0).max(Date.UTC(9000, 0));
 
 const chainSchema = z.tuple([z.string(), z.string(), z.string()]);
-const signedSchema = z.looseObject({ signedDate: milliseconds });
+/** A signed download names its moment of signing differently. */
+const signedAtSchema = z.union([
+  z.object({ signedDate: milliseconds }).transform(({ signedDate }) => signedDate),
+  z.object({ receiptCreationDate: milliseconds }).transform(({ receiptCreationDate }) => receiptCreationDate),
+]);
 
 export const notGenuine = (): HttpError =>
   new HttpError(400, 'The store couldn’t confirm that purchase. Your plan hasn’t changed.');
@@ -36,9 +40,10 @@ async function verify<Issuer extends { root: X509Certificate }>(jws: string, iss
   if (!issuer || !isSignedBy(leaf, authority)) throw notGenuine();
 
   const { payload: bytes } = await compactVerify(jws, leaf.publicKey, { algorithms: ['ES256'] });
-  const payload = signedSchema.parse(JSON.parse(Buffer.from(bytes).toString()));
+  const payload: unknown = JSON.parse(Buffer.from(bytes).toString());
+  const signedAt = signedAtSchema.parse(payload);
   const isFit =
-    [leaf, authority, issuer.root].every((certificate) => isValidAt(certificate, payload.signedDate)) &&
+    [leaf, authority, issuer.root].every((certificate) => isValidAt(certificate, signedAt)) &&
     (await hasExtension(leaf, RECEIPT_SIGNER_OID)) &&
     (await hasExtension(authority, RECEIPT_AUTHORITY_OID));
   if (!isFit) throw notGenuine();

@@ -100,6 +100,35 @@ test.each([
   expect(await plan()).toEqual(first);
 });
 
+test('a pending purchase that a parent declines is news', async () => {
+  sell('PENDING', { expiryTime: undefined }, { startTime: undefined });
+  await redeem();
+  sell('PENDING_PURCHASE_CANCELED', { expiryTime: undefined });
+  await notify(20);
+  expect(await plan()).toMatchObject({ state: 'free', closedRequest: { isDeclined: true } });
+});
+
+test.each(['account', 'token'])(
+  'bought again in the Play Store, it finds its owner by the old %s',
+  async (by) => {
+    sell('EXPIRED', { expiryTime: day(0) });
+    await redeem();
+    const outOfAppPurchaseContext =
+      by === 'token'
+        ? { expiredPurchaseToken: token }
+        : { expiredExternalAccountIdentifiers: { obfuscatedExternalAccountId: user.userId } };
+    token = randomUUID();
+    sell(
+      'ACTIVE',
+      { productId: 'solo_yearly' },
+      { externalAccountIdentifiers: undefined, outOfAppPurchaseContext },
+    );
+    await notify(4);
+    expect(await plan()).toMatchObject({ state: 'active', premium: true, subscription: { period: 'year' } });
+    expect(acknowledgements()).toBe(1);
+  },
+);
+
 test('a refund ends the plan, and a later restore still calls it a refund', async () => {
   sell('ACTIVE');
   await redeem();

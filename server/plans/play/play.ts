@@ -1,14 +1,14 @@
 import { createRemoteJWKSet, jwtVerify } from 'jose';
 import { z } from 'zod';
 import type { Id } from '@/core/basics/ids';
-import { planOfProduct, PRODUCT_IDS } from '@/core/features/plans/products';
+import { heldProduct, productId, productWithId } from '@/core/features/plans/products';
 import { HttpError } from '../../http/errors';
 import type { Services } from '../../services';
-import { noteRequest } from '../coverage';
 import { type Recorded, recordNews } from '../recordNews';
+import { noteDeclined, noteRequest } from '../requests';
 import type { PlanSettings, ServiceAccount } from '../settings';
 import { createPlayApi } from './playApi';
-import { playState, purchaseNews } from './purchaseNews';
+import { buyerOf, playState, purchaseNews } from './purchaseNews';
 
 export const PLAY_NOTIFICATIONS_PATH = '/api/plans/notifications/play';
 
@@ -45,18 +45,20 @@ export function createPlay(services: Services, account: ServiceAccount, settings
     const purchase = await api.read(token);
     if (!purchase || (purchase.testPurchase && !settings.PLAY_TEST_PURCHASES)) return null;
 
-    const wanted = planOfProduct(purchase.lineItems[0]?.productId);
+    const wanted = productWithId(purchase.lineItems[0]?.productId);
     if (wanted && playState(purchase) === 'PENDING') {
-      if (claimantId) await noteRequest(services, claimantId, wanted);
+      if (claimantId) await noteRequest(services, claimantId, wanted.plan);
       return 'pending';
     }
+    const buyerId = buyerOf(purchase);
+    if (buyerId && playState(purchase) === 'PENDING_PURCHASE_CANCELED') await noteDeclined(services, buyerId);
     const news = purchaseNews(token, purchase, readAt, wasVoided);
     if (!news) return null;
     const recorded = await recordNews(services, news, claimantId);
     // Only what was granted is acknowledged. Google refunds the rest after three days.
     const isGranted = recorded.ownerId && recorded.verdict === 'active';
     if (isGranted && purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING')
-      await api.acknowledge(token, PRODUCT_IDS[news.report.term.plan]);
+      await api.acknowledge(token, productId(heldProduct(news.report.term)));
     return recorded;
   }
 

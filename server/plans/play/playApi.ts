@@ -8,14 +8,21 @@ const TIMEOUT_MS = 4_000;
 
 const instant = z.iso.datetime({ offset: true }).transform((text) => new Date(text).toISOString());
 
+const accountSchema = z.object({ obfuscatedExternalAccountId: z.guid().optional().catch(undefined) });
+
 const purchaseSchema = z.object({
   subscriptionState: z.string(),
   acknowledgementState: z.string().optional(),
   startTime: instant.optional(),
   linkedPurchaseToken: z.string().optional(),
   testPurchase: z.object({}).optional(),
-  externalAccountIdentifiers: z
-    .object({ obfuscatedExternalAccountId: z.guid().optional().catch(undefined) })
+  externalAccountIdentifiers: accountSchema.optional(),
+  /** On a subscription that was bought again in the Play Store, where the app could name no account. */
+  outOfAppPurchaseContext: z
+    .object({
+      expiredExternalAccountIdentifiers: accountSchema.optional(),
+      expiredPurchaseToken: z.string().optional(),
+    })
     .optional(),
   lineItems: z.array(
     z.object({

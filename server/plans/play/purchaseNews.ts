@@ -1,5 +1,6 @@
-import { planOfProduct } from '@/core/features/plans/products';
+import { productWithId, renewingAs } from '@/core/features/plans/products';
 import { mergeReports, type StoreReport } from '@/core/features/plans/reports';
+import type { Id } from '@/core/basics/ids';
 import { compareText } from '@/core/basics/text/compareText';
 import type { Instant } from '@/core/basics/time/day';
 import type { StoreNews } from '../recordNews';
@@ -7,6 +8,13 @@ import type { PlayPurchase } from './playApi';
 
 export const playState = (purchase: PlayPurchase): string =>
   purchase.subscriptionState.replace('SUBSCRIPTION_STATE_', '');
+
+export const buyerOf = ({
+  externalAccountIdentifiers,
+  outOfAppPurchaseContext,
+}: PlayPurchase): Id | undefined =>
+  (externalAccountIdentifiers ?? outOfAppPurchaseContext?.expiredExternalAccountIdentifiers)
+    ?.obfuscatedExternalAccountId;
 
 /** Play says neither when a lapse began nor that it was a refund, so a later read must not blur either. */
 function keepingTheEnd(known: StoreReport, heard: StoreReport): StoreReport {
@@ -27,23 +35,23 @@ export function purchaseNews(
   const state = playState(purchase);
   // Around a change of plan there are two items. The one that runs longest is in force.
   const [item] = [...purchase.lineItems].sort((a, b) => compareText(b.expiryTime ?? '', a.expiryTime ?? ''));
-  const plan = planOfProduct(item?.productId);
-  if (!plan || !item?.expiryTime || !purchase.startTime || state.startsWith('PENDING')) return null;
+  const product = productWithId(item?.productId);
+  if (!product || !item?.expiryTime || !purchase.startTime || state.startsWith('PENDING')) return null;
 
   const isPaidUp = state === 'ACTIVE' || state === 'CANCELED';
-  const nextPlan = planOfProduct(item.deferredItemReplacement?.productId);
+  const next = productWithId(item.deferredItemReplacement?.productId);
   const willRenew =
-    !['CANCELED', 'EXPIRED'].includes(state) &&
+    !['CANCELED', 'EXPIRED', 'PAUSED'].includes(state) &&
     purchase.lineItems.some((one) => one.autoRenewingPlan?.autoRenewEnabled);
   return {
     store: 'play',
     storeId: token,
-    buyerId: purchase.externalAccountIdentifiers?.obfuscatedExternalAccountId,
-    replaces: purchase.linkedPurchaseToken,
+    buyerId: buyerOf(purchase),
+    replaces: purchase.linkedPurchaseToken ?? purchase.outOfAppPurchaseContext?.expiredPurchaseToken,
     merge: keepingTheEnd,
     report: {
       term: {
-        plan,
+        ...product,
         startedAt: purchase.startTime,
         expiresAt: isPaidUp || item.expiryTime < readAt ? item.expiryTime : readAt,
         isTrial: item.offerPhase?.freeTrial !== undefined,
@@ -51,7 +59,7 @@ export function purchaseNews(
         signedAt: readAt,
       },
       renewal: {
-        renewsAs: willRenew ? (nextPlan ?? plan) : null,
+        ...renewingAs(willRenew ? (next ?? product) : null),
         isRetrying: state === 'IN_GRACE_PERIOD' || state === 'ON_HOLD',
         // During a grace period, the expiry time is the end of the grace.
         graceEndsAt: state === 'IN_GRACE_PERIOD' ? item.expiryTime : null,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { PRODUCT_IDS } from '@/core/features/plans/products';
+import { heldProduct, nextProduct, productId } from '@/core/features/plans/products';
 import type { Receipt } from '@/core/features/plans/protocol';
 import type { Subscription } from '@/core/features/plans/records';
 import type { Instant } from '@/core/basics/time/day';
@@ -17,7 +17,7 @@ export async function signReceipt(
 ): Promise<SignedReceipt> {
   const shared = {
     originalTransactionId: id,
-    productId: PRODUCT_IDS[held.plan],
+    productId: productId(heldProduct(held)),
     environment: TEST_ENVIRONMENT,
     signedDate: Date.parse(signedAt),
   };
@@ -35,7 +35,7 @@ export async function signReceipt(
   const renewal = {
     ...shared,
     autoRenewStatus: held.renewsAs ? 1 : 0,
-    autoRenewProductId: PRODUCT_IDS[held.renewsAs ?? held.plan],
+    autoRenewProductId: productId(nextProduct(held) ?? heldProduct(held)),
     isInBillingRetryPeriod: held.isRetrying,
     ...(held.graceEndsAt && { gracePeriodExpiresDate: Date.parse(held.graceEndsAt) }),
   };

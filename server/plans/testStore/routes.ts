@@ -3,13 +3,14 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Id } from '@/core/basics/ids';
 import { formatMoney } from '@/core/basics/money/formatMoney';
+import { PRODUCTS } from '@/core/features/plans/products';
 import {
+  periodField,
   planField,
   testStoreAccountSchema,
   testStoreActionSchema,
   testStoreReceiptSchema,
 } from '@/core/features/plans/protocol';
-import { PLAN_IDS } from '@/core/features/plans/records';
 import {
   actionsFor,
   applyAction,
@@ -27,8 +28,8 @@ import { HttpError } from '../../http/errors';
 import { OK, okSchema } from '../../http/routes';
 import type { Services } from '../../services';
 import { trialUsedBy } from '../access';
-import { noteRequest } from '../coverage';
 import { keyOf, ownershipOf } from '../recordNews';
+import { noteDeclined } from '../requests';
 import { TEST_ENVIRONMENT } from './appleFormat';
 import type { TestStore } from './testStore';
 
@@ -59,7 +60,10 @@ export const testStoreRoutes: FastifyPluginAsyncZod<{ services: Services; store:
       const { shopper } = await store.visit(buyer.key);
       const trialDays = mayHaveTrial(shopper, buyer) ? TEST_TRIAL_DAYS : null;
       return {
-        offers: PLAN_IDS.map((plan) => ({ plan, price: formatMoney(TEST_PRICES[plan]), trialDays })),
+        offers: PRODUCTS.map((product) => {
+          const cents = TEST_PRICES[product.plan][product.period];
+          return { ...product, price: formatMoney(cents), micros: cents * 10_000, trialDays };
+        }),
         actions: actionsFor(shopper, services.now().toISOString()),
       };
     },
@@ -70,16 +74,22 @@ export const testStoreRoutes: FastifyPluginAsyncZod<{ services: Services; store:
     {
       schema: {
         summary: 'Answer the test store’s purchase sheet (local mode only)',
-        body: z.object({ plan: planField, answer: z.enum(['approve', 'fail', 'ask']) }),
+        body: z.object({
+          plan: planField,
+          period: periodField.default('month'),
+          answer: z.enum(['approve', 'fail', 'ask']),
+        }),
         response: { 200: z.object({ signed: testStoreReceiptSchema.nullable() }) },
       },
     },
-    async ({ userId, body: { plan, answer } }) => {
+    async ({ userId, body: { plan, period, answer } }) => {
       if (answer === 'fail')
         throw new HttpError(402, 'The payment didn’t go through. Your plan hasn’t changed.');
       const buyer = await customer(userId);
       const { signed } = await store.visit(buyer.key, (shopper, now) =>
-        answer === 'ask' ? { ...shopper, asking: plan } : buy(shopper, plan, buyer, now),
+        answer === 'ask'
+          ? { ...shopper, asking: plan, askingEvery: period }
+          : buy(shopper, { plan, period }, buyer, now),
       );
       return { signed: answer === 'ask' ? null : signed };
     },
@@ -128,7 +138,7 @@ export const testStoreRoutes: FastifyPluginAsyncZod<{ services: Services; store:
           throw new HttpError(409, 'The plan has changed, so that can’t happen now.');
         return applyAction(shopper, action, buyer, now);
       });
-      if (action === 'approve' || action === 'decline') await noteRequest(services, userId, null);
+      if (action === 'decline') await noteDeclined(services, userId);
       return OK;
     },
   );

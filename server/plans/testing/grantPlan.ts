@@ -16,7 +16,10 @@ export async function grantPlan(
   const at = now.toISOString();
   const key = `granted:${userId}`;
   const term = { plan, startedAt: at, expiresAt: daysAfter(at, days), isTrial: false, isRefunded: false };
-  const report = { term: { ...term, signedAt: at }, renewal: null };
+  const report = {
+    term: { ...term, signedAt: at },
+    renewal: { renewsAs: null, isRetrying: false, graceEndsAt: null, signedAt: at },
+  };
   await services.db.transaction(async (tx) => {
     await tx
       .insert(storeSubscriptions)
