@@ -4,6 +4,7 @@ import { BillRow } from '@/components/bills/BillRow';
 import { Button, IconButton } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { MenuRow } from '@/components/ui/List';
 import { LongList } from '@/components/ui/LongList';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -16,14 +17,20 @@ import { useToday } from '@/src/store/today';
 
 const addBill = (): void => router.navigate('/bill-form');
 const row = (standing: BillStanding): ReactElement => <BillRow key={standing.bill.id} standing={standing} />;
+const section = (title: string, items: BillStanding[]): ReactElement | null =>
+  items.length > 0 ? (
+    <Section title={title}>
+      <LongList items={items} row={row} />
+    </Section>
+  ) : null;
 
 export default function BillsScreen(): ReactElement {
   const ledger = useLedger();
   const today = useToday();
   const money = useMoney();
-  const { toPay, settled, monthlyCents } = billLists(ledger, today);
+  const { due, coming, done, monthlyCents } = billLists(ledger, today);
   const { billsCents } = safeToSpend(ledger, today);
-  const hasBills = toPay.length + settled.length > 0;
+  const hasBills = due.length + coming.length + done.length > 0;
 
   return (
     <Screen
@@ -32,11 +39,11 @@ export default function BillsScreen(): ReactElement {
     >
       {hasBills ? (
         <HeroCard
-          overline="Due before payday"
+          overline="Set aside for bills"
           figure={money(billsCents)}
           caption={
             (billsCents > 0 ? 'Already taken out of Safe to Spend.' : 'Nothing to set aside right now.') +
-            (monthlyCents > 0 ? `\nMonthly bills add up to ${money(monthlyCents)}.` : '')
+            (monthlyCents > 0 ? `\nYour bills come to ${money(monthlyCents)} a month.` : '')
           }
         />
       ) : (
@@ -48,16 +55,17 @@ export default function BillsScreen(): ReactElement {
           <Button small label="Add a bill" onPress={addBill} />
         </EmptyState>
       )}
-      {toPay.length > 0 && (
-        <Section title="To pay">
-          <LongList items={toPay} row={row} />
-        </Section>
-      )}
+      {section('Due before payday', due)}
+      {section('Coming up', coming)}
       <FoundSubscriptions />
-      {settled.length > 0 && (
-        <Section title="Done for now">
-          <LongList items={settled} row={row} />
-        </Section>
+      {section('Done for now', done)}
+      {hasBills && (
+        <MenuRow
+          icon="calendar-outline"
+          title="What’s coming"
+          caption="Five weeks of paydays and bills"
+          onPress={() => router.navigate('/coming')}
+        />
       )}
     </Screen>
   );

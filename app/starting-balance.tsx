@@ -4,7 +4,7 @@ import { readAmount, useForm } from '@/components/forms/useForm';
 import { goBack } from '@/components/ui/Screen';
 import { MoneyField } from '@/components/ui/TextField';
 import { BUCKET_NAMES, isBucket } from '@/core/features/buckets/buckets';
-import { startingBalanceId } from '@/core/features/buckets/commands';
+import { startingBalanceId } from '@/core/features/buckets/startingBalance';
 import { formatForInput } from '@/core/basics/money/formatMoney';
 import { run, useLedger } from '@/src/store/budget';
 
@@ -25,8 +25,12 @@ export default function StartingBalance({ bucket: asked }: { bucket?: string }):
     <FormScreen title="Starting balance" form={form} submitLabel="Save" onSubmit={save}>
       <MoneyField
         testID="amount"
-        label={`What did you already have for ${BUCKET_NAMES[bucket]}?`}
-        hint="Money from before you used this app. It isn’t income, so it isn’t split. Enter 0 to remove it."
+        label={
+          bucket === 'spend' && !current
+            ? 'What did you have to spend as today began?'
+            : `What did you already have for ${BUCKET_NAMES[bucket]}?`
+        }
+        hint={`${bucket === 'spend' ? 'It takes the place of any earlier entries' : 'Money from before you used this app'}. It isn’t income, so it isn’t split. Enter 0 to remove it.`}
         large
         autoFocus
         onSubmitEditing={save}

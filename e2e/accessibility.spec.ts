@@ -109,6 +109,7 @@ test('the core job by keyboard, finding each control by the role and name that a
   await press(button(page, 'Continue'));
   await press(page.getByRole('radio', { name: /^Saver/ }), 'Space');
   await press(button(page, 'Save split'));
+  await press(button(page, 'Continue'));
   await press(button(page, 'Start budgeting'));
   await press(button(page, 'Log paycheck'));
   await expect(page.getByRole('textbox', { name: 'How much did you take home?' })).toBeFocused();

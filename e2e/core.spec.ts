@@ -31,6 +31,7 @@ test('check 2: custom percentages totalling 95 cannot be saved', async ({ page, 
   await expect(button(page, 'Save split')).toBeDisabled();
   await page.getByLabel('Save percent').fill('25');
   await submit(page);
+  await button(page, 'Continue').click();
   await button(page, 'Start budgeting').click();
   await logPaycheck(page, '100');
   await expectBuckets(page, ['$45.00', '$25.00', '$15.00', '$15.00']);

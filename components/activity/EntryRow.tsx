@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui/List';
 import { type Entry, signedCents } from '@/core/features/activity/entries';
 import { formatMoney, formatMoneySigned } from '@/core/basics/money/formatMoney';
 import { friendlyDate } from '@/core/basics/time/dayLabels';
-import { startingBalanceId } from '@/core/features/buckets/commands';
+import { startingBalanceId } from '@/core/features/buckets/startingBalance';
 import { goalStartedBy } from '@/core/features/goals/upkeep';
 import { router } from '@/src/navigation/router';
 import { useBudget } from '@/src/store/budget';

@@ -7,17 +7,17 @@ import { LongList } from '@/components/ui/LongList';
 import { Footnote } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { standingLabel } from '@/core/features/bills/labels';
+import { repeatLabel, standingLabel } from '@/core/features/bills/labels';
 import type { Bill } from '@/core/features/bills/records';
 import { paymentHistory, billStandingOf } from '@/core/features/bills/standings';
 import { shortDate } from '@/core/basics/time/dayLabels';
-import { monthDayLabel } from '@/core/basics/time/monthDayLabel';
 import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 import { settleBill } from './billActions';
 import { PaymentRow } from './PaymentRow';
+import { SetAsideBar } from './SetAsideBar';
 
 export function BillDetails({ bill }: { bill: Bill }): ReactElement {
   const ledger = useLedger();
@@ -55,10 +55,12 @@ export function BillDetails({ bill }: { bill: Bill }): ReactElement {
       }
     >
       <HeroCard
-        overline={bill.recurring ? `Monthly, on ${monthDayLabel(bill.dueDay)}` : 'One-time bill'}
+        overline={repeatLabel(bill)}
         figure={money(bill.amountCents)}
         caption={standingLabel(standing, today)}
-      />
+      >
+        {standing.setAsideCents > 0 && <SetAsideBar standing={standing} onHero />}
+      </HeroCard>
       {!settledBy && actions}
       {history.length > 0 && (
         <Section title="History">

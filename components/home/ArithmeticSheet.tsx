@@ -3,12 +3,12 @@ import { act } from '@/components/forms/act';
 import { CarryField } from '@/components/income/CarryField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { layout, Row } from '@/components/ui/Layout';
+import { Column, layout, Row } from '@/components/ui/Layout';
 import { Divider } from '@/components/ui/List';
 import { Footnote } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { formatMoney, formatMoneySigned } from '@/core/basics/money/formatMoney';
+import { formatMoney, formatMoneyShort, formatMoneySigned } from '@/core/basics/money/formatMoney';
 import { arithmeticOf } from '@/core/features/period/arithmetic';
 import { safeToSpend } from '@/core/features/period/safeToSpend';
 import { countOf } from '@/core/basics/text/countOf';
@@ -16,20 +16,32 @@ import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
+import { activeJobs, isPayIrregular } from '@/core/features/jobs/standings';
+import type { PlainRoute } from '@/src/navigation/routes';
 
 export default function ArithmeticSheet({ onClose }: { onClose: () => void }): ReactElement {
   const today = useToday();
-  const figure = safeToSpend(useLedger(), today);
+  const ledger = useLedger();
+  const figure = safeToSpend(ledger, today);
   const money = useMoney();
-  const { cents, perDayCents, daysToPayday } = figure;
+  const { cents, perDayCents, perDayDays, daysToPayday, paydayBills } = figure;
   const { start, carriedCents, carriedTo } = figure.period;
+  const jobCount = activeJobs(ledger).length;
+  const open = (route: PlainRoute) => (): void => {
+    onClose();
+    router.navigate(route);
+  };
 
   return (
     <Sheet title="How it adds up" onClose={onClose}>
       <Card>
         {arithmeticOf(figure, today).map((line, index) => (
           <Row key={index}>
-            <Text style={layout.grow}>{line.label}</Text>
+            <Text style={layout.grow}>
+              {line.ofCents
+                ? `${line.label}: ${money(-line.cents, formatMoneyShort)} of ${money(line.ofCents, formatMoneyShort)}`
+                : line.label}
+            </Text>
             <Text variant="amount">{money(line.cents, formatMoneySigned)}</Text>
           </Row>
         ))}
@@ -43,8 +55,15 @@ export default function ArithmeticSheet({ onClose }: { onClose: () => void }): R
           </Text>
         </Row>
       </Card>
-      {perDayCents !== null && daysToPayday !== null && (
-        <Footnote icon="calendar-outline">{`That’s ${money(perDayCents)} a day for the ${countOf(daysToPayday, 'day')} until payday.`}</Footnote>
+      {perDayCents !== null && perDayDays !== null && (
+        <Footnote icon="calendar-outline">
+          {perDayDays === daysToPayday
+            ? `That’s ${money(perDayCents)} a day for the ${countOf(perDayDays, 'day')} until payday.`
+            : `${money(perDayCents)} a day lasts the next ${countOf(perDayDays, 'day')}${jobCount > 1 ? ', counting your usual pay on the way' : ''}.`}
+        </Footnote>
+      )}
+      {paydayBills.length > 0 && (
+        <Footnote icon="receipt-outline">{`Due on payday: ${paydayBills.map(({ bill }) => bill.name).join(', ')}.`}</Footnote>
       )}
       {start !== null && (
         <CarryField
@@ -54,14 +73,15 @@ export default function ArithmeticSheet({ onClose }: { onClose: () => void }): R
           onAnswer={(answer) => void act('period.answerCarry', { periodStart: start, ...answer })}
         />
       )}
-      <Button
-        kind="secondary"
-        label="Change next payday"
-        onPress={() => {
-          onClose();
-          router.navigate('/next-payday');
-        }}
-      />
+      <Column gap="sm">
+        {(jobCount > 1 || ledger.all('bills').length > 0) && (
+          <Button label="What’s coming" onPress={open('/coming')} />
+        )}
+        <Button kind="secondary" label="Check against my bank balance" onPress={open('/balance-check')} />
+        {!isPayIrregular(ledger) && (
+          <Button kind="secondary" label="Change next payday" onPress={open('/next-payday')} />
+        )}
+      </Column>
     </Sheet>
   );
 }

@@ -3,7 +3,7 @@ import { act } from '@/components/forms/act';
 import { carryQuestion } from '@/components/income/carryQuestion';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { carryShortfall } from '@/core/features/period/carryShortfall';
+import { saveShortfall } from '@/core/features/period/saveShortfall';
 import { safeToSpend } from '@/core/features/period/safeToSpend';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
@@ -17,9 +17,11 @@ export function CarryNotice(): ReactElement | null {
   const money = useMoney();
   if (start === null || carriedCents === 0 || carriedTo) return null;
 
-  const shortCents = carryShortfall(ledger, today, { payday: start, cents: carriedCents });
+  const shortCents = saveShortfall(ledger, { payday: start, cents: carriedCents });
   const { title, question, warning, options } = carryQuestion(carriedCents, shortCents, money);
-  const body = [question, warning, 'We’ll do the same next payday.'].filter(Boolean).join(' ');
+  const body = [carriedCents > 0 && 'It’s in Spend, but not in your figure.', question, warning]
+    .filter(Boolean)
+    .join(' ');
   return (
     <Notice icon="swap-horizontal-outline" title={title} body={body}>
       {options.map(({ label, answer }) => (

@@ -5,8 +5,8 @@ import type { TodoOf } from '@/core/whole/todos/todos';
 import { router } from '@/src/navigation/router';
 
 /** Asks for a paycheck: the first one, today's, or one that is late. */
-export function PaydayNotice({ state, title }: TodoOf<'payday'>): ReactElement {
-  const log = (): void => router.navigate('/log-income');
+export function PaydayNotice({ state, title, job }: TodoOf<'payday'>): ReactElement {
+  const log = (): void => router.navigate('/log-income', { job: job?.id });
   if (state === 'first') {
     return (
       <Notice
@@ -21,11 +21,16 @@ export function PaydayNotice({ state, title }: TodoOf<'payday'>): ReactElement {
   return (
     <Notice
       icon={state === 'today' ? 'sunny-outline' : 'time-outline'}
-      title={title}
+      title={job ? `${title}: ${job.name}` : title}
       body="Log it when it lands. Until then, your figure keeps counting from your last paycheck."
     >
       <Button small label="I got paid" onPress={log} />
-      <Button small kind="secondary" label="Change payday" onPress={() => router.navigate('/next-payday')} />
+      <Button
+        small
+        kind="secondary"
+        label="Change payday"
+        onPress={() => router.navigate('/next-payday', { job: job?.id })}
+      />
     </Notice>
   );
 }

@@ -13,7 +13,7 @@ import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 import { COLUMN_WIDTH, space, type } from '@/src/theme/scales';
 import { useColors } from '@/src/theme/theme';
-import { asideLines, outlookLine } from './figureWords';
+import { asideWords, leftTodayWords, outlookLine } from './figureWords';
 
 const ArithmeticSheet = later(() => import('./ArithmeticSheet'));
 
@@ -34,7 +34,8 @@ export function SafeFigure(): ReactElement {
   const outlook = hasFoundPaycheck(ledger)
     ? 'A paycheck is waiting to be split'
     : outlookLine(figure, today, money);
-  const asides = asideLines(figure, money);
+  const leftToday = leftTodayWords(figure, money);
+  const aside = asideWords(figure, money);
   const room = Math.min(width, COLUMN_WIDTH) - 2 * space.gutter;
   const largestThatFits = room / (amount.length * CHARACTER_WIDTH);
   const fontSize = Math.min(type.hero.fontSize, largestThatFits);
@@ -42,7 +43,9 @@ export function SafeFigure(): ReactElement {
   return (
     <>
       <Touchable
-        label={[`Safe to Spend: ${isOver ? 'over by ' : ''}${amount}`, outlook, ...asides].join('. ')}
+        label={[`Safe to Spend: ${isOver ? 'over by ' : ''}${amount}`, outlook, leftToday, aside]
+          .filter(Boolean)
+          .join('. ')}
         accessibilityHint="Shows how it adds up"
         onPress={() => setExplaining(true)}
         style={styles.figure}
@@ -76,11 +79,21 @@ export function SafeFigure(): ReactElement {
         <Text tone="muted" center style={layout.shrink}>
           {outlook}
         </Text>
-        {asides.map((line) => (
-          <Text key={line} variant="caption" tone="muted" center>
-            {line}
+        {(leftToday ?? aside) && (
+          <Text variant="caption" tone="muted" center>
+            {leftToday && (
+              <Text testID="left-today" variant="label">
+                {leftToday}
+              </Text>
+            )}
+            {leftToday && aside && ' · '}
+            {aside && (
+              <Text variant="caption" tone="muted">
+                {aside}
+              </Text>
+            )}
           </Text>
-        ))}
+        )}
       </Touchable>
       {explaining && <ArithmeticSheet onClose={() => setExplaining(false)} />}
     </>

@@ -15,7 +15,7 @@ it('goes from Welcome to a first split paycheck', async () => {
   await press('submit');
   await type('code', '123 456');
   await press('submit');
-  for (const step of ['Continue', 'Save split', 'Start budgeting']) await press(step);
+  for (const step of ['Continue', 'Save split', 'Continue', 'Start budgeting']) await press(step);
   expect(await screen.findByText('Log your first paycheck')).toBeOnTheScreen();
 
   await press('log-paycheck');

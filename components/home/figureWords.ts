@@ -1,46 +1,53 @@
-import { BUCKET_NAMES } from '@/core/features/buckets/buckets';
+import { formatMoneyShort } from '@/core/basics/money/formatMoney';
 import { sumCents } from '@/core/basics/money/sum';
-import type { SafeToSpend } from '@/core/features/period/safeToSpend';
 import { countOf } from '@/core/basics/text/countOf';
 import type { Day } from '@/core/basics/time/day';
 import { weekdayDate } from '@/core/basics/time/dayLabels';
+import { allHeld } from '@/core/features/bills/instalments';
+import { BUCKET_NAMES } from '@/core/features/buckets/buckets';
+import type { SafeToSpend } from '@/core/features/period/safeToSpend';
 import type { MoneyFormatter } from '@/src/store/profile';
 
-export function outlookLine(
-  { nextPayday, daysToPayday, perDayCents }: SafeToSpend,
-  today: Day,
-  money: MoneyFormatter,
-): string {
-  if (nextPayday === null || daysToPayday === null) return 'No paycheck yet';
+export function outlookLine(figure: SafeToSpend, today: Day, money: MoneyFormatter): string {
+  const { nextPayday, daysToPayday, perDayCents, perDayDays, period } = figure;
+  if (nextPayday === null || daysToPayday === null) {
+    if (perDayCents !== null) return `${money(perDayCents)} a day for the next ${perDayDays} days`;
+    return period.start ? 'No set payday' : 'No paycheck yet';
+  }
   if (daysToPayday === 0) return 'Payday is today';
   if (daysToPayday < 0) return `Payday was due ${weekdayDate(nextPayday, today)}`;
   const payday = daysToPayday === 1 ? 'tomorrow' : weekdayDate(nextPayday, today);
   return perDayCents === null ? `Payday is ${payday}` : `${money(perDayCents)} a day · Payday ${payday}`;
 }
 
-function carryLine(
-  { period: { carriedCents, carriedTo } }: SafeToSpend,
-  money: MoneyFormatter,
-): string | null {
-  if (!carriedTo) return null;
-  const amount = money(Math.abs(carriedCents));
-  if (carriedCents < 0) {
-    return carriedTo === 'spend'
-      ? `After ${amount} overspent before`
-      : `Save covered ${amount} overspent before`;
-  }
-  return carriedTo === 'spend'
-    ? `Includes ${amount} left from before`
-    : `${amount} left from before went to ${BUCKET_NAMES[carriedTo]}`;
+export function leftTodayWords({ leftTodayCents }: SafeToSpend, money: MoneyFormatter): string | null {
+  if (leftTodayCents === null) return null;
+  return leftTodayCents < 0
+    ? `${money(-leftTodayCents)} past today’s share`
+    : `${money(leftTodayCents)} left today`;
 }
 
-/** What else shaped the figure, or is about to. */
-export function asideLines(figure: SafeToSpend, money: MoneyFormatter): string[] {
-  const { bills, billsCents, paydayBills } = figure;
-  const paydayNames = paydayBills.map(({ bill }) => bill.name).join(', ');
-  return [
-    carryLine(figure, money),
-    bills.length > 0 && `${money(billsCents)} is set aside for ${countOf(bills.length, 'bill')}`,
-    paydayBills.length > 0 && `Due on payday: ${paydayNames} (${money(sumCents(paydayBills))})`,
-  ].filter((line) => typeof line === 'string');
+function answeredWords({ carriedCents, carriedTo }: SafeToSpend['period'], amount: string): string | null {
+  if (!carriedTo) return null;
+  if (carriedCents < 0)
+    return carriedTo === 'spend' ? `After ${amount} overspent before` : `Save covered ${amount} overspent`;
+  return carriedTo === 'spend'
+    ? `Includes ${amount} from before`
+    : `${amount} left went to ${BUCKET_NAMES[carriedTo]}`;
+}
+
+/** The one other thing that most explains the figure. How it adds up has the rest. */
+export function asideWords(figure: SafeToSpend, money: MoneyFormatter): string | null {
+  const { billsCents, paydayBills, period } = figure;
+  const carried = money(Math.abs(period.carriedCents), formatMoneyShort);
+  // Until it is answered, this is why the Spend bucket shows another amount.
+  if (period.carriedCents !== 0 && !period.carriedTo) {
+    return `${carried} ${period.carriedCents > 0 ? 'left from' : 'overspent'} before isn’t counted yet`;
+  }
+  const billCount = new Set(allHeld(figure).map(({ bill }) => bill.id)).size;
+  if (billCount > 0)
+    return `${money(billsCents, formatMoneyShort)} set aside for ${countOf(billCount, 'bill')}`;
+  if (paydayBills.length === 0) return answeredWords(period, carried);
+  const names = paydayBills.map(({ bill }) => bill.name).join(', ');
+  return `Due on payday: ${names} (${money(sumCents(paydayBills), formatMoneyShort)})`;
 }

@@ -3,10 +3,9 @@ import { ChipField } from '@/components/ui/Chips';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { CarryAnswer, LeftoverChoice } from '@/core/features/period/carryChoices';
-import { type Carry, carryShortfall } from '@/core/features/period/carryShortfall';
+import { type Carry, saveShortfall } from '@/core/features/period/saveShortfall';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
-import { useToday } from '@/src/store/today';
 import { carryQuestion } from './carryQuestion';
 
 interface CarryFieldProps extends Carry {
@@ -17,7 +16,7 @@ interface CarryFieldProps extends Carry {
 }
 
 export function CarryField({ chosen, quiet, onAnswer, ...carry }: CarryFieldProps): ReactElement | null {
-  const shortCents = carryShortfall(useLedger(), useToday(), carry);
+  const shortCents = saveShortfall(useLedger(), carry);
   const { title, question, warning, options } = carryQuestion(carry.cents, shortCents, useMoney());
   if (carry.cents === 0) return null;
   return (

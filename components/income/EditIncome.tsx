@@ -1,45 +1,72 @@
 import type { ReactElement } from 'react';
 import { BankMatch } from '@/components/bank/BankMatch';
-import { act } from '@/components/forms/act';
 import { DeleteButton } from '@/components/forms/DeleteButton';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { onlyChanged } from '@/components/forms/onlyChanged';
 import { readAmount, useForm } from '@/components/forms/useForm';
 import { goBack } from '@/components/ui/Screen';
-import { splitOf } from '@/core/features/buckets/split';
-import type { Income } from '@/core/features/income/records';
 import { formatForInput } from '@/core/basics/money/formatMoney';
+import { isInRange } from '@/core/basics/time/day';
+import { allTo, splitOf } from '@/core/features/buckets/split';
+import type { Income } from '@/core/features/income/records';
+import { schedulePreview } from '@/core/features/jobs/schedulePreview';
+import { jobStandingOf } from '@/core/features/jobs/standings';
+import { chosenFor } from '@/core/features/period/carry';
 import { periods } from '@/core/features/period/periods';
 import { run, useLedger } from '@/src/store/budget';
+import { useMoney } from '@/src/store/profile';
 import { CarryField } from './CarryField';
-import { IncomeFields, type IncomeValues } from './IncomeFields';
+import { confirmAmount } from './confirmUnusual';
+import { IncomeFields } from './IncomeFields';
+import type { IncomeValues } from './incomeValues';
+import { JobChips } from './JobChips';
 
 export function EditIncome({ income }: { income: Income }): ReactElement {
-  const { id, kind, source, date, returnedTo } = income;
+  const ledger = useLedger();
+  const money = useMoney();
+  const { id, source, returnedTo } = income;
   const form = useForm<IncomeValues>({
     amountCents: formatForInput(income.amountCents),
-    kind,
+    kind: income.kind,
     source,
-    date,
+    date: income.date,
     returnedTo,
+    jobId: jobStandingOf(ledger, income.jobId)?.job.id,
+    keepsSchedule: income.keepsSchedule,
   });
-  const period = periods(useLedger()).find(({ start }) => kind === 'paycheck' && start === date);
+  const { kind, date = income.date, jobId, keepsSchedule } = form.values;
+  const standing = kind === 'paycheck' ? jobStandingOf(ledger, jobId) : undefined;
+  const period = periods(ledger).find(
+    ({ start }) => standing && income.kind === 'paycheck' && start === income.date,
+  );
+  const wholeTo = kind === 'refund' ? form.values.returnedTo : income.kind === 'refund' ? null : returnedTo;
 
   const save = form.submit(async (values) => {
     const amountCents = readAmount(values.amountCents);
+    if (amountCents !== income.amountCents)
+      await confirmAmount(amountCents, standing?.usualCents ?? null, money);
     if (form.dirty) await run('income.edit', { id, ...onlyChanged(form, { ...values, amountCents }) });
     goBack();
   });
 
   return (
     <FormScreen title="Edit income" form={form} submitLabel="Save income" onSubmit={save}>
-      <IncomeFields form={form} split={splitOf(income)} onSubmit={save}>
+      {standing && <JobChips value={jobId} onChange={form.field('jobId').onChange} />}
+      <IncomeFields
+        form={form}
+        shown={{ date, source: form.values.source ?? source }}
+        split={wholeTo ? allTo(wholeTo) : splitOf(income)}
+        onSubmit={save}
+        schedule={
+          standing && isInRange(date) ? schedulePreview(standing, { id, date, keepsSchedule }) : undefined
+        }
+      >
         {period && (
           <CarryField
             cents={period.carriedCents}
-            payday={date}
-            chosen={period.carriedTo}
-            onAnswer={(answer) => void act('period.answerCarry', { periodStart: date, ...answer })}
+            payday={income.date}
+            chosen={chosenFor(period.carriedCents, form.values) ?? period.carriedTo}
+            onAnswer={form.set}
           />
         )}
       </IncomeFields>

@@ -7,34 +7,31 @@ import { ChipField, optionsOf, SegmentField } from '@/components/ui/Chips';
 import { DateField } from '@/components/ui/DateField';
 import { Column } from '@/components/ui/Layout';
 import { MoneyField, TextField } from '@/components/ui/TextField';
-import { type Bucket, BUCKET_NAMES, BUCKETS, perBucket } from '@/core/features/buckets/buckets';
-import { allTo, type Split, splitAmount } from '@/core/features/buckets/split';
+import { BUCKET_NAMES, BUCKETS, perBucket } from '@/core/features/buckets/buckets';
+import { type Split, splitAmount } from '@/core/features/buckets/split';
 import { INCOME_KIND_NAMES, INCOME_KINDS, type IncomeKind } from '@/core/features/income/records';
 import { formatMoney } from '@/core/basics/money/formatMoney';
-import type { PaydayPreview } from '@/core/features/period/paydayPreview';
+import type { SchedulePreview } from '@/core/features/jobs/schedulePreview';
 import type { Day } from '@/core/basics/time/day';
 import { weekdayDate } from '@/core/basics/time/dayLabels';
 import { useToday } from '@/src/store/today';
-
-export interface IncomeValues {
-  amountCents: string;
-  kind: IncomeKind;
-  /** Undefined until typed in, while the usual source stands in. */
-  source: string | undefined;
-  /** Undefined means today, even if midnight passes with the form open. */
-  date: Day | undefined;
-  returnedTo: Bucket | null;
-}
+import type { IncomeValues } from './incomeValues';
+import { KeepPaydaySwitch } from './KeepPaydaySwitch';
 
 interface IncomeFieldsProps {
-  form: Form<IncomeValues>;
-  split: Split;
+  form: Pick<Form<IncomeValues>, 'values' | 'field'>;
+  /** As typed, or else the likely ones. */
+  shown: { date: Day; source: string };
+  /** Null when it changes no bucket. */
+  split: Split | null;
   onSubmit: () => unknown;
   autoFocus?: boolean;
-  usualSource?: string;
   /** Shortcuts under the amount. */
   offers?: ReactNode;
-  payday?: Omit<PaydayPreview, 'keepable'>;
+  underSplit?: ReactNode;
+  underSource?: ReactNode;
+  likelyDate?: Day | null;
+  schedule?: SchedulePreview;
   /** Goes under the preview. */
   children?: ReactNode;
 }
@@ -53,18 +50,20 @@ const SOURCE_EXAMPLES: Record<IncomeKind, string> = {
 
 export function IncomeFields({
   form,
+  shown,
   split,
   onSubmit,
   autoFocus,
-  usualSource = '',
   offers,
-  payday,
+  underSplit,
+  underSource,
+  likelyDate,
+  schedule,
   children,
 }: IncomeFieldsProps): ReactElement {
   const today = useToday();
-  const { amountCents, kind, source, date, returnedTo } = form.values;
-  const shownSplit = kind === 'refund' && returnedTo ? allTo(returnedTo) : split;
-  const shares = splitAmount(typedCents(amountCents), shownSplit);
+  const { amountCents, kind } = form.values;
+  const shares = split && splitAmount(typedCents(amountCents), split);
   return (
     <>
       <Column>
@@ -77,9 +76,12 @@ export function IncomeFields({
           {...form.field('amountCents')}
         />
         {offers}
-        <Card>
-          <SplitBar split={shownSplit} amounts={perBucket((bucket) => formatMoney(shares[bucket]))} />
-        </Card>
+        {split && shares && (
+          <Card>
+            <SplitBar split={split} amounts={perBucket((bucket) => formatMoney(shares[bucket]))} />
+            {underSplit}
+          </Card>
+        )}
       </Column>
       {children}
       <SegmentField label="Type" options={KIND_OPTIONS} {...form.field('kind')} />
@@ -93,16 +95,20 @@ export function IncomeFields({
         autoCapitalize="words"
         onSubmitEditing={onSubmit}
         {...form.field('source')}
-        value={source ?? usualSource}
+        value={shown.source}
       />
+      {underSource}
       <DateField
         label="Date"
         today={today}
-        likely={payday?.missed}
-        hint={payday?.next ? `That makes your next payday ${weekdayDate(payday.next, today)}.` : undefined}
+        likely={likelyDate}
+        hint={
+          schedule?.next ? `That makes your next payday ${weekdayDate(schedule.next, today)}.` : undefined
+        }
         {...form.field('date')}
-        value={date ?? today}
+        value={shown.date}
       />
+      {schedule?.keepable && <KeepPaydaySwitch payday={schedule.keepable} {...form.field('keepsSchedule')} />}
     </>
   );
 }

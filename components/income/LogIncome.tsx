@@ -1,125 +1,139 @@
 import { type ReactElement, useState } from 'react';
+import { BillShares } from '@/components/bills/BillShares';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { typedCents } from '@/components/forms/typedCents';
 import { readAmount, useForm } from '@/components/forms/useForm';
 import { celebrateIncome } from '@/components/game/celebrateIncome';
-import { confirm } from '@/components/ui/Confirm';
-import { ListCard } from '@/components/ui/List';
 import { Footnote } from '@/components/ui/Notice';
-import { SwitchRow } from '@/components/ui/SwitchRow';
+import { goBack } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
-import { BUCKET_NAMES } from '@/core/features/buckets/buckets';
-import { splitAmount } from '@/core/features/buckets/split';
-import { refuse } from '@/core/basics/commands/command';
-import { isLoggedAlready, recentIncomes } from '@/core/features/income/incomes';
-import type { IncomeKind } from '@/core/features/income/records';
-import type { CarryAnswer } from '@/core/features/period/carryChoices';
-import { carryPreview } from '@/core/features/period/carryPreview';
-import { paydayPreview } from '@/core/features/period/paydayPreview';
-import { chosenFor } from '@/core/features/period/periods';
-import { safeToSpend } from '@/core/features/period/safeToSpend';
 import { isInRange } from '@/core/basics/time/day';
-import { shortDate, weekdayDate } from '@/core/basics/time/dayLabels';
+import { BUCKET_NAMES } from '@/core/features/buckets/buckets';
+import { allTo, splitAmount } from '@/core/features/buckets/split';
+import { recentIncomes } from '@/core/features/income/incomes';
+import { billSharesWith } from '@/core/features/period/billShares';
+import { chosenFor } from '@/core/features/period/carry';
+import { carryPreview, KEEP } from '@/core/features/period/carryPreview';
 import { router } from '@/src/navigation/router';
 import { newId } from '@/src/platform/newId';
 import { run, useLedger } from '@/src/store/budget';
 import { useMoney, useSplit } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 import { CarryField } from './CarryField';
-import { IncomeFields, type IncomeValues } from './IncomeFields';
+import { confirmAmount, confirmRepeat } from './confirmUnusual';
+import { IncomeFields } from './IncomeFields';
+import type { LogValues } from './incomeValues';
+import { JobChips } from './JobChips';
+import { NewJobQuestion } from './NewJobQuestion';
 import { RecentIncomeChips } from './RecentIncomeChips';
+import { StatedBalanceQuestions } from './StatedBalanceQuestions';
+import { usePaycheckDraft } from './usePaycheckDraft';
 
-export function LogIncome({ kind }: { kind: IncomeKind }): ReactElement {
+interface LogIncomeProps extends Pick<LogValues, 'kind' | 'jobId' | 'amountCents'> {
+  /** Goes back to the screen that opened it, and not to Home. */
+  staysAfter: boolean;
+}
+
+export function LogIncome({ staysAfter, ...start }: LogIncomeProps): ReactElement {
   const ledger = useLedger();
   const today = useToday();
   const split = useSplit();
   const money = useMoney();
   // Made once, so a second tap on Save names the same row.
   const [id] = useState(newId);
-  const [picked, setPicked] = useState<CarryAnswer>({});
-  const [keepsPayday, setKeepsPayday] = useState(false);
-  const form = useForm<IncomeValues>({
-    amountCents: '',
-    kind,
-    source: undefined,
-    date: undefined,
-    returnedTo: null,
+  const form = useForm<LogValues>({
+    ...start,
+    ...{ source: undefined, date: undefined, returnedTo: null, keepsSchedule: false },
+    ...{ isAnotherJob: undefined, payFrequency: 'varies', isInBalance: false, stillToMove: undefined },
   });
+  const { kind, keepsSchedule, leftoverChoice, overspendChoice } = form.values;
+  const draft = usePaycheckDraft(id, form.values);
+  const { date, source, standing, newJob, holdingCheck, stillToMove } = draft;
 
-  const isPaycheck = form.values.kind === 'paycheck';
-  const returnedTo = form.values.kind === 'refund' && form.values.returnedTo;
-  const date = form.values.date ?? today;
-  const recent = recentIncomes(ledger, isPaycheck, 2);
-  const usualSource = isPaycheck ? recent[0]?.source : undefined;
-  const carry = isPaycheck && isInRange(date) ? carryPreview(ledger, date) : null;
-  const answer = { ...carry?.answer, ...picked };
+  const isPaycheck = kind === 'paycheck';
+  const isHistory = holdingCheck !== undefined && !stillToMove;
+  const returnedTo = (kind === 'refund' && form.values.returnedTo) || (isHistory ? 'spend' : null);
   const typed = typedCents(form.values.amountCents);
-  const payday = isPaycheck ? paydayPreview(ledger, today, date) : undefined;
-  const keptPayday = keepsPayday ? payday?.keepable : null;
-  const nextPayday = keptPayday ?? payday?.next ?? null;
+  const jobId = (newJob ?? standing?.job)?.id ?? null;
+  const terms = { jobId, keepsSchedule, isInBalance: !!draft.sameDayCheck && form.values.isInBalance };
+  const carry = isPaycheck && isInRange(date) ? carryPreview(ledger, date, terms) : null;
+  const picked = { ...(leftoverChoice && { leftoverChoice }), ...(overspendChoice && { overspendChoice }) };
+  const answer = { ...(newJob ? KEEP : carry?.answer), ...picked };
+  const billShares =
+    carry && typed > 0
+      ? billSharesWith(ledger, today, { ...terms, date, amountCents: typed, returnedTo }, newJob)
+      : [];
 
   const save = form.submit(async (values) => {
     const amountCents = readAmount(values.amountCents);
-    const income = { ...values, id, amountCents, date, source: values.source ?? usualSource ?? '' };
-    const again = {
-      title: 'Log it a second time?',
-      body: `You already logged this ${money(amountCents)} for ${shortDate(date, today)}.`,
-      yes: 'Yes, I got it twice',
-    };
-    if (isLoggedAlready(ledger, income) && !(await confirm(again))) {
-      refuse('amountCents', 'This one is already logged, so it wasn’t added.');
-    }
-    await run('income.log', { ...income, ...answer, split });
-    if (keptPayday) await run('period.correctPayday', { lastPaidOn: date, date: keptPayday });
-    if (returnedTo) showToast(`${money(amountCents)} is back in ${BUCKET_NAMES[returnedTo]}.`);
+    const income = { id, amountCents, date, kind, source, jobId };
+    if (!newJob) await confirmAmount(amountCents, standing?.usualCents ?? null, money);
+    const isRepeat = !newJob && (await confirmRepeat(ledger, today, income, money));
+    await run('income.log', {
+      ...income,
+      ...terms,
+      ...answer,
+      split,
+      returnedTo,
+      isRepeat,
+      stillToMove,
+      newJob,
+    });
+    if (isHistory) showToast('Recorded. Your balance already counted it.');
+    else if (returnedTo) showToast(`${money(amountCents)} is back in ${BUCKET_NAMES[returnedTo]}.`);
     else celebrateIncome(id);
-    router.popTo('/');
+    if (staysAfter) goBack();
+    else router.popTo('/');
   });
 
   return (
     <FormScreen
       title={isPaycheck ? 'Log paycheck' : 'Extra Money'}
       form={form}
-      submitLabel={returnedTo ? 'Save refund' : 'Save and split'}
+      submitLabel={isHistory ? 'Record it' : returnedTo ? 'Save refund' : 'Save and split'}
       onSubmit={save}
     >
+      {isPaycheck && (
+        <JobChips
+          value={standing?.job.id}
+          onChange={(picks) => form.set({ jobId: picks, source: undefined })}
+        />
+      )}
       <IncomeFields
         form={form}
-        split={split}
+        shown={{ date, source }}
+        split={isHistory ? null : returnedTo ? allTo(returnedTo) : split}
         onSubmit={save}
         autoFocus
-        usualSource={usualSource}
-        offers={<RecentIncomeChips incomes={recent} onPick={form.set} />}
-        payday={payday && { ...payday, next: nextPayday }}
+        offers={
+          <RecentIncomeChips
+            incomes={isPaycheck ? (standing?.paychecks.slice(-1) ?? []) : recentIncomes(ledger, 2)}
+            onPick={form.set}
+          />
+        }
+        underSplit={<BillShares shares={billShares} />}
+        underSource={<NewJobQuestion form={form} draft={draft} />}
+        likelyDate={draft.missed}
+        schedule={draft.schedule}
       >
-        {carry && (
+        <StatedBalanceQuestions form={form} draft={draft} />
+        {carry && !holdingCheck && (
           <CarryField
             cents={carry.cents}
             payday={date}
-            unlogged={{ shares: splitAmount(typed, split), nextPayday }}
+            unloggedSaveCents={splitAmount(typed, split).save}
             quiet={typed === 0}
             chosen={chosenFor(carry.cents, answer)}
-            onAnswer={(next) => setPicked({ ...picked, ...next })}
+            onAnswer={form.set}
           />
         )}
-        {carry && carry.spentThatDayCents > 0 && (
+        {carry && carry.heldCents > 0 && (
+          <Footnote icon="lock-closed-outline">{`${money(carry.heldCents)} from before stays in Spend for bills.`}</Footnote>
+        )}
+        {carry && carry.spentThatDayCents > 0 && !holdingCheck && (
           <Footnote>{`The ${money(carry.spentThatDayCents)} you spent on payday comes out of this paycheck.`}</Footnote>
         )}
-        {carry && carry.cents > 0 && safeToSpend(ledger, today).bills.length > 0 && (
-          <Footnote>Bills that are still unpaid come out of this paycheck.</Footnote>
-        )}
       </IncomeFields>
-      {payday?.keepable && (
-        <ListCard>
-          <SwitchRow
-            icon="calendar-outline"
-            label={`Keep ${weekdayDate(payday.keepable, today)} as payday`}
-            hint="If this is from a second job"
-            value={keepsPayday}
-            onChange={setKeepsPayday}
-          />
-        </ListCard>
-      )}
     </FormScreen>
   );
 }

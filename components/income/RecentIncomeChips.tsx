@@ -4,10 +4,10 @@ import { Row } from '@/components/ui/Layout';
 import { type Income, incomeTitle } from '@/core/features/income/records';
 import { formatForInput, formatMoneyShort } from '@/core/basics/money/formatMoney';
 import { useMoney } from '@/src/store/profile';
-import type { IncomeValues } from './IncomeFields';
+import type { IncomeValues } from './incomeValues';
 
 interface RecentIncomeChipsProps {
-  incomes: Income[];
+  incomes: readonly Income[];
   onPick: (values: Partial<IncomeValues>) => void;
 }
 

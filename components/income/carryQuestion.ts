@@ -5,7 +5,7 @@ import type { MoneyFormatter } from '@/src/store/profile';
 interface CarryQuestion {
   title: string;
   question: string;
-  /** Empty unless a sweep would go below zero. */
+  /** Empty unless covering it would take Save below zero. */
   warning: string;
   options: { value: LeftoverChoice; label: string; answer: CarryAnswer }[];
 }
@@ -26,7 +26,7 @@ export function carryQuestion(cents: Cents, shortCents: Cents, money: MoneyForma
     ? {
         title: `${money(cents)} left from before`,
         question: 'Keep it in Spend, or put it away?',
-        warning: shortCents > 0 ? `Putting it away leaves you over by ${money(shortCents)}.` : '',
+        warning: '',
         options: LEFTOVER,
       }
     : {

@@ -12,13 +12,15 @@ import { Heading, Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { PRESET_SPLITS } from '@/core/features/buckets/split';
 import { splitProblem } from '@/core/features/buckets/splitSchema';
-import { USUAL_SCHEDULE } from '@/core/features/period/nextPayday';
+import { USUAL_SCHEDULE } from '@/core/features/jobs/schedule';
 import { profileCommands } from '@/core/features/profile/commands';
 import type { Role } from '@/core/features/profile/records';
 import { run } from '@/src/store/budget';
 import { signOut } from '@/src/store/session';
 import { space } from '@/src/theme/scales';
+import type { Day } from '@/core/basics/time/day';
 import { RolePicker } from './RolePicker';
+import { readStart, StartingPoint } from './StartingPoint';
 
 const STEPS = [
   { title: 'Who’s this for?', body: 'You can change any of this later.', button: 'Continue' },
@@ -30,6 +32,11 @@ const STEPS = [
   {
     title: 'How often are you paid?',
     body: 'So we know how long your money needs to last.',
+    button: 'Continue',
+  },
+  {
+    title: 'What do you have today?',
+    body: 'Add it to see what’s safe to spend right away, or skip this and start with your next paycheck.',
     button: 'Start budgeting',
   },
 ];
@@ -41,12 +48,19 @@ export default function Onboarding(): ReactElement {
     displayName: '',
     draft: draftOf(PRESET_SPLITS.balanced),
     ...USUAL_SCHEDULE,
+    spendCents: '',
+    saveCents: '',
+    nextPayday: null as Day | null,
   });
-  const { draft, ...answers } = form.values;
+  const { draft, role, displayName, payFrequency, semimonthlyDays } = form.values;
+  const answers = { role, displayName, payFrequency, semimonthlyDays };
   const split = splitFrom(draft);
   const { title, body, button } = STEPS[step]!;
 
-  const finish = form.submit(() => run('profile.setUp', { ...answers, split }));
+  const isLast = step === STEPS.length - 1;
+
+  const skip = form.submit(() => run('profile.setUp', { ...answers, split }));
+  const finish = form.submit((values) => run('profile.setUp', { ...answers, split, ...readStart(values) }));
   const advance = form.submit(async () => {
     readWith(profileCommands['profile.edit'].schema, answers);
     setStep(step + 1);
@@ -62,11 +76,12 @@ export default function Onboarding(): ReactElement {
           <Submit
             form={form}
             submitLabel={button}
-            onSubmit={step === STEPS.length - 1 ? finish : advance}
+            onSubmit={isLast ? finish : advance}
             blockedBy={step === 1 ? splitProblem(split) : null}
           />
-          {step > 0 && answers.role === 'parent' && !splitProblem(split) && (
-            <Button kind="quiet" label="Skip: I’m only here for my teen" onPress={finish} />
+          {isLast && <Button kind="quiet" label="Skip for now" onPress={skip} />}
+          {step > 0 && !isLast && answers.role === 'parent' && !splitProblem(split) && (
+            <Button kind="quiet" label="Skip: I’m only here for my teen" onPress={skip} />
           )}
         </>
       }
@@ -90,6 +105,7 @@ export default function Onboarding(): ReactElement {
       )}
       {step === 1 && <SplitPicker {...form.field('draft')} />}
       {step === 2 && <SchedulePicker value={answers} onChange={form.set} />}
+      {isLast && <StartingPoint form={form} />}
     </Screen>
   );
 }

@@ -8,16 +8,17 @@ import {
   PAY_FREQUENCY_NAMES,
   type PayFrequency,
   type PaySchedule,
-} from '@/core/features/period/nextPayday';
+} from '@/core/features/jobs/schedule';
 
 const LOOKS: Record<PayFrequency, { icon: IconName; caption: string }> = {
   weekly: { icon: 'today-outline', caption: 'Like every Friday' },
   biweekly: { icon: 'repeat-outline', caption: 'Like every other Friday' },
   semimonthly: { icon: 'calendar-outline', caption: 'On two set dates, like the 15th and the last day' },
   monthly: { icon: 'calendar-number-outline', caption: 'On the same date each month' },
+  varies: { icon: 'shuffle-outline', caption: 'Tips, babysitting, or no job right now' },
 };
 
-const SEMIMONTHLY_OPTIONS = [
+export const SEMIMONTHLY_OPTIONS = [
   { value: '15_and_last', label: '15th and last day' },
   { value: '1_and_15', label: '1st and 15th' },
 ] as const;

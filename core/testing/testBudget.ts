@@ -5,6 +5,7 @@ import { commandContext, runCommand } from '@/core/whole/commands/runCommand';
 import { nameId } from '@/core/basics/ids';
 import { createRowStore } from '@/core/basics/ledger/rowStore';
 import { safeToSpend } from '@/core/features/period/safeToSpend';
+import { completeArgs } from '@/core/whole/commands/completeArgs';
 
 /** One user's budget in memory, driven by real commands. Set `today` to move the clock. */
 export function testBudget({ today = '2027-01-08', split = PRESET_SPLITS.balanced, ...setUp } = {}) {
@@ -22,7 +23,8 @@ export function testBudget({ today = '2027-01-08', split = PRESET_SPLITS.balance
     history,
     newId: () => nameId('test', (counter += 1)),
     /** Answers the refusal, or null. */
-    attempt(name, args) {
+    attempt(name, given) {
+      const args = completeArgs(name, given, store.ledger, budget.today);
       const command = { id: budget.newId(), name, args, at: now(), day: budget.today };
       const result = runCommand(command, userId, store.ledger);
       if (!result.ok) return result.refusal;

@@ -25,6 +25,8 @@ export async function onboard(page: Page, { role = 'solo', name = '', personalit
   await submit(page);
   await page.getByRole('radio', { name: new RegExp(`^${personality}\\.`) }).click();
   await submit(page);
+  await expect(page.getByText('How often are you paid?')).toBeVisible();
+  await submit(page);
   await button(page, 'Start budgeting').click();
   await expect(button(page, 'Start budgeting')).toBeHidden();
 }

@@ -13,6 +13,8 @@ import { weekdayDate } from '@/core/basics/time/dayLabels';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
+import { BillShares } from '@/components/bills/BillShares';
+import { billSharesOf } from '@/core/features/period/billShares';
 
 const isForStreak = (checklist: Checklist): boolean => isPayday(checklist) && checklist.status === 'open';
 
@@ -28,7 +30,7 @@ export function Landing({ income }: { income: Income }): ReactElement {
   const ledger = useLedger();
   const today = useToday();
   const money = useMoney();
-  const { cents } = safeToSpend(ledger, today);
+  const { cents, period } = safeToSpend(ledger, today);
   const checklist = checklistOf(ledger, income.id, today);
   const count = checklist ? uncheckedCount([checklist]) : 0;
   return (
@@ -41,6 +43,9 @@ export function Landing({ income }: { income: Income }): ReactElement {
           {cents < 0 ? `over by ${money(Math.abs(cents))}` : money(cents)}
         </Text>
       </Column>
+      {income.kind === 'paycheck' && income.date === period.start && (
+        <BillShares shares={billSharesOf(ledger, today)} />
+      )}
       {checklist && count > 0 && (
         <>
           <Divider />

@@ -10,10 +10,14 @@ import type { ProfileTables } from '@/core/features/profile/records';
 import type { RothTables } from '@/core/features/roth/records';
 import type { SpendingTables } from '@/core/features/spending/records';
 import type { TabTables } from '@/core/features/tabs/records';
+import type { BalanceCheckTables } from '@/core/features/balanceCheck/records';
+import type { JobTables } from '@/core/features/jobs/records';
 
 /** Every kind of row that a user's devices and the server share. */
 export type Tables = ProfileTables &
+  JobTables &
   IncomeTables &
+  BalanceCheckTables &
   SpendingTables &
   BucketTables &
   BillTables &

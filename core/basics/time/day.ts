@@ -1,6 +1,4 @@
-import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { millisecondsInDay } from 'date-fns/constants';
-import { lastDayOfMonth as lastDateOfMonth } from 'date-fns/lastDayOfMonth';
 
 /** `YYYY-MM-DD` on the user's own calendar. Days sort and compare as strings. */
 export type Day = string;
@@ -36,13 +34,27 @@ export function addDays(day: Day, count: number): Day {
   return dayFrom(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate());
 }
 
+/** Days and months as whole numbers, so that walking years of them needs no date arithmetic. */
+export const dayNumber = (day: Day): number => Date.parse(day) / millisecondsInDay;
+export const monthNumber = (day: Day): number => yearOf(day) * 12 + Number(day.slice(5, 7)) - 1;
+
+/** A date in a numbered month, or that month's last day when it is shorter. */
+export function dayInMonth(month: number, date: number): Day {
+  const [year, monthIndex] = [Math.floor(month / 12), month % 12];
+  const lastDate = date > 28 ? new Date(Date.UTC(year, monthIndex + 1, 0)).getUTCDate() : date;
+  return dayFrom(year, monthIndex, Math.min(date, lastDate));
+}
+
 /** Clamps to a shorter month: Jan 31 plus one is Feb 28. */
-export const addMonths = (day: Day, count: number): Day => dayOf(addMonthsToDate(dateOf(day), count));
+export const addMonths = (day: Day, count: number): Day =>
+  dayInMonth(monthNumber(day) + count, dayOfMonth(day));
 
-export const daysBetween = (from: Day, to: Day): number =>
-  (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
+export const daysBetween = (from: Day, to: Day): number => dayNumber(to) - dayNumber(from);
 
-export const lastDayOfMonth = (day: Day): Day => dayOf(lastDateOfMonth(dateOf(day)));
+export const lastDayOfMonth = (day: Day): Day => dayInMonth(monthNumber(day), 31);
+
+/** 0 is Sunday. Day 0 was a Thursday. */
+export const weekdayOf = (day: Day): number => (dayNumber(day) + 4) % 7;
 
 /** The same month, on a date from 1 to 28. */
 export const withDayOfMonth = (day: Day, date: number): Day => `${monthOf(day)}-${pad(date)}`;

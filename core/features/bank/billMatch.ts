@@ -1,6 +1,6 @@
 import { paymentId } from '@/core/features/bills/payments';
 import type { Bill } from '@/core/features/bills/records';
-import { dueDateIn } from '@/core/features/bills/unpaid';
+import { dueDatesBetween } from '@/core/features/bills/dueDates';
 import type { CommandContext } from '@/core/basics/commands/command';
 import type { Id } from '@/core/basics/ids';
 import type { Transaction } from '@/core/features/spending/records';
@@ -35,11 +35,15 @@ export interface BillMatch {
 function matchesOf(context: CommandContext, bill: Bill, row: BankRow): BillMatch[] {
   const isNamed = isChargeFor(bill, row);
   if (!isNamed && bill.amountCents !== row.amountCents) return [];
-  const dueDates = new Set([-1, 0, 1].map((months) => dueDateIn(bill, addMonths(row.date, months))));
-  return [...dueDates].flatMap((dueOn): BillMatch[] => {
+  const dueDates = dueDatesBetween(
+    bill,
+    addMonths(row.date, bill.recurring ? -2 : -12),
+    addMonths(row.date, 1),
+  );
+  return dueDates.flatMap((dueOn): BillMatch[] => {
     const daysEarly = daysBetween(row.date, dueOn);
     if (isNamed ? daysEarly > MOST_DAYS_EARLY : Math.abs(daysEarly) > JOIN_DAYS) return [];
-    const payment = context.get('billPayments', paymentId(bill.id, dueOn));
+    const payment = context.get('billPayments', paymentId(bill, dueOn));
     if (payment?.status !== 'paid') return isNamed ? [{ billId: bill.id, dueOn }] : [];
     const markedPaid = payment.transactionId ? context.get('transactions', payment.transactionId) : undefined;
     const isSamePayment =

@@ -7,8 +7,8 @@ import { bucketField } from '@/core/features/buckets/bucketField';
 import { idField } from '@/core/basics/commands/fields';
 import { type Id, nameId } from '@/core/basics/ids';
 import { INCOME_KINDS } from '@/core/features/income/records';
-import { carryAnswerFields } from '@/core/features/period/commands';
 import { logRepayment } from '@/core/features/tabs/repaymentCommands';
+import { paycheckColumns, paycheckTerms } from '@/core/features/income/paycheckTerms';
 import { addExpense, joinDebit, unjoinExpense } from './debits';
 import { joinDeposit, putIncome, withdrawDeposit } from './deposits';
 import { type Double, doublesOf, loggedFor } from './doubles';
@@ -38,8 +38,8 @@ export const bankCommands = {
   /** A refund goes back to Spend whole. Anything else is split. */
   'bank.placeDeposit': command(
     'Split a deposit',
-    byId.extend({ kind: z.enum(INCOME_KINDS), split: splitSchema, ...carryAnswerFields }),
-    ({ id, kind, split, leftoverChoice, overspendChoice }, context) => {
+    byId.extend({ kind: z.enum(INCOME_KINDS), split: splitSchema, ...paycheckTerms.shape }),
+    ({ id, kind, split, ...terms }, context) => {
       const row = waitingDeposit(context, id);
       if (!row) return;
       const isPay = kind === 'paycheck';
@@ -48,8 +48,7 @@ export const bankCommands = {
         status: 'split',
         ...splitColumns(split),
         returnedTo: kind === 'refund' ? 'spend' : null,
-        leftoverChoice: (isPay && leftoverChoice) || null,
-        overspendChoice: (isPay && overspendChoice) || null,
+        ...paycheckColumns(kind, terms),
       });
       // Home has already asked whether it is the income that the user logged.
       context.update('bankRows', id, {

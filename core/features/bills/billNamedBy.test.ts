@@ -38,7 +38,7 @@ test('a split follows the typed expense that takes the place of Mark paid’s', 
   budget.run('bill.pay', due);
   const sam = budget.run('person.add', { id: budget.newId(), name: 'Sam' });
   const what = { id: budget.newId(), description: 'Phone', date: budget.today };
-  const sourceTxnId = paymentId(due.billId, due.dueOn);
+  const sourceTxnId = paymentId(budget.ledger.get('bills', due.billId), due.dueOn);
   budget.run('expense.split', { ...what, sourceTxnId, ...divideEqually(4_000, [sam]) });
   const transactionId = budget.spend(4_000);
   budget.run('bill.payWithExpense', { ...due, transactionId });

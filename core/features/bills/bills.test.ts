@@ -29,7 +29,7 @@ describe('paying', () => {
 
   test('deleting the expense makes the bill due again, and bringing it back pays it', () => {
     const { budget, billId, due } = withBill();
-    const id = paymentId(billId, due.dueOn);
+    const id = paymentId(budget.ledger.get('bills', billId), due.dueOn);
     budget.run('bill.pay', due);
     budget.run('expense.delete', { id });
     expect(budget.safe().billsCents).toBe(4_000);
@@ -55,7 +55,9 @@ describe('paying', () => {
     const { budget, billId, due } = withBill();
     budget.run('bill.pay', due);
     budget.change((server) =>
-      server.update('transactions', paymentId(billId, due.dueOn), { bankTxnId: 't1' }),
+      server.update('transactions', paymentId(budget.ledger.get('bills', billId), due.dueOn), {
+        bankTxnId: 't1',
+      }),
     );
     budget.run('bill.reopen', due);
     budget.run('bill.pay', due);
@@ -194,7 +196,7 @@ describe('editing', () => {
     const bill = { id: budget.newId(), name: 'Phone', amountCents: 100, recurring: true, dueDay };
     expect(budget.attempt('bill.add', bill)).toEqual({
       field: 'dueDay',
-      message: 'Pick a day from 1 to 28. If it’s due later, use 28.',
+      message: 'Pick a day from 1 to 28, or give the date that it is next due.',
     });
   });
 });
@@ -202,8 +204,8 @@ describe('editing', () => {
 test('a bill reads as due, overdue, paid, and due again as the days pass', () => {
   const { budget, due } = withBill();
   const labelOn = (today) => {
-    const { toPay, settled } = billLists(budget.ledger, today);
-    return standingLabel([...toPay, ...settled][0], today);
+    const { due, coming, done } = billLists(budget.ledger, today);
+    return standingLabel([...due, ...coming, ...done][0], today);
   };
   expect(['2027-01-08', '2027-01-15', '2027-01-16'].map(labelOn)).toEqual([
     'Due Fri, Jan 15',
@@ -216,7 +218,7 @@ test('a bill reads as due, overdue, paid, and due again as the days pass', () =>
 
 test('a bill that is months behind says how many are set aside', () => {
   const { budget, due } = withBill();
-  const label = () => standingLabel(billLists(budget.ledger, '2027-03-16').toPay[0], '2027-03-16');
+  const label = () => standingLabel(billLists(budget.ledger, '2027-03-16').due[0], '2027-03-16');
   expect(label()).toBe('Overdue since Jan 15\n3 months to pay');
   budget.run('bill.pay', due);
   expect(label()).toBe('Overdue since Feb 15\n2 months to pay');

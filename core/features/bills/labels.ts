@@ -1,6 +1,9 @@
 import { type Day, daysBetween } from '@/core/basics/time/day';
 import { inDays, shortDate, weekdayDate } from '@/core/basics/time/dayLabels';
-import type { BillPayment } from './records';
+import type { Interval } from '@/core/basics/time/repeat';
+import { monthDayLabel } from '@/core/basics/time/monthDayLabel';
+import { trueDueDay } from './dueDates';
+import type { Bill, BillPayment } from './records';
 import type { BillStanding } from './standings';
 
 /** "Overdue since Jan 3", "Due today" or "Due Fri, Jan 8" */
@@ -14,11 +17,25 @@ export function paymentLabel({ paidOn }: BillPayment, today: Day): string {
   return paidOn ? `Paid ${shortDate(paidOn, today)}` : 'Skipped';
 }
 
-export function standingLabel(
-  { bill, nextDueOn, settledBy, setAsideCount }: BillStanding,
-  today: Day,
-): string {
-  const months = setAsideCount > 1 ? `\n${setAsideCount} months to pay` : '';
-  if (!settledBy) return dueLabel(nextDueOn ?? bill.firstDueOn, today) + months;
-  return paymentLabel(settledBy, today) + (nextDueOn ? ` · Next ${shortDate(nextDueOn, today)}` : '');
+export const INTERVAL_NAMES: Record<Interval, string> = {
+  week: 'Every week',
+  two_weeks: 'Every 2 weeks',
+  month: 'Every month',
+  quarter: 'Every 3 months',
+  half_year: 'Every 6 months',
+  year: 'Every year',
+};
+
+export function repeatLabel(bill: Bill): string {
+  if (!bill.recurring) return 'One-time bill';
+  return bill.every === 'month'
+    ? `Monthly, on ${monthDayLabel(trueDueDay(bill))}`
+    : INTERVAL_NAMES[bill.every];
+}
+
+export function standingLabel({ bill, nextDueOn, settledBy, dueCount }: BillStanding, today: Day): string {
+  if (settledBy)
+    return paymentLabel(settledBy, today) + (nextDueOn ? ` · Next ${shortDate(nextDueOn, today)}` : '');
+  const more = dueCount > 1 ? `\n${dueCount} ${bill.every === 'month' ? 'months' : 'payments'} to pay` : '';
+  return dueLabel(nextDueOn ?? bill.firstDueOn, today) + more;
 }

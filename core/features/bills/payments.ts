@@ -2,9 +2,11 @@ import type { CommandContext } from '@/core/basics/commands/command';
 import { type Id, nameId } from '@/core/basics/ids';
 import type { RowSource } from '@/core/basics/ledger/tables';
 import { type Day, monthOf } from '@/core/basics/time/day';
-import type { BillPayment } from './records';
+import { isDueByWeek } from './dueDates';
+import type { Bill, BillPayment } from './records';
 
-export const paymentId = (billId: Id, dueOn: Day): Id => nameId('bill payment', billId, monthOf(dueOn));
+export const paymentId = (bill: Bill, dueOn: Day): Id =>
+  nameId('bill payment', bill.id, isDueByWeek(bill) ? dueOn : monthOf(dueOn));
 
 /** The due dates of a bill that were paid or skipped. */
 export function settledPayments(rows: RowSource, billId: Id): BillPayment[] {
@@ -34,17 +36,26 @@ export function putPayment(context: CommandContext, payment: BillPayment): void 
   if (stored.deleted) context.remove('bills', billId);
 }
 
+function payWith(
+  context: CommandContext,
+  due: Pick<BillPayment, 'id' | 'billId' | 'dueOn'>,
+  transactionId: Id,
+): void {
+  const paidOn = context.get('transactions', transactionId)?.date ?? null;
+  const { id, billId, dueOn } = due;
+  putPayment(context, { id, billId, dueOn, status: paidOn ? 'paid' : 'undone', paidOn, transactionId });
+}
+
 /** Records that a transaction paid one due date. */
 export function recordPayment(context: CommandContext, billId: Id, dueOn: Day, transactionId: Id): void {
-  const paidOn = context.get('transactions', transactionId)?.date ?? null;
-  const status = paidOn ? 'paid' : 'undone';
-  putPayment(context, { id: paymentId(billId, dueOn), billId, dueOn, status, paidOn, transactionId });
+  const bill = context.peek('bills', billId)?.row;
+  if (bill) payWith(context, { id: paymentId(bill, dueOn), billId, dueOn }, transactionId);
 }
 
 /** Keeps a bill's paid state in step with the transaction that paid it. */
 export function followTransaction(context: CommandContext, transactionId: Id): void {
-  for (const { billId, dueOn } of context.where('billPayments', 'transactionId', transactionId)) {
-    recordPayment(context, billId, dueOn, transactionId);
+  for (const payment of context.where('billPayments', 'transactionId', transactionId)) {
+    payWith(context, payment, transactionId);
   }
 }
 

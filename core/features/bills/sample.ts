@@ -1,7 +1,7 @@
 import type { Story } from '@/core/whole/sample/story';
 import { addDays, addMonths, dayOfMonth } from '@/core/basics/time/day';
 import { LAST_DUE_DAY } from './records';
-import { firstDueOn } from './unpaid';
+import { firstDueOn } from './dueDates';
 
 /** Name, amount, and about how many days from today it is next due. */
 const MONTHLY: [string, number, number][] = [

@@ -77,7 +77,7 @@ it('shows all of Spend: it is safe to spend, or waiting for an answer', () => {
 
 it('gives the same figures kept running as worked out afresh in another order', () => {
   afterEveryAction((budget, ledger) => {
-    const tables = ['splitSettings', 'incomes', 'allocations', 'transactions', 'transfers'];
+    const tables = ['splitSettings', 'incomes', 'allocations', 'transactions', 'transfers', 'balanceChecks'];
     const fresh = ledgerOf(
       tables.flatMap((table) => ledger.all(table).map((row) => ({ table, row, deleted: false }))).reverse(),
     );

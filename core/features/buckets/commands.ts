@@ -2,10 +2,8 @@ import { z } from 'zod';
 import { command, refuse } from '@/core/basics/commands/command';
 import { bucketField } from './bucketField';
 import { amountField, amountOrZeroField, idField } from '@/core/basics/commands/fields';
-import { type Id, nameId } from '@/core/basics/ids';
-import type { Bucket } from './buckets';
-
-export const startingBalanceId = (bucket: Bucket): Id => nameId('starting balance', bucket);
+import { gapFields } from '@/core/features/balanceCheck/commands';
+import { clearStartingBalance, setStartingBalance } from './startingBalance';
 
 export const bucketCommands = {
   'transfer.add': command(
@@ -27,16 +25,10 @@ export const bucketCommands = {
 
   'bucket.setStartingBalance': command(
     'Starting balance',
-    z.object({ bucket: bucketField, amountCents: amountOrZeroField }),
-    ({ bucket, amountCents }, context) => {
-      const id = startingBalanceId(bucket);
-      if (amountCents === 0) return context.remove('transfers', id);
-      // A correction keeps its first date, so it stays in the period it began in.
-      const { date, createdAt } = context.get('transfers', id) ?? {
-        date: context.today,
-        createdAt: context.at,
-      };
-      context.put('transfers', { id, fromBucket: null, toBucket: bucket, amountCents, date, createdAt });
-    },
+    z.object({ bucket: bucketField, amountCents: amountOrZeroField, ...gapFields }),
+    ({ bucket, amountCents, ...gap }, context) =>
+      amountCents === 0
+        ? clearStartingBalance(context, bucket)
+        : setStartingBalance(context, bucket, amountCents, gap),
   ),
 };

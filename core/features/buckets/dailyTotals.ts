@@ -13,7 +13,7 @@ export interface DailyTotal {
 }
 
 /** How many of the sorted `starts` are on or before `day`, which is the index of its period. */
-function periodIndex(starts: readonly Day[], day: Day): number {
+export function periodIndex(starts: readonly Day[], day: Day): number {
   let low = 0;
   let high = starts.length;
   while (low < high) {

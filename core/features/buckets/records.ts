@@ -3,7 +3,7 @@ import type { Cents } from '@/core/basics/money/formatMoney';
 import type { Day, Instant } from '@/core/basics/time/day';
 import type { Bucket } from './buckets';
 
-/** Money moved between buckets. With no `fromBucket` it is a starting balance. Never income. */
+/** Money moved between buckets. With no `fromBucket` it is a starting balance or a balance check's correction. Never income. */
 export interface Transfer {
   id: Id;
   fromBucket: Bucket | null;

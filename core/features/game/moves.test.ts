@@ -11,7 +11,7 @@ import { checklistOf, checklists, lateChecklists, openChecklists, sharesToFlip, 
 import { streakOf } from './streak';
 import { checkMoves } from './testing/playing';
 
-const TABLES = ['incomes', 'allocations', 'transactions', 'transfers'];
+const TABLES = ['balanceChecks', 'incomes', 'allocations', 'transactions', 'transfers'];
 const FIGURES = [periods, checklists, streakOf, pointsOf, badgeStandings];
 
 const anyTurn = fc.record({

@@ -1,8 +1,7 @@
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import type { Cents } from '@/core/basics/money/formatMoney';
-import { paydayAfter } from '@/core/features/period/nextPayday';
-import { safeToSpend, scheduleOf } from '@/core/features/period/safeToSpend';
 import type { Day } from '@/core/basics/time/day';
+import { paydayCountThrough } from '@/core/features/jobs/comingPaydays';
 import { goalProgress } from './progress';
 import type { Goal } from './records';
 
@@ -13,17 +12,6 @@ export function neededPerPayday(
   today: Day,
 ): { paydays: number; cents: Cents } | null {
   if (goal.targetDate === null) return null;
-  const schedule = scheduleOf(ledger);
-  const expected = safeToSpend(ledger, today).nextPayday ?? paydayAfter(today, schedule);
-
-  let paydays = 0;
-  // A late paycheck is still to come, so it counts as today's.
-  for (
-    let day = expected < today ? today : expected;
-    day <= goal.targetDate;
-    day = paydayAfter(day, schedule)
-  ) {
-    paydays += 1;
-  }
+  const paydays = paydayCountThrough(ledger, today, goal.targetDate);
   return paydays === 0 ? null : { paydays, cents: Math.ceil(goalProgress(ledger, goal).leftCents / paydays) };
 }

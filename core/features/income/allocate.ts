@@ -16,6 +16,7 @@ export function allocate(context: CommandContext, incomeId: Id): void {
   if (income?.status !== 'split') return;
   const shares = sharesOf(income);
   const before = BUCKETS.map((bucket) => context.get('allocations', allocationId(incomeId, bucket)));
+  if (!before[0]) context.update('incomes', incomeId, { splitAt: context.at });
   const isFinished = before.every((share) => share && (share.amountCents === 0 || wasChecked(share)));
   BUCKETS.forEach((bucket, index) => {
     const [share, amountCents] = [before[index], shares[bucket]];
@@ -39,6 +40,13 @@ const INCOME_DEFAULTS = {
   returnedTo: null,
   leftoverChoice: null,
   overspendChoice: null,
+  jobId: null,
+  keepsSchedule: false,
+  held: null,
+  isInBalance: false,
+  isRepeat: false,
+  splitAt: null,
+  answeredAt: null,
 } as const;
 
 /** Answers false when the id was used before. */

@@ -10,9 +10,13 @@ import {
   optionalTextField,
   refuseFuture,
 } from '@/core/basics/commands/fields';
-import { carryAnswerFields, rememberCarryAnswer } from '@/core/features/period/commands';
 import { followIncome } from '@/core/features/tabs/repayments';
+import { checkHolding } from '@/core/features/balanceCheck/checks';
+import { addJob, jobNameField, scheduleFields } from '@/core/features/jobs/commands';
+import { answerCarry } from '@/core/features/period/commands';
 import { addIncome, allocate, setIncomeDeleted } from './allocate';
+import { checkMove } from './moved';
+import { paycheckColumns, paycheckTerms, rememberTerms } from './paycheckTerms';
 import { INCOME_KINDS } from './records';
 
 const details = z.object({
@@ -21,43 +25,90 @@ const details = z.object({
   kind: z.enum(INCOME_KINDS),
   source: optionalTextField(),
   returnedTo: bucketField.nullable().optional(),
+  isRepeat: z.boolean().optional(),
+  ...paycheckTerms.shape,
 });
 
 export const incomeCommands = {
   'income.log': command(
     'Income',
-    details.extend({ id: idField, split: splitSchema, ...carryAnswerFields }),
-    ({ split, returnedTo, leftoverChoice, overspendChoice, ...income }, context) => {
-      refuseFuture(income.date, context);
-      const answer = income.kind === 'paycheck' ? { leftoverChoice, overspendChoice } : {};
+    details.extend({
+      id: idField,
+      split: splitSchema,
+      isInBalance: z.boolean().optional(),
+      /** For income that a stated balance already holds: whether its shares are still to be moved out of that. */
+      stillToMove: z.boolean().optional(),
+      /** The job that `jobId` names, when this is its first paycheck. */
+      newJob: z.object({ name: jobNameField, ...scheduleFields }).optional(),
+    }),
+    (args, context) => {
+      const {
+        id,
+        amountCents,
+        date,
+        kind,
+        source,
+        jobId,
+        newJob,
+        isRepeat = false,
+        isInBalance = false,
+      } = args;
+      refuseFuture(date, context);
+      const check = checkHolding(context, { date, createdAt: context.at, isInBalance });
+      // A starting balance is what there is to spend. A bank's balance may still hold the other shares.
+      const isHistory = check && !(args.stillToMove ?? check.standing !== 'start');
       const added = addIncome(context, {
-        ...income,
-        ...splitColumns(split),
-        returnedTo: (income.kind === 'refund' && returnedTo) || null,
-        leftoverChoice: answer.leftoverChoice ?? null,
-        overspendChoice: answer.overspendChoice ?? null,
+        ...{ id, amountCents, date, kind, source, isRepeat, isInBalance },
+        ...splitColumns(args.split),
+        ...paycheckColumns(kind, args),
+        returnedTo: (kind === 'refund' && args.returnedTo) || (isHistory ? 'spend' : null),
       });
-      if (added) rememberCarryAnswer(context, answer);
+      if (!added) return;
+      if (kind === 'paycheck' && jobId && newJob) addJob(context, { id: jobId, ...newJob });
+      rememberTerms(context, kind, args);
     },
   ),
 
   'income.edit': command(
     'Edit income',
     details.partial().extend({ id: idField }),
-    ({ id, ...fields }, context) => {
+    ({ id, leftoverChoice, overspendChoice, justThisOnce, ...fields }, context) => {
       const income = context.need('incomes', id, 'income');
       refuseFuture(fields.date, context);
-      const isRefund = (fields.kind ?? income.kind) === 'refund';
-      context.update('incomes', id, isRefund ? fields : { ...fields, returnedTo: null });
+      const { kind = income.kind, date = income.date } = fields;
+      // Only a refund picks its bucket. Other income went whole to Spend if a stated balance held it.
+      const returnedTo = kind === 'refund' ? fields.returnedTo : income.kind === 'refund' ? null : undefined;
+      context.update('incomes', id, { ...fields, returnedTo });
+      const edited = context.need('incomes', id, 'income');
+      if (kind !== 'refund' && !checkHolding(context, edited))
+        context.update('incomes', id, { returnedTo: null });
       allocate(context, id);
       followIncome(context, id);
+      if (kind !== 'paycheck' || !(leftoverChoice ?? overspendChoice)) return;
+      answerCarry(context, date, { leftoverChoice, overspendChoice });
+      rememberTerms(context, kind, { leftoverChoice, overspendChoice, justThisOnce });
     },
   ),
 
-  'income.delete': command('Delete income', z.object({ id: idField }), ({ id }, context) => {
-    setIncomeDeleted(context, id, true);
-    followIncome(context, id);
-  }),
+  'income.delete': command(
+    'Delete income',
+    z.object({
+      id: idField,
+      /** The same income, logged twice. That one takes over the checked moves. */ doubleOf:
+        idField.optional(),
+    }),
+    ({ id, doubleOf }, context) => {
+      if (doubleOf) {
+        // Two devices that each answer must not delete one each.
+        if (!context.get('incomes', doubleOf)) return;
+        for (const { bucket, moved, movedOn } of context.where('allocations', 'incomeId', id)) {
+          if (moved) checkMove(context, doubleOf, bucket, true, movedOn ?? undefined);
+        }
+      }
+      setIncomeDeleted(context, id, true);
+      followIncome(context, id);
+    },
+  ),
 
   'income.restore': command('Bring back income', z.object({ id: idField }), ({ id }, context) => {
     setIncomeDeleted(context, id, false);

@@ -17,6 +17,12 @@ export const INCOME_KIND_NAMES: Record<IncomeKind, string> = {
 
 export const INCOME_STATUSES = ['pending_split', 'split'] as const;
 
+export interface HeldForBill {
+  billId: Id;
+  dueOn: Day;
+  amountCents: Cents;
+}
+
 /** It keeps the percentages it was previewed with. Until it is split it counts in no figure. */
 export interface Income extends SplitColumns {
   id: Id;
@@ -31,6 +37,20 @@ export interface Income extends SplitColumns {
   /** A paycheck's answers for what Spend held before it. Both are kept, as a back-dated edit can flip the sign. */
   leftoverChoice: LeftoverChoice | null;
   overspendChoice: OverspendChoice | null;
+  /** Null means the first job. */
+  jobId: Id | null;
+  /** Off schedule, but the user chose not to count later paydays from it. */
+  keepsSchedule: boolean;
+  /** What Spend held for bills as this paycheck started its period. Null when it was never recorded. */
+  held: HeldForBill[] | null;
+  /** A balance stated on the same day already included it. */
+  isInBalance: boolean;
+  /** The user said that it is not a double of another income like it. */
+  isRepeat: boolean;
+  /** When it went into the buckets. Null until then, and for income stored before this was recorded. */
+  splitAt: Instant | null;
+  /** When what was left got its first answer, if that was after the split. */
+  answeredAt: Instant | null;
   loggedOn: Day;
   createdAt: Instant;
 }

@@ -1,28 +1,97 @@
-import { netChange } from '@/core/features/buckets/balances';
+import type { Id } from '@/core/basics/ids';
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import type { Cents } from '@/core/basics/money/formatMoney';
+import { sumCents } from '@/core/basics/money/sum';
+import { addDays, type Day, FIRST_DAY, LAST_DAY } from '@/core/basics/time/day';
+import { checkHolding } from '@/core/features/balanceCheck/checks';
+import { netChange } from '@/core/features/buckets/balances';
+import type { HeldForBill } from '@/core/features/income/records';
+import { followPay } from '@/core/features/jobs/followPay';
+import { activeJobs, isPayIrregular, jobStandingOf } from '@/core/features/jobs/standings';
 import { settingOf } from '@/core/features/profile/profile';
 import { spentByDay } from '@/core/features/spending/spent';
-import { addDays, type Day, FIRST_DAY } from '@/core/basics/time/day';
+import { heldOnEveOf } from './billMoney';
+import { heldFrom, lessMoved } from './carry';
 import type { CarryAnswer } from './carryChoices';
-import { paydays } from './periods';
+import { paydays } from './paydays';
+import { periods } from './periods';
+import { movedSince } from './staysInSpend';
+
+export interface NewPaycheck {
+  date: Day;
+  jobId?: Id | null;
+  keepsSchedule?: boolean;
+  isInBalance?: boolean;
+}
+
+export interface AssumedAnswer extends CarryAnswer {
+  /** It suits this paycheck alone, so it does not become the user's usual choice. */
+  justThisOnce?: boolean;
+}
+
+export const KEEP: AssumedAnswer = { leftoverChoice: 'spend', overspendChoice: 'spend', justThisOnce: true };
+
+/** A bonus, a second check for one payday, or pay from further back: none of them ends the stretch to the next payday. */
+function isBetweenPaydays(ledger: Ledger, paycheck: NewPaycheck): boolean {
+  const { date, jobId, keepsSchedule = false } = paycheck;
+  if (date < (paydays(ledger).starts.at(-1) ?? '')) return true;
+  if (checkHolding(ledger, { ...paycheck, createdAt: LAST_DAY })) return true;
+  const standing = jobStandingOf(ledger, jobId);
+  return (
+    !!standing && followPay(standing.job, [...standing.paychecks, { date, keepsSchedule }])?.paidFor === null
+  );
+}
+
+/** The answer that a paycheck takes without being asked, if any. */
+export function assumedAnswer(ledger: Ledger, paycheck: NewPaycheck): AssumedAnswer | undefined {
+  if (paydays(ledger).byDay.has(paycheck.date)) return undefined;
+  if (isBetweenPaydays(ledger, paycheck)) return KEEP;
+  const hasOtherJobs = activeJobs(ledger).some(
+    ({ job }) => job.id !== jobStandingOf(ledger, paycheck.jobId)?.job.id,
+  );
+  if (!hasOtherJobs && !isPayIrregular(ledger)) return undefined;
+  const setting = settingOf(ledger);
+  return {
+    leftoverChoice: setting?.leftoverDefault ?? 'spend',
+    overspendChoice: setting?.overspendDefault ?? 'spend',
+  };
+}
+
+/** The bill money that a paycheck carries over. Only one that starts the newest period has any to record. */
+export function heldFor(ledger: Ledger, date: Day): HeldForBill[] | null {
+  return date > (paydays(ledger).starts.at(-1) ?? '') ? heldOnEveOf(ledger, date) : null;
+}
 
 export interface CarryPreview {
-  /** Left over when positive, overspent when negative. */
+  /** Left over when positive, overspent when negative. Bill money is no part of it. */
   cents: Cents;
-  /** What another paycheck on that day already chose, or else the user's usual choice. */
-  answer: CarryAnswer;
+  /** Stays in Spend for bills, whatever the answer. */
+  heldCents: Cents;
+  /** What another paycheck on that day already chose, or else the usual choice. */
+  answer: AssumedAnswer;
   /** Spent on the day itself, which belongs to the new period. */
   spentThatDayCents: Cents;
 }
 
+function foundInSpend(ledger: Ledger, date: Day): Pick<CarryPreview, 'cents' | 'heldCents'> {
+  const begun = periods(ledger).find(({ start }) => start === date);
+  if (begun) return { cents: begun.carriedCents, heldCents: begun.heldCents };
+  const spendCents = netChange(ledger, FIRST_DAY, addDays(date, -1)).spend;
+  const heldCents = heldFrom(spendCents, sumCents(heldFor(ledger, date) ?? []));
+  return { heldCents, cents: lessMoved(spendCents - heldCents, movedSince(ledger, date)) };
+}
+
 /** What a paycheck dated `date` would find in Spend. */
-export function carryPreview(ledger: Ledger, date: Day): CarryPreview {
-  const sameDay = paydays(ledger).answers.get(date);
+export function carryPreview(
+  ledger: Ledger,
+  date: Day,
+  paycheck: Omit<NewPaycheck, 'date'> = {},
+): CarryPreview {
+  const sameDay = paydays(ledger).byDay.get(date);
   const setting = settingOf(ledger);
   return {
-    cents: netChange(ledger, FIRST_DAY, addDays(date, -1)).spend,
-    answer: {
+    ...foundInSpend(ledger, date),
+    answer: assumedAnswer(ledger, { ...paycheck, date }) ?? {
       leftoverChoice: sameDay?.leftoverChoice ?? setting?.leftoverDefault,
       overspendChoice: sameDay?.overspendChoice ?? setting?.overspendDefault,
     },

@@ -1,22 +1,26 @@
 import type { Bucket } from '@/core/features/buckets/buckets';
 import { transferredByDay } from '@/core/features/buckets/transferred';
 import { allocatedByDay } from '@/core/features/income/allocated';
-import { paychecksInOrder } from '@/core/features/income/incomes';
 import { derive } from '@/core/basics/ledger/ledger';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import { spentByDay } from '@/core/features/spending/spent';
 import type { Day } from '@/core/basics/time/day';
-import type { CarryAnswer, LeftoverChoice } from './carryChoices';
+import { carryAt, chosenFor, heldFrom } from './carry';
+import type { LeftoverChoice } from './carryChoices';
+import { paydays } from './paydays';
+import { behindStatedBalances, heldForBills, loggedLate, movedByHand } from './staysInSpend';
 
 /** The Spend bucket from one payday to the next. */
 export interface Period {
   /** The paycheck's date. Null for the stretch before the first paycheck. */
   start: Day | null;
-  /** What Spend held before this period: positive when left over, negative when overspent. */
+  /** What payday asks about, bill money aside: positive when left over, negative when overspent. */
   carriedCents: Cents;
   /** The bucket chosen to take or cover it. Null while unanswered, or when nothing was carried. */
   carriedTo: LeftoverChoice | null;
-  /** The part of `carriedCents` that counts in this period. */
+  /** What came over for bills, whatever the answer. */
+  heldCents: Cents;
+  /** All that came over and counts in this period, `heldCents` included. */
   keptCents: Cents;
   allocatedCents: Cents;
   transferredCents: Cents;
@@ -29,44 +33,33 @@ export interface Period {
 export const availableIn = (period: Period): Cents =>
   period.keptCents + period.allocatedCents + period.transferredCents;
 
-export const paydays = derive((ledger) => {
-  const answers = new Map<Day, CarryAnswer>();
-  for (const { date, leftoverChoice, overspendChoice } of paychecksInOrder(ledger)) {
-    const earlier = answers.get(date);
-    answers.set(date, {
-      leftoverChoice: leftoverChoice ?? earlier?.leftoverChoice,
-      overspendChoice: overspendChoice ?? earlier?.overspendChoice,
-    });
-  }
-  return { starts: [...answers.keys()], answers };
-});
-
-export function chosenFor(carriedCents: Cents, answer: CarryAnswer | undefined): LeftoverChoice | null {
-  if (carriedCents === 0) return null;
-  return (carriedCents > 0 ? answer?.leftoverChoice : answer?.overspendChoice) ?? null;
-}
-
 /** Every period, oldest first. Carries are derived, never stored, so they follow back-dated edits. */
 export const periods = derive((ledger): Period[] => {
-  const { starts, answers } = paydays(ledger);
+  const { starts, records } = paydays(ledger);
   const allocated = allocatedByDay(ledger).spend.perPeriod(starts);
   const transferred = transferredByDay(ledger).spend.perPeriod(starts);
   const spent = spentByDay(ledger).spend.perPeriod(starts);
+  const [forBills, late, stated] = [heldForBills(ledger), loggedLate(ledger), behindStatedBalances(ledger)];
+  const byHand = movedByHand(ledger);
 
   let closingCents = 0;
-  return [null, ...starts].map((start, index) => {
-    const carriedCents = closingCents;
-    const carriedTo = start === null ? null : chosenFor(carriedCents, answers.get(start));
-    const staysInSpend = carriedTo === null || carriedTo === 'spend';
+  return [undefined, ...records].map((payday, index) => {
+    const spendCents = closingCents - (stated[index - 1] ?? 0);
+    const billsCents = forBills[index - 1] ?? 0;
+    const carriedCents = payday
+      ? carryAt({ spendCents, billsCents, lateCents: late[index - 1]!, moved: byHand.get(index - 1) }, payday)
+      : 0;
+    const carriedTo = chosenFor(carriedCents, payday);
+    const keptCents = closingCents - (carriedTo === 'spend' ? 0 : carriedCents);
     const allocatedCents = allocated[index]!;
     const transferredCents = transferred[index]!;
     const spentCents = spent[index]!;
-    closingCents = (staysInSpend ? carriedCents : 0) + allocatedCents + transferredCents - spentCents;
-    const keptCents = carriedTo === 'spend' ? carriedCents : 0;
+    closingCents = (carriedTo ? keptCents : closingCents) + allocatedCents + transferredCents - spentCents;
     return {
-      start,
+      start: payday?.start ?? null,
       carriedCents,
       carriedTo,
+      heldCents: heldFrom(spendCents, billsCents),
       keptCents,
       allocatedCents,
       transferredCents,

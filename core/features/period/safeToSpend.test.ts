@@ -53,7 +53,7 @@ describe('the pay period', () => {
     expect(budget.safe()).toMatchObject({ nextPayday: '2027-01-18', perDayCents: 2500 });
     budget.today = '2027-01-17';
     budget.earn(50000);
-    expect(budget.safe().nextPayday).toBe('2027-01-31');
+    expect(budget.safe().nextPayday).toBe('2027-02-05');
   });
 });
 
@@ -90,7 +90,7 @@ describe('bills', () => {
     addBill(budget, 10);
     budget.today = '2027-01-22';
     budget.earn(50000, { leftoverChoice: 'spend' });
-    expect(budget.safe()).toMatchObject({ cents: 46000, period: { carriedCents: 25000 } });
+    expect(budget.safe()).toMatchObject({ cents: 46000, period: { carriedCents: 21000, heldCents: 4000 } });
   });
 });
 

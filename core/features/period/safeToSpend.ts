@@ -1,79 +1,77 @@
-import { type BillDue, unpaidBillsThrough } from '@/core/features/bills/unpaid';
-import { incomesInOrder } from '@/core/features/income/incomes';
 import { derive, type Ledger } from '@/core/basics/ledger/ledger';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import { shareOf, sumCents } from '@/core/basics/money/sum';
-import { settingOf } from '@/core/features/profile/profile';
-import { addDays, type Day, daysBetween } from '@/core/basics/time/day';
-import { paydayAfter, type PaySchedule, USUAL_SCHEDULE } from './nextPayday';
+import { type Day, daysBetween } from '@/core/basics/time/day';
+import { allHeld, type BillMoney } from '@/core/features/bills/instalments';
+import { paysABill } from '@/core/features/bills/payments';
+import { type BillDue, unpaidBillsThrough } from '@/core/features/bills/unpaid';
+import { incomesInOrder } from '@/core/features/income/incomes';
+import { nextPaydayOf } from '@/core/features/jobs/comingPaydays';
+import { billMoney } from './billMoney';
+import { perDayOf } from './outlook';
 import { availableIn, type Period, periods } from './periods';
 
-export interface SafeToSpend {
+export interface SafeToSpend extends BillMoney {
   /** Negative when over. */
   cents: Cents;
   period: Period;
   /** False until there is any income, expense or starting balance. */
   hasEntries: boolean;
-  /** Unpaid bills that are subtracted. */
-  bills: BillDue[];
+  /** All that is subtracted for bills: `bills` and `setAside`. */
   billsCents: Cents;
-  /** Due on payday itself: named beside the figure, not subtracted. */
+  /** Due on payday itself: named beside the figure, and subtracted only as far as it is set aside. */
   paydayBills: BillDue[];
-  /** Null before the first paycheck, unless the user has set it. */
+  /** Null when pay varies, and before the first paycheck unless the user has set it. */
   nextPayday: Day | null;
   /** 0 on payday, negative when it is late. */
   daysToPayday: number | null;
   /** Null when there is no day left to spread it over, or nothing to spread. */
   perDayCents: Cents | null;
+  /** How many days the per-day amount has to last. */
+  perDayDays: number | null;
+  /** The per-day amount as the day began, less what was spent today. Negative when today has had more. */
+  leftTodayCents: Cents | null;
   /** How much of this period's Spend money is still safe, from 0 to 1. */
   shareLeft: number;
 }
 
-export const scheduleOf = (ledger: Ledger): PaySchedule => settingOf(ledger) ?? USUAL_SCHEDULE;
-
-export function nextPaydayOf(ledger: Ledger, lastPaidOn: Day | null): Day | null {
-  const setting = settingOf(ledger);
-  if (setting?.correctedPayday && setting.correctedAfter === lastPaidOn) return setting.correctedPayday;
-  return lastPaidOn && paydayAfter(lastPaidOn, scheduleOf(ledger));
-}
-
-export function billsAround(
-  ledger: Ledger,
-  today: Day,
-  payday: Day,
-): Pick<SafeToSpend, 'bills' | 'paydayBills'> {
-  const isLate = today > payday;
-  const lastBillDay = isLate ? today : addDays(payday, -1);
-  const unpaid = unpaidBillsThrough(ledger, isLate ? today : payday);
-  return {
-    bills: unpaid.filter(({ dueOn }) => dueOn <= lastBillDay),
-    paydayBills: unpaid.filter(({ dueOn }) => dueOn > lastBillDay),
-  };
-}
+/** Bills had their own money, and a balance check's gap was spent on earlier days. */
+const spentFreelyOn = (ledger: Ledger, day: Day): Cents =>
+  sumCents(
+    ledger
+      .where('transactions', 'date', day)
+      .filter(
+        ({ id, bucket }) => bucket === 'spend' && !paysABill(ledger, id) && !ledger.peek('balanceChecks', id),
+      ),
+  );
 
 /** The one figure. Home, its arithmetic and the widgets all read it from here. */
 export const safeToSpend = derive((ledger, today: Day): SafeToSpend => {
   const period = periods(ledger).at(-1)!;
-  const nextPayday = nextPaydayOf(ledger, period.start);
-  const daysToPayday = nextPayday === null ? null : daysBetween(today, nextPayday);
-
-  // With no payday known, bills are set aside for one pay cycle ahead.
-  const periodEnd = nextPayday ?? paydayAfter(today, scheduleOf(ledger));
-  const { bills, paydayBills } = billsAround(ledger, today, periodEnd);
-  const billsCents = sumCents(bills);
-
+  const nextPayday = nextPaydayOf(ledger, today);
+  const forBills = billMoney(ledger, today);
+  const billsCents = sumCents(allHeld(forBills));
   const availableCents = availableIn(period);
   const cents = availableCents - period.spentCents - billsCents;
+
+  const perDay = perDayOf(ledger, today, cents);
+  const todayCents = spentFreelyOn(ledger, today);
+  const asDayBegan = perDayOf(ledger, today, cents + todayCents);
   return {
     cents,
     period,
     hasEntries: hasEntries(ledger),
-    bills,
+    ...forBills,
     billsCents,
-    paydayBills: nextPayday ? paydayBills : [],
+    paydayBills:
+      nextPayday && nextPayday >= today
+        ? unpaidBillsThrough(ledger, nextPayday).filter(({ dueOn }) => dueOn === nextPayday)
+        : [],
     nextPayday,
-    daysToPayday,
-    perDayCents: daysToPayday && daysToPayday > 0 && cents > 0 ? Math.floor(cents / daysToPayday) : null,
+    daysToPayday: nextPayday === null ? null : daysBetween(today, nextPayday),
+    perDayCents: perDay && perDay.cents,
+    perDayDays: perDay && perDay.days,
+    leftTodayCents: asDayBegan && asDayBegan.cents - todayCents,
     shareLeft: shareOf(cents, availableCents),
   };
 });

@@ -2,18 +2,30 @@ import { z } from 'zod';
 import { personalityOf, type Split, splitColumns } from '@/core/features/buckets/split';
 import { splitSchema } from '@/core/features/buckets/splitSchema';
 import { type CommandContext, command } from '@/core/basics/commands/command';
-import { optionalTextField } from '@/core/basics/commands/fields';
+import { amountOrZeroField, dayField, optionalTextField } from '@/core/basics/commands/fields';
 import type { Id } from '@/core/basics/ids';
 import { yieldsToLaterSplit } from '@/core/features/family/laterSplit';
-import { PAY_FREQUENCIES, SEMIMONTHLY_DAYS } from '@/core/features/period/nextPayday';
+import { setStartingBalance } from '@/core/features/buckets/startingBalance';
+import { anchoredAt, scheduleFields } from '@/core/features/jobs/commands';
+import { needJob, putJob } from '@/core/features/jobs/jobs';
 import { ROLES, THEMES } from './records';
 
 const role = z.enum(ROLES);
 const displayName = optionalTextField(40);
-const schedule = {
-  payFrequency: z.enum(PAY_FREQUENCIES),
-  semimonthlyDays: z.enum(SEMIMONTHLY_DAYS).default('15_and_last'),
-};
+
+/** What the user has on day one. */
+const startingPoint = z
+  .object({ spendCents: amountOrZeroField, saveCents: amountOrZeroField, nextPayday: dayField })
+  .partial();
+
+function startFrom(
+  context: CommandContext,
+  { spendCents, saveCents, nextPayday }: z.output<typeof startingPoint>,
+): void {
+  if (spendCents !== undefined) setStartingBalance(context, 'spend', spendCents);
+  if (saveCents) setStartingBalance(context, 'save', saveCents);
+  if (nextPayday) putJob(context, { ...needJob(context), ...anchoredAt(context, nextPayday) });
+}
 
 const splitFields = (split: Split, setBy: Id, context: CommandContext) => ({
   ...splitColumns(split),
@@ -30,19 +42,29 @@ export function setSplit(context: CommandContext, split: Split, setBy: Id): void
 export const profileCommands = {
   'profile.setUp': command(
     'Set up your budget',
-    z.object({ role, displayName: displayName.default(''), split: splitSchema, ...schedule }),
-    ({ role, displayName, split, ...paySchedule }, context) => {
+    z.object({
+      role,
+      displayName: displayName.default(''),
+      split: splitSchema,
+      ...scheduleFields,
+      ...startingPoint.shape,
+    }),
+    ({ role, displayName, split, payFrequency, semimonthlyDays, ...start }, context) => {
       const id = context.userId;
       context.insert('profiles', { id, role, displayName, theme: 'system', hideAmounts: false });
-      context.insert('splitSettings', {
+      const isNew = context.insert('splitSettings', {
         id,
         ...splitFields(split, id, context),
-        ...paySchedule,
+        payFrequency,
+        semimonthlyDays,
         correctedPayday: null,
         correctedAfter: null,
         leftoverDefault: null,
         overspendDefault: null,
+        spreadsBills: null,
+        hasNoBills: false,
       });
+      if (isNew) startFrom(context, start);
     },
   ),
 
@@ -58,13 +80,5 @@ export const profileCommands = {
     ({ split, seen }, context) => {
       if (!yieldsToLaterSplit(context, split, seen)) setSplit(context, split, context.userId);
     },
-  ),
-
-  'schedule.set': command('Pay schedule', z.object(schedule), (paySchedule, context) =>
-    context.update('splitSettings', context.userId, {
-      ...paySchedule,
-      correctedPayday: null,
-      correctedAfter: null,
-    }),
   ),
 };

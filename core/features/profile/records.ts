@@ -1,7 +1,7 @@
 import type { Personality, SplitColumns } from '@/core/features/buckets/split';
 import type { Id } from '@/core/basics/ids';
 import type { LeftoverChoice, OverspendChoice } from '@/core/features/period/carryChoices';
-import type { PayFrequency, SemimonthlyDays } from '@/core/features/period/nextPayday';
+import type { PayFrequency, SemimonthlyDays } from '@/core/features/jobs/schedule';
 import type { Day, Instant } from '@/core/basics/time/day';
 
 export const ROLES = ['solo', 'teen', 'parent'] as const;
@@ -28,11 +28,15 @@ export interface SplitSetting extends SplitColumns {
   updatedAt: Instant;
   payFrequency: PayFrequency;
   semimonthlyDays: SemimonthlyDays;
-  /** The user's own next payday. It holds while the latest paycheck is still dated `correctedAfter`. */
+  /** A payday that the user moved, until the first job has a row of its own to hold it. */
   correctedPayday: Day | null;
   correctedAfter: Day | null;
   leftoverDefault: LeftoverChoice | null;
   overspendDefault: OverspendChoice | null;
+  /** Whether large bills are set aside a share at a time. Null until that first matters, and on meanwhile. */
+  spreadsBills: boolean | null;
+  /** The user turned down the offer to add bills. */
+  hasNoBills: boolean;
 }
 
 export interface ProfileTables {

@@ -3,6 +3,7 @@ import { newestFirst } from '@/core/basics/ledger/order';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import { shareOf, sumCents } from '@/core/basics/money/sum';
 import { type Day, yearOf } from '@/core/basics/time/day';
+import { jobStandings } from '@/core/features/jobs/standings';
 import { grossIncomeId } from './commands';
 import { type AnnualLimit, limitFor } from './limits';
 import type { RothContribution } from './records';
@@ -18,14 +19,17 @@ const earnedByYear = tally(
 );
 
 export interface Earnings {
-  /** Paychecks and side gigs, as logged. */
+  /** Paychecks and side gigs, as logged. An allowance is not earned. */
   takeHomeCents: Cents;
   grossCents: Cents | null;
   earnedCents: Cents;
 }
 
 export function earningsIn(ledger: Ledger, taxYear: number): Earnings {
-  const takeHomeCents = earnedByYear(ledger).get(taxYear) ?? 0;
+  const allowances = jobStandings(ledger)
+    .flatMap(({ job, paychecks }) => (job.isAllowance ? paychecks : []))
+    .filter(({ date }) => yearOf(date) === taxYear);
+  const takeHomeCents = (earnedByYear(ledger).get(taxYear) ?? 0) - sumCents(allowances);
   const grossCents = ledger.get('grossIncomes', grossIncomeId(taxYear))?.amountCents ?? null;
   return { takeHomeCents, grossCents, earnedCents: grossCents ?? takeHomeCents };
 }

@@ -12,11 +12,15 @@ import { rothCommands } from '@/core/features/roth/commands';
 import { spendingCommands } from '@/core/features/spending/commands';
 import { tabCommands } from '@/core/features/tabs/commands';
 import type { CommandDefinition } from '@/core/basics/commands/command';
+import { balanceCheckCommands } from '@/core/features/balanceCheck/commands';
+import { jobCommands } from '@/core/features/jobs/commands';
 
 /** Everything a device may ask for. Plans, bank imports and a parent's changes are the server's alone. */
 export const commands = {
   ...profileCommands,
+  ...jobCommands,
   ...incomeCommands,
+  ...balanceCheckCommands,
   ...periodCommands,
   ...spendingCommands,
   ...bucketCommands,

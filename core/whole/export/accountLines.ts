@@ -1,6 +1,6 @@
 import { formatSplit, PERSONALITY_NAMES, splitOf } from '@/core/features/buckets/split';
 import type { FamilyTables } from '@/core/features/family/records';
-import { PAY_FREQUENCY_NAMES } from '@/core/features/period/nextPayday';
+import { PAY_FREQUENCY_NAMES } from '@/core/features/jobs/schedule';
 import { PLAN_NAMES } from '@/core/features/plans/products';
 import type { Member, PlanTables } from '@/core/features/plans/records';
 import type { ProfileTables } from '@/core/features/profile/records';

@@ -10,6 +10,8 @@ import { formatMoney } from '@/core/basics/money/formatMoney';
 import type { Sweep } from '@/core/features/period/periods';
 import type { RothTables } from '@/core/features/roth/records';
 import { CATEGORY_NAMES, type SpendingTables } from '@/core/features/spending/records';
+import { repeatLabel } from '@/core/features/bills/labels';
+import { jobStandingOf } from '@/core/features/jobs/standings';
 import { type Exports, inWords, type Line, moneyOrNothing, yesOrNo } from './line';
 
 export const bucketName = (bucket: Bucket | null): string | null => bucket && BUCKET_NAMES[bucket];
@@ -31,7 +33,7 @@ export const sweepLine = (sweep: Sweep): Line => ({
 export const budgetLines: Exports<
   keyof (IncomeTables & SpendingTables & BucketTables & BillTables & GoalTables & RothTables)
 > = {
-  incomes: (income) => ({
+  incomes: (income, ledger) => ({
     record: 'Income',
     date: income.date,
     name: incomeTitle(income),
@@ -40,6 +42,7 @@ export const budgetLines: Exports<
     category: INCOME_KIND_NAMES[income.kind],
     status: inWords(income.status),
     details: {
+      Job: income.jobId && jobStandingOf(ledger, income.jobId)?.name,
       Split: formatSplit(splitOf(income)),
       'Leftover goes to': bucketName(income.leftoverChoice),
       'Overspending comes from': bucketName(income.overspendChoice),
@@ -74,7 +77,10 @@ export const budgetLines: Exports<
     };
   },
 
-  transfers: transferLine,
+  transfers: (transfer, ledger) => ({
+    ...transferLine(transfer),
+    ...(ledger.peek('balanceChecks', transfer.id) && { record: 'Balance correction' }),
+  }),
 
   bills: (bill) => ({
     record: 'Bill',
@@ -82,8 +88,8 @@ export const budgetLines: Exports<
     name: bill.name,
     cents: bill.amountCents,
     details: {
-      Monthly: yesOrNo(bill.recurring),
-      'Due day': bill.recurring ? bill.dueDay : null,
+      Repeats: repeatLabel(bill),
+      'Set aside a share at a time': inWords(bill.spread),
       'Last paid': bill.lastPaidOn,
       'Name at the bank': bill.matchMerchant,
     },

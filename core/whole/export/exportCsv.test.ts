@@ -53,7 +53,7 @@ test('a full account comes out with names in place of ids, and its amounts add u
 });
 
 test('the rows of each bucket add up to its balance, leftovers moved at payday included', () => {
-  const COUNTED = ['Share of income', 'Expense', 'Transfer', 'Starting balance'];
+  const COUNTED = ['Share of income', 'Expense', 'Transfer', 'Starting balance', 'Balance correction'];
   fc.assert(
     fc.property(fc.array(anyAction, { minLength: 5, maxLength: 30, size: 'max' }), (actions) => {
       const budget = testBudget();

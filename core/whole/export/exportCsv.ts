@@ -7,12 +7,14 @@ import { bankLines } from './bankLines';
 import { budgetLines, sweepLine } from './budgetLines';
 import { gameLines } from './gameLines';
 import type { Exports, Line, ToLine } from './line';
+import { paydayLines } from './paydayLines';
 import { tabLines } from './tabLines';
 import { HEADER, writeLines } from './writeCsv';
 
 /** In the file's order. A synced table that is missing here does not compile. */
 const EXPORTS: Exports<TableName> = {
   ...budgetLines,
+  ...paydayLines,
   ...tabLines,
   ...bankLines,
   ...gameLines,

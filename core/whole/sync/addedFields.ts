@@ -7,6 +7,17 @@ type Fillers<Row> = { [Field in keyof Row]?: Row[Field] | ((older: Row) => Row[F
  * function of that row. It must be the value that the server's migration gives the same row.
  */
 export const ADDED_FIELDS: { [Table in TableName]?: Fillers<Tables[Table]> } = {
+  splitSettings: { spreadsBills: null, hasNoBills: false },
+  incomes: {
+    jobId: null,
+    keepsSchedule: false,
+    held: null,
+    isInBalance: false,
+    isRepeat: false,
+    splitAt: null,
+    answeredAt: null,
+  },
+  bills: { lateDueDay: null, every: 'month', spread: 'when_needed', addedOn: null },
   encouragements: { reaction: null },
   achievements: { provenAt: null },
   tabItems: { isPayback: false },

@@ -4,7 +4,7 @@ import { BUCKETS } from '@/core/features/buckets/buckets';
 import { openChecklists } from '@/core/features/game/moves';
 import { streakOf } from '@/core/features/game/streak';
 import { formatMoneyShort } from '@/core/basics/money/formatMoney';
-import { PAY_FREQUENCIES } from '@/core/features/period/nextPayday';
+import { PAY_FREQUENCIES } from '@/core/features/jobs/schedule';
 import { testBudget } from '@/core/testing/testBudget';
 import { addDays } from '@/core/basics/time/day';
 import { inDays, shortDate } from '@/core/basics/time/dayLabels';

@@ -23,6 +23,7 @@ export async function fullAccount(server, { parentName = 'Renée' } = {}) {
     ['ownHandle.set', { app: 'venmo', handle: 'maya-saves' }],
     ['game.setChoices', { haptics: false }],
     ['roth.setGrossIncome', { taxYear: Number(day.slice(0, 4)), amountCents: 420_000 }],
+    ['job.add', { id: randomUUID(), name: 'Dog walking', payFrequency: 'varies' }],
     ['bucket.setStartingBalance', { bucket: 'save', amountCents: 7_500 }],
   ].map(([name, args]) => ({ id: randomUUID(), name, args, at, day }));
   for (const commands of [sampleCommands(day), extras]) {

@@ -1,8 +1,11 @@
 import { boolean, date, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { PAYMENT_STATUSES } from '@/core/features/bills/records';
+import { PAYMENT_STATUSES, SPREAD_CHOICES } from '@/core/features/bills/records';
+import { INTERVALS } from '@/core/basics/time/repeat';
 import { between, childOf, lookUpBy, syncedColumns, syncedKeys, validAmount } from './synced';
 
 export const paymentStatus = pgEnum('payment_status', PAYMENT_STATUSES);
+export const billInterval = pgEnum('bill_interval', INTERVALS);
+export const billSpread = pgEnum('bill_spread', SPREAD_CHOICES);
 
 export const bills = pgTable(
   'bills',
@@ -11,7 +14,11 @@ export const bills = pgTable(
     name: text().notNull(),
     amountCents: integer().notNull(),
     dueDay: integer().notNull(),
+    lateDueDay: integer(),
     recurring: boolean().notNull(),
+    every: billInterval().notNull().default('month'),
+    spread: billSpread().notNull().default('when_needed'),
+    addedOn: date(),
     firstDueOn: date().notNull(),
     lastPaidOn: date(),
     matchMerchant: text(),
@@ -20,6 +27,7 @@ export const bills = pgTable(
     ...syncedKeys('bills', table),
     validAmount('bills', table.amountCents),
     between('bills_due_day', table.dueDay, 1, 28),
+    between('bills_late_due_day', table.lateDueDay, 29, 31),
   ],
 );
 

@@ -1,8 +1,8 @@
-import { boolean, date, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, integer, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { PERSONALITIES } from '@/core/features/buckets/split';
-import { INCOME_KINDS, INCOME_STATUSES } from '@/core/features/income/records';
+import { type HeldForBill, INCOME_KINDS, INCOME_STATUSES } from '@/core/features/income/records';
 import { LEFTOVER_CHOICES, OVERSPEND_CHOICES } from '@/core/features/period/carryChoices';
-import { PAY_FREQUENCIES, SEMIMONTHLY_DAYS } from '@/core/features/period/nextPayday';
+import { PAY_FREQUENCIES, SEMIMONTHLY_DAYS } from '@/core/features/jobs/schedule';
 import { ROLES, THEMES } from '@/core/features/profile/records';
 import { type Category, ORIGINS } from '@/core/features/spending/records';
 import {
@@ -54,6 +54,8 @@ export const splitSettings = pgTable(
     correctedAfter: date(),
     leftoverDefault: leftoverChoice(),
     overspendDefault: overspendChoice(),
+    spreadsBills: boolean(),
+    hasNoBills: boolean().notNull().default(false),
   },
   (table) => [...syncedKeys('split_settings', table), validSplit('split_settings', table)],
 );
@@ -72,6 +74,13 @@ export const incomes = pgTable(
     returnedTo: bucket(),
     leftoverChoice: leftoverChoice(),
     overspendChoice: overspendChoice(),
+    jobId: uuid(),
+    keepsSchedule: boolean().notNull().default(false),
+    held: jsonb().$type<HeldForBill[]>(),
+    isInBalance: boolean().notNull().default(false),
+    isRepeat: boolean().notNull().default(false),
+    splitAt: instant(),
+    answeredAt: instant(),
     loggedOn: date().notNull(),
     createdAt: instant().notNull(),
   },

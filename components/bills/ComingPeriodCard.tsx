@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { ListCard, ListRow } from '@/components/ui/List';
+import { Section } from '@/components/ui/Section';
+import { formatMoneySigned } from '@/core/basics/money/formatMoney';
+import { addDays, type Day } from '@/core/basics/time/day';
+import { shortDate, weekdayDate } from '@/core/basics/time/dayLabels';
+import { dueLabel } from '@/core/features/bills/labels';
+import { activeJobs } from '@/core/features/jobs/standings';
+import type { ComingPeriod } from '@/core/features/period/whatsComing';
+import { useLedger } from '@/src/store/budget';
+import { useMoney } from '@/src/store/profile';
+import { useToday } from '@/src/store/today';
+import { openBill } from './billActions';
+
+function titleOf({ start, until }: ComingPeriod, today: Day): string {
+  if (!start) return until && until > today ? 'Until payday' : 'Now';
+  const last = until && addDays(until, -1);
+  return shortDate(start, today) + (last && last > start ? ` to ${shortDate(last, today)}` : '');
+}
+
+export function ComingPeriodCard({ period }: { period: ComingPeriod }): ReactElement {
+  const today = useToday();
+  const money = useMoney();
+  const hasJobs = activeJobs(useLedger()).length > 1;
+  const { start, paydays, bills, forBillsCents, leavesCents } = period;
+  const isKnown = !start || paydays.some(({ usualCents }) => usualCents > 0);
+  const amount = money(Math.abs(leavesCents));
+  const estimate = leavesCents < 0 ? `About ${amount} short` : `About ${amount} to spend`;
+  return (
+    <Section title={titleOf(period, today)}>
+      <ListCard>
+        {paydays.map(({ standing, expectedOn, usualCents }) => (
+          <ListRow
+            key={standing.job.id}
+            icon="cash-outline"
+            title={hasJobs ? standing.name : 'Payday'}
+            caption={weekdayDate(expectedOn, today)}
+            value={usualCents > 0 ? money(usualCents, formatMoneySigned) : undefined}
+            valueTone="good"
+          />
+        ))}
+        {bills.map(({ bill, dueOn, amountCents }) => (
+          <ListRow
+            key={`${bill.id} ${dueOn}`}
+            icon="receipt-outline"
+            title={bill.name}
+            caption={dueLabel(dueOn, today)}
+            captionTone={dueOn < today ? 'danger' : 'muted'}
+            value={money(amountCents)}
+            onPress={() => openBill(bill)}
+          />
+        ))}
+        {isKnown && (
+          <ListRow
+            icon="wallet-outline"
+            title={start ? estimate : leavesCents < 0 ? `Over by ${amount}` : `${amount} safe to spend`}
+            caption={
+              [start && 'Estimate', forBillsCents > 0 && `${money(forBillsCents)} set aside for bills`]
+                .filter(Boolean)
+                .join(' · ') || undefined
+            }
+          />
+        )}
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,33 @@
+import { derive } from '@/core/basics/ledger/ledger';
+import { oldestFirst } from '@/core/basics/ledger/order';
+import type { RowSource } from '@/core/basics/ledger/tables';
+import type { Day, Instant } from '@/core/basics/time/day';
+import type { BalanceCheck } from './records';
+
+export const checksInOrder = derive((ledger): BalanceCheck[] =>
+  [...ledger.all('balanceChecks')].sort(oldestFirst),
+);
+
+/** The stated balances that an entry can still fall behind, oldest first. */
+export const standingChecks = (rows: RowSource): BalanceCheck[] =>
+  [
+    ...rows.where('balanceChecks', 'standing', 'start'),
+    ...rows.where('balanceChecks', 'standing', 'recent'),
+  ].sort(oldestFirst);
+
+export interface DatedEntry {
+  date: Day;
+  createdAt: Instant;
+  /** The user said that a balance stated on its day included it. */
+  isInBalance?: boolean;
+}
+
+/** Whether a stated balance already holds an entry. A starting balance is what there was before its day's entries. */
+export function covers(check: BalanceCheck, { date, createdAt, isInBalance }: DatedEntry): boolean {
+  if (date !== check.date) return date < check.date;
+  return isInBalance === true || (check.standing !== 'start' && createdAt < check.createdAt);
+}
+
+/** The first balance of Spend that holds an entry. */
+export const checkHolding = (rows: RowSource, entry: DatedEntry): BalanceCheck | undefined =>
+  standingChecks(rows).find((check) => check.bucket === 'spend' && covers(check, entry));

@@ -1,0 +1,61 @@
+import type { Ledger } from '@/core/basics/ledger/ledger';
+import type { Cents } from '@/core/basics/money/formatMoney';
+import type { Day } from '@/core/basics/time/day';
+import { balances } from '@/core/features/buckets/balances';
+import { type Bucket, BUCKETS } from '@/core/features/buckets/buckets';
+import { incomesInOrder } from '@/core/features/income/incomes';
+import { unmovedCents } from '@/core/features/income/moved';
+import type { Income } from '@/core/features/income/records';
+import { periods, sweeps } from '@/core/features/period/periods';
+
+/** What the account should hold, by its parts. */
+export interface Expected {
+  spendCents: Cents;
+  /** Shares and leftovers whose move is not checked. */
+  unmovedCents: Cents;
+  /** Purchases on a card are spent, but their money is still in the account. */
+  onCardsCents: Cents;
+  alsoHeldCents: Cents;
+  cents: Cents;
+}
+
+const openShare = (ledger: Ledger, income: Income, bucket: Bucket): Cents => {
+  const share = ledger.where('allocations', 'incomeId', income.id).find((each) => each.bucket === bucket);
+  return share && !income.returnedTo ? unmovedCents(share) : 0;
+};
+
+function unmovedTo(ledger: Ledger, bucket: Bucket): Cents {
+  const shares = incomesInOrder(ledger).reduce(
+    (cents, income) => cents + openShare(ledger, income, bucket),
+    0,
+  );
+  // A leftover, or what Save covers, travels with its payday's move for that bucket.
+  const swept = sweeps(ledger).reduce((cents, { date, fromBucket, toBucket, amountCents }) => {
+    if (fromBucket !== bucket && toBucket !== bucket) return cents;
+    const isOpen = ledger
+      .where('incomes', 'date', date)
+      .some((income) => income.kind === 'paycheck' && openShare(ledger, income, bucket) > 0);
+    return cents + (isOpen ? (toBucket === bucket ? amountCents : -amountCents) : 0);
+  }, 0);
+  // Money that was spent from the bucket before it was moved has left the account too.
+  return Math.min(shares + swept, Math.max(0, balances(ledger)[bucket]));
+}
+
+export function expectedBalance(ledger: Ledger, alsoHolds: readonly Bucket[]): Expected {
+  const held = balances(ledger);
+  const others = BUCKETS.filter((bucket) => bucket !== 'spend');
+  const total = (centsOf: (bucket: Bucket) => Cents): Cents =>
+    others.reduce((sum, bucket) => sum + centsOf(bucket), 0);
+  const parts = {
+    spendCents: held.spend,
+    unmovedCents: total((bucket) => (alsoHolds.includes(bucket) ? 0 : unmovedTo(ledger, bucket))),
+    onCardsCents: 0,
+    alsoHeldCents: total((bucket) => (alsoHolds.includes(bucket) ? held[bucket] : 0)),
+  };
+  return { ...parts, cents: Object.values(parts).reduce((sum, cents) => sum + cents) };
+}
+
+export function unansweredPayday(ledger: Ledger): Day | undefined {
+  const { start, carriedCents, carriedTo } = periods(ledger).at(-1)!;
+  return start && carriedCents !== 0 && !carriedTo ? start : undefined;
+}

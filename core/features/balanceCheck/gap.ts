@@ -1,0 +1,26 @@
+import type { CommandContext } from '@/core/basics/commands/command';
+import type { Cents } from '@/core/basics/money/formatMoney';
+import { MAX_CENTS } from '@/core/basics/money/parseAmount';
+import { newTransaction } from '@/core/features/spending/newTransaction';
+import type { BalanceCheck } from './records';
+
+/** What the entries fail to explain: negative for unlogged spending, positive for a correction. */
+export const gapOf = (context: CommandContext, { id }: BalanceCheck): Cents =>
+  (context.get('transfers', id)?.amountCents ?? 0) - (context.get('transactions', id)?.amountCents ?? 0);
+
+export function setGap(context: CommandContext, check: BalanceCheck, gapCents: Cents): void {
+  const { id, bucket, date, createdAt, standing } = check;
+  const amountCents = Math.min(MAX_CENTS, Math.abs(gapCents));
+  if (gapCents < 0) {
+    const merchant = standing === 'start' ? 'Before your starting balance' : 'Unlogged spending';
+    const fresh = {
+      ...newTransaction(context, { id, amountCents, merchant, bucket, category: 'other' }),
+      date,
+      createdAt,
+    };
+    context.put('transactions', { ...(context.peek('transactions', id)?.row ?? fresh), amountCents });
+  } else context.remove('transactions', id);
+  if (gapCents > 0) {
+    context.put('transfers', { id, fromBucket: null, toBucket: bucket, amountCents, date, createdAt });
+  } else context.remove('transfers', id);
+}

@@ -1,0 +1,28 @@
+import type { Id } from '@/core/basics/ids';
+import type { Cents } from '@/core/basics/money/formatMoney';
+import type { Day, Instant } from '@/core/basics/time/day';
+import type { Bucket } from '@/core/features/buckets/buckets';
+
+/** A command looks up only the `recent` checks and the `start` ones, so its cost does not grow with history. */
+export const CHECK_STANDINGS = ['start', 'recent', 'old'] as const;
+
+/**
+ * A balance that the user stated: a starting balance, or what the bank showed. Its gap from the entries is an expense
+ * or a correction with the same id, which is resized as entries from before it are added, changed or deleted.
+ */
+export interface BalanceCheck {
+  id: Id;
+  standing: (typeof CHECK_STANDINGS)[number];
+  bucket: Bucket;
+  /** Other buckets whose money is in the same account. */
+  alsoHolds: Bucket[];
+  statedCents: Cents;
+  date: Day;
+  createdAt: Instant;
+  /** What later changes to earlier entries did to Spend, by the entry's date. */
+  explained: Record<Day, Cents>;
+}
+
+export interface BalanceCheckTables {
+  balanceChecks: BalanceCheck;
+}

@@ -1,0 +1,63 @@
+import { createFigureCache } from '@/core/basics/ledger/figureCache';
+import type { Ledger } from '@/core/basics/ledger/ledger';
+import type { Cents } from '@/core/basics/money/formatMoney';
+import { type Day, LAST_DAY } from '@/core/basics/time/day';
+import { allHeld, centsByBill } from '@/core/features/bills/instalments';
+import type { Bill } from '@/core/features/bills/records';
+import type { Income } from '@/core/features/income/records';
+import type { Job } from '@/core/features/jobs/records';
+import type { TableName } from '@/core/basics/ledger/tables';
+import { billMoney, currentStretch } from './billMoney';
+import { heldFor, type NewPaycheck } from './carryPreview';
+import { paydays } from './paydays';
+
+export interface BillShare {
+  bill: Bill;
+  /** From this period's pay. */
+  addedCents: Cents;
+  /** Held for it now, and the whole of the due dates that this is for. */
+  heldCents: Cents;
+  ofCents: Cents;
+}
+
+/** What this period's pay has put toward each bill, largest first. */
+export function billSharesOf(ledger: Ledger, today: Day): BillShare[] {
+  const held = allHeld(billMoney(ledger, today));
+  const before = currentStretch(ledger, today).heldBefore;
+  return [...centsByBill(held)]
+    .map(([id, heldCents]) => {
+      const dues = held.filter(({ bill }) => bill.id === id);
+      const { bill } = dues[0]!;
+      return {
+        bill,
+        heldCents,
+        ofCents: dues.length * bill.amountCents,
+        addedCents: heldCents - (before.get(id) ?? 0),
+      };
+    })
+    .filter(({ addedCents }) => addedCents > 0)
+    .sort((a, b) => b.addedCents - a.addedCents);
+}
+
+/**
+ * What a paycheck that is not logged yet would put toward bills. It is laid over the lists of rows and left out of
+ * the running totals, which calendars and bills do not read.
+ */
+export function billSharesWith(
+  ledger: Ledger,
+  today: Day,
+  paycheck: NewPaycheck & Pick<Income, 'amountCents' | 'returnedTo'>,
+  newJob?: Job,
+): BillShare[] {
+  if (ledger.all('bills').length === 0 || paycheck.date < (paydays(ledger).starts.at(-1) ?? '')) return [];
+  const unlogged = {
+    ...paycheck,
+    kind: 'paycheck',
+    status: 'split',
+    createdAt: LAST_DAY,
+    held: heldFor(ledger, paycheck.date),
+  };
+  const added: Partial<Record<TableName, object[]>> = { incomes: [unlogged], jobs: newJob && [newJob] };
+  const all = ((table) => [...ledger.all(table), ...(added[table] ?? [])]) as Ledger['all'];
+  return billSharesOf({ ...ledger, all, cached: createFigureCache().cached }, today);
+}

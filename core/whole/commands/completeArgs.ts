@@ -1,0 +1,83 @@
+import type { Ledger } from '@/core/basics/ledger/ledger';
+import { addDays, type Day, FIRST_DAY, isInRange } from '@/core/basics/time/day';
+import { expectedBalance, unansweredPayday } from '@/core/features/balanceCheck/expected';
+import { netChange } from '@/core/features/buckets/balances';
+import { heldAfterRedating } from '@/core/features/period/redated';
+import { assumedAnswer, heldFor } from '@/core/features/period/carryPreview';
+import { MOST_HELD } from '@/core/features/period/commands';
+import type { PaycheckTerms } from '@/core/features/income/paycheckTerms';
+import { jobDueOn, jobNamed } from '@/core/features/jobs/likelyJob';
+import type { CommandArgs, CommandName } from './registry';
+
+type Completer<Name extends CommandName> = (
+  args: CommandArgs<Name>,
+  ledger: Ledger,
+  today: Day,
+) => Partial<CommandArgs<Name>> | undefined;
+
+const isDay = (date: unknown): date is Day =>
+  typeof date === 'string' && isInRange(date) && !isNaN(Date.parse(date));
+
+function termsFor(
+  ledger: Ledger,
+  paycheck: PaycheckTerms & { date: Day; isInBalance?: boolean },
+): PaycheckTerms {
+  const isAnswered = paycheck.leftoverChoice ?? paycheck.overspendChoice;
+  const held = heldFor(ledger, paycheck.date)?.slice(0, MOST_HELD);
+  return { ...(!isAnswered && assumedAnswer(ledger, paycheck)), ...(held && { held }) };
+}
+
+const COMPLETERS: { [Name in CommandName]?: Completer<Name> } = {
+  'income.log': (args, ledger, today) =>
+    args.kind === 'paycheck' && isDay(args.date) && args.date <= today ? termsFor(ledger, args) : undefined,
+
+  'income.edit': ({ id, date, kind }, ledger, today) => {
+    const income = ledger.get('incomes', id);
+    if (
+      !income ||
+      (kind ?? income.kind) !== 'paycheck' ||
+      (date !== undefined && !(isDay(date) && date <= today))
+    )
+      return;
+    const held =
+      income.kind === 'paycheck'
+        ? date && heldAfterRedating(ledger, income, date)
+        : heldFor(ledger, date ?? income.date);
+    return held ? { held: held.slice(0, MOST_HELD) } : undefined;
+  },
+
+  'bank.placeDeposit': (args, ledger) => {
+    const deposit = ledger.get('bankRows', args.id);
+    if (!deposit || args.kind !== 'paycheck') return;
+    const { date, merchant } = deposit;
+    const jobId = args.jobId ?? (jobNamed(ledger, merchant) ?? jobDueOn(ledger, date))?.job.id;
+    return { jobId, ...termsFor(ledger, { ...args, date, jobId }) };
+  },
+
+  'bucket.setStartingBalance': ({ bucket }, ledger, today) =>
+    bucket === 'spend'
+      ? {
+          gapCents: 0 - netChange(ledger, FIRST_DAY, addDays(today, -1)).spend,
+          unansweredPayday: unansweredPayday(ledger),
+        }
+      : undefined,
+
+  'balance.check': ({ statedCents, alsoHolds = [] }, ledger) => ({
+    gapCents: statedCents - expectedBalance(ledger, alsoHolds).cents,
+    unansweredPayday: unansweredPayday(ledger),
+  }),
+};
+
+/**
+ * Adds the figures that a command keeps, as the user saw them when they acted. A command cannot work them out itself,
+ * since it reads no history, and keeping them is what stops a later change from rewriting a past payday.
+ */
+export function completeArgs<Name extends CommandName>(
+  name: Name,
+  args: CommandArgs<Name>,
+  ledger: Ledger,
+  today: Day,
+): CommandArgs<Name> {
+  const added = (COMPLETERS[name] as Completer<Name> | undefined)?.(args, ledger, today);
+  return added ? { ...args, ...added } : args;
+}
