@@ -62,7 +62,15 @@ export const runOnNode = async (source, env = {}) =>
   run(process.execPath, [], `var print = console.log;\n${await bundle(source)}`, env);
 
 export async function runOnHermes(source, env = {}) {
-  const script = await bundle(source, { plugins: [expoBabel], supported: { 'const-and-let': false } });
+  const script = await bundle(source, {
+    plugins: [expoBabel],
+    supported: { 'const-and-let': false },
+    // As Metro resolves for a phone, where a package's files for browsers come second.
+    platform: 'neutral',
+    format: 'iife',
+    conditions: ['react-native', 'browser'],
+    mainFields: ['react-native', 'browser', 'main'],
+  });
   const builtIns = readFileSync(join(ROOT, 'scripts/hermes/laterBuiltIns.js'), 'utf8');
   const hermes = join(ROOT, 'node_modules/hermes-engine-cli', BINARIES[process.platform]);
   return run(hermes, ['-w', '-O'], builtIns + script, env);

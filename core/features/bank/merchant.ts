@@ -20,7 +20,11 @@ const capitalised = (word: string): string =>
     ? word
     : word.toLowerCase().replace(/(^|[-/&])[a-z]/g, (start) => start.toUpperCase());
 
-export const keyOf = (name: string): string => cleanText(foldText(name).replace(/[!-/:-@[-`{-~]/g, ' '));
+export const keyOf = (name: string): string =>
+  foldText(name)
+    .replace(/[ -/:-@[-`{-~]+/g, ' ')
+    .trim()
+    .normalize('NFC');
 
 /** Finds the merchant in a statement line such as `CHECKCARD 0104 SQ *TACO LOCO #0412 AUSTIN TX`. */
 export function readMerchant(descriptor: string): Merchant {
@@ -30,7 +34,7 @@ export function readMerchant(descriptor: string): Merchant {
       .map(capitalised)
       .join(' ')
       .replace(/[,;:]$/, '');
-    const name = cleanText(cleanText(words).slice(0, NAME_LIMIT));
+    const name = cleanText(words.slice(0, NAME_LIMIT));
     const key = keyOf(name);
     if (key) return { name, key };
   }

@@ -46,6 +46,10 @@ test.each([
   ]);
 });
 
+test('quotes left open on every row lose none', () => {
+  expect(read(['Date,Payee,Amount', ...Array(9).fill('12/13/2026,"A,-1.00')]).lines).toHaveLength(9);
+});
+
 test('a row that cannot be put right is skipped alone', () => {
   const reading = read([
     'Date,Payee,Amount',

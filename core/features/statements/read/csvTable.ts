@@ -40,7 +40,9 @@ function rowsOf(text: string, separator: string, repairs = 0): string[][] {
     const [restOfLine = ''] = text.slice(start, start + LONGEST_CELL).split('\n', 1);
     return !`${restOfLine.replaceAll('""', '')}${separator}`.includes(`"${separator}`);
   });
-  if (strays.length === 0 || repairs === MOST_REPAIRS) return data;
+  if (strays.length === 0) return data;
+  // With this many, the file's quotes mean nothing.
+  if (repairs === MOST_REPAIRS) return rowsOf(text.replaceAll('"', ''), separator);
   const pieces = [0, ...strays].map((start, index) => text.slice(start, (strays[index] ?? Infinity) - 1));
   return rowsOf(
     pieces.map((piece, index) => (index ? piece.replace(/^"+/, '') : piece)).join(''),

@@ -8,6 +8,7 @@ export interface Widths {
   named: number;
 }
 
+const MOST_EXTRA = 8;
 const THOUSANDS = /^[-+($ ]*\d{1,3}(,\d{3})*,\d{3}(\.\d\d?)?\)?$/;
 
 function withThousandsJoined(row: string[], width: number): string[] {
@@ -29,6 +30,7 @@ export function unshifted(cells: string[], widths: Widths, columns: Columns): st
     cells.length > widths.named && cells.length <= widths.usual && isStrayText(cells[Math.min(...money)]);
   const width = isHidden ? cells.length - 1 : widths.usual;
   if (cells.length <= width) return cells;
+  if (cells.length > width + MOST_EXTRA) return undefined;
   const row = withThousandsJoined(cells, width);
   const extra = row.length - width;
   if (extra === 0) return row;
