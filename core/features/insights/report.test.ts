@@ -72,6 +72,14 @@ test('paying a bill counts as spent, and leaves the pace alone', () => {
   expect(unpaid.pace.freeCents).toBe(23800);
 });
 
+test('a balance check’s gap is spending, and no place or purchase', () => {
+  const budget = twoPeriods();
+  budget.run('balance.check', { id: budget.newId(), statedCents: 100 });
+  const report = reportOf(budget);
+  expect(report.cents).toBeGreaterThan(4000);
+  expect([report.merchants.length, report.purchases.length]).toEqual([1, 3]);
+});
+
 test('someone who has gone long without pay sees the month', () => {
   const budget = twoPeriods();
   expect(usualSpan(budget.ledger, '2027-04-10')).toEqual({

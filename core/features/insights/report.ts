@@ -37,7 +37,7 @@ export function spendingReport(ledger: Ledger, span: Span, today: Day): Spending
     .filter(({ category }) => !categories.some((total) => total.category === category))
     .map(({ category }) => ({ category, cents: 0, count: 0 }));
   const earlierMerchants = new Map(merchantTotals(earlier).map((total) => [total.key, total]));
-  const purchases = spending.everyday;
+  const purchases = spending.everyday.filter(({ id }) => !ledger.peek('balanceChecks', id));
 
   return {
     ...spending,

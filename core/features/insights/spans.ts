@@ -1,3 +1,4 @@
+import { firstDayIn } from '@/core/basics/ledger/firstDayIn';
 import { derive, type Ledger } from '@/core/basics/ledger/ledger';
 import { addDays, type Day, daysBetween, lastDayOfMonth, withDayOfMonth } from '@/core/basics/time/day';
 import { periods } from '@/core/features/period/periods';
@@ -15,11 +16,7 @@ export interface Span {
 
 export const lengthOf = ({ from, to }: Span): number => daysBetween(from, to) + 1;
 
-const firstExpenseDay = derive((ledger): Day | undefined => {
-  let first: Day | undefined;
-  for (const day of ledger.valuesOf('transactions', 'date')) if (!first || day < first) first = day;
-  return first;
-});
+const firstExpenseDay = derive((ledger) => firstDayIn(ledger, 'transactions'));
 
 /** The place in `periods` of the one that holds a day. */
 export function periodIndexOn(ledger: Ledger, day: Day): number {
