@@ -36,11 +36,11 @@ const MENU: Record<string, { icon: IconName; title: string; caption: string; hre
     },
   ],
   'Your habits': [
-    { icon: 'flame-outline', title: 'Streak', caption: 'Every payday you’ve finished', href: '/streak' },
+    { icon: 'flame-outline', title: 'Streak', caption: 'Paydays, challenges and recaps', href: '/streak' },
     {
       icon: 'ribbon-outline',
       title: 'Achievements',
-      caption: 'Badges and your level',
+      caption: 'Badges, your level and its looks',
       href: '/achievements',
     },
     { icon: 'apps-outline', title: 'Widgets', caption: 'Safe to Spend at a glance', href: '/widgets' },

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column } from '@/components/ui/Layout';
+import { layout } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { badgeOf } from '@/core/features/game/catalogue';
 import type { CelebrationOf } from '@/core/features/game/celebrations';
@@ -14,10 +14,10 @@ import { useArt } from './useArt';
 
 const SHOWN_MS = 4_000;
 
-/** Announces badges under the header, clear of Back. Taps pass through it. */
+/** Announces badges over the header's title, so that it covers neither Back nor any field. Taps pass through it. */
 export function BadgeNote({ note: { key, badges, level } }: { note: CelebrationOf<'note'> }): ReactElement {
   const styles = useStyles();
-  const top = useSafeAreaInsets().top + HEADER_HEIGHT;
+  const top = useSafeAreaInsets().top + 2;
   const art = useArt(true);
   const newBadges = badges.length > 0 && (badges.length === 1 ? 'New badge' : 'New badges');
   const overline = [newBadges, level && `Level ${level.number}`].filter(Boolean).join(' · ');
@@ -34,13 +34,15 @@ export function BadgeNote({ note: { key, badges, level } }: { note: CelebrationO
     <View role="status" testID="badge-note" style={[styles.place, { top }]}>
       <Pop on={key} atStart>
         <View style={[styles.note, raised]}>
-          {art && badges[0] && <art.Medal code={badges[0]} size={44} />}
-          <Column grow gap="xs">
-            <Text variant="overline" tone="link">
+          {art && badges[0] && <art.Medal code={badges[0]} size={38} />}
+          <View style={layout.grow}>
+            <Text variant="overline" tone="link" numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {overline}
             </Text>
-            <Text variant="row">{names}</Text>
-          </Column>
+            <Text variant="row" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {names}
+            </Text>
+          </View>
         </View>
       </Pop>
     </View>
@@ -48,15 +50,14 @@ export function BadgeNote({ note: { key, badges, level } }: { note: CelebrationO
 }
 
 const useStyles = themedStyles((colors) => ({
-  place: { position: 'absolute', left: space.md, right: space.md, pointerEvents: 'none' },
+  place: { position: 'absolute', left: HEADER_HEIGHT, right: space.md, pointerEvents: 'none' },
   note: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.card,
-    paddingVertical: 10,
+    height: HEADER_HEIGHT - 4,
+    gap: space.sm,
+    paddingHorizontal: space.md,
     borderRadius: radius.feature,
-    // It often lands on a hero card, and must not look like part of one.
     borderWidth: 1,
     borderColor: colors.accent,
     backgroundColor: colors.card,

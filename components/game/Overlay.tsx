@@ -2,14 +2,24 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
+import { layout, Row } from '@/components/ui/Layout';
 import { Heading } from '@/components/ui/Text';
 import type { FullCelebration } from '@/core/features/game/celebrations';
 import { finishCelebration } from '@/src/game/queue';
+import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { COLUMN_WIDTH, space } from '@/src/theme/scales';
-import { headlineOf } from './celebrationWords';
+import { headlineOf, isMilestone } from './celebrationWords';
 import { Cover } from './Cover';
+import type { Subject } from './sharing/boast';
 import { useArt } from './useArt';
+
+/** What a moment offers to share: a milestone, or else its newest badge. */
+function subjectOf(celebration: FullCelebration): Subject | null {
+  if (celebration.kind === 'goal') return { goal: celebration.goalId };
+  if (isMilestone(celebration)) return {};
+  return celebration.badges[0] ? { badge: celebration.badges[0] } : null;
+}
 
 /** The frame of a full-screen moment. Its button works before the scene has loaded. */
 export function Overlay({ celebration }: { celebration: FullCelebration }): ReactElement {
@@ -23,6 +33,7 @@ export function Overlay({ celebration }: { celebration: FullCelebration }): Reac
   }, []);
 
   const headline = headlineOf(celebration, useLedger());
+  const subject = subjectOf(celebration);
   const finish = (): void => finishCelebration(celebration.key);
 
   useEffect(() => {
@@ -44,7 +55,20 @@ export function Overlay({ celebration }: { celebration: FullCelebration }): Reac
             )}
           </View>
         )}
-        <Button label="Continue" testID="celebration-done" onPress={finish} style={styles.done} />
+        <Row gap="sm" style={styles.buttons}>
+          {subject && (
+            <Button
+              kind="secondary"
+              icon="share-outline"
+              label="Share"
+              onPress={() => {
+                finish();
+                router.navigate('/share', subject);
+              }}
+            />
+          )}
+          <Button label="Continue" testID="celebration-done" onPress={finish} style={layout.grow} />
+        </Row>
       </View>
     </Cover>
   );
@@ -53,5 +77,5 @@ export function Overlay({ celebration }: { celebration: FullCelebration }): Reac
 const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, gap: space.sm, overflow: 'hidden' },
   words: { flex: 1, justifyContent: 'center', padding: space.gutter },
-  done: { marginHorizontal: space.gutter },
+  buttons: { marginHorizontal: space.gutter },
 });

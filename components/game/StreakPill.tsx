@@ -9,24 +9,25 @@ import { useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 import { radius, TOUCH_TARGET } from '@/src/theme/scales';
 import { themedStyles, useColors } from '@/src/theme/theme';
-import { FIRE } from './gameColors';
 import { Pop } from './Pop';
+import { useFlame } from './useFlame';
 
 export function StreakPill(): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const { current } = streakOf(useLedger(), useToday());
+  const flame = useFlame();
   const isLit = current > 0;
   return (
     <Touchable
       label={`Streak: ${countOf(current, 'payday')}`}
       onPress={() => router.navigate('/streak')}
-      style={[styles.pill, isLit && styles.lit]}
+      style={[styles.pill, isLit && { borderColor: 'transparent', backgroundColor: `${flame.outer}1F` }]}
     >
       <Pop on={current}>
-        <Icon name={isLit ? 'flame' : 'flame-outline'} color={isLit ? FIRE.outer : colors.muted} />
+        <Icon name={isLit ? 'flame' : 'flame-outline'} color={isLit ? flame.outer : colors.muted} />
       </Pop>
-      <Text variant="amount" color={isLit ? colors.buckets.spend.ink : colors.muted} testID="streak-count">
+      <Text variant="amount" tone={isLit ? 'text' : 'muted'} testID="streak-count">
         {current}
       </Text>
     </Touchable>
@@ -46,5 +47,4 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  lit: { borderColor: colors.buckets.spend.tint, backgroundColor: colors.buckets.spend.tint },
 }));

@@ -21,20 +21,25 @@ export function headlineOf(celebration: FullCelebration, ledger: Ledger): string
         : 'A little extra!';
     case 'streak':
       return celebration.count === 1 ? 'Your streak is lit!' : `${celebration.count} paydays in a row!`;
+    case 'challenge':
+      return 'Challenge met!';
+    case 'level':
+      return 'Level up!';
     case 'goal':
       return GOAL_HEADLINES[celebration.percent]!;
   }
 }
 
-export function recapWords(recap: Recap | null, money: MoneyFormatter): string {
-  if (!recap) return 'Every dollar of it now has a job.';
-  const [spent, left, over] = [recap.spentCents, recap.leftCents, recap.overCents].map((cents) =>
-    money(cents, formatMoneyShort),
-  );
-  if (recap.overCents > 0) return `Last period ran ${over} over. It happens.`;
-  return recap.spentCents === 0
-    ? `You ended last period with ${left} left.`
-    : `Last period you spent ${spent} and had ${left} left.`;
+export const isMilestone = ({ badges }: FullCelebration): boolean =>
+  badges.some((code) => code.startsWith('streak_'));
+
+/** "Spent $180 and kept $70" */
+export function recapWords(
+  { spentCents, keptCents }: Pick<Recap, 'spentCents' | 'keptCents'>,
+  money: MoneyFormatter,
+): string {
+  const [spent, kept] = [spentCents, Math.abs(keptCents)].map((cents) => money(cents, formatMoneyShort));
+  return keptCents < 0 ? `Spent ${spent}, which was ${kept} over` : `Spent ${spent} and kept ${kept}`;
 }
 
 export function toNextMilestone(run: number): string {

@@ -1,8 +1,6 @@
 import type { PerBucket } from '@/core/features/buckets/buckets';
 
 /** Paint for pictures, the same in both themes. Text never takes these colours. */
-export const FIRE = { deep: '#D9482B', outer: '#F0702E', middle: '#FFA63D', core: '#FFE39A' } as const;
-
 export const GOLD = { deep: '#C98A1B', face: '#F6C453' } as const;
 
 /** Each bucket's hue, brightened for coins and confetti. */

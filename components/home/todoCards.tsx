@@ -4,6 +4,9 @@ import { DoubleNotice } from '@/components/bank/DoubleNotice';
 import { SyncNotice } from '@/components/bank/SyncNotice';
 import { BillNotices } from '@/components/bills/BillNotices';
 import { FamilyNewsNotice, FamilyNoteNotice } from '@/components/family/FamilyNotices';
+import { ChallengeInvite, ChallengeProgress } from '@/components/game/challenges/ChallengeCards';
+import { CheckInCard } from '@/components/game/checkIn/CheckInCard';
+import { RecapInvite } from '@/components/game/recap/RecapInvite';
 import { LateMoves, OpenMoves } from '@/components/game/OpenMoves';
 import { ReminderOffer } from '@/components/reminders/ReminderOffer';
 import { UnassignedRow } from '@/components/goals/UnassignedRow';
@@ -33,7 +36,11 @@ const CARDS: { [Kind in TodoKind]?: ComponentType<TodoOf<Kind>> } = {
   familyNote: FamilyNoteNotice,
   plan: PlanNotices,
   askToPay: AskNotice,
+  recap: RecapInvite,
+  checkIn: CheckInCard,
   lateMoves: LateMoves,
+  challengeOffer: ChallengeInvite,
+  challenge: ChallengeProgress,
   goalMoney: UnassignedRow,
   reminderOffer: ReminderOffer,
   widgetOffer: WidgetOffer,

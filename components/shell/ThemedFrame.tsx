@@ -5,10 +5,11 @@ import { StyleSheet, useColorScheme, View } from 'react-native';
 import { TapShield } from '@/components/ui/doubleTap';
 import { PALETTES } from '@/core/basics/look/palette';
 import { deviceTheme } from '@/src/platform/deviceTheme';
+import { useGameChoices } from '@/src/game/settings';
 import { useProfile } from '@/src/store/profile';
 import { useSession } from '@/src/store/session';
 import { COLUMN_WIDTH } from '@/src/theme/scales';
-import { SchemeContext } from '@/src/theme/theme';
+import { AccentContext, SchemeContext } from '@/src/theme/theme';
 
 /** Picks the theme, and keeps the app a phone-width column in a wide window. */
 export function ThemedFrame({ children }: { children: ReactNode }): ReactElement {
@@ -16,6 +17,7 @@ export function ThemedFrame({ children }: { children: ReactNode }): ReactElement
   const choice = useProfile()?.theme ?? (loaded ? 'system' : deviceTheme.atStart);
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = choice === 'system' ? system : choice;
+  const { accent } = useGameChoices();
   const { page } = PALETTES[scheme];
 
   useEffect(() => deviceTheme.follow(choice), [choice]);
@@ -28,7 +30,7 @@ export function ThemedFrame({ children }: { children: ReactNode }): ReactElement
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <View style={[styles.window, { backgroundColor: page }]}>
         <View role="main" style={styles.column}>
-          {children}
+          <AccentContext value={accent}>{children}</AccentContext>
         </View>
         <TapShield />
       </View>

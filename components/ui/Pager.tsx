@@ -53,7 +53,7 @@ export function Pager({ pages, index, onTurn, width, style }: PagerProps): React
         <Touchable
           label={`Card ${index + 1} of ${pages.length}. Show the next`}
           accessibilityHint={pages[next]!.title}
-          testID="next-card"
+          repeats
           onPress={() => onTurn(next)}
           style={styles.dots}
         >

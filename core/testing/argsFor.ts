@@ -41,7 +41,7 @@ export const commandOf = (name: string, args: unknown, { random, today }: Scene)
 export function argsFor(name: string, scene: Scene): unknown {
   const { random, today, userId, ledger, idsIn } = scene;
   if (name === 'badges.claim' && dueClaims(ledger, today).length > 0) {
-    return { claims: dueClaims(ledger, today).map(({ code, about }) => ({ code, about })) };
+    return { claims: dueClaims(ledger, today) };
   }
   for (let tries = 0; tries < 6; tries += 1) {
     // "incomeId" names its table, and the command may look for nothing but ids made from it.

@@ -137,13 +137,17 @@ test('a device that lacks a missed paycheck cannot earn the streak badge', async
   for (const device of [phone, tablet]) expect(device.badges()).not.toHaveProperty('streak_4');
 });
 
-test('a badge is kept when it was earned offline and its paycheck deleted before the sync', async () => {
+test('a badge earned offline goes with its paycheck on every device, and comes back with it', async () => {
   const { phone, tablet, syncBoth } = await twoDevices();
   const id = await phone.earn();
   await phone.check(id);
   await phone.run('income.delete', { id });
   await syncBoth();
-  expect(tablet.badges()).toHaveProperty('first_paycheck', '2027-01-08');
+  expect(tablet.badges()).toEqual({});
+  await tablet.run('income.restore', { id });
+  await syncBoth();
+  expect(phone.badges()).toHaveProperty('first_paycheck', '2027-01-08');
+  expect([phone.played.length, tablet.played.length]).toEqual([1, 0]);
 });
 
 test('a badge is earned when each device did half, and redoing a check elsewhere replays nothing', async () => {

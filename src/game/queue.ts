@@ -11,9 +11,9 @@ import { createReferee } from './referee';
 
 const useQueue = create<{ queue: Celebration[] }>(() => ({ queue: [] }));
 
-/** Full-screen moments play in order. Notes wait for them, so that one never holds up a moment. */
+/** An income's split plays before what it earned, then the rest in order. Notes wait, so none holds up a moment. */
 const playingIn = (queue: Celebration[]): Celebration | undefined =>
-  queue.find(({ kind }) => kind !== 'note') ?? queue[0];
+  queue.find(({ kind }) => kind === 'income') ?? queue.find(({ kind }) => kind !== 'note') ?? queue[0];
 
 export const usePlaying = (): Celebration | undefined => useQueue(({ queue }) => playingIn(queue));
 
@@ -58,12 +58,8 @@ function keepWaiting(userId: Id): () => void {
 /** Earns badges and queues celebrations for the signed-in user, until it is stopped. */
 export function startGame(userId: Id): () => void {
   const referee = createReferee({ run, celebrate });
-  const lookAgain = (): void => referee(useBudget.getState(), useBudget.getState(), useToday.getState());
-  const stops = [
-    keepWaiting(userId),
-    useBudget.subscribe((state, before) => referee(state, before, useToday.getState())),
-    useToday.subscribe(lookAgain),
-  ];
+  const lookAgain = (): void => referee(useBudget.getState(), useToday.getState());
+  const stops = [keepWaiting(userId), useBudget.subscribe(lookAgain), useToday.subscribe(lookAgain)];
   lookAgain();
   return () => stops.forEach((stop) => stop());
 }

@@ -1,8 +1,13 @@
-import type { CommandArgs, CommandName } from '@/core/whole/commands/registry';
-import { achievementOf, dueClaims } from '@/core/features/game/badges';
-import type { BadgeCode } from '@/core/features/game/catalogue';
-import { type Celebration, celebrationAfter } from '@/core/features/game/celebrations';
 import type { Day } from '@/core/basics/time/day';
+import { dueClaims } from '@/core/features/game/badges';
+import {
+  type Celebration,
+  celebrationsAfter,
+  type Progress,
+  progressOf,
+  unmarkedLevels,
+} from '@/core/features/game/celebrations';
+import type { CommandArgs, CommandName } from '@/core/whole/commands/registry';
 import type { EngineState } from '@/src/sync/engine';
 
 interface RefereeOptions {
@@ -10,33 +15,36 @@ interface RefereeOptions {
   celebrate(celebration: Celebration): void;
 }
 
-export type Referee = (state: EngineState, before: EngineState, today: Day) => void;
+export type Referee = (state: Pick<EngineState, 'ledger' | 'lastRun' | 'ready'>, today: Day) => void;
 
 /**
- * Looks at each change to the budget. It claims badges whatever earned them, but celebrates only what was just
+ * Looks at each change to the budget. It writes down badges whatever earned them, but celebrates only what was just
  * done on this device, so nothing that arrives by sync is replayed.
  */
 export function createReferee({ run, celebrate }: RefereeOptions): Referee {
-  // A claim that the server drops is not sent again while the rows still say the same.
-  const claimed = new Set<BadgeCode>();
-  // When the device cannot store one of these, the next start claims the badge again.
+  let last: { progress: Progress; commandId: string | undefined } | undefined;
+  // A claim that the server drops is not sent again.
+  const claimed = new Set<string>();
+  // When the device cannot store one of these, the next start sends it again.
   const record: RefereeOptions['run'] = (name, args) => run(name, args).catch(() => undefined);
 
-  return ({ ledger, lastRun, ready }, before, today) => {
+  return ({ ledger, lastRun, ready }, today) => {
     if (!ready) return;
-    const due = dueClaims(ledger, today);
-    for (const code of claimed) {
-      if (!achievementOf(ledger, code) && !due.some((claim) => claim.code === code)) claimed.delete(code);
-    }
-    const claims = due.filter(({ code }) => !claimed.has(code)).map(({ code, about }) => ({ code, about }));
-    const badges = claims.map(({ code }) => code);
-    for (const code of badges) claimed.add(code);
+    const before = last;
+    last = { progress: progressOf(ledger, today), commandId: lastRun?.id };
 
-    const justDone = lastRun === before.lastRun ? null : lastRun;
-    const celebration = justDone && celebrationAfter(justDone, ledger, badges);
+    const claims = dueClaims(ledger, today).filter((claim) => !claimed.has(JSON.stringify(claim)));
+    for (const claim of claims) claimed.add(JSON.stringify(claim));
+
+    const played =
+      before && lastRun && lastRun.id !== before.commandId
+        ? celebrationsAfter(lastRun, ledger, before.progress)
+        : undefined;
+    played?.celebrations.forEach(celebrate);
+    // A level that the account already has when the app opens is old news.
+    const [key, ...also] = before ? (played?.keys ?? []) : unmarkedLevels(ledger, last.progress.level);
+
     if (claims.length > 0) void record('badges.claim', { claims });
-    if (!celebration) return;
-    celebrate(celebration);
-    if (celebration.kind !== 'note') void record('celebration.markPlayed', { key: celebration.key });
+    if (key) void record('celebration.markPlayed', { key, also });
   };
 }

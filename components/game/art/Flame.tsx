@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { BRIGHT, FIRE, GOLD } from '../gameColors';
+import type { FlamePaint } from '@/core/basics/look/styles';
+import { BRIGHT, GOLD } from '../gameColors';
+import { useFlame } from '../useFlame';
 import { type Frames, Motion } from './Motion';
 
 const BODY =
@@ -18,30 +20,39 @@ const FLICKER: Frames = {
   to: { transform: [{ rotate: '0deg' }, { scaleY: 1 }] },
 };
 
+interface FlameProps {
+  stage: number;
+  size: number;
+  /** In place of the user's own. */
+  paint?: FlamePaint;
+}
+
 /** Each stage is larger and gains a part: a heart, side flames, sparks, and last a violet crown. */
-export function Flame({ stage, size }: { stage: number; size: number }): ReactElement {
+export function Flame({ stage, size, paint }: FlameProps): ReactElement {
+  const chosen = useFlame();
+  const fire = paint ?? chosen;
   const isLit = stage > 0;
   const scale = 0.74 + 0.052 * stage;
   const frame = { width: size, height: size, viewBox: '-75 -135 150 150' };
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       <Svg {...frame} style={StyleSheet.absoluteFill}>
-        <Circle cy={-58} r={73} fill={isLit ? FIRE.middle : EMBER.outer} opacity={0.1} />
-        <Circle cy={-58} r={58} fill={isLit ? FIRE.middle : EMBER.outer} opacity={0.13} />
+        <Circle cy={-58} r={73} fill={isLit ? fire.middle : EMBER.outer} opacity={0.1} />
+        <Circle cy={-58} r={58} fill={isLit ? fire.middle : EMBER.outer} opacity={0.13} />
       </Svg>
       <Motion frames={isLit ? FLICKER : null} lasts={1100} times={3} ease="ease-in-out" style={styles.fire}>
         <Svg {...frame}>
           <G transform={`translate(0 ${-58 + 52 * scale}) scale(${scale})`}>
             {stage >= 5 && <Path d={BODY} fill={BRIGHT.goals} transform="translate(0 4) scale(1.14)" />}
             {stage >= 3 && (
-              <Path d={DROP} fill={FIRE.deep} transform="translate(-19 -5) rotate(-19) scale(1.3 1.75)" />
+              <Path d={DROP} fill={fire.deep} transform="translate(-19 -5) rotate(-19) scale(1.3 1.75)" />
             )}
             {stage >= 3 && (
-              <Path d={DROP} fill={FIRE.deep} transform="translate(19 -5) rotate(15) scale(1.3 1.95)" />
+              <Path d={DROP} fill={fire.deep} transform="translate(19 -5) rotate(15) scale(1.3 1.95)" />
             )}
-            <Path d={BODY} fill={isLit ? FIRE.outer : EMBER.outer} />
-            {stage >= 2 && <Path d={BODY} fill={FIRE.middle} transform="translate(0 -4) scale(-0.7 0.7)" />}
-            <Path d={DROP} fill={isLit ? FIRE.core : EMBER.core} transform="translate(0 -8) scale(0.9)" />
+            <Path d={BODY} fill={isLit ? fire.outer : EMBER.outer} />
+            {stage >= 2 && <Path d={BODY} fill={fire.middle} transform="translate(0 -4) scale(-0.7 0.7)" />}
+            <Path d={DROP} fill={isLit ? fire.core : EMBER.core} transform="translate(0 -8) scale(0.9)" />
             {stage >= 4 &&
               SPARKS.map((place) => (
                 <Path key={place} d={SPARK} fill={GOLD.face} transform={`translate(${place})`} />

@@ -18,6 +18,7 @@ function outline(points: number, radii: number[]): string {
 
 const LOOKS: Record<BadgeGroup, { shape: string; rim: string; face: string; edge: string }> = {
   paydays: { shape: outline(24, [41, 36.5]), rim: '#FFB35C', face: '#E8632B', edge: '#B8431C' },
+  habits: { shape: outline(60, [40]), rim: '#9BE3E3', face: '#1C8F9C', edge: '#136670' },
   spending: { shape: outline(8, [40]), rim: '#A5C8F7', face: '#4A7FD0', edge: '#335C9E' },
   saving: {
     shape: 'M0-40L34-29V2C34 21 18 34 0 41C-18 34-34 21-34 2V-29Z',
@@ -32,11 +33,14 @@ interface MedalProps {
   code: BadgeCode;
   size: number;
   locked?: boolean;
+  /** Without its ribbon, which may name an amount. */
+  bare?: boolean;
 }
 
-export function Medal({ code, size, locked }: MedalProps): ReactElement {
+export function Medal({ code, size, locked, bare }: MedalProps): ReactElement {
   const colors = useColors();
-  const [emblem, ribbon] = EMBLEMS[code];
+  const [emblem, words] = EMBLEMS[code];
+  const ribbon = bare ? undefined : words;
   const look = LOOKS[badgeOf(code).group];
   const paint = locked ? { rim: colors.border, face: colors.tint, edge: colors.border } : look;
   const solid = (color: string) => ({ d: look.shape, fill: color, stroke: color, strokeWidth: 9 });

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -10,6 +11,7 @@ import type { BadgeStanding } from '@/core/features/game/badges';
 import type { BadgeCode } from '@/core/features/game/catalogue';
 import { formatMoneyShort } from '@/core/basics/money/formatMoney';
 import { shortDate } from '@/core/basics/time/dayLabels';
+import { router } from '@/src/navigation/router';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 import { space } from '@/src/theme/scales';
@@ -66,6 +68,17 @@ export function BadgeGrid({ badges }: { badges: BadgeStanding[] }): ReactElement
           <Text variant="row" tone={open.earnedOn ? 'good' : 'muted'} center>
             {standingWords(open)}
           </Text>
+          {open.earnedOn && (
+            <Button
+              kind="secondary"
+              icon="share-outline"
+              label="Share this badge"
+              onPress={() => {
+                setOpenCode(null);
+                router.navigate('/share', { badge: open.code });
+              }}
+            />
+          )}
         </Sheet>
       )}
     </Card>

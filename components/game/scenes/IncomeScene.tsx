@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Heading, Text } from '@/components/ui/Text';
 import { BUCKET_NAMES, BUCKETS } from '@/core/features/buckets/buckets';
-import { recapBefore } from '@/core/features/game/recap';
+import { outcomeOf, roundClosedOn } from '@/core/features/game/recap';
 import type { Id } from '@/core/basics/ids';
 import { sharesOf } from '@/core/features/income/allocate';
 import { incomeTitle } from '@/core/features/income/records';
@@ -24,13 +24,17 @@ const PAYDAY = { counted: 950, stagger: 110, coins: 3, landing: 1950 };
 const EXTRA = { counted: 600, stagger: 60, coins: 1, landing: 1200 };
 
 const DROP_HEIGHT = 26;
+/** Under this height the scene is set tighter, so that it ends with Safe to Spend in view. */
+const SHORT_SCREEN = 760;
 
 export function IncomeScene({ incomeId, headline }: { incomeId: Id; headline: string }): ReactElement | null {
   const styles = useStyles();
   const colors = useColors();
   const ledger = useLedger();
   const money = useMoney();
-  const pitch = (Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.gutter) / BUCKETS.length;
+  const { width, height } = useWindowDimensions();
+  const pitch = (Math.min(width, COLUMN_WIDTH) - 2 * space.gutter) / BUCKETS.length;
+  const isShort = height < SHORT_SCREEN;
   const income = ledger.get('incomes', incomeId);
   if (!income) return null;
 
@@ -38,23 +42,30 @@ export function IncomeScene({ incomeId, headline }: { incomeId: Id; headline: st
   const { counted, stagger, coins, landing } = isPayday ? PAYDAY : EXTRA;
   const shares = sharesOf(income);
   const largest = Math.max(...Object.values(shares));
+  const round = roundClosedOn(ledger, income.date);
   const amount = money(income.amountCents);
 
   return (
-    <Motion frames={MAKE_ROOM} at={landing - 200} lasts={550} ease="ease-in-out" style={styles.scene}>
+    <Motion
+      frames={MAKE_ROOM}
+      at={landing - 200}
+      lasts={550}
+      ease="ease-in-out"
+      style={[styles.scene, isShort && styles.shortScene]}
+    >
       <Motion frames={POP} lasts={450}>
-        <Heading level={1} variant={isPayday ? 'figure' : 'title'} center>
+        <Heading level={1} variant={isPayday && !isShort ? 'figure' : 'title'} center>
           {headline}
         </Heading>
       </Motion>
       <View style={styles.above}>
-        <Motion frames={SQUASH} at={counted - 60} style={styles.hero}>
-          <Text variant="overline" tone="onHeroMuted" center numberOfLines={2}>
+        <Motion frames={SQUASH} at={counted - 60} style={[styles.hero, isShort && styles.shortHero]}>
+          <Text variant="overline" tone="onHeroMuted" center numberOfLines={isShort ? 1 : 2}>
             {incomeTitle(income)}
           </Text>
           <Odometer
             text={amount}
-            size={amount.length > 9 ? 32 : 48}
+            size={isShort || amount.length > 9 ? 32 : 48}
             color={colors.onHero}
             at={120}
             lasts={counted - 120}
@@ -63,7 +74,7 @@ export function IncomeScene({ incomeId, headline }: { incomeId: Id; headline: st
         <Confetti at={counted} light={!isPayday} />
         <Beat at={counted} kind="thump" />
       </View>
-      <View style={styles.pails}>
+      <View style={[styles.pails, isShort && styles.shortPails]}>
         {BUCKETS.map((bucket, index) => {
           const at = counted - 50 + index * stagger;
           const source = { x: (1.5 - index) * pitch, y: -DROP_HEIGHT - 2 * space.gutter };
@@ -95,7 +106,9 @@ export function IncomeScene({ incomeId, headline }: { incomeId: Id; headline: st
       {isPayday && (
         <Motion frames={RISE} at={landing + 150}>
           <Text tone="muted" center>
-            {recapWords(recapBefore(ledger, income), money)}
+            {round
+              ? `Last time: ${recapWords(outcomeOf(ledger, round), money).toLowerCase()}.`
+              : 'Every dollar of it now has a job.'}
           </Text>
         </Motion>
       )}
@@ -105,6 +118,9 @@ export function IncomeScene({ incomeId, headline }: { incomeId: Id; headline: st
 
 const useStyles = themedStyles((colors) => ({
   scene: { gap: space.gutter },
+  shortScene: { gap: space.sm },
+  shortHero: { paddingVertical: space.sm, gap: 0 },
+  shortPails: { marginTop: space.sm },
   // Coins come out from behind the card, and confetti falls in front of everything.
   above: { zIndex: 1 },
   hero: {

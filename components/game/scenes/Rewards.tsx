@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { layout, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { badgeOf } from '@/core/features/game/catalogue';
 import type { Rewards as Earned } from '@/core/features/game/celebrations';
 import { space } from '@/src/theme/scales';
 import { Medal } from '../art/Medal';
 import { Beat, Motion, POP, RISE } from '../art/Motion';
+import { UnlockRow } from '../looks/UnlockRow';
 
 const STAGGER_MS = 180;
 
@@ -37,11 +37,8 @@ export function Rewards({ badges, level, at }: Earned & { at: number }): ReactEl
           </>
         )}
         {level && (
-          <Motion frames={POP} at={turnOf(badges.length)} style={styles.level}>
-            <Icon name="arrow-up-circle" />
-            <Text variant="row" tone="accent" style={layout.shrink}>
-              Level {level.number}: {level.name}
-            </Text>
+          <Motion frames={POP} at={turnOf(badges.length)}>
+            <UnlockRow level={level} />
           </Motion>
         )}
       </Card>
@@ -52,5 +49,4 @@ export function Rewards({ badges, level, at }: Earned & { at: number }): ReactEl
 const styles = StyleSheet.create({
   medals: { alignItems: 'flex-start', justifyContent: 'center' },
   medal: { minWidth: 96, maxWidth: '100%', alignItems: 'center', gap: space.xs },
-  level: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
 });

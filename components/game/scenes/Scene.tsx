@@ -4,8 +4,11 @@ import type { FullCelebration } from '@/core/features/game/celebrations';
 import { feel, useIsStill } from '@/src/game/settings';
 import { space } from '@/src/theme/scales';
 import { IsPlaying, MAKE_ROOM, Motion } from '../art/Motion';
+import { isMilestone } from '../celebrationWords';
+import { ChallengeScene } from './ChallengeScene';
 import { GoalScene } from './GoalScene';
 import { IncomeScene } from './IncomeScene';
+import { LevelScene } from './LevelScene';
 import { Rewards } from './Rewards';
 import { StreakScene } from './StreakScene';
 
@@ -46,7 +49,17 @@ export function Scene({
             {celebration.kind === 'income' && (
               <IncomeScene incomeId={celebration.incomeId} headline={headline} />
             )}
-            {celebration.kind === 'streak' && <StreakScene count={celebration.count} headline={headline} />}
+            {celebration.kind === 'streak' && (
+              <StreakScene
+                count={celebration.count}
+                headline={headline}
+                isMilestone={isMilestone(celebration)}
+              />
+            )}
+            {celebration.kind === 'challenge' && (
+              <ChallengeScene challengeId={celebration.challengeId} headline={headline} />
+            )}
+            {celebration.kind === 'level' && level && <LevelScene level={level} headline={headline} />}
             {celebration.kind === 'goal' && (
               <GoalScene goalId={celebration.goalId} percent={celebration.percent} headline={headline} />
             )}

@@ -5,14 +5,13 @@ import { Column } from '@/components/ui/Layout';
 import { Heading, Text } from '@/components/ui/Text';
 import { flameStage } from '@/core/features/game/streak';
 import { radius } from '@/src/theme/scales';
-import { useColors } from '@/src/theme/theme';
 import { Confetti } from '../art/Confetti';
 import { Flame } from '../art/Flame';
 import { Beat, type Frames, Motion, RISE } from '../art/Motion';
 import { Odometer } from '../art/Odometer';
 import { toNextMilestone } from '../celebrationWords';
-import { FIRE } from '../gameColors';
 import { MilestonePath } from '../streak/MilestonePath';
+import { useFlame } from '../useFlame';
 
 const LIT_AT = 650;
 
@@ -36,30 +35,42 @@ const RIPPLE: Frames = {
   to: { opacity: 0, transform: [{ scale: 2 }] },
 };
 
+interface StreakSceneProps {
+  count: number;
+  headline: string;
+  /** Reached for the first time. A milestone that is passed again gets the everyday show. */
+  isMilestone: boolean;
+}
+
 /** The old flame crouches, and the new one leaps out of it. */
-export function StreakScene({ count, headline }: { count: number; headline: string }): ReactElement {
-  const colors = useColors();
+export function StreakScene({ count, headline, isMilestone }: StreakSceneProps): ReactElement {
+  const flame = useFlame();
   const size = useWindowDimensions().height < 700 ? 116 : 168;
   const [stageBefore, stage] = [flameStage(count - 1), flameStage(count)];
   return (
     <>
       <Column center gap="xs" style={styles.above}>
         <View>
-          <Motion frames={RIPPLE} at={LIT_AT} lasts={800} style={styles.ripple} />
+          <Motion
+            frames={RIPPLE}
+            at={LIT_AT}
+            lasts={800}
+            style={[styles.ripple, { borderColor: flame.middle }]}
+          />
           <Motion frames={CROUCH} lasts={LIT_AT + 40} ease="ease-in" style={[styles.flame, styles.old]}>
             <Flame stage={stageBefore} size={size} />
           </Motion>
           <Motion frames={LEAP} at={LIT_AT - 30} lasts={650} style={styles.flame}>
             <Flame stage={stage} size={size} />
           </Motion>
-          <Confetti at={LIT_AT} light={stage === stageBefore} />
+          <Confetti at={LIT_AT} light={count > 1 && !isMilestone} />
           <Beat at={LIT_AT} kind="success" />
         </View>
         <Odometer
           text={String(count)}
           from={String(count - 1)}
           size={64}
-          color={colors.buckets.spend.ink}
+          color={flame.outer}
           at={LIT_AT}
           lasts={450}
         />
@@ -68,7 +79,7 @@ export function StreakScene({ count, headline }: { count: number; headline: stri
             {count === 1 ? headline : 'paydays in a row!'}
           </Heading>
           <Text tone="muted" center>
-            {count > 1 && stage > stageBefore ? 'A milestone! Your flame just grew.' : toNextMilestone(count)}
+            {isMilestone ? 'A milestone! Your flame just grew.' : toNextMilestone(count)}
           </Text>
         </Motion>
       </Column>
@@ -89,7 +100,6 @@ const styles = StyleSheet.create({
     ...StyleSheet.absoluteFill,
     borderRadius: radius.pill,
     borderWidth: 4,
-    borderColor: FIRE.middle,
     opacity: 0,
   },
 });

@@ -1,6 +1,7 @@
+import type { Measure } from './measure';
 import * as measures from './measures';
 
-export const BADGE_GROUPS = ['paydays', 'spending', 'saving', 'future'] as const;
+export const BADGE_GROUPS = ['paydays', 'habits', 'spending', 'saving', 'future'] as const;
 export type BadgeGroup = (typeof BADGE_GROUPS)[number];
 
 interface BadgeRule {
@@ -8,17 +9,17 @@ interface BadgeRule {
   name: string;
   /** What earns it, as an instruction. */
   how: string;
-  measure: measures.Measure;
+  measure: Measure;
   target: number;
 }
 
-const rule = (
-  group: BadgeGroup,
-  name: string,
-  how: string,
-  measure: measures.Measure,
-  target = 1,
-): BadgeRule => ({ group, name, how, measure, target });
+const rule = (group: BadgeGroup, name: string, how: string, measure: Measure, target = 1): BadgeRule => ({
+  group,
+  name,
+  how,
+  measure,
+  target,
+});
 
 const streak = (length: number): BadgeRule =>
   rule(
@@ -28,6 +29,9 @@ const streak = (length: number): BadgeRule =>
     measures.streakLength,
     length,
   );
+
+const checkIns = (name: string, count: number): BadgeRule =>
+  rule('habits', name, `Check in on ${count} days, in a row or not.`, measures.checkIns, count);
 
 const saved = (name: string, amount: string, cents: number): BadgeRule =>
   rule(
@@ -72,18 +76,42 @@ const RULES = {
     measures.comebacks,
   ),
 
+  check_in_7: checkIns('In the know', 7),
+  check_in_30: checkIns('Finger on the pulse', 30),
+  check_in_100: checkIns('Second nature', measures.MOST.checkIns),
+  challenge_1: rule(
+    'habits',
+    'Challenge met',
+    'Pick a challenge and see it through.',
+    measures.challengesWon,
+  ),
+  challenge_5: rule(
+    'habits',
+    'On a roll',
+    'Meet 5 challenges.',
+    measures.challengesWon,
+    measures.MOST.challenges,
+  ),
+  challenge_kinds: rule(
+    'habits',
+    'All-rounder',
+    'Meet one challenge of each of the three kinds.',
+    measures.kindsOfChallengeWon,
+    3,
+  ),
+
   within_spend: rule(
     'spending',
     'Made it last',
     'Log your spending and reach payday within Spend.',
-    measures.periodsWithinSpend,
+    measures.roundsWithinSpend,
   ),
   within_spend_6: rule(
     'spending',
     'Steady spender',
     'Reach payday within Spend 6 times.',
-    measures.periodsWithinSpend,
-    6,
+    measures.roundsWithinSpend,
+    measures.MOST.withinSpend,
   ),
   first_tab: rule('spending', 'First tab settled', 'Get paid back in full on a tab.', measures.tabsSettled),
 

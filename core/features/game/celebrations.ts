@@ -1,12 +1,11 @@
-import { goalProgress } from '@/core/features/goals/progress';
 import { type Id, nameId } from '@/core/basics/ids';
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import type { Command } from '@/core/basics/sync/protocol';
 import type { Day } from '@/core/basics/time/day';
+import { achievementOf, heldBadges } from './badges';
 import type { BadgeCode } from './catalogue';
-import { badgePoints, type Level, levelAt, POINTS, pointsOf } from './levels';
-import { checklistOf } from './moves';
-import { streakOf } from './streak';
+import { type Level, levelOf } from './levels';
+import { type Moment, momentsAfter } from './moments';
 
 export interface Rewards {
   badges: BadgeCode[];
@@ -14,69 +13,67 @@ export interface Rewards {
   level: Level | null;
 }
 
-/** `key` names a moment, which plays once however often its cause is undone and redone. */
-type Moment = { key: string } & (
-  | { kind: 'income'; incomeId: Id }
-  | { kind: 'streak'; incomeId: Id; count: number }
-  | { kind: 'goal'; goalId: Id; percent: number }
-  // A small banner that blocks nothing.
-  | { kind: 'note' }
-);
-
 export type Celebration = Moment & Rewards;
 export type FullCelebration = Exclude<Celebration, { kind: 'note' }>;
 export type CelebrationOf<Kind extends Celebration['kind']> = Extract<Celebration, { kind: Kind }>;
 
 export const playedId = (key: string): Id => nameId('celebration', key);
 
+export const hasPlayed = (ledger: Ledger, key: string): boolean =>
+  ledger.get('playedCelebrations', playedId(key)) !== undefined;
+
 export function incomeCelebration(incomeId: Id): Celebration {
   return { kind: 'income', key: `income/${incomeId}`, incomeId, badges: [], level: null };
 }
 
-function streakMoment({ name, args }: Command, ledger: Ledger, today: Day): Moment | null {
-  const { incomeId, moves } = args as { incomeId?: Id; moves?: { incomeId: Id }[] };
-  const checklist =
-    /^moves?\.check$/.test(name) && checklistOf(ledger, incomeId ?? moves![0]!.incomeId, today);
-  if (!checklist || checklist.income.kind !== 'paycheck' || checklist.status !== 'done') return null;
-  const { income } = checklist;
-  const count = streakOf(ledger, today).current;
-  return count > 0 ? { kind: 'streak', key: `streak/${income.id}`, incomeId: income.id, count } : null;
+/** What the user holds, to compare with what they hold after their next change. */
+export interface Progress {
+  badges: BadgeCode[];
+  level: Level;
 }
 
-const GOAL_MARKS = [100, 75, 50, 25];
+export const progressOf = (ledger: Ledger, today: Day): Progress => ({
+  badges: heldBadges(ledger, today),
+  level: levelOf(ledger, today),
+});
 
-/** A deposit that passes several marks plays the highest. */
-function goalMoment({ name, args, at }: Command, ledger: Ledger): Moment | null {
-  const reached = (goalId: Id, percent: number): Moment => ({
-    kind: 'goal',
-    key: `goal/${goalId}/${percent}`,
-    goalId,
-    percent,
-  });
-  if (!name.startsWith('goal')) return null;
-  const finished = ledger.all('goals').find(({ completedAt }) => completedAt === at);
-  if (finished) return reached(finished.id, 100);
-
-  const deposit = args as { goalId: Id; amountCents: number };
-  const goal = name === 'goal.contribute' && ledger.get('goals', deposit.goalId);
-  if (!goal) return null;
-  const { savedCents } = goalProgress(ledger, goal);
-  const markAt = (cents: number): number =>
-    GOAL_MARKS.find((mark) => cents * 100 >= mark * goal.targetCents) ?? 0;
-  return markAt(savedCents) > markAt(savedCents - deposit.amountCents)
-    ? reached(goal.id, markAt(savedCents))
-    : null;
+/** The marks that a level still lacks, its own and those of the levels just below it. */
+export function unmarkedLevels(ledger: Ledger, { number }: Level): string[] {
+  if (number === 1 || hasPlayed(ledger, `level/${number}`)) return [];
+  return Array.from({ length: Math.min(number - 1, 20) }, (_, below) => `level/${number - below}`);
 }
 
-/** What to play for a command that has just run on this device, given the badges it earned. */
-export function celebrationAfter(command: Command, ledger: Ledger, badges: BadgeCode[]): Celebration | null {
-  const found = streakMoment(command, ledger, command.day) ?? goalMoment(command, ledger);
-  const moment = found && !ledger.get('playedCelebrations', playedId(found.key)) ? found : null;
-  if (!moment && badges.length === 0) return null;
+/** Putting an entry right is no feat, so what it earns comes quietly. */
+const isCorrection = ({ name, args }: Command): boolean =>
+  /\.(edit|delete|restore)$/.test(name) || (args as { moved?: boolean }).moved === false;
 
-  const points = pointsOf(ledger, command.day);
-  const before = levelAt(points - (moment?.kind === 'streak' ? POINTS : 0));
-  const after = levelAt(points + badgePoints(badges));
-  const level = after.number > before.number ? after : null;
-  return { ...(moment ?? { kind: 'note', key: `badges/${badges.join()}` }), badges, level };
+export interface Played {
+  celebrations: Celebration[];
+  /** To mark as played, so that none of it plays again on any device. */
+  keys: string[];
+}
+
+/** What to play for a command that has just run on this device. */
+export function celebrationsAfter(command: Command, ledger: Ledger, before: Progress): Played {
+  const keysOf = ({ key, alias }: Moment): string[] => (alias ? [key, alias] : [key]);
+  const moments = momentsAfter(command, ledger).filter(
+    (moment) => !keysOf(moment).some((key) => hasPlayed(ledger, key)),
+  );
+  const after = isCorrection(command) && moments.length === 0 ? before : progressOf(ledger, command.day);
+  const badges = after.badges.filter(
+    (code) =>
+      !before.badges.includes(code) &&
+      achievementOf(ledger, code)?.provenAt !== null &&
+      !hasPlayed(ledger, `badge/${code}`),
+  );
+  const levelKeys = after.level.number > before.level.number ? unmarkedLevels(ledger, after.level) : [];
+  const level = levelKeys[0] ? after.level : null;
+  const keys = [...moments.flatMap(keysOf), ...badges.map((code) => `badge/${code}`), ...levelKeys];
+
+  const [first = { kind: level ? 'level' : 'note', key: keys.join() }, ...others] = moments;
+  const celebrations = [
+    { ...first, badges, level },
+    ...others.map((moment) => ({ ...moment, badges: [], level: null })),
+  ];
+  return { celebrations: keys.length > 0 ? celebrations : [], keys };
 }

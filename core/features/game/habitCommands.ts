@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { command, refuse } from '@/core/basics/commands/command';
 import { amountOrZeroField, dayField, idField } from '@/core/basics/commands/fields';
-import { nameId } from '@/core/basics/ids';
 import { daysBetween } from '@/core/basics/time/day';
 import { CATEGORIES } from '@/core/features/spending/records';
+import { challengeId } from './challenges';
 import { checkInId } from './checkIns';
 import { CHALLENGE_KINDS, CHECK_IN_ANSWERS, LONGEST_CHALLENGE_DAYS } from './records';
 
@@ -36,7 +36,7 @@ export const habitCommands = {
         refuse('endsOn', 'That challenge is no longer on offer.');
       if (kind !== 'skipped' && target === 0) refuse('target', 'A challenge needs a target.');
       if (kind === 'category' && !category) refuse('category', 'Pick a category.');
-      const id = nameId('challenge', endsOn);
+      const id = challengeId(endsOn);
       context.put('challenges', { ...challenge, id, startsOn: context.today, createdAt: context.at });
     },
   ),

@@ -1,11 +1,12 @@
-import { derive } from '@/core/basics/ledger/ledger';
+import { derive, type Ledger } from '@/core/basics/ledger/ledger';
 import { shareOf } from '@/core/basics/money/sum';
 import type { Day } from '@/core/basics/time/day';
-import { achievementOf } from './badges';
-import { type BadgeCode, BADGE_CODES, badgeOf } from './catalogue';
+import { heldBadges } from './badges';
+import { type BadgeCode, badgeOf } from './catalogue';
+import { confirmedDays } from './checkIns';
 import { paydayChecklists } from './moves';
 
-export const POINTS = 10;
+export const POINTS = { payday: 10, badge: 10, checkIn: 1 } as const;
 
 const NAMES = [
   'Starter',
@@ -20,13 +21,16 @@ const NAMES = [
   'Legend',
 ];
 
-/** A badge for a dollar total gives none, since a bigger paycheck would reach it sooner. */
-export const badgePoints = (codes: BadgeCode[]): number =>
-  POINTS * codes.filter((code) => !badgeOf(code).measure.inCents).length;
+/** None for a dollar total, which a bigger paycheck reaches sooner, or for a challenge, which hiding a purchase would. */
+function givesPoints(code: BadgeCode): boolean {
+  const { inCents, table } = badgeOf(code).measure;
+  return !inCents && table !== 'challenges';
+}
 
 export const pointsOf = derive((ledger, today: Day): number => {
   const paydays = paydayChecklists(ledger, today).filter(({ status }) => status === 'done').length;
-  return POINTS * paydays + badgePoints(BADGE_CODES.filter((code) => achievementOf(ledger, code)));
+  const badges = heldBadges(ledger, today).filter(givesPoints).length;
+  return POINTS.payday * paydays + POINTS.badge * badges + POINTS.checkIn * confirmedDays(ledger).length;
 });
 
 export interface Level {
@@ -51,3 +55,5 @@ export function levelAt(points: number): Level {
     share: shareOf(points - start, next - start),
   };
 }
+
+export const levelOf = (ledger: Ledger, today: Day): Level => levelAt(pointsOf(ledger, today));

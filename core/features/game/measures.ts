@@ -1,142 +1,162 @@
-import type { Bucket } from '@/core/features/buckets/buckets';
-import type { Id } from '@/core/basics/ids';
-import type { Ledger } from '@/core/basics/ledger/ledger';
-import { availableIn, periods, sweeps } from '@/core/features/period/periods';
-import { settledTabs } from '@/core/features/tabs/tabs';
-import { compareText } from '@/core/basics/text/compareText';
+import { derive } from '@/core/basics/ledger/ledger';
+import { oldestFirst } from '@/core/basics/ledger/order';
 import { type Day, FIRST_DAY, monthOf } from '@/core/basics/time/day';
-import { type Evidence, incomeRows, rowsOf, spendRows, tabRows } from './evidence';
-import { type Checklist, checklists, laterOf, paydayChecklists } from './moves';
+import type { Bucket } from '@/core/features/buckets/buckets';
+import { contributionsTo } from '@/core/features/goals/progress';
+import { paychecksInOrder } from '@/core/features/income/incomes';
+import { availableIn, sweeps } from '@/core/features/period/periods';
+import { isRepayment } from '@/core/features/tabs/tabs';
+import { challengesInOrder, challengeStanding } from './challenges';
+import { checkInDays } from './checkIns';
+import { addingUp, type Deed, firstDeeds, type Measure } from './measure';
+import { type Checklist, checklists, isPayday, laterOf, paydayChecklists } from './moves';
+import type { Challenge } from './records';
+import { periodsIn, rounds } from './rounds';
 import { streakHistory } from './streak';
 
-/** Where a measure stood after something happened, and the row that it happened to. */
-export interface Step {
-  on: Day;
-  value: number;
-  about?: Id;
-}
-
-/** One habit as a number over time. A badge is earned at the first step that reaches its target. */
-export interface Measure {
-  steps(ledger: Ledger, today: Day): Step[];
-  evidence: Evidence;
-  inCents?: boolean;
-}
-
-type Deed = Omit<Step, 'value'> & { adds?: number };
-
-function addedUp(deeds: Deed[]): Step[] {
-  let value = 0;
-  return deeds
-    .sort((a, b) => compareText(a.on, b.on))
-    .map(({ on, about, adds = 1 }) => ({ on, about, value: (value += adds) }));
-}
+/** The largest targets in the catalogue, past which these measures need not count. */
+export const MOST = { withinSpend: 6, checkIns: 100, challenges: 5 } as const;
 
 /** Only finished checklists count, so that no badge interrupts one. */
-const overChecklists = (worth: (checklist: Checklist) => number | boolean): Measure => ({
-  evidence: incomeRows,
-  steps: (ledger, today) =>
-    addedUp(
-      checklists(ledger, today)
-        .filter((checklist) => checklist.finishedOn && worth(checklist))
-        .map((checklist) => ({ on: checklist.finishedOn!, adds: Number(worth(checklist)) })),
-    ),
-});
+const overChecklists = (worth: (checklist: Checklist) => number | boolean): Measure =>
+  addingUp('incomes', (ledger, today) =>
+    checklists(ledger, today).flatMap((checklist) => {
+      const adds = checklist.finishedOn ? Number(worth(checklist)) : 0;
+      return adds > 0 ? { on: checklist.finishedOn!, about: checklist.income.id, adds } : [];
+    }),
+  );
 
-const isPaycheck = ({ income }: Checklist): boolean => income.kind === 'paycheck';
+const firstChecks = ({ moves }: Checklist): (Day | null)[] =>
+  moves.flatMap(({ shares }) => shares.map(({ movedOn }) => movedOn));
 
-export const paychecksFinished = overChecklists(isPaycheck);
-export const paydaysInTime = overChecklists((list) => isPaycheck(list) && list.status === 'done');
+export const paychecksFinished = overChecklists(isPayday);
+export const paydaysInTime = overChecklists((list) => isPayday(list) && list.status === 'done');
+export const extrasFinished = overChecklists((list) => !isPayday(list));
+
+// Checks from before its date mean that the date was changed, and not that the user was quick.
 export const sameDayPaydays = overChecklists(
-  (list) => isPaycheck(list) && list.finishedOn === list.income.date,
+  (list) =>
+    isPayday(list) && list.finishedOn === list.income.date && firstChecks(list).includes(list.finishedOn),
 );
-export const extrasFinished = overChecklists((list) => !isPaycheck(list));
 
 export const movedTo = (bucket: Bucket): Measure => ({
-  ...overChecklists(({ moves }) => moves.find((move) => move.bucket === bucket)?.amountCents ?? 0),
+  ...overChecklists(({ moves }) => {
+    const move = moves.find((other) => other.bucket === bucket);
+    return move ? move.amountCents - move.leftCents : 0;
+  }),
   inCents: true,
 });
 
 export const streakLength: Measure = {
-  evidence: incomeRows,
-  steps(ledger, today) {
-    // Overlapping paychecks can be finished out of order: a run dates from its last check.
+  table: 'incomes',
+  steps: derive((ledger, today: Day) => {
+    // Overlapping paydays can be finished out of order: a run dates from its last check.
     let on = FIRST_DAY;
-    return streakHistory(ledger, today).map(({ checklist: { status, finishedOn }, run }) => {
+    return streakHistory(ledger, today).map(({ checklist: { status, finishedOn, income }, run }) => {
       if (status === 'missed') on = FIRST_DAY;
       if (status === 'done') on = laterOf(on, finishedOn!);
-      return { on, value: run };
+      return { on, value: run, about: income.id };
     });
-  },
+  }),
 };
 
-export const comebacks: Measure = {
-  evidence: incomeRows,
-  steps(ledger, today) {
-    const settled = paydayChecklists(ledger, today).filter(
-      ({ status }) => status === 'done' || status === 'missed',
-    );
-    const isBack = ({ status, finishedOn }: Checklist, index: number): boolean => {
+/** A payday that was finished in time, and has been unchecked since, never slipped. */
+const hasSlipped = (list: Checklist): boolean =>
+  list.status === 'missed' && firstChecks(list).some((day) => day === null || day > list.deadline);
+
+export const comebacks = addingUp('incomes', (ledger, today) =>
+  paydayChecklists(ledger, today)
+    .filter(({ status }) => status === 'done' || status === 'missed')
+    .flatMap(({ status, finishedOn, income }, index, settled) => {
       const before = settled[index - 1];
-      return status === 'done' && before?.status === 'missed' && finishedOn! > before.deadline;
-    };
-    return addedUp(settled.filter(isBack).map(({ finishedOn }) => ({ on: finishedOn! })));
-  },
-};
+      const isBack = status === 'done' && before && hasSlipped(before) && finishedOn! > before.deadline;
+      return isBack ? { on: finishedOn!, about: income.id } : [];
+    }),
+);
 
-/** A period counts once the next paycheck closes it, and only if spending was logged in it. */
-export const periodsWithinSpend: Measure = {
-  evidence: spendRows,
-  steps: (ledger) =>
-    addedUp(
-      periods(ledger).flatMap((period, index, all) => {
-        const closedOn = all[index + 1]?.start;
-        const isWithin = period.spentCents > 0 && period.spentCents <= availableIn(period);
-        return period.start && closedOn && isWithin ? { on: closedOn } : [];
-      }),
-    ),
-};
+/** A round counts once a paycheck closes it, and only if spending was logged in it. */
+export const roundsWithinSpend = addingUp('incomes', (ledger) =>
+  firstDeeds(MOST.withinSpend, rounds(ledger), (round) => {
+    const periods = periodsIn(ledger, round);
+    const isWithin =
+      periods.some(({ spentCents }) => spentCents > 0) &&
+      periods.every((period) => period.spentCents <= availableIn(period));
+    return isWithin ? { on: round.closedBy.date, about: round.closedBy.id } : null;
+  }),
+);
 
-export const leftoversPutAway: Measure = {
-  evidence: spendRows,
-  steps: (ledger) =>
-    addedUp(sweeps(ledger).flatMap(({ fromBucket, date }) => (fromBucket === 'spend' ? { on: date } : []))),
-};
+export const leftoversPutAway = addingUp('incomes', (ledger) =>
+  firstDeeds(1, sweeps(ledger), ({ fromBucket, date }) => {
+    const paycheck = fromBucket === 'spend' && paychecksInOrder(ledger).find((pay) => pay.date === date);
+    return paycheck ? { on: date, about: paycheck.id } : null;
+  }),
+);
 
-export const goalDeposits: Measure = {
-  evidence: rowsOf('goalContributions'),
-  steps: (ledger) =>
-    addedUp(
-      ledger
-        .all('goalContributions')
-        .flatMap(({ id, amountCents, date }) => (amountCents > 0 ? { on: date, about: id } : [])),
-    ),
-};
+export const goalDeposits = addingUp('goalContributions', (ledger) =>
+  ledger
+    .all('goalContributions')
+    .filter(({ amountCents, goalId }) => amountCents > 0 && ledger.get('goals', goalId))
+    .map(({ id, date }) => ({ on: date, about: id })),
+);
 
-export const goalsDone: Measure = {
-  evidence: rowsOf('goals'),
-  steps: (ledger) =>
-    addedUp(
-      ledger
-        .all('goals')
-        .flatMap(({ id, completedOn }) => (completedOn ? { on: completedOn, about: id } : [])),
-    ),
-};
+/** A goal counts from the day that it first held its target, whatever was taken out later. */
+export const goalsDone = addingUp('goals', (ledger) =>
+  ledger.all('goals').flatMap((goal) => {
+    let leftCents = goal.targetCents - goal.startingCents;
+    if (leftCents <= 0) return { on: goal.createdOn, about: goal.id };
+    const entries = [...contributionsTo(ledger, goal)].sort(oldestFirst);
+    const last = entries.find(({ amountCents }) => (leftCents -= amountCents) <= 0);
+    return last ? { on: last.date, about: goal.id } : [];
+  }),
+);
 
-export const tabsSettled: Measure = {
-  evidence: tabRows,
-  steps: (ledger) =>
-    addedUp(settledTabs(ledger).map(({ person, settledOn }) => ({ on: settledOn, about: person.id }))),
-};
+/** A tab counts from the day that it was first paid in full, whatever went on it later. */
+export const tabsSettled = addingUp('people', (ledger) =>
+  ledger.all('people').flatMap(({ id }) => {
+    let [owed, repaid] = [0, 0];
+    const last = [...ledger.where('tabItems', 'personId', id), ...ledger.where('repayments', 'personId', id)]
+      .sort(oldestFirst)
+      .find((entry) => {
+        if (isRepayment(entry)) repaid += entry.amountCents;
+        else owed += entry.amountCents;
+        return owed > 0 && repaid >= owed;
+      });
+    return last ? { on: last.date, about: id } : [];
+  }),
+);
 
-export const rothMonths: Measure = {
-  evidence: rowsOf('rothContributions'),
-  steps(ledger) {
-    const firstOfMonth = new Map<string, Deed>();
-    for (const { id, date } of ledger.all('rothContributions')) {
-      const first = firstOfMonth.get(monthOf(date));
-      if (!first || date < first.on) firstOfMonth.set(monthOf(date), { on: date, about: id });
-    }
-    return addedUp([...firstOfMonth.values()]);
-  },
-};
+export const rothMonths = addingUp('rothContributions', (ledger) => {
+  const firstOfMonth = new Map<string, Deed>();
+  for (const { id, date } of ledger.all('rothContributions')) {
+    const first = firstOfMonth.get(monthOf(date));
+    if (!first || date < first.on) firstOfMonth.set(monthOf(date), { on: date, about: id });
+  }
+  return [...firstOfMonth.values()];
+});
+
+export const checkIns = addingUp('checkIns', (ledger) =>
+  firstDeeds(MOST.checkIns, checkInDays(ledger), (on) => ({
+    on,
+    about: ledger.where('checkIns', 'date', on)[0]!.id,
+  })),
+);
+
+const overChallenges = (
+  count: number,
+  matters: (challenge: Challenge, won: Challenge[]) => boolean,
+): Measure =>
+  addingUp('challenges', (ledger, today) => {
+    const won: Challenge[] = [];
+    return firstDeeds(count, challengesInOrder(ledger), (challenge) => {
+      const on = matters(challenge, won) && challengeStanding(ledger, challenge, today)?.wonOn;
+      if (!on) return null;
+      won.push(challenge);
+      return { on, about: challenge.id };
+    });
+  });
+
+export const challengesWon = overChallenges(MOST.challenges, () => true);
+export const kindsOfChallengeWon = overChallenges(
+  3,
+  ({ kind }, won) => !won.some((other) => other.kind === kind),
+);

@@ -4,7 +4,6 @@ import { newestFirst } from '@/core/basics/ledger/order';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import { foldText } from '@/core/basics/text/cleanText';
 import { compareText } from '@/core/basics/text/compareText';
-import type { Day } from '@/core/basics/time/day';
 import type { Person, Repayment, TabItem } from './records';
 
 const STATES = ['owes', 'youOwe', 'empty', 'settled'] as const;
@@ -99,21 +98,4 @@ function entriesOf(ledger: Ledger, personId: Id): TabEntry[] {
 /** One person's items and repayments, newest first. */
 export const tabHistory = derive((ledger, personId: Id): TabEntry[] =>
   entriesOf(ledger, personId).sort(newestFirst),
-);
-
-export interface SettledTab {
-  person: Person;
-  /** The date of the entry that brought it to zero. */
-  settledOn: Day;
-}
-
-/** The tabs that have items and stand at zero, the first settled first. */
-export const settledTabs = derive((ledger): SettledTab[] =>
-  allTabs(ledger)
-    .filter(({ state }) => state === 'settled')
-    .map(({ person }) => ({
-      person,
-      settledOn: entriesOf(ledger, person.id).reduce((last, { date }) => (date > last ? date : last), ''),
-    }))
-    .sort((a, b) => compareText(a.settledOn, b.settledOn)),
 );

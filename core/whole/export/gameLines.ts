@@ -1,14 +1,15 @@
+import { heldSince } from '@/core/features/game/badges';
 import { BADGES } from '@/core/features/game/catalogue';
 import type { GameTables } from '@/core/features/game/records';
 import { CATEGORY_NAMES } from '@/core/features/spending/records';
 import { type Exports, inWords, yesOrNo } from './line';
 
 export const gameLines: Exports<keyof GameTables> = {
-  achievements: ({ code, earnedOn }) => ({
-    record: 'Badge',
-    date: earnedOn,
-    name: BADGES.find((badge) => badge.code === code)?.name ?? code,
-  }),
+  achievements({ code, earnedOn }, ledger) {
+    const badge = BADGES.find((known) => known.code === code);
+    const date = badge ? heldSince(badge, ledger, earnedOn) : earnedOn;
+    return date ? { record: 'Badge', date, name: badge?.name ?? code } : null;
+  },
 
   checkIns: ({ date, answer }) => ({
     record: 'Check-in',

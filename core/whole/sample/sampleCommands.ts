@@ -1,4 +1,5 @@
 import { billSample } from '@/core/features/bills/sample';
+import { gameSample } from '@/core/features/game/sample';
 import { goalSample } from '@/core/features/goals/sample';
 import { nameId } from '@/core/basics/ids';
 import { rothSample } from '@/core/features/roth/sample';
@@ -22,6 +23,6 @@ export function sampleCommands(today: Day): Command[] {
       told.push({ id: nameId('sample command', told.length), name, args, at, day });
     },
   };
-  for (const tell of [everydaySample, billSample, goalSample, rothSample, tabSample]) tell(story);
+  for (const tell of [everydaySample, billSample, goalSample, rothSample, tabSample, gameSample]) tell(story);
   return told.sort((a, b) => compareText(a.at, b.at));
 }

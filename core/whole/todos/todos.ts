@@ -6,6 +6,7 @@ import { carry } from './entries/carry';
 import { refused, reminderOffer, widgetOffer } from './entries/device';
 import { familyNews, familyNote } from './entries/family';
 import { goalMoney } from './entries/goalMoney';
+import { challenge, challengeOffer, checkIn, recap } from './entries/habits';
 import { lateMoves, moves } from './entries/moves';
 import { payday } from './entries/payday';
 import { askToPay, plan } from './entries/plan';
@@ -25,7 +26,11 @@ const SOURCES = {
   familyNote,
   plan,
   askToPay,
+  recap,
+  checkIn,
   lateMoves,
+  challengeOffer,
+  challenge,
   goalMoney,
   reminderOffer,
   widgetOffer,

@@ -31,9 +31,8 @@ export async function openPlayer(user) {
     now: () => new Date((time += 1)),
     newId: randomUUID,
     onChange(next) {
-      const before = state ?? next;
       state = next;
-      referee(next, before, today());
+      referee(next, today());
     },
   });
 
@@ -68,7 +67,7 @@ export async function openPlayer(user) {
       for (const bucket of buckets) await player.run('move.check', { incomeId, bucket, moved });
     },
     streak: () => streakOf(state.ledger, today()),
-    badges: () => earnedIn(state.ledger),
+    badges: () => earnedIn(state.ledger, today()),
     refused: () => state.refused,
   };
   await player.sync();

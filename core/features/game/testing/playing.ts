@@ -1,6 +1,6 @@
 import { BUCKETS } from '@/core/features/buckets/buckets';
 import { addDays } from '@/core/basics/time/day';
-import { dueClaims } from '../badges';
+import { badgeStandings, dueClaims } from '../badges';
 import { streakOf } from '../streak';
 
 export function checkMoves(budget, incomeId, buckets = BUCKETS, moved = true) {
@@ -22,10 +22,14 @@ export function playPayday(budget, { after = 0, cents = 50_000 } = {}) {
 export const streak = (budget) => streakOf(budget.ledger, budget.today);
 
 /** The day that each badge was earned, by its code. */
-export const earnedIn = (ledger) =>
-  Object.fromEntries(ledger.all('achievements').map(({ code, earnedOn }) => [code, earnedOn]));
+export const earnedIn = (ledger, today) =>
+  Object.fromEntries(
+    badgeStandings(ledger, today)
+      .filter(({ earnedOn }) => earnedOn)
+      .map(({ code, earnedOn }) => [code, earnedOn]),
+  );
 
 export function claimBadges(budget) {
   budget.run('badges.claim', { claims: dueClaims(budget.ledger, budget.today) });
-  return earnedIn(budget.ledger);
+  return earnedIn(budget.ledger, budget.today);
 }

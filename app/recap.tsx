@@ -1,0 +1,74 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { act } from '@/components/forms/act';
+import { Gone } from '@/components/forms/Gone';
+import { IsPlaying } from '@/components/game/art/Motion';
+import { RecapCard } from '@/components/game/recap/RecapCard';
+import { recapCards, spanOf } from '@/components/game/recap/recapCards';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Pager } from '@/components/ui/Pager';
+import { goBack, Screen } from '@/components/ui/Screen';
+import { hasPlayed } from '@/core/features/game/celebrations';
+import { recapKey, recapOf } from '@/core/features/game/recap';
+import { useIsStill } from '@/src/game/settings';
+import { router } from '@/src/navigation/router';
+import { useLedger } from '@/src/store/budget';
+import { useMoney } from '@/src/store/profile';
+import { useToday } from '@/src/store/today';
+import { COLUMN_WIDTH, radius, space } from '@/src/theme/scales';
+
+/** The cards of the recap that `payday` closed. */
+export default function Recap({ payday = '' }: { payday?: string }): ReactElement {
+  const ledger = useLedger();
+  const today = useToday();
+  const money = useMoney();
+  const isStill = useIsStill();
+  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.gutter;
+  const [turned, setTurned] = useState(0);
+  const recap = recapOf(ledger, payday, today);
+
+  const isNew = recap !== null && !hasPlayed(ledger, recapKey(payday));
+  useEffect(() => {
+    if (isNew) void act('celebration.markPlayed', { key: recapKey(payday) });
+  }, [isNew, payday]);
+  if (!recap) return <Gone title="Payday recap" />;
+
+  const cards = recapCards(recap, money);
+  const index = Math.min(turned, cards.length - 1);
+  const pages = cards.map((card, at) => ({
+    key: card.overline,
+    title: card.overline,
+    content: (
+      <IsPlaying value={!isStill && at === index}>
+        <RecapCard {...card} />
+      </IsPlaying>
+    ),
+  }));
+  const share = (): void => router.navigate('/share', { payday });
+  const isLast = index === cards.length - 1;
+
+  return (
+    <Screen
+      title={spanOf(recap.start, recap.end, today)}
+      action={<IconButton icon="share-outline" label="Share this recap" onPress={share} />}
+      footer={
+        <Button
+          repeats={index < cards.length - 2}
+          label={isLast ? 'Done' : 'Next'}
+          onPress={isLast ? goBack : () => setTurned(index + 1)}
+        />
+      }
+    >
+      <Pager
+        pages={pages}
+        index={index}
+        onTurn={setTurned}
+        width={width}
+        style={{ borderRadius: radius.feature }}
+      />
+      {isLast && (
+        <Button kind="quiet" small icon="share-outline" label="Share as a picture" onPress={share} />
+      )}
+    </Screen>
+  );
+}
