@@ -86,6 +86,7 @@ export default {
     './native/store-bridge/plugin.js',
     './native/plugins/largerStorage.js',
     './native/plugins/blankInRecents.js',
+    './native/plugins/sourceMapApart.js',
   ],
   experiments: { reactCompiler: true },
   extra: {

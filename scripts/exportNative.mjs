@@ -7,5 +7,7 @@ const canCompile = process.platform === 'darwin' || !process.arch.startsWith('ar
 installIfNeeded();
 exportApp([
   ...['--platform', 'ios', '--platform', 'android', '--output-dir', 'dist/native'],
+  // As in a release build, this moves the debugging tables out of the bytecode.
+  '--source-maps',
   ...(canCompile ? [] : ['--no-bytecode']),
 ]);
