@@ -8,7 +8,12 @@ config.transformer.getTransformOptions = async () => ({
 });
 
 // The web build inlines these settings into a cached module, which would otherwise keep the old values.
-config.cacheVersion = [config.cacheVersion, process.env.API_URL, process.env.API_PORT].join('|');
+config.cacheVersion = [
+  config.cacheVersion,
+  process.env.API_URL,
+  process.env.API_PORT,
+  process.env.EXPO_PUBLIC_STAND_INS,
+].join('|');
 
 // Xcode and Gradle bundle the app through these commands. Without an address, it would call the phone itself.
 const isBuildingApp = /^(export:embed|run)/.test(process.argv[2] ?? '');

@@ -6,7 +6,7 @@ import { BusyButton } from '@/components/bank/BusyButton';
 import { FoundSubscriptions } from '@/components/bank/FoundSubscriptions';
 import { LinkButton } from '@/components/bank/LinkButton';
 import { refreshBank } from '@/components/bank/refreshBank';
-import { SampleBankControls } from '@/components/bank/SampleBankControls';
+import { standIns } from '@/components/standIns';
 import { Column } from '@/components/ui/Layout';
 import { Footnote, Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -42,8 +42,8 @@ export default function BankScreen(): ReactElement {
         {isLinked && linkButton}
       </Column>
       <FoundSubscriptions />
-      {isLinked && active && offer?.sampleBehaviour && (
-        <SampleBankControls behaviour={offer.sampleBehaviour} />
+      {isLinked && active && offer?.sampleBehaviour && standIns && (
+        <standIns.SampleBankControls behaviour={offer.sampleBehaviour} />
       )}
       <Column gap="sm">
         {offer?.provider === 'sample' && (

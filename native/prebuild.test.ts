@@ -53,6 +53,12 @@ test.each(WIDGETS)('the iOS extension has $name in its families', ({ name, famil
   expect(swift).toContain('.contentMarginsDisabled()');
 });
 
+test('an iOS release keeps its source map out of the bytecode', () => {
+  expect(read(`${APP}.xcodeproj/project.pbxproj`)).toContain(
+    'SOURCEMAP_FILE = "$(DERIVED_FILE_DIR)/main.jsbundle.map"',
+  );
+});
+
 test('the app and the extension share one App Group', () => {
   const files = [
     `${APP}/TeenBudgetPlanner.entitlements`,

@@ -15,7 +15,7 @@ import { COLUMN_WIDTH, space, type } from '@/src/theme/scales';
 import { useColors } from '@/src/theme/theme';
 import { asideWords, leftTodayWords, outlookLine } from './figureWords';
 
-const ArithmeticSheet = later(() => import('./ArithmeticSheet'));
+const ArithmeticSheet = later('ArithmeticSheet');
 
 /** The widest a bold tabular character gets, as a share of the font size. */
 const CHARACTER_WIDTH = 0.62;

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { standIns } from '@/components/standIns';
 import { Button, IconButton } from '@/components/ui/Button';
 import { EmptyState, Loading, Unavailable } from '@/components/ui/EmptyState';
 import { Column, layout, Row } from '@/components/ui/Layout';
@@ -24,7 +25,6 @@ import { CheckoutResult } from './CheckoutResult';
 import { OfferCards } from './OfferCards';
 import { openStorePage } from './openStorePage';
 import { PeriodChoice } from './PeriodChoice';
-import { TestStoreSheet } from './TestStoreSheet';
 import { TrialTimeline } from './TrialTimeline';
 import { useCheckout } from './useCheckout';
 
@@ -127,9 +127,11 @@ export function Paywall({ plan, onDone }: PaywallProps): ReactElement {
           </Row>
         </Column>
       </ScrollView>
-      <TestStoreSheet
-        terms={sale?.effect === 'trial' ? `${sale.offer.trialDays} days free. ${terms}` : terms}
-      />
+      {standIns && (
+        <standIns.TestStoreSheet
+          terms={sale?.effect === 'trial' ? `${sale.offer.trialDays} days free. ${terms}` : terms}
+        />
+      )}
     </Screen>
   );
 }

@@ -55,8 +55,8 @@ async function remake(name, sources, settings, make) {
   writeFileSync(stamp, current);
 }
 
-export function exportApp(args) {
-  expo(['export', ...args], { NODE_ENV: 'production' });
+export function exportApp(args, env) {
+  expo(['export', ...args], { ...env, NODE_ENV: 'production' });
 }
 
 async function bundleServer() {
@@ -78,8 +78,10 @@ async function bundleServer() {
 export async function buildIfNeeded() {
   installIfNeeded();
   await remake('server', SERVER_SOURCES, [], bundleServer);
-  await remake('web', WEB_SOURCES, [process.env.API_URL], () => {
-    exportApp(['--platform', 'web', '--output-dir', 'dist/web']);
+  // The server's rule: only NODE_ENV=production rules out local mode, whose test store and sample bank have screens.
+  const standIns = process.env.NODE_ENV === 'production' ? '0' : '1';
+  await remake('web', WEB_SOURCES, [process.env.API_URL, standIns], () => {
+    exportApp(['--platform', 'web', '--output-dir', 'dist/web'], { EXPO_PUBLIC_STAND_INS: standIns });
     return packWeb(join(ROOT, 'dist/web'));
   });
 }
