@@ -41,6 +41,7 @@ export { default as ProfileScreen } from './app/profile';
 export { default as ProjectionsScreen } from './app/projections';
 export { default as RecapScreen } from './app/recap';
 export { default as RecapsScreen } from './app/recaps';
+export { default as QuestionsScreen } from './app/questions';
 export { default as RepaymentScreen } from './app/repayment';
 export { default as RoommateBillScreen } from './app/roommate-bill';
 export { default as RothScreen } from './app/roth';

@@ -48,6 +48,7 @@ export const SCREENS = {
   '/projections': screen('ProjectionsScreen'),
   '/recap': screen('RecapScreen'),
   '/recaps': screen('RecapsScreen'),
+  '/questions': screen('QuestionsScreen'),
   '/repayment': screen('RepaymentScreen'),
   '/roommate-bill': screen('RoommateBillScreen'),
   '/roth': screen('RothScreen'),

@@ -14,8 +14,6 @@ import { useMinute } from '@/src/bank/useMinute';
 import { useMoney } from '@/src/store/profile';
 import { BusyButton } from './BusyButton';
 
-const ICONS = { checking: 'card-outline', savings: 'wallet-outline' } as const;
-
 async function askToUnlink(account: BankAccount): Promise<void> {
   const agreed = await confirm({
     title: `Unlink ${accountTitle(account)}?`,
@@ -50,7 +48,13 @@ export function AccountList({
             <ListRow
               key={account.id}
               testID={`bank-${account.type}`}
-              icon={trouble ? 'alert-circle-outline' : ICONS[account.type]}
+              icon={
+                trouble
+                  ? 'alert-circle-outline'
+                  : account.type === 'savings'
+                    ? 'wallet-outline'
+                    : 'card-outline'
+              }
               title={accountTitle(account)}
               caption={`${money(account.balanceCents)} at ${account.bankName}\n${status}`}
               trailing={

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Confirm';
 import { Footnote, Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/Toast';
-import { doublesOf } from '@/core/features/bank/doubles';
+import { doubleOf } from '@/core/features/bank/doubles';
 import { accountTitle, bankRowOf } from '@/core/features/bank/figures';
 import type { Id } from '@/core/basics/ids';
 import { shortDate } from '@/core/basics/time/dayLabels';
@@ -18,7 +18,7 @@ export function BankMatch({ entryId }: { entryId: Id }): ReactElement | null {
   const ledger = useLedger();
   const today = useToday();
   const money = useMoney();
-  const [double] = doublesOf(ledger, entryId);
+  const double = doubleOf(ledger, entryId);
   if (double) return <DoubleNotice {...double} />;
 
   const row = bankRowOf(ledger, entryId);
@@ -38,7 +38,7 @@ export function BankMatch({ entryId }: { entryId: Id }): ReactElement | null {
       title: 'Count them as two?',
       body: isDebit
         ? 'This expense stays, and your bank’s charge is added as another one.'
-        : 'This income stays, and Home will ask where your bank’s deposit should go.',
+        : 'This income stays, and you’ll be asked where your bank’s deposit should go.',
       yes: 'Count as two',
     });
     if (agreed && (await act('bank.separate', { id: row.id }))) showToast('Separated.');

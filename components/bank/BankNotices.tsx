@@ -1,23 +1,21 @@
 import type { ReactElement } from 'react';
-import { recentDouble } from '@/core/features/bank/doubles';
 import { waitingDeposits } from '@/core/features/bank/figures';
-import { useBudget, useLedger } from '@/src/store/budget';
+import { otherQuestions } from '@/core/features/bank/questions';
+import { isFoundPaycheck } from '@/core/features/bank/records';
+import { useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 import { DepositNotice } from './DepositNotice';
-import { DoubleNotice } from './DoubleNotice';
+import { QuestionsNotice } from './QuestionNotice';
 import { SyncNotice } from './SyncNotice';
 
-/** One likely double and one deposit at a time, and whatever is holding up the sync. */
-export function BankNotices(): ReactElement | null {
+/** A paycheck to split, the other questions, and whatever is holding up the sync. */
+export function BankNotices(): ReactElement {
   const ledger = useLedger();
-  const double = recentDouble(ledger, useToday());
-  const [deposit, ...others] = waitingDeposits(ledger);
-  // Their answers are worked out from single expenses, which an outline may only sum.
-  if (!useBudget((state) => state.hasHistory)) return null;
+  const paycheck = waitingDeposits(ledger).find(isFoundPaycheck);
   return (
     <>
-      {double && <DoubleNotice {...double} />}
-      {deposit && <DepositNotice key={deposit.id} deposit={deposit} othersWaiting={others.length} />}
+      {paycheck && <DepositNotice key={paycheck.id} deposit={paycheck} />}
+      <QuestionsNotice questions={otherQuestions(ledger, useToday())} />
       <SyncNotice />
     </>
   );

@@ -6,27 +6,21 @@ import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/Toast';
 import { depositIncomeId } from '@/core/features/bank/deposits';
 import { loggedFor } from '@/core/features/bank/doubles';
-import { debtorIn, isFoundPaycheck } from '@/core/features/bank/figures';
-import type { BankRow } from '@/core/features/bank/records';
+import { debtorIn } from '@/core/features/bank/figures';
+import { type BankRow, isFoundPaycheck } from '@/core/features/bank/records';
 import { BUCKET_NAMES } from '@/core/features/buckets/buckets';
 import { splitAmount } from '@/core/features/buckets/split';
 import { type IncomeKind, incomeTitle } from '@/core/features/income/records';
 import { carryPreview } from '@/core/features/period/carryPreview';
 import { bucketThatPaid } from '@/core/features/tabs/bucketThatPaid';
 import type { Person } from '@/core/features/tabs/records';
-import { countOf } from '@/core/basics/text/countOf';
 import { friendlyDate, shortDate } from '@/core/basics/time/dayLabels';
 import { useLedger } from '@/src/store/budget';
 import { useMoney, useSplit } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 
-interface DepositNoticeProps {
-  deposit: BankRow;
-  othersWaiting: number;
-}
-
 /** Money that reached the bank and counts in no figure until the user says what it is. */
-export function DepositNotice({ deposit, othersWaiting }: DepositNoticeProps): ReactElement {
+export function DepositNotice({ deposit }: { deposit: BankRow }): ReactElement {
   const ledger = useLedger();
   const today = useToday();
   const split = useSplit();
@@ -48,7 +42,7 @@ export function DepositNotice({ deposit, othersWaiting }: DepositNoticeProps): R
     showToast('Left out of your buckets.', () => act('bank.leaveOut', { id, leftOut: false }));
   };
 
-  const twin = loggedFor(ledger, deposit);
+  const [twin] = loggedFor(ledger, deposit);
   const debtor = twin ? undefined : debtorIn(ledger, deposit);
   const isPay = isFoundPaycheck(deposit);
   const question = twin
@@ -56,7 +50,6 @@ export function DepositNotice({ deposit, othersWaiting }: DepositNoticeProps): R
     : isPay
       ? `It isn’t in Safe to Spend yet. Split it to add ${money(splitAmount(amountCents, split).spend)}.`
       : 'Where should it go?';
-  const more = othersWaiting > 0 ? ` ${countOf(othersWaiting, 'more deposit')} after this one.` : '';
   const mainKind = twin || debtor ? 'secondary' : 'primary';
 
   return (
@@ -64,13 +57,18 @@ export function DepositNotice({ deposit, othersWaiting }: DepositNoticeProps): R
       testID={isPay ? 'found-paycheck' : 'found-deposit'}
       icon={isPay ? 'cash-outline' : 'arrow-down-outline'}
       title={isPay ? `Your ${money(amountCents)} paycheck is in` : `${money(amountCents)} came in`}
-      body={`${friendlyDate(date, today)}, from ${merchant}. ${question}${more}`}
+      body={`${friendlyDate(date, today)}, from ${merchant}. ${question}`}
     >
       {twin && <Button small label="Same money" onPress={() => void act('bank.joinDeposit', { id })} />}
       {debtor && <Button small label={`${debtor.name} paid me back`} onPress={() => void repay(debtor)} />}
       {isPay ? (
         <>
-          <Button small kind={mainKind} label="Split it" onPress={() => void place('paycheck')} />
+          <Button
+            small
+            kind={mainKind}
+            label={twin ? 'It’s another paycheck' : 'Split it'}
+            onPress={() => void place('paycheck')}
+          />
           <Button
             small
             kind="secondary"

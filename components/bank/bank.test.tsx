@@ -88,7 +88,7 @@ test('coming back to the app syncs, but not twice in a minute', async () => {
 
 test('an expense that joined a bank charge can be separated', async () => {
   const budget = testBudget();
-  const id = budget.spend(1200);
+  const id = budget.spend(1200, { merchant: 'Taco Loco' });
   const server = await open({ url: `/expense/${id}`, budget, account: {} });
   await press('Separate them');
   await press('Count as two');
@@ -109,7 +109,7 @@ test('an expense typed after its charge came in is asked about, and then counts 
 
 test('a goal’s purchase that joined a bank charge leads to the expense, as undoing would lose the charge', async () => {
   const budget = testBudget();
-  const goal = { name: 'Tacos', targetCents: 1200, targetDate: null, icon: 'star' };
+  const goal = { name: 'Taco Loco', targetCents: 1200, targetDate: null, icon: 'star' };
   const id = budget.run('goal.add', {
     id: budget.newId(),
     ...goal,

@@ -1,6 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 import { DepositNotice } from '@/components/bank/DepositNotice';
-import { DoubleNotice } from '@/components/bank/DoubleNotice';
+import { QuestionsNotice } from '@/components/bank/QuestionNotice';
 import { SyncNotice } from '@/components/bank/SyncNotice';
 import { BillNotices } from '@/components/bills/BillNotices';
 import { FamilyNewsNotice, FamilyNoteNotice } from '@/components/family/FamilyNotices';
@@ -26,7 +26,7 @@ import { PaydayNotice } from './PaydayNotice';
 const CARDS: { [Kind in TodoKind]?: ComponentType<TodoOf<Kind>> } = {
   refused: RefusedNotice,
   deposit: DepositNotice,
-  double: ({ double }) => <DoubleNotice {...double} />,
+  questions: QuestionsNotice,
   bankSync: () => <SyncNotice onHome />,
   payday: PaydayNotice,
   familyNews: FamilyNewsNotice,

@@ -1,10 +1,11 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
-import { ACCOUNT_TYPES, type BankAccount } from '@/core/features/bank/records';
+import { LINKABLE_TYPES, type BankAccount } from '@/core/features/bank/records';
 import { bankIdField } from '@/core/features/bank/statement';
 import type { Occasion } from '@/core/basics/commands/command';
 import { type Id, nameId } from '@/core/basics/ids';
 import { cleanText, NAME_LIMIT } from '@/core/basics/text/cleanText';
+import { linkAccount } from '@/core/features/bank/accounts';
 import type { Database, DatabaseTransaction } from '../db/database';
 import { bankCursors } from '../db/schema/bank';
 import { changeBudget } from '../sync/changeBudget';
@@ -16,7 +17,7 @@ const accountSchema = z.object({
   accountId: bankIdField,
   itemId: bankIdField,
   bankName: z.string().transform((name) => cleanText(cleanText(name).slice(0, NAME_LIMIT)) || 'Bank'),
-  type: z.enum(ACCOUNT_TYPES),
+  type: z.enum(LINKABLE_TYPES),
   mask: z.string().transform((mask) => mask.replace(/\D/g, '').slice(-4)),
   balanceCents: z.int(),
   needsReauth: z.boolean(),
@@ -73,18 +74,7 @@ export async function followAccounts(
     if (added.length === 0) continue;
     const { itemId, bankName, type, mask, balanceCents } = account;
     await changeBudget(tx, occasion, (context) =>
-      context.put('bankAccounts', {
-        id,
-        providerItemId: itemId,
-        bankName,
-        type,
-        mask,
-        balanceCents,
-        linkedOn: occasion.today,
-        lastSyncedAt: null,
-        status: 'active',
-        problem: null,
-      }),
+      linkAccount(context, { id, providerItemId: itemId, bankName, type, mask, balanceCents }),
     );
   }
 }

@@ -17,7 +17,7 @@ export async function announceFoundPay(): Promise<void> {
   const [{ ledger }, { session }] = [useBudget.getState(), useSession.getState()];
   const [memory, today] = [useReminderMemory.getState(), useToday.getState()];
   const pay = todosOf(ledger, today).find((todo) => todo.kind === 'deposit');
-  if (!session || !memory || !pay?.isPaycheck || pay.key === memory.knownPay) return;
+  if (!session || !memory || !pay || pay.key === memory.knownPay) return;
   const isOnHome = AppState.currentState !== 'background';
   if (isOnHome || !gameChoicesOf(ledger).paydayReminder)
     return void (await changeReminderMemory({ knownPay: pay.key }));

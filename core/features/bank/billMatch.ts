@@ -1,72 +1,60 @@
 import { paymentId } from '@/core/features/bills/payments';
 import type { Bill } from '@/core/features/bills/records';
 import { dueDatesBetween } from '@/core/features/bills/dueDates';
-import type { CommandContext } from '@/core/basics/commands/command';
 import type { Id } from '@/core/basics/ids';
+import type { RowSource } from '@/core/basics/ledger/tables';
 import type { Transaction } from '@/core/features/spending/records';
 import { compareText } from '@/core/basics/text/compareText';
-import { addMonths, type Day, daysBetween } from '@/core/basics/time/day';
-import { namesMerchant } from './merchant';
+import { addDays, type Day } from '@/core/basics/time/day';
+import { live } from './nearby';
 import { isWithinPercent } from './patterns';
 import type { BankRow } from './records';
-import { isTyped, JOIN_DAYS } from './twins';
+import {
+  bestFirst,
+  BILL_PERCENT,
+  compareMoney,
+  type Likeness,
+  MOST_DAYS_EARLY,
+  MOST_DAYS_LATE,
+  RANKS,
+} from './sameMoney';
+import { billMoney, rowMoney } from './sides';
 
-export const BILL_PERCENT = 5;
-
-/** A charge any further ahead is more likely the month before's. */
-export const MOST_DAYS_EARLY = 16;
-const MOST_DAYS_FROM_MARKING = 20;
-
-type Charge = Pick<BankRow, 'merchantKey' | 'amountCents'>;
-
-export const namesBill = (bill: Bill, { merchantKey }: Charge): boolean =>
-  namesMerchant(bill.matchMerchant ?? bill.name, merchantKey);
-
-export const isChargeFor = (bill: Bill, charge: Charge): boolean =>
-  isWithinPercent(charge.amountCents, bill.amountCents, BILL_PERCENT) && namesBill(bill, charge);
-
-export interface BillMatch {
-  billId: Id;
+export interface BillClaim extends Likeness {
+  bill: Bill;
   dueOn: Day;
   /** The expense with which the user has already marked it paid. */
   markedPaid?: Transaction;
 }
 
-function matchesOf(context: CommandContext, bill: Bill, row: BankRow): BillMatch[] {
-  const isNamed = isChargeFor(bill, row);
-  if (!isNamed && bill.amountCents !== row.amountCents) return [];
+export const billsOf = (rows: RowSource, ids: readonly Id[]): Bill[] =>
+  ids.flatMap((id) => live(rows, 'bills', id) ?? []);
+
+function claimsOn(rows: RowSource, bill: Bill, row: BankRow): BillClaim[] {
   const dueDates = dueDatesBetween(
     bill,
-    addMonths(row.date, bill.recurring ? -2 : -12),
-    addMonths(row.date, 1),
+    addDays(row.date, -MOST_DAYS_LATE),
+    addDays(row.date, MOST_DAYS_EARLY),
   );
-  return dueDates.flatMap((dueOn): BillMatch[] => {
-    const daysEarly = daysBetween(row.date, dueOn);
-    if (isNamed ? daysEarly > MOST_DAYS_EARLY : Math.abs(daysEarly) > JOIN_DAYS) return [];
-    const payment = context.get('billPayments', paymentId(bill, dueOn));
-    if (payment?.status !== 'paid') return isNamed ? [{ billId: bill.id, dueOn }] : [];
-    const markedPaid = payment.transactionId ? context.get('transactions', payment.transactionId) : undefined;
-    const isSamePayment =
-      markedPaid &&
-      isTyped(markedPaid) &&
-      Math.abs(daysBetween(markedPaid.date, row.date)) <= MOST_DAYS_FROM_MARKING;
-    return isSamePayment ? [{ billId: bill.id, dueOn, markedPaid }] : [];
+  return dueDates.flatMap((dueOn): BillClaim[] => {
+    const likeness = compareMoney(billMoney(bill, dueOn), rowMoney(rows, row));
+    if (likeness?.verdict !== 'same' || likeness.rank > RANKS.near) return [];
+    const id = paymentId(bill, dueOn);
+    const payment = live(rows, 'billPayments', id);
+    if (row.apartFrom.includes(id)) return [];
+    if (payment?.status !== 'paid') return [{ ...likeness, bill, dueOn }];
+    const markedPaid = live(rows, 'transactions', payment.transactionId);
+    const isFree = markedPaid?.bankTxnId === null && !row.apartFrom.includes(markedPaid.id);
+    return isFree ? [{ ...likeness, bill, dueOn, markedPaid }] : [];
   });
 }
 
-/** The due date that a debit pays: of the bill closest in amount, the one closest in time. */
-export function matchBill(
-  context: CommandContext,
-  row: BankRow,
-  billIds: readonly Id[],
-): BillMatch | undefined {
-  const centsOff = ({ billId }: BillMatch): number =>
-    Math.abs(context.get('bills', billId)!.amountCents - row.amountCents);
-  const daysOff = ({ dueOn }: BillMatch): number => Math.abs(daysBetween(dueOn, row.date));
-  return billIds
-    .flatMap((id) => context.get('bills', id) ?? [])
-    .flatMap((bill) => matchesOf(context, bill, row))
-    .sort(
-      (a, b) => centsOff(a) - centsOff(b) || daysOff(a) - daysOff(b) || compareText(a.billId, b.billId),
-    )[0];
+/** The due date that a debit names and pays: of the bill closest in amount, the one closest in time. */
+export function billClaimOf(rows: RowSource, row: BankRow, bills: readonly Bill[]): BillClaim | undefined {
+  if (row.direction !== 'debit') return undefined;
+  const centsOff = ({ bill }: BillClaim): number => Math.abs(bill.amountCents - row.amountCents);
+  return bills
+    .filter((bill) => isWithinPercent(row.amountCents, bill.amountCents, BILL_PERCENT))
+    .flatMap((bill) => claimsOn(rows, bill, row))
+    .sort((a, b) => centsOff(a) - centsOff(b) || bestFirst(a, b) || compareText(a.bill.id, b.bill.id))[0];
 }

@@ -1,14 +1,17 @@
 import { followTransaction, paysABill, recordPayment } from '@/core/features/bills/payments';
+import type { Bill } from '@/core/features/bills/records';
 import type { Bucket } from '@/core/features/buckets/buckets';
 import type { CommandContext } from '@/core/basics/commands/command';
-import { type Id, nameId } from '@/core/basics/ids';
+import { nameId } from '@/core/basics/ids';
 import { newTransaction } from '@/core/features/spending/newTransaction';
 import type { Transaction } from '@/core/features/spending/records';
 import { replaceExpense } from '@/core/features/spending/replaceExpense';
-import { matchBill } from './billMatch';
-import { payeeOf } from './payees';
+import type { Day } from '@/core/basics/time/day';
+import { billClaimOf } from './billMatch';
+import { live } from './nearby';
+import { payeeOf, updatePayee } from './payees';
 import type { BankRow } from './records';
-import { ownAmount, typedTwin, wasToldApart } from './twins';
+import { ownAmount, ownDate } from './sides';
 
 /** Money to a broker is Invest every time. A shop that once sold a goal is not Goals every time. */
 function bucketFor(context: CommandContext, row: BankRow, previous: Transaction | undefined): Bucket {
@@ -17,10 +20,9 @@ function bucketFor(context: CommandContext, row: BankRow, previous: Transaction 
 }
 
 /** Gives a debit an expense of its own. */
-export function addExpense(context: CommandContext, row: BankRow, outcome: 'imported' | 'separated'): Id {
+export function addExpense(context: CommandContext, row: BankRow): void {
   const id = nameId('bank expense', row.bankTxnId);
-  const payee = payeeOf(context, row);
-  const previous = payee.lastEntryId ? context.get('transactions', payee.lastEntryId) : undefined;
+  const previous = live(context, 'transactions', payeeOf(context, row).lastEntryId);
   // Put, since a charge that was joined and then separated has had this id before.
   context.put(
     'transactions',
@@ -36,72 +38,48 @@ export function addExpense(context: CommandContext, row: BankRow, outcome: 'impo
       bankAccountId: row.accountId,
     }),
   );
-  context.update('bankPayees', payee.id, { lastEntryId: id });
-  context.put('bankRows', { ...row, outcome, entryId: id, typedCents: null });
-  return id;
+  updatePayee(context, row, { lastEntryId: id });
+  context.update('bankRows', row.id, { outcome: 'imported', entryId: id });
 }
 
-export function joinDebit(context: CommandContext, row: BankRow, typed: Transaction): Id {
+/** The money was spent by the earlier of the two days. Typed late, it would fall in a later pay period. */
+export function joinDebit(context: CommandContext, row: BankRow, typed: Transaction): void {
   const { amountCents, bankTxnId, accountId } = row;
+  const typedOn = typed.date > row.date ? typed.date : null;
+  const date = typedOn ? row.date : typed.date;
+  context.update('transactions', typed.id, { amountCents, date, bankTxnId, bankAccountId: accountId });
   if (row.entryId) replaceExpense(context, row.entryId, typed.id);
-  context.update('transactions', typed.id, { amountCents, bankTxnId, bankAccountId: accountId });
-  context.put('bankRows', { ...row, outcome: 'joined', entryId: typed.id, typedCents: typed.amountCents });
-  return typed.id;
-}
-
-/** Gives a joined expense back as the user made it. */
-export function unjoinExpense(context: CommandContext, row: BankRow): void {
-  const entry = row.entryId && context.get('transactions', row.entryId);
-  if (!entry) return;
-  context.update('transactions', entry.id, {
-    amountCents: ownAmount(entry, row),
-    bankTxnId: null,
-    bankAccountId: null,
+  followTransaction(context, typed.id);
+  updatePayee(context, row, { lastEntryId: typed.id });
+  context.update('bankRows', row.id, {
+    outcome: 'joined',
+    entryId: typed.id,
+    typedCents: typed.amountCents,
+    typedOn,
+    question: null,
   });
 }
 
-function typedExpenseFor(context: CommandContext, row: BankRow): Transaction | undefined {
-  const twin = typedTwin(context, 'transactions', row);
-  return twin && !wasToldApart(context, twin, row) ? twin : undefined;
-}
-
-/** Joins a debit to what the user already entered, or adds it, and checks off the bill that it pays. */
-export function placeDebit(context: CommandContext, row: BankRow, billIds: readonly Id[]): void {
-  const bill = matchBill(context, row, billIds);
-  const typed = bill?.markedPaid ?? typedExpenseFor(context, row);
-  const entryId = typed
-    ? joinDebit(context, row, typed)
-    : (row.entryId ?? addExpense(context, row, 'imported'));
-  if (!bill || paysABill(context, entryId)) return;
-  recordPayment(context, bill.billId, bill.dueOn, entryId);
-  if (!typed) context.update('transactions', entryId, { category: 'bills' });
-}
-
-/** Hands a pending charge's expense on to its newer version. The user's edits, or their delete, stay. */
-export function settleDebit(
-  context: CommandContext,
-  pending: BankRow,
-  row: BankRow,
-  billIds: readonly Id[],
-): void {
-  context.update('bankRows', pending.id, { outcome: 'replaced', entryId: null });
-  context.put('bankRows', row);
-  const stored = row.entryId && context.peek('transactions', row.entryId);
-  if (!stored) return;
-  const { id, amountCents } = stored.row;
-  context.put('transactions', {
-    ...stored.row,
-    bankTxnId: row.bankTxnId,
-    amountCents: amountCents === pending.amountCents ? row.amountCents : amountCents,
-  });
-  if (stored.deleted) context.remove('transactions', id);
-  // With the tip on, or its full name, it may now match an entry or a bill.
-  else if (row.outcome === 'imported' && !paysABill(context, id)) placeDebit(context, row, billIds);
-}
-
+/** Takes a debit out of the budget. An expense that the user made stays, as they made it. */
 export function withdrawDebit(context: CommandContext, row: BankRow): void {
-  if (row.outcome === 'joined') return unjoinExpense(context, row);
-  if (!row.entryId) return;
-  context.remove('transactions', row.entryId);
-  followTransaction(context, row.entryId);
+  const entry = live(context, 'transactions', row.entryId);
+  if (!entry) return;
+  if (row.outcome !== 'joined') context.remove('transactions', entry.id);
+  else {
+    const own = { amountCents: ownAmount(entry, row), date: ownDate(entry, row) };
+    context.update('transactions', entry.id, { ...own, bankTxnId: null, bankAccountId: null });
+  }
+  followTransaction(context, entry.id);
+}
+
+export function payBillWith(context: CommandContext, row: BankRow, bill: Bill, dueOn: Day): void {
+  recordPayment(context, bill.id, dueOn, row.entryId!);
+  if (row.outcome !== 'joined') context.update('transactions', row.entryId!, { category: 'bills' });
+}
+
+/** Checks off the unpaid bill that a debit names. */
+export function checkOffBill(context: CommandContext, row: BankRow, bills: readonly Bill[]): void {
+  const claim = billClaimOf(context, row, bills);
+  if (!claim || claim.markedPaid || !live(context, 'transactions', row.entryId)) return;
+  if (!paysABill(context, row.entryId!)) payBillWith(context, row, claim.bill, claim.dueOn);
 }

@@ -81,7 +81,7 @@ describe('money that the user also logged', () => {
     [4, 1],
   ])('logged %i days before leaves %i waiting', (days, waiting) => {
     const bank = linkedBudget();
-    bank.earn(50000);
+    bank.earn(50000, { source: 'Corner Market' });
     bank.wait(days);
     bank.receive([bank.credit(50000, { daysAgo: 14 }), bank.credit(50000)]);
     expect(bank.waiting()).toHaveLength(waiting);

@@ -6,12 +6,11 @@ import { addIncome, allocate, setIncomeDeleted } from '@/core/features/income/al
 import { allocationId, checkMove } from '@/core/features/income/moved';
 import type { Income } from '@/core/features/income/records';
 import { followIncome } from '@/core/features/tabs/repayments';
-import { isPaycheck } from './patterns';
-import { payeeOf } from './payees';
 import type { BankRow } from './records';
-import { ownAmount, typedTwin } from './twins';
+import { isPay, ownAmount } from './sides';
 
-export const depositIncomeId = (row: BankRow): Id => nameId('bank income', row.bankTxnId);
+/** A waiting paycheck keeps the income that it was found with, though its line may have a new id. */
+export const depositIncomeId = (row: BankRow): Id => row.entryId ?? nameId('bank income', row.bankTxnId);
 
 /** Writes a deposit's own income, over one that was pending or taken away. */
 export function putIncome(
@@ -51,6 +50,11 @@ function inherit(context: CommandContext, typed: Income, placed: Income): void {
     amountCents: placed.amountCents,
     leftoverChoice: placed.leftoverChoice ?? undefined,
     overspendChoice: placed.overspendChoice ?? undefined,
+    ...(placed.kind === typed.kind && {
+      held: placed.held,
+      jobId: typed.jobId ?? placed.jobId,
+      splitAt: placed.splitAt,
+    }),
   });
   for (const bucket of BUCKETS) {
     const done = context.get('allocations', allocationId(placed.id, bucket));
@@ -63,28 +67,29 @@ export function joinDeposit(context: CommandContext, row: BankRow, typed: Income
   if (placed?.status === 'split') inherit(context, typed, placed);
   withdrawDeposit(context, row);
   editIncome(context, typed.id, { bankTxnId: row.bankTxnId, amountCents: row.amountCents });
-  context.put('bankRows', { ...row, outcome: 'joined', entryId: typed.id, typedCents: typed.amountCents });
+  context.update('bankRows', row.id, {
+    outcome: 'joined',
+    entryId: typed.id,
+    typedCents: typed.amountCents,
+    question: null,
+  });
 }
 
 /** Takes a deposit out of the budget. An income that the user made stays, at their own amount. */
 export function withdrawDeposit(context: CommandContext, row: BankRow): void {
   const { outcome, entryId } = row;
   if (!entryId) return;
-  if (outcome !== 'joined') return setIncomeDeleted(context, entryId, true);
+  if (outcome !== 'joined') {
+    context.remove('repayments', entryId);
+    return setIncomeDeleted(context, entryId, true);
+  }
   const income = context.get('incomes', entryId);
   if (income) editIncome(context, entryId, { bankTxnId: null, amountCents: ownAmount(income, row) });
 }
 
-/** Joins a credit to an income that the user logged, or leaves it waiting. Answers whether it is a new paycheck. */
-export function placeCredit(context: CommandContext, row: BankRow): boolean {
-  const typed = typedTwin(context, 'incomes', row);
-  if (typed) {
-    joinDeposit(context, row, typed);
-    return false;
-  }
-  const payer = payeeOf(context, row);
-  const isPay = !payer.notPaycheck && isPaycheck(row, payer.sightings);
-  const entryId = isPay ? putIncome(context, row, { kind: 'paycheck', status: 'pending_split' }) : null;
-  context.put('bankRows', { ...row, outcome: 'waiting', entryId });
-  return isPay;
+/** Leaves a credit for the user to place. One that looks like pay gets an income that counts in no figure yet. */
+export function leaveWaiting(context: CommandContext, row: BankRow): void {
+  if (!isPay(context, row)) return;
+  const entryId = putIncome(context, row, { kind: 'paycheck', status: 'pending_split' });
+  context.update('bankRows', row.id, { entryId });
 }

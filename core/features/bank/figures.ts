@@ -1,25 +1,38 @@
+import type { Bill } from '@/core/features/bills/records';
 import type { Id } from '@/core/basics/ids';
 import { derive, type Ledger } from '@/core/basics/ledger/ledger';
 import type { Person } from '@/core/features/tabs/records';
 import { allTabs } from '@/core/features/tabs/tabs';
 import { compareText } from '@/core/basics/text/compareText';
-import { isChargeFor } from './billMatch';
-import { namesMerchant } from './merchant';
-import { type BankAccount, type BankRow, bankRowId, type DetectedSubscription } from './records';
+import { addMonths, type Day, daysBetween } from '@/core/basics/time/day';
+import { namesAgree } from './names';
+import { datedNear } from './nearby';
+import { isWithinPercent } from './patterns';
+import {
+  type BankAccount,
+  type BankRow,
+  type DetectedSubscription,
+  isFoundPaycheck,
+  isLinked,
+  MOST_IDS,
+} from './records';
+import { repaymentLoggedFor } from './repaid';
+import { billNames, rowBehind } from './sides';
+
+const TYPE_NAMES = { checking: 'Checking', savings: 'Savings', card: 'Card', wallet: 'Wallet' };
+/** A paycheck that has waited longer is not the one that the user has come to log. */
+const PAY_WAITS_DAYS = 6;
 
 export const linkedAccounts = derive((ledger): BankAccount[] =>
   ledger
     .all('bankAccounts')
-    .filter(({ status }) => status !== 'unlinked')
+    .filter(isLinked)
     .sort((a, b) => compareText(a.bankName + a.type + a.mask, b.bankName + b.type + b.mask)),
 );
 
 /** "Checking ••4821" */
 export const accountTitle = ({ type, mask }: Pick<BankAccount, 'type' | 'mask'>): string =>
-  `${type === 'checking' ? 'Checking' : 'Savings'} ${mask && `••${mask}`}`.trim();
-
-/** A waiting deposit has an income only while it is taken for a paycheck. */
-export const isFoundPaycheck = (row: BankRow): boolean => row.outcome === 'waiting' && row.entryId !== null;
+  `${TYPE_NAMES[type]} ${mask && `••${mask}`}`.trim();
 
 /** Paychecks first, then oldest first. */
 export const waitingDeposits = derive((ledger): BankRow[] =>
@@ -29,22 +42,63 @@ export const waitingDeposits = derive((ledger): BankRow[] =>
   ),
 );
 
-/** Someone who owes the user and whom a deposit names, as in "Zelle from Jordan Lee". */
-export const debtorIn = (ledger: Ledger, { merchantKey }: BankRow): Person | undefined =>
-  allTabs(ledger).find(({ state, person }) => state === 'owes' && namesMerchant(person.name, merchantKey))
-    ?.person;
+/** Someone whom a deposit names, as in "Zelle from Jordan Lee", and who owes the user or has just repaid them. */
+export const debtorIn = (ledger: Ledger, row: BankRow): Person | undefined =>
+  allTabs(ledger).find(
+    ({ state, person }) =>
+      namesAgree(person.name, row.merchant) &&
+      (state === 'owes' || repaymentLoggedFor(ledger, row, person.id)),
+  )?.person;
 
-/** Those still to answer, less any that the user already has as a monthly bill. */
+/** The bill that the user typed for a subscription, perhaps at an older price. */
+export const billTypedFor = (ledger: Ledger, found: DetectedSubscription): Bill | undefined =>
+  ledger
+    .all('bills')
+    .find(
+      (bill) =>
+        bill.recurring &&
+        isWithinPercent(found.amountCents, bill.amountCents, 50) &&
+        billNames(bill).some((name) => namesAgree(name, found.merchant)),
+    );
+
+/** Those still to answer, less any that the user already has as a bill. */
 export const foundSubscriptions = derive((ledger): DetectedSubscription[] =>
   ledger
     .where('detectedSubscriptions', 'state', 'new')
-    .filter((found) => !ledger.all('bills').some((bill) => bill.recurring && isChargeFor(bill, found)))
+    .filter((found) => !billTypedFor(ledger, found))
     .sort((a, b) => compareText(a.merchant + a.id, b.merchant + b.id)),
 );
 
 export function bankRowOf(ledger: Ledger, entryId: Id): BankRow | undefined {
-  const bankTxnId = (ledger.get('transactions', entryId) ?? ledger.get('incomes', entryId))?.bankTxnId;
-  return bankTxnId ? ledger.get('bankRows', bankRowId(bankTxnId)) : undefined;
+  const entry = ledger.get('transactions', entryId) ?? ledger.get('incomes', entryId);
+  return entry && rowBehind(ledger, entry);
 }
 
 export const hasFoundPaycheck = (ledger: Ledger): boolean => waitingDeposits(ledger).some(isFoundPaycheck);
+
+/** The latest paycheck that the bank has found and the user has yet to split, if it is this payday's. */
+export const waitingPaycheck = (ledger: Ledger, today: Day): BankRow | undefined =>
+  waitingDeposits(ledger)
+    .filter((row) => isFoundPaycheck(row) && daysBetween(row.date, today) <= PAY_WAITS_DAYS)
+    .at(-1);
+
+/** The bills that a charge might pay, for a command, which cannot list them. */
+export const payableBillIds = (ledger: Ledger, today: Day): Id[] =>
+  ledger
+    .all('bills')
+    .filter(({ recurring, lastPaidOn }) => recurring || !lastPaidOn || lastPaidOn >= addMonths(today, -2))
+    .map(({ id }) => id)
+    .slice(0, MOST_IDS);
+
+const TRANSFERS_SHOWN_DAYS = 35;
+const MOST_LEFT_OUT_SHOWN = 50;
+
+/** Left-out deposits, and the past weeks' money out that was taken for a transfer. Newest first. */
+export const uncountedRows = derive((ledger, today: Day): BankRow[] => {
+  const newestFirst = (a: BankRow, b: BankRow): number => compareText(b.date + b.id, a.date + a.id);
+  const leftOut = [...ledger.where('bankRows', 'outcome', 'left_out')].sort(newestFirst);
+  const transfers = datedNear(ledger, 'bankRows', today, TRANSFERS_SHOWN_DAYS, 0).filter(
+    ({ outcome, direction, question }) => outcome === 'transfer' && direction === 'debit' && !question,
+  );
+  return [...leftOut.slice(0, MOST_LEFT_OUT_SHOWN), ...transfers].sort(newestFirst);
+});

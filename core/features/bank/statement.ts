@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { dayField } from '@/core/basics/commands/fields';
+import type { Id } from '@/core/basics/ids';
 import { MAX_CENTS } from '@/core/basics/money/parseAmount';
 import { CATEGORIES } from '@/core/features/spending/records';
 import { cleanText } from '@/core/basics/text/cleanText';
 import type { Day } from '@/core/basics/time/day';
 import { readMerchant } from './merchant';
 import { formerKeyOf } from './merchants/formerKey';
-import type { BankRow } from './records';
+import { purposeOf } from './purpose';
+import type { BankAccount, BankRow } from './records';
 
 export const bankIdField = z
   .string()
@@ -33,21 +35,64 @@ const bankTransactionSchema = z.object({
 export type BankTransaction = z.input<typeof bankTransactionSchema>;
 
 /** A transaction that has been checked and cleaned. */
-export type Line = Omit<BankRow, 'id' | 'accountId' | 'outcome' | 'entryId' | 'typedCents'> & {
-  replacesTxnId: string | null;
-  formerKey: string;
-};
+export type Line = Pick<
+  BankRow,
+  | 'bankTxnId'
+  | 'direction'
+  | 'amountCents'
+  | 'date'
+  | 'merchant'
+  | 'merchantKey'
+  | 'category'
+  | 'purpose'
+  | 'pending'
+> & { replacesTxnId: string | null; formerKey: string };
 
-/** "TRANSFER TO SAV ...7730", where 7730 ends one of the user's accounts. */
-function namesOwnAccount(descriptor: string, masks: readonly string[]): boolean {
-  const numbers: string[] = descriptor.match(/\d+/g) ?? [];
-  return /\b(TRANSFER|XFER)\b/i.test(descriptor) && masks.some((mask) => numbers.includes(mask));
+/** Some of one account's lines, from the linked bank or from a file. */
+export interface Statement {
+  account: BankAccount;
+  /** Names one link or one import, and is the same in each of its batches. */
+  feed: string;
+  /** The first and last day of a whole file. A linked bank has none, as it shows every day. */
+  covers?: { from: Day; to: Day };
+  /** Earlier lines are history, which only feeds detection. */
+  countsFrom: Day;
+  lines: readonly Line[];
+  /** The bills that a debit might pay. */
+  billIds: readonly Id[];
 }
 
-/** Answers null for whatever is neither spending nor income, or cannot be read. */
+/** Counted, but not yet given an entry. */
+export function newRow({ account, feed }: Statement, line: Line, id: Id): BankRow {
+  return {
+    id,
+    bankTxnId: line.bankTxnId,
+    accountId: account.id,
+    direction: line.direction,
+    amountCents: line.amountCents,
+    date: line.date,
+    merchant: line.merchant,
+    merchantKey: line.merchantKey,
+    category: line.category,
+    purpose: line.purpose,
+    pending: line.pending,
+    feeds: [feed],
+    shownOn: null,
+    outcome: line.direction === 'debit' ? 'imported' : 'waiting',
+    entryId: null,
+    typedCents: null,
+    typedOn: null,
+    apartFrom: [],
+    partnerId: null,
+    move: null,
+    question: null,
+  };
+}
+
+/** Answers null for whatever cannot be read, or is not money yet. */
 export function readLine(sent: BankTransaction, today: Day, ownMasks: readonly string[]): Line | null {
   const { data } = bankTransactionSchema.safeParse(sent);
-  if (!data || data.isOwnTransfer || namesOwnAccount(data.descriptor, ownMasks)) return null;
+  if (!data) return null;
   // A deposit can still bounce, so it is not money to split until it posts.
   if (data.pending && data.amountCents > 0) return null;
   const { name, key } = readMerchant(data.descriptor);
@@ -62,6 +107,7 @@ export function readLine(sent: BankTransaction, today: Day, ownMasks: readonly s
     merchantKey: key,
     formerKey: formerKeyOf(data.descriptor),
     category: data.category ?? 'other',
+    purpose: purposeOf(data, ownMasks),
     pending: data.pending,
   };
 }

@@ -91,3 +91,28 @@ export function detectSubscriptions(context: CommandContext, merchant: string, m
 const isSamePlan = (knownCents: number, { last }: Series): boolean =>
   isWithinPercent(knownCents, last.amountCents, 2 * SUBSCRIPTION_PERCENT) ||
   isWithinPercent(last.amountCents, knownCents, 2 * SUBSCRIPTION_PERCENT);
+
+export function answerSubscription(
+  context: CommandContext,
+  subscription: DetectedSubscription,
+  state: DetectedSubscription['state'],
+): void {
+  const { id, merchant, billId } = subscription;
+  if (subscription.state === state) return;
+  if (billId) context.remove('bills', billId);
+  context.update('detectedSubscriptions', id, { state, billId: null });
+  if (state === 'kept') billNextCharge(context, subscription, { name: merchant, matchMerchant: merchant });
+}
+
+/** Drops a merchant's unanswered subscriptions once the charges that showed them are gone. */
+export function forgetSubscriptions(context: CommandContext, merchantKey: string): void {
+  const allSeries = findSeries(payeeOf(context, { direction: 'debit', merchantKey }).sightings);
+  for (const { id, state, amountCents } of context.where(
+    'detectedSubscriptions',
+    'merchantKey',
+    merchantKey,
+  )) {
+    if (state === 'new' && !allSeries.some((series) => isSamePlan(amountCents, series)))
+      context.remove('detectedSubscriptions', id);
+  }
+}

@@ -1,7 +1,7 @@
-import { BILL_PERCENT, MOST_DAYS_EARLY } from '@/core/features/bank/billMatch';
 import { holdsName, namesOverlap } from '@/core/features/bank/merchant';
 import { isWithinPercent } from '@/core/features/bank/patterns';
-import { datedWithin, JOIN_DAYS } from '@/core/features/bank/twins';
+import { datedNear } from '@/core/features/bank/nearby';
+import { BILL_PERCENT, JOIN_DAYS, MOST_DAYS_EARLY } from '@/core/features/bank/sameMoney';
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import { safeToSpend } from '@/core/features/period/safeToSpend';
 import type { Transaction } from '@/core/features/spending/records';
@@ -23,7 +23,7 @@ function seemsToPay(
   { merchant, amountCents, date }: Typed,
   { bill, dueOn }: BillDue,
 ): boolean {
-  const wasJustPaid = datedWithin(ledger, 'transactions', date, JOIN_DAYS)
+  const wasJustPaid = datedNear(ledger, 'transactions', date, JOIN_DAYS)
     .flatMap(({ id }) => ledger.where('billPayments', 'transactionId', id))
     .some(({ billId }) => billId === bill.id);
   return (

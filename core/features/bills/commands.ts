@@ -3,6 +3,8 @@ import { type CommandContext, command } from '@/core/basics/commands/command';
 import { amountField, dayField, idField, optionalTextField, textField } from '@/core/basics/commands/fields';
 import { newTransaction } from '@/core/features/spending/newTransaction';
 import { replaceExpense } from '@/core/features/spending/replaceExpense';
+import type { Id } from '@/core/basics/ids';
+import { matchEntry, unpayWithCharge } from '@/core/features/bank/settle';
 import { addBill } from './addBill';
 import { dueDateIn } from './dueDates';
 import { ownsTransaction, paymentId, paysABill, putPayment, recordPayment } from './payments';
@@ -15,7 +17,7 @@ const details = timingFields.extend({
   spread: z.enum(SPREAD_CHOICES).optional(),
   matchMerchant: optionalTextField().optional(),
 });
-const dueDate = z.object({ billId: idField, dueOn: dayField });
+export const dueDate = z.object({ billId: idField, dueOn: dayField });
 
 /** Another device may have moved the date since this one showed it. */
 function dueNamedBy({ billId, dueOn }: z.output<typeof dueDate>, context: CommandContext) {
@@ -23,6 +25,16 @@ function dueNamedBy({ billId, dueOn }: z.output<typeof dueDate>, context: Comman
   const due = dueDateIn(bill, dueOn);
   const id = paymentId(bill, due);
   return { bill, id, dueOn: due, payment: context.get('billPayments', id) };
+}
+
+export function payWithExpense(context: CommandContext, due: z.output<typeof dueDate>, expenseId: Id): void {
+  const { bill, id, dueOn, payment } = dueNamedBy(due, context);
+  context.need('transactions', expenseId, 'expense');
+  if (paysABill(context, expenseId)) return;
+  if (payment?.status !== 'paid') recordPayment(context, bill.id, dueOn, expenseId);
+  // Another device marked it paid meanwhile. The typed expense has the real amount.
+  else if (ownsTransaction(context, payment)) replaceExpense(context, id, expenseId);
+  matchEntry(context, expenseId);
 }
 
 export const billCommands = {
@@ -72,19 +84,11 @@ export const billCommands = {
       context.put('transactions', newTransaction(context, expense));
     }
     recordPayment(context, bill.id, dueOn, id);
+    matchEntry(context, id);
   }),
 
-  'bill.payWithExpense': command(
-    'Pay a bill',
-    dueDate.extend({ transactionId: idField }),
-    (args, context) => {
-      const { bill, id, dueOn, payment } = dueNamedBy(args, context);
-      const expense = context.need('transactions', args.transactionId, 'expense');
-      if (paysABill(context, expense.id)) return;
-      if (payment?.status !== 'paid') recordPayment(context, bill.id, dueOn, expense.id);
-      // Another device marked it paid meanwhile. The typed expense has the real amount.
-      else if (ownsTransaction(context, payment)) replaceExpense(context, id, expense.id);
-    },
+  'bill.payWithExpense': command('Pay a bill', dueDate.extend({ transactionId: idField }), (args, context) =>
+    payWithExpense(context, args, args.transactionId),
   ),
 
   'bill.skip': command('Skip a bill', dueDate, (args, context) => {
@@ -97,6 +101,7 @@ export const billCommands = {
     const { id, payment } = dueNamedBy(args, context);
     if (!payment) return;
     if (ownsTransaction(context, payment)) context.remove('transactions', id);
+    else unpayWithCharge(context, payment);
     putPayment(context, { ...payment, status: 'undone', paidOn: null, transactionId: null });
   }),
 };

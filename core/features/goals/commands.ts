@@ -10,6 +10,7 @@ import {
 } from '@/core/basics/commands/fields';
 import { newTransaction } from '@/core/features/spending/newTransaction';
 import type { Day } from '@/core/basics/time/day';
+import { absorbExpense, matchEntry } from '@/core/features/bank/settle';
 import { contributionCommands } from './contributionCommands';
 import { purchaseId, purchaseOf } from './purchase';
 import { GOAL_ICONS, STARTING_SOURCES } from './records';
@@ -78,8 +79,9 @@ export const goalCommands = {
 
   'goal.buy': command(
     'Bought a goal',
-    byId.extend({ amountCents: amountField, date: dayField }),
-    ({ id, amountCents, date }, context) => {
+    // `expenseId` is an expense that was this purchase, which it replaces.
+    byId.extend({ amountCents: amountField, date: dayField, expenseId: idField.optional() }),
+    ({ id, amountCents, date, expenseId }, context) => {
       const goal = context.need('goals', id, 'goal');
       if (purchaseOf(context, id)) return;
       if (!goal.completedAt) refuse(null, 'Finish this goal first, or lower its target to what you paid.');
@@ -95,6 +97,9 @@ export const goalCommands = {
       // Buying again after an undo revives the same row, which keeps any bank charge joined to it.
       context.restore('transactions', purchase.id);
       context.update('transactions', purchase.id, purchase);
+      const logged = expenseId && context.get('transactions', expenseId);
+      if (logged && logged.id !== purchase.id) absorbExpense(context, logged, purchase.id);
+      matchEntry(context, purchase.id);
     },
   ),
 

@@ -14,6 +14,7 @@ import { followIncome } from '@/core/features/tabs/repayments';
 import { checkHolding } from '@/core/features/balanceCheck/checks';
 import { addJob, jobNameField, scheduleFields } from '@/core/features/jobs/commands';
 import { answerCarry } from '@/core/features/period/commands';
+import { matchEntry } from '@/core/features/bank/settle';
 import { addIncome, allocate, setIncomeDeleted } from './allocate';
 import { checkMove } from './moved';
 import { paycheckColumns, paycheckTerms, rememberTerms } from './paycheckTerms';
@@ -66,6 +67,7 @@ export const incomeCommands = {
       if (!added) return;
       if (kind === 'paycheck' && jobId && newJob) addJob(context, { id: jobId, ...newJob });
       rememberTerms(context, kind, args);
+      matchEntry(context, id);
     },
   ),
 
@@ -84,6 +86,7 @@ export const incomeCommands = {
         context.update('incomes', id, { returnedTo: null });
       allocate(context, id);
       followIncome(context, id);
+      matchEntry(context, id);
       if (kind !== 'paycheck' || !(leftoverChoice ?? overspendChoice)) return;
       answerCarry(context, date, { leftoverChoice, overspendChoice });
       rememberTerms(context, kind, { leftoverChoice, overspendChoice, justThisOnce });

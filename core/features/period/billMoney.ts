@@ -14,6 +14,7 @@ import { type OpenDue, openDues, settlementOf } from '@/core/features/bills/unpa
 import type { HeldForBill } from '@/core/features/income/records';
 import { nextPaydayOf, oneCycleAfter, paydaysFrom } from '@/core/features/jobs/comingPaydays';
 import { activeJobs, isPayIrregular } from '@/core/features/jobs/standings';
+import { lessCharged } from '@/core/features/bank/billQuestions';
 import { paydays } from './paydays';
 
 /** Every bill with its unsettled due dates up to `lastDay`, and the one after. */
@@ -61,14 +62,17 @@ export function currentStretch(ledger: Ledger, today: Day, asOf?: Day): Stretch 
 /** What Safe to Spend leaves out for bills. */
 export const billMoney = derive((ledger, today: Day): BillMoney => {
   const stretch = currentStretch(ledger, today);
-  return billMoneyIn(openBills(ledger, today, stretch.until), stretch);
+  return lessCharged(ledger, today, billMoneyIn(openBills(ledger, today, stretch.until), stretch));
 });
 
 /** What a paycheck that starts a new period on `date` finds held for bills. */
 export function heldOnEveOf(ledger: Ledger, date: Day): HeldForBill[] {
   const eve = addDays(date, -1);
   const stretch = currentStretch(ledger, eve, date);
-  return allHeld(billMoneyIn(openBills(ledger, eve, stretch.until, date), stretch)).map(
-    ({ bill, dueOn, amountCents }) => ({ billId: bill.id, dueOn, amountCents }),
-  );
+  const money = billMoneyIn(openBills(ledger, eve, stretch.until, date), stretch);
+  return allHeld(lessCharged(ledger, date, money)).map(({ bill, dueOn, amountCents }) => ({
+    billId: bill.id,
+    dueOn,
+    amountCents,
+  }));
 }

@@ -2,23 +2,39 @@ import { z } from 'zod';
 import { followTransaction } from '@/core/features/bills/payments';
 import { command } from '@/core/basics/commands/command';
 import { bucketField } from '@/core/features/buckets/bucketField';
-import { amountField, dayField, idField, refuseFuture, textField } from '@/core/basics/commands/fields';
+import {
+  amountField,
+  dayField,
+  idField,
+  optionalTextField,
+  refuseFuture,
+} from '@/core/basics/commands/fields';
+import { matchEntry } from '@/core/features/bank/settle';
+import { dueDate, payWithExpense } from '@/core/features/bills/commands';
 import { newTransaction } from './newTransaction';
 import { CATEGORIES } from './records';
 
 const details = z.object({
   amountCents: amountField,
-  merchant: textField('Say where it went, like "Taco truck".'),
+  merchant: optionalTextField(),
   date: dayField,
   bucket: bucketField,
   category: z.enum(CATEGORIES),
 });
 
 export const spendingCommands = {
-  'expense.add': command('Expense', details.extend({ id: idField }), (expense, context) => {
-    refuseFuture(expense.date, context);
-    context.insert('transactions', newTransaction(context, expense));
-  }),
+  /** `pays` is the due date of a bill that it settles. */
+  'expense.add': command(
+    'Expense',
+    details.extend({ id: idField, pays: dueDate.optional() }),
+    ({ pays, ...expense }, context) => {
+      refuseFuture(expense.date, context);
+      if (!context.insert('transactions', newTransaction(context, expense))) return;
+      // A bill that another device has deleted does not lose the expense.
+      if (pays && context.get('bills', pays.billId)) payWithExpense(context, pays, expense.id);
+      matchEntry(context, expense.id);
+    },
+  ),
 
   'expense.edit': command(
     'Edit expense',
@@ -28,6 +44,7 @@ export const spendingCommands = {
       refuseFuture(fields.date, context);
       context.update('transactions', id, fields);
       followTransaction(context, id);
+      matchEntry(context, id);
     },
   ),
 
@@ -39,5 +56,6 @@ export const spendingCommands = {
   'expense.restore': command('Bring back expense', z.object({ id: idField }), ({ id }, context) => {
     context.restore('transactions', id);
     followTransaction(context, id);
+    matchEntry(context, id);
   }),
 };

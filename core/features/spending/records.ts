@@ -47,3 +47,7 @@ export interface Transaction {
 export interface SpendingTables {
   transactions: Transaction;
 }
+
+/** The merchant can be left blank. */
+export const expenseTitle = ({ merchant, category }: Pick<Transaction, 'merchant' | 'category'>): string =>
+  merchant || (category === 'other' ? 'Expense' : CATEGORY_NAMES[category]);

@@ -6,6 +6,8 @@ import { type CommandContext, command } from '@/core/basics/commands/command';
 import { amountField, dayField, idField, refuseFuture } from '@/core/basics/commands/fields';
 import type { Id } from '@/core/basics/ids';
 import { addIncome, allocate, setIncomeDeleted } from '@/core/features/income/allocate';
+import { repaymentPlacedFor } from '@/core/features/bank/repaid';
+import { matchEntry } from '@/core/features/bank/settle';
 import type { Repayment } from './records';
 import { type Destination, destinationOf } from './repayments';
 
@@ -19,7 +21,12 @@ const details = z.object({
 });
 
 /** Makes the repayment's income match it. It is a refund, so it never counts as earned. */
-function route(context: CommandContext, id: Id, destination: Destination, split: Split): void {
+export function routeRepayment(
+  context: CommandContext,
+  id: Id,
+  destination: Destination,
+  split: Split,
+): void {
   const routedToBuckets = destination !== 'nowhere';
   context.update('repayments', id, { routedToBuckets });
   setIncomeDeleted(context, id, !routedToBuckets);
@@ -46,7 +53,7 @@ export function logRepayment(
 ): void {
   context.need('people', repayment.personId, 'person');
   const added = context.insert('repayments', { ...repayment, routedToBuckets: false, createdAt: context.at });
-  if (added) route(context, repayment.id, destination, split);
+  if (added) routeRepayment(context, repayment.id, destination, split);
 }
 
 export const repaymentCommands = {
@@ -55,7 +62,10 @@ export const repaymentCommands = {
     details.extend({ personId: idField }),
     ({ destination, split, ...repayment }, context) => {
       refuseFuture(repayment.date, context);
-      logRepayment(context, repayment, destination, split);
+      // Money that the bank has brought in is in the buckets, so "nowhere" must not stand beside it.
+      const placed = destination === 'nowhere' && repaymentPlacedFor(context, repayment);
+      logRepayment(context, repayment, placed ? destinationOf(context, placed.id) : destination, split);
+      matchEntry(context, repayment.id);
     },
   ),
 
@@ -66,7 +76,8 @@ export const repaymentCommands = {
       context.need('repayments', id, 'repayment');
       refuseFuture(fields.date, context);
       context.update('repayments', id, fields);
-      route(context, id, destination ?? destinationOf(context, id), split);
+      routeRepayment(context, id, destination ?? destinationOf(context, id), split);
+      matchEntry(context, id);
     },
   ),
 

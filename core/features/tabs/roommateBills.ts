@@ -1,4 +1,4 @@
-import { BILL_PERCENT } from '@/core/features/bank/billMatch';
+import { BILL_PERCENT } from '@/core/features/bank/sameMoney';
 import { namesOverlap } from '@/core/features/bank/merchant';
 import { isWithinPercent } from '@/core/features/bank/patterns';
 import { derive, type Ledger } from '@/core/basics/ledger/ledger';

@@ -7,6 +7,7 @@ import { assumedAnswer, heldFor } from '@/core/features/period/carryPreview';
 import { MOST_HELD } from '@/core/features/period/commands';
 import type { PaycheckTerms } from '@/core/features/income/paycheckTerms';
 import { jobDueOn, jobNamed } from '@/core/features/jobs/likelyJob';
+import { payableBillIds } from '@/core/features/bank/figures';
 import type { CommandArgs, CommandName } from './registry';
 
 type Completer<Name extends CommandName> = (
@@ -53,6 +54,8 @@ const COMPLETERS: { [Name in CommandName]?: Completer<Name> } = {
     const jobId = args.jobId ?? (jobNamed(ledger, merchant) ?? jobDueOn(ledger, date))?.job.id;
     return { jobId, ...termsFor(ledger, { ...args, date, jobId }) };
   },
+
+  'bank.separate': (_args, ledger, today) => ({ billIds: payableBillIds(ledger, today) }),
 
   'bucket.setStartingBalance': ({ bucket }, ledger, today) =>
     bucket === 'spend'

@@ -86,7 +86,7 @@ function billReminders({ due, others, route }: TodoOf<'bill'>, day: Day): Candid
 function candidatesFor(todo: Todo, day: Day): Candidate[] {
   switch (todo.kind) {
     case 'deposit':
-      return todo.isPaycheck ? [foundPayReminder(todo)] : [];
+      return [foundPayReminder(todo)];
     case 'payday':
       return todo.state === 'today' ? [paydayReminder(todo, day)] : [];
     case 'moves':

@@ -1,6 +1,6 @@
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import { dateOf, type Day } from '@/core/basics/time/day';
-import { bankSync, deposit, double } from './entries/bank';
+import { bankSync, deposit, questions } from './entries/bank';
 import { bill } from './entries/bill';
 import { carry } from './entries/carry';
 import { refused, reminderOffer, widgetOffer } from './entries/device';
@@ -16,7 +16,7 @@ import { type Device, URGENCIES } from './todo';
 const SOURCES = {
   refused,
   deposit,
-  double,
+  questions,
   bankSync,
   payday,
   familyNews,

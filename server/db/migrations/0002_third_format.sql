@@ -3,6 +3,11 @@ CREATE TYPE "public"."bill_interval" AS ENUM('week', 'two_weeks', 'month', 'quar
 CREATE TYPE "public"."bill_spread" AS ENUM('when_needed', 'always', 'never');--> statement-breakpoint
 CREATE TYPE "public"."reaction" AS ENUM('heart', 'thanks', 'party', 'strong');--> statement-breakpoint
 CREATE TYPE "public"."job_status" AS ENUM('active', 'paused', 'ended');--> statement-breakpoint
+ALTER TYPE "public"."bank_account_status" ADD VALUE 'file';--> statement-breakpoint
+ALTER TYPE "public"."bank_account_type" ADD VALUE 'card';--> statement-breakpoint
+ALTER TYPE "public"."bank_account_type" ADD VALUE 'wallet';--> statement-breakpoint
+ALTER TYPE "public"."bank_row_outcome" ADD VALUE 'history';--> statement-breakpoint
+ALTER TYPE "public"."bank_row_outcome" ADD VALUE 'transfer';--> statement-breakpoint
 ALTER TYPE "public"."pay_frequency" ADD VALUE 'varies';--> statement-breakpoint
 ALTER TYPE "public"."family_news_kind" ADD VALUE 'teenLeft';--> statement-breakpoint
 ALTER TYPE "public"."family_news_kind" ADD VALUE 'covered';--> statement-breakpoint
@@ -88,7 +93,17 @@ ALTER TABLE "tab_items" DROP CONSTRAINT "tab_items_amount_range";--> statement-b
 ALTER TABLE "sessions" ADD COLUMN "id" uuid DEFAULT gen_random_uuid() NOT NULL;--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "device_name" text;--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "confirmed_at" timestamp with time zone;--> statement-breakpoint
+ALTER TABLE "bank_accounts" ADD COLUMN "added_at" timestamp(3) with time zone;--> statement-breakpoint
 ALTER TABLE "bank_cursors" ADD COLUMN "page_hash" text;--> statement-breakpoint
+ALTER TABLE "bank_payees" ADD COLUMN "treat_as" text;--> statement-breakpoint
+ALTER TABLE "bank_rows" ADD COLUMN "typed_on" date;--> statement-breakpoint
+ALTER TABLE "bank_rows" ADD COLUMN "shown_on" date;--> statement-breakpoint
+ALTER TABLE "bank_rows" ADD COLUMN "purpose" text DEFAULT 'ordinary' NOT NULL;--> statement-breakpoint
+ALTER TABLE "bank_rows" ADD COLUMN "feeds" jsonb DEFAULT '["link"]'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "bank_rows" ADD COLUMN "apart_from" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "bank_rows" ADD COLUMN "partner_id" uuid;--> statement-breakpoint
+ALTER TABLE "bank_rows" ADD COLUMN "move" jsonb;--> statement-breakpoint
+ALTER TABLE "bank_rows" ADD COLUMN "question" text;--> statement-breakpoint
 ALTER TABLE "bills" ADD COLUMN "late_due_day" integer;--> statement-breakpoint
 ALTER TABLE "bills" ADD COLUMN "every" "bill_interval" DEFAULT 'month' NOT NULL;--> statement-breakpoint
 ALTER TABLE "bills" ADD COLUMN "spread" "bill_spread" DEFAULT 'when_needed' NOT NULL;--> statement-breakpoint
@@ -126,5 +141,9 @@ CREATE INDEX "challenges_version_index" ON "challenges" USING btree ("user_id","
 CREATE INDEX "check_ins_version_index" ON "check_ins" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "jobs_version_index" ON "jobs" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "store_downloads_user_id_index" ON "store_downloads" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "bank_accounts_type_index" ON "bank_accounts" USING btree ("user_id","type");--> statement-breakpoint
+CREATE INDEX "bank_rows_date_index" ON "bank_rows" USING btree ("user_id","date");--> statement-breakpoint
+CREATE INDEX "bill_payments_due_index" ON "bill_payments" USING btree ("user_id","due_on");--> statement-breakpoint
+CREATE INDEX "transfers_date_index" ON "transfers" USING btree ("user_id","date");--> statement-breakpoint
 ALTER TABLE "bills" ADD CONSTRAINT "bills_late_due_day_range" CHECK ("bills"."late_due_day" between 29 and 31);--> statement-breakpoint
 ALTER TABLE "tab_items" ADD CONSTRAINT "tab_items_amount_range" CHECK ("tab_items"."amount_cents" between -100000000 and 100000000);

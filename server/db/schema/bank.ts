@@ -16,10 +16,13 @@ import {
   ACCOUNT_STATUSES,
   ACCOUNT_TYPES,
   DIRECTIONS,
+  type MadeMove,
+  type Purpose,
   ROW_OUTCOMES,
   type Sighting,
   SUBSCRIPTION_STATES,
   SYNC_PROBLEMS,
+  type Treatment,
 } from '@/core/features/bank/records';
 import { SAMPLE_BEHAVIOURS } from '@/core/features/bank/schemas';
 import type { Category } from '@/core/features/spending/records';
@@ -44,11 +47,12 @@ export const bankAccounts = pgTable(
     mask: varchar({ length: 4 }).notNull(),
     balanceCents: bigint({ mode: 'number' }).notNull(),
     linkedOn: date().notNull(),
+    addedAt: instant(),
     lastSyncedAt: instant(),
     status: bankAccountStatus().notNull(),
     problem: bankSyncProblem(),
   },
-  (table) => syncedKeys('bank_accounts', table),
+  (table) => [...syncedKeys('bank_accounts', table), lookUpBy('bank_accounts_type', table, table.type)],
 );
 
 export const bankRows = pgTable(
@@ -67,8 +71,20 @@ export const bankRows = pgTable(
     outcome: bankRowOutcome().notNull(),
     entryId: uuid(),
     typedCents: integer(),
+    typedOn: date(),
+    shownOn: date(),
+    purpose: text().$type<Purpose>().notNull().default('ordinary'),
+    feeds: jsonb().$type<string[]>().notNull().default(['link']),
+    apartFrom: jsonb().$type<string[]>().notNull().default([]),
+    partnerId: uuid(),
+    move: jsonb().$type<MadeMove>(),
+    question: text().$type<'double' | 'transfer'>(),
   },
-  (table) => [...syncedKeys('bank_rows', table), validAmount('bank_rows', table.amountCents)],
+  (table) => [
+    ...syncedKeys('bank_rows', table),
+    lookUpBy('bank_rows_date', table, table.date),
+    validAmount('bank_rows', table.amountCents),
+  ],
 );
 
 export const bankPayees = pgTable(
@@ -77,6 +93,7 @@ export const bankPayees = pgTable(
     ...syncedColumns(),
     sightings: jsonb().$type<Sighting[]>().notNull(),
     notPaycheck: boolean().notNull(),
+    treatAs: text().$type<Treatment>(),
     lastEntryId: uuid(),
   },
   (table) => syncedKeys('bank_payees', table),

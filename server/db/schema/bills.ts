@@ -44,6 +44,7 @@ export const billPayments = pgTable(
   (table) => [
     ...syncedKeys('bill_payments', table),
     ...childOf('bill_payments_bill', table, table.billId, bills),
+    lookUpBy('bill_payments_due', table, table.dueOn),
     lookUpBy('bill_payments_transaction', table, table.transactionId),
   ],
 );

@@ -142,7 +142,11 @@ export const transfers = pgTable(
     date: date().notNull(),
     createdAt: instant().notNull(),
   },
-  (table) => [...syncedKeys('transfers', table), validAmount('transfers', table.amountCents)],
+  (table) => [
+    ...syncedKeys('transfers', table),
+    lookUpBy('transfers_date', table, table.date),
+    validAmount('transfers', table.amountCents),
+  ],
 );
 
 export const budgetTables = { profiles, splitSettings, incomes, allocations, transactions, transfers };

@@ -1,11 +1,16 @@
 import { nameId } from '@/core/basics/ids';
 import { testBudget } from '@/core/testing/testBudget';
 import { addDays } from '@/core/basics/time/day';
+import { fileAccount } from '../accounts';
 import { waitingDeposits } from '../figures';
 import { importPage } from '../importPage';
+import { previewLines } from '../preview';
+import { openQuestions } from '../questions';
 import { readLine } from '../statement';
+import { takeBackLines } from '../takeBack';
+import { takeInLines } from '../takeIn';
 
-const CHECKING = nameId('checking');
+export const CHECKING = nameId('checking');
 export const SAVINGS = nameId('savings');
 
 export function putAccounts(budget, fields = {}) {
@@ -21,6 +26,7 @@ export function putAccounts(budget, fields = {}) {
       bankName: 'Test Bank',
       balanceCents: 20000,
       linkedOn: budget.today,
+      addedAt: null,
       lastSyncedAt: budget.at,
       status: 'active',
       problem: null,
@@ -42,6 +48,7 @@ export function importInto(
 export function linkedBudget(options = {}) {
   const budget = testBudget(options);
   budget.change((rows) => putAccounts(rows));
+  const firstDay = budget.today;
   let count = 0;
   const sent = (amountCents, descriptor, { daysAgo = 0, ...fields }) => ({
     bankTxnId: `txn-${(count += 1)}`,
@@ -63,6 +70,37 @@ export function linkedBudget(options = {}) {
       ),
     wait: (days) => (budget.today = addDays(budget.today, days)),
     waiting: () => waitingDeposits(budget.ledger),
+    questions: () => openQuestions(budget.ledger, budget.today),
+    /** Takes in a statement file, `batch` lines at a time. Answers its preview, and a function that undoes it. */
+    importFile(
+      transactions,
+      { type = 'checking', mask = '', id = nameId('file', type, mask), batch = 100, ...fields } = {},
+    ) {
+      const feed = budget.newId();
+      const lines = transactions
+        .map((each, index) => readLine({ ...each, bankTxnId: `${feed}:${index}` }, budget.today, []))
+        .sort((a, b) => a.date.localeCompare(b.date));
+      const statement = {
+        account:
+          budget.ledger.get('bankAccounts', id) ??
+          fileAccount(
+            { id, bankName: 'File', type, mask },
+            { at: `${budget.today}T12:00:00.000Z`, today: budget.today },
+          ),
+        feed,
+        covers: { from: lines[0].date, to: lines.at(-1).date },
+        countsFrom: firstDay,
+        billIds: all('bills').map((bill) => bill.id),
+        ...fields,
+      };
+      const fates = previewLines(budget.ledger, { ...statement, lines });
+      const inBatches = (take) => {
+        for (let at = 0; at < lines.length; at += batch)
+          budget.change((rows) => take(rows, { ...statement, lines: lines.slice(at, at + batch) }));
+      };
+      inBatches(takeInLines);
+      return { fates, undo: () => inBatches(takeBackLines) };
+    },
     spent: () => all('transactions').map(({ amountCents }) => amountCents),
   });
 }

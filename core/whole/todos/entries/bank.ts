@@ -1,31 +1,26 @@
 import { isStale } from '@/core/features/bank/age';
-import { type Double, recentDouble } from '@/core/features/bank/doubles';
-import { isFoundPaycheck, linkedAccounts, waitingDeposits } from '@/core/features/bank/figures';
-import type { BankRow } from '@/core/features/bank/records';
+import { linkedAccounts, waitingDeposits } from '@/core/features/bank/figures';
+import { otherQuestions, type Question } from '@/core/features/bank/questions';
+import { type BankRow, isFoundPaycheck } from '@/core/features/bank/records';
+import { countOf } from '@/core/basics/text/countOf';
 import type { Source } from '../todo';
 import { standingAt } from './plan';
 
-/** One at a time, paychecks first. */
-export const deposit: Source<{ deposit: BankRow; isPaycheck: boolean; othersWaiting: number }> = (ledger) => {
-  const [first, ...others] = waitingDeposits(ledger);
-  if (!first) return [];
-  const isPaycheck = isFoundPaycheck(first);
-  return [
-    {
-      id: first.id,
-      urgency: isPaycheck ? 'urgent' : 'today',
-      title: isPaycheck ? 'Paycheck to split' : 'Money came in',
-      route: '/',
-      deposit: first,
-      isPaycheck,
-      othersWaiting: others.length,
-    },
-  ];
+/** The oldest paycheck that waits to be split. */
+export const deposit: Source<{ deposit: BankRow }> = (ledger) => {
+  const [first] = waitingDeposits(ledger);
+  if (!first || !isFoundPaycheck(first)) return [];
+  return [{ id: first.id, urgency: 'urgent', title: 'Paycheck to split', route: '/', deposit: first }];
 };
 
-export const double: Source<{ double: Double }> = (ledger, today) => {
-  const found = recentDouble(ledger, today);
-  return found ? [{ urgency: 'urgent', title: 'Is this counted twice?', route: '/', double: found }] : [];
+/** Every other question about a statement, as one entry. */
+export const questions: Source<{ questions: Question[] }> = (ledger, today) => {
+  const open = otherQuestions(ledger, today);
+  if (open.length === 0) return [];
+  const urgency = open.some(({ kind }) => kind !== 'deposit') ? 'urgent' : 'today';
+  return [
+    { urgency, title: `${countOf(open.length, 'thing')} to check`, route: '/questions', questions: open },
+  ];
 };
 
 /** Whatever keeps a linked bank's purchases out of the figure. */

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { act } from '@/components/forms/act';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { showToast } from '@/components/ui/Toast';
+import { type BankRow, MOST_IDS, type Treatment } from '@/core/features/bank/records';
+import { sumCents } from '@/core/basics/money/sum';
+import { shortDate } from '@/core/basics/time/dayLabels';
+import { useMoney } from '@/src/store/profile';
+import { useToday } from '@/src/store/today';
+
+const DONE: Record<Treatment, string> = {
+  spending: 'Counted as spending.',
+  counted: 'Not counted as spending.',
+  save: 'Moved from Spend to Save.',
+  invest: 'Moved from Spend to Invest.',
+};
+
+function answersFor({ purpose }: BankRow): [Treatment, string][] {
+  if (purpose === 'card') {
+    return [
+      ['counted', 'Yes, don’t count it'],
+      ['spending', 'No, count it as spending'],
+    ];
+  }
+  return [
+    purpose === 'broker'
+      ? ['invest', 'Move it from Spend to Invest']
+      : ['save', 'Move it from Spend to Save'],
+    ['counted', 'It was set aside already'],
+    ['spending', 'It was spending'],
+  ];
+}
+
+/** Asks what one payee's transfers or card payments were. The answer holds for the later ones too. */
+export function TransferNotice({ rows }: { rows: BankRow[] }): ReactElement {
+  const today = useToday();
+  const money = useMoney();
+  const asked = rows.slice(0, MOST_IDS);
+  const latest = asked[0]!;
+  const isCard = latest.purpose === 'card';
+  const amount = money(sumCents(asked));
+  const when = asked.length === 1 ? shortDate(latest.date, today) : `${asked.length} times`;
+
+  const say = async (treatAs: Treatment): Promise<void> => {
+    if (await act('bank.answerTransfer', { rowIds: asked.map(({ id }) => id), treatAs }))
+      showToast(DONE[treatAs]);
+  };
+
+  return (
+    <Notice
+      testID="transfer-question"
+      icon={isCard ? 'card-outline' : 'swap-horizontal-outline'}
+      title={isCard ? `You paid ${amount} to a card` : `You moved ${amount}`}
+      body={`${latest.merchant}, ${when}. ${
+        isCard
+          ? 'Do you log or import what you buy with it?'
+          : 'It isn’t one of your payday moves. What was it?'
+      } We’ll remember for next time.`}
+    >
+      {answersFor(latest).map(([treatAs, label], index) => (
+        <Button
+          key={treatAs}
+          small
+          kind={index === 0 ? 'primary' : 'secondary'}
+          label={label}
+          onPress={() => void say(treatAs)}
+        />
+      ))}
+    </Notice>
+  );
+}

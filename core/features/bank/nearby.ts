@@ -1,0 +1,42 @@
+import type { Id } from '@/core/basics/ids';
+import type { RowSource, TableName, Tables } from '@/core/basics/ledger/tables';
+import { addDays, type Day } from '@/core/basics/time/day';
+
+type DatedTable = 'transactions' | 'incomes' | 'transfers' | 'bankRows';
+
+export function live<Table extends TableName>(
+  rows: RowSource,
+  table: Table,
+  id: Id | null,
+): Tables[Table] | undefined {
+  const stored = id ? rows.peek(table, id) : undefined;
+  return stored?.deleted ? undefined : stored?.row;
+}
+
+export function remembered<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const known = new Map<Key, Value>();
+  return (key) => {
+    if (!known.has(key)) known.set(key, compute(key));
+    return known.get(key)!;
+  };
+}
+
+export const daysAround = (day: Day, before: number, after = before): Day[] =>
+  Array.from({ length: before + after + 1 }, (_, index) => addDays(day, index - before));
+
+/** The rows from some days before a day to some days after it. */
+export function datedNear<Table extends DatedTable>(
+  rows: RowSource,
+  table: Table,
+  day: Day,
+  before: number,
+  after = before,
+): Tables[Table][] {
+  return daysAround(day, before, after).flatMap((each) => rows.where(table, 'date', each));
+}
+
+/** For asking about many days while nothing is written: `on` is called once for each. */
+export function nearEachDay<Item>(days: number, on: (day: Day) => readonly Item[]): (day: Day) => Item[] {
+  const onDay = remembered(on);
+  return remembered((day) => daysAround(day, days).flatMap((each) => onDay(each)));
+}

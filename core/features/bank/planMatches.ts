@@ -1,0 +1,111 @@
+import type { Bill } from '@/core/features/bills/records';
+import type { Id } from '@/core/basics/ids';
+import type { RowSource } from '@/core/basics/ledger/tables';
+import { compareText } from '@/core/basics/text/compareText';
+import { addDays } from '@/core/basics/time/day';
+import { type Candidate, candidatesIn } from './candidates';
+import { remembered } from './nearby';
+import { type Link, pairUp, spareRights } from './pairUp';
+import type { BankRow } from './records';
+import { bestFirst, RANKS } from './sameMoney';
+import { type Entry, paymentBy } from './sides';
+
+/** Pairs further than this from what is new are settled, which keeps the cost the same however long the history. */
+const REACH_DAYS = 14;
+const BEFORE_ALL = -1;
+const AFTER_ALL = RANKS.roughly + 1;
+
+export interface Arrivals {
+  entries?: readonly Entry[];
+  rows?: readonly BankRow[];
+  /** Lines that are not stored. */
+  unsaved?: readonly BankRow[];
+  bills?: readonly Bill[];
+}
+
+export interface MatchPlan {
+  /** Joined lines that lose their entry to a better match, or trade it. */
+  parts: BankRow[];
+  joins: Candidate[];
+  /** What is left to ask, best first. */
+  asks: Candidate[];
+}
+
+/** Where a pair stands among those that need no question. */
+function rankOf({ row, verdict, rank, isTypedLater }: Candidate): number | undefined {
+  if (row.outcome !== 'history') return verdict === 'same' ? rank : undefined;
+  // An entry's own charge may be from before the link. Nothing is written for that pair, but it joins no other.
+  if (verdict === 'same') return isTypedLater ? rank + 0.5 : BEFORE_ALL;
+  return rank === RANKS.common && !isTypedLater ? AFTER_ALL : undefined;
+}
+
+const isMade = ({ entry, row }: Candidate): boolean => row.outcome === 'joined' && row.entryId === entry.id;
+
+/** Every pair that what has arrived could make, and those that it could push aside. */
+function candidatesAround(
+  source: RowSource,
+  { entries = [], rows = [], unsaved = [], bills = [] }: Arrivals,
+): Candidate[] {
+  const toVisit: (Entry | BankRow)[] = [...entries, ...rows, ...unsaved];
+  const days = toVisit.map(({ date }) => date).sort();
+  if (days.length === 0) return [];
+  const [firstDay, lastDay] = [addDays(days[0]!, -REACH_DAYS), addDays(days.at(-1)!, REACH_DAYS)];
+  const candidates = candidatesIn(source, unsaved, bills);
+  const ofRow = remembered(candidates.ofRow);
+
+  /** Not joined to an entry that the user confirmed or edited, or that pays a bill. */
+  function isAvailable(row: BankRow | undefined): boolean {
+    if (row?.outcome !== 'joined') return true;
+    if (row.date < firstDay || row.date > lastDay) return false;
+    const own = ofRow(row).find(isMade);
+    return own?.verdict === 'same' && !paymentBy(source, own.entry);
+  }
+
+  const found = new Map<string, Candidate>();
+  const seen = new Set<Id>();
+  for (const next of toVisit) {
+    if (seen.has(next.id)) continue;
+    seen.add(next.id);
+    for (const candidate of 'outcome' in next ? ofRow(next) : candidates.ofEntry(next)) {
+      const { entry, row } = candidate;
+      if (!isAvailable(row) || !isAvailable(candidates.joinedRow(entry))) continue;
+      found.set(entry.id + row.id, candidate);
+      toVisit.push(entry);
+      if (rankOf(candidate) !== undefined || row.outcome === 'joined') toVisit.push(row);
+    }
+  }
+  return [...found.values()];
+}
+
+/** Works out who joins whom around what has arrived, so that the order of arrival makes no difference. */
+export function planMatches(source: RowSource, arrivals: Arrivals): MatchPlan {
+  const found = candidatesAround(source, arrivals);
+  const links = found.flatMap((candidate): (Link & { candidate: Candidate })[] => {
+    const { entry, row, isTypedLater } = candidate;
+    const rank = rankOf(candidate);
+    if (rank === undefined) return [];
+    // A charge posts on the day of its purchase or after it.
+    const daysApart = candidate.daysApart + (isTypedLater ? 0.25 : 0);
+    const made = isMade(candidate) ? (isTypedLater ? 'loose' : 'firm') : undefined;
+    return [
+      { left: entry.id, right: row.id, rank, daysApart, made, isFixed: row.outcome === 'history', candidate },
+    ];
+  });
+  const pairs = pairUp(links);
+  const kept = new Set(pairs);
+  const parts = links.filter((link) => link.made && !kept.has(link));
+  const paired = new Set(pairs.flatMap(({ left, right }) => [left, right]));
+  const spare = spareRights(links, pairs);
+  const byIds = (a: Candidate, b: Candidate): number =>
+    compareText(a.row.id + a.entry.id, b.row.id + b.entry.id);
+
+  return {
+    parts: parts.map(({ candidate }) => candidate.row),
+    joins: pairs.flatMap(({ made, isFixed, candidate }) => (made || isFixed ? [] : candidate)).sort(byIds),
+    // A joined line is worth asking about too, when its entry has another to fall back on.
+    asks: found
+      .filter(({ entry, row }) => !paired.has(entry.id) && row.outcome !== 'history')
+      .filter(({ row }) => !paired.has(row.id) || spare.has(row.id))
+      .sort((a, b) => bestFirst(a, b) || byIds(a, b)),
+  };
+}

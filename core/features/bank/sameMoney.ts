@@ -1,0 +1,125 @@
+import type { Cents } from '@/core/basics/money/formatMoney';
+import { type Day, daysBetween } from '@/core/basics/time/day';
+import { namesAgree } from './names';
+import { isWithinPercent } from './patterns';
+
+export const JOIN_DAYS = 3;
+export const BILL_PERCENT = 5;
+/** A charge any further ahead is more likely the month before's. */
+export const MOST_DAYS_EARLY = 16;
+export const MOST_DAYS_LATE = 62;
+export const NEAR_DUE_DAYS = 7;
+const MOST_DAYS_FROM_MARKING = 20;
+const TIP_PERCENT = 30;
+const HALF = 50;
+/** People round their pay, and log it days late. */
+const PAY_PERCENT = 5;
+const PAY_DAYS_LATE = 6;
+
+/** An entry, a bill or a statement line, as far as it can be told from another. */
+export interface Money {
+  kind: 'expense' | 'bill' | 'income' | 'paycheck';
+  amountCents: Cents;
+  date: Day;
+  /** Whatever it goes by. Blank ones are passed over. */
+  names: readonly string[];
+  /** For a bill that was marked paid on `date`. An unpaid one has its due date as `date`. */
+  dueOn?: Day;
+  /** A hold, which lacks its tip. */
+  pending?: boolean;
+}
+
+/** Best first: the name, then the amount. */
+export const RANKS = {
+  equal: 0,
+  rounded: 1,
+  near: 2,
+  changed: 3,
+  unusual: 4,
+  common: 5,
+  roughly: 6,
+} as const;
+
+export interface Likeness {
+  /** `same` may be joined unasked, if one of the two is a statement line. */
+  verdict: 'same' | 'ask';
+  /** One of `RANKS`. */
+  rank: number;
+  daysApart: number;
+}
+
+/** Whole dollars, .50, .95 and .99, which two purchases share by chance. */
+export const isCommonPrice = (cents: Cents): boolean => [0, 50, 95, 99].includes(cents % 100);
+
+export const hasTip = (before: Cents, after: Cents): boolean =>
+  after > before && isWithinPercent(after, before, TIP_PERCENT);
+
+const isRounded = (typed: Cents, real: Cents): boolean => typed % 100 === 0 && Math.abs(typed - real) < 100;
+
+/** No rule pairs amounts further apart, so this spares most comparisons. */
+export const mayBeSame = (typed: Cents, real: Cents): boolean =>
+  isWithinPercent(real, typed, HALF) || isWithinPercent(typed, real, HALF) || isRounded(typed, real);
+
+type Finding = [Likeness['verdict'], number] | undefined;
+
+function byAmount(typed: Cents, real: Cents, isNamed: boolean): Finding {
+  if (typed === real) {
+    if (isNamed) return ['same', RANKS.equal];
+    return isCommonPrice(real) ? ['ask', RANKS.common] : ['same', RANKS.unusual];
+  }
+  if (!isRounded(typed, real)) return undefined;
+  return isNamed ? ['same', RANKS.rounded] : ['ask', RANKS.roughly];
+}
+
+function asNamedBill({ amountCents, date, dueOn }: Money, real: Money, daysApart: number): Finding {
+  const daysLate = daysBetween(dueOn ?? date, real.date);
+  const isInTime =
+    daysLate >= -MOST_DAYS_EARLY &&
+    daysLate <= MOST_DAYS_LATE &&
+    (!dueOn || Math.abs(daysBetween(date, real.date)) <= MOST_DAYS_FROM_MARKING);
+  if ((isInTime || daysApart <= JOIN_DAYS) && isWithinPercent(real.amountCents, amountCents, BILL_PERCENT)) {
+    return ['same', real.amountCents === amountCents ? RANKS.equal : RANKS.near];
+  }
+  const hasChanged = daysApart <= NEAR_DUE_DAYS && isWithinPercent(real.amountCents, amountCents, HALF);
+  return hasChanged ? ['ask', RANKS.changed] : undefined;
+}
+
+/** Last payday's amount is often logged for this one's, so a deposit that is known to be pay may be far off. */
+function asPaycheck(typed: Money, real: Money, isNamed: boolean): Finding {
+  const daysLate = daysBetween(real.date, typed.date);
+  if (daysLate < -JOIN_DAYS || daysLate > PAY_DAYS_LATE) return undefined;
+  const isOnPayday = real.kind === 'paycheck' && daysLate <= JOIN_DAYS;
+  if (!isWithinPercent(typed.amountCents, real.amountCents, isOnPayday ? HALF : PAY_PERCENT))
+    return undefined;
+  if (!isNamed) return ['ask', RANKS.roughly];
+  return isOnPayday ? ['same', RANKS.near] : ['ask', RANKS.changed];
+}
+
+function findingFor(typed: Money, real: Money, daysApart: number): Finding {
+  const isNamed = typed.names.some((name) => real.names.some((other) => namesAgree(name, other)));
+  if (typed.kind === 'bill' && isNamed) return asNamedBill(typed, real, daysApart);
+  const isNear = daysApart <= JOIN_DAYS;
+  const found = isNear ? byAmount(typed.amountCents, real.amountCents, isNamed) : undefined;
+  if (found) return found;
+  if (typed.kind === 'paycheck') return asPaycheck(typed, real, isNamed);
+  const isTipped =
+    hasTip(typed.amountCents, real.amountCents) ||
+    (real.pending && hasTip(real.amountCents, typed.amountCents));
+  return typed.kind === 'expense' && isNear && isNamed && isTipped ? ['same', RANKS.near] : undefined;
+}
+
+/** The one rule for whether what the user entered is the same money as `real`, which goes the same way. */
+export function compareMoney(typed: Money, real: Money): Likeness | undefined {
+  if (!mayBeSame(typed.amountCents, real.amountCents)) return undefined;
+  const daysFrom = (day: Day): number => Math.abs(daysBetween(day, real.date));
+  const daysApart = Math.min(daysFrom(typed.date), typed.dueOn ? daysFrom(typed.dueOn) : Infinity);
+  if (
+    daysApart >
+    (typed.kind === 'bill' ? MOST_DAYS_LATE : typed.kind === 'paycheck' ? PAY_DAYS_LATE : JOIN_DAYS)
+  )
+    return undefined;
+  const found = findingFor(typed, real, daysApart);
+  return found && { verdict: found[0], rank: found[1], daysApart };
+}
+
+export const bestFirst = (a: Likeness, b: Likeness): number => a.rank - b.rank || a.daysApart - b.daysApart;
