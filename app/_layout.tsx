@@ -10,7 +10,6 @@ import { Gate } from '@/components/shell/Gate';
 import { Navigation } from '@/components/shell/Navigation';
 import type { RouteScreen } from '@/components/shell/screen';
 import { ThemedFrame } from '@/components/shell/ThemedFrame';
-import { WithHistory } from '@/components/shell/WithHistory';
 import { ConfirmHost } from '@/components/ui/Confirm';
 import { Loading } from '@/components/ui/EmptyState';
 import { KeyboardProvider } from '@/components/ui/keyboard';
@@ -81,7 +80,6 @@ function Screens(): ReactElement {
   return (
     <Navigation links={LINKS}>
       <Stack.Navigator
-        screenLayout={({ route, children }) => <WithHistory routeName={route.name}>{children}</WithHistory>}
         // From iOS 26 a swipe anywhere goes back, which takes the drag from sliders and cards.
         screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       >

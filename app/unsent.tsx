@@ -1,54 +1,48 @@
 import type { ReactElement } from 'react';
+import { ClockNotice } from '@/components/sync/ClockNotice';
+import { LostEntries } from '@/components/sync/LostEntries';
 import { ownEntries } from '@/components/sync/ownEntries';
 import { RefusedEntry } from '@/components/sync/RefusedEntry';
-import { commandTitle, typedInput } from '@/components/sync/typedInput';
+import { UnsentRow } from '@/components/sync/UnsentRow';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListCard, ListRow } from '@/components/ui/List';
+import { ListCard } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { friendlyDate } from '@/core/basics/time/dayLabels';
 import { syncNow, useBudget } from '@/src/store/budget';
-import { useToday } from '@/src/store/today';
 
 const SHOWN = 50;
 
 export default function Unsent(): ReactElement {
-  const { refused, syncProblem, ...budget } = useBudget();
+  const { refused, syncProblem, loss, ...budget } = useBudget();
   const unsent = ownEntries(budget.unsent);
-  const today = useToday();
+  const isHeld = unsent.some(({ likelyAt }) => likelyAt);
   return (
     <Screen title="Not sent yet">
+      <ClockNotice />
+      <LostEntries />
       {refused.map((entry) => (
         <RefusedEntry key={entry.command.id} entry={entry} />
       ))}
       {unsent.length > 0 && (
         <>
-          <Notice
-            icon="cloud-offline-outline"
-            title={syncProblem ?? 'Sending…'}
-            body={`${unsent.length} saved on this device. They send by themselves once you’re connected.`}
-          >
-            <Button small label="Send now" onPress={() => void syncNow()} />
-          </Notice>
+          {!isHeld && (
+            <Notice
+              icon="cloud-offline-outline"
+              title={syncProblem ?? 'Sending…'}
+              body={`${unsent.length} saved on this device. They send by themselves once you’re connected.`}
+            >
+              <Button small label="Send now" onPress={() => void syncNow()} />
+            </Notice>
+          )}
           <ListCard>
             {unsent.slice(-SHOWN).map(({ command }) => (
-              <ListRow
-                key={command.id}
-                icon="time-outline"
-                title={commandTitle(command)}
-                caption={[
-                  friendlyDate(command.day, today),
-                  typedInput(command).find(({ kind }) => kind === 'text')?.text,
-                ]
-                  .filter(Boolean)
-                  .join(' · ')}
-              />
+              <UnsentRow key={command.id} command={command} />
             ))}
           </ListCard>
         </>
       )}
-      {unsent.length + refused.length === 0 && (
+      {unsent.length + refused.length === 0 && !loss && (
         <EmptyState
           icon="cloud-done-outline"
           title="All sent"

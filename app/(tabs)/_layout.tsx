@@ -2,7 +2,6 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import type { ReactElement } from 'react';
 import { type Tab, TabBar } from '@/components/shell/TabBar';
 import { TabScene } from '@/components/shell/TabScene';
-import { WithHistory } from '@/components/shell/WithHistory';
 import { TABS } from '../_routes';
 
 const Tabs = createBottomTabNavigator();
@@ -31,9 +30,7 @@ export default function TabLayout(): ReactElement {
       tabBar={renderTabBar}
       screenLayout={({ route, navigation, children }) => (
         <TabScene routeKey={route.key} navigation={navigation}>
-          <WithHistory tab routeName={route.name}>
-            {children}
-          </WithHistory>
+          {children}
         </TabScene>
       )}
       screenOptions={{ headerShown: false }}

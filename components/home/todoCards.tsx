@@ -12,6 +12,7 @@ import { ReminderOffer } from '@/components/reminders/ReminderOffer';
 import { UnassignedRow } from '@/components/goals/UnassignedRow';
 import { AskNotice } from '@/components/plans/AskNotice';
 import { PlanNotices } from '@/components/plans/PlanNotices';
+import { ClockNotice } from '@/components/sync/ClockNotice';
 import { RefusedNotice } from '@/components/sync/RefusedNotice';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -24,6 +25,7 @@ import { PaydayNotice } from './PaydayNotice';
 
 /** A card's props are its entry in the ranked list. */
 const CARDS: { [Kind in TodoKind]?: ComponentType<TodoOf<Kind>> } = {
+  wrongClock: ClockNotice,
   refused: RefusedNotice,
   deposit: DepositNotice,
   questions: QuestionsNotice,

@@ -1,3 +1,4 @@
+import { heldEntries } from '@/components/sync/ownEntries';
 import { type Todo, todosOf } from '@/core/whole/todos/todos';
 import { useMinute } from '@/src/bank/useMinute';
 import { useDismissed } from '@/src/plans/useDismissed';
@@ -11,6 +12,8 @@ export function useTodos(): Todo[] {
   return todosOf(useLedger(), useToday(), {
     now: new Date(useMinute()).toISOString(),
     refusedCount: useBudget(({ refused }) => refused.length),
+    hasClockTrouble: useBudget(({ trueDay, unsent }) => trueDay !== null || heldEntries(unsent).length > 0),
+    hasLoss: useBudget(({ loss }) => loss !== null),
     dismissedAlert: useDismissed()[0],
     mayOfferReminders: useMayOfferReminders(),
     mayOfferWidgets: useWidgetSettings((settings) => settings?.offered === false),

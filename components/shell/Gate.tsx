@@ -30,7 +30,7 @@ export function Gate({ children }: { children: ReactNode }): ReactElement {
   );
 
   if (!userId) return <Welcome />;
-  if (!ready) return <FirstSync awaited="budget" />;
+  if (!ready) return <FirstSync />;
   if (!isSetUp) return <Onboarding />;
   return (
     <>

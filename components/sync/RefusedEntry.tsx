@@ -9,17 +9,27 @@ import { Problem } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Layout';
 import { Heading } from '@/components/ui/Text';
 import { MoneyField, TextField } from '@/components/ui/TextField';
+import { formatForInput } from '@/core/basics/money/formatMoney';
+import { commandTitle, type Entered, enteredInput } from '@/core/whole/commands/enteredInput';
 import type { CommandName } from '@/core/whole/commands/registry';
 import { discardRefused, run } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 import type { OutboxEntry } from '@/src/sync/outbox';
-import { commandTitle, typedInput } from './typedInput';
+
+/** `targetCents` reads "Target", and `dueOn` "Due on". */
+function labelOf(name: string): string {
+  const words = name.replace(/Cents$/, '').replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}
+
+const textOf = (input: Entered): string =>
+  input.kind === 'money' ? formatForInput(input.value) : input.value;
 
 /** A command that the server refused, with what the user typed ready to correct and send again. */
 export function RefusedEntry({ entry: { command, refusal } }: { entry: OutboxEntry }): ReactElement {
   const today = useToday();
-  const inputs = typedInput(command);
-  const form = useForm(Object.fromEntries(inputs.map(({ name, text }) => [name, text])), refusal);
+  const inputs = enteredInput(command);
+  const form = useForm(Object.fromEntries(inputs.map((input) => [input.name, textOf(input)])), refusal);
 
   const retry = form.submit(async (values) => {
     const corrected = inputs.map(({ name, kind }) => [
@@ -43,8 +53,8 @@ export function RefusedEntry({ entry: { command, refusal } }: { entry: OutboxEnt
   return (
     <Card>
       <Heading variant="row">{commandTitle(command)}</Heading>
-      {inputs.map(({ name, label, kind }) => {
-        const field = { label, ...form.field(name) };
+      {inputs.map(({ name, kind }) => {
+        const field = { label: labelOf(name), ...form.field(name) };
         if (kind === 'day') return <DateField key={name} range="any" today={today} {...field} />;
         return kind === 'money' ? <MoneyField key={name} {...field} /> : <TextField key={name} {...field} />;
       })}

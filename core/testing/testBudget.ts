@@ -1,7 +1,7 @@
 import { PRESET_SPLITS } from '@/core/features/buckets/split';
 import { balances } from '@/core/features/buckets/balances';
-import { createDraft } from '@/core/basics/commands/draft';
-import { commandContext, runCommand } from '@/core/whole/commands/runCommand';
+import { applyRules } from '@/core/whole/commands/applyRules';
+import { runCommand } from '@/core/whole/commands/runCommand';
 import { nameId } from '@/core/basics/ids';
 import { createRowStore } from '@/core/basics/ledger/rowStore';
 import { safeToSpend } from '@/core/features/period/safeToSpend';
@@ -39,9 +39,8 @@ export function testBudget({ today = '2027-01-08', split = PRESET_SPLITS.balance
     },
     /** Runs a change that only the server can make. */
     change(write) {
-      const draft = createDraft(store.ledger);
-      const result = write(commandContext(draft, { userId, at: now(), today: budget.today }));
-      draft.changes.forEach((change) => store.put(change));
+      const { result, changes } = applyRules(store.ledger, { userId, at: now(), today: budget.today }, write);
+      changes.forEach(store.put);
       return result;
     },
     earn: (amountCents, fields = {}) =>

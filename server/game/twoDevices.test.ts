@@ -8,10 +8,14 @@ beforeAll(async () => (server = await startTestServer()));
 afterAll(() => server.close());
 
 async function twoDevices() {
+  server.clock.set(new Date(2027, 0, 8, 12));
   const user = await server.signIn();
   const [phone, tablet] = [await openPlayer(user), await openPlayer(user)];
   await phone.setUp();
-  const on = (day, clock) => [phone, tablet].forEach((device) => device.setClock(day, clock));
+  function on(day, clock = '12:00') {
+    server.clock.set(`${day}T${clock}`);
+    for (const device of [phone, tablet]) device.setClock(day, clock);
+  }
   async function syncBoth() {
     // Keeps the rate limiter's window moving.
     server.clock.advance(60_000);

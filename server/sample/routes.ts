@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { sessionSchema } from '@/core/features/auth/schemas';
 import { dayField } from '@/core/basics/commands/fields';
+import { dateOf } from '@/core/basics/time/day';
 import { sampleCommands } from '@/core/whole/sample/sampleCommands';
 import { createSession } from '../auth/sessions';
 import { users } from '../db/schema/accounts';
 import type { Routes } from '../http/routes';
-import { runUnderLock } from '../sync/runCommands';
+import { runCommands } from '../sync/runCommands';
 
 /** The sample is our own, so a bug in one of its commands fails the request. */
 function onFault(error: unknown): never {
@@ -31,7 +32,8 @@ export const sampleRoutes: Routes = async (app, { services }) => {
           .insert(users)
           .values({ isSample: true, createdAt: services.now() })
           .returning();
-        await runUnderLock(tx, { userId: user!.id, commands: sampleCommands(request.body.day), onFault });
+        const { day } = request.body;
+        await runCommands(tx, { userId: user!.id, commands: sampleCommands(day), now: dateOf(day), onFault });
         return { token: await createSession(services, user!.id, tx), user: user! };
       }),
   );

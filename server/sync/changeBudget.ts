@@ -1,6 +1,5 @@
 import type { CommandContext, Occasion } from '@/core/basics/commands/command';
-import { createDraft } from '@/core/basics/commands/draft';
-import { commandContext } from '@/core/whole/commands/runCommand';
+import { applyRules } from '@/core/whole/commands/applyRules';
 import type { DatabaseTransaction } from '../db/database';
 import { withLookUps } from './lookUps';
 import { lockUser, writeChanges } from './writeChanges';
@@ -14,12 +13,8 @@ export async function changeBudget<Result>(
   occasion: Occasion,
   rules: (context: CommandContext) => Result,
 ): Promise<Result> {
-  const version = await lockUser(tx, occasion.userId);
-  const { draft, result } = await withLookUps(tx, occasion.userId, (rows) => {
-    const draft = createDraft(rows);
-    return { draft, result: rules(commandContext(draft, occasion)) };
-  });
-  const changes = [...draft.changes.values()];
-  if (changes.length > 0) await writeChanges(tx, { userId: occasion.userId, version, changes });
+  const user = await lockUser(tx, occasion.userId);
+  const { changes, result } = await withLookUps(tx, user.id, (rows) => applyRules(rows, occasion, rules));
+  await writeChanges(tx, user, { changes, outcomes: [], now: occasion.at });
   return result;
 }

@@ -1,45 +1,53 @@
+import { and, eq, sql } from 'drizzle-orm';
 import type { Id } from '@/core/basics/ids';
-import { ROWS_PER_PULL } from '@/core/basics/sync/protocol';
+import type { TableName } from '@/core/basics/ledger/tables';
+import { ROWS_PER_PULL } from '@/core/basics/sync/limits';
+import type { SyncResponse } from '@/core/basics/sync/protocol';
 import { refuseSignedOut } from '../auth/sessions';
 import type { Database } from '../db/database';
-import { query, type Sql } from '../db/query';
-import { selectChanges, unionOf } from './rowSql';
+import { syncPoints } from '../db/schema/outcomes';
+import { fromStored, layouts, type StoredRow } from './storedRows';
 import { tableNames } from './tables';
-import { VERSIONS_PER_ROW } from './writeChanges';
 
-export interface Page {
-  since: number;
-  cursor: number;
-  more: boolean;
-  changesJson: string;
+export type Page = Pick<SyncResponse, 'since' | 'changes' | 'cursor' | 'more'>;
+
+// "With ties" keeps the rows of one write on one page.
+const FIRST_PAGE = `order by version fetch first ${ROWS_PER_PULL} rows with ties`;
+
+const changedRows = tableNames.map(
+  (table) => `select '${table}' as source, version, to_json(t) as row from (
+    select * from ${layouts[table].name}
+    where user_id = (select id from asked) and version > (select since from asked) ${FIRST_PAGE}) t`,
+);
+
+/** The user's own version sorts last, so a page that holds it is the last page. */
+const NEWEST = `select null, sync_version, null from users where id = (select id from asked)`;
+
+const PAGE = sql.raw(`${[...changedRows, NEWEST].join(' union all ')} ${FIRST_PAGE}`);
+
+/** False for a cursor that a restore lost, and for one so old that it was pruned. */
+export async function isKnownCursor(db: Database, userId: Id, cursor: number): Promise<boolean> {
+  return (
+    (await db.$count(syncPoints, and(eq(syncPoints.userId, userId), eq(syncPoints.version, cursor)))) > 0
+  );
 }
 
-/** One row tells of the page, and each of the others holds a change. */
-type PageRow = { page: Omit<Page, 'changesJson'>; json: null } | { page: null; json: string };
-
-const IN_PAGE = 't.version > (select since from page) and t.version <= (select cursor from page)';
-
-/**
- * The changes after a cursor, as JSON text that is passed on unread. It is one statement, so it sees one moment
- * and needs no lock. A cursor that this database never gave out starts the device over.
- */
-export async function pull(db: Database, userId: Id, cursor: number): Promise<Page> {
-  const changes = unionOf(tableNames.map((table) => selectChanges(table, userId, IN_PAGE)));
-  const statement: Sql = (bind) => `with page as (
-      select sync_version as newest, since, coalesce((
-        select min(version) from sync_points
-        where user_id = id and version >= since + ${ROWS_PER_PULL * VERSIONS_PER_ROW}
-      ), sync_version) as cursor
-      from users, coalesce((
-        select version from sync_points where user_id = ${bind(userId)} and version = ${bind(cursor)}
-      ), 0) since
-      where id = ${bind(userId)}
-    )
-    select json_build_object('since', since, 'cursor', cursor, 'more', cursor < newest) as page, null as json from page
-    union all select null, json from (${changes(bind)}) changes`;
-  // A row for each change lets this process read while the database is still writing.
-  const rows = await query<PageRow>(db, statement, { prepared: true });
-  const page = rows.find((row) => row.page)?.page ?? refuseSignedOut();
-  const texts = rows.map(({ json }) => json).filter(Boolean);
-  return { ...page, changesJson: `[${texts.join()}]` };
+/** The next page of rows that changed after `since`. It is one query, so it sees one moment and needs no lock. */
+export async function pull(db: Database, userId: Id, since: number, now: Date): Promise<Page> {
+  const found = await db
+    .select({
+      table: sql<TableName | null>`source`,
+      version: sql<string>`version`,
+      row: sql<StoredRow>`"row"`,
+    })
+    .from(sql`(with asked as (select ${userId}::uuid as id, ${since}::bigint as since) ${PAGE}) page`)
+    .prepare('pull')
+    .execute();
+  const cursor = Number((found.at(-1) ?? refuseSignedOut()).version);
+  const changes = found.flatMap(({ table, row }) => (table ? fromStored(table, row) : []));
+  const more = changes.length === found.length;
+  // The page ends at an old version, which may have been pruned.
+  if (more)
+    await db.insert(syncPoints).values({ userId, version: cursor, madeAt: now }).onConflictDoNothing();
+  return { since, changes, cursor, more };
 }

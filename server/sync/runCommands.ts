@@ -1,98 +1,108 @@
-import { createDraft } from '@/core/basics/commands/draft';
-import { FAULT, tryCommand } from '@/core/whole/commands/runCommand';
+import { sql } from 'drizzle-orm';
+import type { Refusal } from '@/core/basics/commands/command';
 import type { Id } from '@/core/basics/ids';
-import type { Change, RowSource } from '@/core/basics/ledger/tables';
+import type { Change } from '@/core/basics/ledger/tables';
+import { ROWS_READ_PER_COMMAND, stated } from '@/core/basics/sync/limits';
 import type { Command, Outcome } from '@/core/basics/sync/protocol';
+import { FAULT } from '@/core/whole/commands/runCommand';
 import type { Database, DatabaseTransaction } from '../db/database';
-import { selectEach, type Sql } from '../db/query';
-import { createLookUps } from './lookUps';
+import { TooManyRows, withLookUps } from './lookUps';
+import { type Pace, UNPACED } from './pace';
+import { runInMemory } from './runInMemory';
 import { lockUser, writeChanges } from './writeChanges';
 
 export interface Batch {
   userId: Id;
   commands: Command[];
+  now: Date;
   /** Hears of each bug that became a command's refusal. */
   onFault(error: unknown): void;
+  pace?: Pace;
 }
 
-interface Ran {
+/** What one transaction did. */
+export interface Round {
+  /** One for each of the batch's first commands. */
   outcomes: Outcome[];
   changes: Change[];
+  versionBefore: number;
   version: number;
 }
 
-type Found = Change | { outcome: Outcome };
+const READS_TOO_MUCH: Refusal = {
+  field: null,
+  message: `That involves too many records at once. The limit is ${stated(ROWS_READ_PER_COMMAND)}.`,
+};
 
 /** PostgreSQL's classes for a bad value, a broken constraint and a row too large: sending it again cannot help. */
-export const isBadRow = (error: unknown): boolean =>
+const isBadRow = (error: unknown): boolean =>
   /^(22|23|54)/.test(String((error as { cause?: { code?: unknown } }).cause?.code));
 
-function selectOutcomes({ userId, commands }: Batch): Sql {
-  return selectEach(
-    commands.map(({ id }) => id),
-    (
-      bind,
-    ) => `select json_build_object('outcome', json_build_object('id', id, 'refusal', refusal))::text as json
-      from command_outcomes where user_id = ${bind(userId)} and id = sought::uuid`,
+async function knownOutcomes(
+  tx: DatabaseTransaction,
+  { userId, commands }: Batch,
+): Promise<Map<Id, Outcome>> {
+  const ids = sql.param(commands.map(({ id }) => id));
+  const found = await tx
+    .select({ id: sql<Id>`id`, refusal: sql<Refusal | null>`refusal` })
+    .from(
+      sql`unnest(${ids}::uuid[]) sought,
+        lateral (select id, refusal from command_outcomes where user_id = ${userId} and id = sought offset 0) hit`,
+    )
+    .prepare('known outcomes')
+    .execute();
+  return new Map(found.map((outcome) => [outcome.id, outcome]));
+}
+
+/** Locks the user, runs the new commands and saves their rows. With `refusal`, it refuses them unrun. */
+async function runRound(tx: DatabaseTransaction, batch: Batch, refusal?: Refusal): Promise<Round> {
+  const { userId, commands, now, onFault, pace = UNPACED } = batch;
+  const user = await lockUser(tx, userId);
+  const known = await knownOutcomes(tx, batch);
+  const ran = await withLookUps(
+    tx,
+    userId,
+    (rows) => {
+      const pass = runInMemory({ user, commands, now, known, refusal }, rows);
+      pace.charge(pass.rowsHandled);
+      return pass;
+    },
+    ROWS_READ_PER_COMMAND,
   );
+  const version = await writeChanges(tx, user, { ...ran, now: now.toISOString() });
+  ran.faults.forEach((fault) => onFault(fault));
+  for (const { id, refusal } of ran.outcomes) known.set(id, { id, refusal });
+  const outcomes = commands.slice(0, ran.count).map(({ id }) => known.get(id)!);
+  return { outcomes, changes: ran.changes, versionBefore: user.version, version };
 }
 
-function runUnseen({ userId, commands }: Batch, seen: Map<Id, Outcome>, rows: RowSource) {
-  const draft = createDraft(rows);
-  const outcomes = new Map<Id, Outcome>();
-  const faults: unknown[] = [];
-  for (const command of commands) {
-    const { id } = command;
-    if (seen.has(id) || outcomes.has(id)) continue;
-    const result = tryCommand(command, userId, draft, (error) => faults.push(error));
-    if (result.ok) result.changes.forEach(draft.write);
-    outcomes.set(id, { id, refusal: result.ok ? null : result.refusal });
-  }
-  return { outcomes: [...outcomes.values()], changes: [...draft.changes.values()], faults };
-}
-
-/**
- * Runs the commands as if the database held nothing that they have not been shown, and writes the result on that
- * condition. A new entry is so stored in one statement; otherwise the statement brings what was missing, and they
- * run again. Answers null, having written nothing, when the user is no longer at `version`.
- */
-export async function runAtVersion(db: Database, batch: Batch, version: number): Promise<Ran | null> {
-  const { userId, commands, onFault } = batch;
-  const lookUps = createLookUps(userId);
-  const seen = new Map<Id, Outcome>();
-  for (let unasked = [selectOutcomes(batch)]; ; unasked = []) {
-    const { outcomes, changes, faults } = runUnseen(batch, seen, lookUps.rows);
-    const assumedEmpty = [...unasked, ...lookUps.takeUnasked()];
-    const write = { userId, version, changes, outcomes, assumedEmpty, prepared: commands.length === 1 };
-    const { newVersion, found } = await writeChanges<Found>(db, write);
-    if (newVersion !== null) {
-      faults.forEach((fault) => onFault(fault));
-      return { outcomes: [...seen.values(), ...outcomes], changes, version: newVersion };
-    }
-    if (!found) return null;
-    for (const each of found) {
-      if ('outcome' in each) seen.set(each.outcome.id, each.outcome);
-      else lookUps.add(each);
-    }
-  }
-}
-
-/** Waits its turn instead of giving up, and halves a batch that the database rejects until one command is to blame. */
-export async function runUnderLock(tx: DatabaseTransaction, batch: Batch): Promise<Outcome[]> {
-  const { userId, commands, onFault } = batch;
-  const version = await lockUser(tx, userId);
+/** When the database cannot take a round, it is halved until one command is to blame. */
+async function tryRound(db: Database, batch: Batch): Promise<Round> {
+  const { commands, onFault, pace = UNPACED } = batch;
+  await pace.rest();
   try {
-    return (await tx.transaction((savepoint) => runAtVersion(savepoint, batch, version)))!.outcomes;
+    return await db.transaction((tx) => runRound(tx, batch));
   } catch (error) {
-    if (!isBadRow(error)) throw error;
-    if (commands.length > 1) {
-      const half = commands.length >> 1;
-      const first = await runUnderLock(tx, { ...batch, commands: commands.slice(0, half) });
-      return [...first, ...(await runUnderLock(tx, { ...batch, commands: commands.slice(half) }))];
-    }
-    onFault(error);
-    const outcomes = [{ id: commands[0]!.id, refusal: FAULT }];
-    await writeChanges(tx, { userId, version, changes: [], outcomes });
-    return outcomes;
+    const readsTooMuch = error instanceof TooManyRows;
+    if (readsTooMuch) pace.charge(ROWS_READ_PER_COMMAND);
+    else if (!isBadRow(error)) throw error;
+    if (commands.length > 1)
+      return tryRound(db, { ...batch, commands: commands.slice(0, commands.length >> 1) });
+    if (!readsTooMuch) onFault(error);
+    return db.transaction((tx) => runRound(tx, batch, readsTooMuch ? READS_TOO_MUCH : FAULT));
   }
+}
+
+/** Gives every command an outcome. Most batches take one round, and `only` is then that round. */
+export async function runCommands(
+  db: Database,
+  batch: Batch,
+): Promise<{ outcomes: Outcome[]; only?: Round }> {
+  const outcomes: Outcome[] = [];
+  while (outcomes.length < batch.commands.length) {
+    const round = await tryRound(db, { ...batch, commands: batch.commands.slice(outcomes.length) });
+    if (round.outcomes.length === batch.commands.length) return { outcomes: round.outcomes, only: round };
+    outcomes.push(...round.outcomes);
+  }
+  return { outcomes };
 }

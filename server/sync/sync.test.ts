@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { ledgerOf } from '@/core/basics/ledger/rowStore';
 import { safeToSpend } from '@/core/features/period/safeToSpend';
-import { COMMANDS_PER_SYNC } from '@/core/basics/sync/protocol';
+import { COMMANDS_PER_SYNC } from '@/core/basics/sync/limits';
 import { testBudget } from '@/core/testing/testBudget';
 import { startTestServer } from '../testing';
 
 let server;
-beforeAll(async () => void (server = await startTestServer()));
+beforeAll(async () => void (server = await startTestServer({ now: '2027-01-08T18:00:00Z' })));
 afterAll(() => server.close());
 
 const sync = async (user, commands = [], cursor = 0) =>

@@ -1,32 +1,33 @@
-import type { Outcome, SyncRequest } from '@/core/basics/sync/protocol';
+import type { SyncRequest, SyncResponse } from '@/core/basics/sync/protocol';
 import type { Database } from '../db/database';
-import { type Page, pull } from './pull';
-import { type Batch, isBadRow, runAtVersion, runUnderLock } from './runCommands';
+import { UNPACED } from './pace';
+import { isKnownCursor, type Page, pull } from './pull';
+import { type Batch, runCommands } from './runCommands';
 
-const responseJson = (outcomes: Outcome[], { since, cursor, more, changesJson }: Page): string =>
-  `{"outcomes":${JSON.stringify(outcomes)},"since":${since},"cursor":${cursor},"more":${more},"changes":${changesJson}}`;
+export interface Asker extends Omit<Batch, 'commands'> {
+  /** The user's version when the request arrived. */
+  version: number;
+}
 
-/**
- * Runs the commands not seen before, then answers with what the device lacks, as a `SyncResponse` in JSON.
- * `version` is the user's as last read. While it holds, no transaction is opened, and an idle poll asks nothing.
- */
-export async function answerSync(
-  db: Database,
-  { userId, version, onFault }: Omit<Batch, 'commands'> & { version: number },
-  { cursor, commands }: SyncRequest,
-): Promise<string> {
-  const batch = { userId, commands, onFault };
-  const ran =
-    commands.length === 0
-      ? { outcomes: [], changes: [], version }
-      : await runAtVersion(db, batch, version).catch((error: unknown) => {
-          if (isBadRow(error)) return null;
-          throw error;
-        });
-  if (ran && cursor === version) {
-    const changesJson = JSON.stringify(ran.changes);
-    return responseJson(ran.outcomes, { since: cursor, cursor: ran.version, more: false, changesJson });
+/** Runs the commands not seen before, then answers with the rows that the device lacks. */
+export async function answerSync(db: Database, asker: Asker, request: SyncRequest): Promise<SyncResponse> {
+  const { userId, version, now, pace = UNPACED } = asker;
+  const isKnown = [0, version].includes(request.cursor) || (await isKnownCursor(db, userId, request.cursor));
+  const since = isKnown ? request.cursor : 0;
+  // A device that starts over first sends what a restore may have lost, and nothing may overtake that.
+  const commands = isKnown || request.format === 1 ? request.commands : [];
+  const { outcomes, only } = await runCommands(db, { ...asker, commands });
+
+  async function lacking(): Promise<Page> {
+    if (only?.versionBefore === since)
+      return { since, changes: only.changes, cursor: only.version, more: false };
+    if (commands.length === 0 && since === version) return { since, changes: [], cursor: since, more: false };
+    await pace.rest();
+    const page = await pull(db, userId, since, now);
+    pace.charge(page.changes.length);
+    return page;
   }
-  const outcomes = ran?.outcomes ?? (await db.transaction((tx) => runUnderLock(tx, batch)));
-  return responseJson(outcomes, await pull(db, userId, cursor));
+
+  const page = await lacking();
+  return { outcomes, ...page, newest: Math.max(version, page.cursor), now: now.toISOString() };
 }

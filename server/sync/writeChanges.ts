@@ -1,79 +1,92 @@
 import { randomInt } from 'node:crypto';
-import { sql } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 import type { Id } from '@/core/basics/ids';
 import type { Change, TableName } from '@/core/basics/ledger/tables';
 import type { Outcome } from '@/core/basics/sync/protocol';
+import type { Instant } from '@/core/basics/time/day';
 import { refuseSignedOut } from '../auth/sessions';
-import type { Database, DatabaseTransaction } from '../db/database';
-import { asJson, query, type Sql } from '../db/query';
-import { unionOf, upsertRows } from './rowSql';
+import type { DatabaseTransaction } from '../db/database';
+import { users } from '../db/schema/accounts';
+import { layouts, toStored } from './storedRows';
 
 /**
- * A write moves the user's version on by this much a row, so a range of versions is a page. It adds a random
+ * A write moves the user's version on by this much a row, so versions measure a pull's progress. It adds a random
  * part, so a database restored from a backup does not give out the versions that it lost a second time.
  */
-export const VERSIONS_PER_ROW = 2 ** 20;
+const VERSIONS_PER_ROW = 2 ** 20;
 
-/** Holds off every other change to this user's rows until the transaction ends. Answers their version. */
-export async function lockUser(tx: DatabaseTransaction, userId: Id): Promise<number> {
-  const { rows } = await tx.execute(
-    sql`select sync_version from users where id = ${userId} for no key update`,
-  );
-  return Number((rows[0] ?? refuseSignedOut()).sync_version);
+export interface LockedUser {
+  id: Id;
+  version: number;
+  rowCount: number;
+  forgottenUpTo: Date | null;
+}
+
+/** Holds off every other change to this user's rows until the transaction ends. */
+export async function lockUser(tx: DatabaseTransaction, id: Id): Promise<LockedUser> {
+  const [user] = await tx
+    .select({ version: users.syncVersion, rowCount: users.rowCount, forgottenUpTo: users.forgottenUpTo })
+    .from(users)
+    .where(eq(users.id, id))
+    .for('no key update')
+    .prepare('lock user')
+    .execute();
+  return { id, ...(user ?? refuseSignedOut()) };
 }
 
 export interface Write {
-  userId: Id;
-  /** The version that the changes were worked out from. */
-  version: number;
   changes: Change[];
-  outcomes?: Outcome[];
-  /** Selects that the changes assume to find nothing. */
-  assumedEmpty?: Sql[];
-  prepared?: boolean;
+  outcomes: (Outcome & { at: Instant })[];
+  now: Instant;
 }
 
-interface Attempt<Found> {
-  /** Null when nothing was written. */
-  newVersion: number | null;
-  /** What the assumed selects found, if anything. */
-  found: Found[] | null;
+function upsert(table: TableName, rows: object[]): SQL {
+  const { name, fields } = layouts[table];
+  const columns = [...fields.map(({ column }) => column), 'version', 'deleted'];
+  const replace = columns.map((column) => `"${column}" = excluded."${column}"`).join();
+  return sql`${sql.raw(`insert into ${name} select * from json_populate_recordset(null::${name},`)} ${JSON.stringify(rows)}::text::json)
+    on conflict (user_id, id) do update set ${sql.raw(replace)} returning xmax = 0 as is_new`;
 }
 
-/** One statement that writes everything, or nothing if the version has moved or an assumption is wrong. */
-export async function writeChanges<Found>(
-  db: Database,
-  { userId, version, changes, outcomes = [], assumedEmpty = [], prepared }: Write,
-): Promise<Attempt<Found>> {
-  const newVersion =
-    changes.length === 0
-      ? version
-      : version + changes.length * VERSIONS_PER_ROW + randomInt(VERSIONS_PER_ROW);
-  const rowsByTable = new Map<TableName, object[]>();
-  for (const { table, row, deleted } of changes) {
-    if (!rowsByTable.has(table)) rowsByTable.set(table, []);
-    rowsByTable.get(table)!.push({ deleted, version: newVersion, ...row });
-  }
+/**
+ * Saves rows, and the outcomes of the commands that made them. Answers the user's new version.
+ * It is one statement, so rows that refer to each other can come in any order.
+ */
+export async function writeChanges(
+  tx: DatabaseTransaction,
+  user: LockedUser,
+  { changes, outcomes, now }: Write,
+): Promise<number> {
+  const steps = new Map<string, SQL>();
+  let { version } = user;
 
-  const writes = [...rowsByTable].map(([table, rows]) => upsertRows(table, rows, 'claimed'));
   if (changes.length > 0) {
-    writes.push(() => 'insert into sync_points (user_id, version) select id, sync_version from claimed');
+    version += changes.length * VERSIONS_PER_ROW + randomInt(VERSIONS_PER_ROW);
+    const tables = [...new Set(changes.map(({ table }) => table))];
+    for (const table of tables) {
+      const rows = changes.filter((change) => change.table === table);
+      const stored = rows.map((change) => toStored(change, user.id, version));
+      steps.set(`save_${table}`, upsert(table, stored));
+    }
+    const added = tables.map((table) => `(select count(*) from save_${table} where is_new)`).join(' + ');
+    steps.set(
+      'move_version',
+      sql`update users set sync_version = ${version}, row_count = row_count + ${sql.raw(added)} where id = ${user.id}`,
+    );
+    steps.set(
+      'note_version',
+      sql`insert into sync_points (user_id, version, made_at) values (${user.id}, ${version}, ${now})`,
+    );
   }
   if (outcomes.length > 0) {
-    writes.push(
-      (bind) => `insert into command_outcomes (user_id, id, refusal) select claimed.id, r.*
-        from claimed, json_to_recordset(${asJson(outcomes)(bind)}) as r(id uuid, refusal jsonb)`,
+    steps.set(
+      'save_outcomes',
+      sql`insert into command_outcomes (user_id, ran_at, id, refusal, made_at) select ${user.id}, ${now}, outcome.*
+        from json_to_recordset(${JSON.stringify(outcomes)}::text::json) as outcome(id uuid, refusal jsonb, at timestamptz)`,
     );
   }
 
-  const statement: Sql = (
-    bind,
-  ) => `with found as (${unionOf(assumedEmpty)(bind) || 'select null::text as json where false'}),
-    claimed as (
-      update users set sync_version = ${bind(newVersion)}
-      where id = ${bind(userId)} and sync_version = ${bind(version)} and not exists (select from found)
-      returning id, sync_version
-    )${writes.map((write, index) => `, write_${index} as (${write(bind)})`).join('')}
-    select (select sync_version::float8 from claimed) as "newVersion", (select json_agg(json::json) from found) as found`;
-  return (await query<Attempt<Found>>(db, statement, { prepared }))[0]!;
+  const named = [...steps].map(([name, step]) => sql`${sql.raw(name)} as (${step})`);
+  if (named.length > 0) await tx.execute(sql`with ${sql.join(named, sql`, `)} select`);
+  return version;
 }

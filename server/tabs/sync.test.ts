@@ -6,7 +6,7 @@ import { tabBudget } from '@/core/features/tabs/testing/tabBudget';
 import { startTestServer } from '../testing/server';
 
 let server;
-beforeAll(async () => void (server = await startTestServer()));
+beforeAll(async () => void (server = await startTestServer({ now: '2027-06-01T12:00:00Z' })));
 afterAll(() => server.close());
 
 test('the database ends with the same bills and tabs as the phone', async () => {

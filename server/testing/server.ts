@@ -34,7 +34,7 @@ function clientFor(app: FastifyInstance, token?: string): TestClient {
 /** The real app on a fresh database, with a clock that stands still until a test moves it. */
 export async function startTestServer({
   env = {},
-  now = '2026-03-02T15:00:00Z',
+  now = '2027-01-08T18:00:00Z',
   logStream,
 }: { env?: Env; now?: Date | string; logStream?: LogStream } = {}) {
   let time = new Date(now).getTime();

@@ -2,15 +2,9 @@ import type { AxiosError, AxiosRequestConfig, AxiosResponse } from 'axios';
 import { Refused } from '@/core/basics/commands/command';
 import { ACCOUNT_DELETED } from '@/core/features/auth/accountDeleted';
 import { deviceName } from './deviceName';
+import { Offline } from './offline';
 
-export const OFFLINE_MESSAGE = 'Offline — try again';
-
-/** The server could not be reached, or took too long. */
-export class Offline extends Refused {
-  constructor() {
-    super({ field: null, message: OFFLINE_MESSAGE });
-  }
-}
+export { Offline, OFFLINE_MESSAGE } from './offline';
 
 /** Why the server no longer takes a token. */
 export type Ending = 'expired' | 'deleted';

@@ -2,7 +2,7 @@ import { announceFoundPay } from '@/src/reminders/announcePay';
 import { loadReminderMemory } from '@/src/reminders/memory';
 import { refreshPermission } from '@/src/reminders/permission';
 import { rescheduleReminders } from '@/src/reminders/reschedule';
-import { inTurn } from '@/src/sync/turns';
+import { inTurn } from '@/core/basics/sync/turns';
 import { publishWidgets } from '@/src/widgets/publish';
 import { loadWidgetSettings } from '@/src/widgets/settings';
 

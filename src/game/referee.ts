@@ -8,7 +8,7 @@ import {
   unmarkedLevels,
 } from '@/core/features/game/celebrations';
 import type { CommandArgs, CommandName } from '@/core/whole/commands/registry';
-import type { EngineState } from '@/src/sync/engine';
+import type { EngineState } from '@/src/sync/engineTypes';
 
 interface RefereeOptions {
   run<Name extends CommandName>(name: Name, args: CommandArgs<Name>): Promise<void>;

@@ -54,7 +54,7 @@ test('a second account sees and sends nothing of the first, whose entries wait f
   await signIn('maya');
   await syncNow();
   expect([names(), useBudget.getState().unsent]).toEqual([['Maya'], []]);
-  expect(new Set(syncs)).toEqual(new Set(['Bearer maya sends Maya', 'Bearer leo']));
+  expect(new Set(syncs)).toEqual(new Set(['Bearer maya', 'Bearer maya sends Maya', 'Bearer leo']));
 });
 
 test.each([
@@ -62,6 +62,7 @@ test.each([
   ['a 401', () => new Failure(401, { message: 'Sign in to keep going.' })],
 ])('%s for the first account, arriving late, leave the second alone', async (_, alter) => {
   await signIn('maya');
+  await syncNow();
   const answer = server.routes['POST /sync'];
   let deliver;
   const isHeld = new Promise((held) => {
@@ -80,7 +81,7 @@ test.each([
   deliver();
   expect(await queued).toBe(false);
   expect([names(), useSession.getState().session.token]).toEqual([[], 'leo']);
-  expect(syncs).toEqual(['Bearer maya sends Maya', 'Bearer leo']);
+  expect(syncs).toEqual(['Bearer maya', 'Bearer maya sends Maya', 'Bearer leo']);
 });
 
 test('a session that ends while its budget is opening stays ended', async () => {

@@ -1,191 +1,192 @@
 import { refuse, Refused } from '@/core/basics/commands/command';
-import type { CommandArgs, CommandName } from '@/core/whole/commands/registry';
+import { TOO_MANY_BYTES } from '@/core/basics/commands/refuseOversized';
+import { BYTES_PER_COMMAND } from '@/core/basics/sync/limits';
+import type { Command, SyncResponse } from '@/core/basics/sync/protocol';
+import { inTurn, shared } from '@/core/basics/sync/turns';
+import { completeArgs } from '@/core/whole/commands/completeArgs';
 import { tryCommand } from '@/core/whole/commands/runCommand';
-import type { Id } from '@/core/basics/ids';
-import type { Ledger } from '@/core/basics/ledger/ledger';
-import { changesOf } from '@/core/basics/sync/outline';
-import {
-  BYTES_PER_COMMAND,
-  type Command,
-  type Outline,
-  type SyncResponse,
-} from '@/core/basics/sync/protocol';
-import { dayOf } from '@/core/basics/time/day';
-import type { TabChannel } from '@/src/platform/tabChannel.types';
-import { exchange, type Send } from './exchange';
-import type { HeadStart } from './headStart';
-import { outboxPrefix, rowsPrefix } from './keys';
-import { bytesOf, createOutbox, firstBatch, inOrder, type OutboxEntry } from './outbox';
+import { dayHere } from '@/src/platform/localTime';
+import { createClock } from './clock';
+import type { Engine, EngineOptions } from './engineTypes';
+import { type Ask, askServer, exchange } from './exchange';
+import { lossKey, outboxPrefix, rowsPrefix, sentPrefix, serverTimeKey } from './keys';
+import { lossSchema, lostEntries, NO_LOSS, stillLost, withLoss } from './loss';
+import { redated, withDateKept } from './misdated';
+import { bytesOf, createOutbox } from './outbox';
 import { createReplica } from './replica';
 import { createRowCache, type Span } from './rowCache';
-import type { Storage } from './storage';
-import { inTurn, shared } from './turns';
+import { sendAgain, type SentAgain } from './sendAgain';
+import { createSentLog } from './sentLog';
+import { readStored } from './storage';
+import { createWaiting, notSaved } from './waiting';
 
-export interface EngineState {
-  /** A new object after every change, over the same rows. */
-  ledger: Ledger;
-  /** False until the rows give true figures. */
-  ready: boolean;
-  /** False while they are only an outline, in which earlier spending is summed by day. */
-  hasHistory: boolean;
-  unsent: OutboxEntry[];
-  refused: OutboxEntry[];
-  /** What the user last did here, as against in another tab or on another device. */
-  lastRun: Command | null;
-}
-
-export type OutboxNews = { saved: OutboxEntry } | { discarded: Id };
-
-export interface EngineOptions {
-  userId: Id;
-  storage: Storage;
-  send: Send;
-  now(): Date;
-  newId(): Id;
-  onChange(state: EngineState): void;
-  /** Reaches the other engines on the same storage. */
-  tabs?: TabChannel<OutboxNews>;
-  headStart?: HeadStart | null;
-  /** What a new device shows while its history is on the way. */
-  fetchOutline?(): Promise<Outline>;
-}
-
-export interface Engine {
-  /** Resolves once the command is stored on the device, and throws `Refused` otherwise. */
-  run<Name extends CommandName>(name: Name, args: CommandArgs<Name>): Promise<void>;
-  /** Sends the outbox and pulls until nothing is left on either side. Calls made during a sync share the next. */
-  sync(): Promise<void>;
-  discardRefused(commandId: Id): Promise<void>;
-  /** Stops all work and removes the cached rows. The outbox stays for this user's next sign-in. */
-  close(): Promise<void>;
-}
-
-const notSaved = (): never =>
-  refuse(null, "Not saved: this device's storage is full or blocked. Free some space and try again.");
 const ignore = (): undefined => undefined;
 
 export async function openEngine(options: EngineOptions): Promise<Engine> {
-  const { userId, storage, now, newId, onChange, tabs, headStart } = options;
-  const cache = headStart?.cache ?? createRowCache(storage, rowsPrefix(userId));
+  const { userId, storage, now, newId, onChange, tabs } = options;
+  const cache = createRowCache(storage, rowsPrefix(userId));
   const outbox = createOutbox(storage, outboxPrefix(userId));
+  const waiting = createWaiting(outbox, (news) => tabs?.tell(news));
+  const sentLog = createSentLog(storage, sentPrefix(userId));
+  const clock = createClock(storage, serverTimeKey(userId));
   const onDevice = inTurn();
-  const entries = new Map<Id, OutboxEntry>();
-  let replica = createReplica(userId, headStart?.rows);
-  let cursor = headStart?.cursor ?? null;
+  let replica = createReplica(userId);
+  let cursor: number | null = null;
+  /** The newest cursor that another tab has stored. */
+  let reachedElsewhere = 0;
   /** The rows come from an earlier release. They serve until the next sync replaces them all. */
   let isOutdated = false;
-  let isOutlined = false;
-  let lastRun: Command | null = null;
-  let lastOrder = 0;
-  let isOutboxRead = false;
   /** After a write fails, the cache is given up until the next start, which leaves its room to the outbox. */
   let isCaching = true;
+  let progress = 0;
+  let lastRun: Command | null = null;
+  let loss = NO_LOSS;
+  let wasClockWrong = false;
   let closed = false;
 
-  const unsent = (): OutboxEntry[] => inOrder(entries.values()).filter(({ refusal }) => !refusal);
-  const unsentCommands = (): Command[] => unsent().map(({ command }) => command);
   const refuseIfClosed = (): void => void (closed && refuse(null, 'Sign in to keep going.'));
-
-  function keep(entry: OutboxEntry): void {
-    entries.set(entry.command.id, entry);
-    lastOrder = Math.max(lastOrder, entry.order);
-  }
+  const correction = (): number | undefined => clock.correction(now().getTime());
 
   function publish(): void {
     if (closed) return;
-    const refused = inOrder([...entries.values()].filter(({ refusal }) => refusal));
-    const hasHistory = cursor !== null;
-    const ready = hasHistory || isOutlined;
-    onChange({ ledger: { ...replica.ledger }, ready, hasHistory, unsent: unsent(), refused, lastRun });
+    const trueMs = correction();
+    onChange({
+      ledger: { ...replica.ledger },
+      ready: cursor !== null,
+      progress,
+      unsent: waiting.unsent(),
+      refused: waiting.refused(),
+      lastRun,
+      trueDay: trueMs ? dayHere(new Date(trueMs)) : null,
+      loss: stillLost(loss, replica.ledger),
+    });
   }
 
+  /** Once the clock is right again, entries whose dates are in doubt count on their likely days. */
   function replay(confirmed: Span['changes'] = []): void {
-    replica.rebase(confirmed, unsentCommands());
+    wasClockWrong = correction() !== undefined;
+    const unsent = waiting.unsent().map((entry) => (wasClockWrong ? entry : redated(entry)).command);
+    replica.rebase(confirmed, unsent);
     publish();
   }
 
-  async function readOutbox(): Promise<void> {
-    (await outbox.load()).forEach(keep);
-    isOutboxRead = true;
-  }
-
-  /** Storage that was blocked at the start may be back. Nothing may overtake the entries that wait in it. */
+  /** Storage that was blocked at the start may be back. */
   async function needOutbox(): Promise<void> {
-    if (!isOutboxRead) await readOutbox().then(() => replay(), notSaved);
+    if (!waiting.isRead()) await waiting.read().then(() => replay(), notSaved);
   }
 
   /** Throws when rows that are out of date stay in storage. */
-  async function store(span: Span, startsOver: boolean): Promise<void> {
-    if (startsOver && isCaching) await cache.clear().catch(() => (isCaching = false));
+  async function store(span: Span, replaced?: string[]): Promise<void> {
+    tabs?.tell({ reached: span.cursor });
+    if (replaced && isCaching) await cache.clear(replaced).catch(() => (isCaching = false));
     if (isCaching) await cache.append(span, newId()).catch(() => (isCaching = false));
     if (!isCaching) await cache.clear();
   }
 
   /** Rows are stored before the outbox is trimmed, so a crash or a failed write can only cause a harmless resend. */
-  async function commit({ outcomes, ...span }: SyncResponse): Promise<void> {
-    const isNews = isOutdated || span.cursor !== cursor || span.since !== cursor;
-    if (closed || (!isNews && outcomes.length === 0)) return;
-    const startsOver = isOutdated || (cursor !== null && span.since !== cursor);
-    const answered = outcomes.flatMap(({ id, refusal }) => {
-      const entry = entries.get(id);
+  async function commit(answer: SyncResponse, replaced?: string[]): Promise<void> {
+    const isNews = replaced || answer.cursor !== cursor;
+    if (closed || (!isNews && answer.outcomes.length === 0)) return;
+    const answered = answer.outcomes.flatMap(({ id, refusal }) => {
+      const entry = waiting.entries.get(id);
       return entry ? { ...entry, refusal: refusal ?? undefined } : [];
     });
     const refused = answered.filter(({ refusal }) => refusal);
-    const acceptedIds = answered.filter(({ refusal }) => !refusal).map(({ command }) => command.id);
+    const accepted = answered.filter(({ refusal }) => !refusal).map(({ command }) => command);
 
-    refused.forEach(keep);
-    for (const id of acceptedIds) entries.delete(id);
-    if (startsOver || isOutlined) replica = createReplica(userId);
-    isOutlined = false;
-    isOutdated = false;
-    cursor = span.cursor;
-    replay(span.changes);
+    refused.forEach(waiting.keep);
+    for (const { id } of accepted) waiting.entries.delete(id);
+    cursor = answer.cursor;
+    replay(answer.changes);
 
     try {
-      if (isNews || !isCaching) await store(span, startsOver);
-      if (acceptedIds.length > 0) await outbox.remove(acceptedIds);
+      if (isNews || !isCaching) await store(answer, replaced);
+      if (accepted.length > 0) {
+        await sentLog.add(accepted, answer).catch(ignore);
+        await outbox.remove(accepted.map(({ id }) => id));
+      }
       for (const entry of refused) await outbox.save(entry);
     } catch {
       // They stay stored as unsent. The next start sends them again and gets the same outcomes.
     }
   }
 
-  /** Not when entries wait: one of them may change an expense that an outline only sums. */
-  const canOutline = (): boolean => cursor === null && !isOutlined && isOutboxRead && unsent().length === 0;
+  /** Replaces every row, and notes what that loses. */
+  async function replaceRows({ answer, isBeyondLog, refused }: SentAgain, replaced: string[]): Promise<void> {
+    if (closed) return;
+    for (const entry of refused) await waiting.save(entry).catch(() => waiting.keep(entry));
+    const lost = lostEntries(replica, answer.changes);
+    if (isBeyondLog || lost.length > 0) {
+      loss = withLoss(loss, { entries: lost, isBeyondLog });
+      await storage.set(lossKey(userId), JSON.stringify(loss)).catch(ignore);
+    }
+    [replica, isOutdated, reachedElsewhere] = [createReplica(userId), false, 0];
+    await commit({ ...answer, outcomes: [] }, replaced);
+  }
 
-  async function showOutline(): Promise<void> {
-    const outline = canOutline() && (await options.fetchOutline?.());
-    await onDevice(async () => {
-      if (!outline || !canOutline()) return;
-      replica.rebase(changesOf(outline), []);
-      isOutlined = true;
+  const ask: Ask = async (since, commands) => {
+    refuseIfClosed();
+    const askedMs = now().getTime();
+    const page = await askServer(options.send, since, commands);
+    refuseIfClosed();
+    await clock.hear({ serverMs: Date.parse(page.now), deviceMs: now().getTime() }, askedMs);
+    if (cursor === null && page.more) {
+      progress = page.cursor / page.newest;
       publish();
-    });
+    }
+    return page;
+  };
+
+  /** Nothing is stored until the sent log has gone again, so a start-over that is cut short is repeated. */
+  async function startOver(): Promise<void> {
+    // Pages that another tab stores from here on may be newer than this answer, so they stay.
+    const replaced = await cache.keys().catch(() => ((isCaching = false), []));
+    const everything = await exchange(ask, 0, []);
+    const sent = await sentLog.load(Date.parse(everything.now)).catch(() => ({ older: [], recent: [] }));
+    const sentAgain = await sendAgain(ask, everything, sent);
+    await onDevice(() => replaceRows(sentAgain, replaced));
+  }
+
+  /** Nothing is sent until the server's time is known. */
+  async function checkedBatch(): Promise<Command[]> {
+    const reading = clock.read(now().getTime());
+    const isClockWrong = correction() !== undefined;
+    const hasChanged = reading && !closed && (await waiting.checkDates(reading, !isClockWrong));
+    if (hasChanged || isClockWrong !== wasClockWrong) replay();
+    return reading ? waiting.nextBatch() : [];
+  }
+
+  async function syncOnce(commands: Command[]): Promise<void> {
+    if (cursor === null || isOutdated) return startOver();
+    // This tab's cursor can be in a backup that lacks what another tab has stored.
+    if (reachedElsewhere > cursor && (await ask(reachedElsewhere, [])).since === 0) return startOver();
+    const answer = await exchange(ask, cursor, commands);
+    await (answer.since === cursor ? onDevice(() => commit(answer)) : startOver());
   }
 
   // Each tab keeps an entry until its own sync brings the rows, so the figure never dips in between.
   const stopListening = tabs?.listen((news) => {
+    if ('reached' in news) return void (reachedElsewhere = Math.max(reachedElsewhere, news.reached));
     void onDevice(async () => {
-      if ('discarded' in news) entries.delete(news.discarded);
-      else if (!entries.has(news.saved.command.id)) keep(news.saved);
+      if ('discarded' in news) waiting.entries.delete(news.discarded);
+      else if (!waiting.entries.get(news.saved.command.id)?.refusal) waiting.keep(news.saved);
       replay();
     });
   });
 
   await onDevice(async () => {
     // The outbox is read first: an entry that another tab trims meanwhile is then in the rows.
-    await readOutbox().catch(ignore);
-    if (headStart) return replay();
-    const cached = await cache.load().catch(() => void (isCaching = false));
+    await waiting.read().catch(ignore);
+    const [cached, storedLoss] = await Promise.all([
+      cache.load().catch(() => void (isCaching = false)),
+      readStored(storage, lossKey(userId)),
+      clock.load(),
+    ]);
     cursor = cached?.cursor ?? null;
     isOutdated = cached?.isOutdated ?? false;
+    loss = lossSchema.safeParse(storedLoss).data ?? NO_LOSS;
     replay(cached?.changes);
   });
-
-  const send: Send = async (request) => {
-    refuseIfClosed();
-    return options.send(request);
-  };
 
   return {
     run: (name, args) =>
@@ -193,44 +194,60 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
         refuseIfClosed();
         await needOutbox();
         const moment = now();
-        const command: Command = { id: newId(), name, args, at: moment.toISOString(), day: dayOf(moment) };
+        const [at, day] = [moment.toISOString(), dayHere(moment)];
+        const command = { id: newId(), name, args: completeArgs(name, args, replica.ledger, day), at, day };
         const result = tryCommand(command, userId, replica.ledger, console.error);
         if (!result.ok) throw new Refused(result.refusal);
-        if (bytesOf(command) > BYTES_PER_COMMAND) {
-          refuse(null, `That’s too much to save at once. The limit is ${BYTES_PER_COMMAND / 1000} KB.`);
-        }
-        const entry = { order: lastOrder + 1, command };
-        await outbox.save(entry).catch(notSaved);
-        keep(entry);
+        if (bytesOf(command) > BYTES_PER_COMMAND) refuse(null, TOO_MANY_BYTES);
+        const trueMs = correction();
+        await waiting.add(command, trueMs ? new Date(trueMs).toISOString() : undefined);
         lastRun = command;
-        tabs?.tell({ saved: entry });
         replica.overlay(result.changes);
         publish();
       }),
 
     sync: shared(async () => {
       await onDevice(needOutbox).catch(ignore);
-      showOutline().catch(ignore);
+      let batch = await onDevice(checkedBatch);
       do {
-        const since = isOutdated ? 0 : (cursor ?? 0);
-        const answer = await exchange(send, { cursor: since, commands: firstBatch(unsentCommands()) });
-        await onDevice(() => commit(answer));
-      } while (unsent().length > 0);
+        await syncOnce(batch);
+        batch = await onDevice(checkedBatch);
+      } while (waiting.nextBatch().length > 0);
     }),
 
     discardRefused: (commandId) =>
       onDevice(async () => {
-        if (!entries.get(commandId)?.refusal) return;
+        if (!waiting.entries.get(commandId)?.refusal) return;
         await outbox.remove([commandId]).catch(notSaved);
-        entries.delete(commandId);
+        waiting.entries.delete(commandId);
         tabs?.tell({ discarded: commandId });
+        publish();
+      }),
+
+    settleDates: (choice) =>
+      onDevice(async () => {
+        const settle = choice === 'redate' ? redated : withDateKept;
+        try {
+          for (const entry of waiting.unsent()) if (entry.likelyAt) await waiting.save(settle(entry));
+        } finally {
+          replay();
+        }
+      }),
+
+    dismissLoss: () =>
+      onDevice(async () => {
+        await storage.remove([lossKey(userId)]).catch(ignore);
+        loss = NO_LOSS;
         publish();
       }),
 
     close() {
       closed = true;
       stopListening?.();
-      return onDevice(cache.clear).catch(ignore);
+      const notes = [lossKey(userId), serverTimeKey(userId)];
+      return onDevice(
+        async () => void (await Promise.allSettled([cache.clear(), sentLog.clear(), storage.remove(notes)])),
+      );
     },
   };
 }

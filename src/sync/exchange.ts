@@ -1,10 +1,14 @@
 import { z } from 'zod';
 import type { Change } from '@/core/basics/ledger/tables';
-import type { SyncRequest, SyncResponse } from '@/core/basics/sync/protocol';
-import { Offline } from '@/src/api/client';
+import type { Command, SyncRequest, SyncResponse } from '@/core/basics/sync/protocol';
+import { ROW_FORMAT } from '@/core/basics/sync/rowFormat';
+import { Offline } from '@/src/api/offline';
 import { refusalSchema } from './outbox';
 
 export type Send = (request: SyncRequest) => Promise<unknown>;
+
+/** One request and its answer. */
+export type Ask = (cursor: number, commands: Command[]) => Promise<SyncResponse>;
 
 const isChange = (change?: Partial<Change>): boolean =>
   typeof change?.table === 'string' && typeof change.row?.id === 'string';
@@ -15,29 +19,40 @@ const responseSchema = z.object({
   changes: z.custom<Change[]>((changes) => Array.isArray(changes) && changes.every(isChange)),
   cursor: z.int(),
   more: z.boolean(),
+  newest: z.int(),
+  now: z.iso.datetime(),
 });
 
 /** Anything but an answer to this very request came from something in between, such as a Wi-Fi sign-in page. */
-async function ask(send: Send, request: SyncRequest): Promise<SyncResponse> {
-  const page = responseSchema.safeParse(await send(request)).data;
+export async function askServer(send: Send, cursor: number, commands: Command[]): Promise<SyncResponse> {
+  const page = responseSchema.safeParse(await send({ format: ROW_FORMAT, cursor, commands })).data;
   const answered = new Set(page?.outcomes.map(({ id }) => id));
   const fits =
     page &&
-    (page.since === request.cursor || page.since === 0) &&
-    (page.more ? page.cursor > page.since : page.cursor >= page.since) &&
-    request.commands.every(({ id }) => answered.has(id));
+    (page.since === cursor ? commands.every(({ id }) => answered.has(id)) : page.since === 0) &&
+    (page.more ? page.cursor > page.since : page.cursor >= page.since);
   if (!fits) throw new Offline();
   return page;
 }
 
-/** Sends one batch and gathers every page of the answer, as half a history would give a wrong figure. */
-export async function exchange(send: Send, request: SyncRequest): Promise<SyncResponse> {
-  let whole = await ask(send, request);
-  while (whole.more) {
-    const { since, changes, cursor, more } = await ask(send, { cursor: whole.cursor, commands: [] });
-    // The database was restored between two pages. The next sync starts over.
-    if (since !== whole.cursor) throw new Offline();
-    whole = { ...whole, changes: whole.changes.concat(changes), cursor, more };
-  }
+/** One answer that says what two said, one after the other. */
+export function joined(first: SyncResponse, next: SyncResponse): SyncResponse {
+  // The database was restored between the two. The next sync starts over.
+  if (next.since !== first.cursor) throw new Offline();
+  return {
+    ...next,
+    since: first.since,
+    outcomes: first.outcomes.concat(next.outcomes),
+    changes: first.changes.concat(next.changes),
+  };
+}
+
+/**
+ * Sends one batch and gathers every page of the answer, as half a history would give a wrong figure.
+ * When the server does not know the cursor, it has run nothing, and the answer's `since` is 0.
+ */
+export async function exchange(ask: Ask, cursor: number, commands: Command[]): Promise<SyncResponse> {
+  let whole = await ask(cursor, commands);
+  while (whole.more && whole.since === cursor) whole = joined(whole, await ask(whole.cursor, []));
   return whole;
 }

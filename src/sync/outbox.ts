@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Id } from '@/core/basics/ids';
-import { BYTES_PER_SYNC, type Command, commandSchema, COMMANDS_PER_SYNC } from '@/core/basics/sync/protocol';
+import { BYTES_PER_SYNC, COMMANDS_PER_SYNC } from '@/core/basics/sync/limits';
+import { type Command, commandSchema } from '@/core/basics/sync/protocol';
 import { compareText } from '@/core/basics/text/compareText';
 import { FIRST_DAY } from '@/core/basics/time/day';
 import { parseStored, type Storage } from './storage';
@@ -13,6 +14,9 @@ const entrySchema = z.object({
   command: commandSchema,
   /** Set once the server has refused it. It is then kept only to be shown. */
   refusal: refusalSchema.optional(),
+  /** When it was probably made, if the device's clock was wrong. It waits until the user settles its date. */
+  likelyAt: z.iso.datetime().optional(),
+  isDateSettled: z.boolean().optional(),
 });
 export type OutboxEntry = z.infer<typeof entrySchema>;
 

@@ -2,27 +2,29 @@ import { tryCommand } from '@/core/whole/commands/runCommand';
 import type { Id } from '@/core/basics/ids';
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import { createRowStore } from '@/core/basics/ledger/rowStore';
-import { type Change, changeKey } from '@/core/basics/ledger/tables';
+import { type Change, changeKey, rowKey, type TableName } from '@/core/basics/ledger/tables';
 import type { Command } from '@/core/basics/sync/protocol';
 
 /** The server's rows with the unsent commands played on top. */
 export interface Replica {
   ledger: Ledger;
   overlay(changes: Change[]): void;
+  /** A table's live rows, but for those that only the overlay has. */
+  confirmed(table: TableName): Change[];
   /** Takes the overlay off, applies the server's changes, and plays what is still unsent again. */
-  rebase(confirmed: Change[], unsent: Command[]): void;
+  rebase(pulled: Change[], unsent: Command[]): void;
 }
 
-export function createReplica(userId: Id, { ledger, put, forget } = createRowStore()): Replica {
-  const undoSteps = new Map<string, () => void>();
+export function createReplica(userId: Id): Replica {
+  const { ledger, put, forget } = createRowStore();
+  /** For each row that the overlay changed, the server's, if it has one. */
+  const beneath = new Map<string, { overlaid: Change; confirmed?: Change }>();
 
   function overlay(changes: Change[]): void {
     for (const change of changes) {
-      const { table, row } = change;
-      if (!undoSteps.has(changeKey(change))) {
-        const confirmed = ledger.peek(table, row.id);
-        undoSteps.set(changeKey(change), () => (confirmed ? put(confirmed) : forget(table, row.id)));
-      }
+      const key = changeKey(change);
+      if (!beneath.has(key))
+        beneath.set(key, { overlaid: change, confirmed: ledger.peek(change.table, change.row.id) });
       put(change);
     }
   }
@@ -30,10 +32,17 @@ export function createReplica(userId: Id, { ledger, put, forget } = createRowSto
   return {
     ledger,
     overlay,
-    rebase(confirmed, unsent) {
-      undoSteps.forEach((undo) => undo());
-      undoSteps.clear();
-      confirmed.forEach(put);
+    confirmed: (table) =>
+      ledger.all(table).flatMap((row) => {
+        const changed = beneath.get(rowKey(table, row.id));
+        return changed ? (changed.confirmed ?? []) : { table, row, deleted: false };
+      }),
+    rebase(pulled, unsent) {
+      beneath.forEach(({ overlaid, confirmed }) =>
+        confirmed ? put(confirmed) : forget(overlaid.table, overlaid.row.id),
+      );
+      beneath.clear();
+      pulled.forEach(put);
       for (const command of unsent) {
         // One that no longer applies stays in the outbox: refusing it is the server's decision.
         const result = tryCommand(command, userId, ledger);

@@ -37,7 +37,9 @@ export interface RowCache {
   load(): Promise<CachedRows | null>;
   /** `spanId` must be new. */
   append(span: Span, spanId: string): Promise<void>;
-  clear(): Promise<void>;
+  keys(): Promise<string[]>;
+  /** Removes these pages, or else all. */
+  clear(keys?: string[]): Promise<void>;
 }
 
 /** Earliest first, and of those the longest. Null when any page cannot be trusted. */
@@ -76,8 +78,8 @@ export function createRowCache(storage: Storage, prefix: string): RowCache {
   // What is left over does no harm, and the next start tries again.
   const tidy = (keys: string[]): Promise<void> => storage.remove(keys).catch(() => undefined);
   // Cut short, this leaves a gap. In another order it could leave an old state that looks whole.
-  const removeOldestFirst = (entries: [string, string][]): Promise<void> =>
-    storage.remove(entries.map(([key]) => key).sort());
+  const removeOldestFirst = (keys: string[]): Promise<void> => storage.remove([...keys].sort());
+  const storedKeys = async (): Promise<string[]> => (await storage.entries(prefix)).map(([key]) => key);
 
   return {
     async load() {
@@ -86,7 +88,7 @@ export function createRowCache(storage: Storage, prefix: string): RowCache {
       const chain = chainOf(spans) ?? [];
       last = chain.at(-1);
       if (!last) {
-        await removeOldestFirst(entries);
+        await removeOldestFirst(entries.map(([key]) => key));
         return null;
       }
       const { cursor } = last;
@@ -119,9 +121,11 @@ export function createRowCache(storage: Storage, prefix: string): RowCache {
       if (joined) await tidy(joined.keys);
     },
 
-    async clear() {
+    keys: storedKeys,
+
+    async clear(keys) {
       last = undefined;
-      await removeOldestFirst(await storage.entries(prefix));
+      await removeOldestFirst(keys ?? (await storedKeys()));
     },
   };
 }

@@ -18,3 +18,9 @@ export function parseStored(text: string | undefined): unknown {
     return undefined;
   }
 }
+
+/** The JSON under one key. Undefined when it is missing, damaged or blocked. */
+export async function readStored(storage: Storage, key: string): Promise<unknown> {
+  const [entry] = await storage.entries(key).catch(() => []);
+  return parseStored(entry?.[1]);
+}

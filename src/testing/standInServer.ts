@@ -1,8 +1,8 @@
 import { AxiosError } from 'axios';
 import { nameId } from '@/core/basics/ids';
 import { createRowStore } from '@/core/basics/ledger/rowStore';
-import { createDraft } from '@/core/basics/commands/draft';
-import { commandContext, runCommand } from '@/core/whole/commands/runCommand';
+import { applyRules } from '@/core/whole/commands/applyRules';
+import { runCommand } from '@/core/whole/commands/runCommand';
 import { dayOf } from '@/core/basics/time/day';
 
 const STAND_IN_TOKEN = 'stand-in-token';
@@ -47,15 +47,8 @@ export function standInServer() {
     },
     /** A change that only the server can make. The app sees it at its next sync. */
     change(write) {
-      const draft = createDraft(account.store.ledger);
-      write(
-        commandContext(draft, {
-          userId: account.user.id,
-          at: new Date().toISOString(),
-          today: dayOf(new Date()),
-        }),
-      );
-      record([...draft.changes.values()]);
+      const occasion = { userId: account.user.id, at: new Date().toISOString(), today: dayOf(new Date()) };
+      record(applyRules(account.store.ledger, occasion, write).changes);
     },
     /** Add or replace a route to try other answers. */
     routes: {
@@ -73,6 +66,8 @@ export function standInServer() {
         changes: account.log.slice(cursor),
         cursor: account.log.length,
         more: false,
+        newest: account.log.length,
+        now: new Date().toISOString(),
       }),
     },
     /** For axios. */

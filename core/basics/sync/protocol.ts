@@ -3,14 +3,8 @@ import type { Refusal } from '@/core/basics/commands/command';
 import { idField } from '@/core/basics/commands/fields';
 import type { Id } from '@/core/basics/ids';
 import type { Change } from '@/core/basics/ledger/tables';
-import type { Transaction } from '@/core/features/spending/records';
-
-export const COMMANDS_PER_SYNC = 200;
-/** Half of the server's limit for a body. */
-export const BYTES_PER_SYNC = 500_000;
-export const BYTES_PER_COMMAND = 50_000;
-export const ROWS_PER_PULL = 20_000;
-export const TRANSACTIONS_PER_OUTLINE = 200;
+import type { Instant } from '@/core/basics/time/day';
+import { COMMANDS_PER_SYNC } from './limits';
 
 export const commandSchema = z.object({
   id: idField,
@@ -23,6 +17,8 @@ export const commandSchema = z.object({
 export type Command = z.infer<typeof commandSchema>;
 
 export const syncRequestSchema = z.object({
+  /** The device's `ROW_FORMAT`. */
+  format: z.int().min(1).default(1),
   /** The newest change this device holds; 0 when it holds none. */
   cursor: z.int().min(0),
   commands: z
@@ -43,12 +39,8 @@ export interface SyncResponse {
   changes: Change[];
   cursor: number;
   more: boolean;
-}
-
-/** Enough for a new device to show true figures while the history is on its way. */
-export interface Outline {
-  /** Every live row, but of transactions only the newest whole days, up to `TRANSACTIONS_PER_OUTLINE`. */
-  changes: Change[];
-  /** The other live transactions, summed by bucket and day. */
-  earlierSpending: Pick<Transaction, 'bucket' | 'date' | 'amountCents'>[];
+  /** The cursor that the last page will reach, for showing progress. */
+  newest: number;
+  /** By the server's clock. */
+  now: Instant;
 }

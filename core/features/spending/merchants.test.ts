@@ -1,6 +1,4 @@
 import { expect, it } from 'vitest';
-import { ledgerOf } from '@/core/basics/ledger/rowStore';
-import { changesOf } from '@/core/basics/sync/outline';
 import { testBudget } from '@/core/testing/testBudget';
 import { rememberedCategory, suggestMerchants } from './merchants';
 
@@ -19,9 +17,4 @@ it('suggests the most visited first, counting every spelling, as last spelled', 
   budget.run('expense.delete', { id: last });
   expect(suggested()).toContain('taco truck');
   expect(rememberedCategory(budget.ledger, 'taco truck')).toBe('food');
-});
-
-it('does not take an outline’s sums for a merchant', () => {
-  const earlierSpending = [{ bucket: 'spend', date: '2026-03-01', amountCents: 500 }];
-  expect(suggestMerchants(ledgerOf(changesOf({ changes: [], earlierSpending })), '')).toEqual([]);
 });

@@ -1,6 +1,5 @@
 import { derive, grouping, type Ledger } from '@/core/basics/ledger/ledger';
 import { oldestFirst } from '@/core/basics/ledger/order';
-import { isStandIn } from '@/core/basics/sync/outline';
 import { foldText } from '@/core/basics/text/cleanText';
 import type { Category, Transaction } from './records';
 
@@ -16,7 +15,6 @@ const bySpelling = grouping('transactions', (transaction) => transaction.merchan
 const merchants = derive((ledger): Map<string, Merchant> => {
   const byName = new Map<string, Merchant>();
   bySpelling(ledger).forEach((group, spelling) => {
-    if (isStandIn(group[0]!.id)) return;
     const name = foldText(spelling);
     const { spellings = [], visits = 0 } = byName.get(name) ?? {};
     byName.set(name, { spellings: [...spellings, group], visits: visits + group.length });

@@ -24,6 +24,10 @@ export interface Entry {
 export interface Device {
   now: Instant;
   refusedCount: number;
+  /** Its date is wrong, or entries wait because it was. */
+  hasClockTrouble: boolean;
+  /** A restored backup lacks something that it held. */
+  hasLoss: boolean;
   /** The plan alert that was put away here, or undefined until that is known. */
   dismissedAlert: string | undefined;
   mayOfferReminders: boolean;

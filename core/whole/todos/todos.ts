@@ -3,7 +3,7 @@ import { dateOf, type Day } from '@/core/basics/time/day';
 import { bankSync, deposit, questions } from './entries/bank';
 import { bill } from './entries/bill';
 import { carry } from './entries/carry';
-import { refused, reminderOffer, widgetOffer } from './entries/device';
+import { loss, refused, reminderOffer, widgetOffer, wrongClock } from './entries/device';
 import { familyNews, familyNote } from './entries/family';
 import { goalMoney } from './entries/goalMoney';
 import { challenge, challengeOffer, checkIn, recap } from './entries/habits';
@@ -14,6 +14,8 @@ import { type Device, URGENCIES } from './todo';
 
 /** Every kind. Among entries of one urgency, this is the order. */
 const SOURCES = {
+  wrongClock,
+  loss,
   refused,
   deposit,
   questions,
@@ -47,6 +49,8 @@ export type Todo = { [Kind in TodoKind]: TodoOf<Kind> }[TodoKind];
 const noDevice = (day: Day): Device => ({
   now: dateOf(day).toISOString(),
   refusedCount: 0,
+  hasClockTrouble: false,
+  hasLoss: false,
   dismissedAlert: undefined,
   mayOfferReminders: false,
   mayOfferWidgets: false,

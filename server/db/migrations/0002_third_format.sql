@@ -93,6 +93,8 @@ ALTER TABLE "tab_items" DROP CONSTRAINT "tab_items_amount_range";--> statement-b
 ALTER TABLE "sessions" ADD COLUMN "id" uuid DEFAULT gen_random_uuid() NOT NULL;--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "device_name" text;--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "confirmed_at" timestamp with time zone;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "row_count" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "forgotten_up_to" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "bank_accounts" ADD COLUMN "added_at" timestamp(3) with time zone;--> statement-breakpoint
 ALTER TABLE "bank_cursors" ADD COLUMN "page_hash" text;--> statement-breakpoint
 ALTER TABLE "bank_payees" ADD COLUMN "treat_as" text;--> statement-breakpoint
@@ -127,6 +129,9 @@ ALTER TABLE "game_settings" ADD COLUMN "check_in_reminder" boolean DEFAULT false
 ALTER TABLE "game_settings" ADD COLUMN "flame_style" text DEFAULT 'classic' NOT NULL;--> statement-breakpoint
 ALTER TABLE "game_settings" ADD COLUMN "accent" text DEFAULT 'aubergine' NOT NULL;--> statement-breakpoint
 ALTER TABLE "identities" ADD COLUMN "refresh_token" text;--> statement-breakpoint
+ALTER TABLE "command_outcomes" ADD COLUMN "made_at" timestamp with time zone;--> statement-breakpoint
+ALTER TABLE "command_outcomes" ADD COLUMN "ran_at" timestamp with time zone DEFAULT now() NOT NULL;--> statement-breakpoint
+ALTER TABLE "sync_points" ADD COLUMN "made_at" timestamp with time zone DEFAULT now() NOT NULL;--> statement-breakpoint
 ALTER TABLE "roth_contributions" ADD COLUMN "from_invest" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "tab_items" ADD COLUMN "is_payback" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "balance_checks" ADD CONSTRAINT "balance_checks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -145,5 +150,7 @@ CREATE INDEX "bank_accounts_type_index" ON "bank_accounts" USING btree ("user_id
 CREATE INDEX "bank_rows_date_index" ON "bank_rows" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "bill_payments_due_index" ON "bill_payments" USING btree ("user_id","due_on");--> statement-breakpoint
 CREATE INDEX "transfers_date_index" ON "transfers" USING btree ("user_id","date");--> statement-breakpoint
+CREATE INDEX "command_outcomes_ran_at_index" ON "command_outcomes" USING btree ("ran_at");--> statement-breakpoint
+CREATE INDEX "sync_points_made_at_index" ON "sync_points" USING btree ("made_at");--> statement-breakpoint
 ALTER TABLE "bills" ADD CONSTRAINT "bills_late_due_day_range" CHECK ("bills"."late_due_day" between 29 and 31);--> statement-breakpoint
 ALTER TABLE "tab_items" ADD CONSTRAINT "tab_items_amount_range" CHECK ("tab_items"."amount_cents" between -100000000 and 100000000);

@@ -12,6 +12,10 @@ export const users = pgTable(
     planExpiresAt: timestamp({ withTimezone: true }),
     isSample: boolean().notNull().default(false),
     syncVersion: bigint({ mode: 'number' }).notNull().default(0),
+    /** Synced rows, deleted ones included. */
+    rowCount: integer().notNull().default(0),
+    /** The time of the newest command whose outcome was pruned. */
+    forgottenUpTo: timestamp({ withTimezone: true }),
     createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
   },
   (table) => [

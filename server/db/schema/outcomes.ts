@@ -1,8 +1,8 @@
-import { bigint, jsonb, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, jsonb, pgTable, primaryKey, timestamp, uuid } from 'drizzle-orm/pg-core';
 import type { Refusal } from '@/core/basics/commands/command';
 import { users } from './accounts';
 
-/** Every command the server has run, so that one sent again gets the same answer and no second effect. */
+/** The commands that the server has run, so that one sent again gets the same answer and no second effect. */
 export const commandOutcomes = pgTable(
   'command_outcomes',
   {
@@ -11,11 +11,14 @@ export const commandOutcomes = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     id: uuid().notNull(),
     refusal: jsonb().$type<Refusal>(),
+    /** By the device's clock. */
+    madeAt: timestamp({ withTimezone: true }),
+    ranAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.id] })],
+  (table) => [primaryKey({ columns: [table.userId, table.id] }), index().on(table.ranAt)],
 );
 
-/** Every version that a user's rows have had, to tell a cursor of this database from one that a restore lost. */
+/** The cursors that this database gave out, to tell them from one that a restore lost. */
 export const syncPoints = pgTable(
   'sync_points',
   {
@@ -23,6 +26,7 @@ export const syncPoints = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     version: bigint({ mode: 'number' }).notNull(),
+    madeAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.version] })],
+  (table) => [primaryKey({ columns: [table.userId, table.version] }), index().on(table.madeAt)],
 );

@@ -49,6 +49,7 @@ export async function openPlayer(user) {
     async sync() {
       do {
         await engine.sync();
+        await engine.settleDates('redate');
         await settle();
       } while (state.unsent.length > 0);
     },

@@ -7,7 +7,6 @@ import { planStandingOf, planStatusOf } from '@/core/features/plans/standing';
 import { tabTotals } from '@/core/features/tabs/tabs';
 import { dateOf } from '@/core/basics/time/day';
 import { openEngine } from '@/src/sync/engine';
-import { readHeadStart } from '@/src/sync/headStart';
 import { memoryStorage } from '@/src/sync/testing/memoryStorage';
 
 /** The real client engine over `stored`, at noon on the account's day, talking to `app`. */
@@ -17,7 +16,6 @@ export async function openDevice(app, { userId, token, today }, stored = new Map
   device.engine = await openEngine({
     userId,
     storage,
-    headStart: await readHeadStart(storage, userId),
     async send(payload) {
       const headers = { authorization: `Bearer ${token}` };
       const answer = await app.inject({ method: 'POST', url: '/sync', payload, headers });

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
+import { millisecondsInDay } from 'date-fns/constants';
 import { balances } from '@/core/features/buckets/balances';
 import { totalOf } from '@/core/features/buckets/buckets';
 import { safeToSpend } from '@/core/features/period/safeToSpend';
+import { SENT_LOG_DAYS } from '@/src/sync/sentLog';
 import { tableNames } from '../tables';
 
 const centsIn = (rows) => rows.reduce((sum, { amountCents }) => sum + amountCents, 0);
@@ -17,6 +19,14 @@ export function assertNothingLost(device, account) {
         assert.ok(state.ledger.peek(table, row.id), `${name} is in neither the outbox nor the cache`);
       }
     }
+  }
+}
+
+/** After a restore, a device has sent again whatever its sent log still had to hold. */
+export function assertSentAgain(device, account, time) {
+  for (const [{ id, name }, ranAt] of device.owed) {
+    const isExcused = ranAt <= device.forgotAt || ranAt < time - SENT_LOG_DAYS * millisecondsInDay;
+    assert.ok(isExcused || account.results.has(id), `${name} was not sent again after a restore`);
   }
 }
 

@@ -2,7 +2,6 @@ import { setImmediate } from 'node:timers/promises';
 import { Refused } from '@/core/basics/commands/command';
 import { dayOf } from '@/core/basics/time/day';
 import { openEngine } from '@/src/sync/engine';
-import { readHeadStart } from '@/src/sync/headStart';
 import { memoryStorage } from '@/src/sync/testing/memoryStorage';
 
 /** Lets every engine run until it waits for the network. */
@@ -17,14 +16,15 @@ export function simulatedDevice({ userId, random, now, send, tabCount }) {
   async function openTab(ownLife) {
     const tab = { inbox: [], hear: undefined, state: undefined, engine: undefined };
     ownLife.tabs.push(tab);
-    const storage = memoryStorage(device.stored, (kind) => {
+    const storage = memoryStorage(device.stored, (kind, key) => {
       if (ownLife.isOver || (ownLife.isOver = device.writesUntilCrash-- === 0)) return forever();
-      if (device.isFull && kind === 'set') throw new Error('The disk is full.');
+      if (!device.isFull || kind !== 'set') return;
+      if (key.includes('/sent/')) device.forgotAt = now();
+      throw new Error('The disk is full.');
     });
     tab.engine = await openEngine({
       userId,
       storage,
-      headStart: await readHeadStart(storage, userId),
       send: (request) => (ownLife.isOver ? forever() : send(request, device)),
       now: () => new Date(now() + device.clockError),
       newId: random.id,
@@ -41,6 +41,10 @@ export function simulatedDevice({ userId, random, now, send, tabCount }) {
     /** The commands that the user was told are saved. */
     acknowledged: [],
     writesUntilCrash: Infinity,
+    /** Those that a restore took out of the database, with the time at which they first ran. */
+    owed: new Map(),
+    /** When its sent log was last cleared, or could not be written. */
+    forgotAt: 0,
     isFull: false,
     clockError: 0,
     today: () => dayOf(new Date(now() + device.clockError)),
@@ -54,6 +58,7 @@ export function simulatedDevice({ userId, random, now, send, tabCount }) {
     },
     /** What the app does on a 401, and then the same user signs in again. */
     async signInAgain() {
+      device.forgotAt = now();
       for (const { engine } of life.tabs) void engine.close();
       await settle();
       await device.restart();
@@ -64,6 +69,8 @@ export function simulatedDevice({ userId, random, now, send, tabCount }) {
         (error) => error instanceof Refused || Promise.reject(error),
       );
     },
+    settleDates: (tab, choice) =>
+      tab.engine.settleDates(choice).catch((error) => error instanceof Refused || Promise.reject(error)),
     passOnNews: () => life.tabs.forEach((tab) => tab.inbox.splice(0).forEach(tab.hear)),
   };
   return device;

@@ -3,11 +3,24 @@ import { balances } from '@/core/features/buckets/balances';
 import { argsFor, commandNames } from '@/core/testing/argsFor';
 import { seededRandom } from '@/core/testing/seededRandom';
 import { dayOf } from '@/core/basics/time/day';
-import { assertConverged, assertMoneyAddsUp, assertNothingLost } from './invariants';
+import { assertConverged, assertMoneyAddsUp, assertNothingLost, assertSentAgain } from './invariants';
 import { simulatedAccount } from './simulatedAccount';
 import { settle, simulatedDevice } from './simulatedDevice';
 
-const CLOCK_ERRORS = [0, 0, DAY / 2, -DAY, 45 * DAY, -400 * DAY, 3_000 * DAY, -20_000 * DAY];
+const CLOCK_ERRORS = [
+  0,
+  0,
+  0,
+  0,
+  DAY / 2,
+  DAY,
+  -DAY,
+  45 * DAY,
+  -400 * DAY,
+  3_000 * DAY,
+  -9_800 * DAY,
+  -20_000 * DAY,
+];
 const MOST_EXTRA_STEPS = 2_000;
 
 /**
@@ -21,9 +34,9 @@ export async function simulate(
   { accepted = new Set(), beforeRequest = undefined, favour = '' } = {},
 ) {
   const random = seededRandom(seed);
-  const account = await simulatedAccount(db, random, { accepted, beforeRequest });
-  const { userId, idsIn } = account;
   let time = new Date(2027, 0, random.int(1, 365), 12).getTime();
+  const account = await simulatedAccount(db, random, { accepted, beforeRequest, now: () => time });
+  const { userId, idsIn } = account;
   const today = () => dayOf(new Date(time));
   /** Requests and answers on their way. They arrive in any order. */
   const wire = [];
@@ -91,6 +104,29 @@ export async function simulate(
     if (key) stored.set(key, stored.get(key).replace(/Pct":\d/, 'Pct":-1'));
   }
 
+  async function dropAll(messages) {
+    for (const message of messages) message.reject(new Error('Dropped'));
+    await settle();
+  }
+
+  let restoreBackup;
+  /** The server is down meanwhile: no answer from before it arrives after it, and tabs have heard each other. */
+  async function restore() {
+    while (wire.length > 0) await dropAll(wire.splice(0));
+    const before = new Map(account.results);
+    await restoreBackup();
+    restoreBackup = undefined;
+    for (const device of devices) {
+      device.passOnNews();
+      const isLost = ({ id }) => before.has(id) && !account.results.has(id);
+      for (const command of device.acknowledged.filter(isLost)) {
+        const { ok, ranAt } = before.get(command.id);
+        if (ok) device.owed.set(command, ranAt);
+      }
+      device.acknowledged = device.acknowledged.filter((command) => !isLost(command));
+    }
+  }
+
   const weighted = [
     [18, act],
     [8, followUp],
@@ -104,6 +140,9 @@ export async function simulate(
     [1, damageCache],
     [2, (device) => (device.isFull = !device.isFull && random.chance(0.5))],
     [2, (device) => (device.clockError = random.pick(CLOCK_ERRORS))],
+    [3, (device, tab) => void device.settleDates(tab, random.pick(['redate', 'redate', 'keep']))],
+    [2, async () => (restoreBackup ? restore() : (restoreBackup = await account.backUp()))],
+    [1, () => account.pruneCursors()],
     [2, () => (time += random.pick([1, 3, 14, 35]) * DAY)],
     [kinds.has('fami') ? 3 : 0, () => account.sendParentNote(today())],
     [kinds.has('bank') ? 5 : 0, () => account.importStatement(today())],
@@ -111,7 +150,11 @@ export async function simulate(
   const steps = weighted.flatMap(([weight, step]) => Array(weight).fill(step));
 
   async function syncEveryTab(tabs = devices.flatMap((device) => device.tabs())) {
-    for (const { engine } of tabs) await engine.sync();
+    for (const { engine } of tabs) {
+      await engine.sync();
+      await engine.settleDates('redate');
+      await engine.sync();
+    }
   }
 
   for (const device of devices) await device.restart();
@@ -134,21 +177,17 @@ export async function simulate(
 
   // The faults end. What is still on the wire is lost, and everyone syncs.
   for (const device of devices) Object.assign(device, { writesUntilCrash: Infinity, isFull: false });
-  while (wire.length > 0) {
-    wire.pop().reject(new Error('Dropped'));
-    await settle();
-  }
+  while (wire.length > 0) await dropAll(wire.splice(0));
   isCalm = true;
   for (const device of devices) {
     if (random.chance(0.3) || device.tabs().length > 1) await restart(device);
   }
-  await syncEveryTab(
-    devices.flatMap((device) => device.tabs()).filter(({ state }) => state.unsent.length > 0),
-  );
+  await syncEveryTab();
   await syncEveryTab();
 
   for (const device of devices) {
     for (const { state } of device.tabs()) assertConverged(state, account, today());
+    assertSentAgain(device, account, time);
   }
   // What is left in storage opens to the same rows.
   const reopened = random.pick(devices);

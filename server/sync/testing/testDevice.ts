@@ -21,7 +21,10 @@ export const paycheck = () => ({
 });
 
 /** The real engine, calling the real route. It is offline until `sync` is called. */
-export async function testDevice(user, { stored = new Map(), storage = memoryStorage(stored), send } = {}) {
+export async function testDevice(
+  user,
+  { stored = new Map(), storage = memoryStorage(stored), send, now = () => new Date(2027, 0, 8, 12) } = {},
+) {
   const device = {
     stored,
     requests: [],
@@ -31,7 +34,7 @@ export async function testDevice(user, { stored = new Map(), storage = memorySto
         .map(({ amountCents }) => amountCents)
         .sort((a, b) => a - b),
     keysIn: (folder) => [...stored.keys()].filter((key) => key.includes(`/${folder}/`)),
-    restarted: () => testDevice(user, { stored }),
+    restarted: () => testDevice(user, { stored, now }),
   };
   const post = async (request) => {
     device.requests.push(request);
@@ -43,7 +46,7 @@ export async function testDevice(user, { stored = new Map(), storage = memorySto
     userId: user.userId,
     storage,
     send: (request) => (send ? send(request, post) : post(request)),
-    now: () => new Date(2027, 0, 8, 12),
+    now,
     newId: randomUUID,
     onChange: (state) => (device.state = state),
   });

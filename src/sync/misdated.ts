@@ -1,0 +1,47 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import { hasBelievableDate } from '@/core/basics/sync/believableDate';
+import { redate } from '@/core/whole/sync/redate';
+import { dayHere } from '@/src/platform/localTime';
+import { type Reading, TOLERATED_ERROR_MS } from './clock';
+import type { OutboxEntry } from './outbox';
+
+/** When an entry was probably made, if its own time cannot be trusted. */
+function likelyMs({ command, likelyAt }: OutboxEntry, { serverMs, deviceMs }: Reading): number | undefined {
+  const madeMs = Date.parse(command.at);
+  const errorMs = deviceMs - serverMs;
+  const isAfter = (ms: number): boolean => madeMs > ms + millisecondsInHour;
+  const guessed = likelyAt ? Date.parse(likelyAt) : undefined;
+
+  if (errorMs > TOLERATED_ERROR_MS && isAfter(serverMs)) return Math.max(madeMs - errorMs, guessed ?? 0);
+  // One that is later than a clock that is behind was made before the clock went wrong.
+  if (errorMs < -TOLERATED_ERROR_MS && madeMs <= deviceMs) return Math.max(madeMs - errorMs, guessed ?? 0);
+  // The clock has been corrected since.
+  const isImpossible = !hasBelievableDate(command, serverMs) || isAfter(Math.max(serverMs, deviceMs));
+  return guessed ?? (isImpossible ? serverMs : undefined);
+}
+
+/** Sets or clears `likelyAt`, by what the server's clock says. Answers the same entry when nothing changes. */
+export function withDateChecked(entry: OutboxEntry, reading: Reading): OutboxEntry {
+  if (entry.isDateSettled) return entry;
+  const likely = new Date(Math.min(likelyMs(entry, reading) ?? NaN, reading.serverMs));
+  const isMisdated = !Number.isNaN(likely.getTime()) && dayHere(likely) !== entry.command.day;
+  if (!isMisdated) return entry.likelyAt ? { ...entry, likelyAt: undefined } : entry;
+  const isSame = entry.likelyAt && dayHere(new Date(entry.likelyAt)) === dayHere(likely);
+  return isSame ? entry : { ...entry, likelyAt: likely.toISOString() };
+}
+
+export function redated({ likelyAt, ...entry }: OutboxEntry): OutboxEntry {
+  if (!likelyAt) return entry;
+  return {
+    ...entry,
+    command: redate(entry.command, likelyAt, dayHere(new Date(likelyAt))),
+    isDateSettled: true,
+  };
+}
+
+/** An earlier date can be true: the entry may be older than the clock's mistake. */
+export const mayKeepDate = ({ command, likelyAt }: OutboxEntry): boolean =>
+  command.at < likelyAt! && hasBelievableDate(command, Date.parse(likelyAt!));
+
+export const withDateKept = (entry: OutboxEntry): OutboxEntry =>
+  mayKeepDate(entry) ? { ...entry, likelyAt: undefined, isDateSettled: true } : redated(entry);

@@ -1,0 +1,54 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { z } from 'zod';
+import { type Command, commandSchema, type SyncResponse } from '@/core/basics/sync/protocol';
+import { parseStored, removeAll, type Storage } from './storage';
+
+export const SENT_LOG_DAYS = 30;
+
+/** Oldest first. */
+export interface Sent {
+  /** The last batch from before those days is kept too: a server that has it has all that came before it. */
+  older: Command[];
+  recent: Command[];
+}
+
+export interface SentLog {
+  load(serverMs: number): Promise<Sent>;
+  add(commands: Command[], answer: Pick<SyncResponse, 'now' | 'cursor'>): Promise<void>;
+  clear(): Promise<void>;
+}
+
+const batchSchema = z.array(commandSchema);
+
+/** The commands that the server accepted lately, kept in case it is restored from a backup that lacks them. */
+export function createSentLog(storage: Storage, prefix: string): SentLog {
+  let prunedMs = -Infinity;
+
+  async function sorted(serverMs: number): Promise<Record<'old' | 'recent', [string, string][]>> {
+    const oldest = prefix + new Date(serverMs - SENT_LOG_DAYS * millisecondsInDay).toISOString();
+    const entries = (await storage.entries(prefix)).sort(([a], [b]) => (a < b ? -1 : 1));
+    return { old: entries.filter(([key]) => key < oldest), recent: entries.filter(([key]) => key >= oldest) };
+  }
+
+  const commandsIn = (entries: [string, string][]): Command[] =>
+    entries.flatMap(([, text]) => batchSchema.safeParse(parseStored(text)).data ?? []);
+
+  return {
+    async load(serverMs) {
+      const { old, recent } = await sorted(serverMs);
+      return { older: commandsIn(old), recent: commandsIn(recent) };
+    },
+
+    async add(commands, { now, cursor }) {
+      const key = `${prefix}${now}/${String(cursor).padStart(16, '0')}/${commands[0]!.id}`;
+      await storage.set(key, JSON.stringify(commands));
+      const serverMs = Date.parse(now);
+      if (serverMs - prunedMs < millisecondsInDay) return;
+      prunedMs = serverMs;
+      const { old } = await sorted(serverMs);
+      await storage.remove(old.slice(0, -1).map(([key]) => key));
+    },
+
+    clear: () => removeAll(storage, prefix),
+  };
+}

@@ -1,0 +1,82 @@
+import { refuse } from '@/core/basics/commands/command';
+import type { Id } from '@/core/basics/ids';
+import type { Command } from '@/core/basics/sync/protocol';
+import { isAutomatic } from '@/core/whole/commands/automatic';
+import type { Reading } from './clock';
+import type { TabNews } from './engineTypes';
+import { redated, withDateChecked } from './misdated';
+import { firstBatch, inOrder, type Outbox, type OutboxEntry } from './outbox';
+
+export const notSaved = (): never =>
+  refuse(null, "Not saved: this device's storage is full or blocked. Free some space and try again.");
+
+/** The outbox as one tab has it in memory. */
+export interface Waiting {
+  entries: Map<Id, OutboxEntry>;
+  /** False while storage is blocked. Nothing may overtake the entries that wait in it. */
+  isRead(): boolean;
+  read(): Promise<void>;
+  unsent(): OutboxEntry[];
+  refused(): OutboxEntry[];
+  /** In memory only. */
+  keep(entry: OutboxEntry): void;
+  add(command: Command, likelyAt?: string): Promise<void>;
+  /** Stores a new or changed entry, and tells the other tabs. */
+  save(entry: OutboxEntry): Promise<void>;
+  /** Marks the entries whose dates the server's clock casts doubt on. Answers whether any changed. */
+  checkDates(reading: Reading, isClockRight: boolean): Promise<boolean>;
+  /** What can be sent now: it ends before the first entry whose date is in doubt. */
+  nextBatch(): Command[];
+}
+
+export function createWaiting(outbox: Outbox, tell: (news: TabNews) => void): Waiting {
+  const entries = new Map<Id, OutboxEntry>();
+  let lastOrder = 0;
+  let isRead = false;
+
+  const unsent = (): OutboxEntry[] => inOrder(entries.values()).filter(({ refusal }) => !refusal);
+
+  function keep(entry: OutboxEntry): void {
+    entries.set(entry.command.id, entry);
+    lastOrder = Math.max(lastOrder, entry.order);
+  }
+
+  async function save(entry: OutboxEntry): Promise<void> {
+    await outbox.save(entry).catch(notSaved);
+    keep(entry);
+    tell({ saved: entry });
+  }
+
+  return {
+    entries,
+    unsent,
+    keep,
+    save,
+    isRead: () => isRead,
+    async read() {
+      (await outbox.load()).forEach(keep);
+      isRead = true;
+    },
+    refused: () => inOrder([...entries.values()].filter(({ refusal }) => refusal)),
+    add: (command, likelyAt) => save({ order: lastOrder + 1, command, ...(likelyAt && { likelyAt }) }),
+
+    async checkDates(reading, isClockRight) {
+      let hasChanged = false;
+      for (const entry of unsent()) {
+        let checked = withDateChecked(entry, reading);
+        // The user is not asked about what they never entered.
+        if (checked.likelyAt && isClockRight && isAutomatic(entry.command)) checked = redated(checked);
+        if (checked === entry) continue;
+        hasChanged = true;
+        await save(checked).catch(() => keep(checked));
+      }
+      return hasChanged;
+    },
+
+    nextBatch() {
+      const all = unsent();
+      const doubted = all.findIndex(({ likelyAt }) => likelyAt);
+      return firstBatch(all.slice(0, doubted < 0 ? undefined : doubted).map(({ command }) => command));
+    },
+  };
+}
