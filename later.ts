@@ -51,6 +51,7 @@ export { default as SettingsScreen } from './app/settings';
 export { default as SpendingScreen } from './app/spending';
 export { default as SpendingEntriesScreen } from './app/spending-entries';
 export { default as ShareScreen } from './app/share';
+export { default as SharedScreen } from './app/shared';
 export { default as SplitScreen } from './app/split';
 export { default as StartingBalanceScreen } from './app/starting-balance';
 export { default as StreakScreen } from './app/streak';
@@ -66,6 +67,7 @@ export { default as WidgetsScreen } from './app/widgets';
 
 export { default as GameLayer } from './components/game/GameLayer';
 export { default as ArithmeticSheet } from './components/home/ArithmeticSheet';
+export { default as ParentHome } from './components/family/ParentHome';
 export { default as RecentActivity } from './components/home/RecentActivity';
 export { default as Onboarding } from './components/onboarding/Onboarding';
 export { default as Watchers } from './components/shell/Watchers';

@@ -58,6 +58,7 @@ export const SCREENS = {
   '/spending': screen('SpendingScreen'),
   '/spending-entries': screen('SpendingEntriesScreen'),
   '/share': screen('ShareScreen'),
+  '/shared': screen('SharedScreen'),
   '/split': screen('SplitScreen'),
   '/starting-balance': screen('StartingBalanceScreen'),
   '/streak': screen('StreakScreen'),

@@ -18,16 +18,18 @@ import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useProfile } from '@/src/store/profile';
 
-const NOTES_SHOWN = 20;
-
 export default function FamilyScreen(): ReactElement {
   const { data: family, error, refetch } = useServerQuery<Family>('/api/family', { live: true });
-  const role = useProfile()?.role;
-  const isParent = role === 'parent';
-  const notes = encouragementsOf(useLedger()).slice(0, NOTES_SHOWN);
+  const isParent = useProfile()?.role === 'parent';
+  const notes = encouragementsOf(useLedger());
   return (
     <Screen title="Family" onRefresh={refreshFamily}>
       {isParent && <PlanNotices />}
+      {notes.length > 0 && (
+        <Section title="Notes for you">
+          <Notes notes={notes} />
+        </Section>
+      )}
       {error ? <Unavailable message={error.message} onRetry={refetch} /> : !family && <Loading />}
       {family && (
         <>
@@ -35,7 +37,7 @@ export default function FamilyScreen(): ReactElement {
           <Parents {...family} />
           {family.teens.length > 0 && <PlanRow />}
           {isParent ? <JoinForm /> : <Invites {...family} />}
-          {role === 'solo' && family.parents.length === 0 && (
+          {!isParent && family.parents.length === 0 && (
             <MenuRow
               icon="key-outline"
               title="Are you the parent?"
@@ -44,11 +46,6 @@ export default function FamilyScreen(): ReactElement {
             />
           )}
         </>
-      )}
-      {notes.length > 0 && (
-        <Section title="Notes for you">
-          <Notes notes={notes} />
-        </Section>
       )}
     </Screen>
   );

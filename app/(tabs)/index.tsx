@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { refreshBank } from '@/components/bank/refreshBank';
+import { useOnlyGuides } from '@/components/family/useOnlyGuides';
 import { BucketCards } from '@/components/home/BucketCards';
 import { Greeting } from '@/components/home/Greeting';
 import { QuickActions } from '@/components/home/QuickActions';
 import { SafeFigure } from '@/components/home/SafeFigure';
 import { TodoDeck } from '@/components/home/TodoDeck';
-import { useParentLanding } from '@/components/home/useParentLanding';
 import { later } from '@/components/ui/later';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
@@ -13,9 +13,10 @@ import { syncNow } from '@/src/store/budget';
 
 // It is mostly out of view and moves nothing above it, so the figure does not wait for it.
 const RecentActivity = later('RecentActivity');
+const ParentHome = later('ParentHome');
 
 export default function Home(): ReactElement {
-  useParentLanding();
+  if (useOnlyGuides()) return <ParentHome />;
   return (
     <Screen tab onRefresh={() => Promise.all([syncNow(), refreshBank()])}>
       <Column gap="card">

@@ -7,8 +7,7 @@ import { api } from '@/src/api/client';
 import { refreshServerQueries } from '@/src/api/useServerQuery';
 
 export default function TeenSplit({ id }: { id: string }): ReactElement {
-  const { linkId, query } = useTeenSummary(id);
-  const { data: summary, error, refetch } = query;
+  const { path, summary, error, refetch } = useTeenSummary(id);
   if (!summary) {
     return (
       <Screen title="Their split">
@@ -21,7 +20,7 @@ export default function TeenSplit({ id }: { id: string }): ReactElement {
       title="Their split"
       note={`It starts with their next paycheck. ${summary.name} is told about it, and can change it again.`}
       current={summary.split}
-      onSave={(split) => api.put(`/api/family/links/${linkId}/split`, { split }).then(refreshServerQueries)}
+      onSave={(split) => api.put(`${path}/split`, { split }).then(refreshServerQueries)}
     />
   );
 }

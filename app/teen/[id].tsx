@@ -12,8 +12,7 @@ import { router } from '@/src/navigation/router';
 import { usePremium } from '@/src/plans/usePremium';
 
 export default function Teen({ id }: { id: string }): ReactElement {
-  const { linkId, query } = useTeenSummary(id);
-  const { data: summary, error, refetch } = query;
+  const { path, summary, error, refetch } = useTeenSummary(id);
   const { plan } = usePremium();
 
   const unlink = async (): Promise<void> => {
@@ -23,8 +22,8 @@ export default function Teen({ id }: { id: string }): ReactElement {
         : '';
     const body = `You won’t see their progress any more. Their budget stays as it is.${cover}`;
     if (!(await confirm({ title: `Unlink ${summary?.name}?`, body, yes: 'Unlink', danger: true }))) return;
-    if (!(await endLink(linkId))) return;
-    router.popTo('/family');
+    if (!(await endLink(encodeURIComponent(id)))) return;
+    router.back();
     await refreshFamily();
   };
 
@@ -35,9 +34,10 @@ export default function Teen({ id }: { id: string }): ReactElement {
         <>
           <TeenProgress
             summary={summary}
-            onEditSplit={() => router.navigate('/teen-split/:id', { id: linkId })}
+            path={path}
+            onEditSplit={() => router.navigate('/teen-split/:id', { id })}
           />
-          <Composer linkId={linkId} sent={summary.sent} />
+          <Composer path={path} sent={summary.sent} />
           <Footnote icon="lock-closed-outline">Their purchases, balances and bank stay private.</Footnote>
           <Button
             kind="danger"

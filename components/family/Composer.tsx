@@ -17,7 +17,7 @@ import { refreshServerQueries } from '@/src/api/useServerQuery';
 import { newId } from '@/src/platform/newId';
 import { Notes } from './Notes';
 
-export function Composer({ linkId, sent }: { linkId: string; sent: TeenSummary['sent'] }): ReactElement {
+export function Composer({ path, sent }: { path: string; sent: TeenSummary['sent'] }): ReactElement {
   const form = useForm({ message: '' });
   const [draftId, setDraftId] = useState(newId);
   const length = messageLength(form.values.message);
@@ -26,7 +26,7 @@ export function Composer({ linkId, sent }: { linkId: string; sent: TeenSummary['
   const send = form.submit(async ({ message }) => {
     // The same words tried again after a lost answer arrive once.
     const id = nameId(draftId, readWith(encouragementSchema, { id: draftId, message }).message);
-    await api.post(`/api/family/links/${linkId}/encouragements`, { id, message });
+    await api.post(`${path}/encouragements`, { id, message });
     form.set({ message: '' });
     setDraftId(newId());
     await refreshServerQueries();

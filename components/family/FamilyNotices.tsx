@@ -1,51 +1,61 @@
 import type { ReactElement } from 'react';
 import { act } from '@/components/forms/act';
 import { Button } from '@/components/ui/Button';
+import type { IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
-import { formatSplit } from '@/core/features/buckets/split';
-import type { Encouragement, FamilyNews } from '@/core/features/family/records';
+import { keptOldSplit } from '@/core/features/family/notes';
+import type { Encouragement, FamilyNews, NewsKind } from '@/core/features/family/records';
 import { router } from '@/src/navigation/router';
+import type { PlainRoute } from '@/src/navigation/routes';
+import { useLedger } from '@/src/store/budget';
+import { Reactions } from './Reactions';
+import { newsWords } from './words';
 
-function wordsFor({ kind, fromName, change }: FamilyNews): { title: string; body: string } {
-  if (change) {
-    return {
-      title: `${fromName} changed your split`,
-      body: `From ${formatSplit(change.before)} to ${formatSplit(change.after)} (Spend, Save, Invest, Goals). It applies to pay logged after the change.`,
-    };
-  }
-  return kind === 'joined'
-    ? {
-        title: `${fromName} joined your family`,
-        body: 'They can see your totals, split, goals and streak, but never what you buy.',
-      }
-    : { title: `${fromName} is no longer linked`, body: 'Your budget and your split stay as they are.' };
+const LINES_ON_HOME = 4;
+
+const FAMILY: Look = { icon: 'people-outline', label: 'See Family', route: '/family' };
+
+interface Look {
+  icon: IconName;
+  label: string;
+  route: PlainRoute;
 }
+
+const LOOKS: Partial<Record<NewsKind, Look>> = {
+  split: { icon: 'pie-chart-outline', label: 'Change it', route: '/split' },
+  covered: { icon: 'gift-outline', label: 'See Bank', route: '/bank' },
+};
 
 const markRead = (id: string) => (): void => void act('family.markRead', { id });
 
 export function FamilyNewsNotice({ news }: { news: FamilyNews }): ReactElement {
+  const words = newsWords(news, keptOldSplit(useLedger(), news));
+  const { icon, label, route } = LOOKS[news.kind] ?? FAMILY;
   return (
-    <Notice icon={news.change ? 'pie-chart-outline' : 'people-outline'} {...wordsFor(news)}>
-      <Button small text="Got it" label={`Got it: ${wordsFor(news).title}`} onPress={markRead(news.id)} />
-      <Button
-        small
-        kind="secondary"
-        label={news.change ? 'Change it' : 'See Family'}
-        onPress={() => router.navigate(news.change ? '/split' : '/family')}
-      />
+    <Notice icon={icon} {...words}>
+      <Button small text="Got it" label={`Got it: ${words.title}`} onPress={markRead(news.id)} />
+      <Button small kind="secondary" label={label} onPress={() => router.navigate(route)} />
     </Notice>
   );
 }
 
 export function FamilyNoteNotice({ note }: { note: Encouragement }): ReactElement {
+  const lines = note.message.split('\n');
+  const isCut = lines.length > LINES_ON_HOME;
+  const body = isCut ? `${lines.slice(0, LINES_ON_HOME).join('\n').trim()} …` : note.message;
   return (
-    <Notice icon="heart-outline" title={`A note from ${note.fromName}`} body={note.message}>
+    <Notice icon="heart-outline" title={`A note from ${note.fromName}`} body={body}>
       <Button
         small
         text="Got it"
         label={`Got it: a note from ${note.fromName}`}
         onPress={markRead(note.id)}
       />
+      {isCut ? (
+        <Button small kind="secondary" label="Read it all" onPress={() => router.navigate('/family')} />
+      ) : (
+        <Reactions noteId={note.id} />
+      )}
     </Notice>
   );
 }

@@ -18,10 +18,12 @@ import { api } from '@/src/api/client';
 import { shareText } from '@/src/platform/share';
 import { useToday } from '@/src/store/today';
 import { endLink, refreshFamily } from './endLink';
+import { OwnName, sendOwnName } from './OwnName';
 
 export function Invites({ invites, parents }: Family): ReactElement {
-  const form = useForm({});
-  const makeCode = form.submit(async () => {
+  const form = useForm({ displayName: '' });
+  const makeCode = form.submit(async ({ displayName }) => {
+    await sendOwnName(displayName);
     await api.post('/api/family/invites');
     await refreshFamily();
   });
@@ -35,7 +37,7 @@ export function Invites({ invites, parents }: Family): ReactElement {
         <ListRow
           icon="eye-outline"
           title="They can see"
-          caption="How much you’ve split into each bucket in total, your percentages, your goals and your streak."
+          caption="How much you’ve split into each bucket in total, your percentages, your goals and your streak. They can work out your pay from those totals."
         />
         <ListRow
           icon="eye-off-outline"
@@ -48,6 +50,7 @@ export function Invites({ invites, parents }: Family): ReactElement {
           caption="Send you notes and change your split. You can change it back, or unlink, any time."
         />
       </ListCard>
+      {hasRoom && <OwnName reader="parent" {...form.field('displayName')} />}
       {hasRoom && (
         <Submit
           form={form}

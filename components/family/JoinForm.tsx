@@ -7,15 +7,14 @@ import { Section } from '@/components/ui/Section';
 import { TextField } from '@/components/ui/TextField';
 import { joinSchema } from '@/core/features/family/api';
 import { api } from '@/src/api/client';
-import { syncNow } from '@/src/store/budget';
 import { refreshFamily } from './endLink';
+import { OwnName, sendOwnName } from './OwnName';
 
 export function JoinForm(): ReactElement {
-  const form = useForm({ code: '' });
+  const form = useForm({ code: '', displayName: '' });
   const join = form.submit(async (values) => {
     const body = readWith(joinSchema, values);
-    // The server must know this account's role and name before it links.
-    await syncNow();
+    await sendOwnName(values.displayName);
     await api.post('/api/family/join', body);
     form.set({ code: '' });
     await refreshFamily();
@@ -23,6 +22,7 @@ export function JoinForm(): ReactElement {
   return (
     <Section title="Link a teen">
       <Card>
+        <OwnName reader="teen" {...form.field('displayName')} />
         <TextField
           label="Invite code"
           hint="Your teen makes one in their app, under More, then Family."

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Confirm';
-import { ListCard, ListRow } from '@/components/ui/List';
+import { ListCard, ListRow, MenuRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
 import type { Family } from '@/core/features/family/api';
+import { router } from '@/src/navigation/router';
 import { usePremium } from '@/src/plans/usePremium';
 import { endLink, refreshFamily } from './endLink';
 
@@ -42,6 +43,14 @@ export function Parents({ parents }: Family): ReactElement | null {
           />
         ))}
       </ListCard>
+      {parents.map(({ linkId, name }) => (
+        <MenuRow
+          key={linkId}
+          icon="eye-outline"
+          title={`See what ${name} sees`}
+          onPress={() => router.navigate('/shared', { link: linkId })}
+        />
+      ))}
     </Section>
   );
 }

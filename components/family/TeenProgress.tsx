@@ -8,19 +8,24 @@ import { Footnote } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { BUCKET_NAMES, BUCKETS } from '@/core/features/buckets/buckets';
-import type { TeenSummary } from '@/core/features/family/api';
+import { GOAL_STEP_PERCENT, type TeenSummary } from '@/core/features/family/api';
 import { countOf } from '@/core/basics/text/countOf';
 import { useMoney } from '@/src/store/profile';
+import { useToday } from '@/src/store/today';
+import { Milestones } from './Milestones';
+import { splitSentence, weekSentence } from './words';
 
-export function TeenProgress({
-  summary,
-  onEditSplit,
-}: {
+interface TeenProgressProps {
   summary: TeenSummary;
-  onEditSplit: () => void;
-}): ReactElement {
+  /** Both are left out when the teen is the one looking. */
+  path?: string;
+  onEditSplit?: () => void;
+}
+
+export function TeenProgress({ summary, path, onEditSplit }: TeenProgressProps): ReactElement {
   const { split, allocatedCents, streak, goals } = summary;
   const money = useMoney();
+  const today = useToday();
   return (
     <>
       <HeroCard
@@ -28,10 +33,15 @@ export function TeenProgress({
         figure={countOf(streak.current, 'payday')}
         caption={`It grows when they check off a paycheck’s moves within 7 days.${streak.best > 0 ? ` Their best is ${streak.best}.` : ''}`}
       />
-      <Section title="Split" link={{ label: 'Change', onPress: onEditSplit }}>
+      <Card>
+        <Text>{weekSentence(summary, money)}</Text>
+        <Milestones summary={summary} path={path} />
+      </Card>
+      <Section title="Split" link={onEditSplit && { label: 'Change', onPress: onEditSplit }}>
         <Card>
           <SplitBar split={split} />
         </Card>
+        <Footnote>{splitSentence(summary, today)}</Footnote>
       </Section>
       <Section title="Put in so far">
         <ListCard>
@@ -45,7 +55,8 @@ export function TeenProgress({
           ))}
         </ListCard>
         <Footnote>
-          Each bucket’s share of their income. Leftovers they put away later aren’t counted.
+          Paychecks count at once. Gifts and side gigs are added once a month, as one sum. Refunds, repayments
+          and leftovers aren’t counted.
         </Footnote>
       </Section>
       <Section title="Goals">
@@ -58,6 +69,7 @@ export function TeenProgress({
             ))}
           </ListCard>
         )}
+        {goals.length > 0 && <Footnote>{`Goals move in steps of ${GOAL_STEP_PERCENT}%.`}</Footnote>}
       </Section>
     </>
   );

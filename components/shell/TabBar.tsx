@@ -2,6 +2,7 @@ import { BlurView } from 'expo-blur';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUnusedTabs } from '@/components/family/useOnlyGuides';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -23,11 +24,13 @@ interface TabBarProps {
 export function TabBar({ tabs, active, onSelect }: TabBarProps): ReactElement {
   const styles = useStyles();
   const bottom = Math.max(useSafeAreaInsets().bottom, space.md);
+  const unused = useUnusedTabs();
   return (
     <View style={[styles.bar, { bottom }]}>
       <BlurView intensity={60} tint={useScheme()} style={styles.blur}>
         <View role="tablist" style={styles.tabs}>
           {tabs.map(({ name, label, icon }) => {
+            if (name !== active && unused.includes(name)) return null;
             const tone = name === active ? 'accent' : 'muted';
             return (
               <Touchable

@@ -5,6 +5,7 @@ import { readWith, useForm } from '@/components/forms/useForm';
 import { Card } from '@/components/ui/Card';
 import { TextField } from '@/components/ui/TextField';
 import { emailSchema } from '@/core/features/auth/schemas';
+import { checkAge } from '@/src/account/checkAge';
 import { api } from '@/src/api/client';
 
 interface EmailFormProps {
@@ -24,6 +25,7 @@ export function EmailForm({
 
   const send = form.submit(async (values) => {
     const body = readWith(z.object({ email: emailSchema }), values);
+    await checkAge();
     await api.post('/auth/code', body);
     onSent(body.email);
   });

@@ -4,6 +4,7 @@ import { refuse } from '@/core/basics/commands/command';
 import { newId } from '@/src/platform/newId';
 import type { AskForToken } from '@/src/platform/storeSignIn/types';
 import { signInWith } from '@/src/store/session';
+import { checkAge } from './checkAge';
 
 const POP_UP_BLOCKED = 'Your browser blocked the sign-in window. Allow pop-ups and try again.';
 
@@ -20,5 +21,7 @@ export async function askStore(provider: Provider, ask: AskForToken): Promise<St
 
 export async function signInWithStore(provider: Provider, ask: AskForToken): Promise<void> {
   const body = await askStore(provider, ask);
-  if (body) await signInWith('/auth/store', body);
+  if (!body) return;
+  await checkAge();
+  await signInWith('/auth/store', body);
 }

@@ -7,6 +7,7 @@ jest.mock('expo-linking', () => require('./mocks/linking'));
 jest.mock('@gorhom/bottom-sheet', () => require('./mocks/bottomSheet'));
 jest.mock('expo-secure-store', () => require('./mocks/secureStore'));
 jest.mock('expo-local-authentication', () => require('./mocks/localAuthentication'));
+jest.mock('expo-age-range', () => require('./mocks/ageRange'));
 jest.mock('expo-crypto', () => require('./mocks/crypto'));
 jest.mock('expo-network', () => require('./mocks/network'));
 jest.mock('expo-notifications', () => require('./mocks/notifications'));
