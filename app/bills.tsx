@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { FoundSubscriptions } from '@/components/bank/FoundSubscriptions';
+import { ShortfallNotice } from '@/components/bills/BillPlanNotices';
 import { BillRow } from '@/components/bills/BillRow';
 import { Button, IconButton } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/Card';
@@ -8,6 +9,7 @@ import { MenuRow } from '@/components/ui/List';
 import { LongList } from '@/components/ui/LongList';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { billShortfall } from '@/core/features/bills/spreading';
 import { billLists, type BillStanding } from '@/core/features/bills/standings';
 import { safeToSpend } from '@/core/features/period/safeToSpend';
 import { router } from '@/src/navigation/router';
@@ -31,6 +33,7 @@ export default function BillsScreen(): ReactElement {
   const { due, coming, done, monthlyCents } = billLists(ledger, today);
   const { billsCents } = safeToSpend(ledger, today);
   const hasBills = due.length + coming.length + done.length > 0;
+  const shortfall = billShortfall(ledger, today);
 
   return (
     <Screen
@@ -55,6 +58,7 @@ export default function BillsScreen(): ReactElement {
           <Button small label="Add a bill" onPress={addBill} />
         </EmptyState>
       )}
+      {shortfall && <ShortfallNotice {...shortfall} />}
       {section('Due before payday', due)}
       {section('Coming up', coming)}
       <FoundSubscriptions />

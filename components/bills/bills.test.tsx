@@ -1,5 +1,6 @@
 import { testBudget } from '@/core/testing/testBudget';
 import { expectSafe, press, renderApp, screen, type, waitFor } from '@/src/testing/renderApp';
+import { pickDate } from '@/src/testing/pickDate';
 
 function withPhoneBill() {
   const budget = testBudget();
@@ -19,6 +20,7 @@ test('a bad amount is named beside its field, and the bill saves once it is fixe
   await type('amount', '12.345');
   await type('Name', 'Field trip');
   await press('Just once');
+  await pickDate('Pick a date', '2027-01-08');
   await press('submit');
   expect(screen.getByText('Use at most two digits after the decimal point.')).toBeTruthy();
   expect(screen.getByDisplayValue('Field trip')).toBeTruthy();
@@ -34,7 +36,7 @@ test('a bill can be edited, deleted and brought back', async () => {
   await renderApp({ url: '/bills', budget: withPhoneBill() });
   await press(/^Phone, Due/);
   await press('Edit bill');
-  await type('Day of the month it’s due', '20');
+  await pickDate('Jan 15', '2027-01-20');
   await press('submit');
   await press('Delete bill');
   expect(screen.getByText('No bills yet')).toBeTruthy();

@@ -20,6 +20,10 @@ import { WidgetOffer } from '@/components/widgets/WidgetOffer';
 import type { Entry } from '@/core/whole/todos/todo';
 import type { Todo, TodoKind, TodoOf } from '@/core/whole/todos/todos';
 import { router, targetOf } from '@/src/navigation/router';
+import { StaleNotice } from '@/components/balanceCheck/StaleNotice';
+import { BillsOffer, ShortfallNotice, SpreadingNotice } from '@/components/bills/BillPlanNotices';
+import { LoggedTwiceNotice } from '@/components/income/LoggedTwiceNotice';
+import { ScheduleOffer } from '@/components/jobs/ScheduleOffer';
 import { CarryNotice } from './CarryNotice';
 import { PaydayNotice } from './PaydayNotice';
 
@@ -30,7 +34,13 @@ const CARDS: { [Kind in TodoKind]?: ComponentType<TodoOf<Kind>> } = {
   deposit: DepositNotice,
   questions: QuestionsNotice,
   bankSync: () => <SyncNotice onHome />,
+  loggedTwice: LoggedTwiceNotice,
   payday: PaydayNotice,
+  stale: StaleNotice,
+  shortfall: ShortfallNotice,
+  billsOffer: BillsOffer,
+  spreading: SpreadingNotice,
+  scheduleOffer: ScheduleOffer,
   familyNews: FamilyNewsNotice,
   moves: OpenMoves,
   carry: CarryNotice,

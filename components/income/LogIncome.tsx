@@ -19,8 +19,11 @@ import { newId } from '@/src/platform/newId';
 import { run, useLedger } from '@/src/store/budget';
 import { useMoney, useSplit } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
+import { depositIncomeId } from '@/core/features/bank/deposits';
+import { waitingPaycheck } from '@/core/features/bank/figures';
 import { CarryField } from './CarryField';
 import { confirmAmount, confirmRepeat } from './confirmUnusual';
+import { FoundPaycheck } from './FoundPaycheck';
 import { IncomeFields } from './IncomeFields';
 import type { LogValues } from './incomeValues';
 import { JobChips } from './JobChips';
@@ -64,6 +67,16 @@ export function LogIncome({ staysAfter, ...start }: LogIncomeProps): ReactElemen
       ? billSharesWith(ledger, today, { ...terms, date, amountCents: typed, returnedTo }, newJob)
       : [];
 
+  const found = isPaycheck ? waitingPaycheck(ledger, today) : undefined;
+  const leave = (): void => (staysAfter ? goBack() : router.popTo('/'));
+
+  const splitFound = form.submit(async () => {
+    if (!found) return;
+    await run('bank.placeDeposit', { id: found.id, kind, split, ...carryPreview(ledger, found.date).answer });
+    celebrateIncome(depositIncomeId(found));
+    leave();
+  });
+
   const save = form.submit(async (values) => {
     const amountCents = readAmount(values.amountCents);
     const income = { id, amountCents, date, kind, source, jobId };
@@ -82,8 +95,7 @@ export function LogIncome({ staysAfter, ...start }: LogIncomeProps): ReactElemen
     if (isHistory) showToast('Recorded. Your balance already counted it.');
     else if (returnedTo) showToast(`${money(amountCents)} is back in ${BUCKET_NAMES[returnedTo]}.`);
     else celebrateIncome(id);
-    if (staysAfter) goBack();
-    else router.popTo('/');
+    leave();
   });
 
   return (
@@ -93,6 +105,7 @@ export function LogIncome({ staysAfter, ...start }: LogIncomeProps): ReactElemen
       submitLabel={isHistory ? 'Record it' : returnedTo ? 'Save refund' : 'Save and split'}
       onSubmit={save}
     >
+      {found && <FoundPaycheck deposit={found} onSplit={splitFound} />}
       {isPaycheck && (
         <JobChips
           value={standing?.job.id}
@@ -104,10 +117,12 @@ export function LogIncome({ staysAfter, ...start }: LogIncomeProps): ReactElemen
         shown={{ date, source }}
         split={isHistory ? null : returnedTo ? allTo(returnedTo) : split}
         onSubmit={save}
-        autoFocus
+        autoFocus={!found}
         offers={
           <RecentIncomeChips
-            incomes={isPaycheck ? (standing?.paychecks.slice(-1) ?? []) : recentIncomes(ledger, 2)}
+            incomes={
+              found ? [] : isPaycheck ? (standing?.paychecks.slice(-1) ?? []) : recentIncomes(ledger, 2)
+            }
             onPick={form.set}
           />
         }

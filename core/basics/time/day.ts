@@ -36,7 +36,10 @@ export function addDays(day: Day, count: number): Day {
 
 /** Days and months as whole numbers, so that walking years of them needs no date arithmetic. */
 export const dayNumber = (day: Day): number => Date.parse(day) / millisecondsInDay;
-export const monthNumber = (day: Day): number => yearOf(day) * 12 + Number(day.slice(5, 7)) - 1;
+export function monthNumber(day: Day): number {
+  const digit = (at: number): number => day.charCodeAt(at) - 48;
+  return (digit(0) * 1000 + digit(1) * 100 + digit(2) * 10 + digit(3)) * 12 + digit(5) * 10 + digit(6) - 1;
+}
 
 /** A date in a numbered month, or that month's last day when it is shorter. */
 export function dayInMonth(month: number, date: number): Day {

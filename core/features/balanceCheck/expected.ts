@@ -7,6 +7,7 @@ import { incomesInOrder } from '@/core/features/income/incomes';
 import { unmovedCents } from '@/core/features/income/moved';
 import type { Income } from '@/core/features/income/records';
 import { periods, sweeps } from '@/core/features/period/periods';
+import { owedOnCards } from '@/core/features/bank/cards';
 
 /** What the account should hold, by its parts. */
 export interface Expected {
@@ -49,7 +50,7 @@ export function expectedBalance(ledger: Ledger, alsoHolds: readonly Bucket[]): E
   const parts = {
     spendCents: held.spend,
     unmovedCents: total((bucket) => (alsoHolds.includes(bucket) ? 0 : unmovedTo(ledger, bucket))),
-    onCardsCents: 0,
+    onCardsCents: owedOnCards(ledger),
     alsoHeldCents: total((bucket) => (alsoHolds.includes(bucket) ? held[bucket] : 0)),
   };
   return { ...parts, cents: Object.values(parts).reduce((sum, cents) => sum + cents) };

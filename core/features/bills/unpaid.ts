@@ -31,6 +31,9 @@ const settledByBill = tally(
 export const settlementOf = (ledger: Ledger, bill: Bill, dueOn: Day): BillPayment | undefined =>
   settledByBill(ledger).get(bill.id)?.get(dueKey(bill, dueOn));
 
+/** How far back to look for due dates that were paid on or after a given day. */
+const MOST_PAID_AT_ONCE = 12;
+
 export interface OpenDue {
   dueOn: Day;
   /** The due date before it on the bill's calendar. */
@@ -41,7 +44,14 @@ export interface OpenDue {
 export function* openDues(ledger: Ledger, bill: Bill, asOf?: Day): Generator<OpenDue, undefined> {
   const settled = settledByBill(ledger).get(bill.id);
   const [repeat, firstKey, step] = [repeatOf(bill), dueKey(bill, bill.firstDueOn), keyStep(bill)];
-  for (let index = 0; index === 0 || bill.recurring; index += 1) {
+  const settledCount = ledger.cached(bill, [], () => {
+    const payments = settledByBill(ledger).get(bill.id);
+    let count = 0;
+    while (payments?.has(firstKey + count * step)) count += 1;
+    return count;
+  });
+  const first = Math.max(0, settledCount - (asOf ? MOST_PAID_AT_ONCE : 0));
+  for (let index = first; index === 0 || bill.recurring; index += 1) {
     const payment = settled?.get(firstKey + index * step);
     if (payment && !(asOf && payment.paidOn && payment.paidOn >= asOf)) continue;
     yield { dueOn: dateAt(repeat, index), previousOn: dateAt(repeat, index - 1) };

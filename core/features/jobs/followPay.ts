@@ -73,28 +73,49 @@ function afterPay(job: Job, position: Position, { date, keepsSchedule }: Pay, is
   return latestPassed >= next ? paying(latestPassed) : extra;
 }
 
+function withMove(job: Job, position: Position | null, paidOn: Day | null): Position | null {
+  const givenOn = job.movedPaydays.find(({ after }) => after === paidOn)?.date;
+  return position && givenOn ? { ...position, givenOn } : position;
+}
+
+/** Before any pay that counts. `paidOn` is the last pay from before the schedule was set. */
+function opening(job: Job, paidOn: Day | null): Position | null {
+  const anchorOn = job.anchorOn ?? job.movedPaydays.find(({ after }) => after === null)?.date;
+  return withMove(
+    job,
+    anchorOn ? anchoredOn(job, anchorOn, paidOn) : paidOn ? startedBy(job, paidOn) : null,
+    paidOn,
+  );
+}
+
+interface Step {
+  job: Job;
+  previous: Step | Day | null;
+  position: Position | null;
+}
+
+/** Each paycheck's step is kept, so that a new one costs one step and not the whole history. */
+const steps = new WeakMap<Pay, Step>();
+
 /** Follows a job's paychecks, oldest first, along its calendar. Null while it has no payday. */
 export function followPay(job: Job, paychecks: readonly Pay[]): Position | null {
-  const moved = new Map(job.movedPaydays.map(({ after, date }) => [after, date]));
-  const anchorOn = job.anchorOn ?? moved.get(null);
-  const firstCounted = paychecks.findIndex(({ date }) => date > (job.setAfter ?? ''));
-  const counted = firstCounted < 0 ? [] : paychecks.slice(firstCounted);
-  let paidOn = paychecks[paychecks.length - counted.length - 1]?.date ?? null;
-
-  const withMove = (at: Position | null): Position | null => {
-    const givenOn = moved.get(paidOn);
-    return at && givenOn ? { ...at, givenOn } : at;
-  };
-  let position = withMove(
-    anchorOn ? anchoredOn(job, anchorOn, paidOn) : paidOn ? startedBy(job, paidOn) : null,
-  );
-  for (const pay of counted) {
-    if (pay.date === paidOn) continue;
-    const paid = position ? afterPay(job, position, pay, paidOn === null) : startedBy(job, pay.date);
+  let paidOn: Day | null = null;
+  let last: Step | undefined;
+  for (const pay of paychecks) {
+    if (pay.date !== paidOn && pay.date > (job.setAfter ?? '')) {
+      const previous = last ?? paidOn;
+      let step = steps.get(pay);
+      if (step?.job !== job || step.previous !== previous) {
+        const before = last ? last.position : opening(job, paidOn);
+        const after = before ? afterPay(job, before, pay, paidOn === null) : startedBy(job, pay.date);
+        step = { job, previous, position: withMove(job, after, pay.date) };
+        steps.set(pay, step);
+      }
+      last = step;
+    }
     paidOn = pay.date;
-    position = withMove(paid);
   }
-  return position;
+  return last ? last.position : opening(job, paidOn);
 }
 
 /** How many days off the last two paychecks were, when both missed the expected day by the same amount. */

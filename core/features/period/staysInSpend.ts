@@ -7,21 +7,27 @@ import { sharesOf } from '@/core/features/income/allocate';
 import { incomesInOrder } from '@/core/features/income/incomes';
 import type { Day } from '@/core/basics/time/day';
 import type { Transfer } from '@/core/features/buckets/records';
+import type { HeldForBill } from '@/core/features/income/records';
 import { paydays } from './paydays';
 
 // Money that a payday's answer must leave alone. Each figure has one amount for each payday, oldest first.
 
-/** What was held for bills as each payday came. A bill that turns out to have been paid by then needed nothing. */
+/** A bill that turns out to have been paid before payday needed nothing held. */
+function stillNeeded(ledger: Ledger, held: readonly HeldForBill[], start: Day): Cents {
+  let cents = 0;
+  for (const { billId, dueOn, amountCents } of held) {
+    const bill = ledger.peek('bills', billId)?.row;
+    const paidOn = bill && settlementOf(ledger, bill, dueOn)?.paidOn;
+    if (!paidOn || paidOn >= start) cents += amountCents;
+  }
+  return cents;
+}
+
+/** What was held for bills as each payday came. Each is kept by itself, so a new payday adds up only its own. */
 export const heldForBills = derive((ledger): Cents[] =>
-  paydays(ledger).records.map(({ start, held }) => {
-    let cents = 0;
-    for (const { billId, dueOn, amountCents } of held ?? []) {
-      const bill = ledger.peek('bills', billId)?.row;
-      const paidOn = bill && settlementOf(ledger, bill, dueOn)?.paidOn;
-      if (!paidOn || paidOn >= start) cents += amountCents;
-    }
-    return cents;
-  }),
+  paydays(ledger).records.map(({ start, held }) =>
+    held?.length ? ledger.cached(held, [start], () => stillNeeded(ledger, held, start)) : 0,
+  ),
 );
 
 /** Spend's share of income that is dated before a payday but was logged after that payday had its answer. */

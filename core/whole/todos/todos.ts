@@ -10,6 +10,10 @@ import { challenge, challengeOffer, checkIn, recap } from './entries/habits';
 import { lateMoves, moves } from './entries/moves';
 import { payday } from './entries/payday';
 import { askToPay, plan } from './entries/plan';
+import { billsOffer, shortfall, spreading } from './entries/billPlan';
+import { loggedTwice } from './entries/loggedTwice';
+import { scheduleOffer } from './entries/scheduleOffer';
+import { stale } from './entries/stale';
 import { type Device, URGENCIES } from './todo';
 
 /** Every kind. Among entries of one urgency, this is the order. */
@@ -20,11 +24,16 @@ const SOURCES = {
   deposit,
   questions,
   bankSync,
+  loggedTwice,
   payday,
   familyNews,
   moves,
   carry,
   bill,
+  stale,
+  shortfall,
+  billsOffer,
+  spreading,
   familyNote,
   plan,
   askToPay,
@@ -34,6 +43,7 @@ const SOURCES = {
   challengeOffer,
   challenge,
   goalMoney,
+  scheduleOffer,
   reminderOffer,
   widgetOffer,
 };

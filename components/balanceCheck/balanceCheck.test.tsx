@@ -1,0 +1,70 @@
+import { BUCKETS } from '@/core/features/buckets/buckets';
+import { testBudget } from '@/core/testing/testBudget';
+import { pickDate } from '@/src/testing/pickDate';
+import { expectSafe, press, renderApp, screen, type } from '@/src/testing/renderApp';
+
+/** Paycheck 500 with its moves done and 50 logged, nine days ago. */
+function behind() {
+  const budget = testBudget();
+  const incomeId = budget.earn(50_000);
+  for (const bucket of BUCKETS) budget.run('move.check', { incomeId, bucket, moved: true });
+  budget.spend(5_000);
+  return budget;
+}
+
+it('says how old the figure is, and catches up in two taps and a number', async () => {
+  await renderApp({ budget: Object.assign(behind(), { today: '2027-01-17' }) });
+  expect(await screen.findByText('Your figure is 9 days old')).toBeOnTheScreen();
+  await press('Check my balance');
+  await type('amount', '$120');
+  expect(screen.getByText('$80.00')).toBeOnTheScreen();
+  await press('submit');
+  await expectSafe('$120.00');
+  expect(screen.queryByText(/days old/)).toBeNull();
+  await press('Undo');
+  await expectSafe('$200.00');
+});
+
+it('asks about a missed payday and a bill that came due before it counts the gap', async () => {
+  const budget = behind();
+  budget.run('bill.add', {
+    id: budget.newId(),
+    name: 'Phone',
+    amountCents: 4_000,
+    dueDay: 15,
+    recurring: true,
+  });
+  budget.today = '2027-01-23';
+  await renderApp({ budget, url: '/balance-check' });
+  await type('amount', '120');
+  await press('submit');
+  expect(
+    screen.getByText('Answer the question above first, so that nothing counts twice.'),
+  ).toBeOnTheScreen();
+  for (const step of ['Not yet', 'Yes, it’s paid']) await press(step);
+  expect(screen.getByText('$40.00')).toBeOnTheScreen();
+  await press('submit');
+  await expectSafe('$120.00');
+});
+
+it('sends more than expected to Extra Money when that is what it was', async () => {
+  await renderApp({ budget: behind(), url: '/balance-check' });
+  await type('amount', '240');
+  for (const step of ['Extra Money', 'Log it', 'Save and split', 'celebration-done']) await press(step);
+  await expectSafe('$220.00');
+});
+
+it('starts a new user from what they have today, and then offers bills', async () => {
+  await renderApp({ budget: null });
+  await type('email', 'maya@example.com');
+  await press('submit');
+  await type('code', '123456');
+  for (const step of ['submit', 'Continue', 'Save split', 'Continue']) await press(step);
+  await type('Money you can spend now', '83');
+  await pickDate('Pick a date', '2027-01-14');
+  await press('Start budgeting');
+  await expectSafe('$83.00');
+  expect(screen.getByText('$13.83 a day · Payday Thu, Jan 14')).toBeOnTheScreen();
+  await press('No bills');
+  expect(screen.queryByText('Do you pay any bills?')).toBeNull();
+});
