@@ -28,7 +28,7 @@ import { SCREENS } from './_routes';
 const Stack = createNativeStackNavigator();
 const LINKS = linkConfig(Object.keys(SCREENS));
 
-const OutsideWatcher = later(() => import('@/components/shell/OutsideWatcher'));
+const OutsideWatcher = later('OutsideWatcher');
 
 void SplashScreen.preventAutoHideAsync();
 
