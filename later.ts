@@ -49,7 +49,6 @@ export { default as RothContributionScreen } from './app/roth-contribution';
 export { default as RothIncomeScreen } from './app/roth-income';
 export { default as SettingsScreen } from './app/settings';
 export { default as ShareScreen } from './app/share';
-export { default as SharedScreen } from './app/shared';
 export { default as SpendingScreen } from './app/spending';
 export { default as SpendingEntriesScreen } from './app/spending-entries';
 export { default as SplitScreen } from './app/split';
@@ -63,6 +62,7 @@ export { default as TestStoreScreen } from './app/test-store';
 export { default as TransferScreen } from './app/transfer/[id]';
 export { default as TrophyCaseScreen } from './app/trophy-case';
 export { default as UnsentScreen } from './app/unsent';
+export { default as WhatTheySeeScreen } from './app/what-they-see';
 export { default as WidgetsScreen } from './app/widgets';
 
 export { default as ParentHome } from './components/family/ParentHome';

@@ -58,7 +58,6 @@ export const SCREENS = {
   '/spending': screen('SpendingScreen'),
   '/spending-entries': screen('SpendingEntriesScreen'),
   '/share': screen('ShareScreen'),
-  '/shared': screen('SharedScreen'),
   '/split': screen('SplitScreen'),
   '/starting-balance': screen('StartingBalanceScreen'),
   '/streak': screen('StreakScreen'),
@@ -70,6 +69,7 @@ export const SCREENS = {
   '/transfer/:id': screen('TransferScreen'),
   '/trophy-case': screen('TrophyCaseScreen'),
   '/unsent': screen('UnsentScreen'),
+  '/what-they-see': screen('WhatTheySeeScreen'),
   '/widgets': screen('WidgetsScreen'),
 };
 

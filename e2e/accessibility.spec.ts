@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import {
   button,
   expectSafeToSpend,
+  logPaycheck,
   newEmail,
   openSample,
   savePaycheck,
@@ -64,12 +65,15 @@ for (const look of LOOKS) {
 
     test('a family’s screens, and a plan', async ({ page, server, newDevice }) => {
       const teen = await newDevice(look);
-      await openSample(teen);
+      await signUp(teen, server, { role: 'teen', name: 'Maya' });
+      await logPaycheck(teen, '500');
       const { code } = await callApi(teen, '/api/family/invites');
       await signUp(page, server, { role: 'parent' });
       await page.getByLabel('Invite code').fill(code);
-      await audit(page, 'Family');
+      await audit(page, 'a parent’s Home, with no teen');
       await button(page, 'Link').click();
+      await expect(page.getByText(/^This week Maya/)).toBeVisible();
+      await audit(page, 'a parent’s Home');
       await button(page, /^Maya, .* put into Save/).click();
       await audit(page, 'a teen');
       await auditDialog(page, 'Unlink Maya', 'Unlink Maya?');
@@ -79,6 +83,9 @@ for (const look of LOOKS) {
       await audit(teen, 'Home with family news');
       await button(teen, 'See Family').click();
       await auditDialog(teen, /^Unlink /, /^Unlink /);
+      await button(teen, 'Cancel').click();
+      await button(teen, /^See what .* sees/).click();
+      await audit(teen, 'what a parent sees');
       await button(page, 'Change: Split').click();
       await audit(page, 'a teen’s split');
       await page.goto('/paywall?next=/plan');

@@ -1,4 +1,5 @@
 import { button, expectSafeToSpend, logPaycheck, openFromMore, signIn, signUp } from './support/actions';
+import { connectSampleBank } from './support/bank';
 import { buyPlan, inTestStore, startTrial } from './support/plans';
 import { expect, test } from './support/test';
 
@@ -11,12 +12,25 @@ test('check 7: a free user taps Link bank and the Paywall appears', async ({ pag
   await page.getByTestId('link-bank').click();
   await expect(paywall(page)).toContainText('Test store: no charge');
   await expect(page.getByRole('radio', { name: /^Solo, \$3\.99 a month/ })).toBeChecked();
-  await expect(page.getByRole('radio', { name: /^Family, \$7\.99 a month/ })).toBeVisible();
+  await expect(page.getByRole('radio', { name: /^Family, \$6\.99 a month/ })).toBeVisible();
 
   await button(page, 'Close').click();
   await page.getByTestId('link-bank').click();
   await startTrial(page);
   await expect(page).toHaveURL(/\/bank$/);
+});
+
+test('a yearly trial leads into linking, and My plan says what it did', async ({ page, server }) => {
+  await signUp(page, server);
+  await page.goto('/paywall');
+  await page.getByRole('radio', { name: 'Yearly, save 37%' }).click();
+  await startTrial(page);
+  await connectSampleBank(page);
+  await expect(page.getByTestId('bank-checking')).toContainText('Updated just now');
+  await page.goto('/plan');
+  await expect(page.getByTestId('trial-worth')).toContainText(/purchases? logged.*subscriptions? found/);
+  await expect(page.getByTestId('next-charge')).toContainText('$29.99');
+  await expect(myPlan(page)).toContainText('Free, with or without a plan');
 });
 
 test('a cancelled, failed or waiting purchase gives no plan until a parent approves', async ({
@@ -35,6 +49,12 @@ test('a cancelled, failed or waiting purchase gives no plan until a parent appro
   await expect(paywall(page)).toContainText('Solo starts when a parent approves it.');
 
   await button(page, 'Close').click();
+  await inTestStore(page, 'Decline the request');
+  await expect(myPlan(page)).toContainText('Your parent said no for now');
+  await button(page, 'See plans').click();
+  await buyPlan(page, 'solo', 'Ask a parent');
+  await expect(paywall(page)).toContainText('Solo starts when a parent approves it.');
+  await button(page, 'Close').click();
   await inTestStore(page, 'Approve the request');
   await expect(myPlan(page)).toContainText('left in your free trial');
   await inTestStore(page, 'Fail a renewal');
@@ -50,14 +70,14 @@ test('offline the Paywall says so, and a link cannot send a buyer out of the app
   server,
 }) => {
   await signUp(page, server);
-  await page.route('**/api/meta', (route) => route.abort());
+  await page.route('**/api/plans/shop', (route) => route.abort());
   await page.goto('/paywall?next=//elsewhere.invalid');
   await expect(paywall(page)).toContainText('Offline — try again');
   await expect(page.getByTestId('submit')).toBeHidden();
-  await page.unroute('**/api/meta');
+  await page.unroute('**/api/plans/shop');
   await button(page, 'Try again').click();
   await startTrial(page);
-  await expect(page).toHaveURL(`${server.url}/plan`);
+  await expect(page).toHaveURL(`${server.url}/bank`);
 });
 
 test('restoring on another account says whose plan it is', async ({ page, server }) => {
@@ -91,6 +111,7 @@ test.describe('over three months', () => {
       /Today.*Mon, Mar 29.*Wed, Mar 31.*\$3\.99/,
     );
     await startTrial(page);
+    await page.goto('/plan');
     await expect(myPlan(page)).toContainText('30 days left in your free trial');
 
     await travelTo('2027-03-29T19:00:00Z');
@@ -102,10 +123,11 @@ test.describe('over three months', () => {
     await expect(page.getByTestId('next-charge')).toContainText(/Next charge on Apr\s30.*\$3\.99/);
 
     await button(page, 'Change plan').click();
-    await expect(button(page, 'Switch to Family')).toBeVisible();
+    await expect(button(page, 'Switch to Solo yearly')).toBeVisible();
+    await page.getByRole('radio', { name: 'Monthly' }).click();
     await expect(page.getByTestId('trial-timeline')).toBeHidden();
     await buyPlan(page, 'family');
-    await expect(page.getByTestId('next-charge')).toContainText(/Next charge on May\s2.*\$7\.99/);
+    await expect(page.getByTestId('next-charge')).toContainText(/Next charge on May\s2.*\$6\.99/);
 
     const tablet = await newDevice({ timezoneId: 'America/Chicago' });
     await signIn(tablet, server, email);

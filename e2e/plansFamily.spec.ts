@@ -9,7 +9,7 @@ async function postAs(page, path, data = {}) {
   return (await page.request.post(path, { headers, data })).json();
 }
 
-test('a parent’s Family plan covers their teen, who is warned before buying, as is a second parent', async ({
+test('a teen asks for Family and is covered, and is then warned before buying, as is a second parent', async ({
   page: teen,
   server,
   newDevice,
@@ -24,7 +24,19 @@ test('a parent’s Family plan covers their teen, who is warned before buying, a
     await postAs(parent, '/api/family/join', await postAs(teen, '/api/family/invites'));
   }
 
-  await mom.goto('/paywall');
+  await teen.goto('/paywall');
+  for (const name of ['Dad', 'Mom']) {
+    await button(teen, `Ask ${name} to pay`).click();
+    await expect(button(teen, `Ask ${name} to pay`)).toBeHidden();
+  }
+  await dad.goto('/');
+  await button(dad, 'Tell Maya not now').click();
+  await expect(dad.getByTestId('ask-notice')).toBeHidden();
+  await teen.goto('/');
+  await expect(teen.getByText('Dad said not now to Family')).toBeAttached();
+
+  await mom.goto('/');
+  await button(mom, 'See the price of Family for Maya').click();
   await startTrial(mom, 'family');
   await expect(mom.getByTestId('my-plan')).toContainText(/Maya.*Covered by your plan/);
 
@@ -33,6 +45,8 @@ test('a parent’s Family plan covers their teen, who is warned before buying, a
   await dad.getByTestId('submit').click();
   await button(dad, 'Not now').click();
 
+  await teen.goto('/');
+  await expect(teen.getByText('Mom’s Family plan covers you')).toBeAttached();
   await openFromMore(teen, 'My plan');
   await expect(teen.getByTestId('my-plan')).toContainText('Covered by Mom. You pay nothing.');
   await button(teen, 'See plans').click();

@@ -3,6 +3,7 @@ import { and, eq, lte, sql } from 'drizzle-orm';
 import { SESSION_IDLE_MS } from './auth/sessions';
 import { attemptCounters, deletedSessions, sessions, signInCodes, users } from './db/schema/accounts';
 import type { Services } from './services';
+import { endReviewSignIn } from './storeReview/reviewSignIn';
 
 const SAMPLE_LIFE_MS = 2 * millisecondsInDay;
 
@@ -17,6 +18,7 @@ export function scheduleHousekeeping(services: Services): void {
     await db.delete(attemptCounters).where(lte(attemptCounters.expiresAt, now));
     await db.delete(sessions).where(lte(sessions.lastUsedAt, oldestSession));
     await db.delete(deletedSessions).where(lte(deletedSessions.deletedAt, oldestSession));
+    await endReviewSignIn(services, now);
     await db.delete(users).where(and(eq(users.isSample, true), lte(users.createdAt, oldestSample)));
   });
 

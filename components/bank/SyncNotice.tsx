@@ -7,6 +7,7 @@ import { linkBank } from '@/src/bank/linkBank';
 import { syncBank } from '@/src/bank/syncBank';
 import { useMinute } from '@/src/bank/useMinute';
 import { router } from '@/src/navigation/router';
+import { useMaySell } from '@/src/plans/useCatalog';
 import { usePremium } from '@/src/plans/usePremium';
 import { useLedger } from '@/src/store/budget';
 import { BusyButton } from './BusyButton';
@@ -16,6 +17,18 @@ const TROUBLES = {
   slow: 'is slow to answer',
   none: 'hasn’t synced lately',
 };
+
+function SeePlans(): ReactElement | null {
+  if (!useMaySell()) return null;
+  return (
+    <Button
+      small
+      kind="secondary"
+      label="See plans"
+      onPress={() => router.navigate('/paywall', { next: '/bank' })}
+    />
+  );
+}
 
 /** Whatever keeps a linked bank's purchases out of the figure: no plan, a sign-in, or a failed sync. */
 export function SyncNotice({ onHome }: { onHome?: boolean }): ReactElement | null {
@@ -30,12 +43,7 @@ export function SyncNotice({ onHome }: { onHome?: boolean }): ReactElement | nul
         title="Bank sync is paused"
         body={`No plan covers it now, so add new purchases by hand. Everything from before is still here. ${updatedLabel(accounts[0].lastSyncedAt, now)}.`}
       >
-        <Button
-          small
-          kind="secondary"
-          label="See plans"
-          onPress={() => router.navigate('/paywall', { next: '/bank' })}
-        />
+        <SeePlans />
         {onHome && <Button small kind="quiet" label="Manage bank" onPress={() => router.navigate('/bank')} />}
       </Notice>
     );

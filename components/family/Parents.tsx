@@ -48,7 +48,7 @@ export function Parents({ parents }: Family): ReactElement | null {
           key={linkId}
           icon="eye-outline"
           title={`See what ${name} sees`}
-          onPress={() => router.navigate('/shared', { link: linkId })}
+          onPress={() => router.navigate('/what-they-see', { link: linkId })}
         />
       ))}
     </Section>

@@ -15,11 +15,15 @@ export const PRIVACY: LegalText = {
       'We keep each account’s type, last four digits, balance and transactions. We never get your bank password, and we can’t move money. You can unlink any time.',
     ],
     'If you link a parent': [
-      'They see your name, your split, how much has gone into each bucket, your goals and your streak. They can change your split and send you notes.',
+      'They see your name, your split, how much has gone into each bucket, your goals and your streak, and can work out your pay from that. They can change your split and send you notes.',
       'They never see your purchases or bank data. Either of you can end the link.',
     ],
     'If you buy a plan': [
       'The store tells us which plan you have, its dates, and whether it was paid or refunded. We never see your card. The store gets your account’s random id, so the plan lands on the right account.',
+    ],
+    'Your age': [
+      'Where the law requires it, the app asks the App Store or Google Play whether you’re 13 or older. We don’t keep the answer, and we never get your birth date.',
+      'On an iPhone we keep a scrambled form of the store’s id for your download, so that we can act if a parent withdraws their consent.',
     ],
     'Who else gets anything': [
       'An email service delivers your sign-in codes. A nudge goes only where you share it.',

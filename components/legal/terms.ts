@@ -12,12 +12,13 @@ export const TERMS: LegalText = {
     ],
     'Your account': [
       'Anyone who can read your email can sign in as you, so keep it safe. Only link bank accounts that are yours.',
+      'You must be 13 or older.',
       'If you’re under 18, check with a parent or guardian before you buy a plan or link a bank.',
     ],
     Plans: [
       'Solo adds bank linking for you. Family adds it for a parent and each teen linked to them. Everything else is free.',
-      'The App Store or Google Play sells the plan, shows its price before you buy, and charges you every month until you cancel.',
-      'A switch from Solo to Family starts right away, and ends a free trial. A switch from Family to Solo starts at the next renewal.',
+      'The App Store or Google Play sells the plan, shows its price before you buy, and charges you every month or year until you cancel.',
+      'A switch from Solo to Family starts right away, and ends a free trial. Any other switch starts at the next renewal, unless your last payment failed: then it starts, and is charged, right away.',
     ],
     'Free trial': [
       'There is one free trial for each account and each store subscription. It turns into a paid plan unless you cancel at least a day before it ends.',

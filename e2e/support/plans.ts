@@ -10,7 +10,7 @@ export async function buyPlan(page: Page, plan = 'solo', answer = 'Approve') {
   await button(page, answer).click();
 }
 
-/** From the Paywall, it ends wherever that leads. From a tab screen, it ends on My plan. */
+/** From the Paywall, it ends wherever that leads. From a tab screen, it ends on Bank, or for a parent on My plan. */
 export async function startTrial(page: Page, plan = 'solo') {
   await expect(
     page

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { emailSchema, sessionSchema, signInCodeSchema } from '@/core/features/auth/schemas';
 import { OK, okSchema, type Routes } from '../http/routes';
+import { isReviewAddress, redeemReviewCode } from '../storeReview/reviewSignIn';
 import { createSession, endSession } from './sessions';
 import { redeemSignInCode, sendSignInCode } from './signInCodes';
 import { findOrCreateUserByEmail } from './users';
@@ -17,7 +18,8 @@ export const authRoutes: Routes = async (app, { services }) => {
       },
     },
     async (request) => {
-      await sendSignInCode(services, request.body.email, request);
+      const { email } = request.body;
+      if (!isReviewAddress(email)) await sendSignInCode(services, email, request);
       return OK;
     },
   );
@@ -34,8 +36,11 @@ export const authRoutes: Routes = async (app, { services }) => {
     },
     async (request) => {
       const { email, code } = request.body;
-      await redeemSignInCode(services, email, code, request);
-      const user = await findOrCreateUserByEmail(services, email);
+      const user = isReviewAddress(email)
+        ? await redeemReviewCode(services, email, code, request)
+        : await redeemSignInCode(services, email, code, request).then(() =>
+            findOrCreateUserByEmail(services, email),
+          );
       return { token: await createSession(services, user.id), user };
     },
   );

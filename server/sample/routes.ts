@@ -1,17 +1,9 @@
 import { z } from 'zod';
 import { sessionSchema } from '@/core/features/auth/schemas';
 import { dayField } from '@/core/basics/commands/fields';
-import { dateOf } from '@/core/basics/time/day';
-import { sampleCommands } from '@/core/whole/sample/sampleCommands';
 import { createSession } from '../auth/sessions';
-import { users } from '../db/schema/accounts';
 import type { Routes } from '../http/routes';
-import { runCommands } from '../sync/runCommands';
-
-/** The sample is our own, so a bug in one of its commands fails the request. */
-function onFault(error: unknown): never {
-  throw error;
-}
+import { createSampleAccount } from './createSampleAccount';
 
 export const sampleRoutes: Routes = async (app, { services }) => {
   if (services.config.mode !== 'local') return;
@@ -28,13 +20,8 @@ export const sampleRoutes: Routes = async (app, { services }) => {
     },
     (request) =>
       services.db.transaction(async (tx) => {
-        const [user] = await tx
-          .insert(users)
-          .values({ isSample: true, createdAt: services.now() })
-          .returning();
-        const { day } = request.body;
-        await runCommands(tx, { userId: user!.id, commands: sampleCommands(day), now: dateOf(day), onFault });
-        return { token: await createSession(services, user!.id, tx), user: user! };
+        const user = await createSampleAccount(tx, services.now(), request.body.day);
+        return { token: await createSession(services, user.id, tx), user };
       }),
   );
 };

@@ -89,6 +89,12 @@ CREATE TABLE "store_downloads" (
 	"since" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "review_sign_ins" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"user_id" uuid
+);
+--> statement-breakpoint
 ALTER TABLE "tab_items" DROP CONSTRAINT "tab_items_amount_range";--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "id" uuid DEFAULT gen_random_uuid() NOT NULL;--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "device_name" text;--> statement-breakpoint
@@ -140,6 +146,7 @@ ALTER TABLE "challenges" ADD CONSTRAINT "challenges_user_id_users_id_fk" FOREIGN
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "store_downloads" ADD CONSTRAINT "store_downloads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_sign_ins" ADD CONSTRAINT "review_sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "balance_checks_version_index" ON "balance_checks" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "balance_checks_standing_index" ON "balance_checks" USING btree ("user_id","standing");--> statement-breakpoint
 CREATE INDEX "challenges_version_index" ON "challenges" USING btree ("user_id","version");--> statement-breakpoint
