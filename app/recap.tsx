@@ -6,6 +6,7 @@ import { IsPlaying } from '@/components/game/art/Motion';
 import { RecapCard } from '@/components/game/recap/RecapCard';
 import { recapCards, spanOf } from '@/components/game/recap/recapCards';
 import { Button, IconButton } from '@/components/ui/Button';
+import { layout, Row } from '@/components/ui/Layout';
 import { Pager } from '@/components/ui/Pager';
 import { goBack, Screen } from '@/components/ui/Screen';
 import { hasPlayed } from '@/core/features/game/celebrations';
@@ -52,11 +53,15 @@ export default function Recap({ payday = '' }: { payday?: string }): ReactElemen
       title={spanOf(recap.start, recap.end, today)}
       action={<IconButton icon="share-outline" label="Share this recap" onPress={share} />}
       footer={
-        <Button
-          repeats={index < cards.length - 2}
-          label={isLast ? 'Done' : 'Next'}
-          onPress={isLast ? goBack : () => setTurned(index + 1)}
-        />
+        <Row gap="sm">
+          {isLast && <Button kind="secondary" icon="share-outline" label="Share" onPress={share} />}
+          <Button
+            repeats={index < cards.length - 2}
+            label={isLast ? 'Done' : 'Next'}
+            onPress={isLast ? goBack : () => setTurned(index + 1)}
+            style={layout.grow}
+          />
+        </Row>
       }
     >
       <Pager
@@ -66,9 +71,6 @@ export default function Recap({ payday = '' }: { payday?: string }): ReactElemen
         width={width}
         style={{ borderRadius: radius.feature }}
       />
-      {isLast && (
-        <Button kind="quiet" small icon="share-outline" label="Share as a picture" onPress={share} />
-      )}
     </Screen>
   );
 }

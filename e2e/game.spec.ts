@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import {
   button,
   expectSafeToSpend,
@@ -6,6 +7,7 @@ import {
   savePaycheck,
   signIn,
   signUp,
+  submit,
 } from './support/actions';
 import { audit } from './support/audit';
 import { celebrationDone, checkMoves, expectStreak, runningAnimations } from './support/game';
@@ -70,6 +72,55 @@ test('the sample account has its badges, and replays nothing', async ({ page }) 
   await page.getByRole('button', { name: /^All achievements/ }).click();
   await expect(page.getByRole('button', { name: /^4-payday streak, Earned/ }).last()).toBeVisible();
   await expect(celebrationDone(page).or(page.getByTestId('badge-note'))).toBeHidden();
+});
+
+test('Home shows the buckets and one card without scrolling, and the card swipes', async ({ page }) => {
+  await openSample(page);
+  const tabBar = await page.getByRole('tablist').boundingBox();
+  const dots = await button(page, /^Card 1 of/).boundingBox();
+  expect(dots.y + 16).toBeLessThan(tabBar.y);
+  await page.getByTestId('check-in-answer').click();
+  await expect(page.getByText('Challenge met!')).toBeVisible();
+  await celebrationDone(page).click();
+  await expect(page.getByText('Checked in', { exact: true })).toBeInViewport();
+  await expect(page.getByTestId('move-goals')).not.toBeInViewport();
+  await button(page, 'See my progress').click();
+  await button(page, 'Back').click();
+  await expect(page.getByTestId('move-goals')).toBeInViewport({ ratio: 1 });
+});
+
+test('a recap is saved as a picture', async ({ page }) => {
+  await openSample(page);
+  await button(page, 'See my recap').click();
+  await button(page, 'Share this recap').click();
+  await expect(page.getByTestId('share-picture')).not.toContainText('$');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Share picture').click(),
+  ]);
+  expect(readFileSync(await download.path()).toString('latin1', 1, 4)).toBe('PNG');
+});
+
+test('on a small phone the celebration ends on its figure, and a badge’s note covers no field', async ({
+  page,
+  server,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await signUp(page, server);
+  await button(page, 'Extra Money').click();
+  await page.getByTestId('amount').fill('20');
+  await submit(page);
+  await celebrationDone(page).click();
+  await button(page, /^Done all/).click();
+  await page.getByTestId('log-paycheck').click();
+  const [note, field] = await Promise.all(
+    ['badge-note', 'amount'].map((id) => page.getByTestId(id).boundingBox()),
+  );
+  expect(note.y + note.height).toBeLessThan(field.y);
+  await page.getByTestId('amount').fill('500');
+  await submit(page);
+  await expect(page.getByTestId('celebration').getByText(/^\$2[56]0\.00$/)).toBeInViewport({ ratio: 1 });
 });
 
 test.describe('with a moving clock', () => {

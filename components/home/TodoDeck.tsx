@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Pager } from '@/components/ui/Pager';
 import type { Todo } from '@/core/whole/todos/todos';
@@ -28,11 +28,16 @@ function arranged(todos: Todo[], { order, kept }: Place): Todo[] {
   return [...staying, ...todos.filter(({ key }) => !order.some((earlier) => earlier.key === key))];
 }
 
-function Deck({ todos }: { todos: Todo[] }): ReactElement | null {
+function Deck({ todos, startAfresh }: { todos: Todo[]; startAfresh: () => void }): ReactElement | null {
   const styles = useStyles();
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.gutter;
   const [place, setPlace] = useState(UNTOUCHED);
-  useFocusEffect(useCallback(() => () => setPlace(UNTOUCHED), []));
+  const navigation = useNavigation();
+  const isTouched = place !== UNTOUCHED;
+  useEffect(
+    () => (isTouched ? navigation.addListener('blur', startAfresh) : undefined),
+    [isTouched, navigation, startAfresh],
+  );
 
   const order = arranged(todos, place);
   if (order.length === 0) return null;
@@ -61,15 +66,18 @@ function Deck({ todos }: { todos: Todo[] }): ReactElement | null {
   );
 }
 
-/** The one card that swipes through whatever needs doing. A new day, or a new urgent task, starts it afresh. */
+/** The one card that swipes through whatever needs doing. Leaving, a new day or a new urgent task resets it. */
 export function TodoDeck(): ReactElement {
   const todos = useTodos();
   const today = useToday();
   const urgent = todos.filter(({ urgency }) => urgency === 'urgent').map(({ key }) => key);
   const [seen, setSeen] = useState(urgent);
+  const [visit, setVisit] = useState(0);
   const unseen = urgent.filter((key) => !seen.includes(key));
   if (unseen.length > 0) setSeen([...seen, ...unseen]);
-  return <Deck key={`${today}/${seen.length}`} todos={todos} />;
+  return (
+    <Deck key={`${today}/${seen.length}/${visit}`} todos={todos} startAfresh={() => setVisit(visit + 1)} />
+  );
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -3,7 +3,7 @@ import { BillShares } from '@/components/bills/BillShares';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { typedCents } from '@/components/forms/typedCents';
 import { readAmount, useForm } from '@/components/forms/useForm';
-import { celebrateIncome } from '@/components/game/celebrateIncome';
+import { celebrateIncome, saveAndCelebrate } from '@/components/game/celebrateIncome';
 import { Footnote } from '@/components/ui/Notice';
 import { goBack } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
@@ -82,19 +82,11 @@ export function LogIncome({ staysAfter, ...start }: LogIncomeProps): ReactElemen
     const income = { id, amountCents, date, kind, source, jobId };
     if (!newJob) await confirmAmount(amountCents, standing?.usualCents ?? null, money);
     const isRepeat = !newJob && (await confirmRepeat(ledger, today, income, money));
-    await run('income.log', {
-      ...income,
-      ...terms,
-      ...answer,
-      split,
-      returnedTo,
-      isRepeat,
-      stillToMove,
-      newJob,
-    });
+    const log = (): Promise<void> =>
+      run('income.log', { ...income, ...terms, ...answer, split, returnedTo, isRepeat, stillToMove, newJob });
+    await (returnedTo ? log() : saveAndCelebrate(id, log));
     if (isHistory) showToast('Recorded. Your balance already counted it.');
     else if (returnedTo) showToast(`${money(amountCents)} is back in ${BUCKET_NAMES[returnedTo]}.`);
-    else celebrateIncome(id);
     leave();
   });
 

@@ -2,7 +2,8 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { dropQuestion } from '@/components/ui/Confirm';
 import { later } from '@/components/ui/later';
 import { hideToast } from '@/components/ui/Toast';
-import { useBudget } from '@/src/store/budget';
+import { LedgerChanges, useBudget } from '@/src/store/budget';
+import { subscribeToDraw } from '@/src/store/drawing';
 import { keepSynced } from '@/src/store/keepSynced';
 import { useProfile } from '@/src/store/profile';
 import { useSession } from '@/src/store/session';
@@ -33,10 +34,10 @@ export function Gate({ children }: { children: ReactNode }): ReactElement {
   if (!ready) return <FirstSync />;
   if (!isSetUp) return <Onboarding />;
   return (
-    <>
+    <LedgerChanges value={subscribeToDraw}>
       {children}
       <GameLayer />
       <Watchers />
-    </>
+    </LedgerChanges>
   );
 }

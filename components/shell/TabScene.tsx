@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useCallback } from 'react';
-import { LedgerChanges, useBudget } from '@/src/store/budget';
+import { LedgerChanges } from '@/src/store/budget';
+import { subscribeToDraw } from '@/src/store/drawing';
 
 interface TabSceneProps {
   routeKey: string;
@@ -16,7 +17,7 @@ export function TabScene({ routeKey, navigation, children }: TabSceneProps): Rea
     (onChange: () => void) => {
       const stops = [
         navigation.addListener('focus', onChange),
-        useBudget.subscribe(() => {
+        subscribeToDraw(() => {
           const { index, routes } = navigation.getState();
           if (routes[index]?.key === routeKey) onChange();
         }),

@@ -44,7 +44,7 @@ export function Pager({ pages, index, onTurn, width, style }: PagerProps): React
         style={[styles.scroller, { width }, style]}
       >
         {pages.map(({ key, content }, at) => (
-          <View key={key} style={{ width }}>
+          <View key={key} testID="page" style={{ width }}>
             <View style={at !== index && styles.waiting}>{content}</View>
           </View>
         ))}
@@ -53,7 +53,6 @@ export function Pager({ pages, index, onTurn, width, style }: PagerProps): React
         <Touchable
           label={`Card ${index + 1} of ${pages.length}. Show the next`}
           accessibilityHint={pages[next]!.title}
-          repeats
           onPress={() => onTurn(next)}
           style={styles.dots}
         >

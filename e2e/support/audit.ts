@@ -11,7 +11,11 @@ export const cutOff = (page: Page) =>
   page.evaluate(() =>
     [...document.querySelectorAll('[dir="auto"], input, button')]
       .filter((element) => !element.closest('[aria-hidden="true"], [role="img"]'))
-      .filter((element) => element.getBoundingClientRect().right > innerWidth + 1)
+      .filter((element) => {
+        // A page that is swiped to lies outside the window until then.
+        const edge = element.closest('[data-testid="page"]')?.getBoundingClientRect().right ?? innerWidth;
+        return element.getBoundingClientRect().right > edge + 1;
+      })
       .map((element) => element.textContent),
   );
 

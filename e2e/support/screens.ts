@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { ledgerOf } from '@/core/basics/ledger/rowStore';
+import { paychecksInOrder } from '@/core/features/income/incomes';
 
 /** Calls the API as whoever is signed in on the page. */
 export async function callApi(page: Page, path: string, data = {}) {
@@ -15,6 +16,7 @@ export async function screenUrls(page: Page): Promise<string[]> {
   const ledger = ledgerOf((await callApi(page, '/sync', { cursor: 0, commands: [] })).changes);
   const idOf = (table) => ledger.all(table)[0]?.id;
   const goalId = ledger.all('goals').find(({ status }) => status === 'active')?.id;
+  const payday = paychecksInOrder(ledger).at(-1)?.date;
   const filledIn = {
     '/index': ['/'],
     '/bucket/[name]': ['/bucket/spend', '/bucket/invest'],
@@ -29,6 +31,8 @@ export async function screenUrls(page: Page): Promise<string[]> {
     '/goal-purchase': [`/goal-purchase?id=${goalId}`],
     '/pay-back': [`/pay-back?personId=${idOf('people')}`],
     '/person': [`/person?id=${idOf('people')}`],
+    '/recap': [`/recap?payday=${payday}`],
+    '/share': ['/share', `/share?payday=${payday}`],
     '/repayment': [`/repayment?personId=${idOf('people')}`],
     '/tab-item': [`/tab-item?personId=${idOf('people')}`],
   };

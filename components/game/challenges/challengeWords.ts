@@ -36,7 +36,10 @@ export function progressWords(
   { challenge, value, status }: ChallengeStanding,
   money: MoneyFormatter,
 ): string {
-  if (challenge.kind === 'no_spend') return `${value} of ${countOf(challenge.target, 'day')}`;
+  if (challenge.kind === 'no_spend')
+    return value > challenge.target
+      ? countOf(value, 'day')
+      : `${value} of ${countOf(challenge.target, 'day')}`;
   if (challenge.kind === 'category') return `${money(value, formatMoneyShort)} spent`;
   const isFinal = status === 'won' || status === 'missed';
   return `${money(Math.max(0, value), formatMoneyShort)} left${isFinal ? '' : ' so far'}`;

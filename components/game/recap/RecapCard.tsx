@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconBadge, type IconName } from '@/components/ui/Icon';
 import { Column, layout, Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -9,6 +10,9 @@ import { radius, space } from '@/src/theme/scales';
 import { useColors } from '@/src/theme/theme';
 import { Motion, POP, RISE } from '../art/Motion';
 import { BRIGHT, ON_BRIGHT } from '../gameColors';
+
+/** The screen's header, dots and footer. */
+const FRAME_HEIGHT = 196;
 
 export interface RecapLine {
   label: string;
@@ -31,7 +35,8 @@ export interface RecapWords {
 export function RecapCard({ overline, figure, caption, bucket, picture, lines }: RecapWords): ReactElement {
   const colors = useColors();
   const { ink, tint } = colors.buckets[bucket];
-  const minHeight = Math.min(540, useWindowDimensions().height - 300);
+  const { top, bottom } = useSafeAreaInsets();
+  const minHeight = Math.min(660, useWindowDimensions().height - top - bottom - FRAME_HEIGHT);
   return (
     <View style={[styles.card, { minHeight, backgroundColor: tint }]}>
       <Column center gap="sm">

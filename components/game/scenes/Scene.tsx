@@ -54,6 +54,7 @@ export function Scene({
                 count={celebration.count}
                 headline={headline}
                 isMilestone={isMilestone(celebration)}
+                hasRewards={hasRewards}
               />
             )}
             {celebration.kind === 'challenge' && (

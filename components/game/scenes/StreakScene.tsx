@@ -40,12 +40,15 @@ interface StreakSceneProps {
   headline: string;
   /** Reached for the first time. A milestone that is passed again gets the everyday show. */
   isMilestone: boolean;
+  /** On a short screen they take the place of the path. */
+  hasRewards: boolean;
 }
 
 /** The old flame crouches, and the new one leaps out of it. */
-export function StreakScene({ count, headline, isMilestone }: StreakSceneProps): ReactElement {
+export function StreakScene({ count, headline, isMilestone, hasRewards }: StreakSceneProps): ReactElement {
   const flame = useFlame();
-  const size = useWindowDimensions().height < 700 ? 116 : 168;
+  const isShort = useWindowDimensions().height < 700;
+  const size = isShort ? 116 : 168;
   const [stageBefore, stage] = [flameStage(count - 1), flameStage(count)];
   return (
     <>
@@ -83,11 +86,13 @@ export function StreakScene({ count, headline, isMilestone }: StreakSceneProps):
           </Text>
         </Motion>
       </Column>
-      <Motion frames={RISE} at={LIT_AT + 400}>
-        <Card>
-          <MilestonePath run={count} />
-        </Card>
-      </Motion>
+      {!(isShort && hasRewards) && (
+        <Motion frames={RISE} at={LIT_AT + 400}>
+          <Card>
+            <MilestonePath run={count} />
+          </Card>
+        </Motion>
+      )}
     </>
   );
 }

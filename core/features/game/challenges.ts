@@ -44,6 +44,14 @@ export function noSpendDays(ledger: Ledger, from: Day, to: Day): Day[] {
 const vouchedAfter = (ledger: Ledger, day: Day): Day | null =>
   confirmedDays(ledger).find((confirmed) => confirmed > day) ?? null;
 
+/** Whether the next word on a day was a balance check that found unlogged spending. */
+function isInGap(ledger: Ledger, day: Day): boolean {
+  const vouchedOn = vouchedAfter(ledger, day);
+  return ledger
+    .where('balanceChecks', 'date', vouchedOn ?? '')
+    .some(({ id }) => ledger.get('transactions', id));
+}
+
 interface Judged {
   value: number;
   wonOn: Day | null;
@@ -51,7 +59,7 @@ interface Judged {
 }
 
 function judgeNoSpend(ledger: Ledger, { startsOn, endsOn, target }: Challenge): Judged {
-  const free = noSpendDays(ledger, startsOn, endsOn);
+  const free = noSpendDays(ledger, startsOn, endsOn).filter((day) => !isInGap(ledger, day));
   const vouchedOn = confirmedDays(ledger).at(-1) ?? '';
   const lastNeeded = free[target - 1];
   return {

@@ -14,7 +14,13 @@ export const checkInDays = derive((ledger): Day[] => [...ledger.valuesOf('checkI
 
 export const lastCheckInOn = (ledger: Ledger): Day | null => checkInDays(ledger).at(-1) ?? null;
 
-const balanceCheckDays = derive((): Day[] => []);
+/** A starting balance says nothing about what was logged, so it is none of these. */
+const balanceCheckDays = derive((ledger): Day[] =>
+  ledger
+    .all('balanceChecks')
+    .flatMap(({ standing, date }) => (standing === 'start' ? [] : date))
+    .sort(),
+);
 
 /** Each day on which the user vouched for their entries, by a check-in or a balance check. Oldest first. */
 export const confirmedDays = derive((ledger): Day[] =>

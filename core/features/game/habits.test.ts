@@ -33,6 +33,14 @@ describe('the daily check-in', () => {
     expect([strip(budget), pointsOf(budget.ledger, budget.today)]).toEqual(['ceeaaaaaaaaaaa', 1]);
   });
 
+  test('has its gap filled by a balance check', () => {
+    const budget = paid();
+    budget.today = '2027-01-11';
+    budget.run('balance.check', { id: budget.newId(), statedCents: 50_000, gapCents: 0 });
+    budget.today = '2027-01-12';
+    expect(strip(budget)).toBe('fffceaaaaaaaaa');
+  });
+
   test('keeps today in the strip however late pay is', () => {
     const budget = paid();
     checkInOn(budget, '2027-06-01');
@@ -93,6 +101,13 @@ describe('challenges', () => {
     expect(standing(budget)).toMatchObject({ status: 'won', wonOn: '2027-01-25' });
     expect(played).toMatchObject([{ kind: 'challenge', badges: ['challenge_1'] }]);
     expect(pointsOf(budget.ledger, budget.today)).toBe(3);
+  });
+
+  test('days in which a balance check found unlogged spending are not no-spend days', () => {
+    const budget = taking('no_spend', 3);
+    budget.today = '2027-01-13';
+    budget.run('balance.check', { id: budget.newId(), statedCents: 42_000, gapCents: -8_000 });
+    expect(standing(budget)).toMatchObject({ status: 'going', value: 0 });
   });
 
   test.each([

@@ -3,7 +3,7 @@ import { BUCKETS } from '@/core/features/buckets/buckets';
 import type { Story } from '@/core/whole/sample/story';
 import { challengeId } from './challenges';
 
-/** Days since the payday that each was picked on. The last is under way, and the one before plays at a check-in. */
+/** How many days ago each was picked. The last is under way, and the one before it plays at the first check-in. */
 const CHALLENGES = [
   [45, { kind: 'no_spend', target: 4, category: null }],
   [31, { kind: 'category', target: 1_000, category: 'fun' }],
@@ -15,7 +15,6 @@ const CHECK_IN_DAYS = 45;
 
 export function gameSample({ on, id, daysAgo }: Story): void {
   on(daysAgo(73), 'badges.claim', { claims: [{ code: 'first_paycheck', about: [id('paycheck', 0)] }] });
-  on(daysAgo(59), 'game.setChoices', { flameStyle: 'blue' });
 
   for (const [age, challenge] of CHALLENGES) {
     const endsOn = daysAgo(age - 13);
