@@ -4,6 +4,7 @@ import { ledgerOf } from '@/core/basics/ledger/rowStore';
 import { safeToSpend } from '@/core/features/period/safeToSpend';
 import { COMMANDS_PER_SYNC } from '@/core/basics/sync/limits';
 import { testBudget } from '@/core/testing/testBudget';
+import { upgradeRow } from '@/core/whole/sync/upgradeRow';
 import { startTestServer } from '../testing';
 
 let server;
@@ -106,4 +107,20 @@ it('opens a fresh sample account each time', async () => {
   expect(first.user).toEqual({ id: expect.any(String), email: null, isSample: true });
   expect(second.user.id).not.toBe(first.user.id);
   expect(safeIn(await sync(server.withToken(second.token)))).toBeGreaterThan(0);
+});
+
+it('asks an app of the first format to update, once its budget holds something that it would misread', async () => {
+  const budget = payday().budget;
+  const user = await server.signIn();
+  const notesIn = ({ changes }) => changes.filter(({ table }) => table === 'encouragements');
+  const before = await sync(user, budget.history);
+  expect(notesIn(before)).toEqual([]);
+
+  const bill = { id: budget.newId(), name: 'Bus', amountCents: 900, recurring: true };
+  budget.run('bill.add', { ...bill, every: 'week', dueOn: '2027-01-11' });
+  const updated = await user.post('/sync', { format: 2, cursor: 0, commands: budget.history });
+  expect(notesIn(updated.json())).toEqual([]);
+  const [note] = notesIn(await sync(user, [], before.cursor));
+  expect(note.row).toMatchObject({ read: false, message: expect.stringContaining('update the app') });
+  expect(upgradeRow(note).deleted).toBe(true);
 });

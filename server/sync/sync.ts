@@ -3,6 +3,7 @@ import type { Database } from '../db/database';
 import { UNPACED } from './pace';
 import { isKnownCursor, type Page, pull } from './pull';
 import { type Batch, runCommands } from './runCommands';
+import { withUpdateNote } from './updateNote';
 
 export interface Asker extends Omit<Batch, 'commands'> {
   /** The user's version when the request arrived. */
@@ -29,5 +30,6 @@ export async function answerSync(db: Database, asker: Asker, request: SyncReques
   }
 
   const page = await lacking();
-  return { outcomes, ...page, newest: Math.max(version, page.cursor), now: now.toISOString() };
+  const changes = withUpdateNote(request.format, page.changes);
+  return { outcomes, ...page, changes, newest: Math.max(version, page.cursor), now: now.toISOString() };
 }
