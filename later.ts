@@ -20,6 +20,7 @@ export { default as DeleteAccountScreen } from './app/delete-account';
 export { default as DevicesScreen } from './app/devices';
 export { default as ExpenseScreen } from './app/expense/[id]';
 export { default as FamilyScreen } from './app/family';
+export { default as GoalSharesScreen } from './app/goal-shares';
 export { default as GoalScreen } from './app/goal';
 export { default as GoalEntryScreen } from './app/goal-entry';
 export { default as GoalFormScreen } from './app/goal-form';

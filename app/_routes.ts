@@ -31,6 +31,7 @@ export const SCREENS = {
   '/goal-entry': screen('GoalEntryScreen'),
   '/goal-form': screen('GoalFormScreen'),
   '/goal-purchase': screen('GoalPurchaseScreen'),
+  '/goal-shares': screen('GoalSharesScreen'),
   '/income/:id': screen('IncomeScreen'),
   '/job': screen('JobScreen'),
   '/log-income': screen('LogIncomeScreen'),

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { MovesCard } from '@/components/game/MovesCard';
 import { NO_MONEY_MOVES } from '@/components/game/moveWords';
+import { RothOffer } from '@/components/roth/RothOffer';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
@@ -58,6 +59,7 @@ export default function Moves({ income: onlyId }: { income?: string }): ReactEle
                 {PAST_NOTES[checklist.status]}
               </Text>
             )}
+            <RothOffer incomes={checklist.incomes} />
           </MovesCard>
         ))}
       </Column>

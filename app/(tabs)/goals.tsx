@@ -7,6 +7,7 @@ import { Column } from '@/components/ui/Layout';
 import { MenuRow } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { ownSharingRule } from '@/core/features/goals/forecast';
 import { goalsOverview } from '@/core/features/goals/overview';
 import { countOf } from '@/core/basics/text/countOf';
 import { router } from '@/src/navigation/router';
@@ -15,7 +16,9 @@ import { useLedger } from '@/src/store/budget';
 const addGoal = (): void => router.navigate('/goal-form');
 
 export default function Goals(): ReactElement {
-  const { active, trophies, archived } = goalsOverview(useLedger());
+  const ledger = useLedger();
+  const { active, trophies, archived } = goalsOverview(ledger);
+  const { isOn, shares } = ownSharingRule(ledger);
   return (
     <Screen tab title="Goals" action={<Button small icon="add" label="New goal" onPress={addGoal} />}>
       <GoalsHero />
@@ -33,6 +36,16 @@ export default function Goals(): ReactElement {
         </EmptyState>
       )}
       <Column>
+        {active.length > 0 && (
+          <MenuRow
+            icon="git-branch-outline"
+            title="How goals fill"
+            caption={
+              isOn ? `With each Goals move, ${shares ? 'by your shares' : 'by what they need'}` : 'By hand'
+            }
+            onPress={() => router.navigate('/goal-shares')}
+          />
+        )}
         <MenuRow
           icon="trophy-outline"
           title="Trophy Case"

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { DeleteButton } from '@/components/forms/DeleteButton';
+import { SharedBillNote } from '@/components/tabs/SharedBillNote';
 import { Button, IconButton } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/Card';
 import { Column, layout, Row } from '@/components/ui/Layout';
@@ -62,6 +63,7 @@ export function BillDetails({ bill }: { bill: Bill }): ReactElement {
         {standing.setAsideCents > 0 && <SetAsideBar standing={standing} onHero />}
       </HeroCard>
       {!settledBy && actions}
+      <SharedBillNote billId={id} />
       {history.length > 0 && (
         <Section title="History">
           <LongList items={history} row={(payment) => <PaymentRow key={payment.id} payment={payment} />} />

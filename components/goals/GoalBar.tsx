@@ -15,8 +15,16 @@ type GoalFigures = TeenSummary['goals'][number];
 export const savedOfTarget = ({ savedCents, targetCents }: GoalFigures, money: MoneyFormatter): string =>
   `${money(savedCents, formatMoneyShort)} of ${money(targetCents, formatMoneyShort)}`;
 
-/** A goal's row in a `ListCard`, for its owner or a parent. `children` go at the bottom right. */
-export function GoalBar({ goal, children }: { goal: GoalFigures; children?: ReactNode }): ReactElement {
+/** A goal's row in a `ListCard`, for its owner or a parent. `children` go beside its amounts, and `note` below. */
+export function GoalBar({
+  goal,
+  note,
+  children,
+}: {
+  goal: GoalFigures;
+  note?: string;
+  children?: ReactNode;
+}): ReactElement {
   const money = useMoney();
   const { ink } = useColors().buckets.goals;
   return (
@@ -36,6 +44,7 @@ export function GoalBar({ goal, children }: { goal: GoalFigures; children?: Reac
           </Text>
           {children}
         </Row>
+        {!!note && <Text variant="caption">{note}</Text>}
       </Column>
     </Row>
   );

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { contributionsTo } from '@/core/features/goals/progress';
 import { purchaseOf } from '@/core/features/goals/purchase';
 import type { Goal, GoalContribution } from '@/core/features/goals/records';
+import { incomeTitle } from '@/core/features/income/records';
 import { newestFirst } from '@/core/basics/ledger/order';
 import { formatMoneySigned } from '@/core/basics/money/formatMoney';
 import { friendlyDate } from '@/core/basics/time/dayLabels';
@@ -30,11 +31,15 @@ export function GoalHistory({ goal }: { goal: Goal }): ReactElement {
       value={money(goal.startingCents)}
     />
   );
-  const entryRow = ({ id, amountCents, date }: GoalContribution): ReactElement => (
+  const addedTitle = (sourceId: string | null): string => {
+    const income = ledger.get('incomes', sourceId ?? '');
+    return income ? `From ${incomeTitle(income)}` : 'Added';
+  };
+  const entryRow = ({ id, amountCents, date, sourceId }: GoalContribution): ReactElement => (
     <ListRow
       key={id}
       icon={amountCents > 0 ? 'add' : 'arrow-undo-outline'}
-      title={amountCents > 0 ? 'Added' : 'Taken back'}
+      title={amountCents > 0 ? addedTitle(sourceId) : 'Taken back'}
       caption={friendlyDate(date, today)}
       value={money(amountCents, formatMoneySigned)}
       onPress={canEdit ? () => router.navigate('/goal-entry', { goalId: goal.id, id }) : undefined}
@@ -45,7 +50,7 @@ export function GoalHistory({ goal }: { goal: Goal }): ReactElement {
   return (
     <Section title="History">
       {items.length === 0 ? (
-        <Text tone="muted">Nothing yet. Money you add shows up here.</Text>
+        <Text tone="muted">Nothing yet. Each time money goes in, it shows up here.</Text>
       ) : (
         <LongList items={items} row={(entry) => (entry ? entryRow(entry) : start)} />
       )}

@@ -16,6 +16,7 @@ import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 import { GoalBar, savedOfTarget } from './GoalBar';
 import { GoalBadge, PACE_LOOKS } from './goalLook';
+import { outlookWords } from './outlookWords';
 
 const open = ({ id }: Goal): void => router.navigate('/goal', { id });
 
@@ -38,14 +39,16 @@ function ActiveGoalRow({ goal }: { goal: Goal }): ReactElement {
   const ledger = useLedger();
   const money = useMoney();
   const figures = { ...goal, ...goalProgress(ledger, goal) };
-  const pace = paceOf(ledger, goal, useToday());
+  const today = useToday();
+  const pace = paceOf(ledger, goal, today);
+  const outlook = outlookWords(ledger, goal, today, money);
   const { icon, tone } = PACE_LOOKS[pace.status];
   return (
     <Touchable
-      label={`${goal.name}, ${savedOfTarget(figures, money)}, ${paceLabel(pace)}`}
+      label={[goal.name, savedOfTarget(figures, money), paceLabel(pace), outlook].filter(Boolean).join(', ')}
       onPress={() => open(goal)}
     >
-      <GoalBar goal={figures}>
+      <GoalBar goal={figures} note={outlook}>
         <Row gap="xs" style={layout.shrink}>
           <Icon name={icon} size={14} tone={tone} />
           <Text variant="caption" tone={tone} style={layout.shrink}>

@@ -4,27 +4,45 @@ import { HeroCard } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Text } from '@/components/ui/Text';
+import { formatMoneyShort } from '@/core/basics/money/formatMoney';
+import { shareOf } from '@/core/basics/money/sum';
+import { looseGoalMoney } from '@/core/features/goals/forecast';
 import { goalsOverview } from '@/core/features/goals/overview';
 import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
+import { useToday } from '@/src/store/today';
+import { UnassignedRow } from './UnassignedRow';
 
 export function GoalsHero(): ReactElement {
   const money = useMoney();
-  const { bucketCents, assignedCents, unassignedCents, assignedShare } = goalsOverview(useLedger());
+  const ledger = useLedger();
+  const { active, bucketCents, assignedCents, targetCents, unassignedCents } = goalsOverview(ledger);
+  const { waitingCents, readyCents } = looseGoalMoney(ledger, useToday());
+  const share = shareOf(assignedCents, targetCents);
   return (
     <Column>
-      <HeroCard
-        overline="Unassigned"
-        figure={money(Math.max(0, unassignedCents))}
-        caption={unassignedCents > 0 ? 'Ready to put toward a goal' : 'Paychecks add to this'}
-      >
-        <ProgressBar onHero share={assignedShare} label="Share of the Goals bucket in goals" />
-        <Text variant="caption" tone="onHeroMuted">
-          {money(assignedCents)} in goals · {money(bucketCents)} in your Goals bucket
-        </Text>
-      </HeroCard>
+      {targetCents > 0 ? (
+        <HeroCard
+          overline="Saved for goals"
+          figure={money(assignedCents)}
+          caption={`${Math.floor(share * 100)}% of the way to ${money(targetCents, formatMoneyShort)}`}
+        >
+          <ProgressBar onHero share={share} label="Progress on all goals" />
+        </HeroCard>
+      ) : (
+        <HeroCard
+          overline="In your Goals bucket"
+          figure={money(bucketCents)}
+          caption={bucketCents > 0 ? 'Ready for your next goal' : 'Each paycheck adds to this'}
+        />
+      )}
+      {active.length > 0 && waitingCents > 0 && (
+        <Notice icon="checkmark-done-outline" title={`${money(waitingCents)} goes in with your Goals move`}>
+          <Button small label="Check it off" onPress={() => router.navigate('/moves')} />
+        </Notice>
+      )}
+      {active.length > 0 && readyCents > 0 && <UnassignedRow />}
       {unassignedCents < 0 && (
         <Notice
           icon="swap-horizontal-outline"

@@ -4,6 +4,8 @@ import { Icon } from '@/components/ui/Icon';
 import { layout, Row } from '@/components/ui/Layout';
 import { Divider } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
+import { shortDate } from '@/core/basics/time/dayLabels';
+import { reachedOn } from '@/core/features/goals/forecast';
 import { paceLabel, paceOf, type PaceStatus, RECENT_DAYS } from '@/core/features/goals/pace';
 import { neededPerPayday } from '@/core/features/goals/perPayday';
 import { goalProgress } from '@/core/features/goals/progress';
@@ -16,6 +18,7 @@ import { FigureLine } from './FigureLine';
 import { PACE_LOOKS } from './goalLook';
 
 const WORDS: Record<PaceStatus, string> = {
+  just_started: 'Your pace shows after your first payday.',
   on_pace: 'Keep this up and you’ll get there on time.',
   behind: 'At this speed it lands after your date. You can move the date any time.',
   no_date: 'No rush. Add a date to see what each payday needs.',
@@ -29,6 +32,8 @@ export function PaceCard({ goal }: { goal: Goal }): ReactElement {
   const money = useMoney();
   const pace = paceOf(ledger, goal, today);
   const perPayday = neededPerPayday(ledger, goal, today);
+  const day = reachedOn(ledger, goal, today);
+  const isCatchingUp = pace.status === 'behind' && day !== null && day <= (goal.targetDate ?? '');
   const { icon, tone } = PACE_LOOKS[pace.status];
   return (
     <Card testID="goal-pace">
@@ -39,11 +44,12 @@ export function PaceCard({ goal }: { goal: Goal }): ReactElement {
         </Text>
       </Row>
       <Text tone="muted">
-        {pace.isEarly && pace.status === 'behind'
-          ? `Pace is an average over ${RECENT_DAYS} days, so a new goal starts out looking slow.`
+        {isCatchingUp
+          ? `Pace looks back ${RECENT_DAYS} days. With your usual pay from here on, you’ll still make your date.`
           : WORDS[pace.status]}
       </Text>
       <Divider />
+      {day && <FigureLine label="Should get there" value={shortDate(day, today)} />}
       <FigureLine label="Left to save" value={money(goalProgress(ledger, goal).leftCents)} />
       {perPayday && (
         <FigureLine
@@ -54,7 +60,9 @@ export function PaceCard({ goal }: { goal: Goal }): ReactElement {
       {pace.requiredPerDayCents !== null && (
         <FigureLine label="Needed a day" value={money(pace.requiredPerDayCents)} />
       )}
-      <FigureLine label={`Saved a day, last ${RECENT_DAYS} days`} value={money(pace.actualPerDayCents)} />
+      {pace.status !== 'just_started' && (
+        <FigureLine label={`Saved a day, last ${RECENT_DAYS} days`} value={money(pace.actualPerDayCents)} />
+      )}
     </Card>
   );
 }

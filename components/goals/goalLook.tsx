@@ -27,6 +27,7 @@ export const GOAL_ICON_OPTIONS: Option<GoalIcon>[] = GOAL_ICONS.map((value) => (
 }));
 
 export const PACE_LOOKS: Record<PaceStatus, { icon: IconName; tone: Tone }> = {
+  just_started: { icon: 'sparkles-outline', tone: 'link' },
   on_pace: { icon: 'checkmark-circle-outline', tone: 'good' },
   behind: { icon: 'hourglass-outline', tone: 'link' },
   no_date: { icon: 'infinite-outline', tone: 'muted' },

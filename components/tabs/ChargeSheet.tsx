@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import type { Transaction } from '@/core/features/spending/records';
+import { expenseTitle, type Transaction } from '@/core/features/spending/records';
 import { sharesOfCharge } from '@/core/features/tabs/items';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
@@ -25,7 +25,7 @@ export default function ChargeSheet(props: SplitSheetProps & { charge: Transacti
 
   return (
     <Sheet title="Already split" onClose={onClose}>
-      <Text tone="muted">{`${charge.merchant}, ${money(charge.amountCents)}, is on these tabs.`}</Text>
+      <Text tone="muted">{`${expenseTitle(charge)}, ${money(charge.amountCents)}, is on these tabs.`}</Text>
       <ListCard>
         {shares.map(({ person, item }) => (
           <ListRow key={item.id} icon="person-outline" title={person.name} value={money(item.amountCents)} />

@@ -10,11 +10,10 @@ import { Footnote } from '@/components/ui/Notice';
 import { goBack } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { MoneyField, TextField } from '@/components/ui/TextField';
-import { LAST_DUE_DAY } from '@/core/features/bills/records';
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import { formatForInput } from '@/core/basics/money/formatMoney';
 import type { RecurringSplit } from '@/core/features/tabs/records';
-import { isInBills, nextRunOn, runDayLabel } from '@/core/features/tabs/roommateBills';
+import { billIdOf, billLike, nextRunOn, runDayLabel } from '@/core/features/tabs/roommateBills';
 import { isDividedEqually, ownShareOf } from '@/core/features/tabs/shares';
 import type { Day } from '@/core/basics/time/day';
 import { shortDate } from '@/core/basics/time/dayLabels';
@@ -52,31 +51,24 @@ export function RoommateBillForm({ bill }: { bill?: RecurringSplit }): ReactElem
     name: bill?.name ?? '',
     dayOfMonth: bill ? String(bill.dayOfMonth) : '',
     shares: bill ? draftOf(ledger, bill) : NO_SHARES,
-    addToBills: false,
+    setAside: null as boolean | null,
   });
+  const hasBill = !!bill && !!ledger.get('bills', billIdOf(bill));
   const dayOfMonth = parseMonthDay(form.values.dayOfMonth);
-  const typed = { id, name: form.values.name, totalCents: typedCents(form.values.totalCents) };
-  const canAddToBills = !bill && !isInBills(ledger, typed);
+  const typed = { name: form.values.name, totalCents: typedCents(form.values.totalCents) };
+  const entered = hasBill ? undefined : billLike(ledger, typed);
+  const setAside = form.values.setAside ?? (!bill || hasBill || !!entered);
 
-  const save = form.submit(async ({ totalCents, shares, name, addToBills }) => {
-    const division = readDivision(totalCents, shares);
-    if (!bill) await run('roommateBill.add', { id, name, dayOfMonth, ...division });
-    else if (form.dirty) {
-      await run('roommateBill.edit', {
-        id,
-        ...onlyChanged(form, { name, dayOfMonth }),
-        ...division,
-      });
-    }
-    if (canAddToBills && addToBills) {
-      const dueDay = Math.min(dayOfMonth, LAST_DUE_DAY);
-      await run('bill.add', { id, name, amountCents: division.totalCents, recurring: true, dueDay });
-    }
+  const save = form.submit(async ({ totalCents, shares, name }) => {
+    const terms = { id, setAside, billId: entered?.id, ...readDivision(totalCents, shares) };
+    if (!bill) await run('roommateBill.add', { ...terms, name, dayOfMonth });
+    else if (form.dirty)
+      await run('roommateBill.edit', { ...terms, ...onlyChanged(form, { name, dayOfMonth }) });
     goBack();
   });
 
   async function end({ name }: RecurringSplit): Promise<void> {
-    const body = 'No more monthly items will be added. What’s already on their tabs stays.';
+    const body = `${hasBill ? 'It leaves your Bills, and no' : 'No'} more monthly items will be added. What’s already on their tabs stays.`;
     if (!(await confirm({ title: `End ${name}?`, body, yes: 'End it', danger: true }))) return;
     await form.submit(() => run('roommateBill.end', { id }).then(goBack))();
   }
@@ -99,16 +91,19 @@ export function RoommateBillForm({ bill }: { bill?: RecurringSplit }): ReactElem
         {...form.field('dayOfMonth')}
       />
       <SharesField total={form.values.totalCents} {...form.field('shares')} />
-      {canAddToBills && (
-        <ListCard>
-          <SwitchRow
-            icon="receipt-outline"
-            label="Add it to my Bills too"
-            hint="Sets the total aside in Safe to Spend"
-            {...form.field('addToBills')}
-          />
-        </ListCard>
-      )}
+      <ListCard>
+        <SwitchRow
+          icon="receipt-outline"
+          label="Set the total aside"
+          hint={
+            setAside
+              ? `${entered ? `It becomes one with your ${entered.name} bill` : 'It’s in your Bills'}, and repayments come back to Spend`
+              : 'It only adds to their tabs'
+          }
+          {...form.field('setAside')}
+          value={setAside}
+        />
+      </ListCard>
       {bill && <Footnote>Changes apply from the next item on. Earlier ones stay as they are.</Footnote>}
       {bill && <Button kind="danger" label="End this bill" onPress={() => void end(bill)} />}
     </FormScreen>

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { IconButton } from '@/components/ui/Button';
 import { later } from '@/components/ui/later';
 import type { Id } from '@/core/basics/ids';
+import { expenseTitle } from '@/core/features/spending/records';
 import { sharesOfCharge } from '@/core/features/tabs/items';
 import { useBudget } from '@/src/store/budget';
 import type { SplitSheetProps } from './SplitSheet';
@@ -24,7 +25,7 @@ export function SplitAction({
       <IconButton
         icon={isSplit ? 'people' : 'people-outline'}
         tone={isSplit ? 'accent' : 'muted'}
-        label={`Split ${charge.merchant}${isSplit ? ', already split' : ''}`}
+        label={`Split ${expenseTitle(charge)}${isSplit ? ', already split' : ''}`}
         onPress={() => setOpenId(transactionId)}
       />
       {opened && <ChargeSheet {...fromForm} charge={opened} onClose={() => setOpenId(null)} />}

@@ -13,7 +13,7 @@ import { formatForInput, formatMoney } from '@/core/basics/money/formatMoney';
 import { rememberedCategory } from '@/core/features/spending/merchants';
 import { unsplitExpenseLike } from '@/core/features/tabs/unsplitExpenseLike';
 import type { CommandArgs } from '@/core/whole/commands/registry';
-import type { Transaction } from '@/core/features/spending/records';
+import { expenseTitle, type Transaction } from '@/core/features/spending/records';
 import { roommateBillFor } from '@/core/features/tabs/roommateBills';
 import { NAME_LIMIT } from '@/core/basics/text/cleanText';
 import { countOf } from '@/core/basics/text/countOf';
@@ -36,7 +36,14 @@ export interface SplitSheetProps {
 export function SplitSheet({ charge: stored, edits, onSplit, onClose }: SplitSheetProps): ReactElement {
   const today = useToday();
   const [id] = useState(newId);
-  const form = useForm({ totalCents: '', description: '', date: today, shares: NO_SHARES, isExpense: true });
+  const form = useForm({
+    totalCents: '',
+    description: '',
+    date: today,
+    shares: NO_SHARES,
+    isExpense: true,
+    isLogged: true,
+  });
   const ledger = useLedger();
   const charge = stored && { ...stored, ...edits };
   const monthly = charge && roommateBillFor(ledger, charge);
@@ -44,14 +51,14 @@ export function SplitSheet({ charge: stored, edits, onSplit, onClose }: SplitShe
   const typed = { amountCents: typedCents(total), date: form.values.date, merchant: form.values.description };
   const logged = charge || form.busy ? undefined : unsplitExpenseLike(ledger, typed);
 
-  const save = form.submit(async ({ description, date, shares, isExpense }) => {
+  const save = form.submit(async ({ description, date, shares, isExpense, isLogged }) => {
     const logAs = { bucket: 'spend', category: rememberedCategory(ledger, description) ?? 'other' } as const;
-    const expense = isExpense && (logged ? { sourceTxnId: logged.id } : { logAs });
+    const expense = logged && isLogged ? { sourceTxnId: logged.id } : isExpense && { logAs };
     const what = charge
       ? {
           sourceTxnId: charge.id,
           edits,
-          description: charge.merchant.slice(0, NAME_LIMIT),
+          description: expenseTitle(charge).slice(0, NAME_LIMIT),
           date: charge.date,
         }
       : { description, date, ...expense };
@@ -67,7 +74,7 @@ export function SplitSheet({ charge: stored, edits, onSplit, onClose }: SplitShe
         <ListCard>
           <ListRow
             icon="receipt-outline"
-            title={charge.merchant}
+            title={expenseTitle(charge)}
             caption={friendlyDate(charge.date, today)}
             value={formatMoney(charge.amountCents)}
           />
@@ -91,16 +98,22 @@ export function SplitSheet({ charge: stored, edits, onSplit, onClose }: SplitShe
         <Footnote>The whole expense stays in your budget. Their shares go on their tabs.</Footnote>
       ) : (
         <ListCard>
-          <SwitchRow
-            icon="receipt-outline"
-            label={logged ? `This is your ${logged.merchant} expense` : 'Log it as an expense'}
-            hint={
-              logged
-                ? 'It’s logged already, so it counts once'
-                : 'The total comes out of Spend until they pay you back'
-            }
-            {...form.field('isExpense')}
-          />
+          {logged && (
+            <SwitchRow
+              icon="link-outline"
+              label={`It’s ${expenseTitle(logged)}, ${formatMoney(logged.amountCents)}`}
+              hint={`You logged that already · ${friendlyDate(logged.date, today)}`}
+              {...form.field('isLogged')}
+            />
+          )}
+          {!(logged && form.values.isLogged) && (
+            <SwitchRow
+              icon="receipt-outline"
+              label="Log it as an expense"
+              hint="The total comes out of Spend until they pay you back"
+              {...form.field('isExpense')}
+            />
+          )}
         </ListCard>
       )}
       <Submit form={form} submitLabel="Add to tabs" onSubmit={save} />

@@ -10,15 +10,16 @@ import { Touchable } from './Touchable';
 
 interface Toast {
   message: string;
-  undo?: () => unknown;
+  action?: () => unknown;
+  actionLabel: string;
 }
 
 const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
 export const hideToast = (): void => useToast.setState({ toast: null });
 
-export function showToast(message: string, undo?: Toast['undo']): void {
-  useToast.setState({ toast: { message, undo } });
+export function showToast(message: string, action?: Toast['action'], actionLabel = 'Undo'): void {
+  useToast.setState({ toast: { message, action, actionLabel } });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -29,7 +30,7 @@ export function ToastHost(): ReactElement {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(hideToast, toast.undo ? 8_000 : 4_000);
+    const timer = setTimeout(hideToast, toast.action ? 8_000 : 4_000);
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -40,17 +41,17 @@ export function ToastHost(): ReactElement {
           <Text tone="onPrimary" style={[layout.grow, styles.message]}>
             {toast.message}
           </Text>
-          {toast.undo && (
+          {toast.action && (
             <Touchable
-              label="Undo"
-              style={styles.undo}
+              label={toast.actionLabel}
+              style={styles.action}
               onPress={() => {
                 hideToast();
-                toast.undo?.();
+                toast.action?.();
               }}
             >
               <Text variant="row" tone="onPrimary">
-                Undo
+                {toast.actionLabel}
               </Text>
             </Touchable>
           )}
@@ -70,5 +71,5 @@ const useStyles = themedStyles((colors) => ({
     pointerEvents: 'box-none',
   },
   message: { padding: space.card, pointerEvents: 'none' },
-  undo: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: space.card },
+  action: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: space.card },
 }));

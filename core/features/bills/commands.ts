@@ -5,6 +5,7 @@ import { newTransaction } from '@/core/features/spending/newTransaction';
 import { replaceExpense } from '@/core/features/spending/replaceExpense';
 import type { Id } from '@/core/basics/ids';
 import { matchEntry, unpayWithCharge } from '@/core/features/bank/settle';
+import { followBill } from '@/core/features/tabs/sharedBill';
 import { addBill } from './addBill';
 import { dueDateIn } from './dueDates';
 import { ownsTransaction, paymentId, paysABill, putPayment, recordPayment } from './payments';
@@ -58,6 +59,7 @@ export const billCommands = {
         spread,
         ...retimed(context, bill, timing),
       });
+      followBill(context, id);
     },
   ),
 
@@ -67,13 +69,17 @@ export const billCommands = {
     (choice, context) => context.update('splitSettings', context.userId, choice),
   ),
 
-  'bill.delete': command('Delete bill', z.object({ id: idField }), ({ id }, context) =>
-    context.remove('bills', id),
-  ),
+  'bill.delete': command('Delete bill', z.object({ id: idField }), ({ id }, context) => {
+    if (!context.get('bills', id)) return;
+    context.remove('bills', id);
+    followBill(context, id);
+  }),
 
-  'bill.restore': command('Bring back bill', z.object({ id: idField }), ({ id }, context) =>
-    context.restore('bills', id),
-  ),
+  'bill.restore': command('Bring back bill', z.object({ id: idField }), ({ id }, context) => {
+    if (!context.peek('bills', id)?.deleted) return;
+    context.restore('bills', id);
+    followBill(context, id, true);
+  }),
 
   'bill.pay': command('Pay a bill', dueDate, (args, context) => {
     const { bill, id, dueOn, payment } = dueNamedBy(args, context);

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { type CommandContext, refuse } from '@/core/basics/commands/command';
 import { dayField } from '@/core/basics/commands/fields';
-import { addDays, type Day, withDayOfMonth } from '@/core/basics/time/day';
+import { addDays, type Day, dayInMonth, monthNumber } from '@/core/basics/time/day';
 import { INTERVALS } from '@/core/basics/time/repeat';
-import { type BillTiming, firstDueOn, isDueByWeek, timingFrom } from './dueDates';
+import { type BillTiming, dueDayColumns, firstDueOn, isDueByWeek, timingFrom, trueDueDay } from './dueDates';
 import { settledPayments } from './payments';
 import { type Bill, LAST_DUE_DAY } from './records';
 
@@ -32,14 +32,14 @@ export function timingOf({ recurring, every, dueDay, dueOn }: Timing, today: Day
 /** Due dates that were paid or skipped stay so. */
 export function retimed(context: CommandContext, bill: Bill, changes: Partial<Timing>): Partial<BillTiming> {
   const { recurring = bill.recurring, every = bill.every, dueDay, dueOn } = changes;
-  const movesDay = recurring && dueDay !== undefined && dueDay !== bill.dueDay;
+  const movesDay = recurring && dueDay !== undefined && dueDay !== trueDueDay(bill);
   const isSameKind = recurring === bill.recurring;
   if (isSameKind && every === bill.every && !movesDay && (dueOn ?? bill.firstDueOn) === bill.firstDueOn)
     return {};
 
   const hasPayments = settledPayments(context, bill.id).length > 0;
   if (isSameKind && movesDay && !isDueByWeek(bill) && (hasPayments || bill.firstDueOn < context.today)) {
-    return { dueDay, lateDueDay: null, firstDueOn: withDayOfMonth(bill.firstDueOn, dueDay) };
+    return { ...dueDayColumns(dueDay), firstDueOn: dayInMonth(monthNumber(bill.firstDueOn), dueDay) };
   }
   const byDate = dueOn !== undefined || !recurring || (isSameKind && !movesDay);
   const when = byDate && !movesDay ? { dueOn: dueOn ?? bill.firstDueOn } : { dueDay: dueDay ?? bill.dueDay };

@@ -12,6 +12,7 @@ import { newTransaction } from '@/core/features/spending/newTransaction';
 import type { Day } from '@/core/basics/time/day';
 import { absorbExpense, matchEntry } from '@/core/features/bank/settle';
 import { contributionCommands } from './contributionCommands';
+import { fundingCommands } from './fundingCommands';
 import { purchaseId, purchaseOf } from './purchase';
 import { GOAL_ICONS, STARTING_SOURCES } from './records';
 import { bringInStartingAmount, needUnspentGoal, settleGoal, startingTransferId } from './upkeep';
@@ -36,6 +37,7 @@ function refusePast(targetDate: Day | null | undefined, context: CommandContext)
 
 export const goalCommands = {
   ...contributionCommands,
+  ...fundingCommands,
 
   'goal.add': command('New goal', details.extend({ id: idField }), (fields, context) => {
     refusePast(fields.targetDate, context);
@@ -114,5 +116,6 @@ export const goalCommands = {
     if (!stored?.deleted) return;
     context.restore('goals', id);
     bringInStartingAmount(context, stored.row);
+    settleGoal(context, id);
   }),
 };

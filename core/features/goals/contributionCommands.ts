@@ -13,6 +13,7 @@ const recordContribution = (title: string, sign: 1 | -1) =>
     context.insert('goalContributions', {
       ...entry,
       amountCents: sign * entry.amountCents,
+      sourceId: null,
       createdAt: context.at,
     });
     settleGoal(context, entry.goalId, 'amountCents');

@@ -2,12 +2,11 @@ import { balances } from '@/core/features/buckets/balances';
 import { derive } from '@/core/basics/ledger/ledger';
 import type { RowSource } from '@/core/basics/ledger/tables';
 import type { Cents } from '@/core/basics/money/formatMoney';
-import { shareOf } from '@/core/basics/money/sum';
 import { compareText } from '@/core/basics/text/compareText';
-import { LAST_DAY } from '@/core/basics/time/day';
 import { goalProgress } from './progress';
 import { purchaseOf } from './purchase';
 import type { Goal, GoalContribution } from './records';
+import { soonestGoal } from './shareOut';
 
 export type GoalStage = Goal['status'] | 'bought';
 
@@ -23,16 +22,14 @@ export interface GoalsOverview {
   bucketCents: Cents;
   /** Held by goals that are neither archived nor bought. */
   assignedCents: Cents;
+  /** What those goals come to. */
+  targetCents: Cents;
   /** Negative when goals hold more than the bucket does. */
   unassignedCents: Cents;
-  assignedShare: number;
 }
 
-const byCreation = (a: Goal, b: Goal): number =>
-  compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id);
-
 export const goalsOverview = derive((ledger): GoalsOverview => {
-  const goals = [...ledger.all('goals')].sort(byCreation);
+  const goals = [...ledger.all('goals')].sort(soonestGoal);
   const at = (...stages: GoalStage[]): Goal[] =>
     goals.filter((goal) => stages.includes(stageOf(ledger, goal)));
   const bucketCents = balances(ledger).goals;
@@ -41,13 +38,13 @@ export const goalsOverview = derive((ledger): GoalsOverview => {
     0,
   );
   return {
-    active: at('active').sort((a, b) => compareText(a.targetDate ?? LAST_DAY, b.targetDate ?? LAST_DAY)),
+    active: at('active'),
     trophies: at('completed', 'bought').sort((a, b) => compareText(b.completedAt ?? '', a.completedAt ?? '')),
     archived: at('archived'),
     bucketCents,
     assignedCents,
     unassignedCents: bucketCents - assignedCents,
-    assignedShare: shareOf(assignedCents, bucketCents),
+    targetCents: at('active', 'completed').reduce((total, goal) => total + goal.targetCents, 0),
   };
 });
 

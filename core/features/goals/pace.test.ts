@@ -35,9 +35,22 @@ test('neither a starting amount nor money from 60 days ago is recent saving', ()
   expect(budget.pace(id).actualPerDayCents).toBe(100);
 });
 
+test('a goal with nothing in it has just started, until its first payday has passed', () => {
+  const budget = goalBudget();
+  budget.earn(50_000);
+  const id = budget.addGoal(100_000, { dueIn: 100 });
+  const labelOn = (day) => ((budget.today = day), paceLabel(budget.pace(id)));
+  expect(['2027-01-08', '2027-01-22', '2027-01-23'].map(labelOn)).toEqual([
+    'Just started',
+    'Just started',
+    'Behind pace · early estimate',
+  ]);
+});
+
 test('no date, due today and overdue each have their own label', () => {
   const budget = goalBudget();
   const ids = [null, 1, 0].map((dueIn) => budget.addGoal(5_000, { dueIn }));
+  budget.contribute(ids[0], 100);
   budget.today = addDays(budget.today, 1);
   expect(ids.map((id) => paceLabel(budget.pace(id)))).toEqual([
     'No target date',

@@ -1,7 +1,9 @@
-import type { RowSource } from '@/core/basics/ledger/tables';
+import type { Ledger } from '@/core/basics/ledger/ledger';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import { sumCents } from '@/core/basics/money/sum';
 import { addDays, type Day, daysBetween } from '@/core/basics/time/day';
+import { paychecksInOrder } from '@/core/features/income/incomes';
+import { nextPaydayOf, oneCycleAfter } from '@/core/features/jobs/comingPaydays';
 import { contributionsTo, goalProgress } from './progress';
 import type { Goal } from './records';
 
@@ -11,6 +13,7 @@ export const RECENT_DAYS = 60;
 export const firstRecentDay = (today: Day): Day => addDays(today, 1 - RECENT_DAYS);
 
 const PACE_NAMES = {
+  just_started: 'Just started',
   on_pace: 'On pace',
   behind: 'Behind pace',
   no_date: 'No target date',
@@ -29,8 +32,23 @@ export interface Pace {
   requiredPerDayCents: Cents | null;
 }
 
+/** Nothing has gone in, and the first payday since it was made has not passed. */
+function isJustStarted(ledger: Ledger, goal: Goal, today: Day): boolean {
+  if (contributionsTo(ledger, goal).length > 0) return false;
+  const paidOn = paychecksInOrder(ledger).find(({ date }) => date > goal.createdOn)?.date;
+  const expectedOn = nextPaydayOf(ledger, goal.createdOn);
+  const isAhead = expectedOn !== null && expectedOn >= goal.createdOn;
+  return today <= (paidOn ?? (isAhead ? expectedOn : oneCycleAfter(ledger, goal.createdOn)));
+}
+
 /** For a goal that is not reached yet. */
-export function paceOf(rows: RowSource, goal: Goal, today: Day): Pace {
+export function paceOf(ledger: Ledger, goal: Goal, today: Day): Pace {
+  const pace = measuredPace(ledger, goal, today);
+  const isNew = (pace.status === 'behind' || pace.status === 'no_date') && isJustStarted(ledger, goal, today);
+  return isNew ? { ...pace, status: 'just_started', isEarly: false } : pace;
+}
+
+function measuredPace(rows: Ledger, goal: Goal, today: Day): Pace {
   const { leftCents } = goalProgress(rows, goal);
   const from = firstRecentDay(today);
   const recentCents = sumCents(contributionsTo(rows, goal).filter(({ date }) => date >= from));

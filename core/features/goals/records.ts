@@ -48,10 +48,26 @@ export interface GoalContribution {
   goalId: Id;
   amountCents: Cents;
   date: Day;
+  /** The income whose move, or the sharing out, that made it. Null when it was added by hand. */
+  sourceId: Id | null;
   createdAt: Instant;
 }
 
+export interface GoalShare {
+  goalId: Id;
+  percent: number;
+}
+
+/** How the Goals move fills goals. One per user, under the user's id, once they have changed it. */
+export interface GoalFunding {
+  id: Id;
+  isOn: boolean;
+  /** Null shares by need. */
+  shares: GoalShare[] | null;
+}
+
 export interface GoalTables {
+  goalFundings: GoalFunding;
   goals: Goal;
   goalContributions: GoalContribution;
 }

@@ -3,7 +3,7 @@ import { allTo, splitAmount, splitOf } from '@/core/features/buckets/split';
 import type { CommandContext } from '@/core/basics/commands/command';
 import type { Id } from '@/core/basics/ids';
 import type { Cents } from '@/core/basics/money/formatMoney';
-import { allocationId, resized, wasChecked } from './moved';
+import { allocationId, keepingGoalsInStep, resized, wasChecked } from './moved';
 import type { Income } from './records';
 
 export function sharesOf(income: Income): PerBucket<Cents> {
@@ -12,6 +12,10 @@ export function sharesOf(income: Income): PerBucket<Cents> {
 
 /** Makes an income's four allocations match it, keeping the checks already made. */
 export function allocate(context: CommandContext, incomeId: Id): void {
+  keepingGoalsInStep(context, incomeId, () => matchShares(context, incomeId));
+}
+
+function matchShares(context: CommandContext, incomeId: Id): void {
   const income = context.get('incomes', incomeId);
   if (income?.status !== 'split') return;
   const shares = sharesOf(income);
@@ -65,5 +69,7 @@ export function addIncome(context: CommandContext, income: NewIncome): boolean {
 export function setIncomeDeleted(context: CommandContext, incomeId: Id, deleted: boolean): void {
   const apply = deleted ? context.remove : context.restore;
   apply('incomes', incomeId);
-  for (const bucket of BUCKETS) apply('allocations', allocationId(incomeId, bucket));
+  keepingGoalsInStep(context, incomeId, () =>
+    BUCKETS.forEach((bucket) => apply('allocations', allocationId(incomeId, bucket))),
+  );
 }

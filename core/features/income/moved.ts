@@ -3,6 +3,7 @@ import { type Id, nameId } from '@/core/basics/ids';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import type { Day } from '@/core/basics/time/day';
 import type { Bucket } from '@/core/features/buckets/buckets';
+import { type Check, followGoalsMove } from '@/core/features/goals/funding';
 import type { Allocation } from './records';
 
 export const allocationId = (incomeId: Id, bucket: Bucket): Id => nameId('allocation', incomeId, bucket);
@@ -28,6 +29,22 @@ export function resized(share: Allocation, amountCents: Cents, isFinished: boole
   return { amountCents, earlierCents, moved: earlierCents > 0 && earlierCents >= amountCents };
 }
 
+/** Runs a change to an income or its moves, and keeps goals in step with how much of its Goals share is checked. */
+export function keepingGoalsInStep(
+  context: CommandContext,
+  incomeId: Id,
+  change: () => void,
+  check?: Check,
+): void {
+  function checkedCents(): Cents {
+    const share = context.get('allocations', allocationId(incomeId, 'goals'));
+    return share ? movedCents(share) : 0;
+  }
+  const fromCents = checkedCents();
+  change();
+  followGoalsMove(context, incomeId, { fromCents, toCents: checkedCents(), check });
+}
+
 /** The one place where a move is checked or unchecked. `on` is the day that the money moved. */
 export function checkMove(
   context: CommandContext,
@@ -35,8 +52,16 @@ export function checkMove(
   bucket: Bucket,
   moved: boolean,
   on: Day = context.today,
+  goalRoomCents: Cents = Infinity,
 ): void {
   const share = context.need('allocations', allocationId(incomeId, bucket), 'income');
+  keepingGoalsInStep(context, incomeId, () => setMoved(context, share, moved, on), {
+    on,
+    roomCents: goalRoomCents,
+  });
+}
+
+function setMoved(context: CommandContext, share: Allocation, moved: boolean, on: Day): void {
   const { id, amountCents, earlierCents, movedOn } = share;
   if (!moved) {
     // Unchecking a difference leaves what was moved before it.

@@ -24,8 +24,8 @@ test('a split charge was paid by its bucket, and a plain item by none', () => {
 
 test('a roommate’s share was paid by Spend only if the whole of it is a bill', () => {
   const budget = tabBudget();
-  budget.shareMonthly(8);
-  addBill(budget, 2_000);
+  budget.shareMonthly(8, { setAside: false });
+  addBill(budget, 2_000, 'Internet share');
   addBill(budget, 6_000, 'Phone');
   expect(bucketFor(budget)).toBeUndefined();
   addBill(budget, 6_000);

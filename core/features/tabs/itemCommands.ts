@@ -60,6 +60,12 @@ export const itemCommands = {
       const { name } = context.need('people', personId, 'person');
       if (context.peek('tabItems', id)) return;
       refuseFuture(date, context);
+      addItem(context, {
+        ...item,
+        description: 'You paid them back',
+        isPayback: true,
+        sourceTxnId: bucket && id,
+      });
       if (bucket)
         runOnExpense(context, 'expense.add', {
           id,
@@ -69,12 +75,6 @@ export const itemCommands = {
           merchant: name,
           category: 'other',
         });
-      addItem(context, {
-        ...item,
-        description: 'You paid them back',
-        isPayback: true,
-        sourceTxnId: bucket && id,
-      });
     },
   ),
 };

@@ -63,6 +63,8 @@ export interface RecurringSplit {
   /** The date of the latest items it made. */
   lastRunOn: Day | null;
   endedOn: Day | null;
+  /** The Bill that sets its total aside, when that is not the one with its own id. */
+  billId: Id | null;
 }
 
 /** The user's own handles, which nudges link to. One per user, under the user's id. */

@@ -5,16 +5,27 @@ import { derive, type Ledger } from '@/core/basics/ledger/ledger';
 import type { Transaction } from '@/core/features/spending/records';
 import { foldText } from '@/core/basics/text/cleanText';
 import { compareText } from '@/core/basics/text/compareText';
-import { addMonths, type Day, lastDayOfMonth, withDayOfMonth } from '@/core/basics/time/day';
+import type { Id } from '@/core/basics/ids';
+import type { Cents } from '@/core/basics/money/formatMoney';
+import type { Day } from '@/core/basics/time/day';
+import { dateAt, indexFrom, type Repeat } from '@/core/basics/time/repeat';
+import type { Bill } from '@/core/features/bills/records';
 import { monthDayLabel } from '@/core/basics/time/monthDayLabel';
 import type { RecurringSplit } from './records';
 
 const runsOnLastDay = (dayOfMonth: number): boolean => dayOfMonth >= 29;
 
+/** Its day in the terms of the repeat calendar, which clamps the 31st in a shorter month. */
+export const monthDayOf = (dayOfMonth: number): number => (runsOnLastDay(dayOfMonth) ? 31 : dayOfMonth);
+
+const monthlyFrom = (from: Day, dayOfMonth: number): Repeat => ({
+  every: 'month',
+  from,
+  monthDay: monthDayOf(dayOfMonth),
+});
+
 /** The day that a roommate bill runs on in the month of `day`. */
-export function runDayIn(day: Day, dayOfMonth: number): Day {
-  return runsOnLastDay(dayOfMonth) ? lastDayOfMonth(day) : withDayOfMonth(day, dayOfMonth);
-}
+export const runDayIn = (day: Day, dayOfMonth: number): Day => dateAt(monthlyFrom(day, dayOfMonth), 0);
 
 /** "the 5th" or "the last day" */
 export function runDayLabel(dayOfMonth: number): string {
@@ -27,9 +38,8 @@ export function nextRunOn({
   startedOn,
   lastRunOn,
 }: Pick<RecurringSplit, 'dayOfMonth' | 'startedOn' | 'lastRunOn'>): Day {
-  const first = runDayIn(startedOn, dayOfMonth);
-  if (!lastRunOn && first >= startedOn) return first;
-  return runDayIn(addMonths(lastRunOn ?? startedOn, 1), dayOfMonth);
+  const calendar = monthlyFrom(lastRunOn ?? startedOn, dayOfMonth);
+  return dateAt(calendar, lastRunOn ? 1 : indexFrom(calendar, startedOn));
 }
 
 export function isBehind(bill: RecurringSplit, today: Day): boolean {
@@ -50,15 +60,29 @@ export function firstBillBehind(ledger: Ledger, today: Day): RecurringSplit | un
   return roommateBills(ledger).find((bill) => isBehind(bill, today));
 }
 
-/** Whether a monthly bill sets this whole amount aside, so that it is Spend that pays the others' shares. */
-export function isInBills(
+export const billIdOf = ({ id, billId }: Pick<RecurringSplit, 'id' | 'billId'>): Id => billId ?? id;
+
+const isWhole = (bill: Bill, totalCents: Cents): boolean =>
+  isWithinPercent(bill.amountCents, totalCents, BILL_PERCENT);
+
+/** A monthly Bill that was entered by itself, and is plainly this same one. */
+export function billLike(
   ledger: Ledger,
-  { id, name, totalCents }: Pick<RecurringSplit, 'id' | 'name' | 'totalCents'>,
-): boolean {
+  { name, totalCents }: Pick<RecurringSplit, 'name' | 'totalCents'>,
+): Bill | undefined {
+  const taken = roommateBills(ledger).map(billIdOf);
   return ledger
     .all('bills')
-    .filter((bill) => bill.id === id || namesOverlap(bill.name, name))
-    .some((bill) => bill.recurring && isWithinPercent(bill.amountCents, totalCents, BILL_PERCENT));
+    .filter((bill) => isMonthly(bill) && !taken.includes(bill.id) && namesOverlap(bill.name, name))
+    .find((bill) => bill.name === name || isWhole(bill, totalCents));
+}
+
+export const isMonthly = ({ recurring, every }: Bill): boolean => recurring && every === 'month';
+
+/** Whether a Bill sets or did set its whole amount aside, so that it is Spend that pays the others' shares. */
+export function isInBills(ledger: Ledger, shared: RecurringSplit): boolean {
+  const entered = billLike(ledger, shared);
+  return !!ledger.peek('bills', billIdOf(shared)) || (!!entered && isWhole(entered, shared.totalCents));
 }
 
 /** A running roommate bill that already shares out this charge. */

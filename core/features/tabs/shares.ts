@@ -44,16 +44,25 @@ export function isDividedEqually({ totalCents, shares }: Omit<Division, 'ownCent
 }
 
 /** The same shares of a new total. Equal ones stay equal, others keep their proportion, and none falls to nothing. */
-export function rescaled(items: readonly TabItem[], fromCents: Cents, toCents: Cents): TabItem[] {
-  if (fromCents === toCents) return [...items];
-  const shares = items.map(({ personId, amountCents }) => ({ personId, cents: amountCents }));
-  const isEqual = isDividedEqually({ totalCents: fromCents, shares });
-  return items.map((item) => {
+export function rescaledShares(division: Omit<Division, 'ownCents'>, toCents: Cents): Share[] {
+  const { totalCents, shares } = division;
+  if (totalCents === toCents) return shares;
+  const isEqual = isDividedEqually(division);
+  return shares.map(({ personId, cents }) => {
     const exact = isEqual
-      ? toCents / (items.length + 1)
-      : (Math.min(item.amountCents, fromCents) * toCents) / fromCents;
-    return { ...item, amountCents: Math.max(1, Math.floor(exact)) };
+      ? toCents / (shares.length + 1)
+      : (Math.min(cents, totalCents) * toCents) / totalCents;
+    return { personId, cents: Math.max(1, Math.floor(exact)) };
   });
+}
+
+/** A split expense's items, were its amount to change. */
+export function rescaled(items: readonly TabItem[], fromCents: Cents, toCents: Cents): TabItem[] {
+  const shares = items.map(({ personId, amountCents }) => ({ personId, cents: amountCents }));
+  return rescaledShares({ totalCents: fromCents, shares }, toCents).map(({ cents }, index) => ({
+    ...items[index]!,
+    amountCents: cents,
+  }));
 }
 
 /** How far the shares are from the total, or null when they meet it. */

@@ -4,7 +4,7 @@ import { dayField, idField, refuseFuture } from '@/core/basics/commands/fields';
 import { type Id, nameId } from '@/core/basics/ids';
 import { bucketField } from '@/core/features/buckets/bucketField';
 import { spendingCommands } from '@/core/features/spending/commands';
-import { CATEGORIES } from '@/core/features/spending/records';
+import { CATEGORIES, expenseTitle } from '@/core/features/spending/records';
 import { runOnExpense } from '@/core/features/spending/runOnExpense';
 import { descriptionField } from './itemCommands';
 import { addItem, sharesOfCharge } from './items';
@@ -35,24 +35,24 @@ export const splitCommands = {
         context.need('transactions', sourceTxnId, 'expense');
         if (sharesOfCharge(context, sourceTxnId).length > 0) refuse(null, 'That expense is already split.');
         if (edits) runOnExpense(context, 'expense.edit', { ...edits, id: sourceTxnId });
-      } else {
-        refuseFuture(date, context);
-        const paid = { id, date, merchant: description, amountCents: division.totalCents };
-        if (logAs) runOnExpense(context, 'expense.add', { ...paid, ...logAs });
-      }
+      } else refuseFuture(date, context);
       refuseBadDivision(context, division);
       const common = { description, date, sourceTxnId: sourceTxnId ?? (logAs ? id : null) };
       for (const { personId, cents } of division.shares)
         addItem(context, { ...common, id: itemId(personId), personId, amountCents: cents });
+      // Last, so that a bank charge which it joins takes the shares with it.
+      const paid = { id, date, merchant: description, amountCents: division.totalCents };
+      if (logAs && !sourceTxnId) runOnExpense(context, 'expense.add', { ...paid, ...logAs });
     },
   ),
 
   'expense.editWithShares': command('Edit a split expense', expenseEdits, (edits, context) => {
     const before = context.need('transactions', edits.id, 'expense');
     runOnExpense(context, 'expense.edit', edits);
+    const after = context.get('transactions', edits.id) ?? before;
     const items = sharesOfCharge(context, edits.id).map(({ item }) => item);
     for (const item of rescaled(items, before.amountCents, edits.amountCents ?? before.amountCents)) {
-      const description = item.description === before.merchant ? edits.merchant : undefined;
+      const description = item.description === expenseTitle(before) ? expenseTitle(after) : undefined;
       context.update('tabItems', item.id, { amountCents: item.amountCents, date: edits.date, description });
     }
   }),

@@ -1,4 +1,5 @@
 import type { Ledger } from '@/core/basics/ledger/ledger';
+import type { Cents } from '@/core/basics/money/formatMoney';
 import { addDays, type Day, FIRST_DAY, isInRange } from '@/core/basics/time/day';
 import { expectedBalance, unansweredPayday } from '@/core/features/balanceCheck/expected';
 import { netChange } from '@/core/features/buckets/balances';
@@ -6,6 +7,7 @@ import { heldAfterRedating } from '@/core/features/period/redated';
 import { assumedAnswer, heldFor } from '@/core/features/period/carryPreview';
 import { MOST_HELD } from '@/core/features/period/commands';
 import type { PaycheckTerms } from '@/core/features/income/paycheckTerms';
+import { goalsOverview } from '@/core/features/goals/overview';
 import { jobDueOn, jobNamed } from '@/core/features/jobs/likelyJob';
 import { payableBillIds } from '@/core/features/bank/figures';
 import type { CommandArgs, CommandName } from './registry';
@@ -27,6 +29,10 @@ function termsFor(
   const held = heldFor(ledger, paycheck.date)?.slice(0, MOST_HELD);
   return { ...(!isAnswered && assumedAnswer(ledger, paycheck)), ...(held && { held }) };
 }
+
+const goalRoom = (ledger: Ledger): { unassignedCents: Cents } => ({
+  unassignedCents: Math.max(0, goalsOverview(ledger).unassignedCents),
+});
 
 const COMPLETERS: { [Name in CommandName]?: Completer<Name> } = {
   'income.log': (args, ledger, today) =>
@@ -54,6 +60,10 @@ const COMPLETERS: { [Name in CommandName]?: Completer<Name> } = {
     const jobId = args.jobId ?? (jobNamed(ledger, merchant) ?? jobDueOn(ledger, date))?.job.id;
     return { jobId, ...termsFor(ledger, { ...args, date, jobId }) };
   },
+
+  'move.check': ({ bucket }, ledger) => (bucket === 'goals' ? goalRoom(ledger) : undefined),
+
+  'moves.check': (_args, ledger) => goalRoom(ledger),
 
   'bank.separate': (_args, ledger, today) => ({ billIds: payableBillIds(ledger, today) }),
 

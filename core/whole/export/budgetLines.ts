@@ -16,19 +16,24 @@ import { type Exports, inWords, type Line, moneyOrNothing, yesOrNo } from './lin
 
 export const bucketName = (bucket: Bucket | null): string | null => bucket && BUCKET_NAMES[bucket];
 
-const transferLine = ({ date, amountCents, fromBucket, toBucket }: Transfer | Sweep): Line => ({
-  record: fromBucket ? 'Transfer' : 'Starting balance',
-  date,
-  name: fromBucket ? `From ${BUCKET_NAMES[fromBucket]}` : '',
-  cents: amountCents,
-  bucket: toBucket,
-});
+/** A row for the bucket that it reached, and one for the bucket that it left. */
+function transferLines(
+  { date, amountCents, fromBucket, toBucket }: Transfer | Sweep,
+  more: Partial<Line>,
+): Line[] {
+  const reached = { record: 'Transfer', date, cents: amountCents, bucket: toBucket };
+  if (!fromBucket) return [{ ...reached, record: 'Starting balance', ...more }];
+  return [
+    { ...reached, name: `From ${BUCKET_NAMES[fromBucket]}`, ...more },
+    { ...reached, name: `To ${BUCKET_NAMES[toBucket]}`, cents: -amountCents, bucket: fromBucket, ...more },
+  ];
+}
 
 /** No row stores one, and the buckets do not add up without them. */
-export const sweepLine = (sweep: Sweep): Line => ({
-  ...transferLine(sweep),
-  category: sweep.toBucket === 'spend' ? 'Overspent before payday' : 'Left at payday',
-});
+export const sweepLines = (sweep: Sweep): Line[] =>
+  transferLines(sweep, {
+    category: sweep.toBucket === 'spend' ? 'Overspent before payday' : 'Left at payday',
+  });
 
 export const budgetLines: Exports<
   keyof (IncomeTables & SpendingTables & BucketTables & BillTables & GoalTables & RothTables)
@@ -38,11 +43,11 @@ export const budgetLines: Exports<
     date: income.date,
     name: incomeTitle(income),
     cents: income.amountCents,
-    bucket: income.returnedTo,
     category: INCOME_KIND_NAMES[income.kind],
     status: inWords(income.status),
     details: {
       Job: income.jobId && jobStandingOf(ledger, income.jobId)?.name,
+      'All to': bucketName(income.returnedTo),
       Split: formatSplit(splitOf(income)),
       'Leftover goes to': bucketName(income.leftoverChoice),
       'Overspending comes from': bucketName(income.overspendChoice),
@@ -77,10 +82,11 @@ export const budgetLines: Exports<
     };
   },
 
-  transfers: (transfer, ledger) => ({
-    ...transferLine(transfer),
-    ...(ledger.peek('balanceChecks', transfer.id) && { record: 'Balance correction' }),
-  }),
+  transfers: (transfer, ledger) =>
+    transferLines(
+      transfer,
+      ledger.peek('balanceChecks', transfer.id) ? { record: 'Balance correction' } : {},
+    ),
 
   bills: (bill) => ({
     record: 'Bill',
@@ -125,10 +131,19 @@ export const budgetLines: Exports<
 
   goalContributions({ goalId, date, amountCents }, ledger) {
     const goal = ledger.get('goals', goalId);
-    return goal
-      ? { record: 'Goal contribution', date, name: goal.name, cents: amountCents, bucket: 'goals' }
-      : null;
+    return goal ? { record: 'Goal contribution', date, name: goal.name, cents: amountCents } : null;
   },
+
+  goalFundings: ({ isOn, shares }, ledger) => ({
+    record: 'Settings',
+    name: 'How goals fill',
+    details: {
+      'With the Goals move': yesOrNo(isOn),
+      Shares: shares
+        ?.map(({ goalId, percent }) => `${ledger.peek('goals', goalId)?.row.name ?? 'A goal'} ${percent}%`)
+        .join(', '),
+    },
+  }),
 
   rothContributions: ({ date, amountCents, taxYear, fromInvest }) => ({
     record: 'Roth IRA contribution',

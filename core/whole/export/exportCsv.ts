@@ -4,7 +4,7 @@ import { sweeps } from '@/core/features/period/periods';
 import { compareText } from '@/core/basics/text/compareText';
 import { accountLines } from './accountLines';
 import { bankLines } from './bankLines';
-import { budgetLines, sweepLine } from './budgetLines';
+import { budgetLines, sweepLines } from './budgetLines';
 import { gameLines } from './gameLines';
 import type { Exports, Line, ToLine } from './line';
 import { paydayLines } from './paydayLines';
@@ -37,10 +37,10 @@ function* partsOf<Table extends TableName>(ledger: Ledger, table: Table): Genera
     if (line && !days.get(day)?.push(line)) days.set(day, [line]);
   }
   for (const [index, row] of ledger.all(table).entries()) {
-    file(toLine(row, ledger));
+    [toLine(row, ledger)].flat().forEach(file);
     if (index % LINES_PER_PART === 0) yield '';
   }
-  if (table === 'transfers') sweeps(ledger).map(sweepLine).forEach(file);
+  if (table === 'transfers') sweeps(ledger).flatMap(sweepLines).forEach(file);
 
   const lines: Line[] = [];
   for (const day of [...days.keys()].sort().reverse()) {

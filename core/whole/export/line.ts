@@ -10,6 +10,7 @@ export interface Line {
   date?: Day | null;
   name?: string;
   cents?: Cents;
+  /** Only on a row that changed that bucket's balance, so that each bucket's rows add up to it. */
   bucket?: Bucket | null;
   category?: string;
   person?: string;
@@ -19,7 +20,7 @@ export interface Line {
 }
 
 /** Null leaves this row out. */
-export type ToLine<Row> = (row: Row, ledger: Ledger) => Line | null;
+export type ToLine<Row> = (row: Row, ledger: Ledger) => Line | Line[] | null;
 
 /** Each table is either written, or left out for a stated reason. */
 export type Exports<Table extends TableName> = {

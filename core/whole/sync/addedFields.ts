@@ -32,6 +32,8 @@ export const ADDED_FIELDS: { [Table in TableName]?: Fillers<Tables[Table]> } = {
   bankPayees: { treatAs: null },
   encouragements: { reaction: null },
   achievements: { provenAt: null },
+  goalContributions: { sourceId: null },
+  recurringSplits: { billId: null },
   tabItems: { isPayback: false },
   rothContributions: { fromInvest: false },
   allocations: { earlierCents: null },

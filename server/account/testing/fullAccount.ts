@@ -19,6 +19,7 @@ export async function fullAccount(server, { parentName = 'Renée' } = {}) {
     ['celebration.markPlayed', { key: 'welcome' }],
     ['ownHandle.set', { app: 'venmo', handle: 'maya-saves' }],
     ['game.setChoices', { haptics: false }],
+    ['goals.setFunding', { isOn: true, shares: null }],
     ['roth.setGrossIncome', { taxYear: Number(day.slice(0, 4)), amountCents: 420_000 }],
     ['job.add', { id: randomUUID(), name: 'Dog walking', payFrequency: 'varies' }],
     ['bucket.setStartingBalance', { bucket: 'save', amountCents: 7_500 }],

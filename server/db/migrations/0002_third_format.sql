@@ -64,6 +64,16 @@ CREATE TABLE "check_ins" (
 	CONSTRAINT "check_ins_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "goal_fundings" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"deleted" boolean NOT NULL,
+	"is_on" boolean NOT NULL,
+	"shares" jsonb,
+	CONSTRAINT "goal_fundings_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "jobs" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -134,16 +144,19 @@ ALTER TABLE "game_settings" ADD COLUMN "bill_reminder" boolean DEFAULT true NOT 
 ALTER TABLE "game_settings" ADD COLUMN "check_in_reminder" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "game_settings" ADD COLUMN "flame_style" text DEFAULT 'classic' NOT NULL;--> statement-breakpoint
 ALTER TABLE "game_settings" ADD COLUMN "accent" text DEFAULT 'aubergine' NOT NULL;--> statement-breakpoint
+ALTER TABLE "goal_contributions" ADD COLUMN "source_id" uuid;--> statement-breakpoint
 ALTER TABLE "identities" ADD COLUMN "refresh_token" text;--> statement-breakpoint
 ALTER TABLE "command_outcomes" ADD COLUMN "made_at" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "command_outcomes" ADD COLUMN "ran_at" timestamp with time zone DEFAULT now() NOT NULL;--> statement-breakpoint
 ALTER TABLE "sync_points" ADD COLUMN "made_at" timestamp with time zone DEFAULT now() NOT NULL;--> statement-breakpoint
 ALTER TABLE "roth_contributions" ADD COLUMN "from_invest" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "recurring_splits" ADD COLUMN "bill_id" uuid;--> statement-breakpoint
 ALTER TABLE "tab_items" ADD COLUMN "is_payback" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "balance_checks" ADD CONSTRAINT "balance_checks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shared_extras" ADD CONSTRAINT "shared_extras_teen_id_users_id_fk" FOREIGN KEY ("teen_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "challenges" ADD CONSTRAINT "challenges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goal_fundings" ADD CONSTRAINT "goal_fundings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "store_downloads" ADD CONSTRAINT "store_downloads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_sign_ins" ADD CONSTRAINT "review_sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -151,13 +164,17 @@ CREATE INDEX "balance_checks_version_index" ON "balance_checks" USING btree ("us
 CREATE INDEX "balance_checks_standing_index" ON "balance_checks" USING btree ("user_id","standing");--> statement-breakpoint
 CREATE INDEX "challenges_version_index" ON "challenges" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "check_ins_version_index" ON "check_ins" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "goal_fundings_version_index" ON "goal_fundings" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "jobs_version_index" ON "jobs" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "store_downloads_user_id_index" ON "store_downloads" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "bank_accounts_type_index" ON "bank_accounts" USING btree ("user_id","type");--> statement-breakpoint
 CREATE INDEX "bank_rows_date_index" ON "bank_rows" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "bill_payments_due_index" ON "bill_payments" USING btree ("user_id","due_on");--> statement-breakpoint
 CREATE INDEX "transfers_date_index" ON "transfers" USING btree ("user_id","date");--> statement-breakpoint
+CREATE INDEX "goal_contributions_source_index" ON "goal_contributions" USING btree ("user_id","source_id");--> statement-breakpoint
+CREATE INDEX "goals_status_index" ON "goals" USING btree ("user_id","status");--> statement-breakpoint
 CREATE INDEX "command_outcomes_ran_at_index" ON "command_outcomes" USING btree ("ran_at");--> statement-breakpoint
 CREATE INDEX "sync_points_made_at_index" ON "sync_points" USING btree ("made_at");--> statement-breakpoint
+CREATE INDEX "recurring_splits_bill_index" ON "recurring_splits" USING btree ("user_id","bill_id");--> statement-breakpoint
 ALTER TABLE "bills" ADD CONSTRAINT "bills_late_due_day_range" CHECK ("bills"."late_due_day" between 29 and 31);--> statement-breakpoint
 ALTER TABLE "tab_items" ADD CONSTRAINT "tab_items_amount_range" CHECK ("tab_items"."amount_cents" between -100000000 and 100000000);

@@ -1,7 +1,7 @@
-import { date, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { GOAL_ICONS, GOAL_STATUSES, STARTING_SOURCES } from '@/core/features/goals/records';
+import { boolean, date, integer, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { GOAL_ICONS, GOAL_STATUSES, type GoalShare, STARTING_SOURCES } from '@/core/features/goals/records';
 import { MAX_CENTS } from '@/core/basics/money/parseAmount';
-import { childOf, instant, syncedColumns, syncedKeys, validAmount } from './synced';
+import { childOf, instant, lookUpBy, syncedColumns, syncedKeys, validAmount } from './synced';
 
 export const goalStatus = pgEnum('goal_status', GOAL_STATUSES);
 export const goalStartingSource = pgEnum('goal_starting_source', STARTING_SOURCES);
@@ -24,6 +24,7 @@ export const goals = pgTable(
   },
   (table) => [
     ...syncedKeys('goals', table),
+    lookUpBy('goals_status', table, table.status),
     validAmount('goals_target', table.targetCents),
     validAmount('goals_starting', table.startingCents, 0),
   ],
@@ -36,13 +37,21 @@ export const goalContributions = pgTable(
     goalId: uuid().notNull(),
     amountCents: integer().notNull(),
     date: date().notNull(),
+    sourceId: uuid(),
     createdAt: instant().notNull(),
   },
   (table) => [
     ...syncedKeys('goal_contributions', table),
     ...childOf('goal_contributions_goal', table, table.goalId, goals),
+    lookUpBy('goal_contributions_source', table, table.sourceId),
     validAmount('goal_contributions', table.amountCents, -MAX_CENTS),
   ],
 );
 
-export const goalTables = { goals, goalContributions };
+export const goalFundings = pgTable(
+  'goal_fundings',
+  { ...syncedColumns(), isOn: boolean().notNull(), shares: jsonb().$type<GoalShare[]>() },
+  (table) => syncedKeys('goal_fundings', table),
+);
+
+export const goalTables = { goals, goalContributions, goalFundings };

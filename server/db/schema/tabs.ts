@@ -27,9 +27,11 @@ export const recurringSplits = pgTable(
     startedOn: date().notNull(),
     lastRunOn: date(),
     endedOn: date(),
+    billId: uuid(),
   },
   (table) => [
     ...syncedKeys('recurring_splits', table),
+    lookUpBy('recurring_splits_bill', table, table.billId),
     validAmount('recurring_splits', table.totalCents),
     between('recurring_splits_day', table.dayOfMonth, 1, 31),
   ],

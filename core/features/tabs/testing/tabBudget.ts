@@ -22,12 +22,13 @@ export function tabBudget(options = {}) {
         split: PRESET_SPLITS.balanced,
         ...fields,
       }),
-    shareMonthly: (dayOfMonth) =>
+    shareMonthly: (dayOfMonth, fields = {}) =>
       budget.run('roommateBill.add', {
         id: budget.newId(),
         name: 'Internet',
         dayOfMonth,
         ...divideEqually(6_000, [sam, ana]),
+        ...fields,
       }),
   });
 }
