@@ -21,7 +21,9 @@ it('goes from Welcome to a first split paycheck', async () => {
   await press('log-paycheck');
   await type('amount', '$500');
   expect(screen.getByTestId('preview-save')).toHaveTextContent('$100.00');
-  await act(async () => [1, 2].forEach(() => fireEvent.press(screen.getByTestId('submit'))));
+  await act(async () =>
+    [1, 2].forEach(() => fireEvent.press(screen.getByTestId('submit'), { nativeEvent: {} })),
+  );
   await press('celebration-done');
 
   await expectSafe('$250.00');
