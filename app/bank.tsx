@@ -6,6 +6,7 @@ import { BusyButton } from '@/components/bank/BusyButton';
 import { FoundSubscriptions } from '@/components/bank/FoundSubscriptions';
 import { LinkButton } from '@/components/bank/LinkButton';
 import { refreshBank } from '@/components/bank/refreshBank';
+import { UncountedLink } from '@/components/bank/UncountedLink';
 import { standIns } from '@/components/standIns';
 import { Column } from '@/components/ui/Layout';
 import { Footnote, Notice } from '@/components/ui/Notice';
@@ -42,6 +43,7 @@ export default function BankScreen(): ReactElement {
         {isLinked && linkButton}
       </Column>
       <FoundSubscriptions />
+      <UncountedLink />
       {isLinked && active && offer?.sampleBehaviour && standIns && (
         <standIns.SampleBankControls behaviour={offer.sampleBehaviour} />
       )}

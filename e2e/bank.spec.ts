@@ -110,6 +110,7 @@ test.describe('as time passes', () => {
     await travelTo('2027-01-10T16:00:00Z');
     await page.reload();
     await expectSafeToSpend(page, '$179.70');
+    await button(page, 'Check them').click();
     await expect(page.getByTestId('found-deposit')).toContainText('$15.00 came in');
   });
 });

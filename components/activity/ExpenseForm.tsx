@@ -10,6 +10,7 @@ import { readAmount, useForm } from '@/components/forms/useForm';
 import { DeleteExpenseButton } from '@/components/tabs/DeleteExpenseButton';
 import { SharesSwitch } from '@/components/tabs/SharesSwitch';
 import { SplitAction } from '@/components/tabs/SplitAction';
+import { Button } from '@/components/ui/Button';
 import { Chip, ChipField, optionsOf } from '@/components/ui/Chips';
 import { DateField } from '@/components/ui/DateField';
 import { Column, Row } from '@/components/ui/Layout';
@@ -19,7 +20,6 @@ import { billNamedBy } from '@/core/features/bills/billNamedBy';
 import type { Bucket } from '@/core/features/buckets/buckets';
 import type { Id } from '@/core/basics/ids';
 import { formatForInput } from '@/core/basics/money/formatMoney';
-import { safeAfterSpending } from '@/core/features/period/safeAfterSpending';
 import { safeToSpend } from '@/core/features/period/safeToSpend';
 import { rememberedCategory, suggestMerchants } from '@/core/features/spending/merchants';
 import {
@@ -31,23 +31,31 @@ import {
 import { sharesOfCharge } from '@/core/features/tabs/items';
 import { newId } from '@/src/platform/newId';
 import { run, useLedger } from '@/src/store/budget';
-import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 import { CATEGORY_ICONS } from './categoryIcons';
+import { FrequentChips } from './FrequentChips';
+import { JustSaved } from './JustSaved';
+import { useLeavesNote } from './useLeavesNote';
 
 const CATEGORY_OPTIONS = optionsOf(CATEGORIES, CATEGORY_NAMES, CATEGORY_ICONS);
 const BEFORE_PAYDAY = 'That’s before your last payday, so it changes what was left then, wherever that went.';
 
+interface ExpenseFormProps {
+  expense?: Transaction;
+  bucket?: Bucket;
+  /** The expense that was just saved with "Save and add another", and the date that was given for it. */
+  previous?: Pick<Transaction, 'id' | 'date'>;
+  onAnother?: (saved: Pick<Transaction, 'id' | 'date'>) => void;
+}
+
 export function ExpenseForm({
   expense,
   bucket = 'spend',
-}: {
-  expense?: Transaction;
-  bucket?: Bucket;
-}): ReactElement {
+  previous,
+  onAnother,
+}: ExpenseFormProps): ReactElement {
   const ledger = useLedger();
   const today = useToday();
-  const money = useMoney();
   // Made once, so a second tap on Save names the same row.
   const [id] = useState(() => expense?.id ?? newId());
   const form = useForm({
@@ -55,7 +63,7 @@ export function ExpenseForm({
     merchant: expense?.merchant ?? '',
     category: expense?.category as Category | undefined,
     bucket: expense?.bucket ?? bucket,
-    date: expense?.date,
+    date: (expense ?? previous)?.date,
   });
   const { values, changed } = form;
   const date = values.date ?? today;
@@ -68,7 +76,10 @@ export function ExpenseForm({
   const category =
     values.category ?? (pays ? 'bills' : rememberedCategory(ledger, values.merchant)) ?? 'other';
   const suggestions = expense && !changed.merchant ? [] : suggestMerchants(ledger, values.merchant, 2);
-  const left = !expense && typed.amountCents > 0 ? safeAfterSpending(ledger, today, typed, pays) : null;
+  const leavesNote = useLeavesNote(
+    expense || form.isSubmitted() ? undefined : { ...typed, id, category },
+    pays,
+  );
   const isBeforePayday = values.bucket === 'spend' && date < (safeToSpend(ledger, today).period.start ?? '');
   const isOtherBucket = values.bucket !== 'spend' && !form.isSubmitted();
   const overdraft = useOverdraftNote(isOtherBucket ? values.bucket : null, typed.amountCents, expense);
@@ -79,14 +90,14 @@ export function ExpenseForm({
   const edits = form.dirty && typed.amountCents > 0 ? onlyChanged(form, typed) : undefined;
   const leaveSaved = form.submit(async () => edits && goBack());
 
-  const save = form.submit(async () => {
+  async function write(): Promise<void> {
     const amountCents = readAmount(values.amountCents);
-    if (!expense) await run('expense.add', { ...values, id, amountCents, category, date });
+    const due = pays && { billId: pays.bill.id, dueOn: pays.dueOn };
+    if (!expense) await run('expense.add', { ...values, id, amountCents, category, date, pays: due });
     else if (form.dirty) await run(editCommand, { id, ...onlyChanged(form, { ...values, amountCents }) });
-    if (pays)
-      await run('bill.payWithExpense', { billId: pays.bill.id, dueOn: pays.dueOn, transactionId: id });
-    goBack();
-  });
+  }
+  const save = form.submit(() => write().then(goBack));
+  const saveAndStay = form.submit(() => write().then(() => onAnother?.({ id, date })));
 
   return (
     <FormScreen
@@ -95,22 +106,28 @@ export function ExpenseForm({
       form={form}
       submitLabel="Save expense"
       onSubmit={save}
+      belowSubmit={
+        onAnother && <Button kind="quiet" label="Save and add another" onPress={() => void saveAndStay()} />
+      }
     >
+      {previous && <JustSaved id={previous.id} />}
       <MoneyField
         testID="amount"
         label="How much?"
         large
         autoFocus={!expense}
-        hint={
-          left === null
-            ? overdraft
-            : left < 0
-              ? `This puts you over by ${money(-left)}.`
-              : `That leaves ${money(left)} safe to spend.`
-        }
+        hint={leavesNote ?? overdraft}
         onSubmitEditing={save}
         {...form.field('amountCents')}
       />
+      {!expense && (
+        <FrequentChips
+          typed={typed}
+          onPick={({ amountCents, merchant, category }) =>
+            form.set({ amountCents: formatForInput(amountCents), merchant, category })
+          }
+        />
+      )}
       {expense && (
         <SharesSwitch
           expense={expense}
@@ -124,7 +141,7 @@ export function ExpenseForm({
           testID="merchant"
           label="Where?"
           icon="storefront-outline"
-          placeholder="Store, app or person"
+          placeholder="Store, app or person (optional)"
           autoCapitalize="words"
           enterKeyHint="done"
           onSubmitEditing={save}

@@ -1,7 +1,8 @@
+import { addNetworkStateListener } from 'expo-network';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { linkedAccounts } from '@/core/features/bank/figures';
-import { syncBankQuietly } from '@/src/bank/syncBank';
+import { finishLinking, linking, syncBankQuietly } from '@/src/bank/syncBank';
 import { usePremium } from '@/src/plans/usePremium';
 import { useBudget } from '@/src/store/budget';
 
@@ -19,6 +20,21 @@ export function BankWatcher(): null {
     );
     return () => foreground.remove();
   }, [isLinked, active]);
+
+  // The network can drop, or the app be closed, on the way back from the bank's page.
+  useEffect(() => {
+    if (!active) return;
+    const finish = async (): Promise<void> => {
+      if ((await linking.load())?.isOpen) await finishLinking().catch(() => undefined);
+    };
+    void finish();
+    const network = addNetworkStateListener(({ isConnected }) => isConnected && void finish());
+    const foreground = AppState.addEventListener('change', (state) => state === 'active' && void finish());
+    return () => {
+      network.remove();
+      foreground.remove();
+    };
+  }, [active]);
 
   return null;
 }

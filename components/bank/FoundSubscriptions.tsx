@@ -8,31 +8,46 @@ import { Footnote } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
-import { foundSubscriptions } from '@/core/features/bank/figures';
-import { MONTHLY } from '@/core/features/bank/patterns';
+import { dismissedSubscriptions, foundSubscriptions } from '@/core/features/bank/figures';
+import { intervalOf } from '@/core/features/bank/patterns';
 import type { DetectedSubscription } from '@/core/features/bank/records';
 import { shortDate } from '@/core/basics/time/dayLabels';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
+import { choose } from '@/components/ui/Confirm';
+import { billTypedFor } from '@/core/features/bank/keep';
+import { DismissedSubscriptions } from './DismissedSubscriptions';
 
-const INTERVAL_NAMES: Record<number, string> = {
-  7: 'Weekly',
-  14: 'Every two weeks',
-  [MONTHLY]: 'Monthly',
-  365: 'Yearly',
-};
+const INTERVAL_NAMES = { week: 'Weekly', two_weeks: 'Every two weeks', month: 'Monthly', year: 'Yearly' };
 
 function Found({ subscription }: { subscription: DetectedSubscription }): ReactElement {
+  const ledger = useLedger();
   const today = useToday();
   const money = useMoney();
   const { id, merchant, amountCents, intervalDays, lastSeen } = subscription;
 
   const answer = async (state: 'kept' | 'dismissed'): Promise<void> => {
-    if (!(await act('bank.answerSubscription', { id, state }))) return;
+    if (!(await act('bank.answerSubscription', { id, state, billId: null }))) return;
     showToast(state === 'kept' ? `${merchant} is now one of your bills.` : `Dismissed ${merchant}.`, () =>
       act('bank.answerSubscription', { id, state: 'new' }),
     );
+  };
+
+  const keep = async (): Promise<void> => {
+    const bill = billTypedFor(ledger, subscription)?.bill;
+    const isIt =
+      bill &&
+      (await choose({
+        title: `Is this your ${bill.name} bill?`,
+        body: `You already have it at ${money(bill.amountCents)}. ${merchant} charges ${money(amountCents)}.`,
+        yes: 'Yes, same bill',
+        no: 'No, add another',
+      }));
+    if (isIt === null) return;
+    if (!bill || !isIt) return answer('kept');
+    if (await act('bank.answerSubscription', { id, state: 'kept', billId: bill.id }))
+      showToast(`${merchant}’s charges will check off ${bill.name}.`);
   };
 
   return (
@@ -42,7 +57,7 @@ function Found({ subscription }: { subscription: DetectedSubscription }): ReactE
         <Column grow gap="xs">
           <Text variant="row">{merchant}</Text>
           <Text variant="caption" tone="muted">
-            {INTERVAL_NAMES[intervalDays]} · last charged {shortDate(lastSeen, today)}
+            {INTERVAL_NAMES[intervalOf(intervalDays)]} · last charged {shortDate(lastSeen, today)}
           </Text>
         </Column>
         <Text variant="amount">{money(amountCents)}</Text>
@@ -53,7 +68,7 @@ function Found({ subscription }: { subscription: DetectedSubscription }): ReactE
           label={`Keep ${merchant}`}
           text="Keep"
           style={layout.grow}
-          onPress={() => void answer('kept')}
+          onPress={() => void keep()}
         />
         <Button
           small
@@ -69,16 +84,21 @@ function Found({ subscription }: { subscription: DetectedSubscription }): ReactE
 }
 
 export function FoundSubscriptions(): ReactElement | null {
-  const found = foundSubscriptions(useLedger());
-  if (found.length === 0) return null;
+  const ledger = useLedger();
+  const found = foundSubscriptions(ledger);
+  const dismissed = dismissedSubscriptions(ledger);
+  if (found.length + dismissed.length === 0) return null;
   return (
     <Section title="Found subscriptions">
       {found.map((subscription) => (
         <Found key={subscription.id} subscription={subscription} />
       ))}
-      <Footnote>
-        Keep adds it to your bills. Dismiss only hides it here, and doesn’t cancel anything.
-      </Footnote>
+      {found.length > 0 && (
+        <Footnote>
+          Keep adds it to your bills. Dismiss only hides it here, and doesn’t cancel anything.
+        </Footnote>
+      )}
+      {dismissed.length > 0 && <DismissedSubscriptions subscriptions={dismissed} />}
     </Section>
   );
 }

@@ -13,7 +13,7 @@ export function LinkButton({ linked }: { linked: number }): ReactElement {
   const link = async (): Promise<void> => {
     if (!active) return router.navigate('/paywall', { next: '/bank' });
     const { ok, accounts } = await linkBank();
-    if (accounts > linked) showToast('Linked. Purchases count from today.');
+    if (accounts > linked) showToast('Linked. Purchases will show up by themselves.');
     else
       showToast(
         ok ? 'No new account was linked.' : 'Your bank isn’t answering. Try again in a little while.',

@@ -1,3 +1,4 @@
+import { setOnline } from 'expo-network';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { AppState } from 'react-native';
 import { importInto, putAccounts } from '@/core/features/bank/testing/linkedBudget';
@@ -61,6 +62,16 @@ test('linking opens the bank’s page, then offers the paycheck and the subscrip
   await press('Split it');
   await waitFor(() => expect(server.ledger().all('allocations')).toHaveLength(4));
   expect(server.ledger().all('bills')).toMatchObject([{ name: 'Tunebox' }]);
+});
+
+test('a link is finished when the network comes back, if it dropped on the way from the bank’s page', async () => {
+  const server = await open({});
+  const connect = (online) => ((server.online = online), setOnline(online));
+  openAuthSessionAsync.mockImplementationOnce(async () => connect(false));
+  await press('link-bank');
+  await screen.findAllByText(/Offline/);
+  await act(async () => connect(true));
+  expect(await screen.findByText('Checking ••4821')).toBeTruthy();
 });
 
 test('"Not a paycheck" leaves the deposit on Home to be placed', async () => {

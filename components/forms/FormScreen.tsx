@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Problem } from '@/components/ui/Field';
 import { Screen, type ScreenProps } from '@/components/ui/Screen';
@@ -38,15 +38,21 @@ export function FormScreen({
   submitLabel,
   onSubmit,
   blockedBy,
+  belowSubmit,
   ...screen
-}: SubmitProps & Omit<ScreenProps, 'footer'>): ReactElement {
+}: SubmitProps & Omit<ScreenProps, 'footer'> & { belowSubmit?: ReactNode }): ReactElement {
   useAskBeforeBack(form);
   // The last screen's Undo would sit just above Save.
   useEffect(hideToast, []);
   return (
     <Screen
       {...screen}
-      footer={<Submit form={form} submitLabel={submitLabel} onSubmit={onSubmit} blockedBy={blockedBy} />}
+      footer={
+        <>
+          <Submit form={form} submitLabel={submitLabel} onSubmit={onSubmit} blockedBy={blockedBy} />
+          {belowSubmit}
+        </>
+      }
     />
   );
 }

@@ -16,18 +16,21 @@ interface Question {
   danger?: boolean;
 }
 
-const useQuestion = create<{ asked: (Question & { answer(yes: boolean): void }) | null }>(() => ({
+const useQuestion = create<{ asked: (Question & { answer(yes: boolean | null): void }) | null }>(() => ({
   asked: null,
 }));
 
-/** Answers no to the open question, if there is one. */
-export const dropQuestion = (): void => useQuestion.getState().asked?.answer(false);
+/** Closes the open question, if there is one. */
+export const dropQuestion = (): void => useQuestion.getState().asked?.answer(null);
 
 /** Asks before something that cannot be undone. */
-export function confirm(question: Question): Promise<boolean> {
+export const confirm = (question: Question): Promise<boolean> => choose(question).then(Boolean);
+
+/** For a question whose two answers both do something. Null means that it was closed unanswered. */
+export function choose(question: Question): Promise<boolean | null> {
   dropQuestion();
   return new Promise((resolve) => {
-    const answer = (yes: boolean): void => {
+    const answer = (yes: boolean | null): void => {
       useQuestion.setState({ asked: null });
       resolve(yes);
     };
@@ -40,7 +43,7 @@ export function ConfirmHost(): ReactElement | null {
   const { asked } = useQuestion();
   if (!asked) return null;
   return (
-    <Layer label={asked.title} onClose={() => asked.answer(false)}>
+    <Layer label={asked.title} onClose={() => asked.answer(null)}>
       <ScrollView contentContainerStyle={styles.scrim}>
         <View style={styles.dialog}>
           <Column gap="sm">

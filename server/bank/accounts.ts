@@ -6,8 +6,11 @@ import type { Occasion } from '@/core/basics/commands/command';
 import { type Id, nameId } from '@/core/basics/ids';
 import { cleanText, NAME_LIMIT } from '@/core/basics/text/cleanText';
 import { linkAccount } from '@/core/features/bank/accounts';
+import { dayIn } from '@/core/features/bank/dayIn';
+import type { Day } from '@/core/basics/time/day';
 import type { Database, DatabaseTransaction } from '../db/database';
-import { bankCursors } from '../db/schema/bank';
+import { bankAccounts, bankCursors, bankUsers } from '../db/schema/bank';
+import type { Services } from '../services';
 import { changeBudget } from '../sync/changeBudget';
 import type { ProviderAccount } from './provider';
 
@@ -59,6 +62,7 @@ export async function followAccounts(
   occasion: Occasion,
   shared: ProviderAccount[],
   before: Link[],
+  linkingSince: Day | null,
 ): Promise<void> {
   for (const { accountId } of before) {
     if (!shared.some((account) => accountIdOf(account) === accountId))
@@ -74,7 +78,30 @@ export async function followAccounts(
     if (added.length === 0) continue;
     const { itemId, bankName, type, mask, balanceCents } = account;
     await changeBudget(tx, occasion, (context) =>
-      linkAccount(context, { id, providerItemId: itemId, bankName, type, mask, balanceCents }),
+      linkAccount(context, { id, providerItemId: itemId, bankName, type, mask, balanceCents }, linkingSince),
     );
+    await tx.update(bankUsers).set({ linkingSince: null }).where(eq(bankUsers.userId, occasion.userId));
   }
+}
+
+/** Notes what the user means to do at the bank's page, as the app may never hear how it ended. */
+export async function startLinking(
+  { db, now }: Services,
+  userId: Id,
+  timeZone: string,
+  isReconnect: boolean,
+): Promise<void> {
+  const isUnlinked = and(eq(bankAccounts.userId, userId), eq(bankAccounts.status, 'unlinked'));
+  const unlinked = isReconnect
+    ? await db.select({ id: bankAccounts.id }).from(bankAccounts).where(isUnlinked)
+    : [];
+  const set = {
+    timeZone,
+    keptOut: unlinked.map(({ id }) => id),
+    linkingSince: isReconnect ? undefined : dayIn(timeZone, now()),
+  };
+  await db
+    .insert(bankUsers)
+    .values({ userId, ...set })
+    .onConflictDoUpdate({ target: bankUsers.userId, set });
 }

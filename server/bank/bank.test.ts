@@ -139,6 +139,16 @@ test('unlinking keeps what was imported, and linking again imports nothing twice
   expect([await spent(user), (await rows(user, 'incomes')).length]).toEqual([[645, 1240], 1]);
 });
 
+test('reconnecting does not link again an account that was unlinked', async () => {
+  const user = await linkedUser();
+  const [kept, unlinked] = await rows(user, 'bankAccounts');
+  await user.post('/api/bank/unlink', { accountId: unlinked.id });
+  await connect(user, { accountId: kept.id });
+  expect(await sync(user)).toEqual({ ok: true, accounts: 1 });
+  await connect(user);
+  expect(await sync(user)).toEqual({ ok: true, accounts: 2 });
+});
+
 test('a sync that is under way does not bring back an unlinked account', async () => {
   const user = await linkedUser();
   alterBank((bank) => ({

@@ -18,7 +18,7 @@ export const bankSettingsSchema = z.object({ BANK_TIMEOUT_MS: z.coerce.number().
 
 export class TooSlow extends Error {}
 
-export interface Connection {
+export interface Connection extends Pick<typeof bankUsers.$inferSelect, 'linkingSince' | 'keptOut'> {
   /** Each call throws `TooSlow` when the bank does not answer in time. */
   bank: Bank;
   occasion: Occasion;
@@ -61,6 +61,8 @@ export async function openConnection(services: Services, userId: Id): Promise<Co
   return {
     bank: withTimeLimit(provider.bankOf({ userId, timeZone: user.timeZone }), BANK_TIMEOUT_MS),
     occasion: { userId, at: now.toISOString(), today: dayIn(user.timeZone, now) },
+    linkingSince: user.linkingSince,
+    keptOut: user.keptOut,
     linked: found.flatMap(({ link, account }) => (link && account ? [{ link, account }] : [])),
     write: (work) =>
       services.db.transaction(async (tx) => {

@@ -16,7 +16,7 @@ import { bankUsers } from '../db/schema/bank';
 import { HttpError } from '../http/errors';
 import { OK, okSchema, type Routes } from '../http/routes';
 import { hasPremium } from '../plans/access';
-import { linksOf } from './accounts';
+import { linksOf, startLinking } from './accounts';
 import { bankSettingsSchema, openConnection } from './connection';
 import { sendPage } from './page';
 import { providerFor } from './providerFor';
@@ -78,10 +78,7 @@ export const bankRoutes: Routes = async (app, { services }) => {
       const { timeZone, returnTo, accountId } = request.body;
       const [link] = accountId ? await linksOf(db, userId, accountId) : [];
       if (accountId && !link) throw new HttpError(404, 'That account isn’t linked any more.');
-      await db
-        .insert(bankUsers)
-        .values({ userId, timeZone })
-        .onConflictDoUpdate({ target: bankUsers.userId, set: { timeZone } });
+      await startLinking(services, userId, timeZone, !!link);
 
       // A local server has as many addresses as networks, and the sample bank is on the same one.
       const doneUrl = providerFor(services)?.isSample ? DONE_PATH : config.publicUrl + DONE_PATH;

@@ -113,7 +113,7 @@ export async function syncBank(
 ): Promise<boolean> {
   const connection = await openConnection(services, userId);
   if (!connection) return true;
-  const { bank, occasion, linked, write } = connection;
+  const { bank, occasion, linked, linkingSince, keptOut, write } = connection;
   const notedSince = Date.parse(occasion.at) - noteAfterMs;
 
   let ok = true;
@@ -129,10 +129,13 @@ export async function syncBank(
   await noting(
     before.map(({ accountId }) => accountId),
     async () => {
-      const shared = readAccounts(await bank.listAccounts());
+      const listed = readAccounts(await bank.listAccounts());
+      const unwanted = listed.filter((account) => keptOut.includes(accountIdOf(account)));
+      await Promise.allSettled(unwanted.map(({ accountId }) => bank.unlink(accountId)));
+      const shared = listed.filter((account) => !unwanted.includes(account));
       const ids = shared.map(accountIdOf);
       if (ids.length !== before.length || before.some(({ accountId }) => !ids.includes(accountId))) {
-        await write((tx) => followAccounts(tx, occasion, shared, before));
+        await write((tx) => followAccounts(tx, occasion, shared, before, linkingSince));
       }
       const masks = shared.map(({ mask }) => mask);
       await Promise.all(

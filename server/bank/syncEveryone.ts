@@ -1,7 +1,9 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { and, countDistinct, gte, lt } from 'drizzle-orm';
+import { and, countDistinct, eq, exists, gte, lt, or } from 'drizzle-orm';
 import type { Id } from '@/core/basics/ids';
-import { bankCursors } from '../db/schema/bank';
+import { addDays } from '@/core/basics/time/day';
+import { dayIn } from '@/core/features/bank/dayIn';
+import { bankCursors, bankUsers } from '../db/schema/bank';
 import type { Part } from '../jobs';
 import { hasPremium } from '../plans/access';
 import type { Services } from '../services';
@@ -9,6 +11,7 @@ import { type ErrorLog, syncBank } from './syncBank';
 
 const USERS_A_PART = 1000;
 const USERS_AT_ONCE = 25;
+const LINKING_DAYS = 2;
 /** Half of the day after which the app calls an account's figures old. */
 const NOTE_SYNC_AFTER_MS = 12 * millisecondsInHour;
 
@@ -20,12 +23,16 @@ function firstIdOf({ index, count }: Part): Id {
 
 /** One user's failure stops no other. */
 export async function syncPart(services: Services, { index, count }: Part, log: ErrorLog): Promise<void> {
-  const { userId: id } = bankCursors;
+  const { db, now } = services;
+  const { userId: id, linkingSince } = bankUsers;
   const isBeforeNext = index + 1 < count ? lt(id, firstIdOf({ index: index + 1, count })) : undefined;
-  const waiting = await services.db
-    .selectDistinct({ userId: id })
-    .from(bankCursors)
-    .where(and(gte(id, firstIdOf({ index, count })), isBeforeNext));
+  const isLinked = exists(db.select().from(bankCursors).where(eq(bankCursors.userId, id)));
+  // The app may have lost the network on its way back from the bank's page.
+  const isLinking = gte(linkingSince, addDays(dayIn('UTC', now()), -LINKING_DAYS));
+  const waiting = await db
+    .select({ userId: id })
+    .from(bankUsers)
+    .where(and(gte(id, firstIdOf({ index, count })), isBeforeNext, or(isLinked, isLinking)));
 
   async function syncOne(userId: Id): Promise<void> {
     if (await hasPremium(services.db, userId, services.now()))
@@ -45,7 +52,7 @@ export function scheduleBankSync(services: Services, log: ErrorLog): void {
       const [linked] = await services.db
         .select({ users: countDistinct(bankCursors.userId) })
         .from(bankCursors);
-      return Math.ceil(linked!.users / USERS_A_PART);
+      return Math.max(1, Math.ceil(linked!.users / USERS_A_PART));
     },
     runPart: (part) => syncPart(services, part, log),
   });

@@ -1,5 +1,7 @@
+import { z } from 'zod';
 import { api } from '@/src/api/client';
 import { syncNow } from '@/src/store/budget';
+import { deviceValue } from '@/src/store/deviceValue';
 
 interface SyncOutcome {
   ok: boolean;
@@ -8,6 +10,13 @@ interface SyncOutcome {
 
 const REST_MS = 60_000;
 let lastTriedAt = -Infinity;
+
+/** Set from opening the bank's page until the server has been asked what was shared. */
+export const linking = deviceValue('bankLinking', z.object({ isOpen: z.boolean().default(false) }));
+
+export async function setLinking(isOpen: boolean): Promise<void> {
+  if ((await linking.load())?.isOpen !== isOpen) await linking.change({ isOpen });
+}
 
 export const deviceTimeZone = (): string => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
@@ -19,6 +28,14 @@ export async function syncBank(): Promise<SyncOutcome> {
   const { data } = await api.post<SyncOutcome>('/api/bank/sync', { timeZone: deviceTimeZone() });
   await syncNow();
   return data;
+}
+
+/** Picks up what was shared at the bank's page. If that fails, it is tried again when the network is back. */
+export async function finishLinking(): Promise<SyncOutcome> {
+  await setLinking(true);
+  const outcome = await syncBank();
+  if (outcome.ok) await setLinking(false);
+  return outcome;
 }
 
 /** For opening the app. A failure needs no message here: the figures show their age. */

@@ -22,3 +22,7 @@ const hidden: MoneyFormatter = () => HIDDEN_AMOUNT;
 export function useMoney(): MoneyFormatter {
   return useProfile()?.hideAmounts ? hidden : shown;
 }
+
+/** The same, outside a component. */
+export const currentMoney = (): MoneyFormatter =>
+  profileOf(useBudget.getState().ledger)?.hideAmounts ? hidden : shown;

@@ -1,6 +1,7 @@
 import type { CommandContext, Occasion } from '@/core/basics/commands/command';
 import type { Id } from '@/core/basics/ids';
 import type { Ledger } from '@/core/basics/ledger/ledger';
+import type { Day } from '@/core/basics/time/day';
 import { namesAgree } from './names';
 import { nearEachDay } from './nearby';
 import { type BankAccount, stands } from './records';
@@ -56,7 +57,7 @@ export function likelyAccount(ledger: Ledger, lines: readonly Line[]): BankAccou
 type Shared = Pick<BankAccount, 'id' | 'providerItemId' | 'bankName' | 'type' | 'mask' | 'balanceCents'>;
 
 /** An account that was linked before, under any id, counts from its first link, which fills in the days between. */
-export function linkAccount(context: CommandContext, shared: Shared): void {
+export function linkAccount(context: CommandContext, shared: Shared, startedOn: Day | null = null): void {
   const isSame = ({ id, bankName, mask, status }: BankAccount): boolean =>
     id === shared.id ||
     (status === 'unlinked' && bankName === shared.bankName && mask === shared.mask && mask !== '');
@@ -66,7 +67,7 @@ export function linkAccount(context: CommandContext, shared: Shared): void {
     .map(({ linkedOn }) => linkedOn);
   context.put('bankAccounts', {
     ...shared,
-    linkedOn: linkedDays.sort()[0] ?? context.today,
+    linkedOn: linkedDays.sort()[0] ?? startedOn ?? context.today,
     addedAt: context.at,
     lastSyncedAt: null,
     status: 'active',

@@ -1,29 +1,21 @@
 import { z } from 'zod';
 import { paymentId, paysABill } from '@/core/features/bills/payments';
-import type { Bill } from '@/core/features/bills/records';
-import { type CommandContext, command, refuse } from '@/core/basics/commands/command';
+import { command, refuse } from '@/core/basics/commands/command';
 import { dayField, idField } from '@/core/basics/commands/fields';
 import { billsOf } from './billMatch';
-import { payBillWith } from './debits';
+import { learnStatementName, payBillWith } from './debits';
 import { depositCommands } from './depositCommands';
 import { doubleOf } from './doubles';
-import { namesAgree } from './names';
+import { answerSubscription } from './keep';
 import { live } from './nearby';
 import { updatePayee } from './payees';
-import { type BankRow, MOST_IDS, SUBSCRIPTION_STATES, TREATMENTS } from './records';
+import { MOST_IDS, SUBSCRIPTION_STATES, TREATMENTS } from './records';
 import { join, keepApart, matchEntry, matchRows, release, separate } from './settle';
-import { billNames, paymentBy } from './sides';
-import { answerSubscription } from './subscriptions';
+import { paymentBy } from './sides';
 import { setAside, undoTransfer } from './transfers';
 
 const byId = z.object({ id: idField });
 const ids = z.array(idField).max(MOST_IDS);
-
-/** So that next month's charge needs no question. */
-function learnStatementName(context: CommandContext, bill: Bill | undefined, { merchant }: BankRow): void {
-  if (bill && !billNames(bill).some((name) => namesAgree(name, merchant)))
-    context.update('bills', bill.id, { matchMerchant: merchant });
-}
 
 export const bankCommands = {
   ...depositCommands,
@@ -104,8 +96,9 @@ export const bankCommands = {
 
   'bank.answerSubscription': command(
     'Found subscription',
-    byId.extend({ state: z.enum(SUBSCRIPTION_STATES) }),
-    ({ id, state }, context) =>
-      answerSubscription(context, context.need('detectedSubscriptions', id, 'subscription'), state),
+    // `billId` is a bill that the user typed for it, or null when they say that they have none.
+    byId.extend({ state: z.enum(SUBSCRIPTION_STATES), billId: idField.nullable().optional() }),
+    ({ id, state, billId }, context) =>
+      answerSubscription(context, context.need('detectedSubscriptions', id, 'subscription'), state, billId),
   ),
 };

@@ -8,10 +8,11 @@ import type { Transaction } from '@/core/features/spending/records';
 import { replaceExpense } from '@/core/features/spending/replaceExpense';
 import type { Day } from '@/core/basics/time/day';
 import { billClaimOf } from './billMatch';
+import { namesAgree } from './names';
 import { live } from './nearby';
 import { payeeOf, updatePayee } from './payees';
 import type { BankRow } from './records';
-import { ownAmount, ownDate } from './sides';
+import { billNames, ownAmount, ownDate } from './sides';
 
 /** Money to a broker is Invest every time. A shop that once sold a goal is not Goals every time. */
 function bucketFor(context: CommandContext, row: BankRow, previous: Transaction | undefined): Bucket {
@@ -82,4 +83,14 @@ export function checkOffBill(context: CommandContext, row: BankRow, bills: reado
   const claim = billClaimOf(context, row, bills);
   if (!claim || claim.markedPaid || !live(context, 'transactions', row.entryId)) return;
   if (!paysABill(context, row.entryId!)) payBillWith(context, row, claim.bill, claim.dueOn);
+}
+
+/** So that next month's charge needs no question. */
+export function learnStatementName(
+  context: CommandContext,
+  bill: Bill | undefined,
+  row: BankRow | undefined,
+): void {
+  if (bill && row && !billNames(bill).some((name) => namesAgree(name, row.merchant)))
+    context.update('bills', bill.id, { matchMerchant: row.merchant });
 }

@@ -1,6 +1,7 @@
 import type { Id } from '@/core/basics/ids';
 import type { Income } from '@/core/features/income/records';
 import type { RowSource } from '@/core/basics/ledger/tables';
+import type { Transaction } from '@/core/features/spending/records';
 import type { Candidate } from './candidates';
 import { live } from './nearby';
 import { type Arrivals, planMatches } from './planMatches';
@@ -32,3 +33,7 @@ export const loggedFor = (source: RowSource, deposit: BankRow): Income[] =>
   unsettledPairs(source, { rows: [deposit] }).flatMap(({ entry, row }) =>
     row.id === deposit.id && !isExpense(entry) ? entry : [],
   );
+
+/** The charge that an expense being typed would join. */
+export const chargeJoining = (source: RowSource, expense: Transaction): BankRow | undefined =>
+  planMatches(source, { entries: [expense] }).joins.find(({ entry }) => entry === expense)?.row;

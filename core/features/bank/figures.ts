@@ -1,13 +1,12 @@
-import type { Bill } from '@/core/features/bills/records';
 import type { Id } from '@/core/basics/ids';
 import { derive, type Ledger } from '@/core/basics/ledger/ledger';
 import type { Person } from '@/core/features/tabs/records';
 import { allTabs } from '@/core/features/tabs/tabs';
 import { compareText } from '@/core/basics/text/compareText';
 import { addMonths, type Day, daysBetween } from '@/core/basics/time/day';
+import { billTypedFor } from './keep';
 import { namesAgree } from './names';
 import { datedNear } from './nearby';
-import { isWithinPercent } from './patterns';
 import {
   type BankAccount,
   type BankRow,
@@ -17,7 +16,8 @@ import {
   MOST_IDS,
 } from './records';
 import { repaymentLoggedFor } from './repaid';
-import { billNames, rowBehind } from './sides';
+import { RANKS } from './sameMoney';
+import { rowBehind } from './sides';
 
 const TYPE_NAMES = { checking: 'Checking', savings: 'Savings', card: 'Card', wallet: 'Wallet' };
 /** A paycheck that has waited longer is not the one that the user has come to log. */
@@ -50,23 +50,19 @@ export const debtorIn = (ledger: Ledger, row: BankRow): Person | undefined =>
       (state === 'owes' || repaymentLoggedFor(ledger, row, person.id)),
   )?.person;
 
-/** The bill that the user typed for a subscription, perhaps at an older price. */
-export const billTypedFor = (ledger: Ledger, found: DetectedSubscription): Bill | undefined =>
-  ledger
-    .all('bills')
-    .find(
-      (bill) =>
-        bill.recurring &&
-        isWithinPercent(found.amountCents, bill.amountCents, 50) &&
-        billNames(bill).some((name) => namesAgree(name, found.merchant)),
-    );
+const byName = (a: DetectedSubscription, b: DetectedSubscription): number =>
+  compareText(a.merchant + a.id, b.merchant + b.id);
 
-/** Those still to answer, less any that the user already has as a bill. */
+/** Those still to answer, less any that the user surely has as a bill. */
 export const foundSubscriptions = derive((ledger): DetectedSubscription[] =>
   ledger
     .where('detectedSubscriptions', 'state', 'new')
-    .filter((found) => !billTypedFor(ledger, found))
-    .sort((a, b) => compareText(a.merchant + a.id, b.merchant + b.id)),
+    .filter((found) => (billTypedFor(ledger, found)?.rank ?? Infinity) > RANKS.near)
+    .sort(byName),
+);
+
+export const dismissedSubscriptions = derive((ledger): DetectedSubscription[] =>
+  [...ledger.where('detectedSubscriptions', 'state', 'dismissed')].sort(byName),
 );
 
 export function bankRowOf(ledger: Ledger, entryId: Id): BankRow | undefined {

@@ -1,5 +1,5 @@
 import type { Cents } from '@/core/basics/money/formatMoney';
-import { daysBetween } from '@/core/basics/time/day';
+import { addDays, daysBetween } from '@/core/basics/time/day';
 import type { Sighting } from './records';
 
 const LEAST_PAYCHECK_CENTS = 5000;
@@ -8,13 +8,17 @@ const PAY_GAP_DAYS = { least: 6, most: 35 };
 export const SUBSCRIPTION_PERCENT = 10;
 const CHARGES_NEEDED = 3;
 export const SLACK_DAYS = 3;
-export const MONTHLY = 30;
+/** How far back other visits to a shop count against three steady ones. */
+const VISITS_DAYS = 60;
 const INTERVALS = [
-  { days: 7, least: 7, most: 7 },
-  { days: 14, least: 14, most: 14 },
-  { days: MONTHLY, least: 28, most: 31 },
-  { days: 365, least: 365, most: 365 },
-];
+  { every: 'week', days: 7, least: 7, most: 7 },
+  { every: 'two_weeks', days: 14, least: 14, most: 14 },
+  { every: 'month', days: 30, least: 28, most: 31 },
+  { every: 'year', days: 365, least: 365, most: 365 },
+] as const;
+
+export const intervalOf = (intervalDays: number): (typeof INTERVALS)[number]['every'] =>
+  INTERVALS.find(({ days }) => days === intervalDays)?.every ?? 'month';
 
 export const isWithinPercent = (cents: Cents, of: Cents, percent: number): boolean =>
   Math.abs(cents - of) * 100 <= of * percent;
@@ -33,17 +37,30 @@ export interface Series {
   intervalDays: number;
   first: Sighting;
   last: Sighting;
+  /** Every charge back to where the interval last failed to fit. */
+  run: Sighting[];
 }
 
 /** The series that the latest charges make, if the gaps between them all fit one interval. */
 function steadySeries(charges: Sighting[]): Series | undefined {
-  const latest = charges.slice(-CHARGES_NEEDED);
-  if (latest.length < CHARGES_NEEDED) return undefined;
-  const gaps = latest.slice(1).map(({ date }, index) => daysBetween(latest[index]!.date, date));
-  const interval = INTERVALS.find(({ least, most }) =>
-    gaps.every((gap) => gap >= least - SLACK_DAYS && gap <= most + SLACK_DAYS),
-  );
-  return interval && { intervalDays: interval.days, first: latest[0]!, last: latest.at(-1)! };
+  if (charges.length < CHARGES_NEEDED) return undefined;
+  for (const { days, least, most } of INTERVALS) {
+    let start = charges.length - 1;
+    for (; start > 0; start -= 1) {
+      const gap = daysBetween(charges[start - 1]!.date, charges[start]!.date);
+      if (gap < least - SLACK_DAYS || gap > most + SLACK_DAYS) break;
+    }
+    const run = charges.slice(start);
+    if (run.length >= CHARGES_NEEDED)
+      return { intervalDays: days, first: run.at(-CHARGES_NEEDED)!, last: run.at(-1)!, run };
+  }
+  return undefined;
+}
+
+/** Among many visits to one shop, three are steady by chance. */
+function standsOut({ run }: Series, visits: readonly Sighting[]): boolean {
+  const since = addDays(run[0]!.date, -VISITS_DAYS);
+  return visits.filter(({ date }) => date >= since).length < run.length;
 }
 
 const overlap = (a: Series, b: Series): boolean => a.first.date < b.last.date && b.first.date < a.last.date;
@@ -68,5 +85,6 @@ export function findSeries(debits: readonly Sighting[]): Series[] {
     found.push(series);
     rest = rest.filter((debit) => !near.includes(debit));
   }
-  return found;
+  const visits = debits.filter((debit) => !found.some(({ run }) => run.includes(debit)));
+  return found.filter((series) => standsOut(series, visits));
 }

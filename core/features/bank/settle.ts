@@ -1,4 +1,4 @@
-import type { Bill, BillPayment } from '@/core/features/bills/records';
+import type { Bill } from '@/core/features/bills/records';
 import type { CommandContext } from '@/core/basics/commands/command';
 import type { Id } from '@/core/basics/ids';
 import type { Transaction } from '@/core/features/spending/records';
@@ -75,9 +75,13 @@ export function absorbExpense(context: CommandContext, other: Transaction, intoI
   if (row) join(context, row.id, intoId);
 }
 
-/** A charge whose bill is marked unpaid is not taken for that due date again. */
-export function unpayWithCharge(context: CommandContext, { id, transactionId }: BillPayment): void {
-  const expense = live(context, 'transactions', transactionId);
+/** If an expense stands for a bank line, that line is not taken for `otherId`, an entry or a bill's payment. */
+export function keepChargeApart(
+  context: CommandContext,
+  expenseId: Id | null | undefined,
+  otherId: Id,
+): void {
+  const expense = live(context, 'transactions', expenseId ?? null);
   const row = expense && rowBehind(context, expense);
-  if (row) keepApart(context, row.id, id);
+  if (row) keepApart(context, row.id, otherId);
 }

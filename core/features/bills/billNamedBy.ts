@@ -1,13 +1,14 @@
-import { holdsName, namesOverlap } from '@/core/features/bank/merchant';
-import { isWithinPercent } from '@/core/features/bank/patterns';
+import { holdsName } from '@/core/features/bank/merchant';
+import { namesAgree } from '@/core/features/bank/names';
 import { datedNear } from '@/core/features/bank/nearby';
-import { BILL_PERCENT, JOIN_DAYS, MOST_DAYS_EARLY } from '@/core/features/bank/sameMoney';
+import { compareMoney, JOIN_DAYS, MOST_DAYS_EARLY } from '@/core/features/bank/sameMoney';
+import { billMoney } from '@/core/features/bank/sides';
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import { safeToSpend } from '@/core/features/period/safeToSpend';
 import type { Transaction } from '@/core/features/spending/records';
 import { type Day, daysBetween } from '@/core/basics/time/day';
 import type { Bill } from './records';
-import { type BillDue, nextUnpaidOn } from './unpaid';
+import { type BillDue, nextUnpaidOn, soonestDue } from './unpaid';
 
 export interface NamedBill extends BillDue {
   /** Sure enough to mark it paid unless told otherwise. */
@@ -29,18 +30,20 @@ function seemsToPay(
   return (
     // "Amazon" may be Amazon Prime, but is more likely a parcel.
     namesOf(bill).some((name) => holdsName(merchant, name)) &&
-    isWithinPercent(amountCents, bill.amountCents, BILL_PERCENT) &&
-    daysBetween(date, dueOn) <= MOST_DAYS_EARLY &&
+    compareMoney(
+      { ...billMoney(bill, dueOn), names: namesOf(bill) },
+      { kind: 'expense', amountCents, date, names: [merchant] },
+    )?.verdict === 'same' &&
     !wasJustPaid
   );
 }
 
-/** The unpaid bill that an expense being typed may be paying. Left unpaid, it would count twice. */
+/** The unpaid bill that an expense being typed may be paying, by its name or its amount. Left unpaid, it would count twice. */
 export function billNamedBy(ledger: Ledger, today: Day, typed: Typed): NamedBill | undefined {
-  const { merchant } = typed;
+  const isNamed = (bill: Bill): boolean => namesOf(bill).some((name) => namesAgree(typed.merchant, name));
   const named = ledger
     .all('bills')
-    .filter((bill) => namesOf(bill).some((name) => namesOverlap(merchant, name)))
+    .filter((bill) => isNamed(bill) || bill.amountCents === typed.amountCents)
     .flatMap((bill): NamedBill[] => {
       const dueOn = nextUnpaidOn(ledger, bill);
       const isSetAside = safeToSpend(ledger, today).bills.some((due) => due.bill.id === bill.id);
@@ -48,5 +51,9 @@ export function billNamedBy(ledger: Ledger, today: Day, typed: Typed): NamedBill
       const due = { bill, dueOn, amountCents: bill.amountCents };
       return [{ ...due, isLikely: seemsToPay(ledger, typed, due) }];
     });
-  return named.find(({ isLikely }) => isLikely) ?? named[0];
+  return (
+    named.find(({ isLikely }) => isLikely) ??
+    named.find(({ bill }) => isNamed(bill)) ??
+    named.sort(soonestDue)[0]
+  );
 }

@@ -4,8 +4,10 @@ import { amountField, dayField, idField, optionalTextField, textField } from '@/
 import { newTransaction } from '@/core/features/spending/newTransaction';
 import { replaceExpense } from '@/core/features/spending/replaceExpense';
 import type { Id } from '@/core/basics/ids';
-import { matchEntry, unpayWithCharge } from '@/core/features/bank/settle';
 import { followBill } from '@/core/features/tabs/sharedBill';
+import { keepChargeApart, matchEntry } from '@/core/features/bank/settle';
+import { learnStatementName } from '@/core/features/bank/debits';
+import { rowBehind } from '@/core/features/bank/sides';
 import { addBill } from './addBill';
 import { dueDateIn } from './dueDates';
 import { ownsTransaction, paymentId, paysABill, putPayment, recordPayment } from './payments';
@@ -30,8 +32,9 @@ function dueNamedBy({ billId, dueOn }: z.output<typeof dueDate>, context: Comman
 
 export function payWithExpense(context: CommandContext, due: z.output<typeof dueDate>, expenseId: Id): void {
   const { bill, id, dueOn, payment } = dueNamedBy(due, context);
-  context.need('transactions', expenseId, 'expense');
+  const expense = context.need('transactions', expenseId, 'expense');
   if (paysABill(context, expenseId)) return;
+  learnStatementName(context, bill, rowBehind(context, expense));
   if (payment?.status !== 'paid') recordPayment(context, bill.id, dueOn, expenseId);
   // Another device marked it paid meanwhile. The typed expense has the real amount.
   else if (ownsTransaction(context, payment)) replaceExpense(context, id, expenseId);
@@ -81,7 +84,8 @@ export const billCommands = {
     followBill(context, id, true);
   }),
 
-  'bill.pay': command('Pay a bill', dueDate, (args, context) => {
+  /** `notExpenseId` is an expense that the user has said did not pay it. */
+  'bill.pay': command('Pay a bill', dueDate.extend({ notExpenseId: idField.optional() }), (args, context) => {
     const { bill, id, dueOn, payment } = dueNamedBy(args, context);
     if (payment?.status === 'paid') return;
     // One that is still there was joined by a bank charge, and outlived an undo.
@@ -90,6 +94,7 @@ export const billCommands = {
       context.put('transactions', newTransaction(context, expense));
     }
     recordPayment(context, bill.id, dueOn, id);
+    keepChargeApart(context, args.notExpenseId, id);
     matchEntry(context, id);
   }),
 
@@ -107,7 +112,7 @@ export const billCommands = {
     const { id, payment } = dueNamedBy(args, context);
     if (!payment) return;
     if (ownsTransaction(context, payment)) context.remove('transactions', id);
-    else unpayWithCharge(context, payment);
+    else keepChargeApart(context, payment.transactionId, id);
     putPayment(context, { ...payment, status: 'undone', paidOn: null, transactionId: null });
   }),
 };

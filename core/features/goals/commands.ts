@@ -10,7 +10,7 @@ import {
 } from '@/core/basics/commands/fields';
 import { newTransaction } from '@/core/features/spending/newTransaction';
 import type { Day } from '@/core/basics/time/day';
-import { absorbExpense, matchEntry } from '@/core/features/bank/settle';
+import { absorbExpense, keepChargeApart, matchEntry } from '@/core/features/bank/settle';
 import { contributionCommands } from './contributionCommands';
 import { fundingCommands } from './fundingCommands';
 import { purchaseId, purchaseOf } from './purchase';
@@ -81,9 +81,14 @@ export const goalCommands = {
 
   'goal.buy': command(
     'Bought a goal',
-    // `expenseId` is an expense that was this purchase, which it replaces.
-    byId.extend({ amountCents: amountField, date: dayField, expenseId: idField.optional() }),
-    ({ id, amountCents, date, expenseId }, context) => {
+    // `expenseId` is an expense that was this purchase, which it replaces. `notExpenseId` is one that was not.
+    byId.extend({
+      amountCents: amountField,
+      date: dayField,
+      expenseId: idField.optional(),
+      notExpenseId: idField.optional(),
+    }),
+    ({ id, amountCents, date, expenseId, notExpenseId }, context) => {
       const goal = context.need('goals', id, 'goal');
       if (purchaseOf(context, id)) return;
       if (!goal.completedAt) refuse(null, 'Finish this goal first, or lower its target to what you paid.');
@@ -101,6 +106,7 @@ export const goalCommands = {
       context.update('transactions', purchase.id, purchase);
       const logged = expenseId && context.get('transactions', expenseId);
       if (logged && logged.id !== purchase.id) absorbExpense(context, logged, purchase.id);
+      keepChargeApart(context, notExpenseId, purchase.id);
       matchEntry(context, purchase.id);
     },
   ),

@@ -1,6 +1,7 @@
 import { derive, grouping, type Ledger } from '@/core/basics/ledger/ledger';
 import { oldestFirst } from '@/core/basics/ledger/order';
 import { foldText } from '@/core/basics/text/cleanText';
+import { isGap } from '@/core/features/bank/sides';
 import type { Category, Transaction } from './records';
 
 interface Merchant {
@@ -15,6 +16,7 @@ const bySpelling = grouping('transactions', (transaction) => transaction.merchan
 const merchants = derive((ledger): Map<string, Merchant> => {
   const byName = new Map<string, Merchant>();
   bySpelling(ledger).forEach((group, spelling) => {
+    if (spelling === '' || isGap(ledger, group[0]!)) return;
     const name = foldText(spelling);
     const { spellings = [], visits = 0 } = byName.get(name) ?? {};
     byName.set(name, { spellings: [...spellings, group], visits: visits + group.length });

@@ -10,6 +10,7 @@ import type { PaycheckTerms } from '@/core/features/income/paycheckTerms';
 import { goalsOverview } from '@/core/features/goals/overview';
 import { jobDueOn, jobNamed } from '@/core/features/jobs/likelyJob';
 import { payableBillIds } from '@/core/features/bank/figures';
+import { billTypedFor } from '@/core/features/bank/keep';
 import type { CommandArgs, CommandName } from './registry';
 
 type Completer<Name extends CommandName> = (
@@ -64,6 +65,11 @@ const COMPLETERS: { [Name in CommandName]?: Completer<Name> } = {
   'move.check': ({ bucket }, ledger) => (bucket === 'goals' ? goalRoom(ledger) : undefined),
 
   'moves.check': (_args, ledger) => goalRoom(ledger),
+
+  'bank.answerSubscription': ({ id, state, billId }, ledger) => {
+    const found = state === 'kept' && billId === undefined && ledger.get('detectedSubscriptions', id);
+    return found ? { billId: billTypedFor(ledger, found)?.bill.id ?? null } : undefined;
+  },
 
   'bank.separate': (_args, ledger, today) => ({ billIds: payableBillIds(ledger, today) }),
 

@@ -9,7 +9,7 @@ import { INCOME_KIND_NAMES, type IncomeTables, incomeTitle } from '@/core/featur
 import { formatMoney } from '@/core/basics/money/formatMoney';
 import type { Sweep } from '@/core/features/period/periods';
 import type { RothTables } from '@/core/features/roth/records';
-import { CATEGORY_NAMES, type SpendingTables } from '@/core/features/spending/records';
+import { CATEGORY_NAMES, type SpendingTables, expenseTitle } from '@/core/features/spending/records';
 import { repeatLabel } from '@/core/features/bills/labels';
 import { jobStandingOf } from '@/core/features/jobs/standings';
 import { type Exports, inWords, type Line, moneyOrNothing, yesOrNo } from './line';
@@ -59,7 +59,7 @@ export const budgetLines: Exports<
   transactions: (expense) => ({
     record: 'Expense',
     date: expense.date,
-    name: expense.merchant,
+    name: expenseTitle(expense),
     cents: -expense.amountCents,
     bucket: expense.bucket,
     category: CATEGORY_NAMES[expense.category],

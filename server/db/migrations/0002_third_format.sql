@@ -122,6 +122,8 @@ ALTER TABLE "bank_rows" ADD COLUMN "apart_from" jsonb DEFAULT '[]'::jsonb NOT NU
 ALTER TABLE "bank_rows" ADD COLUMN "partner_id" uuid;--> statement-breakpoint
 ALTER TABLE "bank_rows" ADD COLUMN "move" jsonb;--> statement-breakpoint
 ALTER TABLE "bank_rows" ADD COLUMN "question" text;--> statement-breakpoint
+ALTER TABLE "bank_users" ADD COLUMN "linking_since" date;--> statement-breakpoint
+ALTER TABLE "bank_users" ADD COLUMN "kept_out" uuid[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "bills" ADD COLUMN "late_due_day" integer;--> statement-breakpoint
 ALTER TABLE "bills" ADD COLUMN "every" "bill_interval" DEFAULT 'month' NOT NULL;--> statement-breakpoint
 ALTER TABLE "bills" ADD COLUMN "spread" "bill_spread" DEFAULT 'when_needed' NOT NULL;--> statement-breakpoint

@@ -133,6 +133,10 @@ export const bankUsers = pgTable('bank_users', {
   timeZone: text().notNull(),
   /** Rises with each unlink, so that a sync already under way cannot bring an account back. */
   unlinks: integer().notNull().default(0),
+  /** The day that a link was started, until its accounts are picked up. */
+  linkingSince: date(),
+  /** The accounts that were unlinked when a reconnect was started, which the bank may share again with the rest. */
+  keptOut: uuid().array().notNull().default([]),
 });
 
 /** How far each linked account has been read. */

@@ -17,7 +17,8 @@ export const deposit: Source<{ deposit: BankRow }> = (ledger) => {
 export const questions: Source<{ questions: Question[] }> = (ledger, today) => {
   const open = otherQuestions(ledger, today);
   if (open.length === 0) return [];
-  const urgency = open.some(({ kind }) => kind !== 'deposit') ? 'urgent' : 'today';
+  const has = (...kinds: Question['kind'][]): boolean => open.some(({ kind }) => kinds.includes(kind));
+  const urgency = has('double', 'bill') ? 'urgent' : has('deposit') ? 'today' : 'soon';
   return [
     { urgency, title: `${countOf(open.length, 'thing')} to check`, route: '/questions', questions: open },
   ];
