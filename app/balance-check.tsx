@@ -39,7 +39,7 @@ export default function BalanceCheck(): ReactElement {
     if (question) refuse(null, 'Answer the question above first, so that nothing counts twice.');
     if (incomeKind)
       return router.replace('/log-income', { kind: incomeKind, amount: formatForInput(gapCents!) });
-    await run('balance.check', { id, statedCents, alsoHolds });
+    await run('balance.check', { id, statedCents, alsoHolds, gapCents: statedCents - expected.cents });
     router.popTo('/');
     showToast('You’re caught up.', () => act('balance.undoCheck', { id }));
   });

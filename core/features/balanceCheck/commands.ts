@@ -47,6 +47,7 @@ export const balanceCheckCommands = {
       statedCents: amountOrZeroField,
       alsoHolds: z.array(bucketField).max(BUCKETS.length).default([]),
       ...gapFields,
+      gapCents: gapFields.gapCents.unwrap(),
     }),
     ({ id, statedCents, alsoHolds, ...gap }, context) => {
       if (context.peek('balanceChecks', id)) return;

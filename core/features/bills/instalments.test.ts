@@ -3,6 +3,9 @@ import { billSharesOf, billSharesWith } from '@/core/features/period/billShares'
 import { carryPreview } from '@/core/features/period/carryPreview';
 import { whatsComing } from '@/core/features/period/whatsComing';
 import { testBudget } from '@/core/testing/testBudget';
+import { createRowStore } from '@/core/basics/ledger/rowStore';
+import { safeToSpend } from '@/core/features/period/safeToSpend';
+import { runCommand } from '@/core/whole/commands/runCommand';
 import { billShortfall } from './spreading';
 import { billLists } from './standings';
 import { unpaidBillsThrough } from './unpaid';
@@ -90,6 +93,19 @@ describe('rent', () => {
     expect(preview).toMatchObject([{ addedCents: 21_250, heldCents: 42_500, ofCents: 85_000 }]);
     paid('2027-01-15');
     expect(billSharesOf(budget.ledger, budget.today)).toEqual(preview);
+  });
+
+  it('holds the same for a paycheck that was sent with no figures of the device’s', () => {
+    const { budget, paid } = renter();
+    ['2027-01-15', '2027-01-22'].forEach((day) => paid(day));
+    const store = createRowStore();
+    for (const {
+      args: { held, ...args },
+      ...command
+    } of budget.history) {
+      runCommand({ ...command, args }, budget.userId, store.ledger).changes.forEach(store.put);
+    }
+    expect(safeToSpend(store.ledger, budget.today)).toEqual(budget.safe());
   });
 
   it('spreads a skipped payday’s share over those left', () => {

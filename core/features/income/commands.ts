@@ -15,6 +15,7 @@ import { checkHolding } from '@/core/features/balanceCheck/checks';
 import { addJob, jobNameField, scheduleFields } from '@/core/features/jobs/commands';
 import { answerCarry } from '@/core/features/period/commands';
 import { matchEntry } from '@/core/features/bank/settle';
+import { paydayRows, termsFor } from '@/core/features/period/paydayTerms';
 import { addIncome, allocate, setIncomeDeleted } from './allocate';
 import { checkMove } from './moved';
 import { paycheckColumns, paycheckTerms, rememberTerms } from './paycheckTerms';
@@ -58,15 +59,17 @@ export const incomeCommands = {
       const check = checkHolding(context, { date, createdAt: context.at, isInBalance });
       // A starting balance is what there is to spend. A bank's balance may still hold the other shares.
       const isHistory = check && !(args.stillToMove ?? check.standing !== 'start');
+      const rows = kind === 'paycheck' && args.held === undefined ? paydayRows(context) : undefined;
+      const terms = rows ? { ...args, ...termsFor(rows, args) } : args;
       const added = addIncome(context, {
         ...{ id, amountCents, date, kind, source, isRepeat, isInBalance },
         ...splitColumns(args.split),
-        ...paycheckColumns(kind, args),
+        ...paycheckColumns(kind, terms),
         returnedTo: (kind === 'refund' && args.returnedTo) || (isHistory ? 'spend' : null),
       });
       if (!added) return;
       if (kind === 'paycheck' && jobId && newJob) addJob(context, { id: jobId, ...newJob });
-      rememberTerms(context, kind, args);
+      rememberTerms(context, kind, terms);
       matchEntry(context, id);
     },
   ),

@@ -3,7 +3,7 @@ import { type CommandContext, command, refuse } from '@/core/basics/commands/com
 import { amountField, dayField, idField } from '@/core/basics/commands/fields';
 import { type CarryAnswer, LEFTOVER_CHOICES, OVERSPEND_CHOICES } from './carryChoices';
 
-export const MOST_HELD = 500;
+export const MOST_HELD = 400;
 
 export const carryAnswerFields = {
   leftoverChoice: z.enum(LEFTOVER_CHOICES).nullable().optional(),

@@ -4,13 +4,13 @@ import { addDays, type Day, FIRST_DAY, isInRange } from '@/core/basics/time/day'
 import { expectedBalance, unansweredPayday } from '@/core/features/balanceCheck/expected';
 import { netChange } from '@/core/features/buckets/balances';
 import { heldAfterRedating } from '@/core/features/period/redated';
-import { assumedAnswer, heldFor } from '@/core/features/period/carryPreview';
+import { heldFor } from '@/core/features/period/carryPreview';
 import { MOST_HELD } from '@/core/features/period/commands';
-import type { PaycheckTerms } from '@/core/features/income/paycheckTerms';
 import { goalsOverview } from '@/core/features/goals/overview';
 import { jobDueOn, jobNamed } from '@/core/features/jobs/likelyJob';
 import { payableBillIds } from '@/core/features/bank/figures';
 import { billTypedFor } from '@/core/features/bank/keep';
+import { termsFor } from '@/core/features/period/paydayTerms';
 import type { CommandArgs, CommandName } from './registry';
 
 type Completer<Name extends CommandName> = (
@@ -21,15 +21,6 @@ type Completer<Name extends CommandName> = (
 
 const isDay = (date: unknown): date is Day =>
   typeof date === 'string' && isInRange(date) && !isNaN(Date.parse(date));
-
-function termsFor(
-  ledger: Ledger,
-  paycheck: PaycheckTerms & { date: Day; isInBalance?: boolean },
-): PaycheckTerms {
-  const isAnswered = paycheck.leftoverChoice ?? paycheck.overspendChoice;
-  const held = heldFor(ledger, paycheck.date)?.slice(0, MOST_HELD);
-  return { ...(!isAnswered && assumedAnswer(ledger, paycheck)), ...(held && { held }) };
-}
 
 const goalRoom = (ledger: Ledger): { unassignedCents: Cents } => ({
   unassignedCents: Math.max(0, goalsOverview(ledger).unassignedCents),
