@@ -9,5 +9,5 @@ export default function WidgetsScreen(): ReactElement {
   useEffect(() => {
     if (isFirstVisit) void changeWidgetSettings({ offered: true });
   }, [isFirstVisit]);
-  return <Screen title="Widgets">{settings && <WidgetShowcase privacy={settings} />}</Screen>;
+  return <Screen title="Widgets">{settings && <WidgetShowcase choices={settings} />}</Screen>;
 }

@@ -6,6 +6,7 @@ import {
   logPaycheck,
   onboard,
   openFromMore,
+  openSample,
   signIn,
   savePaycheck,
   signUp,
@@ -133,4 +134,22 @@ test('a widget’s links open their screens, through sign-in and from a cold sta
   }
   await button(page, 'Back').click();
   await expect(page.getByTestId('safe-to-spend')).toBeVisible();
+});
+
+test('the Goal and Streak widgets and Left today show the sample’s own figures, and fit', async ({
+  page,
+}) => {
+  await openSample(page);
+  const streak = (await page.getByTestId('streak-count').textContent())!;
+  await page.goto('/widgets');
+  await choose(page, 'Left today');
+  await expect(preview(page, 'Small')).toContainText(/TODAY/);
+  await expectEverythingFits(page);
+  await choose(page, 'Goal');
+  await expect(preview(page, 'Small')).toContainText(/\d+%\$[\d,.]+ of \$/);
+  await expect(preview(page, 'Rectangular')).not.toContainText('$');
+  await expectEverythingFits(page);
+  await choose(page, 'Streak');
+  await expect(preview(page, 'Small')).toContainText(`${streak}paydays in a row`);
+  await expectEverythingFits(page);
 });

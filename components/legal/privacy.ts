@@ -6,7 +6,7 @@ export const PRIVACY: LegalText = {
     'We keep what you put in so the app works on all your devices. There are no ads and no trackers. A linked parent never sees your purchases.',
   sections: {
     'What we keep': [
-      'Your email address, the name you choose and your settings. If you sign in with Apple or Google, the id they give us.',
+      'Your email address, the name you choose and your settings. If you sign in with Apple or Google, the id they give us, and a token that ends your Apple sign-in if you delete your account.',
       'What you log: income, spending, buckets, bills, goals, Roth IRA entries and tabs, with the names and payment handles you add.',
       'The kind of each device that’s signed in, and about when it was last used, so that you can sign it out.',
       'It’s stored on the app’s server, with a copy on each device you sign in to so that it works offline.',
@@ -27,7 +27,7 @@ export const PRIVACY: LegalText = {
     ],
     'Who else gets anything': [
       'An email service delivers your sign-in codes. A nudge goes only where you share it.',
-      'Widgets and notifications can show amounts to anyone who sees your screen.',
+      'Widgets can show amounts to anyone who sees your screen, unless you hide them.',
       'To stop people guessing codes, we briefly keep a scrambled form of the network address that a try came from.',
     ],
     'Deleting your account': [

@@ -15,7 +15,7 @@ const SWITCHES: [choice: ReminderChoice, icon: IconName, label: string, hint: st
   ['paydayReminder', 'cash-outline', 'Payday reminder', 'At 4 pm on payday, or when your bank sees your pay'],
   ['deadlineReminder', 'flame-outline', 'Streak reminder', 'Once, at 5 pm, if moves are running out of time'],
   ['billReminder', 'receipt-outline', 'Bill reminder', 'At 5 pm the day before a bill is due'],
-  ['checkInReminder', 'moon-outline', 'Evening check-in', 'At 8 pm. It asks less often if you skip it'],
+  ['checkInReminder', 'moon-outline', 'Evening check-in', 'At 8 pm, less often if you skip it'],
 ];
 
 function leadToSettings(): void {

@@ -5,8 +5,10 @@ import { layout, Row } from '@/components/ui/Layout';
 import { Footnote } from '@/components/ui/Notice';
 import { Heading, Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
+import type { WidgetKind } from '@/core/whole/widgets/snapshot';
 import { widgetHost } from '@/src/platform/widgets';
 import { themedStyles } from '@/src/theme/theme';
+import catalogue from '@/widgets/catalogue.json';
 import type { Phone } from './WidgetGallery';
 
 const STEPS: Record<Phone, Record<string, string[]>> = {
@@ -14,7 +16,7 @@ const STEPS: Record<Phone, Record<string, string[]>> = {
     'On your Home Screen': [
       'Touch and hold an empty spot until the apps jiggle.',
       'Tap Edit, then Add Widget. On older iPhones, tap +.',
-      'Search for Teen Budget Planner, pick a size and add it.',
+      'Search for Teen Budget Planner, swipe to the one you want and add it.',
     ],
     'On your Lock Screen': [
       'Touch and hold the Lock Screen, then tap Customize.',
@@ -25,21 +27,28 @@ const STEPS: Record<Phone, Record<string, string[]>> = {
   android: {
     'On your Home Screen': [
       'Touch and hold an empty spot, then tap Widgets.',
-      'Find Teen Budget Planner and drag Safe to Spend into place.',
+      'Find Teen Budget Planner and drag a widget into place.',
       'Touch and hold it, then drag its edges. Bigger shows more.',
     ],
   },
 };
 
-async function pin(): Promise<void> {
-  if (!(await widgetHost?.pin?.())) showToast('Your Home Screen can’t add it from here. Follow the steps.');
+async function pin(kind: WidgetKind): Promise<void> {
+  if (!(await widgetHost?.pin?.(kind)))
+    showToast('Your Home Screen can’t add it from here. Follow the steps.');
 }
 
-export function AddSteps({ phone }: { phone: Phone }): ReactElement {
+export function AddSteps({ phone, kind }: { phone: Phone; kind: WidgetKind }): ReactElement {
   const styles = useStyles();
   return (
     <>
-      {widgetHost?.pin && <Button icon="add-outline" label="Add to Home Screen" onPress={() => void pin()} />}
+      {widgetHost?.pin && (
+        <Button
+          icon="add-outline"
+          label={`Add ${catalogue[kind].title} to Home Screen`}
+          onPress={() => void pin(kind)}
+        />
+      )}
       {!widgetHost && (
         <Footnote>Widgets need the app installed on your phone. Set their privacy there too.</Footnote>
       )}

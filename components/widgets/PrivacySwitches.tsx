@@ -2,18 +2,13 @@ import type { ReactElement } from 'react';
 import { ListCard } from '@/components/ui/List';
 import { Footnote } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { showToast } from '@/components/ui/Toast';
-import type { WidgetPrivacy } from '@/core/whole/widgets/snapshot';
+import type { WidgetChoices } from '@/core/whole/widgets/snapshot';
 import { useProfile } from '@/src/store/profile';
-import { changeWidgetSettings } from '@/src/widgets/settings';
+import { choose } from './choose';
 
 interface PrivacySwitchesProps {
-  privacy: WidgetPrivacy;
+  privacy: WidgetChoices;
   hasLockScreen: boolean;
-}
-
-async function change(privacy: Partial<WidgetPrivacy>): Promise<void> {
-  if (!(await changeWidgetSettings(privacy))) showToast('That didn’t save. Try again.');
 }
 
 export function PrivacySwitches({ privacy, hasLockScreen }: PrivacySwitchesProps): ReactElement {
@@ -29,7 +24,7 @@ export function PrivacySwitches({ privacy, hasLockScreen }: PrivacySwitchesProps
               privacy.hideEverywhere ? 'Hidden for now by the switch below' : 'People nearby could see them'
             }
             value={privacy.amountsOnLockScreen}
-            onChange={(amountsOnLockScreen) => void change({ amountsOnLockScreen })}
+            onChange={(amountsOnLockScreen) => void choose({ amountsOnLockScreen })}
           />
         )}
         <SwitchRow
@@ -37,7 +32,7 @@ export function PrivacySwitches({ privacy, hasLockScreen }: PrivacySwitchesProps
           label="Hide amounts on every widget"
           hint="You still see what share is left"
           value={privacy.hideEverywhere}
-          onChange={(hideEverywhere) => void change({ hideEverywhere })}
+          onChange={(hideEverywhere) => void choose({ hideEverywhere })}
         />
       </ListCard>
       {isHiddenInApp && (

@@ -2,11 +2,11 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, Text as NativeText, useWindowDimensions, View } from 'react-native';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import type { WidgetEntry } from '@/core/whole/widgets/snapshot';
+import type { WidgetEntry, WidgetKind, WidgetStyle } from '@/core/whole/widgets/snapshot';
 import { COLUMN_WIDTH, fonts, radius, space } from '@/src/theme/scales';
 import { fitToCell } from '@/widgets/android/fitToCell';
-import { type Family, type HomeFamily, type Size, SIZES } from '@/widgets/layouts/families';
-import { viewOf } from '@/widgets/layouts/viewOf';
+import { familiesOf, type Family, type HomeFamily, type Size, SIZES } from '@/widgets/layouts/families';
+import { isHomeFamily, viewOf } from '@/widgets/layouts/viewOf';
 import type { WidgetLook } from '@/widgets/view/inks';
 import { WidgetPreview } from './WidgetPreview';
 
@@ -42,32 +42,36 @@ function Wallpaper({ look, children }: { look: WidgetLook; children: ReactNode }
 
 interface HomeGalleryProps {
   entry: WidgetEntry;
+  kind: WidgetKind;
+  style: WidgetStyle;
   phone: Phone;
   look: WidgetLook;
 }
 
-export function HomeScreenGallery({ entry, phone, look }: HomeGalleryProps): ReactElement {
+export function HomeScreenGallery({ entry, kind, style, phone, look }: HomeGalleryProps): ReactElement {
   const scale = useScale();
   return (
     <Wallpaper look={look}>
-      {(['small', 'medium', 'large'] as const).map((family) => {
-        const size = (phone === 'ios' ? SIZES : ANDROID_SIZES)[family];
-        const view = phone === 'ios' ? viewOf(entry, family) : fitToCell(entry, size);
-        const name = phone === 'android' && family === 'small' ? 'Compact' : NAMES[family];
-        return (
-          <Column key={family} gap="xs" center>
-            <WidgetPreview name={name} view={view} size={size} look={look} scale={scale} />
-            <Text variant="tab" color={look === 'light' ? '#20142A' : '#FFFFFF'} aria-hidden>
-              {name}
-            </Text>
-          </Column>
-        );
-      })}
+      {familiesOf(kind)
+        .filter(isHomeFamily)
+        .map((family) => {
+          const size = (phone === 'ios' ? SIZES : ANDROID_SIZES)[family];
+          const view = phone === 'ios' ? viewOf(entry, family) : fitToCell(entry, kind, size);
+          const name = phone === 'android' && family === 'small' ? 'Compact' : NAMES[family];
+          return (
+            <Column key={family} gap="xs" center>
+              <WidgetPreview name={name} view={view} size={size} look={look} style={style} scale={scale} />
+              <Text variant="tab" color={look === 'light' ? '#20142A' : '#FFFFFF'} aria-hidden>
+                {name}
+              </Text>
+            </Column>
+          );
+        })}
     </Wallpaper>
   );
 }
 
-export function LockScreenGallery({ entry }: { entry: WidgetEntry }): ReactElement {
+export function LockScreenGallery({ entry, style }: Pick<HomeGalleryProps, 'entry' | 'style'>): ReactElement {
   const scale = Math.min(1, useScale() * 1.3);
   const [openedAt] = useState(() => new Date());
   const time = `${openedAt.getHours() % 12 || 12}:${String(openedAt.getMinutes()).padStart(2, '0')}`;
@@ -77,6 +81,7 @@ export function LockScreenGallery({ entry }: { entry: WidgetEntry }): ReactEleme
       view={viewOf(entry, family)}
       size={SIZES[family]}
       look="tinted"
+      style={style}
       scale={scale}
     />
   );

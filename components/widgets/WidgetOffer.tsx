@@ -14,7 +14,7 @@ export function WidgetOffer(): ReactElement | null {
     <Notice
       icon="apps-outline"
       title="See it without opening the app"
-      body="Put Safe to Spend on your Home Screen."
+      body="Put Safe to Spend, a goal or your streak on your Home Screen."
     >
       <Button small label="See widgets" onPress={() => router.navigate('/widgets')} />
       <Button

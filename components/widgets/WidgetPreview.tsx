@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { WidgetStyle } from '@/core/whole/widgets/snapshot';
 import { CORNER_RADIUS, type Size } from '@/widgets/layouts/families';
-import { INKS, type WidgetLook } from '@/widgets/view/inks';
+import { inksOf, type WidgetLook } from '@/widgets/view/inks';
 import type { WidgetView } from '@/widgets/view/nodes';
 import { scaled } from '@/widgets/view/scaled';
 import { PreviewNode } from './PreviewNode';
@@ -11,11 +12,12 @@ interface WidgetPreviewProps {
   view: WidgetView;
   size: Size;
   look: WidgetLook;
+  style: WidgetStyle;
   scale: number;
 }
 
 /** A picture of one widget. A screen reader hears what it would hear on the Home Screen. */
-export function WidgetPreview({ name, view, size, look, scale }: WidgetPreviewProps): ReactElement {
+export function WidgetPreview({ name, view, size, look, style, scale }: WidgetPreviewProps): ReactElement {
   const card = view.root.fill && {
     borderRadius: CORNER_RADIUS * scale,
     overflow: 'hidden' as const,
@@ -37,7 +39,7 @@ export function WidgetPreview({ name, view, size, look, scale }: WidgetPreviewPr
         card,
       ]}
     >
-      <PreviewNode node={scaled(view.root, scale)} parent="column" inks={INKS[look]} />
+      <PreviewNode node={scaled(view.root, scale)} parent="column" inks={inksOf(style)[look]} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { testBudget } from '@/core/testing/testBudget';
-import { paidBudget } from '@/core/whole/widgets/testing/situations';
+import { addGoal, CAR_ID, paidBudget } from '@/core/whole/widgets/testing/situations';
 import { currentRoute, press, renderApp, screen, type } from '@/src/testing/renderApp';
 import { urlOf } from '@/widgets/layouts/parts';
 
@@ -8,6 +8,9 @@ const SCREENS = [
   ['/add-expense', 'Add expense'],
   ['/moves', /moves/i],
   ['/bills', /^Bills/],
+  ['/streak', 'Streak'],
+  ['/achievements', 'Achievements'],
+  ['/goal-form', 'New goal'],
   ['/bucket/spend', 'Spend'],
   ['/bucket/save', 'Save'],
   ['/bucket/invest', 'Invest'],
@@ -51,4 +54,15 @@ test('a link that is opened while signed out leads to its screen after sign-in',
   await press('submit');
   await findTitle('Add expense');
   expect(currentRoute().name).toBe('/add-expense');
+});
+
+test.each([
+  ['/goal', { id: CAR_ID }],
+  ['/goal-entry', { goalId: CAR_ID }],
+])('the Goal widget’s link to %s names its goal', async (name, params) => {
+  const budget = paidBudget();
+  addGoal(budget, 'First car', { id: CAR_ID });
+  await renderApp({ url: urlOf(`${name}?${new URLSearchParams(params)}`), budget });
+  await screen.findAllByText(/First car/);
+  expect(currentRoute()).toMatchObject({ name, params });
 });

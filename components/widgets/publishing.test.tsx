@@ -1,7 +1,9 @@
 import { BUCKET_ICONS } from '@/components/buckets/bucketLook';
+import { GOAL_LOOKS } from '@/components/goals/goalLook';
+import { GOAL_ICONS } from '@/core/features/goals/records';
 import { perBucket } from '@/core/features/buckets/buckets';
 import { ledgerOf } from '@/core/basics/ledger/rowStore';
-import { paidBudget } from '@/core/whole/widgets/testing/situations';
+import { addGoal, paidBudget } from '@/core/whole/widgets/testing/situations';
 import { deviceStorage } from '@/src/platform/deviceStorage';
 import { widgetHost } from '@/src/platform/widgets';
 import { run, syncNow, useBudget } from '@/src/store/budget';
@@ -12,7 +14,7 @@ import { ICONS } from '@/widgets/view/icons';
 
 jest.mock('@/src/platform/widgets', () => ({ widgetHost: { show: jest.fn(async () => {}) } }));
 
-const shown = () => widgetHost.show.mock.lastCall?.[0].timeline[0];
+const shown = () => widgetHost.show.mock.lastCall?.[0].timelines.safe[0];
 const expectShown = (face) => waitFor(() => expect(shown()?.home).toMatchObject(face));
 
 const ID = '3b241101-e2bb-4255-8caf-4136c566a962';
@@ -105,6 +107,19 @@ test('the privacy switch hides amounts in the preview and on the widgets', async
   await expectShown({ figure: '84% left' });
 });
 
+test('Left today and the goal to show are chosen beside the previews', async () => {
+  const budget = paidBudget();
+  for (const name of ['First car', 'Concert']) addGoal(budget, name);
+  await open({ url: '/widgets', budget });
+  await press('Left today');
+  expect(screen.getByLabelText(/^Medium widget. Left today: \$15\./)).toBeTruthy();
+  await expectShown({ heading: 'Left today', figure: '$15' });
+  await press('Goal');
+  await press('Concert');
+  expect(screen.getByLabelText(/^Medium widget. Concert: 40% saved/)).toBeTruthy();
+  await waitFor(() => expect(widgetHost.show.mock.lastCall[0].timelines.goal[0].home.title).toBe('Concert'));
+});
+
 test('a switch that cannot be stored goes back, and says so', async () => {
   await open({ url: '/widgets' });
   const store = jest.spyOn(deviceStorage, 'set').mockRejectedValueOnce(new Error('The disk is full.'));
@@ -114,6 +129,7 @@ test('a switch that cannot be stored goes back, and says so', async () => {
   store.mockRestore();
 });
 
-test('a bucket has the same icon on a widget as in the app', () => {
+test('a bucket or a goal has the same icon on a widget as in the app', () => {
   expect(perBucket((bucket) => ICONS[bucket].ionicon)).toEqual(BUCKET_ICONS);
+  for (const name of GOAL_ICONS) expect(ICONS[name].ionicon).toBe(GOAL_LOOKS[name].icon);
 });

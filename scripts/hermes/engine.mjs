@@ -37,7 +37,7 @@ async function bundle(source, options = {}) {
     tsconfig: join(ROOT, 'tsconfig.json'),
     bundle: true,
     write: false,
-    logLevel: 'error',
+    logLevel: 'silent',
     ...options,
   });
   return outputFiles[0].text;

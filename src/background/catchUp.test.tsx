@@ -15,7 +15,7 @@ import { Failure } from '@/src/testing/standInServer';
 jest.mock('@/src/platform/widgets', () => ({ widgetHost: { show: jest.fn(async () => {}) } }));
 
 const [SUCCESS, FAILED] = [1, 2];
-const shown = () => widgetHost.show.mock.lastCall[0].timeline[0];
+const shown = () => widgetHost.show.mock.lastCall[0].timelines.safe[0];
 const announcements = () =>
   Notifications.scheduleNotificationAsync.mock.calls.filter(([{ trigger }]) => !trigger.date);
 

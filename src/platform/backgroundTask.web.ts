@@ -1,4 +1,4 @@
-import type { BackgroundTask } from './backgroundTask.types';
+import type { WantBackgroundRuns } from './backgroundTask.types';
 
 /** A page that is closed runs nothing. */
-export const backgroundTask: BackgroundTask = { define: () => undefined, setWanted: async () => undefined };
+export const wantBackgroundRuns: WantBackgroundRuns = async () => undefined;

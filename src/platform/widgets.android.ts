@@ -1,11 +1,17 @@
 import { TurboModuleRegistry } from 'react-native';
-import { entryOn, readSnapshot, type WidgetSnapshot } from '@/core/whole/widgets/snapshot';
+import {
+  entryOn,
+  readSnapshot,
+  WIDGET_KINDS,
+  type WidgetKind,
+  type WidgetSnapshot,
+} from '@/core/whole/widgets/snapshot';
 import { parseStored } from '@/src/sync/storage';
 import { fitToCell } from '@/widgets/android/fitToCell';
 import catalogue from '@/widgets/catalogue.json';
 import type { Size } from '@/widgets/layouts/families';
 
-import { INKS } from '@/widgets/view/inks';
+import { inksOf } from '@/widgets/view/inks';
 import { deviceStorage } from './deviceStorage';
 import { dayHere } from './localTime';
 import type { WidgetHost } from './widgets.types';
@@ -20,26 +26,30 @@ function connect(): WidgetHost {
   }: typeof import('@/widgets/android/drawWidget') = require('@/widgets/android/drawWidget');
   /* eslint-enable @typescript-eslint/no-require-imports */
 
-  function render(snapshot: WidgetSnapshot, size: Size) {
-    const view = fitToCell(entryOn(snapshot, dayHere(new Date())), size);
-    return { light: drawWidget(view, INKS.light), dark: drawWidget(view, INKS.dark) };
+  function render({ timelines, style }: WidgetSnapshot, kind: WidgetKind, size: Size) {
+    const view = fitToCell(entryOn(timelines[kind], dayHere(new Date())), kind, size);
+    const { light, dark } = inksOf(style);
+    return { light: drawWidget(view, light), dark: drawWidget(view, dark) };
   }
 
   // Android runs this without the app's screens: when a widget is added or resized, and every half hour.
   library.registerWidgetTaskHandler(async ({ widgetInfo, renderWidget }) => {
+    const kind = WIDGET_KINDS.find((each) => catalogue[each].name === widgetInfo.widgetName)!;
     const [stored] = await deviceStorage.entries(SNAPSHOT_KEY);
-    renderWidget(render(readSnapshot(parseStored(stored?.[1])), widgetInfo));
+    renderWidget(render(readSnapshot(parseStored(stored?.[1])), kind, widgetInfo));
   });
 
   return {
     async show(snapshot) {
       await deviceStorage.set(SNAPSHOT_KEY, JSON.stringify(snapshot));
-      await library.requestWidgetUpdate({
-        widgetName: catalogue.safe.name,
-        renderWidget: (size) => render(snapshot, size),
-      });
+      for (const kind of WIDGET_KINDS) {
+        await library.requestWidgetUpdate({
+          widgetName: catalogue[kind].name,
+          renderWidget: (size) => render(snapshot, kind, size),
+        });
+      }
     },
-    pin: () => library.requestPinWidget({ widgetName: catalogue.safe.name }),
+    pin: (kind) => library.requestPinWidget({ widgetName: catalogue[kind].name }),
   };
 }
 

@@ -5,8 +5,10 @@ function checksumOf(text: string): string {
   const bytes = new TextEncoder().encode(`${text}   `);
   const words = new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length >> 2);
   let hash = bytes.length;
-  for (let index = 0; index < words.length; index += 1) {
-    hash = Math.imul(((hash << 5) | (hash >>> 27)) ^ words[index]!, 0x01000193);
+  // Hermes would look both of these up on every turn, which takes longer than the sum itself.
+  const [{ imul }, { length }] = [Math, words];
+  for (let index = 0; index < length; index += 1) {
+    hash = imul(((hash << 5) | (hash >>> 27)) ^ words[index]!, 0x01000193);
   }
   return (hash >>> 0).toString(16).padStart(CHECKSUM_LENGTH, '0');
 }

@@ -1,5 +1,5 @@
-import type { WidgetEntry } from '@/core/whole/widgets/snapshot';
-import { CORNER_RADIUS, type HomeFamily, type Size, SIZES } from '../layouts/families';
+import type { WidgetEntry, WidgetKind } from '@/core/whole/widgets/snapshot';
+import { CORNER_RADIUS, familiesOf, type HomeFamily, type Size, SIZES } from '../layouts/families';
 import { viewOf } from '../layouts/viewOf';
 import type { WidgetView } from '../view/nodes';
 import { scaled } from '../view/scaled';
@@ -12,9 +12,11 @@ const scaleFor = (family: HomeFamily, { width, height }: Size): number =>
   Math.min(width / SIZES[family].width, height / SIZES[family].height, LARGEST_SCALE);
 
 /** Android's widget is any size that the user drags it to: this is the richest layout that fits. */
-export function fitToCell(entry: WidgetEntry, size: Size): WidgetView {
+export function fitToCell(entry: WidgetEntry, kind: WidgetKind, size: Size): WidgetView {
   const family =
-    (['large', 'medium'] as const).find((own) => scaleFor(own, size) >= SMALLEST_SCALE) ?? 'small';
+    (['large', 'medium'] as const).find(
+      (own) => familiesOf(kind).includes(own) && scaleFor(own, size) >= SMALLEST_SCALE,
+    ) ?? 'small';
   const view = viewOf(entry, family);
   // Some launchers report no size at first.
   return { ...view, root: { ...scaled(view.root, scaleFor(family, size) || 1), radius: CORNER_RADIUS } };

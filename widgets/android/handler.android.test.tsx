@@ -4,6 +4,7 @@ import { AppRegistry, NativeModules } from 'react-native';
 import { dateOf } from '@/core/basics/time/day';
 import { HIDE_ALL, SHOW_ALL, SITUATIONS } from '@/core/whole/widgets/testing/situations';
 import { deviceStorage } from '@/src/platform/deviceStorage';
+import catalogue from '../catalogue.json';
 import { EXPECTED } from '../testing/expected';
 
 jest.mock('@/app/_layout', () => () => null);
@@ -33,22 +34,25 @@ const textsOf = (tree) =>
     .map(({ props }) => props.text);
 
 /** What the native side is given when Android asks for a redraw, with the app closed. */
-async function redraw(size, day = '2027-01-08') {
+async function redraw(size, day = '2027-01-08', kind = 'safe') {
   jest.useFakeTimers({ now: dateOf(day), advanceTimers: true });
-  await runTask({ widgetAction: 'WIDGET_UPDATE', widgetName: 'SafeToSpend', widgetId: 7, ...size });
+  await runTask({ widgetAction: 'WIDGET_UPDATE', widgetName: catalogue[kind].name, widgetId: 7, ...size });
   return native.drawWidgetById.mock.lastCall[0];
 }
 
 async function draw(state, size, privacy = SHOW_ALL) {
-  const { snapshot, day } = SITUATIONS[state](privacy);
+  const { snapshot, day, kind } = SITUATIONS[state](privacy);
   await widgetHost.show(snapshot);
-  return redraw(size, day);
+  return redraw(size, day, kind);
 }
 
 describe.each(Object.keys(SITUATIONS))('%s', (state) => {
-  test.each(Object.keys(CELLS))('%s has its words, links and label in both themes', async (family) => {
+  const families = catalogue[SITUATIONS[state]().kind].families.filter((family) => family in CELLS);
+  const grounds = state.startsWith('streak') ? ['#20142A', '#3A2749'] : ['#FFFFFF', '#1E1626'];
+
+  test.each(families)('%s has its words, links and label in both themes', async (family) => {
     const { light, dark } = await draw(state, CELLS[family]);
-    expect([light.props.backgroundColor, dark.props.backgroundColor]).toEqual(['#FFFFFF', '#1E1626']);
+    expect([light.props.backgroundColor, dark.props.backgroundColor]).toEqual(grounds);
     for (const tree of [light, dark]) {
       const targets = nodesOf(tree).filter(({ props }) => props.clickAction === 'OPEN_URI');
       const links = targets.map(({ props }) => props.clickActionData.uri);
@@ -78,6 +82,10 @@ test.each([
   nodesOf(light).forEach(({ props }) => expect(props.fontSize ?? 12).toBeGreaterThan(7));
 });
 
+test('a Goal widget that is dragged tall keeps its medium layout', async () => {
+  expect(textsOf((await draw('goal', CELLS.large)).light)).toEqual(EXPECTED.goal.medium.texts);
+});
+
 test('redraws each placed widget as soon as the app publishes', async () => {
   native.getWidgetInfo.mockResolvedValueOnce([
     { widgetId: 1, ...CELLS.small },
@@ -103,6 +111,6 @@ test('asks for the app to be opened when the snapshot is damaged or missing', as
 
 test('asks the launcher to add the widget', async () => {
   native.requestPinWidget = jest.fn(async () => true);
-  expect(await widgetHost.pin()).toBe(true);
-  expect(native.requestPinWidget).toHaveBeenCalledWith('SafeToSpend');
+  expect(await widgetHost.pin('goal')).toBe(true);
+  expect(native.requestPinWidget).toHaveBeenCalledWith('Goal');
 });

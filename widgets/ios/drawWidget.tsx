@@ -1,8 +1,10 @@
 import { Capsule, Gauge, HStack, Image, Link, Spacer, Text, VStack, ZStack } from '@expo/ui/swift-ui';
 import {
+  accessibilityHidden,
   accessibilityLabel,
   background,
   clipShape,
+  containerBackground,
   font,
   foregroundStyle,
   frame,
@@ -10,28 +12,36 @@ import {
   kerning,
   layoutPriority,
   lineLimit,
+  minimumScaleFactor,
   padding,
+  privacySensitive,
   widgetURL,
 } from '@expo/ui/swift-ui/modifiers';
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
 import type { ICONS } from '../view/icons';
-import type { INKS } from '../view/inks';
+import type { Inks } from '../view/inks';
 import type { BoxNode, ViewNode, WidgetView } from '../view/nodes';
 
-/** A `WidgetView` for each family, as JSON text: shared storage cannot hold a null, and only one is parsed. */
-export type Views = Record<string, string>;
-
-export interface Kit {
-  inks: typeof INKS;
-  icons: typeof ICONS;
+/** Shared storage cannot hold a null, so the larger parts travel as JSON text. */
+export interface IosProps {
+  version: number;
+  isPrivate: boolean;
+  /** The `Inks` of each look. */
+  inks: string;
+  /** A `WidgetView` for each family. */
+  views: Record<string, string>;
 }
 
 /**
  * Turns a view into SwiftUI. Babel replaces this function with its source, which the extension runs alone,
  * so it can use nothing from outside but SwiftUI's names, and no syntax that needs a Babel helper.
  */
-export function drawWidget(views: Views, environment: WidgetEnvironment, kit: Kit): ReactElement {
+export function drawWidget(
+  props: IosProps,
+  environment: WidgetEnvironment,
+  icons: typeof ICONS,
+): ReactElement {
   'widget';
   const family = environment.widgetFamily;
   const mode = environment.widgetRenderingMode || 'fullColor';
@@ -41,9 +51,14 @@ export function drawWidget(views: Views, environment: WidgetEnvironment, kit: Ki
   const isStandBy = mode === 'fullColor' && hasBackground === false;
   const isLocked = family === 'systemSmall' && (isStandBy || mode === 'vibrant');
 
-  const view: WidgetView = JSON.parse(views[isLocked ? 'lockedSmall' : family]!);
+  const view: WidgetView = JSON.parse(props.views[isLocked ? 'lockedSmall' : family]!);
   const scheme = isStandBy || environment.colorScheme === 'dark' ? 'dark' : 'light';
-  const inks = kit.inks[isAccessory || mode !== 'fullColor' ? 'tinted' : scheme];
+  const inks: Inks = JSON.parse(props.inks)[isAccessory || mode !== 'fullColor' ? 'tinted' : scheme];
+
+  // A locked phone also shows Today View, and does not tell the widget. iOS itself covers what is marked.
+  function coverIfAmount(words: string): ReturnType<typeof privacySensitive>[] {
+    return props.isPrivate && words.includes('$') ? [privacySensitive()] : [];
+  }
 
   function drawBox(box: BoxNode): ReactElement {
     const isRow = box.kind === 'row';
@@ -59,7 +74,8 @@ export function drawWidget(views: Views, environment: WidgetEnvironment, kit: Ki
     else if (box.height) modifiers.push(frame({ height: box.height, alignment }));
     if (box.fill && !(isStandBy && box === view.root)) modifiers.push(background(inks[box.fill]));
     if (box.radius) modifiers.push(clipShape('roundedRectangle', box.radius));
-    if (box === view.root) modifiers.push(widgetURL(view.url));
+    if (box === view.root)
+      modifiers.push(containerBackground(inks[box.fill || 'card'], 'widget'), widgetURL(view.url));
 
     const children = box.children.map(draw);
     const stack = isRow ? (
@@ -73,7 +89,10 @@ export function drawWidget(views: Views, environment: WidgetEnvironment, kit: Ki
     );
     if (!box.link) return stack;
     return (
-      <Link destination={box.link.url} modifiers={[accessibilityLabel(box.link.label)]}>
+      <Link
+        destination={box.link.url}
+        modifiers={[accessibilityLabel(box.link.label)].concat(coverIfAmount(box.link.label))}
+      >
         {stack}
       </Link>
     );
@@ -88,8 +107,9 @@ export function drawWidget(views: Views, environment: WidgetEnvironment, kit: Ki
           foregroundStyle(inks[node.ink]),
           kerning(node.tracking),
           lineLimit(node.lines),
+          minimumScaleFactor(0.85),
           layoutPriority(1),
-        ];
+        ].concat(coverIfAmount(node.speaks ? view.label : node.text));
         if (node.speaks) modifiers.push(accessibilityLabel(view.label));
         return <Text modifiers={modifiers}>{node.text}</Text>;
       }
@@ -97,10 +117,10 @@ export function drawWidget(views: Views, environment: WidgetEnvironment, kit: Ki
         // A symbol is drawn larger than its point size.
         return (
           <Image
-            systemName={kit.icons[node.icon].symbol}
+            systemName={icons[node.icon].symbol}
             size={node.size * 0.85}
             color={inks[node.ink]}
-            modifiers={[frame({ width: node.size, height: node.size }), accessibilityLabel('')]}
+            modifiers={[frame({ width: node.size, height: node.size }), accessibilityHidden()]}
           />
         );
       case 'bar': {

@@ -1,47 +1,22 @@
-import { startOfDay } from 'date-fns/startOfDay';
-import { dateOf } from '@/core/basics/time/day';
-import {
-  NEVER_OPENED_SNAPSHOT,
-  SNAPSHOT_VERSION,
-  type WidgetEntry,
-  type WidgetSnapshot,
-} from '@/core/whole/widgets/snapshot';
+import type { Day } from '@/core/basics/time/day';
+import type { WidgetEntry, WidgetKind, WidgetSnapshot } from '@/core/whole/widgets/snapshot';
+import { familiesOf } from '../layouts/families';
 import { viewOf } from '../layouts/viewOf';
-import { ICONS } from '../view/icons';
-import { INKS } from '../view/inks';
-import { drawWidget, type Kit, type Views } from './drawWidget';
+import { inksOf } from '../view/inks';
+import type { IosProps } from './drawWidget';
+import IOS_FAMILIES from './families.json';
 
-export interface IosProps {
-  version: number;
-  views: Views;
+function viewsOf(entry: WidgetEntry, kind: WidgetKind): IosProps['views'] {
+  const views = familiesOf(kind).map((family) => [IOS_FAMILIES[family], viewOf(entry, family)] as const);
+  const all = [...views, ['lockedSmall', viewOf(entry, 'small', true)] as const];
+  return Object.fromEntries(all.map(([family, view]) => [family, JSON.stringify(view)]));
 }
 
-function viewsOf(entry: WidgetEntry): Views {
-  const views = {
-    systemSmall: viewOf(entry, 'small'),
-    systemMedium: viewOf(entry, 'medium'),
-    systemLarge: viewOf(entry, 'large'),
-    lockedSmall: viewOf(entry, 'small', true),
-    accessoryInline: viewOf(entry, 'inline'),
-    accessoryCircular: viewOf(entry, 'circular'),
-    accessoryRectangular: viewOf(entry, 'rectangular'),
-  };
-  return Object.fromEntries(Object.entries(views).map(([family, view]) => [family, JSON.stringify(view)]));
-}
-
-export function iosTimeline({ version, timeline }: WidgetSnapshot): { date: Date; props: IosProps }[] {
-  return timeline.map((entry) => ({
-    date: startOfDay(dateOf(entry.from)),
-    props: { version, views: viewsOf(entry) },
+export function iosTimeline(snapshot: WidgetSnapshot, kind: WidgetKind): { from: Day; props: IosProps }[] {
+  const { version, isPrivate, style, timelines } = snapshot;
+  const inks = JSON.stringify(inksOf(style));
+  return timelines[kind].map((entry) => ({
+    from: entry.from,
+    props: { version, isPrivate, inks, views: viewsOf(entry, kind) },
   }));
-}
-
-/** The source that the extension runs. Its props can be empty, so the colours and a fallback travel in it. */
-export function iosLayout(): string {
-  const kit: Kit = { inks: INKS, icons: ICONS };
-  const neverOpened = viewsOf(NEVER_OPENED_SNAPSHOT.timeline[0]!);
-  return `function (props, environment) {
-    const views = props.version === ${SNAPSHOT_VERSION} ? props.views : ${JSON.stringify(neverOpened)};
-    return (${drawWidget})(views, environment, ${JSON.stringify(kit)});
-  }`;
 }

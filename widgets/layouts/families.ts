@@ -1,5 +1,10 @@
+import type { WidgetKind } from '@/core/whole/widgets/snapshot';
+import catalogue from '../catalogue.json';
+
 export type HomeFamily = 'small' | 'medium' | 'large';
 export type Family = HomeFamily | 'inline' | 'circular' | 'rectangular';
+
+export const familiesOf = (kind: WidgetKind): Family[] => catalogue[kind].families as Family[];
 
 export interface Size {
   width: number;

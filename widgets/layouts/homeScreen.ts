@@ -14,24 +14,28 @@ import {
   PAD,
   shareBar,
   shortcuts,
+  SIDE_WIDTH,
   TAP_HEIGHT,
   tile,
+  WHOLE,
 } from './parts';
 
-const WHOLE = { width: 'fill', height: 'fill' } as const;
 const GAP = 6;
 
-function summary(face: FigureFace, width: number): BoxNode {
-  const note = face.age ?? face.perDay;
+/** The bar already shows the share, so its words give way to the figure's age. */
+const barWords = (face: FigureFace): string => face.age ?? face.shareText;
+
+function summary(face: FigureFace, width: number, setAside: string | null = null): BoxNode {
+  const notes = [face.note, setAside].filter((note) => note !== null);
   return column(
     WHOLE,
     heading(face, ON_CARD),
     figure(face, ON_CARD, 34, width),
-    note !== null && text(note, 12, 'muted', { weight: 'regular', fit: width }),
+    ...notes.map((note) => text(note, 12, 'muted', { weight: 'regular', fit: width })),
     spacer,
     column(
       { width: 'fill', gap: 5 },
-      text(face.shareText, 11, 'muted'),
+      setAside === null && text(barWords(face), 11, 'muted', { fit: width }),
       shareBar(face, ON_CARD),
       footer(face, ON_CARD, width),
     ),
@@ -39,19 +43,22 @@ function summary(face: FigureFace, width: number): BoxNode {
 }
 
 export function small(face: FigureFace): BoxNode {
-  return column({ ...WHOLE, pad: PAD, fill: 'card' }, summary(face, SIZES.small.width - 2 * PAD));
+  // It has room for one of the two, and a figure's age matters more.
+  const setAside = face.age === null ? face.setAside : null;
+  return column({ ...WHOLE, pad: PAD, fill: 'card' }, summary(face, SIZES.small.width - 2 * PAD, setAside));
 }
 
 export function medium(face: FigureFace): BoxNode {
-  const sideWidth = 152;
-  const summaryWidth = SIZES.medium.width - 3 * PAD - sideWidth;
+  const { setAside, streak } = face;
   return row(
     { ...WHOLE, pad: PAD, gap: PAD, fill: 'card' },
-    summary(face, summaryWidth),
+    summary(face, SIZES.medium.width - 3 * PAD - SIDE_WIDTH),
     column(
-      { width: sideWidth, height: 'fill', gap: GAP },
-      face.streak !== null && iconLine({ icon: 'streak', text: face.streak }, 'text', sideWidth, 'spend'),
-      tile(face.next, { width: sideWidth, height: 'fill' }),
+      { width: SIDE_WIDTH, height: 'fill', gap: GAP },
+      setAside !== null
+        ? iconLine({ icon: 'bill', text: setAside }, 'text', SIDE_WIDTH, 'accent')
+        : streak !== null && iconLine({ icon: 'streak', text: streak }, 'text', SIDE_WIDTH, 'flame'),
+      tile(face.next, ON_CARD, { width: SIDE_WIDTH, height: 'fill' }),
       row({ width: 'fill', gap: GAP }, ...shortcuts('fill', TAP_HEIGHT)),
     ),
   );
@@ -59,22 +66,22 @@ export function medium(face: FigureFace): BoxNode {
 
 function hero(face: FigureFace): ViewNode {
   const width = SIZES.large.width - 2 * 16;
-  const note = face.age ?? face.perDay;
+  const note = [face.note, face.setAside].filter(Boolean).join(' · ');
   return column(
     { ...WHOLE, pad: PAD, padX: 16, fill: 'hero' },
     row(
       { width: 'fill' },
       heading(face, ON_HERO),
       spacer,
-      face.streak !== null && iconLine({ icon: 'streak', text: face.streak }, 'onHero', 140, 'heroWarning'),
+      face.streak !== null && iconLine({ icon: 'streak', text: face.streak }, 'onHero', 140, 'heroFlame'),
     ),
     figure(face, ON_HERO, 45, width),
-    note !== null && text(note, 12, 'onHeroMuted', { weight: 'regular' }),
+    note !== '' && text(note, 12, 'onHeroMuted', { weight: 'regular', fit: width }),
     spacer,
     column(
       { width: 'fill', gap: GAP },
       shareBar(face, ON_HERO),
-      row({ width: 'fill' }, footer(face, ON_HERO, 160), spacer, text(face.shareText, 12, 'onHeroMuted')),
+      row({ width: 'fill' }, footer(face, ON_HERO, 160), spacer, text(barWords(face), 12, 'onHeroMuted')),
     ),
   );
 }
@@ -99,7 +106,7 @@ export function large(face: FigureFace): BoxNode {
       { width: 'fill', pad: 12, gap: GAP },
       line(...buckets.slice(0, 2)),
       line(...buckets.slice(2)),
-      line(tile(face.next, { width: 145, height: 46 }), line(...shortcuts('fill', 46))),
+      line(tile(face.next, ON_CARD, { width: 145, height: 46 }), line(...shortcuts('fill', 46))),
     ),
   );
 }

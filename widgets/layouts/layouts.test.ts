@@ -1,13 +1,17 @@
 import { expect, test } from 'vitest';
+import { ACCENTS, FLAME_STYLES } from '@/core/basics/look/styles';
 import { entryOn } from '@/core/whole/widgets/snapshot';
 import { SHOW_ALL, SITUATIONS } from '@/core/whole/widgets/testing/situations';
-import { INKS } from '../view/inks';
-import { SIZES } from './families';
+import { inksOf } from '../view/inks';
+import { familiesOf } from './families';
 import { isHomeFamily, viewOf } from './viewOf';
 
 const views = Object.values(SITUATIONS).flatMap((situation) => {
-  const { snapshot, day } = situation(SHOW_ALL);
-  return Object.keys(SIZES).map((family) => ({ family, root: viewOf(entryOn(snapshot, day), family).root }));
+  const { snapshot, day, kind } = situation(SHOW_ALL);
+  return familiesOf(kind).map((family) => ({
+    family,
+    root: viewOf(entryOn(snapshot.timelines[kind], day), family).root,
+  }));
 });
 
 /** Each node, with the boxes around it, nearest first. */
@@ -37,19 +41,37 @@ test('a link is tall enough for a thumb, and only where iOS allows one', () => {
   }
 });
 
-function luminance(hex) {
-  const [red, green, blue] = [1, 3, 5]
-    .map((at) => parseInt(hex.slice(at, at + 2), 16) / 255)
-    .map((value) => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4));
+const channels = (hex) => [1, 3, 5, 7].map((at) => parseInt(hex.slice(at, at + 2) || 'FF', 16) / 255);
+
+/** The colour that shows through these fills, nearest first. */
+const behind = (fills) =>
+  fills
+    .map(channels)
+    .reduceRight((under, over) => under.map((part, at) => part + (over[at] - part) * over[3]));
+
+function luminance(colour) {
+  const [red, green, blue] = colour.map((value) =>
+    value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4,
+  );
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-test.each(['light', 'dark'])('%s text has a contrast of 4.5 with the solid fill behind it', (look) => {
-  const inks = INKS[look];
-  const nodes = views.filter(({ family }) => isHomeFamily(family)).flatMap(({ root }) => walk(root));
-  for (const { node, parents } of nodes.filter(({ node }) => node.kind === 'text')) {
-    const { fill } = parents.find((box) => inks[box.fill]?.length === '#RRGGBB'.length);
-    const [darker, lighter] = [inks[node.ink], inks[fill]].map(luminance).sort((a, b) => a - b);
-    expect((lighter + 0.05) / (darker + 0.05), node.text).toBeGreaterThanOrEqual(4.5);
-  }
+const marks = views
+  .filter(({ family }) => isHomeFamily(family))
+  .flatMap(({ root }) => walk(root))
+  .filter(({ node }) => node.kind === 'text' || node.kind === 'icon');
+
+test.each(ACCENTS)('in %s, text has a contrast of 4.5 and icons of 3, with every flame', (accent) => {
+  const looks = FLAME_STYLES.map((flameStyle) => inksOf({ accent, flameStyle })).flatMap(
+    ({ light, dark }) => [light, dark],
+  );
+  const faint = looks.flatMap((inks) =>
+    marks.flatMap(({ node, parents }) => {
+      const ground = behind(parents.flatMap(({ fill }) => inks[fill] ?? []));
+      const [darker, lighter] = [channels(inks[node.ink]), ground].map(luminance).sort((a, b) => a - b);
+      const contrast = (lighter + 0.05) / (darker + 0.05);
+      return contrast >= (node.kind === 'text' ? 4.5 : 3) ? [] : `${node.ink} ${inks[node.ink]}`;
+    }),
+  );
+  expect([...new Set(faint)]).toEqual([]);
 });

@@ -5,12 +5,18 @@ import { text } from '../view/text';
 
 export const PAD = 14;
 export const TAP_HEIGHT = 44;
+/** A medium widget's right half. */
+export const SIDE_WIDTH = 152;
+export const WHOLE = { width: 'fill', height: 'fill' } as const;
 
 export const urlOf = (route: WidgetRoute): string => `teenbudget://${route}`;
 export const linkTo = (route: WidgetRoute, label: string): BoxNode['link'] => ({ url: urlOf(route), label });
 
 /** The inks for what sits directly on a card. */
-export type Ground = Record<'text' | 'muted' | 'fine' | 'low' | 'over' | 'track' | 'pill' | 'onPill', Ink>;
+export type Ground = Record<
+  'text' | 'muted' | 'fine' | 'low' | 'over' | 'track' | 'pill' | 'onPill' | 'tile',
+  Ink
+>;
 
 export const ON_CARD: Ground = {
   text: 'text',
@@ -21,6 +27,7 @@ export const ON_CARD: Ground = {
   track: 'border',
   pill: 'primary',
   onPill: 'onPrimary',
+  tile: 'tint',
 };
 
 export const ON_HERO: Ground = {
@@ -32,6 +39,7 @@ export const ON_HERO: Ground = {
   track: 'heroTrack',
   pill: 'heroTrack',
   onPill: 'onHero',
+  tile: 'heroTile',
 };
 
 export function iconLine(line: Line, ink: Ink, width: number, iconInk = ink): ViewNode {
@@ -39,7 +47,7 @@ export function iconLine(line: Line, ink: Ink, width: number, iconInk = ink): Vi
 }
 
 /** Payday is the one day that the widget raises its voice. */
-export function footer({ footer: line }: FigureFace, ground: Ground, width: number): ViewNode {
+export function footer({ footer: line }: { footer: Line }, ground: Ground, width: number): ViewNode {
   if (line.icon !== 'payday') return iconLine(line, ground.text, width, ground.fine);
   return row(
     { height: 19, padX: 7, radius: 9.5, fill: ground.pill },
@@ -74,6 +82,7 @@ export function shareBar({ share, state, level }: FigureFace, ground: Ground, he
 
 export function tile(
   { icon: name, title, caption, route }: Tile,
+  ground: Ground,
   { width, height }: { width: number; height: Length },
 ): BoxNode {
   return row(
@@ -82,15 +91,15 @@ export function tile(
       height,
       padX: 10,
       gap: 7,
-      fill: 'tint',
+      fill: ground.tile,
       radius: 14,
-      link: linkTo(route, `${title}, ${caption}`),
+      link: linkTo(route, caption ? `${title}, ${caption}` : title),
     },
-    icon(name, 16, 'accent'),
+    icon(name, 16, ground.fine),
     column(
       { width: 'fill', gap: 1 },
-      text(title, 12, 'text'),
-      text(caption, 11, 'muted', { weight: 'regular', fit: width - 43 }),
+      text(title, 12, ground.text, { lines: caption === null ? 2 : 1 }),
+      caption !== null && text(caption, 11, ground.muted, { weight: 'regular', fit: width - 43 }),
     ),
   );
 }

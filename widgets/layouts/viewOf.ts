@@ -5,6 +5,7 @@ import type { Family, HomeFamily } from './families';
 import { large, medium, small } from './homeScreen';
 import { circular, inline, rectangular } from './lockScreen';
 import { urlOf } from './parts';
+import { progress } from './progress';
 import { prompt } from './prompt';
 
 const HOME_SCREEN = { small, medium, large };
@@ -14,12 +15,13 @@ export const isHomeFamily = (family: Family): family is HomeFamily => family in 
 
 function rootOf(face: Face, family: Family): WidgetView['root'] {
   if (!isHomeFamily(family)) return LOCK_SCREEN[family](face);
-  return 'figure' in face ? HOME_SCREEN[family](face) : prompt(face, family);
+  if ('buckets' in face) return HOME_SCREEN[family](face);
+  return 'tiles' in face ? progress(face, family !== 'small') : prompt(face, family);
 }
 
 export function viewOf(entry: WidgetEntry, family: Family, isLocked = !isHomeFamily(family)): WidgetView {
   const face = isLocked ? entry.lock : entry.home;
   // With its own Paycheck button, the rest of a wide widget always opens Home.
-  const hasShortcuts = 'figure' in face && (family === 'medium' || family === 'large');
+  const hasShortcuts = 'buckets' in face && (family === 'medium' || family === 'large');
   return { root: rootOf(face, family), url: urlOf(hasShortcuts ? '/' : face.route), label: face.label };
 }

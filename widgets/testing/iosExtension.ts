@@ -14,8 +14,11 @@ export const NATIVE_VIEWS = namesIn(
   readFileSync(join(WIDGETS, 'ios/Widgets/DynamicView.swift'), 'utf8'),
   /case "(.+)":/g,
 );
-export const NATIVE_MODIFIERS = readdirSync(join(EXPO_UI, 'ios/Modifiers')).flatMap((file) =>
-  namesIn(readFileSync(join(EXPO_UI, 'ios/Modifiers', file), 'utf8'), /register\("(\w+)"/g),
+export const NATIVE_MODIFIERS = [join(EXPO_UI, 'ios/Modifiers'), join(WIDGETS, 'ios/Widgets')].flatMap(
+  (folder) =>
+    readdirSync(folder).flatMap((file) =>
+      namesIn(readFileSync(join(folder, file), 'utf8'), /register\("(\w+)"/g),
+    ),
 );
 
 /** The extension's runtime, built as the library's `build-bundle.mjs` builds it, but outside node_modules. */
@@ -49,12 +52,16 @@ function bundleRuntime() {
   }
 }
 
-/** Runs a layout as the extension does, in a context that has nothing of the app's. */
-export function iosExtension(layout) {
+/** Runs layouts as the extension does: all in one context, which has nothing of the app's. */
+export function iosExtension() {
   const context = createContext({});
   runInContext(bundleRuntime(), context);
-  context.__expoWidgetLayout = runInContext(`(${layout})`, context);
-  return (props, environment) => context.__expoWidgetRender(props, environment);
+  const layouts = new Map();
+  return (layout, props, environment) => {
+    if (!layouts.has(layout)) layouts.set(layout, runInContext(`(${layout})`, context));
+    context.__expoWidgetLayout = layouts.get(layout);
+    return context.__expoWidgetRender(props, environment);
+  };
 }
 
 /** A tree's nodes in order. An array inside the children, which Swift would drop, comes out with no type. */

@@ -8,7 +8,7 @@ const WAITS = [1, 2, 4, 7];
 
 export const isCheckInKey = (key: string): boolean => key.startsWith(PREFIX);
 
-/** The evening's question, unless it has been answered or has lately been ignored. Any check-in starts it afresh. */
+/** The evening's question, unless it has lately been ignored. Any check-in starts it afresh. */
 export function checkInReminders(
   day: Day,
   lastCheckInOn: Day | null,
@@ -18,7 +18,7 @@ export function checkInReminders(
   const ignored = earlier.filter((sent) => isCheckInKey(sent.key) && sent.day > answeredOn);
   const last = ignored.at(-1);
   const isResting = last && daysBetween(last.day, day) < (WAITS[ignored.length - 1] ?? Infinity);
-  if (answeredOn >= day || isResting) return [];
+  if (isResting) return [];
   return [
     {
       choice: 'checkInReminder',

@@ -1,6 +1,6 @@
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import type { Day } from '@/core/basics/time/day';
-import { lastCheckInOn } from '@/core/features/game/checkIns';
+import { confirmedDays } from '@/core/features/game/checkIns';
 import { gameChoicesOf } from '@/core/features/game/settings';
 import { daysAhead } from '../todos/daysAhead';
 import { candidatesOn, type Reminder } from './candidates';
@@ -20,9 +20,11 @@ export function remindersOf(ledger: Ledger, today: Day, now: Situation = { hour:
   const reminders: Reminder[] = [];
 
   for (const ahead of daysAhead(ledger, today)) {
-    const { day, safe } = ahead;
+    const { day, todos } = ahead;
     if (told.some((each) => each.day === day)) continue;
-    const evening = safe.hasEntries ? checkInReminders(day, lastCheckInOn(ledger), told) : [];
+    const evening = todos.some(({ kind }) => kind === 'checkIn')
+      ? checkInReminders(day, confirmedDays(ledger).at(-1) ?? null, told)
+      : [];
     const [first, ...others] = [...candidatesOn(ahead), ...evening].filter(
       ({ choice, key, hour }) =>
         choices[choice] && (day > today || hour > now.hour) && !told.some((each) => each.key === key),

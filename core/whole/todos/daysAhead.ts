@@ -1,4 +1,4 @@
-import { derive, type Ledger } from '@/core/basics/ledger/ledger';
+import { derive } from '@/core/basics/ledger/ledger';
 import { addDays, type Day } from '@/core/basics/time/day';
 import { type Streak, streakOf } from '@/core/features/game/streak';
 import { type SafeToSpend, safeToSpend } from '@/core/features/period/safeToSpend';
@@ -17,17 +17,19 @@ export interface DayAhead {
   todos: Todo[];
 }
 
-const homeOn = (ledger: Ledger, day: Day): DayAhead => ({
-  day,
-  safe: safeToSpend(ledger, day),
-  streak: streakOf(ledger, day),
-  todos: todosOf(ledger, day).filter(({ urgency }) => urgency !== 'done'),
-});
-
 /** From today to the day after payday. Widgets and reminders both speak from this. */
 export const daysAhead = derive((ledger, today: Day): DayAhead[] => {
   const pastPayday = (safeToSpend(ledger, today).daysToPayday ?? 0) + 1;
   const last = Math.min(MOST_DAYS, Math.max(FEWEST_DAYS, pastPayday));
-  // A figure remembers only its last day, so today goes last and Home finds its own still there.
-  return Array.from({ length: last + 1 }, (_, back) => homeOn(ledger, addDays(today, last - back))).reverse();
+  // The streak reads all history, and changes only when the deadline that it waits for has passed.
+  const streaks = new Map<Day | undefined, Streak>();
+
+  function homeOn(day: Day): DayAhead {
+    const todos = todosOf(ledger, day).filter(({ urgency }) => urgency !== 'done');
+    const deadline = todos.find((todo) => todo.kind === 'moves')?.streakDueOn;
+    if (!streaks.has(deadline)) streaks.set(deadline, streakOf(ledger, day));
+    return { day, safe: safeToSpend(ledger, day), streak: streaks.get(deadline)!, todos };
+  }
+
+  return Array.from({ length: last + 1 }, (_, days) => homeOn(addDays(today, days)));
 });

@@ -1,7 +1,10 @@
+import type { Day } from '@/core/basics/time/day';
 import type { Bucket } from '@/core/features/buckets/buckets';
+import type { GoalIcon } from '@/core/features/goals/records';
 
 export type WidgetIcon =
   | Bucket
+  | GoalIcon
   | 'wallet'
   | 'signIn'
   | 'paycheck'
@@ -15,9 +18,14 @@ export type WidgetIcon =
   | 'streak'
   | 'moves'
   | 'bill'
+  | 'todo'
+  | 'add'
+  | 'trophy'
+  | 'level'
   | 'clear';
 
-export type WidgetRoute = '/' | '/log-income' | '/add-expense' | '/moves' | '/bills' | `/bucket/${Bucket}`;
+/** An address in the app, such as `/goal?id=…`. */
+export type WidgetRoute = string;
 
 export interface Line {
   icon: WidgetIcon;
@@ -27,7 +35,8 @@ export interface Line {
 export interface Tile {
   icon: WidgetIcon;
   title: string;
-  caption: string;
+  /** Without one, the title may take two lines. */
+  caption: string | null;
   route: WidgetRoute;
 }
 
@@ -44,7 +53,7 @@ interface Common {
 
 /** There is no figure to show, so the widget says what to do next. */
 export interface PromptFace extends Common {
-  state: 'neverOpened' | 'signedOut' | 'noPaycheck';
+  state: 'neverOpened' | 'signedOut' | 'noPaycheck' | 'noGoal';
   icon: WidgetIcon;
   title: string;
   body: string;
@@ -61,8 +70,11 @@ export interface FigureFace extends Common {
   /** From 0 to 1. */
   share: number;
   shareText: string;
-  perDay: string | null;
-  /** Says that the face was not worked out today. */
+  /** Under the figure: the amount a day, or the whole when the figure is today's part. */
+  note: string | null;
+  /** What the figure has held back for bills. */
+  setAside: string | null;
+  /** Says that the rows were last read some days ago. */
   age: string | null;
   footer: Line;
   streak: string | null;
@@ -70,5 +82,29 @@ export interface FigureFace extends Common {
   buckets: { bucket: Bucket; amount: string }[];
 }
 
+/** A goal or the streak: how far along it is, and what comes next. */
+export interface ProgressFace extends Common {
+  state: 'goal' | 'streak';
+  icon: WidgetIcon;
+  /** False for a streak of none. */
+  isLit: boolean;
+  title: string;
+  figure: string;
+  /** From 0 to 1. */
+  share: number;
+  /** What the bar measures. */
+  note: string;
+  footer: Line;
+  tiles: Tile[];
+}
+
 /** Everything that a widget says at one time, already in words. */
-export type Face = PromptFace | FigureFace;
+export type Face = PromptFace | FigureFace | ProgressFace;
+
+export interface Telling {
+  showAmounts: boolean;
+  /** The day that the rows were read, when the face should say so. */
+  asOf: Day | null;
+  /** The timeline has run out. */
+  isStale: boolean;
+}

@@ -1,16 +1,20 @@
-import { BUCKETS } from '@/core/features/buckets/buckets';
-import { formatMoneyShort } from '@/core/basics/money/formatMoney';
-import { countOf } from '@/core/basics/text/countOf';
-import type { Day } from '@/core/basics/time/day';
-import type { Dial, FigureFace, Line, Tile } from './face';
-import type { Facts } from './facts';
-import { monthDay, paydayWords } from './paydayWords';
+import { type Cents, formatMoneyShort } from '@/core/basics/money/formatMoney';
+import type { BillDue } from '@/core/features/bills/unpaid';
+import { BUCKETS, type PerBucket } from '@/core/features/buckets/buckets';
+import { availableIn } from '@/core/features/period/periods';
+import type { DayAhead } from '../todos/daysAhead';
+import type { Dial, FigureFace, Line, Telling } from './face';
+import { nextTile } from './nextTile';
+import { isPayWaiting, monthDay, paydayWords, staleLine } from './paydayWords';
 
-export interface Telling {
-  showAmounts: boolean;
-  /** The day that the facts were worked out, when the face should say so. */
-  asOf: Day | null;
-  isStale: boolean;
+export const MAIN_FIGURES = ['safe', 'leftToday'] as const;
+export type MainFigure = (typeof MAIN_FIGURES)[number];
+
+/** What is the same on every day of the timeline. */
+export interface Standing {
+  mainFigure: MainFigure;
+  balances: PerBucket<Cents>;
+  nextBill: BillDue | undefined;
 }
 
 const LOW_BELOW = 0.2;
@@ -18,50 +22,54 @@ const MASK = '••••';
 const INLINE_LENGTH = 26;
 const DIAL_LENGTH = 7;
 
-const HEADINGS = { fine: 'Safe to spend', low: 'Running low', over: 'Over by' } as const;
-
-const UPDATE_TILE: Tile = { icon: 'refresh', title: 'Been a while', caption: 'Tap to catch up', route: '/' };
-
 /** Only nothing is 0%, and only everything is 100%. */
 const percentOf = (share: number): number =>
   share > 0 && share < 1 ? Math.min(99, Math.max(1, Math.round(share * 100))) : share * 100;
 
 const streakText = (count: number): string => (count > 0 ? `${count}-payday streak` : 'Start a streak');
 
-function nextTile({ moves, nextBill, firstDay }: Facts, showAmounts: boolean): Tile {
-  if (moves) {
-    const title = `${countOf(moves.count, 'move')} to do`;
-    return { icon: 'moves', title, caption: `By ${monthDay(moves.deadline)}`, route: '/moves' };
+type Headline = Pick<FigureFace, 'level' | 'heading' | 'figure' | 'note'> & {
+  /** The heading and the figure in a few characters, for one line. */
+  lead: string;
+};
+
+function headline({ safe }: DayAhead, mainFigure: MainFigure, { showAmounts, isStale }: Telling): Headline {
+  const { cents, shareLeft, perDayCents, leftTodayCents, period } = safe;
+  // With no Spend money yet, there is none to run low on.
+  const level = cents < 0 ? 'over' : shareLeft < LOW_BELOW && availableIn(period) > 0 ? 'low' : 'fine';
+  const figure = showAmounts ? formatMoneyShort(Math.abs(cents)) : `${percentOf(shareLeft)}% left`;
+  if (level === 'over') {
+    const [heading, lead] = showAmounts ? ['Over by', `Over by ${figure}`] : ['Over for now', 'Over'];
+    return { level, heading, figure, lead, note: null };
   }
-  if (!nextBill) return { icon: 'clear', title: 'No bills', caption: 'Nothing is due', route: '/bills' };
-  const { bill, amountCents, dueOn } = nextBill;
-  const isOverdue = dueOn < firstDay;
-  const caption = showAmounts
-    ? `${formatMoneyShort(amountCents)} ${isOverdue ? 'overdue' : `due ${monthDay(dueOn)}`}`
-    : `${isOverdue ? 'Was due' : 'Due'} ${monthDay(dueOn)}`;
-  return { icon: 'bill', title: bill.name, caption, route: '/bills' };
+
+  const hasDailyAmounts = showAmounts && !isStale;
+  if (mainFigure === 'leftToday' && hasDailyAmounts && leftTodayCents !== null) {
+    const today = { figure: formatMoneyShort(Math.abs(leftTodayCents)), note: `${figure} safe in all` };
+    return leftTodayCents < 0
+      ? { ...today, level: 'low', heading: 'Over today by', lead: `${today.figure} over today` }
+      : { ...today, level, heading: 'Left today', lead: `${today.figure} today` };
+  }
+  const note = hasDailyAmounts && perDayCents ? `${formatMoneyShort(perDayCents)} a day` : null;
+  return level === 'low'
+    ? { level, heading: 'Running low', figure, lead: `Low: ${figure}`, note }
+    : { level, heading: 'Safe to spend', figure, lead: figure, note };
 }
 
-export function figureFace(facts: Facts, { showAmounts, asOf, isStale }: Telling): FigureFace {
-  const { cents, shareLeft, perDayCents } = facts.safe;
-  const level = cents < 0 ? 'over' : shareLeft < LOW_BELOW ? 'low' : 'fine';
+export function figureFace(ahead: DayAhead, standing: Standing, telling: Telling): FigureFace {
+  const { shareLeft, billsCents, period } = ahead.safe;
+  const { showAmounts, asOf, isStale } = telling;
+  const { level, heading, figure, lead, ...words } = headline(ahead, standing.mainFigure, telling);
   const warning = level === 'fine' ? null : level;
-  const payday = paydayWords(facts);
+  const payday = paydayWords(ahead);
 
-  const shareText = `${percentOf(shareLeft)}% left`;
-  const figure = showAmounts ? formatMoneyShort(Math.abs(cents)) : shareText;
-  const heading = level === 'over' && !showAmounts ? 'Over for now' : HEADINGS[level];
-  const perDay =
-    showAmounts && facts.isOneDay && !isStale && perDayCents
-      ? `${formatMoneyShort(perDayCents)} a day`
-      : null;
-  const asOfText = asOf && `As of ${monthDay(asOf)}`;
-  const footer: Line = isStale && asOfText ? { icon: 'refresh', text: asOfText } : payday.line;
-  const age = isStale ? 'Open to update' : asOfText;
+  const isEmpty = level === 'fine' && availableIn(period) <= 0;
+  const shareText = isEmpty ? 'No Spend money yet' : `${percentOf(shareLeft)}% left`;
+  const note = isStale ? 'Open to update' : words.note;
+  const setAside = showAmounts && billsCents > 0 ? `${formatMoneyShort(billsCents)} kept for bills` : null;
+  const age = asOf && !isStale ? `As of ${monthDay(asOf)}` : null;
+  const footer = staleLine(telling) ?? payday.line;
 
-  const lead = { fine: figure, low: `Low: ${figure}`, over: showAmounts ? `Over by ${figure}` : 'Over' }[
-    level
-  ];
   const inline = (): Line => {
     // An old figure never goes without its date, so it is the figure that gives way.
     const [whole, alone] =
@@ -74,12 +82,14 @@ export function figureFace(facts: Facts, { showAmounts, asOf, isStale }: Telling
   const dial = (): Dial => {
     if (isStale && asOf) return { icon: 'refresh', caption: monthDay(asOf) };
     if (level === 'over') return { icon: 'over', caption: 'Over' };
-    const caption = level === 'low' && !payday.phase ? 'Low' : payday.brief;
+    const daily = { 'Left today': 'today', 'Over today by': 'over' }[heading];
+    const caption = daily ?? (level === 'low' && !payday.phase ? 'Low' : payday.brief);
     if (showAmounts && figure.length <= DIAL_LENGTH) return { value: figure, caption };
-    return caption === 'Low' ? { icon: 'low', caption } : payday.dial;
+    return level === 'low' && !payday.phase ? { icon: 'low', caption } : payday.dial;
   };
 
-  const spoken = [`${heading}: ${figure}`, showAmounts && level !== 'over' && shareText, footer.text, age];
+  const spoken = [`${heading}: ${figure}`, note, showAmounts && level !== 'over' && shareText];
+  const asksForPay = (payday.phase || isEmpty) && !isStale && !isPayWaiting(ahead);
   return {
     state: isStale ? 'stale' : level === 'over' ? 'over' : (payday.phase ?? warning ?? 'normal'),
     level,
@@ -88,18 +98,19 @@ export function figureFace(facts: Facts, { showAmounts, asOf, isStale }: Telling
     figure,
     share: percentOf(shareLeft) / 100,
     shareText: showAmounts ? shareText : 'Amounts hidden',
-    perDay,
+    note,
+    setAside,
     age,
     footer,
-    streak: facts.streak === null || isStale ? null : streakText(facts.streak),
-    next: isStale ? UPDATE_TILE : nextTile(facts, showAmounts),
+    streak: isStale ? null : streakText(ahead.streak.current),
+    next: nextTile(ahead, telling, standing.nextBill),
     buckets: BUCKETS.map((bucket) => ({
       bucket,
-      amount: showAmounts ? formatMoneyShort(facts.balances[bucket]) : MASK,
+      amount: showAmounts ? formatMoneyShort(standing.balances[bucket]) : MASK,
     })),
     inline: inline(),
     dial: dial(),
-    label: spoken.filter(Boolean).join('. ').replace('!.', '!'),
-    route: payday.phase && !isStale && !facts.isPayWaiting ? '/log-income' : '/',
+    label: [...spoken, setAside, footer.text, age].filter(Boolean).join('. ').replace('!.', '!'),
+    route: asksForPay ? '/log-income' : '/',
   };
 }

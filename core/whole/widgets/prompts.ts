@@ -16,7 +16,7 @@ function prompt(state: PromptFace['state'], { line, word, ...words }: Words): Pr
 export const NEVER_OPENED = prompt('neverOpened', {
   icon: 'wallet',
   title: 'Open the app',
-  body: 'Your Safe to Spend will show here.',
+  body: 'Then this fills in by itself.',
   line: 'Open Teen Budget',
   word: 'Open',
   route: '/',
@@ -25,7 +25,7 @@ export const NEVER_OPENED = prompt('neverOpened', {
 export const SIGNED_OUT = prompt('signedOut', {
   icon: 'signIn',
   title: 'Sign in',
-  body: 'Then see what’s safe to spend.',
+  body: 'Then see how you’re doing.',
   line: 'Sign in to Teen Budget',
   word: 'Sign in',
   route: '/',
@@ -47,4 +47,13 @@ export const FIRST_PAYCHECK_FOUND = prompt('noPaycheck', {
   line: 'Paycheck to split',
   word: 'Paid',
   route: '/',
+});
+
+export const NO_GOAL = prompt('noGoal', {
+  icon: 'goals',
+  title: 'Set a goal',
+  body: 'Watch it fill up here.',
+  line: 'Set a goal',
+  word: 'Goal',
+  route: '/goal-form',
 });

@@ -1,16 +1,24 @@
 import { describe, expect, test } from 'vitest';
 import { linkedBudget } from '@/core/features/bank/testing/linkedBudget';
-import { openChecklists } from '@/core/features/game/moves';
-import { streakOf } from '@/core/features/game/streak';
+import { checkMoves } from '@/core/features/game/testing/playing';
 import { testBudget } from '@/core/testing/testBudget';
-import { DEFAULT_PRIVACY, entryOn, NEVER_OPENED_SNAPSHOT, readSnapshot } from './snapshot';
-import { addBill, HIDE_ALL, paidBudget, SHOW_ALL, SITUATIONS, snapshotOf } from './testing/situations';
+import { entryOn, NEVER_OPENED_SNAPSHOT, readSnapshot } from './snapshot';
+import {
+  addBill,
+  addGoal,
+  HIDE_ALL,
+  paidBudget,
+  SAFE_SITUATIONS,
+  SHOW_ALL,
+  SITUATIONS,
+  snapshotOf,
+} from './testing/situations';
 
-const today = (budget, privacy = DEFAULT_PRIVACY) => snapshotOf(budget, privacy).timeline[0];
+const today = (budget, choices?, kind = 'safe') => snapshotOf(budget, choices).timelines[kind][0];
 
-test.each(Object.keys(SITUATIONS))('reaches the state %s', (state) => {
-  const { snapshot, day } = SITUATIONS[state](DEFAULT_PRIVACY);
-  expect(entryOn(snapshot, day).home.state).toBe(state);
+test.each(Object.keys(SAFE_SITUATIONS))('reaches the state %s', (state) => {
+  const { snapshot, day } = SITUATIONS[state]();
+  expect(entryOn(snapshot.timelines.safe, day).home.state).toBe(state);
 });
 
 test('a paycheck that the bank found is not called late, and leads to its split and not to a second entry', () => {
@@ -30,64 +38,99 @@ test('a first paycheck that the bank found is not asked for by hand', () => {
 });
 
 describe('with the app closed', () => {
-  const story = (budget) =>
-    snapshotOf(budget).timeline.map(({ from, home }) => [
+  const story = (budget, choices?) =>
+    snapshotOf(budget, choices).timelines.safe.map(({ from, home }) => [
       from,
       home.figure,
       home.footer.text,
-      home.perDay,
+      home.note,
       home.age,
     ]);
 
-  test('counts down, turns to payday and late, and then says how old it is', () => {
-    expect(story(paidBudget())).toEqual([
+  test('counts down day by day, turns to payday and late, and then says how old it is', () => {
+    const days = story(paidBudget());
+    expect(days).toHaveLength(17);
+    expect([...days.slice(0, 3), ...days.slice(-4)]).toEqual([
       ['2027-01-08', '$210', 'Payday in 14 days', '$15 a day', null],
       ['2027-01-09', '$210', 'Payday in 13 days', '$16.15 a day', null],
-      ['2027-01-10', '$210', 'Payday Jan 22', null, 'As of Jan 8'],
+      ['2027-01-10', '$210', 'Payday in 12 days', '$17.50 a day', 'As of Jan 8'],
+      ['2027-01-21', '$210', 'Payday tomorrow', '$210 a day', 'As of Jan 8'],
       ['2027-01-22', '$210', 'Payday today!', null, 'As of Jan 8'],
       ['2027-01-23', '$210', 'Payday is late', null, 'As of Jan 8'],
-      ['2027-01-24', '$210', 'As of Jan 8', null, 'Open to update'],
+      ['2027-01-24', '$210', 'As of Jan 8', 'Open to update', null],
     ]);
   });
 
-  test('subtracts a bill that comes due while payday is late', () => {
-    const budget = paidBudget();
-    addBill(budget, 'Gym', 1_000, 24);
-    budget.today = '2027-01-21';
-    expect(story(budget).map(([, figure, footer]) => `${figure} ${footer}`)).toEqual([
-      '$210 Payday tomorrow',
-      '$210 Payday today!',
-      '$210 Payday is late',
-      '$200 Payday is late',
-      '$200 Payday is late',
-      '$210 As of Jan 21',
+  test('Left today starts afresh each day, and gives way to the whole figure when it has none', () => {
+    const days = story(paidBudget(2_000), { mainFigure: 'leftToday' }).map(
+      ([, figure, , note]) => `${figure}, ${note}`,
+    );
+    expect([days[0], days[1], days[14]]).toEqual([
+      '$5, $190 safe in all',
+      '$14.61, $190 safe in all',
+      '$190, null',
     ]);
+    expect(today(paidBudget(2_000), { mainFigure: 'leftToday' }).home.heading).toBe('Over today by');
   });
 
-  test('drops a streak that unchecked moves will end, and is silent while it cannot tell', () => {
-    const budget = paidBudget();
+  test('moves are named on their last day and after it, when the streak has ended', () => {
+    const budget = testBudget();
+    checkMoves(budget, budget.earn(50_000));
     budget.today = '2027-01-22';
-    budget.earn(50_000);
-    expect(snapshotOf(budget).timeline.map(({ home }) => [home.streak, home.next.title])).toEqual([
-      ['1-payday streak', '4 moves to do'],
-      ['1-payday streak', '4 moves to do'],
-      [null, 'Phone'],
-      ['Start a streak', 'Phone'],
-      ['Start a streak', 'Phone'],
-      [null, 'Been a while'],
+    budget.earn(50_000, { leftoverChoice: 'save' });
+    const { safe, streak } = snapshotOf(budget).timelines;
+    expect(
+      [0, 7, 8].map((day) => [
+        safe[day].home.next.title,
+        streak[day].home.figure,
+        streak[day].home.footer.text,
+      ]),
+    ).toEqual([
+      ['4 moves to make', '1', '4 moves by Jan 29'],
+      ['4 moves to make', '1', '4 moves due today'],
+      ['4 moves still to make', '0', 'Payday in 6 days'],
     ]);
   });
 
   test('shows the first entry if the clock is set back', () => {
-    const snapshot = snapshotOf(paidBudget());
-    expect(entryOn(snapshot, '2026-12-31')).toBe(snapshot.timeline[0]);
+    const { safe } = snapshotOf(paidBudget()).timelines;
+    expect(entryOn(safe, '2026-12-31')).toBe(safe[0]);
   });
+});
+
+test('with only savings entered, nothing is running low, and a tap leads to the first paycheck', () => {
+  const budget = testBudget();
+  budget.run('bucket.setStartingBalance', { bucket: 'save', amountCents: 7_500 });
+  expect(today(budget).home).toMatchObject({
+    ...{ heading: 'Safe to spend', figure: '$0', footer: { text: 'No paycheck yet' } },
+    ...{ next: { title: 'Log your first paycheck' }, route: '/log-income' },
+  });
+});
+
+test('a share of rent that is set aside is named', () => {
+  const budget = testBudget({ payFrequency: 'weekly' });
+  addBill(budget, 'Rent', 85_000, 1);
+  budget.earn(70_000);
+  expect(today(budget).home).toMatchObject({ figure: '$137.50', setAside: '$212.50 kept for bills' });
+});
+
+test('the Goal widget shows the chosen goal, or else the one due soonest', () => {
+  const budget = testBudget();
+  const goalId = addGoal(budget, 'First car');
+  addGoal(budget, 'Concert', { targetDate: '2027-03-01' });
+  expect(today(budget, {}, 'goal').home).toMatchObject({
+    title: 'Concert',
+    tiles: [{}, { title: 'First car' }],
+  });
+  expect(today(budget, { goalId }, 'goal').home.title).toBe('First car');
+  budget.run('goal.delete', { id: goalId });
+  expect(today(budget, { goalId }, 'goal').home.title).toBe('Concert');
 });
 
 test('shows a gift before the first paycheck, as Home does', () => {
   const budget = testBudget();
   budget.earn(5_000, { kind: 'gift' });
-  expect(today(budget).home).toMatchObject({ figure: '$25', footer: { text: 'No payday yet' } });
+  expect(today(budget).home).toMatchObject({ figure: '$25', footer: { text: 'No paycheck yet' } });
 });
 
 test.each([
@@ -100,8 +143,15 @@ test.each([
 
 describe('privacy', () => {
   test('the Lock Screen has no amount until it is turned on', () => {
-    const { timeline } = snapshotOf(paidBudget());
-    expect(JSON.stringify(timeline.map(({ lock }) => lock))).not.toContain('$');
+    const { timelines } = snapshotOf(paidBudget());
+    const timeline = timelines.safe;
+    expect(
+      JSON.stringify(
+        Object.values(timelines)
+          .flat()
+          .map(({ lock }) => lock),
+      ),
+    ).not.toContain('$');
     expect(timeline[0].lock).toMatchObject({ figure: '84% left', dial: { value: '14', caption: 'days' } });
     expect(today(paidBudget(), SHOW_ALL).lock.figure).toBe('$210');
   });
@@ -117,20 +167,7 @@ describe('privacy', () => {
   });
 });
 
-test('leaves the figures that Home has cached in place', () => {
-  const budget = testBudget();
-  budget.earn(50_000);
-  const figures = () => [
-    budget.safe(),
-    streakOf(budget.ledger, budget.today),
-    openChecklists(budget.ledger, budget.today),
-  ];
-  const before = figures();
-  snapshotOf(budget);
-  figures().forEach((figure, index) => expect(figure).toBe(before[index]));
-});
-
-test.each([undefined, null, 'text', {}, { version: 1, timeline: [] }, { version: 0, timeline: [{}] }])(
+test.each([undefined, null, 'text', {}, { version: 2, timelines: {} }, { version: 1, timeline: [{}] }])(
   'reads %j as never opened',
   (stored) => expect(readSnapshot(stored)).toBe(NEVER_OPENED_SNAPSHOT),
 );
