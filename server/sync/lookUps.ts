@@ -1,24 +1,51 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
+import type { Refusal } from '@/core/basics/commands/command';
 import type { Id } from '@/core/basics/ids';
 import { createRowStore } from '@/core/basics/ledger/rowStore';
 import type { RowSource, TableName } from '@/core/basics/ledger/tables';
+import type { Outcome } from '@/core/basics/sync/protocol';
 import type { DatabaseTransaction } from '../db/database';
-import { type Selected, selectRows, unionOf } from './readChanges';
-import { fromStored, layouts } from './storedRows';
+import { statementName } from './statementName';
+import { fromStored, layouts, type StoredRow } from './storedRows';
+
+type Source = TableName | 'outcomes';
 
 interface LookUp {
-  table: TableName;
+  source: Source;
   field: string;
   values: string[];
 }
 
+/** A user's rows, and the outcomes of their commands. */
+export interface Stored extends RowSource {
+  outcomeOf(commandId: Id): Outcome | undefined;
+}
+
 export class TooManyRows extends Error {}
 
-/** One index search for each value. Given them as a list, the planner may read all of the user's rows instead. */
-function selectMatches(userId: Id, { table, field, values }: LookUp): SQL {
-  const { column, type } = layouts[table].fields.find((each) => each.field === field)!;
-  const match = selectRows(table, userId, sql.raw(`t."${column}" = sought::${type}`));
-  return sql`select hit.* from unnest(${sql.param(values)}::text[]) sought, lateral (${match} offset 0) hit`;
+const SOURCES = {
+  ...layouts,
+  outcomes: { name: 'command_outcomes', fields: [{ field: 'id', column: 'id', type: 'uuid' }] },
+};
+
+const FOUND = { source: sql<Source>`source`, row: sql<StoredRow>`"row"` };
+
+/** `offset 0` makes it one index search for each value. Else the planner may read all of the user's rows. */
+function selectMatches({ source, field }: LookUp, index: number): string {
+  const { column, type } = SOURCES[source].fields.find((each) => each.field === field)!;
+  return `select '${source}' as source, to_json(t) as row
+    from asked, json_array_elements_text(asked.lists -> ${index}) sought,
+      lateral (select * from ${SOURCES[source].name} where user_id = asked.id and "${column}" = sought::${type} offset 0) t`;
+}
+
+function find(tx: DatabaseTransaction, userId: Id, lookUps: LookUp[], limit: string) {
+  const lists = JSON.stringify(lookUps.map(({ values }) => values));
+  const selects = `${lookUps.map(selectMatches).join(' union all ')} limit ${limit}`;
+  return tx
+    .select(FOUND)
+    .from(sql`(with asked as (select ${userId}::uuid as id, ${lists}::text::json as lists) ${sql.raw(selects)}) found`)
+    .prepare(statementName(selects))
+    .execute();
 }
 
 /**
@@ -28,39 +55,39 @@ function selectMatches(userId: Id, { table, field, values }: LookUp): SQL {
 export async function withLookUps<Result>(
   tx: DatabaseTransaction,
   userId: Id,
-  rules: (rows: RowSource) => Result,
-  mostRows = Number.MAX_SAFE_INTEGER - 1,
+  rules: (stored: Stored) => Result,
+  mostRows = Infinity,
 ): Promise<Result> {
   const { ledger, put } = createRowStore();
+  const outcomes = new Map<Id, Outcome>();
   const asked = new Set<string>();
   const noted = new Map<string, LookUp>();
   let loaded = 0;
 
-  function note(table: TableName, field: string, value: string): void {
-    const column = `${table}.${field}`;
+  function note(source: Source, field: string, value: string): undefined {
+    const column = `${source}.${field}`;
     if (asked.has(`${column}=${value}`)) return;
     asked.add(`${column}=${value}`);
-    if (!noted.has(column)) noted.set(column, { table, field, values: [] });
+    if (!noted.has(column)) noted.set(column, { source, field, values: [] });
     noted.get(column)!.values.push(value);
   }
 
   /** Answers whether it found any row. */
   async function loadNoted(): Promise<boolean> {
     if (noted.size === 0) return false;
-    const selects = [...noted.values()].map((lookUp) => selectMatches(userId, lookUp));
+    const found = await find(tx, userId, [...noted.values()], mostRows < Infinity ? `${mostRows + 1}` : 'all');
     noted.clear();
-    const { rows } = await tx.execute<Selected>(sql`${unionOf(selects)} limit ${mostRows - loaded + 1}`);
-    if ((loaded += rows.length) > mostRows) throw new TooManyRows();
-    for (const { table, row } of rows) put(fromStored(table, row));
-    return rows.length > 0;
+    if ((loaded += found.length) > mostRows) throw new TooManyRows();
+    for (const { source, row } of found) {
+      if (source !== 'outcomes') put(fromStored(source, row));
+      else outcomes.set(row.id as Id, { id: row.id as Id, refusal: row.refusal as Refusal | null });
+    }
+    return found.length > 0;
   }
 
-  const rows: RowSource = {
-    peek(table, id) {
-      const found = ledger.peek(table, id);
-      if (!found) note(table, 'id', id);
-      return found;
-    },
+  const stored: Stored = {
+    outcomeOf: (id) => outcomes.get(id) ?? note('outcomes', 'id', id),
+    peek: (table, id) => ledger.peek(table, id) ?? note(table, 'id', id),
     where(table, field, value) {
       note(table, field, value);
       return ledger.where(table, field, value);
@@ -70,7 +97,7 @@ export async function withLookUps<Result>(
   for (;;) {
     let result: Result;
     try {
-      result = rules(rows);
+      result = rules(stored);
     } catch (error) {
       // They may have failed only for lack of a row.
       if (await loadNoted()) continue;

@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import type { Refusal } from '@/core/basics/commands/command';
 import type { Id } from '@/core/basics/ids';
 import type { Change } from '@/core/basics/ledger/tables';
@@ -38,32 +37,15 @@ const READS_TOO_MUCH: Refusal = {
 const isBadRow = (error: unknown): boolean =>
   /^(22|23|54)/.test(String((error as { cause?: { code?: unknown } }).cause?.code));
 
-async function knownOutcomes(
-  tx: DatabaseTransaction,
-  { userId, commands }: Batch,
-): Promise<Map<Id, Outcome>> {
-  const ids = sql.param(commands.map(({ id }) => id));
-  const found = await tx
-    .select({ id: sql<Id>`id`, refusal: sql<Refusal | null>`refusal` })
-    .from(
-      sql`unnest(${ids}::uuid[]) sought,
-        lateral (select id, refusal from command_outcomes where user_id = ${userId} and id = sought offset 0) hit`,
-    )
-    .prepare('known outcomes')
-    .execute();
-  return new Map(found.map((outcome) => [outcome.id, outcome]));
-}
-
 /** Locks the user, runs the new commands and saves their rows. With `refusal`, it refuses them unrun. */
 async function runRound(tx: DatabaseTransaction, batch: Batch, refusal?: Refusal): Promise<Round> {
   const { userId, commands, now, onFault, pace = UNPACED } = batch;
   const user = await lockUser(tx, userId);
-  const known = await knownOutcomes(tx, batch);
   const ran = await withLookUps(
     tx,
     userId,
-    (rows) => {
-      const pass = runInMemory({ user, commands, now, known, refusal }, rows);
+    (stored) => {
+      const pass = runInMemory({ user, commands, now, refusal }, stored);
       pace.charge(pass.rowsHandled);
       return pass;
     },
@@ -71,9 +53,7 @@ async function runRound(tx: DatabaseTransaction, batch: Batch, refusal?: Refusal
   );
   const version = await writeChanges(tx, user, { ...ran, now: now.toISOString() });
   ran.faults.forEach((fault) => onFault(fault));
-  for (const { id, refusal } of ran.outcomes) known.set(id, { id, refusal });
-  const outcomes = commands.slice(0, ran.count).map(({ id }) => known.get(id)!);
-  return { outcomes, changes: ran.changes, versionBefore: user.version, version };
+  return { outcomes: ran.answers, changes: ran.changes, versionBefore: user.version, version };
 }
 
 /** When the database cannot take a round, it is halved until one command is to blame. */

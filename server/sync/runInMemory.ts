@@ -6,6 +6,7 @@ import { hasBelievableDate, WRONG_DATE } from '@/core/basics/sync/believableDate
 import { ROWS_PER_USER, stated } from '@/core/basics/sync/limits';
 import type { Command, Outcome } from '@/core/basics/sync/protocol';
 import { type CommandResult, tryCommand } from '@/core/whole/commands/runCommand';
+import type { Stored } from './lookUps';
 import type { LockedUser, Write } from './writeChanges';
 
 /** A round ends with the command that passes this many rows looked at or written, so that none is long. */
@@ -25,25 +26,24 @@ export interface Pass {
   user: LockedUser;
   commands: Command[];
   now: Date;
-  /** The outcomes of those that were run before. */
-  known: Map<Id, Outcome>;
-  /** Given to the others, in place of running them. */
+  /** Given to the new ones, in place of running them. */
   refusal?: Refusal;
 }
 
 export interface Passed extends Omit<Write, 'now'> {
-  /** How many of the first commands now have an outcome. */
-  count: number;
+  /** An outcome, new or known, for each of the first commands. */
+  answers: Outcome[];
   rowsHandled: number;
   faults: unknown[];
 }
 
 /** Runs, in memory and in order, the commands that were not run before, until they make a round. */
-export function runInMemory({ user, commands, now, known, refusal }: Pass, stored: RowSource): Passed {
+export function runInMemory({ user, commands, now, refusal }: Pass, stored: Stored): Passed {
   const draft = createDraft(stored);
   const outcomes = new Map<Id, Write['outcomes'][number]>();
   const faults: unknown[] = [];
-  let [count, rowsHandled] = [0, 0];
+  const answers: Outcome[] = [];
+  let rowsHandled = 0;
 
   const counted: RowSource = {
     peek: (table, id) => ((rowsHandled += 1), draft.peek(table, id)),
@@ -66,19 +66,24 @@ export function runInMemory({ user, commands, now, known, refusal }: Pass, store
     return overflows ? { ok: false, refusal: ACCOUNT_FULL } : result;
   }
 
+  function runNew(command: Command): Outcome {
+    const result = resultOf(command);
+    const outcome = { id: command.id, at: command.at, refusal: result.ok ? null : result.refusal };
+    outcomes.set(command.id, outcome);
+    if (result.ok) {
+      result.changes.forEach(draft.write);
+      rowsHandled += result.changes.length;
+    }
+    return outcome;
+  }
+
   for (const command of commands) {
     if (rowsHandled > ROWS_PER_ROUND) break;
-    const { id, at } = command;
-    count += 1;
-    if (known.has(id) || outcomes.has(id)) continue;
-    const result = resultOf(command);
-    outcomes.set(id, { id, at, refusal: result.ok ? null : result.refusal });
-    if (!result.ok) continue;
-    result.changes.forEach(draft.write);
-    rowsHandled += result.changes.length;
+    const { id, refusal } = stored.outcomeOf(command.id) ?? outcomes.get(command.id) ?? runNew(command);
+    answers.push({ id, refusal });
   }
   return {
-    count,
+    answers,
     rowsHandled,
     faults,
     outcomes: [...outcomes.values()],

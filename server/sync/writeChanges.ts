@@ -7,6 +7,7 @@ import type { Instant } from '@/core/basics/time/day';
 import { refuseSignedOut } from '../auth/sessions';
 import type { DatabaseTransaction } from '../db/database';
 import { users } from '../db/schema/accounts';
+import { statementName } from './statementName';
 import { layouts, toStored } from './storedRows';
 
 /**
@@ -68,7 +69,7 @@ export async function writeChanges(
       const stored = rows.map((change) => toStored(change, user.id, version));
       steps.set(`save_${table}`, upsert(table, stored));
     }
-    const added = tables.map((table) => `(select count(*) from save_${table} where is_new)`).join(' + ');
+    const added = tables.map((table) => `(select count(*) from "save_${table}" where is_new)`).join(' + ');
     steps.set(
       'move_version',
       sql`update users set sync_version = ${version}, row_count = row_count + ${sql.raw(added)} where id = ${user.id}`,
@@ -86,7 +87,13 @@ export async function writeChanges(
     );
   }
 
-  const named = [...steps].map(([name, step]) => sql`${sql.raw(name)} as (${step})`);
-  if (named.length > 0) await tx.execute(sql`with ${sql.join(named, sql`, `)} select`);
+  if (steps.size > 0) {
+    await tx
+      .with(...[...steps].map(([name, step]) => tx.$with(name, {}).as(step)))
+      .select({ done: sql`1` })
+      .from(sql`(select) once`)
+      .prepare(statementName([...steps.keys()].join()))
+      .execute();
+  }
   return version;
 }
