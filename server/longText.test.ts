@@ -9,6 +9,8 @@ import { startTestServer } from './testing';
 
 // Accents out of order, which take seconds to normalise. It is longer than any field allows.
 const LONG = `Zq${'\u0301\u0323'.repeat(31_000)}`;
+/** Short enough to pass the limit on a whole command, so that each field's own limit is tried. */
+const PASTED = LONG.slice(0, 2_000);
 const VARIANTS = [0, 1, 2];
 
 let server;
@@ -38,7 +40,7 @@ function watchTextWork() {
   for (const method of ['normalize', 'replace', 'replaceAll', 'toLowerCase', 'trim', 'split']) {
     const original = String.prototype[method];
     vi.spyOn(String.prototype, method).mockImplementation(function (...args) {
-      if (this.length === LONG.length) calls.push(method);
+      if ([LONG.length, PASTED.length].includes(this.length)) calls.push(method);
       return original.apply(this, args);
     });
   }
@@ -70,7 +72,8 @@ test('every command measures its text before it works on it', () => {
   const tried = new Set();
   for (const [name, schema] of Object.entries(argSchemas)) {
     for (const args of VARIANTS.map((variant) => longValueFor(schema, variant)).filter(holdsLong)) {
-      const { ok } = runCommand(commandOf(name, args, scene), scene.random.id(), ledgerOf([]));
+      const pasted = JSON.parse(JSON.stringify(args), (_, value) => (value === LONG ? PASTED : value));
+      const { ok } = runCommand(commandOf(name, pasted, scene), scene.random.id(), ledgerOf([]));
       expect([name, ok, calls]).toEqual([name, false, []]);
       tried.add(name);
     }

@@ -126,3 +126,21 @@ it('lets the user keep the dates of entries that are older than the clock’s mi
   await phone.sync();
   expect(datesOn(await otherDevice())).toEqual([TODAY]);
 });
+
+it('a re-dated paycheck gives the figures of one logged at the true time', async () => {
+  const rent = { id: randomUUID(), name: 'Rent', amountCents: 20_000, recurring: true, dueDay: 25 };
+  const payOn = async (device, date) => {
+    await device.run('income.log', { ...paycheck(), date, leftoverChoice: 'save' });
+    return device.state.lastRun;
+  };
+  await phone.run('bill.add', rent).then(phone.sync);
+  setBoth('2027-01-22');
+  const honest = await payOn(await otherDevice(), '2027-01-22');
+
+  deviceDay = '2027-04-30';
+  const misdated = await payOn(phone, deviceDay);
+  await phone.sync();
+  await phone.settleDates('redate');
+  expect(misdated.args.held).not.toEqual(honest.args.held);
+  expect(phone.state.unsent[0].command.args).toEqual({ ...honest.args, id: misdated.args.id });
+});

@@ -43,7 +43,9 @@ function find(tx: DatabaseTransaction, userId: Id, lookUps: LookUp[], limit: str
   const selects = `${lookUps.map(selectMatches).join(' union all ')} limit ${limit}`;
   return tx
     .select(FOUND)
-    .from(sql`(with asked as (select ${userId}::uuid as id, ${lists}::text::json as lists) ${sql.raw(selects)}) found`)
+    .from(
+      sql`(with asked as (select ${userId}::uuid as id, ${lists}::text::json as lists) ${sql.raw(selects)}) found`,
+    )
     .prepare(statementName(selects))
     .execute();
 }
@@ -75,7 +77,12 @@ export async function withLookUps<Result>(
   /** Answers whether it found any row. */
   async function loadNoted(): Promise<boolean> {
     if (noted.size === 0) return false;
-    const found = await find(tx, userId, [...noted.values()], mostRows < Infinity ? `${mostRows + 1}` : 'all');
+    const found = await find(
+      tx,
+      userId,
+      [...noted.values()],
+      mostRows < Infinity ? `${mostRows + 1}` : 'all',
+    );
     noted.clear();
     if ((loaded += found.length) > mostRows) throw new TooManyRows();
     for (const { source, row } of found) {

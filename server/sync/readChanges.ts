@@ -15,6 +15,8 @@ export async function liveRows(
     (table) => sql`select ${table}::text as table, to_json(t) as row from ${sql.raw(layouts[table].name)} t
       where user_id = ${userId} and not deleted`,
   );
-  const { rows } = await db.execute<{ table: TableName; row: StoredRow }>(sql.join(selects, sql` union all `));
+  const { rows } = await db.execute<{ table: TableName; row: StoredRow }>(
+    sql.join(selects, sql` union all `),
+  );
   return rows.map(({ table, row }) => fromStored(table, row));
 }

@@ -1,7 +1,8 @@
 import { finished } from 'node:stream';
 import { constants } from 'node:zlib';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { syncRequestSchema } from '@/core/basics/sync/protocol';
+import { COMMANDS_PER_SYNC } from '@/core/basics/sync/limits';
+import { syncRequestSchema, TOO_MANY_COMMANDS } from '@/core/basics/sync/protocol';
 import { requireUser } from '../auth/sessions';
 import { HttpError } from '../http/errors';
 import type { Routes } from '../http/routes';
@@ -27,6 +28,13 @@ interface Visit {
   pace: Pace;
   hasLeft: boolean;
   isIdle: boolean;
+}
+
+/** The schema would check every entry of a long list before it counted them. */
+async function refuseLongList({ body }: FastifyRequest): Promise<void> {
+  const commands = (body as { commands?: unknown } | null | undefined)?.commands;
+  if (Array.isArray(commands) && commands.length > COMMANDS_PER_SYNC)
+    throw new HttpError(400, TOO_MANY_COMMANDS, 'commands');
 }
 
 export const syncRoutes: Routes = async (app, { services }) => {
@@ -61,6 +69,7 @@ export const syncRoutes: Routes = async (app, { services }) => {
     '/sync',
     {
       onRequest: [requireUser, admit],
+      preValidation: refuseLongList,
       onResponse: logUnlessIdle,
       logLevel: ['trace', 'debug', 'info'].includes(app.log.level) ? 'warn' : undefined,
       compress: QUICK_COMPRESSION,

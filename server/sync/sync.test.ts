@@ -96,7 +96,7 @@ it("cannot reach another user's row by its id", async () => {
 
 it('needs a session, and names its limit on commands', async () => {
   expect((await server.anonymous.post('/sync', { cursor: 0, commands: [] })).statusCode).toBe(401);
-  const commands = Array(COMMANDS_PER_SYNC + 1).fill(payday().budget.history[0]);
+  const commands = Array(COMMANDS_PER_SYNC + 1).fill('not even a command');
   const answer = await (await server.signIn()).post('/sync', { cursor: 0, commands });
   expect([answer.statusCode, answer.json().message]).toEqual([400, 'Send at most 200 commands at a time.']);
 });
@@ -110,7 +110,7 @@ it('opens a fresh sample account each time', async () => {
 });
 
 it('asks an app of the first format to update, once its budget holds something that it would misread', async () => {
-  const budget = payday().budget;
+  const { budget } = payday();
   const user = await server.signIn();
   const notesIn = ({ changes }) => changes.filter(({ table }) => table === 'encouragements');
   const before = await sync(user, budget.history);
@@ -123,4 +123,13 @@ it('asks an app of the first format to update, once its budget holds something t
   const [note] = notesIn(await sync(user, [], before.cursor));
   expect(note.row).toMatchObject({ read: false, message: expect.stringContaining('update the app') });
   expect(upgradeRow(note).deleted).toBe(true);
+});
+
+it('gives such an app a schedule that it can draw beside the note', async () => {
+  const { changes } = await sync(await server.signIn(), testBudget({ payFrequency: 'varies' }).history);
+  const ledger = ledgerOf(changes);
+  expect([ledger.all('splitSettings')[0].payFrequency, ledger.all('encouragements').length]).toEqual([
+    'biweekly',
+    1,
+  ]);
 });

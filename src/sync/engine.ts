@@ -11,7 +11,7 @@ import type { Engine, EngineOptions } from './engineTypes';
 import { type Ask, askServer, exchange } from './exchange';
 import { lossKey, outboxPrefix, rowsPrefix, sentPrefix, serverTimeKey } from './keys';
 import { lossSchema, lostEntries, NO_LOSS, stillLost, withLoss } from './loss';
-import { redated, withDateKept } from './misdated';
+import { redated, withDatesSettled } from './misdated';
 import { bytesOf, createOutbox } from './outbox';
 import { createReplica } from './replica';
 import { createRowCache, type Span } from './rowCache';
@@ -226,9 +226,8 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
 
     settleDates: (choice) =>
       onDevice(async () => {
-        const settle = choice === 'redate' ? redated : withDateKept;
         try {
-          for (const entry of waiting.unsent()) if (entry.likelyAt) await waiting.save(settle(entry));
+          for (const entry of withDatesSettled(waiting.unsent(), choice, replica)) await waiting.save(entry);
         } finally {
           replay();
         }

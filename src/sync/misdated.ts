@@ -1,9 +1,12 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { hasBelievableDate } from '@/core/basics/sync/believableDate';
+import { completeArgs } from '@/core/whole/commands/completeArgs';
+import type { CommandName } from '@/core/whole/commands/registry';
 import { redate } from '@/core/whole/sync/redate';
 import { dayHere } from '@/src/platform/localTime';
 import { type Reading, TOLERATED_ERROR_MS } from './clock';
 import type { OutboxEntry } from './outbox';
+import type { Replica } from './replica';
 
 /** When an entry was probably made, if its own time cannot be trusted. */
 function likelyMs({ command, likelyAt }: OutboxEntry, { serverMs, deviceMs }: Reading): number | undefined {
@@ -43,5 +46,32 @@ export function redated({ likelyAt, ...entry }: OutboxEntry): OutboxEntry {
 export const mayKeepDate = ({ command, likelyAt }: OutboxEntry): boolean =>
   command.at < likelyAt! && hasBelievableDate(command, Date.parse(likelyAt!));
 
-export const withDateKept = (entry: OutboxEntry): OutboxEntry =>
-  mayKeepDate(entry) ? { ...entry, likelyAt: undefined, isDateSettled: true } : redated(entry);
+/**
+ * Answers those of `unsent` that were in doubt, with their dates settled. The figures that a re-dated command keeps are
+ * worked out again for its new day, which leaves `replica` to be rebased.
+ */
+export function withDatesSettled(
+  unsent: OutboxEntry[],
+  choice: 'redate' | 'keep',
+  replica: Replica,
+): OutboxEntry[] {
+  function settle(entry: OutboxEntry): OutboxEntry {
+    if (choice === 'keep' && mayKeepDate(entry))
+      return { ...entry, likelyAt: undefined, isDateSettled: true };
+    const { command, ...rest } = redated(entry);
+    const args = completeArgs(
+      command.name as CommandName,
+      command.args as never,
+      replica.ledger,
+      command.day,
+    );
+    return { ...rest, command: { ...command, args } };
+  }
+
+  replica.rebase([], []);
+  return unsent.flatMap((entry) => {
+    const settled = entry.likelyAt ? settle(entry) : undefined;
+    replica.play((settled ?? entry).command);
+    return settled ?? [];
+  });
+}

@@ -9,6 +9,8 @@ import type { Command } from '@/core/basics/sync/protocol';
 export interface Replica {
   ledger: Ledger;
   overlay(changes: Change[]): void;
+  /** Adds an unsent command to the overlay. */
+  play(command: Command): void;
   /** A table's live rows, but for those that only the overlay has. */
   confirmed(table: TableName): Change[];
   /** Takes the overlay off, applies the server's changes, and plays what is still unsent again. */
@@ -29,9 +31,16 @@ export function createReplica(userId: Id): Replica {
     }
   }
 
+  function play(command: Command): void {
+    // One that no longer applies stays in the outbox: refusing it is the server's decision.
+    const result = tryCommand(command, userId, ledger);
+    if (result.ok) overlay(result.changes);
+  }
+
   return {
     ledger,
     overlay,
+    play,
     confirmed: (table) =>
       ledger.all(table).flatMap((row) => {
         const changed = beneath.get(rowKey(table, row.id));
@@ -43,11 +52,7 @@ export function createReplica(userId: Id): Replica {
       );
       beneath.clear();
       pulled.forEach(put);
-      for (const command of unsent) {
-        // One that no longer applies stays in the outbox: refusing it is the server's decision.
-        const result = tryCommand(command, userId, ledger);
-        if (result.ok) overlay(result.changes);
-      }
+      unsent.forEach(play);
     },
   };
 }

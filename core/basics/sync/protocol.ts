@@ -16,14 +16,14 @@ export const commandSchema = z.object({
 });
 export type Command = z.infer<typeof commandSchema>;
 
+export const TOO_MANY_COMMANDS = `Send at most ${COMMANDS_PER_SYNC} commands at a time.`;
+
 export const syncRequestSchema = z.object({
   /** The device's `ROW_FORMAT`. */
   format: z.int().min(1).default(1),
   /** The newest change this device holds; 0 when it holds none. */
   cursor: z.int().min(0),
-  commands: z
-    .array(commandSchema)
-    .max(COMMANDS_PER_SYNC, `Send at most ${COMMANDS_PER_SYNC} commands at a time.`),
+  commands: z.array(commandSchema).max(COMMANDS_PER_SYNC, TOO_MANY_COMMANDS),
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 
