@@ -27,6 +27,7 @@ export { default as GoalFormScreen } from './app/goal-form';
 export { default as GoalPurchaseScreen } from './app/goal-purchase';
 export { default as IncomeScreen } from './app/income/[id]';
 export { default as JobScreen } from './app/job';
+export { default as ImportScreen } from './app/import';
 export { default as LogIncomeScreen } from './app/log-income';
 export { default as LooksScreen } from './app/looks';
 export { default as MovesScreen } from './app/moves';

@@ -32,6 +32,7 @@ export const SCREENS = {
   '/goal-form': screen('GoalFormScreen'),
   '/goal-purchase': screen('GoalPurchaseScreen'),
   '/goal-shares': screen('GoalSharesScreen'),
+  '/import': screen('ImportScreen'),
   '/income/:id': screen('IncomeScreen'),
   '/job': screen('JobScreen'),
   '/log-income': screen('LogIncomeScreen'),

@@ -9,11 +9,13 @@ import { refreshBank } from '@/components/bank/refreshBank';
 import { UncountedLink } from '@/components/bank/UncountedLink';
 import { standIns } from '@/components/standIns';
 import { Column } from '@/components/ui/Layout';
+import { MenuRow } from '@/components/ui/List';
 import { Footnote, Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { linkedAccounts } from '@/core/features/bank/figures';
 import { type BankOffer, NO_BANK_MESSAGE } from '@/core/features/bank/schemas';
 import { useServerQuery } from '@/src/api/useServerQuery';
+import { router } from '@/src/navigation/router';
 import { usePremium } from '@/src/plans/usePremium';
 import { useLedger } from '@/src/store/budget';
 
@@ -42,6 +44,12 @@ export default function BankScreen(): ReactElement {
         {isLinked ? <AccountList accounts={accounts} canSync={active} /> : <BankPitch />}
         {isLinked && linkButton}
       </Column>
+      <MenuRow
+        icon="download-outline"
+        title="Import a statement"
+        caption="Free, from a file that your bank gives you"
+        onPress={() => router.navigate('/import')}
+      />
       <FoundSubscriptions />
       <UncountedLink />
       {isLinked && active && offer?.sampleBehaviour && standIns && (

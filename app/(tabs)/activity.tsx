@@ -46,13 +46,21 @@ export default function Activity(): ReactElement {
       title="Activity"
       scroll={false}
       action={
-        <Button
-          small
-          icon="add"
-          text="Add"
-          label="Add an expense"
-          onPress={() => router.navigate('/add-expense')}
-        />
+        <>
+          <IconButton
+            bordered
+            icon="download-outline"
+            label="Import a statement"
+            onPress={() => router.navigate('/import')}
+          />
+          <Button
+            small
+            icon="add"
+            text="Add"
+            label="Add an expense"
+            onPress={() => router.navigate('/add-expense')}
+          />
+        </>
       }
     >
       <Column gap="sm" style={styles.filters}>

@@ -17,6 +17,12 @@ const MENU: Record<string, { icon: IconName; title: string; caption: string; hre
       href: '/bills',
     },
     {
+      icon: 'refresh-outline',
+      title: 'Balance check',
+      caption: 'Catch up from what your bank shows',
+      href: '/balance-check',
+    },
+    {
       icon: 'analytics-outline',
       title: 'Projections',
       caption: 'Where you could be by year end',
@@ -33,6 +39,12 @@ const MENU: Record<string, { icon: IconName; title: string; caption: string; hre
       title: 'Bank',
       caption: 'Logs paychecks and purchases for you',
       href: '/bank',
+    },
+    {
+      icon: 'download-outline',
+      title: 'Import a statement',
+      caption: 'Catch up from your bank’s file, free',
+      href: '/import',
     },
   ],
   'Your habits': [

@@ -6,6 +6,7 @@ import { HeroCard } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { transferEntry } from '@/core/features/activity/entries';
 import { friendlyDate } from '@/core/basics/time/dayLabels';
+import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 
@@ -13,7 +14,8 @@ export default function TransferDetails({ id }: { id: string }): ReactElement {
   const transfer = useOpenedRow('transfers', id);
   const today = useToday();
   const money = useMoney();
-  const entry = transfer && transferEntry(transfer, null);
+  const ledger = useLedger();
+  const entry = transfer && transferEntry(ledger, transfer, null);
   if (!entry) return <Gone title="Moved money" />;
   return (
     <Screen title={entry.title}>

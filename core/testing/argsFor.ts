@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { commands } from '@/core/whole/commands/registry';
 import { runCommand } from '@/core/whole/commands/runCommand';
 import { dueClaims } from '@/core/features/game/badges';
+import { lastImport, undoBatches } from '@/core/features/statements/lastImport';
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import type { Command } from '@/core/basics/sync/protocol';
 import type { Day } from '@/core/basics/time/day';
@@ -43,6 +44,8 @@ export function argsFor(name: string, scene: Scene): unknown {
   if (name === 'badges.claim' && dueClaims(ledger, today).length > 0) {
     return { claims: dueClaims(ledger, today) };
   }
+  const imported = name === 'statement.undo' && lastImport(ledger);
+  if (imported) return undoBatches(ledger, imported)[0];
   for (let tries = 0; tries < 6; tries += 1) {
     // "incomeId" names its table, and the command may look for nothing but ids made from it.
     const id = (field: string) =>

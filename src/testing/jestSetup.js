@@ -52,3 +52,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // The default of one second is too short for a slow machine that is still loading a screen.
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
+
+// A phone has no Buffer. Seeing one, this library would take Expo's TextDecoder, which knows only UTF-8, for Node's.
+const nodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+require('@exodus/bytes/encoding-lite.js');
+globalThis.Buffer = nodeBuffer;

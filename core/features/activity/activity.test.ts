@@ -58,3 +58,12 @@ it('remembers the latest category for a merchant, however it is spelled', () => 
   expect(rememberedCategory(filled(), 'Cafe')).toBeUndefined();
   expect(suggestMerchants(filled(), 'bi')).toEqual(['Moe’s Bikes']);
 });
+
+it('tells a balance check’s correction from a starting balance', () => {
+  const budget = testBudget();
+  budget.run('bucket.setStartingBalance', { bucket: 'spend', amountCents: 8300 });
+  budget.today = '2027-01-09';
+  budget.run('balance.check', { id: budget.newId(), statedCents: 9000 });
+  const { entries } = activity(budget.ledger, { limit: 10 });
+  expect(entries.map(({ title }) => title)).toEqual(['Balance correction', 'Starting balance']);
+});

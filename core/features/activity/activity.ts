@@ -33,7 +33,7 @@ export function activity(
     const ofDay = [
       ...ledger.where('transactions', 'date', day).map((row) => expenseEntry(row, bucket)),
       ...ledger.where('incomes', 'date', day).map((row) => incomeEntry(row, bucket)),
-      ...ledger.where('transfers', 'date', day).map((row) => transferEntry(row, bucket)),
+      ...ledger.where('transfers', 'date', day).map((row) => transferEntry(ledger, row, bucket)),
       sweep ? sweepEntry(sweep, bucket) : null,
     ];
     for (const entry of ofDay

@@ -2,10 +2,16 @@ import { type Bucket, BUCKET_NAMES } from '@/core/features/buckets/buckets';
 import type { Transfer } from '@/core/features/buckets/records';
 import { sharesOf } from '@/core/features/income/allocate';
 import { type Income, INCOME_KIND_NAMES, incomeTitle } from '@/core/features/income/records';
+import type { Ledger } from '@/core/basics/ledger/ledger';
 import type { Dated } from '@/core/basics/ledger/order';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import type { Sweep } from '@/core/features/period/periods';
-import { type Category, CATEGORY_NAMES, type Transaction } from '@/core/features/spending/records';
+import {
+  type Category,
+  CATEGORY_NAMES,
+  expenseTitle,
+  type Transaction,
+} from '@/core/features/spending/records';
 
 /** One line of history, as seen from one bucket or from all of them. */
 export interface Entry extends Dated {
@@ -22,7 +28,7 @@ export interface Entry extends Dated {
 export const signedCents = ({ cents, direction }: Entry): Cents => (direction === 'out' ? -cents : cents);
 
 export function expenseEntry(transaction: Transaction, seenFrom: Bucket | null): Entry | null {
-  const { id, date, createdAt, merchant, amountCents, bucket, category, bankTxnId } = transaction;
+  const { id, date, createdAt, amountCents, bucket, category, bankTxnId } = transaction;
   if (seenFrom && seenFrom !== bucket) return null;
   const caption = `${CATEGORY_NAMES[category]} · ${BUCKET_NAMES[bucket]}${bankTxnId ? ' · Bank' : ''}`;
   return {
@@ -30,7 +36,7 @@ export function expenseEntry(transaction: Transaction, seenFrom: Bucket | null):
     id,
     date,
     createdAt,
-    title: merchant,
+    title: expenseTitle(transaction),
     caption,
     cents: amountCents,
     direction: 'out',
@@ -77,10 +83,10 @@ function movedEntry(
   return { kind, id, date, createdAt, title, caption, cents: amountCents, direction, bucket: toBucket };
 }
 
-export function transferEntry(transfer: Transfer, seenFrom: Bucket | null): Entry | null {
-  return transfer.fromBucket
-    ? movedEntry(transfer, 'transfer', 'Moved money', seenFrom)
-    : movedEntry(transfer, 'start', 'Starting balance', seenFrom);
+export function transferEntry(ledger: Ledger, transfer: Transfer, seenFrom: Bucket | null): Entry | null {
+  if (transfer.fromBucket) return movedEntry(transfer, 'transfer', 'Moved money', seenFrom);
+  const isCorrection = (ledger.get('balanceChecks', transfer.id)?.standing ?? 'start') !== 'start';
+  return movedEntry(transfer, 'start', isCorrection ? 'Balance correction' : 'Starting balance', seenFrom);
 }
 
 export function sweepEntry(sweep: Sweep, seenFrom: Bucket | null): Entry | null {

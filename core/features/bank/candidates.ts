@@ -1,10 +1,11 @@
 import { paymentId } from '@/core/features/bills/payments';
 import type { Bill } from '@/core/features/bills/records';
 import type { RowSource } from '@/core/basics/ledger/tables';
+import { remembered } from '@/core/basics/remembered';
 import type { Day } from '@/core/basics/time/day';
 import { billClaimOf } from './billMatch';
 import { readMerchant } from './merchant';
-import { live, nearEachDay, remembered } from './nearby';
+import { live, nearEachDay } from './nearby';
 import { type BankRow, type Direction, payeeId } from './records';
 import { compareMoney, JOIN_DAYS, type Likeness, mayBeSame, NEAR_DUE_DAYS, RANKS } from './sameMoney';
 import { type Entry, entryMoney, entryOf, isExpense, isGap, paymentBy, rowBehind, rowMoney } from './sides';

@@ -55,6 +55,7 @@ test.each([
   ['POS DEBIT CREDIT KARMA', 'Credit Karma'],
   ['DEBIT CARD PURCHASE ON THE BORDER 0412', 'On The Border'],
   ['CHECKCARD 0211 24 HOUR FITNESS 0412', '24 Hour Fitness'],
+  ['ONLINE TRANSFER TO WAY2SAVE SAVINGS XXXXXX9011', 'Online Transfer To Way2save Savings'],
   ['DIGITAL OCEAN', 'Digital Ocean'],
   ['DENVER BISCUIT CO', 'Denver Biscuit'],
 ])('%s is %s', (descriptor, name) => {

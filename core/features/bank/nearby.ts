@@ -1,5 +1,6 @@
 import type { Id } from '@/core/basics/ids';
 import type { RowSource, TableName, Tables } from '@/core/basics/ledger/tables';
+import { remembered } from '@/core/basics/remembered';
 import { addDays, type Day } from '@/core/basics/time/day';
 
 type DatedTable = 'transactions' | 'incomes' | 'transfers' | 'bankRows';
@@ -11,14 +12,6 @@ export function live<Table extends TableName>(
 ): Tables[Table] | undefined {
   const stored = id ? rows.peek(table, id) : undefined;
   return stored?.deleted ? undefined : stored?.row;
-}
-
-export function remembered<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
-  const known = new Map<Key, Value>();
-  return (key) => {
-    if (!known.has(key)) known.set(key, compute(key));
-    return known.get(key)!;
-  };
 }
 
 export const daysAround = (day: Day, before: number, after = before): Day[] =>

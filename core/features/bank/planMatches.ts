@@ -1,10 +1,10 @@
 import type { Bill } from '@/core/features/bills/records';
 import type { Id } from '@/core/basics/ids';
 import type { RowSource } from '@/core/basics/ledger/tables';
+import { remembered } from '@/core/basics/remembered';
 import { compareText } from '@/core/basics/text/compareText';
 import { addDays } from '@/core/basics/time/day';
 import { type Candidate, candidatesIn } from './candidates';
-import { remembered } from './nearby';
 import { type Link, pairUp, spareRights } from './pairUp';
 import type { BankRow } from './records';
 import { bestFirst, RANKS } from './sameMoney';

@@ -1,11 +1,12 @@
 import type { CommandContext } from '@/core/basics/commands/command';
 import type { Id } from '@/core/basics/ids';
 import type { RowSource } from '@/core/basics/ledger/tables';
+import { remembered } from '@/core/basics/remembered';
 import { compareText } from '@/core/basics/text/compareText';
 import { type Day, daysBetween } from '@/core/basics/time/day';
 import { mayBeOneAccount } from './accounts';
 import { namesAgree, shareAWord } from './names';
-import { live, nearEachDay, remembered } from './nearby';
+import { live, nearEachDay } from './nearby';
 import { pairUp } from './pairUp';
 import { type BankAccount, type BankRow, stands } from './records';
 import { hasTip, isCommonPrice, JOIN_DAYS, RANKS } from './sameMoney';

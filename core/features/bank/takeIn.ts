@@ -14,7 +14,8 @@ import { type Line, newRow, type Statement } from './statement';
 import { detectSubscriptions } from './subscriptions';
 
 /** An earlier line could be the charge of no entry that a counted line could also be. */
-export const historyKeptFrom = ({ countsFrom }: Statement): Day => addDays(countsFrom, -2 * JOIN_DAYS);
+export const historyKeptFrom = ({ countsFrom }: Pick<Statement, 'countsFrom'>): Day =>
+  addDays(countsFrom, -2 * JOIN_DAYS);
 
 const shownBy = ({ feeds }: BankRow, feed: string): string[] => [
   ...feeds.filter((each) => each !== feed),

@@ -17,3 +17,11 @@ test('category totals hold both end days, and only what left Spend', () => {
   ]);
   expect(spentBetween(budget.ledger, '2027-01-22', '2027-01-08')).toEqual([]);
 });
+
+test('pay from before a starting balance leaves no spending behind', () => {
+  const budget = testBudget();
+  budget.run('bucket.setStartingBalance', { bucket: 'spend', amountCents: 8300 });
+  budget.earn(50000, { date: '2027-01-01' });
+  expect(budget.ledger.all('transactions')).toHaveLength(1);
+  expect(spentBetween(budget.ledger, '2027-01-01', '2027-01-08')).toEqual([]);
+});

@@ -1,6 +1,7 @@
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import { addDays, type Day, daysBetween } from '@/core/basics/time/day';
+import { startingCheckId } from '@/core/features/buckets/startingBalance';
 import { CATEGORIES, type Category, type Transaction } from '@/core/features/spending/records';
 
 export interface CategoryTotal {
@@ -9,6 +10,9 @@ export interface CategoryTotal {
   count: number;
 }
 
+/** It brings earlier pay down to the starting balance, and was spent before the budget began. */
+const BEFORE_THE_START = startingCheckId('spend');
+
 /** Both days included. */
 export const daysFrom = (from: Day, to: Day): Day[] =>
   Array.from({ length: Math.max(0, daysBetween(from, to) + 1) }, (_, index) => addDays(from, index));
@@ -16,7 +20,9 @@ export const daysFrom = (from: Day, to: Day): Day[] =>
 /** What left Spend, oldest day first. It reads only these days, so a long history costs nothing. */
 export const spentBetween = (ledger: Ledger, from: Day, to: Day): Transaction[] =>
   daysFrom(from, to).flatMap((day) =>
-    ledger.where('transactions', 'date', day).filter(({ bucket }) => bucket === 'spend'),
+    ledger
+      .where('transactions', 'date', day)
+      .filter(({ id, bucket }) => bucket === 'spend' && id !== BEFORE_THE_START),
   );
 
 /** Biggest first, without the categories that have nothing. */

@@ -10,6 +10,7 @@ import { periodCommands } from '@/core/features/period/commands';
 import { profileCommands } from '@/core/features/profile/commands';
 import { rothCommands } from '@/core/features/roth/commands';
 import { spendingCommands } from '@/core/features/spending/commands';
+import { statementCommands } from '@/core/features/statements/commands';
 import { tabCommands } from '@/core/features/tabs/commands';
 import type { CommandDefinition } from '@/core/basics/commands/command';
 import { balanceCheckCommands } from '@/core/features/balanceCheck/commands';
@@ -30,6 +31,7 @@ export const commands = {
   ...rothCommands,
   ...tabCommands,
   ...bankCommands,
+  ...statementCommands,
   ...familyCommands,
 };
 

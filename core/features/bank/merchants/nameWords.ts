@@ -14,9 +14,10 @@ const AFTER_STAR = /\s?\*(?! ?(EATS|PRIME)\b).*/i;
 const WEB_ENDING = /\.(COM|NET|ORG|IO|TV|CO|APP|GOV|EDU)\b.*/i;
 const TRAILING_WORD = /^(INC|LLC|LTD|CORP|USA?|STORE|PPD|RECURRING|REFUND|REF|ON|[-&]+)[.,]?$/i;
 
-/** A store number, date, phone number or order code. Short numbers are names: "Forever 21". */
+/** A store number, date, phone number or order code. Short numbers are names: "Forever 21", "Way2Save". */
 const isReference = (word: string): boolean =>
-  /^#|\d.*\d.*\d|\d\/\d/.test(word) || (word.length >= 6 && /\d/.test(word));
+  /^#|\d.*\d.*\d|\d\/\d/.test(word) ||
+  (word.length >= 6 && /\d/.test(word) && !/^[A-Z]{2,}[24][A-Z]{2,}$/i.test(word));
 
 /** The words of the name that an unwrapped descriptor starts with. */
 export function nameWords(text: string): string[] {

@@ -14,7 +14,7 @@ export interface FileLine {
 }
 
 export const SKIP_REASONS = {
-  pending: 'Still pending. It comes in once it posts.',
+  pending: 'Still pending. A later file will have it.',
   failed: 'It failed or was cancelled.',
   funding: 'A hold, or the wallet topping itself up for a payment.',
   zero: 'No money moved.',

@@ -1,0 +1,67 @@
+import type { Ledger } from '@/core/basics/ledger/ledger';
+import { remembered } from '@/core/basics/remembered';
+import { compareText } from '@/core/basics/text/compareText';
+import { addDays, type Day } from '@/core/basics/time/day';
+import { readMerchant } from '@/core/features/bank/merchant';
+import { purposeOf } from '@/core/features/bank/purpose';
+import { JOIN_DAYS } from '@/core/features/bank/sameMoney';
+import type { Line, Statement } from '@/core/features/bank/statement';
+import { historyKeptFrom } from '@/core/features/bank/takeIn';
+import { budgetStart } from './budgetStart';
+import type { FileLine, Reading } from './read/reading';
+
+/** A file's lines, oldest first, set against the budget's own dates. */
+export interface Prepared extends Required<Pick<Statement, 'covers' | 'countsFrom'>> {
+  /** Too old to match any entry. Their names are read only if they are imported. */
+  old: FileLine[];
+  recent: FileLine[];
+  /** `recent`, as the bank rules take them. */
+  lines: Line[];
+  /** Payments that are scheduled, and have not happened. */
+  future: FileLine[];
+}
+
+/** Gives lines as the bank rules take them, with no category yet. */
+export function lineReader(
+  ledger: Ledger,
+  reading: Reading,
+  today: Day,
+): (line: FileLine, index: number) => Line {
+  const masks = [reading.account, ...ledger.all('bankAccounts')].map(({ mask }) => mask).filter(Boolean);
+  const merchantOf = remembered(readMerchant);
+  return (line, index) => {
+    const { name, key } = merchantOf(line.descriptor);
+    return {
+      bankTxnId: String(index),
+      replacesTxnId: null,
+      direction: line.amountCents < 0 ? 'debit' : 'credit',
+      amountCents: Math.abs(line.amountCents),
+      // Banks date weekend charges on the Monday after.
+      date: line.date > today ? today : line.date,
+      merchant: name,
+      merchantKey: key,
+      formerKey: key,
+      category: 'other',
+      purpose: purposeOf(line, masks),
+      pending: false,
+    };
+  };
+}
+
+export function prepare(ledger: Ledger, reading: Reading, today: Day): Prepared {
+  const countsFrom = budgetStart(ledger, today);
+  const [keptFrom, lastDay] = [historyKeptFrom({ countsFrom }), addDays(today, JOIN_DAYS)];
+  const all = [...reading.lines].sort((a, b) => compareText(a.date, b.date));
+  const recent = all.filter(({ date }) => date >= keptFrom && date <= lastDay);
+  const lines = recent.map(lineReader(ledger, reading, today));
+  const from = all[0] && all[0].date < today ? all[0].date : today;
+  const old = all.filter(({ date }) => date < keptFrom);
+  return {
+    countsFrom,
+    covers: { from, to: (lines.at(-1) ?? old.at(-1))?.date ?? today },
+    old,
+    recent,
+    lines,
+    future: all.filter(({ date }) => date > lastDay),
+  };
+}
