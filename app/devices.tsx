@@ -17,7 +17,7 @@ const nameOf = ({ name }: Device): string => name ?? 'Another device';
 
 function captionOf({ isThis, signedInAt, lastUsedAt }: Device, today: Day): string {
   const on = (instant: string): string => shortDate(dayOf(new Date(instant)), today);
-  return `${isThis ? 'This device' : `Used around ${on(lastUsedAt)}`} · Added ${on(signedInAt)}`;
+  return `${isThis ? 'This device' : `Last used around ${on(lastUsedAt)}`}\nAdded ${on(signedInAt)}`;
 }
 
 export default function Devices(): ReactElement {

@@ -67,7 +67,7 @@ test('a deleted account stays deleted, whatever an old device still holds', asyn
   await page.context().setOffline(false);
   await deleteAccount(page);
   await expect(page.getByText('This account was deleted')).toBeVisible();
-  expect(await storedKeys(page)).toEqual([]);
+  await expect.poll(() => storedKeys(page)).toEqual([]);
 
   await signUp(page, server, { email });
   await logPaycheck(page, '100');

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
+import { MenuRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { formatMoneyShort } from '@/core/basics/money/formatMoney';
@@ -38,9 +39,12 @@ export function GoalsHero(): ReactElement {
         />
       )}
       {active.length > 0 && waitingCents > 0 && (
-        <Notice icon="checkmark-done-outline" title={`${money(waitingCents)} goes in with your Goals move`}>
-          <Button small label="Check it off" onPress={() => router.navigate('/moves')} />
-        </Notice>
+        <MenuRow
+          icon="checkmark-done-outline"
+          title={`${money(waitingCents)} is on its way`}
+          caption="It goes in when you check off your Goals move"
+          onPress={() => router.navigate('/moves')}
+        />
       )}
       {active.length > 0 && readyCents > 0 && <UnassignedRow />}
       {unassignedCents < 0 && (

@@ -60,7 +60,7 @@ export function PayBackForm({ person }: { person: Person }): ReactElement {
         <SwitchRow
           icon="receipt-outline"
           label="Log it as an expense"
-          hint="Leave it off if it’s logged already"
+          hint="Turn it off if it’s logged already"
           {...form.field('isExpense')}
         />
       </ListCard>

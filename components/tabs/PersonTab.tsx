@@ -55,11 +55,6 @@ export function PersonTab({ person }: { person: Person }): ReactElement {
           label="I owe"
           onPress={() => router.navigate('/tab-item', { ...params, who: 'me' })}
         />
-        <RoundAction
-          icon="cash-outline"
-          label="Log repayment"
-          onPress={() => router.navigate('/repayment', params)}
-        />
         {tab.state === 'youOwe' ? (
           <RoundAction
             icon="arrow-redo-outline"
@@ -68,11 +63,13 @@ export function PersonTab({ person }: { person: Person }): ReactElement {
           />
         ) : (
           <RoundAction
-            icon="paper-plane-outline"
-            label="Nudge"
-            disabled={tab.state !== 'owes'}
-            onPress={() => setNudging(true)}
+            icon="cash-outline"
+            label="Log repayment"
+            onPress={() => router.navigate('/repayment', params)}
           />
+        )}
+        {tab.state === 'owes' && (
+          <RoundAction icon="paper-plane-outline" label="Nudge" onPress={() => setNudging(true)} />
         )}
       </ActionRow>
       {history.length > 0 ? (
