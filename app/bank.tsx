@@ -8,6 +8,7 @@ import { LinkButton } from '@/components/bank/LinkButton';
 import { refreshBank } from '@/components/bank/refreshBank';
 import { UncountedLink } from '@/components/bank/UncountedLink';
 import { standIns } from '@/components/standIns';
+import { Loading } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
 import { MenuRow } from '@/components/ui/List';
 import { Footnote, Notice } from '@/components/ui/Notice';
@@ -16,6 +17,7 @@ import { linkedAccounts } from '@/core/features/bank/figures';
 import { type BankOffer, NO_BANK_MESSAGE } from '@/core/features/bank/schemas';
 import { useServerQuery } from '@/src/api/useServerQuery';
 import { router } from '@/src/navigation/router';
+import { useCatalog, useMaySell } from '@/src/plans/useCatalog';
 import { usePremium } from '@/src/plans/usePremium';
 import { useLedger } from '@/src/store/budget';
 
@@ -23,9 +25,12 @@ export default function BankScreen(): ReactElement {
   const accounts = linkedAccounts(useLedger());
   const { active } = usePremium();
   const { data: offer, error, refetch } = useServerQuery<BankOffer>('/api/bank');
+  const { isPending } = useCatalog();
   const isLinked = accounts.length > 0;
   const hasNoBank = offer?.provider === 'none';
-  const linkButton = !(active && hasNoBank) && <LinkButton linked={accounts.length} />;
+  const maySell = useMaySell();
+  const canLink = !hasNoBank && (active || maySell);
+  const linkButton = canLink && <LinkButton linked={accounts.length} />;
 
   return (
     <Screen
@@ -38,10 +43,13 @@ export default function BankScreen(): ReactElement {
           <BusyButton small kind="secondary" label="Try again" work={refetch} />
         </Notice>
       )}
-      {hasNoBank && <Notice icon="construct-outline" title={NO_BANK_MESSAGE} />}
+      {(hasNoBank || (!canLink && !isPending && !isLinked)) && (
+        <Notice icon="information-circle-outline" title={NO_BANK_MESSAGE} />
+      )}
+      {!canLink && isPending && <Loading />}
       <BankNotices />
       <Column gap="xs">
-        {isLinked ? <AccountList accounts={accounts} canSync={active} /> : <BankPitch />}
+        {isLinked ? <AccountList accounts={accounts} canSync={active} /> : canLink && <BankPitch />}
         {isLinked && linkButton}
       </Column>
       <MenuRow
@@ -56,7 +64,7 @@ export default function BankScreen(): ReactElement {
         <standIns.SampleBankControls behaviour={offer.sampleBehaviour} />
       )}
       <Column gap="sm">
-        {offer?.provider === 'sample' && (
+        {offer?.provider === 'sample' && (canLink || isLinked) && (
           <Footnote icon="flask-outline">
             This is a sample bank with made-up transactions. No real money is involved.
           </Footnote>

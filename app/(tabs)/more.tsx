@@ -37,7 +37,7 @@ const MENU: Record<string, { icon: IconName; title: string; caption: string; hre
     {
       icon: 'business-outline',
       title: 'Bank',
-      caption: 'Logs paychecks and purchases for you',
+      caption: 'Your accounts and statements',
       href: '/bank',
     },
     {
@@ -64,7 +64,7 @@ const MENU: Record<string, { icon: IconName; title: string; caption: string; hre
       caption: 'Parents can guide, never control',
       href: '/family',
     },
-    { icon: 'diamond-outline', title: 'My plan', caption: 'Free, Solo or Family', href: '/plan' },
+    { icon: 'diamond-outline', title: 'My plan', caption: 'What you have, and what’s free', href: '/plan' },
     {
       icon: 'settings-outline',
       title: 'Settings',

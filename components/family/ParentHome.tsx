@@ -15,7 +15,15 @@ import { refreshFamily } from './endLink';
 import { JoinForm } from './JoinForm';
 import { Teens } from './Teens';
 
-const FOR_PARENTS: TodoKind[] = ['refused', 'familyNews', 'familyNote', 'plan', 'askToPay'];
+const FOR_PARENTS: TodoKind[] = [
+  'wrongClock',
+  'loss',
+  'refused',
+  'familyNews',
+  'familyNote',
+  'plan',
+  'askToPay',
+];
 
 /** Home for a parent who keeps no budget of their own. */
 export default function ParentHome(): ReactElement {

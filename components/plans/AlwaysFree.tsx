@@ -12,9 +12,12 @@ export function AlwaysFree(): ReactElement {
       <Card style={sideBySide && styles.columns}>
         <Checklist
           grow={sideBySide}
-          items={['Paycheck splits', 'Safe to Spend', 'Goals and Roth IRA', 'Bills']}
+          items={['Paycheck splits', 'Safe to Spend', 'Goals and Roth IRA', 'Bills', 'Statement import']}
         />
-        <Checklist grow={sideBySide} items={['Unlimited Tabs', 'Streaks', 'Widgets', 'Linking a parent']} />
+        <Checklist
+          grow={sideBySide}
+          items={['Unlimited Tabs', 'Spending charts', 'Streaks', 'Widgets', 'Linking a parent']}
+        />
       </Card>
     </Section>
   );

@@ -17,7 +17,7 @@ export function AskParent({ isTeen }: { isTeen: boolean }): ReactElement | null 
       <MenuRow
         icon="people-outline"
         title={TITLE}
-        caption="Link a parent first. Their Family plan would cover you."
+        caption="Link a parent first. If they get Family, it covers you."
         onPress={() => router.navigate('/family')}
       />
     ) : null;
@@ -33,7 +33,7 @@ export function AskParent({ isTeen }: { isTeen: boolean }): ReactElement | null 
             caption={
               isAskedToPay
                 ? 'Asked. You’ll see their answer on Home.'
-                : 'Their Family plan would cover you. Your bank stays private.'
+                : 'If they get Family, it covers you. Your bank stays private.'
             }
             trailing={
               !isAskedToPay && (

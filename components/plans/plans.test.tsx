@@ -5,7 +5,7 @@ import { NO_PLAN } from '@/core/features/plans/standing';
 import { testBudget } from '@/core/testing/testBudget';
 import { queryClient } from '@/src/api/queryClient';
 import { syncNow } from '@/src/store/budget';
-import { act, openLink, press, renderApp, screen, waitFor } from '@/src/testing/renderApp';
+import { act, currentRoute, openLink, press, renderApp, screen, waitFor } from '@/src/testing/renderApp';
 import { Failure } from '@/src/testing/standInServer';
 
 beforeEach(() => queryClient.clear());
@@ -116,7 +116,7 @@ test('in the grace period, a change to Solo says that it starts now, and who los
 test.each([
   ['no store', { hasBank: true, stores: [] }],
   ['no bank', { hasBank: false, stores: ['test'] }],
-])('with %s nothing is sold or teased', async (_, shop) => {
+])('with %s nothing is sold or teased, and Bank leads to statement import', async (_, shop) => {
   await renderApp({
     url: '/paywall',
     prepare(server) {
@@ -129,6 +129,11 @@ test.each([
   await openLink('/plan');
   expect(await screen.findByText('Free, with or without a plan')).toBeTruthy();
   expect(screen.queryByText(/See plans|linked bank/)).toBeNull();
+  await openLink('/bank');
+  expect(await screen.findByText(/^Bank linking isn’t available/)).toBeTruthy();
+  expect(screen.queryByText(/Link bank|do the typing/)).toBeNull();
+  await press(/^Import a statement/);
+  expect(currentRoute().name).toBe('/import');
 });
 
 test('a teen asks a linked parent to pay', async () => {

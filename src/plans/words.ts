@@ -1,4 +1,4 @@
-import type { PlanAlert } from '@/core/features/plans/alerts';
+import { alertFor, type PlanAlert } from '@/core/features/plans/alerts';
 import { endOf } from '@/core/features/plans/lifecycle';
 import {
   heldProduct,
@@ -11,7 +11,7 @@ import {
 import type { Store } from '@/core/features/plans/records';
 import type { Standing } from '@/core/features/plans/standing';
 import { countOf } from '@/core/basics/text/countOf';
-import { type Day, dayOf, daysBetween, type Instant } from '@/core/basics/time/day';
+import { dateOf, type Day, dayOf, daysBetween, type Instant } from '@/core/basics/time/day';
 import { inDays, shortDate } from '@/core/basics/time/dayLabels';
 
 export const TEST_STORE_LABEL = 'Test store: no charge';
@@ -67,7 +67,7 @@ export function summaryOf(standing: Standing, today: Day): Summary {
       badge: 'Waiting',
       caption: `${PLAN_NAMES[waitingFor]} starts when a parent approves it.`,
     };
-  if (!plan && standing.closedRequest?.isDeclined && !subscription)
+  if (!plan && alertFor(standing, dateOf(today).toISOString())?.kind === 'declined')
     return {
       name: 'Free',
       badge: 'Declined',

@@ -10,21 +10,25 @@ interface Worth {
   subscriptions: number;
 }
 
-/** Leaves out what the user typed first, and what they have since deleted or dismissed. */
+/** Leaves out what the user typed first or imported, and what they have since deleted or dismissed. */
 const worthSince = derive((ledger, since: Day): Worth => {
-  const entryIds = ledger
-    .all('bankAccounts')
-    .flatMap(({ id }) => ledger.where('bankRows', 'accountId', id))
-    .flatMap(({ date, outcome, entryId }) =>
-      entryId && date >= since && outcome !== 'joined' ? entryId : [],
-    );
+  const linked = ledger.all('bankAccounts').filter(({ status }) => status !== 'file');
+  const lines = linked.flatMap(({ id }) => ledger.where('bankRows', 'accountId', id));
+  const entryIds = lines.flatMap(({ date, outcome, entryId }) =>
+    entryId && date >= since && outcome !== 'joined' ? entryId : [],
+  );
   const entries = [...new Set(entryIds)];
-  const hasBank = ledger.all('bankAccounts').length > 0;
+  // A statement finds subscriptions too, and is free.
+  const hasOnlyLinked = linked.length === ledger.all('bankAccounts').length;
+  const merchants = new Set(lines.map(({ merchantKey }) => merchantKey));
   return {
     purchases: entries.filter((id) => ledger.get('transactions', id)).length,
     paychecks: entries.filter((id) => ledger.get('incomes', id)?.kind === 'paycheck').length,
-    subscriptions: ledger.all('detectedSubscriptions').filter(({ state }) => hasBank && state !== 'dismissed')
-      .length,
+    subscriptions: ledger
+      .all('detectedSubscriptions')
+      .filter(
+        ({ state, merchantKey }) => state !== 'dismissed' && (hasOnlyLinked || merchants.has(merchantKey)),
+      ).length,
   };
 });
 

@@ -1,7 +1,7 @@
 import { formatSplit, PERSONALITY_NAMES, splitOf } from '@/core/features/buckets/split';
 import type { FamilyTables } from '@/core/features/family/records';
 import { PAY_FREQUENCY_NAMES } from '@/core/features/jobs/schedule';
-import { PLAN_NAMES } from '@/core/features/plans/products';
+import { heldProduct, PERIOD_NAMES, PLAN_NAMES } from '@/core/features/plans/products';
 import type { Member, PlanTables } from '@/core/features/plans/records';
 import type { ProfileTables } from '@/core/features/profile/records';
 import { dayOf } from '@/core/basics/time/day';
@@ -42,6 +42,7 @@ export const accountLines: Exports<keyof (FamilyTables & PlanTables & ProfileTab
     name: subscription ? PLAN_NAMES[subscription.plan] : 'Free',
     details: {
       Store: subscription && inWords(subscription.store),
+      Billed: subscription && PERIOD_NAMES[heldProduct(subscription).period],
       From: subscription?.startedAt,
       Until: subscription?.expiresAt,
       'Renews as': subscription?.renewsAs && PLAN_NAMES[subscription.renewsAs],
