@@ -77,4 +77,5 @@ export { default as Watchers } from './components/shell/Watchers';
 export { default as Welcome } from './components/signIn/Welcome';
 export { default as ChargeSheet } from './components/tabs/ChargeSheet';
 export { default as SheetPanel } from './components/ui/SheetPanel';
+export { TodoDeck } from './components/home/TodoDeck';
 export * as art from './components/game/art';

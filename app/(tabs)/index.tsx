@@ -5,13 +5,13 @@ import { BucketCards } from '@/components/home/BucketCards';
 import { Greeting } from '@/components/home/Greeting';
 import { QuickActions } from '@/components/home/QuickActions';
 import { SafeFigure } from '@/components/home/SafeFigure';
-import { TodoDeck } from '@/components/home/TodoDeck';
 import { later } from '@/components/ui/later';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { syncNow } from '@/src/store/budget';
 
-// It is mostly out of view and moves nothing above it, so the figure does not wait for it.
+// These move nothing above them, so the figure does not wait for them.
+const TodoDeck = later('TodoDeck');
 const RecentActivity = later('RecentActivity');
 const ParentHome = later('ParentHome');
 
