@@ -9,10 +9,10 @@ import { useProfile } from '@/src/store/profile';
 import { useSession } from '@/src/store/session';
 import { FirstSync } from './FirstSync';
 
-const Welcome = later(() => import('@/components/signIn/Welcome'));
-const Onboarding = later(() => import('@/components/onboarding/Onboarding'));
-const GameLayer = later(() => import('@/components/game/GameLayer'));
-const Watchers = later(() => import('./Watchers'));
+const Welcome = later('Welcome');
+const Onboarding = later('Onboarding');
+const GameLayer = later('GameLayer');
+const Watchers = later('Watchers');
 
 /** Welcome and Onboarding show in place of the route, so a link still leads to its screen after them. */
 export function Gate({ children }: { children: ReactNode }): ReactElement {

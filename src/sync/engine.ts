@@ -10,11 +10,12 @@ import { createClock } from './clock';
 import type { Engine, EngineOptions } from './engineTypes';
 import { type Ask, askServer, exchange } from './exchange';
 import { lossKey, outboxPrefix, rowsPrefix, sentPrefix, serverTimeKey } from './keys';
-import { lossSchema, lostEntries, NO_LOSS, stillLost, withLoss } from './loss';
+import { lostEntries, NO_LOSS, stillLost, withLoss } from './loss';
 import { redated, withDatesSettled } from './misdated';
 import { bytesOf, createOutbox } from './outbox';
 import { createReplica } from './replica';
 import { createRowCache, type Span } from './rowCache';
+import { lossSchema } from './schemas';
 import { sendAgain, type SentAgain } from './sendAgain';
 import { createSentLog } from './sentLog';
 import { readStored } from './storage';
@@ -184,7 +185,7 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
     ]);
     cursor = cached?.cursor ?? null;
     isOutdated = cached?.isOutdated ?? false;
-    loss = lossSchema.safeParse(storedLoss).data ?? NO_LOSS;
+    if (storedLoss) loss = lossSchema.safeParse(storedLoss).data ?? NO_LOSS;
     replay(cached?.changes);
   });
 

@@ -1,31 +1,17 @@
-import { z } from 'zod';
-import type { Change } from '@/core/basics/ledger/tables';
 import type { Command, SyncRequest, SyncResponse } from '@/core/basics/sync/protocol';
 import { ROW_FORMAT } from '@/core/basics/sync/rowFormat';
 import { Offline } from '@/src/api/offline';
-import { refusalSchema } from './outbox';
+import { responseSchema } from './schemas';
 
 export type Send = (request: SyncRequest) => Promise<unknown>;
 
 /** One request and its answer. */
 export type Ask = (cursor: number, commands: Command[]) => Promise<SyncResponse>;
 
-const isChange = (change?: Partial<Change>): boolean =>
-  typeof change?.table === 'string' && typeof change.row?.id === 'string';
-
-const responseSchema = z.object({
-  outcomes: z.array(z.object({ id: z.string(), refusal: refusalSchema.nullable() })),
-  since: z.int(),
-  changes: z.custom<Change[]>((changes) => Array.isArray(changes) && changes.every(isChange)),
-  cursor: z.int(),
-  more: z.boolean(),
-  newest: z.int(),
-  now: z.iso.datetime(),
-});
-
 /** Anything but an answer to this very request came from something in between, such as a Wi-Fi sign-in page. */
 export async function askServer(send: Send, cursor: number, commands: Command[]): Promise<SyncResponse> {
-  const page = responseSchema.safeParse(await send({ format: ROW_FORMAT, cursor, commands })).data;
+  const answer = await send({ format: ROW_FORMAT, cursor, commands });
+  const page = responseSchema.safeParse(answer).data;
   const answered = new Set(page?.outcomes.map(({ id }) => id));
   const fits =
     page &&

@@ -1,10 +1,10 @@
-import { z } from 'zod';
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import { type Change, changeKey, rowKey, type TableName } from '@/core/basics/ledger/tables';
 import type { Replica } from './replica';
+import type { Loss, LostEntry } from './schemas';
 
 /** The rows that a user would know as something they entered. */
-const NOUNS: Partial<Record<TableName, string>> = {
+export const NOUNS: Partial<Record<TableName, string>> = {
   incomes: 'Income',
   transactions: 'Expense',
   transfers: 'Moved money',
@@ -18,22 +18,7 @@ const NOUNS: Partial<Record<TableName, string>> = {
   recurringSplits: 'Roommate bill',
 };
 
-const lostEntrySchema = z.object({
-  table: z.custom<TableName>((table) => String(table) in NOUNS),
-  id: z.string(),
-  title: z.string(),
-  date: z.string().optional(),
-  amountCents: z.number().optional(),
-});
-export type LostEntry = z.infer<typeof lostEntrySchema>;
-
-/** What a restored backup lacked, and this device could not send again. */
-export const lossSchema = z.object({
-  entries: z.array(lostEntrySchema),
-  /** The backup is older than the sent log, so edits and deletions may be gone too. */
-  isBeyondLog: z.boolean(),
-});
-export type Loss = z.infer<typeof lossSchema>;
+export type { Loss, LostEntry };
 
 export const NO_LOSS: Loss = { entries: [], isBeyondLog: false };
 

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { z } from 'zod';
-import { type Command, commandSchema, type SyncResponse } from '@/core/basics/sync/protocol';
+import type { Command, SyncResponse } from '@/core/basics/sync/protocol';
+import { batchSchema } from './schemas';
 import { parseStored, removeAll, type Storage } from './storage';
 
 export const SENT_LOG_DAYS = 30;
@@ -17,8 +17,6 @@ export interface SentLog {
   add(commands: Command[], answer: Pick<SyncResponse, 'now' | 'cursor'>): Promise<void>;
   clear(): Promise<void>;
 }
-
-const batchSchema = z.array(commandSchema);
 
 /** The commands that the server accepted lately, kept in case it is restored from a backup that lacks them. */
 export function createSentLog(storage: Storage, prefix: string): SentLog {
