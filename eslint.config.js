@@ -111,6 +111,19 @@ module.exports = defineConfig([
     },
   },
   { files: ['{app,components,src,widgets}/**/*.{ts,tsx}'], ignores: TESTS, rules: banImports(NODE) },
+  {
+    files: ['{app,components}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "ImportExpression[source.value!='@/later']",
+          message: 'Add it to later.ts: a browser loads whatever two lazy files share before Home.',
+        },
+      ],
+    },
+  },
   { files: ['src/sync/**/*.{ts,tsx}'], ignores: TESTS, rules: banImports(NODE, REACT) },
   {
     files: ['core/**/*.{ts,tsx}'],

@@ -13,10 +13,6 @@ export function withParams<Params extends object>(Screen: ComponentType<Params>)
 }
 
 /** A screen from `later.ts`. */
-export function screen<Name extends LaterName>(name: Name): RouteScreen<LaterProps<Name>>;
-export function screen<Params extends object>(
-  load: () => Promise<{ default: ComponentType<Params> }>,
-): RouteScreen<Params>;
-export function screen(name: unknown): RouteScreen<object> {
-  return withParams(later(name as 'Welcome', <Loading />));
+export function screen<Name extends LaterName>(name: Name): RouteScreen<LaterProps<Name>> {
+  return withParams(later(name, <Loading />));
 }

@@ -36,28 +36,10 @@ function useLater<Name extends LaterName>(name: Name): Parts[Name] | undefined {
  */
 export function later<Name extends LaterName>(
   name: Name,
-  meanwhile?: ReactNode,
-): ComponentType<LaterProps<Name>>;
-export function later<Props extends object>(
-  load: () => Promise<{ default: ComponentType<Props> }>,
-  meanwhile?: ReactNode,
-): ComponentType<Props>;
-export function later(
-  name: LaterName | (() => Promise<{ default: ComponentType }>),
   meanwhile: ReactNode = null,
-): ComponentType {
-  if (typeof name === 'function') return ownFile(name, meanwhile);
+): ComponentType<LaterProps<Name>> {
   return function Later(props): ReactNode {
-    const Loaded = useLater(name) as ComponentType | undefined;
-    return Loaded ? <Loaded {...props} /> : meanwhile;
-  };
-}
-
-function ownFile(load: () => Promise<{ default: ComponentType }>, meanwhile: ReactNode): ComponentType {
-  const useFile = create<{ Loaded?: ComponentType }>(() => ({}));
-  return function Later(props): ReactNode {
-    const { Loaded } = useFile();
-    useEffect(() => void load().then((file) => useFile.setState({ Loaded: file.default })), []);
+    const Loaded = useLater(name) as ComponentType<LaterProps<Name>> | undefined;
     return Loaded ? <Loaded {...props} /> : meanwhile;
   };
 }
