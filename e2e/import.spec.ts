@@ -10,6 +10,7 @@ import {
   signUp,
   submit,
 } from './support/actions';
+import { audit } from './support/audit';
 import { pickStatement } from './support/statements';
 import { test } from './support/test';
 
@@ -48,4 +49,22 @@ test('a statement is imported offline, reaches another device, and is undone the
   await expect(other.getByText('Import undone')).toBeVisible();
   await other.goto('/');
   await expectSafeToSpend(other, '$232.00');
+});
+
+test('each step of an import passes the accessibility audit at 320 px', async ({ page, server }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await signUp(page, server);
+  await openFromMore(page, 'Import a statement');
+  const rows = ['01/15/2027,MOON PIZZA,10.00,', '01/14/2027,GRANDMA,,20.00', 'soon,KIOSK,1.00,'];
+  await pickStatement(page, ['A,B,C,D', ...rows].join('\n'));
+  await page.getByRole('radio', { name: 'Out and in apart' }).click();
+  await page.getByRole('radiogroup', { name: 'Money out' }).getByRole('radio', { name: /^C/ }).click();
+  await page.getByRole('radiogroup', { name: 'Money in' }).getByRole('radio', { name: /^D/ }).click();
+  await audit(page, 'columns');
+  await submit(page);
+  await button(page, /^Skipped: 1/).click();
+  await audit(page, 'preview');
+  await submit(page);
+  await expect(page.getByTestId('import-done')).toBeVisible();
+  await audit(page, 'done');
 });

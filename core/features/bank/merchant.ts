@@ -1,3 +1,4 @@
+import { remembered } from '@/core/basics/remembered';
 import { cleanText, foldText, NAME_LIMIT } from '@/core/basics/text/cleanText';
 import { nameWords } from './merchants/nameWords';
 import { unwrap } from './merchants/wrappers';
@@ -26,17 +27,25 @@ export const keyOf = (name: string): string =>
     .trim()
     .normalize('NFC');
 
+/** A statement's lines all differ, but name the same few shops. */
+export const NAMES_REMEMBERED = 2000;
+
+const merchantCalled = remembered((words: string): Merchant => {
+  const spelled = words
+    .split(' ')
+    .map(capitalised)
+    .join(' ')
+    .replace(/[,;:]$/, '');
+  const name = cleanText(spelled.slice(0, NAME_LIMIT));
+  return { name, key: keyOf(name) };
+}, NAMES_REMEMBERED);
+
 /** Finds the merchant in a statement line such as `CHECKCARD 0104 SQ *TACO LOCO #0412 AUSTIN TX`. */
 export function readMerchant(descriptor: string): Merchant {
   const whole = cleanText(descriptor.slice(0, DESCRIPTOR_LIMIT).replace(FIXED_WIDTH, '$1'));
   for (const text of [unwrap(whole), whole]) {
-    const words = nameWords(text)
-      .map(capitalised)
-      .join(' ')
-      .replace(/[,;:]$/, '');
-    const name = cleanText(words.slice(0, NAME_LIMIT));
-    const key = keyOf(name);
-    if (key) return { name, key };
+    const merchant = merchantCalled(nameWords(text).join(' '));
+    if (merchant.key) return merchant;
   }
   return { name: UNKNOWN, key: keyOf(UNKNOWN) };
 }

@@ -1,9 +1,15 @@
+import { remembered } from '@/core/basics/remembered';
 import { foldText } from '@/core/basics/text/cleanText';
+import { NAMES_REMEMBERED } from './merchant';
 
 const SHORTEST_CUT_NAME = 6;
 const SHORTEST_NAME = 2;
+const PAIRS_REMEMBERED = 50;
 
-const wordsOf = (name: string): string[] => foldText(name).match(/[^\s!-/:-@[-`{-~]+/g) ?? [];
+const wordsOf = remembered(
+  (name: string): string[] => foldText(name).match(/[^\s!-/:-@[-`{-~]+/g) ?? [],
+  NAMES_REMEMBERED,
+);
 
 /** Whether some words in a row spell the name, however it is spaced. */
 function spells(words: string[], name: string): boolean {
@@ -14,16 +20,21 @@ function spells(words: string[], name: string): boolean {
   });
 }
 
+/** Whether a name is all or part of `longer`. */
+const isIn = remembered((longer: string) => {
+  const words = wordsOf(longer);
+  return remembered((shorter: string): boolean => {
+    const name = wordsOf(shorter).join('');
+    if (name.length < SHORTEST_NAME) return false;
+    // Banks cut long names short.
+    return spells(words, name) || (name.length >= SHORTEST_CUT_NAME && words.join('').startsWith(name));
+  }, PAIRS_REMEMBERED);
+}, NAMES_REMEMBERED);
+
 /** "Lunch at Chipotle" agrees with "Chipotle", "Wal-Mart" with "Walmart", and "Taco Bell" not with "Taco Loco". */
 export function namesAgree(a: string, b: string): boolean {
   if (a === b) return a !== '';
-  const [first, second] = [wordsOf(a), wordsOf(b)];
-  const [shorter, longer] =
-    first.join('').length <= second.join('').length ? [first, second] : [second, first];
-  const name = shorter.join('');
-  if (name.length < SHORTEST_NAME) return false;
-  // Banks cut long names short.
-  return spells(longer, name) || (name.length >= SHORTEST_CUT_NAME && longer.join('').startsWith(name));
+  return isIn(b)(a) || isIn(a)(b);
 }
 
 export function shareAWord(a: string, b: string): boolean {

@@ -56,6 +56,16 @@ test('Undo gives back the typed amount, and leaves nothing of the file', () => {
   expect(foundSubscriptions(ledger)).toHaveLength(1);
 });
 
+test('lines from before a balance check explain its gap, and leave the figure alone', () => {
+  const budget = paid();
+  const id = budget.run('balance.check', { id: budget.newId(), statedCents: 42000 });
+  const gap = () => budget.ledger.get('transactions', id).amountCents;
+  importFile(budget, file('01/12/2027,POS BYTE DEPOT,-30.00,'));
+  expect([budget.safe().cents, gap()]).toEqual([17000, 5000]);
+  undoImport(budget);
+  expect([budget.safe().cents, gap()]).toEqual([17000, 8000]);
+});
+
 test('with no entry yet, the budget begins today', () => {
   const budget = testBudget({ today: '2027-01-13' });
   expect(importFile(budget, STATEMENT)).toEqual({ history: 7, deposit: 1 });
