@@ -4,7 +4,16 @@ import { AppState } from 'react-native';
 import { importInto, putAccounts } from '@/core/features/bank/testing/linkedBudget';
 import { NO_PLAN } from '@/core/features/plans/standing';
 import { testBudget } from '@/core/testing/testBudget';
-import { act, press, renderApp, screen, type, waitFor } from '@/src/testing/renderApp';
+import {
+  act,
+  currentRoute,
+  openLink,
+  press,
+  renderApp,
+  screen,
+  type,
+  waitFor,
+} from '@/src/testing/renderApp';
 
 jest.mock('expo-web-browser', () => ({
   openAuthSessionAsync: jest.fn(async () => ({ type: 'success' })),
@@ -62,6 +71,18 @@ test('linking opens the bank’s page, then offers the paycheck and the subscrip
   await press('Split it');
   await waitFor(() => expect(server.ledger().all('allocations')).toHaveLength(4));
   expect(server.ledger().all('bills')).toMatchObject([{ name: 'Tunebox' }]);
+});
+
+test('the return from the bank’s page, which Android also sends as a link, opens no second Bank screen', async () => {
+  await open({});
+  let close;
+  openAuthSessionAsync.mockImplementationOnce(() => new Promise((resolve) => (close = resolve)));
+  await press('link-bank');
+  await openLink('teenbudget://bank');
+  await act(async () => close({ type: 'success', url: 'teenbudget://bank' }));
+  expect(await screen.findByText('Checking ••4821')).toBeTruthy();
+  await press('Back');
+  expect(currentRoute().name).toBe('/');
 });
 
 test('a link is finished when the network comes back, if it dropped on the way from the bank’s page', async () => {

@@ -6,11 +6,14 @@ import { importInto, putAccounts } from '@/core/features/bank/testing/linkedBudg
 import { checkMoves } from '@/core/features/game/testing/playing';
 import { testBudget } from '@/core/testing/testBudget';
 import { SIGNED_OUT_SNAPSHOT } from '@/core/whole/widgets/snapshot';
+import { http } from '@/src/api/http';
+import { wantBackgroundRuns } from '@/src/platform/backgroundTask';
+import { secrets } from '@/src/platform/secrets';
 import { widgetHost } from '@/src/platform/widgets';
 import { signOut } from '@/src/store/session';
 import { pass, scheduled } from '@/src/testing/device';
 import { act, renderApp, screen } from '@/src/testing/renderApp';
-import { Failure } from '@/src/testing/standInServer';
+import { Failure, standInServer } from '@/src/testing/standInServer';
 
 jest.mock('@/src/platform/widgets', () => ({ widgetHost: { show: jest.fn(async () => {}) } }));
 
@@ -43,6 +46,21 @@ async function wakeAt(date, hour) {
   jest.setSystemTime(new Date(2027, 0, date, hour));
   return runBackgroundTasks();
 }
+
+// First, while nothing in this file has opened a session.
+test('started by the system with the app never shown, it signs in from storage and fills the widgets', async () => {
+  const [budget, server] = [testBudget(), standInServer()];
+  checkMoves(budget, budget.earn(50_000));
+  jest.useFakeTimers({ advanceTimers: true });
+  http.defaults.adapter = server.adapter;
+  await secrets.write('session', JSON.stringify(server.signIn('maya@example.com')));
+  budget.history.forEach(server.run);
+  await wantBackgroundRuns(true);
+
+  expect(await wakeAt(10, 9)).toEqual([SUCCESS]);
+  expect(shown()).toMatchObject({ from: '2027-01-10', home: { figure: '$250' } });
+  expect(await scheduled()).toEqual(['Jan 22 16h /log-income']);
+});
 
 test('with no screen, it brings in another device’s entry, and moves the widgets and reminders on', async () => {
   const server = await leaveTheApp();
