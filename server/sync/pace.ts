@@ -10,9 +10,9 @@ export interface Pace {
 
 export const UNPACED: Pace = { charge: () => {}, rest: async () => {} };
 
-/** Several years of history, so that a new device is not held up. */
-const ROWS_AT_FULL_SPEED = 30_000;
-/** About a thirtieth of what one process can handle. */
+/** Ten years of history, so that a new device is not held up. */
+const ROWS_AT_FULL_SPEED = 15_000;
+/** A few hundredths of what one process can handle. */
 const ROWS_PER_SECOND = 2_000;
 const QUIET_AFTER_MS = 1_000;
 

@@ -21,7 +21,7 @@ const QUICK_COMPRESSION = {
 };
 
 /** Reading this much of a request is about as much work as handling a row. */
-const BYTES_PER_ROW = 200;
+const BYTES_PER_ROW = 100;
 
 interface Visit {
   caller: Caller;
@@ -46,7 +46,8 @@ export const syncRoutes: Routes = async (app, { services }) => {
   /** Before the body is read, so that a refusal costs nothing. */
   async function admit(request: FastifyRequest, reply: FastifyReply): Promise<void> {
     const { bodyLimit } = request.routeOptions;
-    const bytes = Math.min(bodyLimit, Number(request.headers['content-length'] ?? bodyLimit));
+    const [declared, readBefore] = [request.headers['content-length'], request.socket.bytesRead];
+    const bytes = Math.min(bodyLimit, Number(declared ?? bodyLimit));
     const { caller, leave } = callers.admit(request.userId, bytes);
     const visit = { caller, pace: pacer.paceOf(request.userId, caller), hasLeft: false, isIdle: false };
     visits.set(request, visit);
@@ -54,7 +55,11 @@ export const syncRoutes: Routes = async (app, { services }) => {
       visit.hasLeft = true;
       leave();
     });
-    visit.pace.charge(bytes / BYTES_PER_ROW);
+    if (declared) visit.pace.charge(bytes / BYTES_PER_ROW);
+    else
+      request.raw.once('end', () =>
+        visit.pace.charge((request.socket.bytesRead - readBefore || 0) / BYTES_PER_ROW),
+      );
     await visit.pace.rest();
   }
 

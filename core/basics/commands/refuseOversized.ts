@@ -12,6 +12,7 @@ export function refuseOversized(args: unknown): void {
     if (typeof value === 'string' && (characters += value.length) > BYTES_PER_COMMAND)
       refuse(field, TOO_MANY_BYTES);
     if (!value || typeof value !== 'object') continue;
+    if (Array.isArray(value) && value.length > VALUES_PER_COMMAND) refuse(field, TOO_MANY_VALUES);
     const keys = Object.keys(value) as (keyof typeof value)[];
     if (values.length + keys.length > VALUES_PER_COMMAND) refuse(field, TOO_MANY_VALUES);
     for (const key of keys) values.push([field ?? key, value[key]]);

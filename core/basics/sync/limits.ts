@@ -8,7 +8,7 @@ export const ROWS_READ_PER_COMMAND = 20_000;
 export const COMMANDS_PER_SYNC = 200;
 /** Half of the server's limit for a body. */
 export const BYTES_PER_SYNC = 500_000;
-export const ROWS_PER_PULL = 5_000;
+export const ROWS_PER_PULL = 2_000;
 
 export const COMMANDS_PER_MINUTE = 30_000;
 export const SYNCS_AT_ONCE = 120;
