@@ -37,9 +37,10 @@ export function Overlay({ celebration }: { celebration: FullCelebration }): Reac
   const finish = (): void => finishCelebration(celebration.key);
 
   useEffect(() => {
+    if (!isCoverUp) return;
     Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(headline);
-  }, [headline]);
+  }, [isCoverUp, headline]);
 
   return (
     <Cover label={headline} onClose={finish}>

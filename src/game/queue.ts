@@ -4,6 +4,7 @@ import { gameChoicesOf } from '@/core/features/game/settings';
 import type { Id } from '@/core/basics/ids';
 import { deviceStorage } from '@/src/platform/deviceStorage';
 import { run, useBudget } from '@/src/store/budget';
+import { subscribeToDraw } from '@/src/store/drawing';
 import { useToday } from '@/src/store/today';
 import { userPrefix } from '@/src/sync/keys';
 import { parseStored } from '@/src/sync/storage';
@@ -59,7 +60,7 @@ function keepWaiting(userId: Id): () => void {
 export function startGame(userId: Id): () => void {
   const referee = createReferee({ run, celebrate });
   const lookAgain = (): void => referee(useBudget.getState(), useToday.getState());
-  const stops = [keepWaiting(userId), useBudget.subscribe(lookAgain), useToday.subscribe(lookAgain)];
+  const stops = [keepWaiting(userId), subscribeToDraw(lookAgain), useToday.subscribe(lookAgain)];
   lookAgain();
   return () => stops.forEach((stop) => stop());
 }

@@ -67,7 +67,7 @@ const RULES = {
     'Ten paydays',
     'Finish 10 paydays on time, in a row or not.',
     measures.paydaysInTime,
-    10,
+    measures.MOST.checklists,
   ),
   comeback: rule(
     'paydays',
@@ -117,7 +117,7 @@ const RULES = {
 
   saved_100: saved('Rainy day', '$100', 10_000),
   saved_500: saved('Safety net', '$500', 50_000),
-  saved_1000: saved('Four figures', '$1,000', 100_000),
+  saved_1000: saved('Four figures', '$1,000', measures.MOST.cents),
   leftover: rule(
     'saving',
     'Leftovers',

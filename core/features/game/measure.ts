@@ -32,12 +32,15 @@ export const addingUp = (table: TableName, deedsOf: (ledger: Ledger, today: Day)
   }),
 });
 
-/** Stops at `count`, so that a measure which every expense disturbs reads no further than its last badge needs. */
-export function firstDeeds<Item>(count: number, items: Item[], deedOf: (item: Item) => Deed | null): Deed[] {
+/** Stops once they add up to `enough`, so that a measure reads no more history than its last badge needs. */
+export function firstDeeds<Item>(enough: number, items: Item[], deedOf: (item: Item) => Deed | null): Deed[] {
   const deeds: Deed[] = [];
+  let total = 0;
   for (const item of items) {
     const deed = deedOf(item);
-    if (deed && deeds.push(deed) === count) break;
+    if (!deed) continue;
+    deeds.push(deed);
+    if ((total += deed.adds ?? 1) >= enough) break;
   }
   return deeds;
 }

@@ -15,14 +15,14 @@ import { periodsIn, rounds } from './rounds';
 import { streakHistory } from './streak';
 
 /** The largest targets in the catalogue, past which these measures need not count. */
-export const MOST = { withinSpend: 6, checkIns: 100, challenges: 5 } as const;
+export const MOST = { checklists: 10, cents: 100_000, withinSpend: 6, checkIns: 100, challenges: 5 } as const;
 
 /** Only finished checklists count, so that no badge interrupts one. */
-const overChecklists = (worth: (checklist: Checklist) => number | boolean): Measure =>
+const overChecklists = (worth: (checklist: Checklist) => number | boolean, enough: number = MOST.checklists): Measure =>
   addingUp('incomes', (ledger, today) =>
-    checklists(ledger, today).flatMap((checklist) => {
+    firstDeeds(enough, checklists(ledger, today), (checklist) => {
       const adds = checklist.finishedOn ? Number(worth(checklist)) : 0;
-      return adds > 0 ? { on: checklist.finishedOn!, about: checklist.income.id, adds } : [];
+      return adds > 0 ? { on: checklist.finishedOn!, about: checklist.income.id, adds } : null;
     }),
   );
 
@@ -43,7 +43,7 @@ export const movedTo = (bucket: Bucket): Measure => ({
   ...overChecklists(({ moves }) => {
     const move = moves.find((other) => other.bucket === bucket);
     return move ? move.amountCents - move.leftCents : 0;
-  }),
+  }, MOST.cents),
   inCents: true,
 });
 
