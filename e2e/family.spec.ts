@@ -80,7 +80,8 @@ test('check 11: a parent’s split shows a banner and splits the next paycheck, 
   await button(teen, 'Unlink Dana').click();
   await button(teen, 'Unlink').click();
   await expect(teen.getByText('Your parents')).toBeHidden();
-  await parent.goto('/family');
+  await parent.goto('/');
+  await expect(parent.getByText('Maya is no longer linked')).toBeVisible();
   await expect(parent.getByText('Guide, don’t control')).toBeVisible();
 });
 
