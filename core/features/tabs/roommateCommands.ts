@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { command, refuse } from '@/core/basics/commands/command';
 import { idField, textField } from '@/core/basics/commands/fields';
-import { catchUp, changeTerms } from './monthlyItems';
+import { catchUp, changeTerms, stopItems } from './monthlyItems';
 import { billIdOf } from './roommateBills';
 import { endWithBill, putInBills } from './sharedBill';
 import { divisionFields, refuseBadDivision } from './shares';
@@ -23,7 +23,7 @@ export const roommateCommands = {
   'roommateBill.add': command(
     'Roommate bill',
     details,
-    ({ ownCents, setAside = true, billId, ...bill }, context) => {
+    ({ ownCents, setAside, billId, ...bill }, context) => {
       refuseBadDivision(context, { ...bill, ownCents });
       const unstarted = { startedOn: context.today, lastRunOn: null, endedOn: null, billId: null };
       if (!context.insert('recurringSplits', { ...bill, ...unstarted })) return;
@@ -48,10 +48,14 @@ export const roommateCommands = {
 
   'roommateBill.catchUp': command('Roommate bill items', byId, ({ id }, context) => catchUp(context, id)),
 
-  'roommateBill.end': command('End roommate bill', byId, ({ id }, context) => endWithBill(context, id)),
+  'roommateBill.end': command(
+    'End roommate bill',
+    byId.extend({ withBill: z.boolean().optional() }),
+    ({ id, withBill }, context) => (withBill ? endWithBill : stopItems)(context, id),
+  ),
 
   'roommateBill.delete': command('Delete roommate bill', byId, ({ id }, context) => {
-    endWithBill(context, id);
+    stopItems(context, id);
     context.remove('recurringSplits', id);
   }),
 };

@@ -39,7 +39,7 @@ export function tabSample({ on, id, daysAgo, today }: Story): void {
   const shared = { id: id('roommate bill'), name: 'Movie streaming', dayOfMonth: dayOfMonth(daysAgo(45)) };
   on(daysAgo(45), 'roommateBill.add', {
     ...shared,
-    setAside: false,
+
     ...divideEqually(1_500, [jordan, priya]),
   });
   on(today, 'roommateBill.catchUp', { id: shared.id });

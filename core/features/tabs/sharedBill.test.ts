@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { runCommand } from '@/core/whole/commands/runCommand';
 import { bucketThatPaid } from './bucketThatPaid';
 import { divideEqually } from './shares';
 import { tabBudget } from './testing/tabBudget';
@@ -68,4 +69,13 @@ test('setting aside can be turned off, and on again without owing the months bet
   budget.today = '2027-04-10';
   edit(6_000, { setAside: true });
   expect(bills()).toMatchObject([{ firstDueOn: '2027-04-30' }]);
+});
+
+test('a command that says nothing of a Bill, as those stored by 1.1.0, makes none', () => {
+  const { budget } = shareInternet();
+  const { args, ...sent } = budget.history.at(-1);
+  const stored = { ...sent, args: { ...args, id: budget.newId(), setAside: undefined } };
+  expect(runCommand(stored, budget.userId, budget.ledger).changes.map(({ table }) => table)).toEqual([
+    'recurringSplits',
+  ]);
 });

@@ -62,6 +62,11 @@ const COMPLETERS: { [Name in CommandName]?: Completer<Name> } = {
     return found ? { billId: billTypedFor(ledger, found)?.bill.id ?? null } : undefined;
   },
 
+  // Defaults are written into the command, so one that waited in an outbox means what its user saw.
+  'roommateBill.add': ({ setAside = true }) => ({ setAside }),
+
+  'roommateBill.end': ({ withBill = true }) => ({ withBill }),
+
   'bank.separate': (_args, ledger, today) => ({ billIds: payableBillIds(ledger, today) }),
 
   'bucket.setStartingBalance': ({ bucket }, ledger, today) =>
