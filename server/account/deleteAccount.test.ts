@@ -1,5 +1,6 @@
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { ledgerOf } from '@/core/basics/ledger/rowStore';
+import { ROW_FORMAT } from '@/core/basics/sync/rowFormat';
 import { testBudget } from '@/core/testing/testBudget';
 import { sha256 } from '../auth/hash';
 import * as providers from '../bank/providerFor';
@@ -31,7 +32,7 @@ const tablesWith = (tables, text) =>
   Object.keys(tables).filter((name) => name !== 'test_store_shoppers' && tables[name].join().includes(text));
 const rowsWith = (tables, text) =>
   Object.values(tables).flatMap((rows) => rows.filter((row) => row.includes(text)));
-const sync = (user, commands = []) => user.post('/sync', { cursor: 0, commands });
+const sync = (user, commands = []) => user.post('/sync', { format: ROW_FORMAT, cursor: 0, commands });
 const ledger = async (user) => ledgerOf((await sync(user)).json().changes);
 
 function watchUnlinks(unlink) {
