@@ -21,7 +21,7 @@ export default function QuestionsScreen(): ReactElement {
         <EmptyState
           icon="checkmark-done-outline"
           title="Nothing to check"
-          body="When your bank or a statement shows something that only you can place, it waits here."
+          body="Questions about your bank or a statement will wait here."
         >
           <Button small kind="secondary" label="Done" onPress={goBack} />
         </EmptyState>

@@ -60,6 +60,22 @@ test('a purchase that was typed too counts once, until it is separated', async (
   await expectSafeToSpend(page, '$181.00');
 });
 
+test('a whole-dollar entry that may be a charge is asked about, in one list with a transfer', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await addExpense(page, '6', 'Snack');
+  await linkSampleBank(page);
+  await splitFoundPaycheck(page);
+  await expectSafeToSpend(page, '$181.45');
+
+  await button(page, 'Check them').click();
+  await button(page, 'Count it once').click();
+  await button(page, 'Move it from Spend to Save').click();
+  await button(page, 'Done').click();
+  await expectSafeToSpend(page, '$107.45');
+});
+
 test('offline, the screen says so and keeps the accounts, which can be unlinked later', async ({
   page,
   context,

@@ -6,7 +6,6 @@ import { expenseTitle, type Transaction } from '@/core/features/spending/records
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
-import { CATEGORY_ICONS } from './categoryIcons';
 
 interface FrequentChipsProps {
   typed: Pick<Transaction, 'amountCents' | 'merchant'>;
@@ -23,7 +22,6 @@ export function FrequentChips({ typed, onPick }: FrequentChipsProps): ReactEleme
       {purchases.map((purchase) => (
         <Chip
           key={purchase.id}
-          icon={CATEGORY_ICONS[purchase.category]}
           label={`${expenseTitle(purchase)} · ${money(purchase.amountCents)}`}
           chosen={purchase.amountCents === typed.amountCents && purchase.merchant === typed.merchant}
           onPress={() => onPick(purchase)}

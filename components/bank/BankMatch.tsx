@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { act } from '@/components/forms/act';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Confirm';
+import { Column } from '@/components/ui/Layout';
 import { Footnote, Notice } from '@/components/ui/Notice';
+import { goBack } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
 import { doubleOf } from '@/core/features/bank/doubles';
 import { accountTitle, bankRowOf } from '@/core/features/bank/figures';
@@ -27,8 +29,21 @@ export function BankMatch({ entryId }: { entryId: Id }): ReactElement | null {
 
   if (row.outcome !== 'joined') {
     const pending = row.pending ? ' It’s still pending, so the amount can change.' : '';
+    const uncount = async (): Promise<void> => {
+      const agreed = await confirm({
+        title: 'Was this your own money moving?',
+        body: `Money sent to ${row.merchant} won’t count as spending, now or later. You can change that under Bank, Not counted.`,
+        yes: 'Don’t count it',
+      });
+      if (agreed && (await act('bank.answerTransfer', { rowIds: [row.id], treatAs: 'counted' }))) goBack();
+    };
     return (
-      <Footnote icon="business-outline">{`From ${account.bankName}, ${accountTitle(account)}.${pending}`}</Footnote>
+      <Column gap="xs">
+        <Footnote icon="business-outline">{`From ${account.bankName}, ${accountTitle(account)}.${pending}`}</Footnote>
+        {row.direction === 'debit' && (
+          <Button small kind="quiet" label="It was a transfer, not spending" onPress={() => void uncount()} />
+        )}
+      </Column>
     );
   }
 

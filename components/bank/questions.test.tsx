@@ -43,6 +43,14 @@ test('several questions are one entry on Home, and one list', async () => {
   await waitFor(() => expect(server.ledger().all('bills')).toMatchObject([{ amountCents: 1199 }]));
 });
 
+test('an imported expense can be called a transfer', async () => {
+  await open('/', (bank) => bank.charge(3000, 'RIVERBEND FCU'));
+  await press(/^Riverbend/);
+  await press('It was a transfer, not spending');
+  await press('Don’t count it');
+  await expectSafe('$250.00');
+});
+
 test('a deposit that was left out can be brought back', async () => {
   await open('/questions', (bank) =>
     bank.receive([bank.credit(1500, { descriptor: 'ZELLE FROM JORDAN LEE' })]),

@@ -7,12 +7,13 @@ import { learnStatementName, payBillWith } from './debits';
 import { depositCommands } from './depositCommands';
 import { doubleOf } from './doubles';
 import { answerSubscription } from './keep';
+import { makeMove, moveMadeBy } from './madeMoves';
 import { live } from './nearby';
 import { updatePayee } from './payees';
 import { MOST_IDS, SUBSCRIPTION_STATES, TREATMENTS } from './records';
 import { join, keepApart, matchEntry, matchRows, release, separate } from './settle';
 import { paymentBy } from './sides';
-import { setAside, undoTransfer } from './transfers';
+import { asTransfer, setAside, undoTransfer } from './transfers';
 
 const byId = z.object({ id: idField });
 const ids = z.array(idField).max(MOST_IDS);
@@ -85,7 +86,9 @@ export const bankCommands = {
         updatePayee(context, row, { treatAs });
         if (row.outcome === 'transfer') undoTransfer(context, { ...row, partnerId: null });
         context.update('bankRows', id, { question: null, partnerId: row.partnerId });
-        if (treatAs !== 'spending') setAside(context, row, treatAs);
+        const move = treatAs === 'counted' && moveMadeBy(context, asTransfer(context, row));
+        if (move) makeMove(context, row, move);
+        else if (treatAs !== 'spending') setAside(context, row, treatAs);
         else if (row.outcome === 'transfer') {
           release(context, row);
           matchRows(context, [id]);

@@ -9,7 +9,7 @@ import { waitingDeposits } from './figures';
 import { datedNear } from './nearby';
 import { type BankRow, isFoundPaycheck } from './records';
 
-/** Lines this recent are looked at afresh, as editing a bill or a person can raise a question too. */
+/** Entries this recent are looked at afresh, as editing a bill or a person can raise a question too. */
 const RECENT_DAYS = 35;
 
 export type Question = { key: string } & (
@@ -21,12 +21,14 @@ export type Question = { key: string } & (
 );
 
 const doubles = derive((ledger, today: Day): Double[] => {
-  const flagged = ledger.where('bankRows', 'question', 'double');
-  const rows = [...new Set([...flagged, ...datedNear(ledger, 'bankRows', today, RECENT_DAYS, 0)])].filter(
-    ({ outcome, question }) => outcome === 'imported' || (outcome === 'joined' && question),
-  );
+  const rows = ledger
+    .where('bankRows', 'question', 'double')
+    .filter(({ outcome }) => outcome === 'imported' || outcome === 'joined');
+  const entries = (['transactions', 'incomes'] as const)
+    .flatMap((table) => datedNear(ledger, table, today, RECENT_DAYS, 0))
+    .filter(({ bankTxnId }) => bankTxnId === null);
   const byEntry = new Map<Id, Double>();
-  for (const { entry, row } of unsettledPairs(ledger, { rows })) {
+  for (const { entry, row } of unsettledPairs(ledger, { rows, entries })) {
     // A waiting deposit asks for itself.
     if (row.outcome === 'waiting') continue;
     byEntry.set(entry.id, { typed: entry, rows: [...(byEntry.get(entry.id)?.rows ?? []), row] });

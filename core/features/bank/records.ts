@@ -3,6 +3,7 @@ import { type Id, nameId } from '@/core/basics/ids';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import type { Category } from '@/core/features/spending/records';
 import type { Day, Instant } from '@/core/basics/time/day';
+import { remembered } from '@/core/basics/remembered';
 
 export const LINKABLE_TYPES = ['checking', 'savings'] as const;
 /** A wallet is Venmo, PayPal or Cash App. */
@@ -145,8 +146,13 @@ export interface BankTables {
 
 export const bankRowId = (bankTxnId: string): Id => nameId('bank row', bankTxnId);
 
-export const payeeId = (direction: Direction, merchantKey: string): Id =>
-  nameId('bank payee', direction, merchantKey);
+// A statement asks for the same few payees on every line.
+const PAYEES_KEPT = 2000;
+const payeeIdsOf = remembered((direction: Direction) =>
+  remembered((merchantKey: string) => nameId('bank payee', direction, merchantKey), PAYEES_KEPT),
+);
+
+export const payeeId = (direction: Direction, merchantKey: string): Id => payeeIdsOf(direction)(merchantKey);
 
 export const isLinked = ({ status }: BankAccount): boolean =>
   status === 'active' || status === 'needs_reauth';

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { PRESET_SPLITS } from '@/core/features/buckets/split';
 import { owedOnCards } from './cards';
 import { uncountedRows } from './figures';
-import { linkedBudget } from './testing/linkedBudget';
+import { linkedBudget, SAVINGS as SAVINGS_ACCOUNT } from './testing/linkedBudget';
 import { paidBudget } from './testing/paidBudget';
 
 const SAVINGS = 'ONLINE TRANSFER TO ALLY SAVINGS';
@@ -87,6 +87,37 @@ test('a transfer that the user also made between buckets is not asked about', ()
   bank.run('transfer.add', { id: bank.newId(), fromBucket: 'spend', toBucket: 'save', amountCents: 2000 });
   bank.charge(2000, SAVINGS);
   expect([bank.safe().cents, bank.questions()]).toEqual([23000, []]);
+});
+
+test('a transfer to a broker that was logged from Invest is not asked about', () => {
+  const bank = paidBudget();
+  bank.spend(2000, { merchant: 'Roth IRA', bucket: 'invest' });
+  bank.charge(2000, BROKER);
+  expect([bank.spent(), bank.questions()]).toEqual([[2000], []]);
+});
+
+test('a purchase through a wallet is spending, though savings received that amount', () => {
+  const bank = paidBudget();
+  bank.receive([bank.credit(5000, { isOwnTransfer: true })], { accountId: SAVINGS_ACCOUNT });
+  bank.charge(5000, 'PAYPAL *DEPOP');
+  expect(bank.spent()).toEqual([5000]);
+});
+
+test('a wallet’s cash-out is neither spending nor income', () => {
+  const bank = paidBudget();
+  bank.receive([bank.credit(4000, { descriptor: 'VENMO CASHOUT' })]);
+  bank.importFile([bank.debit(4000, { descriptor: 'Standard Transfer', isOwnTransfer: true })], {
+    type: 'wallet',
+  });
+  expect([bank.spent(), bank.questions()]).toEqual([[], []]);
+});
+
+test('a transfer in unknown words can be called one, which holds for the next', () => {
+  const bank = paidBudget();
+  bank.charge(10000, 'RIVERBEND FCU');
+  bank.run('bank.answerTransfer', { rowIds: [bank.all('bankRows')[0].id], treatAs: 'counted' });
+  bank.charge(7500, 'RIVERBEND FCU');
+  expect([bank.safe().cents, bank.moved(), bank.questions()]).toEqual([25000, ['goals', 'save'], []]);
 });
 
 describe('paying a card', () => {

@@ -6,7 +6,7 @@ import { compareText } from '@/core/basics/text/compareText';
 import { daysBetween } from '@/core/basics/time/day';
 import { billClaimOf } from './billMatch';
 import { makeMove, moveMadeBy, unmakeMove } from './madeMoves';
-import { datedNear } from './nearby';
+import { datedNear, live } from './nearby';
 import { payeeOf } from './payees';
 import type { BankRow, Treatment } from './records';
 import { JOIN_DAYS } from './sameMoney';
@@ -19,6 +19,13 @@ export const TRANSFER_DAYS = 5;
 const CARD_DAYS = 56;
 const DAYS_TO_PUT_AWAY = 7;
 
+/** Whether a line's text allows the other's account as its far side. "PAYPAL *DEPOP" is no transfer to savings. */
+function leadsTo(rows: RowSource, { purpose }: BankRow, other: BankRow): boolean {
+  if (purpose === 'wallet' || purpose === 'card')
+    return live(rows, 'bankAccounts', other.accountId)?.type === purpose;
+  return purpose !== 'ordinary';
+}
+
 /** The same transfer as another account shows it. */
 function partnerOf(rows: RowSource, row: BankRow): BankRow | undefined {
   const daysOff = ({ date }: BankRow): number => Math.abs(daysBetween(date, row.date));
@@ -28,8 +35,8 @@ function partnerOf(rows: RowSource, row: BankRow): BankRow | undefined {
         other.amountCents === row.amountCents &&
         other.direction !== row.direction &&
         other.accountId !== row.accountId &&
-        other.purpose !== 'ordinary' &&
-        !(other.purpose === 'wallet' && row.purpose === 'wallet') &&
+        leadsTo(rows, row, other) &&
+        leadsTo(rows, other, row) &&
         !other.partnerId &&
         ['transfer', 'imported', 'waiting'].includes(other.outcome),
     )
@@ -51,9 +58,9 @@ function arePurchasesLogged(rows: RowSource, payment: BankRow): boolean {
 /** Whether a line only moves the user's own money, as far as can be told without asking. */
 export function isTransfer(rows: RowSource, row: BankRow, bills: readonly Bill[]): boolean {
   const { purpose } = row;
-  if (purpose === 'ordinary' || billClaimOf(rows, row, bills)) return false;
   const { treatAs } = payeeOf(rows, row);
-  if (treatAs === 'spending') return false;
+  if (treatAs === 'spending' || (purpose === 'ordinary' && !treatAs) || billClaimOf(rows, row, bills))
+    return false;
   if (treatAs || purpose === 'own' || purpose === 'savings' || purpose === 'broker') return true;
   if (partnerOf(rows, row)) return true;
   return purpose === 'card' ? arePurchasesLogged(rows, row) : !!moveMadeBy(rows, row);
@@ -88,11 +95,16 @@ export function undoTransfer(context: CommandContext, row: BankRow): BankRow | u
   return context.get('bankRows', row.partnerId);
 }
 
-const wasMovedByHand = (rows: RowSource, { date, amountCents }: BankRow): boolean =>
-  datedNear(rows, 'transfers', date, JOIN_DAYS).some(
-    (moved) =>
-      moved.fromBucket === 'spend' && moved.amountCents === amountCents && !rows.peek('bankRows', moved.id),
+/** The user has moved that amount out of Spend, or logged it from another bucket, as for a Roth contribution. */
+function wasMovedByHand(rows: RowSource, { date, amountCents }: BankRow): boolean {
+  const moves = datedNear(rows, 'transfers', date, JOIN_DAYS).filter(
+    ({ id, fromBucket }) => fromBucket === 'spend' && !rows.peek('bankRows', id),
   );
+  const expenses = datedNear(rows, 'transactions', date, JOIN_DAYS).filter(
+    ({ bucket, bankTxnId }) => bucket !== 'spend' && bankTxnId === null,
+  );
+  return [...moves, ...expenses].some((each) => each.amountCents === amountCents);
+}
 
 /** A leftover that payday put away has left Spend already, and this may be that money. */
 const followsLeftover = (rows: RowSource, { date }: BankRow): boolean =>
@@ -100,8 +112,16 @@ const followsLeftover = (rows: RowSource, { date }: BankRow): boolean =>
     ({ leftoverChoice }) => leftoverChoice !== null && leftoverChoice !== 'spend',
   );
 
+/** The user can call a line a transfer though its text does not. */
+export function asTransfer(context: CommandContext, row: BankRow): BankRow {
+  if (row.purpose !== 'ordinary') return row;
+  context.update('bankRows', row.id, { purpose: 'transfer' });
+  return { ...row, purpose: 'transfer' };
+}
+
 /** For a line that `isTransfer`: checks off the move that it made, or follows the payee's last answer, or asks. */
-export function placeTransfer(context: CommandContext, row: BankRow): void {
+export function placeTransfer(context: CommandContext, line: BankRow): void {
+  const row = asTransfer(context, line);
   const partner = partnerOf(context, row);
   if (partner) {
     const isSaving = partner.purpose === 'savings' || partner.purpose === 'broker';
