@@ -58,3 +58,19 @@ test('Home offers Goals money from before a goal was made, and one tap adds it',
   await press('$75.00 is ready for a goal, Add it to Car');
   expect(await screen.findByText('Car +$75')).toBeTruthy();
 });
+
+test('the starting balance that a goal brought opens that goal', async () => {
+  const budget = goalBudget();
+  budget.addGoal(50_000, { name: 'Car', startingCents: 4_000, startingSource: 'outside' });
+  await renderApp({ url: '/activity', budget });
+  await press(/^Starting balance/);
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Car');
+});
+
+test('buying a goal for more than it holds is said first', async () => {
+  const budget = goalBudget();
+  const id = budget.addGoal(4_000, { startingCents: 4_000, startingSource: 'outside' });
+  await renderApp({ url: `/goal-purchase?id=${id}`, budget });
+  await type('amount', '55');
+  expect(screen.getByText(/^That’s \$15\.00 more than this goal holds/)).toBeTruthy();
+});
