@@ -31,6 +31,7 @@ const usualSign = (rows: Settled[]): number => Math.sign(sum(rows.map(({ cents }
 
 /** Which way each row moved the running balance. The oldest row has nothing to go by. */
 function balanceWays(rows: Settled[], { balance }: Columns): Way[] {
+  if (balance === undefined) return [];
   const balances = rows.map(({ cells }) => centsIn(cellAt(cells, balance)) ?? NaN);
   const [oldestFirst, newestFirst] = [-1, 1].map((earlier) =>
     rows.map(({ cents }, index) => {
@@ -46,6 +47,7 @@ function unsignedWays(rows: Settled[], columns: Columns): Way[] {
   const isMarked = ({ cells }: Settled): boolean => /^\+|cr?$/i.test(cellAt(cells, columns.amount));
   if (rows.some(isMarked)) return rows.map((row) => (isMarked(row) ? 1 : -1));
   const labels = rows.map((row) => labelledWay(row, columns));
+  if (labels.every(Boolean)) return labels;
   const isCard = !rows.some(({ cells }) =>
     columns.kinds.some((at) => /deposit|debit|withdraw/i.test(cellAt(cells, at))),
   );
