@@ -3,6 +3,7 @@ import type { Change, RowSource } from '@/core/basics/ledger/tables';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import type { Bucket } from '@/core/features/buckets/buckets';
 import { sharesOf } from '@/core/features/income/allocate';
+import { LAST_DAY } from '@/core/basics/time/day';
 import { covers, type DatedEntry, standingChecks } from './checks';
 import { gapOf, setGap } from './gap';
 
@@ -15,6 +16,17 @@ interface Effect extends DatedEntry {
 
 function effectOf(change: Change | undefined, sign: 1 | -1): Effect[] {
   if (!change || change.deleted) return [];
+  // A statement's transfer left the account too: as a payday move that was still unchecked, or out of Spend.
+  if (change.table === 'bankRows') {
+    const { date, move } = (change as Change<'bankRows'>).row;
+    const cents = -sign * (move?.checkedCents ?? 0);
+    return cents === 0 ? [] : [{ date, createdAt: LAST_DAY, account: 'spend', cents, spendCents: 0 }];
+  }
+  if (change.table === 'transfers') {
+    const { date, amountCents } = (change as Change<'transfers'>).row;
+    const cents = -sign * amountCents;
+    return [{ date, createdAt: LAST_DAY, account: 'spend', cents, spendCents: cents }];
+  }
   if (change.table === 'transactions') {
     const { date, createdAt, bucket, amountCents } = (change as Change<'transactions'>).row;
     const cents = -sign * amountCents;
@@ -47,7 +59,11 @@ export function keepStatedBalances(
   changes: Iterable<Change>,
 ): void {
   const effects = [...changes]
-    .filter(({ table }) => table === 'transactions' || table === 'incomes')
+    .filter(({ table, row }) =>
+      table === 'transfers'
+        ? context.peek('bankRows', row.id)
+        : ['transactions', 'incomes', 'bankRows'].includes(table),
+    )
     .flatMap((change) => [...effectOf(before.peek(change.table, change.row.id), -1), ...effectOf(change, 1)]);
   if (effects.length === 0) return;
 

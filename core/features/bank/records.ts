@@ -69,6 +69,7 @@ export interface MadeMove {
   buckets: Bucket[];
   /** Those that the user had not checked off. */
   checked: Bucket[];
+  checkedCents: Cents;
 }
 
 /** One line of the bank's statement and what became of it. It outlives its entry, so nothing comes in twice. */

@@ -120,6 +120,20 @@ test('a transfer in unknown words can be called one, which holds for the next', 
   expect([bank.safe().cents, bank.moved(), bank.questions()]).toEqual([25000, ['goals', 'save'], []]);
 });
 
+test('transfers from before a balance check explain its gap, until their file is undone', () => {
+  const bank = paidBudget();
+  bank.wait(5);
+  bank.run('balance.check', { id: bank.newId(), statedCents: 37000 });
+  expect(bank.safe().cents).toBe(12000);
+  const { undo } = bank.importFile(
+    [10000, 3000].map((cents) => bank.debit(cents, { descriptor: SAVINGS, daysAgo: 3 })),
+  );
+  answer(bank, 'save');
+  expect([bank.safe().cents, bank.balances().save, bank.spent()]).toEqual([22000, 13000, []]);
+  undo();
+  expect([bank.safe().cents, bank.spent()]).toEqual([12000, [13000]]);
+});
+
 describe('paying a card', () => {
   test('whose purchase was typed is not spending', () => {
     const bank = paidBudget();
