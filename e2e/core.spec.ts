@@ -133,16 +133,16 @@ test('a link leads to its screen through sign-in and onboarding', async ({ page,
   await expectSafeToSpend(page, '$0.00');
 });
 
-for (const [timezoneId, today] of [
-  ['Pacific/Honolulu', '2027-01-07'],
-  ['Pacific/Auckland', '2027-01-08'],
+for (const [timezoneId, today, lastPayday] of [
+  ['Pacific/Honolulu', '2027-01-07', '2026-12-24'],
+  ['Pacific/Auckland', '2027-01-08', '2026-12-25'],
 ]) {
   test.describe(timezoneId, () => {
     test.use({ timezoneId, startTime: '2027-01-08T05:00:00Z' });
 
     test('judges today on the user’s own calendar, and carries the leftover', async ({ page, server }) => {
       await signUp(page, server);
-      await logPaycheck(page, '500', { date: '2026-12-24' });
+      await logPaycheck(page, '500', { date: lastPayday });
       await page.getByTestId('log-paycheck').click();
       await expect(page.getByLabel('Date', { exact: true })).toHaveValue(today);
       await button(page, '$500 · Paycheck').click();
