@@ -169,3 +169,26 @@ describe('day one', () => {
     expect(budget.safe().cents).toBe(8_300);
   });
 });
+
+it('unlogged spending that is given an earlier date stays spent', () => {
+  const budget = testBudget();
+  budget.earn(50_000);
+  budget.today = '2027-01-17';
+  const id = budget.run('balance.check', { id: budget.newId(), statedCents: 42_000 });
+  budget.run('expense.edit', { id, date: '2027-01-12' });
+  expect(budget.safe().cents).toBe(17_000);
+  budget.spend(3_000, { date: '2027-01-13' });
+  expect(budget.safe().cents).toBe(17_000);
+});
+
+it('undoing a move, or correcting the starting balance, from before a check leaves the figure alone', () => {
+  const budget = testBudget({ spendCents: 25_000 });
+  const move = { id: budget.newId(), fromBucket: 'spend', toBucket: 'save', amountCents: 5_000 };
+  budget.run('transfer.add', move);
+  budget.today = '2027-01-17';
+  budget.run('balance.check', { id: budget.newId(), statedCents: 12_000 });
+  budget.run('transfer.delete', { id: move.id });
+  expect(budget.safe().cents).toBe(12_000);
+  budget.run('bucket.setStartingBalance', { bucket: 'spend', amountCents: 20_000 });
+  expect(budget.safe().cents).toBe(12_000);
+});

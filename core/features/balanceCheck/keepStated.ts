@@ -1,5 +1,5 @@
 import type { CommandContext } from '@/core/basics/commands/command';
-import type { Change, RowSource } from '@/core/basics/ledger/tables';
+import type { Change, RowSource, TableName, Tables } from '@/core/basics/ledger/tables';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import type { Bucket } from '@/core/features/buckets/buckets';
 import { sharesOf } from '@/core/features/income/allocate';
@@ -12,41 +12,61 @@ interface Effect extends DatedEntry {
   account: Bucket;
   cents: Cents;
   spendCents: Cents;
+  /** A starting balance is only what there is to spend, so it never held shares that were still to be moved. */
+  isShare?: boolean;
 }
+
+const on = (account: Bucket, cents: Cents, { date, createdAt }: DatedEntry): Effect => ({
+  date,
+  createdAt,
+  account,
+  cents,
+  spendCents: account === 'spend' ? cents : 0,
+});
+
+const EFFECTS: { [Table in TableName]?: (row: Tables[Table]) => Effect[] } = {
+  transactions: (expense) => [on(expense.bucket, -expense.amountCents, expense)],
+
+  transfers: (transfer) => [
+    ...(transfer.fromBucket ? [on(transfer.fromBucket, -transfer.amountCents, transfer)] : []),
+    on(transfer.toBucket, transfer.amountCents, transfer),
+  ],
+
+  // Pay arrives whole, so the shares that are still to be moved come out of the stated amount.
+  incomes: (income) =>
+    income.status === 'split'
+      ? [
+          {
+            ...on(income.returnedTo ?? 'spend', income.amountCents, income),
+            isInBalance: income.isInBalance,
+            spendCents: sharesOf(income).spend,
+          },
+        ]
+      : [],
+
+  // A statement shows that shares which were thought to be in the account had left it.
+  bankRows: ({ move, date }) =>
+    move?.checkedCents
+      ? [
+          {
+            date,
+            createdAt: LAST_DAY,
+            account: 'spend',
+            cents: -move.checkedCents,
+            spendCents: 0,
+            isShare: true,
+          },
+        ]
+      : [],
+};
 
 function effectOf(change: Change | undefined, sign: 1 | -1): Effect[] {
   if (!change || change.deleted) return [];
-  // A statement's transfer left the account too: as a payday move that was still unchecked, or out of Spend.
-  if (change.table === 'bankRows') {
-    const { date, move } = (change as Change<'bankRows'>).row;
-    const cents = -sign * (move?.checkedCents ?? 0);
-    return cents === 0 ? [] : [{ date, createdAt: LAST_DAY, account: 'spend', cents, spendCents: 0 }];
-  }
-  if (change.table === 'transfers') {
-    const { date, amountCents } = (change as Change<'transfers'>).row;
-    const cents = -sign * amountCents;
-    return [{ date, createdAt: LAST_DAY, account: 'spend', cents, spendCents: cents }];
-  }
-  if (change.table === 'transactions') {
-    const { date, createdAt, bucket, amountCents } = (change as Change<'transactions'>).row;
-    const cents = -sign * amountCents;
-    return [{ date, createdAt, account: bucket, cents, spendCents: bucket === 'spend' ? cents : 0 }];
-  }
-  const income = (change as Change<'incomes'>).row;
-  if (income.status !== 'split') return [];
-  const { date, createdAt, isInBalance, returnedTo, amountCents } = income;
-  // Pay arrives whole, so the shares that are still to be moved come out of the stated amount.
-  const account = returnedTo ?? 'spend';
-  return [
-    {
-      date,
-      createdAt,
-      isInBalance,
-      account,
-      cents: sign * amountCents,
-      spendCents: sign * sharesOf(income).spend,
-    },
-  ];
+  return EFFECTS[change.table]!(change.row as never).map((effect) => ({
+    ...effect,
+    cents: sign * effect.cents,
+    spendCents: sign * effect.spendCents,
+  }));
 }
 
 /**
@@ -59,19 +79,27 @@ export function keepStatedBalances(
   changes: Iterable<Change>,
 ): void {
   const effects = [...changes]
-    .filter(({ table, row }) =>
-      table === 'transfers'
-        ? context.peek('bankRows', row.id)
-        : ['transactions', 'incomes', 'bankRows'].includes(table),
-    )
-    .flatMap((change) => [...effectOf(before.peek(change.table, change.row.id), -1), ...effectOf(change, 1)]);
+    .filter(({ table }) => table in EFFECTS)
+    .flatMap((change) =>
+      [...effectOf(before.peek(change.table, change.row.id), -1), ...effectOf(change, 1)].map((effect) => ({
+        ...effect,
+        id: change.row.id,
+      })),
+    );
   if (effects.length === 0) return;
 
-  let unexplained = effects;
   // One that this very change states has counted it already.
-  for (const check of standingChecks(before)) {
+  const checks = standingChecks(before);
+  // A check's gap keeps to that check, whatever date it is given, so only a later balance holds it.
+  let unexplained = effects.map(({ id, ...effect }) => ({
+    ...effect,
+    date: checks.find((check) => check.id === id)?.date ?? effect.date,
+  }));
+  for (const check of checks) {
     const holds = (effect: Effect): boolean =>
-      covers(check, effect) && (effect.account === check.bucket || check.alsoHolds.includes(effect.account));
+      covers(check, effect) &&
+      !(effect.isShare && check.standing === 'start') &&
+      (effect.account === check.bucket || check.alsoHolds.includes(effect.account));
     const held = unexplained.filter(holds);
     if (held.length === 0 || !context.get('balanceChecks', check.id)) continue;
     unexplained = unexplained.filter((effect) => !holds(effect));

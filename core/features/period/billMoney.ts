@@ -1,5 +1,5 @@
 import { derive, type Ledger } from '@/core/basics/ledger/ledger';
-import { addDays, type Day } from '@/core/basics/time/day';
+import { addDays, type Day, FIRST_DAY } from '@/core/basics/time/day';
 import {
   allHeld,
   type BillMoney,
@@ -10,12 +10,13 @@ import {
   type Stretch,
 } from '@/core/features/bills/instalments';
 import { isSpread, periodDay } from '@/core/features/bills/spreading';
-import { type OpenDue, openDues, settlementOf } from '@/core/features/bills/unpaid';
+import { type BillDue, type OpenDue, openDues, settlementOf } from '@/core/features/bills/unpaid';
 import type { HeldForBill } from '@/core/features/income/records';
 import { nextPaydayOf, oneCycleAfter, paydaysFrom } from '@/core/features/jobs/comingPaydays';
+import { followPay } from '@/core/features/jobs/followPay';
 import { activeJobs, isPayIrregular } from '@/core/features/jobs/standings';
 import { lessCharged } from '@/core/features/bank/billQuestions';
-import { paydays } from './paydays';
+import { type PaydayRecord, paydays } from './paydays';
 
 /** Every bill with its unsettled due dates up to `lastDay`, and the one after. */
 export function openBills(ledger: Ledger, today: Day, lastDay: Day, asOf?: Day): OpenBill[] {
@@ -29,13 +30,28 @@ export function openBills(ledger: Ledger, today: Day, lastDay: Day, asOf?: Day):
   });
 }
 
-/** The scheduled paydays whose pay began the current period. Pay that came before the budget did owes nothing. */
-function paidShares(ledger: Ledger, start: Day | undefined): Share[] {
-  return activeJobs(ledger).flatMap(({ lastPaidOn, position, paychecks, usualCents }) =>
-    position?.paidFor && lastPaidOn === start && !paychecks.at(-1)!.returnedTo
-      ? { scheduledOn: position.paidFor, usualCents: usualCents! }
-      : [],
-  );
+/** How many of a job's paychecks can be caught up on after later pay, and still owe their shares. */
+const MOST_LOGGED_LATE = 6;
+
+/**
+ * The scheduled paydays whose pay began the current period, or was logged after it began.
+ * Pay that came before the budget did owes nothing.
+ */
+function paidShares(ledger: Ledger, payday: PaydayRecord | undefined): Share[] {
+  if (!payday) return [];
+  return activeJobs(ledger).flatMap(({ job, position, paychecks, usualCents }) => {
+    const paidFor = new Set<Day>();
+    for (let index = Math.max(0, paychecks.length - MOST_LOGGED_LATE); index < paychecks.length; index += 1) {
+      const { date, splitAt, returnedTo } = paychecks[index]!;
+      const isNew = date === payday.start || (splitAt ?? '') > payday.splitAt;
+      // A second check on one day is for the same payday.
+      if (!isNew || returnedTo || date === paychecks[index - 1]?.date) continue;
+      const after =
+        date === paychecks.at(-1)!.date ? position : followPay(job, paychecks.slice(0, index + 1));
+      if (after?.paidFor) paidFor.add(after.paidFor);
+    }
+    return [...paidFor].map((scheduledOn) => ({ scheduledOn, usualCents: usualCents! }));
+  });
 }
 
 /** The current period, with its bills as they stood on `asOf`, or else now. */
@@ -55,7 +71,7 @@ export function currentStretch(ledger: Ledger, today: Day, asOf?: Day): Stretch 
     heldBefore: centsByBill(stillHeld),
     paydays: isPayIrregular(ledger)
       ? null
-      : { paid: paidShares(ledger, payday?.start), later: paydaysFrom(ledger, periodDay(ledger, today)) },
+      : { paid: paidShares(ledger, payday), later: paydaysFrom(ledger, periodDay(ledger, today)) },
   };
 }
 
@@ -65,14 +81,29 @@ export const billMoney = derive((ledger, today: Day): BillMoney => {
   return lessCharged(ledger, today, billMoneyIn(openBills(ledger, today, stretch.until), stretch));
 });
 
-/** What a paycheck that starts a new period on `date` finds held for bills. */
+/** The bills paid in the period that ends before `date`. */
+function paidBefore(ledger: Ledger, date: Day): BillDue[] {
+  const start = paydays(ledger).starts.at(-1) ?? FIRST_DAY;
+  return openBills(ledger, date, date, start).flatMap(({ bill, dues }) =>
+    dues
+      .filter(({ dueOn }) => (settlementOf(ledger, bill, dueOn)?.paidOn ?? date) < date)
+      .map(({ dueOn }) => ({ bill, dueOn, amountCents: bill.amountCents })),
+  );
+}
+
+/**
+ * What a paycheck that starts a new period on `date` finds held for bills. Bills just paid are listed too: they hold
+ * nothing unless the payment is undone, and then their money must not become a leftover.
+ */
 export function heldOnEveOf(ledger: Ledger, date: Day): HeldForBill[] {
   const eve = addDays(date, -1);
   const stretch = currentStretch(ledger, eve, date);
   const money = billMoneyIn(openBills(ledger, eve, stretch.until, date), stretch);
-  return allHeld(lessCharged(ledger, date, money)).map(({ bill, dueOn, amountCents }) => ({
-    billId: bill.id,
-    dueOn,
-    amountCents,
-  }));
+  return [...allHeld(lessCharged(ledger, date, money)), ...paidBefore(ledger, date)].map(
+    ({ bill, dueOn, amountCents }) => ({
+      billId: bill.id,
+      dueOn,
+      amountCents,
+    }),
+  );
 }

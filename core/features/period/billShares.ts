@@ -21,9 +21,12 @@ export interface BillShare {
 }
 
 /** What this period's pay has put toward each bill, largest first. */
-export function billSharesOf(ledger: Ledger, today: Day): BillShare[] {
+export function billSharesOf(
+  ledger: Ledger,
+  today: Day,
+  before = currentStretch(ledger, today).heldBefore,
+): BillShare[] {
   const held = allHeld(billMoney(ledger, today));
-  const before = currentStretch(ledger, today).heldBefore;
   return [...centsByBill(held)]
     .map(([id, heldCents]) => {
       const dues = held.filter(({ bill }) => bill.id === id);
@@ -49,15 +52,18 @@ export function billSharesWith(
   paycheck: NewPaycheck & Pick<Income, 'amountCents' | 'returnedTo'>,
   newJob?: Job,
 ): BillShare[] {
-  if (ledger.all('bills').length === 0 || paycheck.date < (paydays(ledger).starts.at(-1) ?? '')) return [];
+  if (ledger.all('bills').length === 0) return [];
+  const startsPeriod = paycheck.date > (paydays(ledger).starts.at(-1) ?? '');
+  const before = startsPeriod ? undefined : centsByBill(allHeld(billMoney(ledger, today)));
   const unlogged = {
     ...paycheck,
     kind: 'paycheck',
     status: 'split',
     createdAt: LAST_DAY,
+    splitAt: LAST_DAY,
     held: heldFor(ledger, paycheck.date),
   };
   const added: Partial<Record<TableName, object[]>> = { incomes: [unlogged], jobs: newJob && [newJob] };
   const all = ((table) => [...ledger.all(table), ...(added[table] ?? [])]) as Ledger['all'];
-  return billSharesOf({ ...ledger, all, cached: createFigureCache().cached }, today);
+  return billSharesOf({ ...ledger, all, cached: createFigureCache().cached }, today, before);
 }

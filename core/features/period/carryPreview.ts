@@ -1,10 +1,10 @@
 import type { Id } from '@/core/basics/ids';
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import type { Cents } from '@/core/basics/money/formatMoney';
-import { sumCents } from '@/core/basics/money/sum';
 import { addDays, type Day, FIRST_DAY, LAST_DAY } from '@/core/basics/time/day';
 import { checkHolding } from '@/core/features/balanceCheck/checks';
 import { netChange } from '@/core/features/buckets/balances';
+import { periodIndex } from '@/core/features/buckets/dailyTotals';
 import type { HeldForBill } from '@/core/features/income/records';
 import { followPay } from '@/core/features/jobs/followPay';
 import { activeJobs, isPayIrregular, jobStandingOf } from '@/core/features/jobs/standings';
@@ -15,7 +15,7 @@ import { heldFrom, lessMoved } from './carry';
 import type { CarryAnswer } from './carryChoices';
 import { paydays } from './paydays';
 import { periods } from './periods';
-import { movedSince } from './staysInSpend';
+import { movedSince, stillNeeded } from './staysInSpend';
 
 export interface NewPaycheck {
   date: Day;
@@ -57,9 +57,11 @@ export function assumedAnswer(ledger: Ledger, paycheck: NewPaycheck): AssumedAns
   };
 }
 
-/** The bill money that a paycheck carries over. Only one that starts the newest period has any to record. */
+/** The bill money that a paycheck carries over. An earlier or same-day one takes the next payday's, in case that is deleted. */
 export function heldFor(ledger: Ledger, date: Day): HeldForBill[] | null {
-  return date > (paydays(ledger).starts.at(-1) ?? '') ? heldOnEveOf(ledger, date) : null;
+  const { starts, records } = paydays(ledger);
+  const next = records[periodIndex(starts, addDays(date, -1))];
+  return next ? next.held : heldOnEveOf(ledger, date);
 }
 
 export interface CarryPreview {
@@ -77,7 +79,7 @@ function foundInSpend(ledger: Ledger, date: Day): Pick<CarryPreview, 'cents' | '
   const begun = periods(ledger).find(({ start }) => start === date);
   if (begun) return { cents: begun.carriedCents, heldCents: begun.heldCents };
   const spendCents = netChange(ledger, FIRST_DAY, addDays(date, -1)).spend;
-  const heldCents = heldFrom(spendCents, sumCents(heldFor(ledger, date) ?? []));
+  const heldCents = heldFrom(spendCents, stillNeeded(ledger, heldFor(ledger, date) ?? [], date));
   return { heldCents, cents: lessMoved(spendCents - heldCents, movedSince(ledger, date)) };
 }
 

@@ -13,7 +13,7 @@ import { paydays } from './paydays';
 // Money that a payday's answer must leave alone. Each figure has one amount for each payday, oldest first.
 
 /** A bill that turns out to have been paid before payday needed nothing held. */
-function stillNeeded(ledger: Ledger, held: readonly HeldForBill[], start: Day): Cents {
+export function stillNeeded(ledger: Ledger, held: readonly HeldForBill[], start: Day): Cents {
   let cents = 0;
   for (const { billId, dueOn, amountCents } of held) {
     const bill = ledger.peek('bills', billId)?.row;

@@ -4,7 +4,6 @@ import { addDays, type Day, FIRST_DAY, isInRange } from '@/core/basics/time/day'
 import { expectedBalance, unansweredPayday } from '@/core/features/balanceCheck/expected';
 import { netChange } from '@/core/features/buckets/balances';
 import { heldAfterRedating } from '@/core/features/period/redated';
-import { heldFor } from '@/core/features/period/carryPreview';
 import { MOST_HELD } from '@/core/features/period/commands';
 import { goalsOverview } from '@/core/features/goals/overview';
 import { jobDueOn, jobNamed } from '@/core/features/jobs/likelyJob';
@@ -30,7 +29,8 @@ const COMPLETERS: { [Name in CommandName]?: Completer<Name> } = {
   'income.log': (args, ledger, today) =>
     args.kind === 'paycheck' && isDay(args.date) && args.date <= today ? termsFor(ledger, args) : undefined,
 
-  'income.edit': ({ id, date, kind }, ledger, today) => {
+  'income.edit': (args, ledger, today) => {
+    const { id, date, kind } = args;
     const income = ledger.get('incomes', id);
     if (
       !income ||
@@ -38,10 +38,8 @@ const COMPLETERS: { [Name in CommandName]?: Completer<Name> } = {
       (date !== undefined && !(isDay(date) && date <= today))
     )
       return;
-    const held =
-      income.kind === 'paycheck'
-        ? date && heldAfterRedating(ledger, income, date)
-        : heldFor(ledger, date ?? income.date);
+    if (income.kind !== 'paycheck') return termsFor(ledger, { ...args, date: date ?? income.date });
+    const held = date && heldAfterRedating(ledger, income, date);
     return held ? { held: held.slice(0, MOST_HELD) } : undefined;
   },
 
