@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { ComingPeriodCard } from '@/components/bills/ComingPeriodCard';
+import { Button } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
+import { goBack, Screen } from '@/components/ui/Screen';
 import { whatsComing } from '@/core/features/period/whatsComing';
 import { useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
@@ -18,6 +19,7 @@ export default function Coming(): ReactElement {
       {periods.map((period) => (
         <ComingPeriodCard key={period.start} period={period} />
       ))}
+      <Button kind="secondary" label="Done" onPress={goBack} />
     </Screen>
   );
 }

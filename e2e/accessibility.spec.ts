@@ -50,6 +50,9 @@ for (const look of LOOKS) {
       await submit(page);
       await audit(page, 'pay frequency');
       await submit(page);
+      await expect(button(page, 'Start budgeting')).toBeVisible();
+      await audit(page, 'starting point');
+      await submit(page);
       await expectSafeToSpend(page, '$0.00');
       for (const url of ['/activity', '/goals', '/tabs', '/bills', '/projections', '/streak', '/']) {
         await page.goto(url);

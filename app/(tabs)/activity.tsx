@@ -14,6 +14,7 @@ import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 import { space } from '@/src/theme/scales';
+import { useIsCramped } from '@/src/theme/useIsCramped';
 
 const FILTERS = [{ value: null, label: 'All' }, ...optionsOf(BUCKETS, BUCKET_NAMES)];
 
@@ -21,6 +22,12 @@ export default function Activity(): ReactElement {
   const [search, setSearch] = useState('');
   const [bucket, setBucket] = useState<Bucket | null>(null);
   const { hasEntries } = safeToSpend(useLedger(), useToday());
+  const isCramped = useIsCramped();
+  const add = {
+    icon: 'add',
+    label: 'Add an expense',
+    onPress: () => router.navigate('/add-expense'),
+  } as const;
   const hasSpending = hasEntries && !search && (bucket === null || bucket === 'spend');
 
   const empty =
@@ -53,13 +60,7 @@ export default function Activity(): ReactElement {
             label="Import a statement"
             onPress={() => router.navigate('/import')}
           />
-          <Button
-            small
-            icon="add"
-            text="Add"
-            label="Add an expense"
-            onPress={() => router.navigate('/add-expense')}
-          />
+          {isCramped ? <IconButton bordered {...add} /> : <Button small text="Add" {...add} />}
         </>
       }
     >

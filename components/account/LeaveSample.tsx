@@ -34,6 +34,6 @@ export function LeaveSampleNotice(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  link: { minHeight: TOUCH_TARGET, marginVertical: -14, justifyContent: 'center' },
+  link: { minHeight: TOUCH_TARGET, marginVertical: -14, paddingVertical: 14, justifyContent: 'center' },
   underlined: { textDecorationLine: 'underline' },
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { ChipField } from '@/components/ui/Chips';
-import { layout, Row } from '@/components/ui/Layout';
 import { Divider } from '@/components/ui/List';
+import { Pair } from '@/components/ui/Pair';
 import { Text } from '@/components/ui/Text';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import type { Expected } from '@/core/features/balanceCheck/expected';
@@ -28,12 +28,12 @@ interface GapPreviewProps {
 
 function Line({ label, amount, strong }: { label: string; amount: string; strong?: boolean }): ReactElement {
   return (
-    <Row>
-      <Text variant={strong ? 'row' : undefined} tone={strong ? 'text' : 'muted'} style={layout.grow}>
+    <Pair>
+      <Text variant={strong ? 'row' : undefined} tone={strong ? 'text' : 'muted'}>
         {label}
       </Text>
       <Text variant={strong ? 'section' : 'amount'}>{amount}</Text>
-    </Row>
+    </Pair>
   );
 }
 

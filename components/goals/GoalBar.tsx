@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, layout, Row } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
+import { Pair } from '@/components/ui/Pair';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { TeenSummary } from '@/core/features/family/api';
@@ -8,6 +9,7 @@ import { formatMoneyShort } from '@/core/basics/money/formatMoney';
 import { type MoneyFormatter, useMoney } from '@/src/store/profile';
 import { space } from '@/src/theme/scales';
 import { useColors } from '@/src/theme/theme';
+import { useIsCramped } from '@/src/theme/useIsCramped';
 import { GoalBadge } from './goalLook';
 
 type GoalFigures = TeenSummary['goals'][number];
@@ -26,17 +28,18 @@ export function GoalBar({
   children?: ReactNode;
 }): ReactElement {
   const money = useMoney();
+  const isCramped = useIsCramped();
   const { ink } = useColors().buckets.goals;
   return (
     <Row style={styles.row}>
-      <GoalBadge icon={goal.icon} />
+      {!isCramped && <GoalBadge icon={goal.icon} />}
       <Column grow gap="sm">
-        <Row>
-          <Text variant="row" numberOfLines={2} style={layout.grow}>
+        <Pair>
+          <Text variant="row" numberOfLines={2}>
             {goal.name}
           </Text>
           <Text variant="amount">{goal.percent}%</Text>
-        </Row>
+        </Pair>
         <ProgressBar share={goal.percent / 100} label={`${goal.name} progress`} color={ink} />
         <Row wrap spread gap="xs">
           <Text variant="caption" tone="muted">

@@ -31,7 +31,7 @@ export function BucketOutlook(): ReactElement {
         <Text variant="overline" tone="muted" center>
           All buckets by {end}
         </Text>
-        <Text variant={money(totalYearEndCents).length > 11 ? 'figure' : 'hero'} center>
+        <Text variant={money(totalYearEndCents).length > 9 ? 'figure' : 'hero'} center>
           {money(totalYearEndCents)}
         </Text>
         <Text tone="muted" center>

@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
   sign: {
     minHeight: TOUCH_TARGET,
     marginVertical: -13.5,
+    paddingVertical: 13.5,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { SegmentField } from '@/components/ui/Chips';
 import { type FieldProps, Problem } from '@/components/ui/Field';
-import { Column, layout, Row } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
+import { Pair } from '@/components/ui/Pair';
 import { Text } from '@/components/ui/Text';
 import { MoneyField } from '@/components/ui/TextField';
 import { formatMoney } from '@/core/basics/money/formatMoney';
@@ -65,10 +66,10 @@ export function SharesField({ total, value, onChange, error }: SharesFieldProps)
                   onChange={(text) => onChange({ ...value, typed: { ...typed, [id]: text } })}
                 />
               ) : (
-                <Row key={id}>
-                  <Text style={layout.grow}>{label}</Text>
+                <Pair key={id}>
+                  <Text>{label}</Text>
                   <Text variant="amount">{formatMoney(cents)}</Text>
-                </Row>
+                </Pair>
               );
             })}
           </Card>

@@ -91,6 +91,7 @@ export function RoundAction({ icon, ...props }: IconControlProps): ReactElement 
 const useStyles = themedStyles((colors) => ({
   button: {
     minHeight: 54,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { LAST_DAY } from '@/core/basics/time/day';
 import { fonts, radius, TOUCH_TARGET } from '@/src/theme/scales';
+import { browserTextScale } from '@/src/theme/textScale';
 import { useColors, useScheme } from '@/src/theme/theme';
 import type { DatePickerProps } from './DatePicker.types';
 
@@ -24,6 +25,7 @@ export function DatePicker({
       onChange={(event) => onChange(event.target.value)}
       style={{
         boxSizing: 'border-box',
+        maxWidth: '100%',
         minHeight: TOUCH_TARGET,
         padding: '0 12px',
         borderRadius: radius.pill,
@@ -31,7 +33,7 @@ export function DatePicker({
         background: chosen ? colors.tint : colors.card,
         color: colors.text,
         colorScheme: scheme,
-        font: `13px ${fonts.semibold}`,
+        font: `${13 * browserTextScale()}px ${fonts.semibold}`,
       }}
     />
   );

@@ -48,7 +48,9 @@ export function LookPicker({ title, setting, level }: LookPickerProps): ReactEle
               <View style={isLocked && styles.locked}>
                 <LookSample unlock={unlock} size={56} />
               </View>
-              <Text variant="label">{unlock.name}</Text>
+              <Text variant="label" maxFontSizeMultiplier={1.7}>
+                {unlock.name}
+              </Text>
               <Row gap="xs">
                 {(isLocked || isChosen) && (
                   <Icon

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconBadge, type IconName } from '@/components/ui/Icon';
-import { Column, layout, Row } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
+import { Pair } from '@/components/ui/Pair';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Heading, Text } from '@/components/ui/Text';
 import type { Bucket } from '@/core/features/buckets/buckets';
@@ -61,12 +62,10 @@ export function RecapCard({ overline, figure, caption, bucket, picture, lines }:
         <Motion frames={RISE} at={280} style={[styles.lines, { backgroundColor: colors.card }]}>
           {lines.map(({ label, value, share }, index) => (
             <Column key={index} gap="xs">
-              <Row gap="sm">
-                <Text numberOfLines={2} style={layout.grow}>
-                  {label}
-                </Text>
+              <Pair>
+                <Text numberOfLines={2}>{label}</Text>
                 <Text variant="amount">{value}</Text>
-              </Row>
+              </Pair>
               {share !== undefined && <ProgressBar share={share} label={label} color={ink} />}
             </Column>
           ))}
