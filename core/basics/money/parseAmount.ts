@@ -44,7 +44,7 @@ export function parseAmount(typed: string, { allowZero = false } = {}): ParsedAm
   if (/^[-−–(]\s*\$?\s*[\d.]/.test(text)) return refused('negative');
   if (!/^[\d., ]+$/.test(text) || !/\d/.test(text)) return refused('notANumber');
 
-  const match = SPELLINGS.map((spelling) => spelling.exec(text)).find(Boolean);
+  const match = SPELLINGS.find((spelling) => spelling.test(text))?.exec(text);
   if (!match) return refused('separators');
   const [, dollars = '', decimals = ''] = match;
   if (decimals.length > 2) return refused('decimals');

@@ -6,12 +6,15 @@ const UNPRINTABLE = /[\u0000-\u001f\u007f\u200b\u202a-\u202e\ufeff\ud800-\udfff]
 // Putting stacked accents in order takes quadratic time. Unicode holds that no language stacks more than 30.
 const OVERSTACKED = /(\p{M}{30})\p{M}+/gu;
 
+// A lone plain space is left alone, so most text is not copied.
+const ODD_SPACING = /\s{2,}|[^\S ]/g;
+
 /** One line, as the user meant it. */
 export function cleanText(typed: string): string {
   return typed
     .replace(UNPRINTABLE, ' ')
     .replace(OVERSTACKED, '$1')
-    .replace(/\s+/g, ' ')
+    .replace(ODD_SPACING, ' ')
     .trim()
     .normalize('NFC');
 }

@@ -1,4 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { remembered } from '@/core/basics/remembered';
 
 /** `YYYY-MM-DD` on the user's own calendar. Days sort and compare as strings. */
 export type Day = string;
@@ -28,14 +29,22 @@ export function dateOf(day: Day): Date {
   return new Date(yearOf(day), Number(day.slice(5, 7)) - 1, dayOfMonth(day), 12);
 }
 
-/** Counted in UTC, which spares a look-up of the time zone's rules for each payday in a history. */
-export function addDays(day: Day, count: number): Day {
-  const date = new Date(Date.parse(day) + count * millisecondsInDay);
+/** Matching a statement asks about the same days for every line. This is over 25 years of them. */
+const DAYS_REMEMBERED = 10_000;
+
+const dayNumbered = remembered((number: number): Day => {
+  const date = new Date(number * millisecondsInDay);
   return dayFrom(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate());
-}
+}, DAYS_REMEMBERED);
+
+/** Counted in UTC, which spares a look-up of the time zone's rules for each payday in a history. */
+export const addDays = (day: Day, count: number): Day => dayNumbered(dayNumber(day) + count);
 
 /** Days and months as whole numbers, so that walking years of them needs no date arithmetic. */
-export const dayNumber = (day: Day): number => Date.parse(day) / millisecondsInDay;
+export const dayNumber = remembered(
+  (day: Day): number => Date.parse(day) / millisecondsInDay,
+  DAYS_REMEMBERED,
+);
 export function monthNumber(day: Day): number {
   const digit = (at: number): number => day.charCodeAt(at) - 48;
   return (digit(0) * 1000 + digit(1) * 100 + digit(2) * 10 + digit(3)) * 12 + digit(5) * 10 + digit(6) - 1;

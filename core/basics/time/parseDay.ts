@@ -13,6 +13,7 @@ const RUN_TOGETHER = [
   /^(\d\d)(\d\d)(20\d\d)$/,
   /^(\d\d?)([a-z]{3})(\d{2,4})$/,
 ];
+const SPELLINGS = [PARTS, ...RUN_TOGETHER];
 
 function partsOf(cell: string): string[] | undefined {
   if (cell.length > LONGEST) return undefined;
@@ -22,9 +23,8 @@ function partsOf(cell: string): string[] | undefined {
     .replace(WEEKDAY, '')
     .replace(TIME, '')
     .replace(/(\d)(st|nd|rd|th)\b/, '$1');
-  return [PARTS, ...RUN_TOGETHER]
-    .map((spelling) => spelling.exec(text))
-    .find(Boolean)
+  return SPELLINGS.find((spelling) => spelling.test(text))
+    ?.exec(text)
     ?.slice(1);
 }
 

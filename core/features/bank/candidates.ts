@@ -7,7 +7,15 @@ import { billClaimOf } from './billMatch';
 import { readMerchant } from './merchant';
 import { live, nearEachDay } from './nearby';
 import { type BankRow, type Direction, payeeId } from './records';
-import { compareMoney, JOIN_DAYS, type Likeness, mayBeSame, NEAR_DUE_DAYS, RANKS } from './sameMoney';
+import {
+  compareMoney,
+  JOIN_DAYS,
+  type Likeness,
+  mayBeSame,
+  type Money,
+  NEAR_DUE_DAYS,
+  RANKS,
+} from './sameMoney';
 import { type Entry, entryMoney, entryOf, isExpense, isGap, paymentBy, rowBehind, rowMoney } from './sides';
 
 /** An entry that the user made, and a line that could be the same money. */
@@ -32,6 +40,19 @@ const isOpen = (rows: RowSource, row: BankRow): boolean =>
   ['imported', 'waiting', 'joined', 'history'].includes(row.outcome) &&
   (!row.entryId || !!entryOf(rows, row));
 
+/** What `pick` makes of the items that it takes. It takes few, and `flatMap` would make a list for each. */
+function picked<Item>(
+  items: readonly Item[],
+  pick: (item: Item) => Candidate | false | undefined,
+): Candidate[] {
+  const found: Candidate[] = [];
+  for (const item of items) {
+    const candidate = pick(item);
+    if (candidate) found.push(candidate);
+  }
+  return found;
+}
+
 /** Finds what could be paired, among stored rows and `unsaved` lines. Make a new one after writing. */
 export function candidatesIn(
   rows: RowSource,
@@ -51,16 +72,21 @@ export function candidatesIn(
   const isUsers = (entry: Entry): boolean =>
     (entry.bankTxnId === null || !!joinedRow(entry)) && !isGap(rows, entry);
   // A joined expense can sit on its line's day, which is up to three before its own.
-  const entriesNear = {
-    debit: nearEachDay<Entry>(2 * JOIN_DAYS, (day) => rows.where('transactions', 'date', day)),
-    credit: nearEachDay<Entry>(2 * JOIN_DAYS, (day) => rows.where('incomes', 'date', day)),
-  };
+  const spentNear = nearEachDay<Entry>(2 * JOIN_DAYS, (day) => rows.where('transactions', 'date', day));
+  const incomesNear = nearEachDay<Entry>(2 * JOIN_DAYS, (day) => rows.where('incomes', 'date', day));
   const paymentsNear = nearEachDay<Entry>(NEAR_DUE_DAYS, (day) =>
     rows
       .where('billPayments', 'dueOn', day)
       .flatMap((payment) => live(rows, 'transactions', payment.transactionId) ?? []),
   );
-  const typedMoney = remembered((entry: Entry) => entryMoney(rows, entry, joinedRow(entry)));
+  const expensesNear = remembered((day: Day) => [...new Set(spentNear(day).concat(paymentsNear(day)))]);
+  /** Null for an entry that is not the user's own. */
+  const typedMoney = remembered((entry: Entry) =>
+    isUsers(entry) ? entryMoney(rows, entry, joinedRow(entry)) : null,
+  );
+  const separatedNear = remembered((day: Day) =>
+    rowsNear(day).filter(({ apartFrom }) => apartFrom.length > 0),
+  );
   const realMoney = remembered((row: BankRow) => rowMoney(rows, row));
   const claimOf = remembered((row: BankRow) => billClaimOf(rows, row, bills));
 
@@ -76,23 +102,23 @@ export function candidatesIn(
   /** The user has told it from a charge like this one, such as yesterday's fare, or it names another shop. */
   function isInDoubt(entry: Entry, row: BankRow, rank: number): boolean {
     const isLike = (other: BankRow): boolean => other.merchantKey === row.merchantKey;
-    if (rowsNear(entry.date).some((other) => other.apartFrom.includes(entry.id) && isLike(other)))
+    if (separatedNear(entry.date).some((other) => other.apartFrom.includes(entry.id) && isLike(other)))
       return true;
     if (rank !== RANKS.unusual || !isExpense(entry) || !entry.merchant) return false;
     const { key } = readMerchant(entry.merchant);
     return key !== row.merchantKey && !!live(rows, 'bankPayees', payeeId('debit', key))?.sightings.length;
   }
 
-  function compare(entry: Entry, row: BankRow): Candidate | [] {
-    if (!isUsers(entry) || row.apartFrom.includes(entry.id) || !isOpen(rows, row)) return [];
-    const typed = typedMoney(entry);
-    const likeness = compareMoney(typed, realMoney(row));
-    if (!likeness || payDifferentBills(entry, row)) return [];
-    const isDoubtful =
-      likeness.verdict === 'same' && row.entryId !== entry.id && isInDoubt(entry, row, likeness.rank);
+  function compare(entry: Entry, typed: Money | null, row: BankRow, real: Money): Candidate | undefined {
+    const likeness = typed && compareMoney(typed, real);
+    if (!likeness || row.apartFrom.includes(entry.id)) return undefined;
+    if (!isOpen(rows, row) || payDifferentBills(entry, row)) return undefined;
+    const { verdict, rank, daysApart } = likeness;
+    const isDoubtful = verdict === 'same' && row.entryId !== entry.id && isInDoubt(entry, row, rank);
     return {
-      ...likeness,
-      ...(isDoubtful && { verdict: 'ask' }),
+      verdict: isDoubtful ? 'ask' : verdict,
+      rank,
+      daysApart,
       entry,
       row,
       isTypedLater: typed.date > row.date,
@@ -100,22 +126,23 @@ export function candidatesIn(
   }
 
   const areClose = (entry: Entry, row: BankRow): boolean =>
-    directionOf(entry) === row.direction && mayBeSame(entry.amountCents, row.amountCents);
+    mayBeSame(entry.amountCents, row.amountCents) && directionOf(entry) === row.direction;
 
   return {
     joinedRow,
     ofEntry(entry) {
+      const typed = typedMoney(entry);
+      if (!typed) return [];
       const near = rowsNear(entry.date);
-      const { dueOn } = typedMoney(entry);
-      const all = dueOn ? [...new Set([...near, ...rowsNear(dueOn)])] : near;
-      return all.filter((row) => areClose(entry, row)).flatMap((row) => compare(entry, row));
+      const all = typed.dueOn ? [...new Set([...near, ...rowsNear(typed.dueOn)])] : near;
+      return picked(all, (row) => areClose(entry, row) && compare(entry, typed, row, realMoney(row)));
     },
     ofRow(row) {
-      const near = entriesNear[row.direction](row.date);
-      const paid =
-        row.direction === 'debit' ? paymentsNear(row.date).concat(claimOf(row)?.markedPaid ?? []) : [];
-      const close = near.concat(paid).filter((entry) => areClose(entry, row));
-      return [...new Set(close)].flatMap((entry) => compare(entry, row));
+      const markedPaid = claimOf(row)?.markedPaid;
+      const near = row.direction === 'debit' ? expensesNear(row.date) : incomesNear(row.date);
+      const all = markedPaid && !near.includes(markedPaid) ? [...near, markedPaid] : near;
+      const real = realMoney(row);
+      return picked(all, (entry) => areClose(entry, row) && compare(entry, typedMoney(entry), row, real));
     },
   };
 }

@@ -14,8 +14,14 @@ export function live<Table extends TableName>(
   return stored?.deleted ? undefined : stored?.row;
 }
 
-export const daysAround = (day: Day, before: number, after = before): Day[] =>
-  Array.from({ length: before + after + 1 }, (_, index) => addDays(day, index - before));
+export function daysAround(day: Day, before: number, after = before): Day[] {
+  const days: Day[] = [];
+  for (let count = -before; count <= after; count += 1) days.push(addDays(day, count));
+  return days;
+}
+
+/** Several times quicker than `flat`, which copies item by item. */
+const joined = <Item>(lists: (readonly Item[])[]): Item[] => ([] as Item[]).concat(...lists);
 
 /** The rows from some days before a day to some days after it. */
 export function datedNear<Table extends DatedTable>(
@@ -25,11 +31,11 @@ export function datedNear<Table extends DatedTable>(
   before: number,
   after = before,
 ): Tables[Table][] {
-  return daysAround(day, before, after).flatMap((each) => rows.where(table, 'date', each));
+  return joined(daysAround(day, before, after).map((each) => rows.where(table, 'date', each)));
 }
 
 /** For asking about many days while nothing is written: `on` is called once for each. */
 export function nearEachDay<Item>(days: number, on: (day: Day) => readonly Item[]): (day: Day) => Item[] {
   const onDay = remembered(on);
-  return remembered((day) => daysAround(day, days).flatMap((each) => onDay(each)));
+  return remembered((day) => joined(daysAround(day, days).map(onDay)));
 }

@@ -47,7 +47,7 @@ function candidatesAround(
   { entries = [], rows = [], unsaved = [], bills = [] }: Arrivals,
 ): Candidate[] {
   const toVisit: (Entry | BankRow)[] = [...entries, ...rows, ...unsaved];
-  const days = toVisit.map(({ date }) => date).sort();
+  const days = [...new Set(toVisit.map(({ date }) => date))].sort();
   if (days.length === 0) return [];
   const [firstDay, lastDay] = [addDays(days[0]!, -REACH_DAYS), addDays(days.at(-1)!, REACH_DAYS)];
   const candidates = candidatesIn(source, unsaved, bills);

@@ -60,6 +60,19 @@ const isRounded = (typed: Cents, real: Cents): boolean => typed % 100 === 0 && M
 export const mayBeSame = (typed: Cents, real: Cents): boolean =>
   isWithinPercent(real, typed, HALF) || isWithinPercent(typed, real, HALF) || isRounded(typed, real);
 
+const isTipped = (typed: Money, real: Money): boolean =>
+  hasTip(typed.amountCents, real.amountCents) ||
+  (!!real.pending && hasTip(real.amountCents, typed.amountCents));
+
+/** Only a bill or a paycheck can be far off. Amounts cost less to compare than days or names, so they go first. */
+function areAmountsClose(typed: Money, real: Money): boolean {
+  const { kind, amountCents } = typed;
+  if (kind === 'bill' || kind === 'paycheck') return mayBeSame(amountCents, real.amountCents);
+  return (
+    amountCents === real.amountCents || isRounded(amountCents, real.amountCents) || isTipped(typed, real)
+  );
+}
+
 type Finding = [Likeness['verdict'], number] | undefined;
 
 function byAmount(typed: Cents, real: Cents, isNamed: boolean): Finding {
@@ -102,15 +115,14 @@ function findingFor(typed: Money, real: Money, daysApart: number): Finding {
   const found = isNear ? byAmount(typed.amountCents, real.amountCents, isNamed) : undefined;
   if (found) return found;
   if (typed.kind === 'paycheck') return asPaycheck(typed, real, isNamed);
-  const isTipped =
-    hasTip(typed.amountCents, real.amountCents) ||
-    (real.pending && hasTip(real.amountCents, typed.amountCents));
-  return typed.kind === 'expense' && isNear && isNamed && isTipped ? ['same', RANKS.near] : undefined;
+  return typed.kind === 'expense' && isNear && isNamed && isTipped(typed, real)
+    ? ['same', RANKS.near]
+    : undefined;
 }
 
 /** The one rule for whether what the user entered is the same money as `real`, which goes the same way. */
 export function compareMoney(typed: Money, real: Money): Likeness | undefined {
-  if (!mayBeSame(typed.amountCents, real.amountCents)) return undefined;
+  if (!areAmountsClose(typed, real)) return undefined;
   const daysFrom = (day: Day): number => Math.abs(daysBetween(day, real.date));
   const daysApart = Math.min(daysFrom(typed.date), typed.dueOn ? daysFrom(typed.dueOn) : Infinity);
   if (

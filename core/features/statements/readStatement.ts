@@ -66,7 +66,7 @@ function readTable(table: Table, known: Record<string, Answers>): Reading {
   const { settled, skipped } = settledRows(table.rows, widthsOf(table.headings, sample), columns, dayOfCell);
   const ways = waysOf(settled, columns).map((way) => (answers.swapped ? -way : way));
   const rows = settled.filter((_, at) => ways[at]);
-  const lines = settled.flatMap((row, at) => (ways[at] ? fileLine(row, ways[at], columns) : []));
+  const lines = ways.filter(Boolean).map((way, at) => fileLine(rows[at]!, way, columns));
   const account = { ...accountOf(lines, rows, columns), ...table.account };
   if (account.type === 'card') {
     lines.forEach((line, at) => (line.isOwnTransfer ||= paysCard(line, rows[at]!, columns)));

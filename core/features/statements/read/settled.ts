@@ -75,7 +75,8 @@ export function settledRows(
     else if (isPendingSection || PENDING.test(dateCell)) skipped.push(skip('pending', row));
     else {
       const reason = whyUnsettled(cells ?? row, columns);
-      if (!reason && date && amount?.cents) settled.push({ cells: cells!, date, ...amount });
+      if (!reason && date && amount?.cents)
+        settled.push({ cells: cells!, date, cents: amount.cents, side: amount.side });
       else skipped.push(skip(reason ?? (!date ? 'date' : amount ? 'zero' : 'amount'), row));
     }
   }

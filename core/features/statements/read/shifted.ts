@@ -24,6 +24,7 @@ const isStrayText = (cell?: string): boolean => !isBlank(cell) && centsIn(cell) 
  * Credit. This puts them back, or answers undefined when it cannot tell how.
  */
 export function unshifted(cells: string[], widths: Widths, columns: Columns): string[] | undefined {
+  if (cells.length <= Math.min(widths.named, widths.usual)) return cells;
   const money = [columns.amount, columns.out, columns.in].filter((column) => column !== undefined);
   // A spreadsheet pads every row to the longest, which hides the extra cell.
   const isHidden =
