@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { LogIncome } from '@/components/income/LogIncome';
 import { INCOME_KINDS } from '@/core/features/income/records';
+import { dayField } from '@/core/basics/commands/fields';
 
 export default function LogIncomeScreen({
   kind,
   job,
   amount = '',
+  date,
   then,
 }: {
+  date?: string;
   then?: string;
   kind?: string;
   job?: string;
@@ -17,6 +20,7 @@ export default function LogIncomeScreen({
     <LogIncome
       kind={INCOME_KINDS.find((known) => known === kind) ?? 'paycheck'}
       jobId={job}
+      date={dayField.safeParse(date).data}
       amountCents={amount}
       staysAfter={then === 'back'}
     />

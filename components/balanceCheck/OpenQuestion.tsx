@@ -51,7 +51,7 @@ export function OpenQuestion({
         <Button
           small
           label="Yes, log it"
-          onPress={() => router.navigate('/log-income', { job: job.id, then: 'back' })}
+          onPress={() => router.navigate('/log-income', { job: job.id, date: nextPayday!, then: 'back' })}
         />
         {notYet}
       </Notice>

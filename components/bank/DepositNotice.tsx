@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { act } from '@/components/forms/act';
 import { celebrateIncome } from '@/components/game/celebrateIncome';
+import { depositTerms } from '@/components/income/depositTerms';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/Toast';
@@ -11,7 +12,6 @@ import { type BankRow, isFoundPaycheck } from '@/core/features/bank/records';
 import { BUCKET_NAMES } from '@/core/features/buckets/buckets';
 import { splitAmount } from '@/core/features/buckets/split';
 import { type IncomeKind, incomeTitle } from '@/core/features/income/records';
-import { carryPreview } from '@/core/features/period/carryPreview';
 import { bucketThatPaid } from '@/core/features/tabs/bucketThatPaid';
 import type { Person } from '@/core/features/tabs/records';
 import { friendlyDate, shortDate } from '@/core/basics/time/dayLabels';
@@ -28,7 +28,8 @@ export function DepositNotice({ deposit }: { deposit: BankRow }): ReactElement {
   const { id, amountCents, date, merchant } = deposit;
 
   const place = async (kind: IncomeKind): Promise<void> => {
-    if (!(await act('bank.placeDeposit', { id, kind, split, ...carryPreview(ledger, date).answer }))) return;
+    const terms = kind === 'paycheck' ? await depositTerms(ledger, deposit) : {};
+    if (!(await act('bank.placeDeposit', { id, kind, split, ...terms }))) return;
     if (kind === 'refund') showToast('Added to Spend.');
     else celebrateIncome(depositIncomeId(deposit));
   };

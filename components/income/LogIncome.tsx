@@ -23,6 +23,7 @@ import { depositIncomeId } from '@/core/features/bank/deposits';
 import { waitingPaycheck } from '@/core/features/bank/figures';
 import { CarryField } from './CarryField';
 import { confirmAmount, confirmRepeat } from './confirmUnusual';
+import { depositTerms } from './depositTerms';
 import { FoundPaycheck } from './FoundPaycheck';
 import { IncomeFields } from './IncomeFields';
 import type { LogValues } from './incomeValues';
@@ -32,7 +33,7 @@ import { RecentIncomeChips } from './RecentIncomeChips';
 import { StatedBalanceQuestions } from './StatedBalanceQuestions';
 import { usePaycheckDraft } from './usePaycheckDraft';
 
-interface LogIncomeProps extends Pick<LogValues, 'kind' | 'jobId' | 'amountCents'> {
+interface LogIncomeProps extends Pick<LogValues, 'kind' | 'jobId' | 'amountCents' | 'date'> {
   /** Goes back to the screen that opened it, and not to Home. */
   staysAfter: boolean;
 }
@@ -46,7 +47,7 @@ export function LogIncome({ staysAfter, ...start }: LogIncomeProps): ReactElemen
   const [id] = useState(newId);
   const form = useForm<LogValues>({
     ...start,
-    ...{ source: undefined, date: undefined, returnedTo: null, keepsSchedule: false },
+    ...{ source: undefined, returnedTo: null, keepsSchedule: false },
     ...{ isAnotherJob: undefined, payFrequency: 'varies', isInBalance: false, stillToMove: undefined },
   });
   const { kind, keepsSchedule, leftoverChoice, overspendChoice } = form.values;
@@ -72,7 +73,7 @@ export function LogIncome({ staysAfter, ...start }: LogIncomeProps): ReactElemen
 
   const splitFound = form.submit(async () => {
     if (!found) return;
-    await run('bank.placeDeposit', { id: found.id, kind, split, ...carryPreview(ledger, found.date).answer });
+    await run('bank.placeDeposit', { id: found.id, kind, split, ...(await depositTerms(ledger, found)) });
     celebrateIncome(depositIncomeId(found));
     leave();
   });

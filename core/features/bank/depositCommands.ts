@@ -6,7 +6,7 @@ import { bucketField } from '@/core/features/buckets/bucketField';
 import { idField } from '@/core/basics/commands/fields';
 import { type Id, nameId } from '@/core/basics/ids';
 import { INCOME_KINDS } from '@/core/features/income/records';
-import { paycheckColumns, paycheckTerms } from '@/core/features/income/paycheckTerms';
+import { addNewJob, paycheckColumns, paycheckTerms } from '@/core/features/income/paycheckTerms';
 import { logRepayment, routeRepayment } from '@/core/features/tabs/repaymentCommands';
 import { putIncome } from './deposits';
 import { loggedFor } from './doubles';
@@ -49,6 +49,7 @@ export const depositCommands = {
           ...paycheckColumns(kind, terms),
         }),
       );
+      addNewJob(context, kind, terms);
       if (isPay) updatePayee(context, row, { notPaycheck: false });
       matchEntry(context, entryId);
     },

@@ -12,13 +12,12 @@ import {
 } from '@/core/basics/commands/fields';
 import { followIncome } from '@/core/features/tabs/repayments';
 import { checkHolding } from '@/core/features/balanceCheck/checks';
-import { addJob, jobNameField, scheduleFields } from '@/core/features/jobs/commands';
 import { answerCarry } from '@/core/features/period/commands';
 import { matchEntry } from '@/core/features/bank/settle';
 import { paydayRows, termsFor } from '@/core/features/period/paydayTerms';
 import { addIncome, allocate, setIncomeDeleted } from './allocate';
 import { checkMove } from './moved';
-import { paycheckColumns, paycheckTerms, rememberTerms } from './paycheckTerms';
+import { addNewJob, paycheckColumns, paycheckTerms, rememberTerms } from './paycheckTerms';
 import { INCOME_KINDS } from './records';
 
 const details = z.object({
@@ -28,7 +27,7 @@ const details = z.object({
   source: optionalTextField(),
   returnedTo: bucketField.nullable().optional(),
   isRepeat: z.boolean().optional(),
-  ...paycheckTerms.shape,
+  ...paycheckTerms.omit({ newJob: true }).shape,
 });
 
 export const incomeCommands = {
@@ -37,24 +36,13 @@ export const incomeCommands = {
     details.extend({
       id: idField,
       split: splitSchema,
+      newJob: paycheckTerms.shape.newJob,
       isInBalance: z.boolean().optional(),
       /** For income that a stated balance already holds: whether its shares are still to be moved out of that. */
       stillToMove: z.boolean().optional(),
-      /** The job that `jobId` names, when this is its first paycheck. */
-      newJob: z.object({ name: jobNameField, ...scheduleFields }).optional(),
     }),
     (args, context) => {
-      const {
-        id,
-        amountCents,
-        date,
-        kind,
-        source,
-        jobId,
-        newJob,
-        isRepeat = false,
-        isInBalance = false,
-      } = args;
+      const { id, amountCents, date, kind, source, isRepeat = false, isInBalance = false } = args;
       refuseFuture(date, context);
       const check = checkHolding(context, { date, createdAt: context.at, isInBalance });
       // A starting balance is what there is to spend. A bank's balance may still hold the other shares.
@@ -68,7 +56,7 @@ export const incomeCommands = {
         returnedTo: (kind === 'refund' && args.returnedTo) || (isHistory ? 'spend' : null),
       });
       if (!added) return;
-      if (kind === 'paycheck' && jobId && newJob) addJob(context, { id: jobId, ...newJob });
+      addNewJob(context, kind, args);
       rememberTerms(context, kind, terms);
       matchEntry(context, id);
     },

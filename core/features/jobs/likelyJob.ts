@@ -3,6 +3,7 @@ import { foldText } from '@/core/basics/text/cleanText';
 import { type Day, daysBetween } from '@/core/basics/time/day';
 import { paydaysOf } from './comingPaydays';
 import { isNear } from './payCalendar';
+import { schedulePreview } from './schedulePreview';
 import { activeJobs, jobStandings, type JobStanding } from './standings';
 
 const SOURCES_REMEMBERED = 20;
@@ -32,3 +33,9 @@ export function jobDueOn(ledger: Ledger, day: Day): JobStanding | undefined {
 /** A job's latest payday that has come with no paycheck. Pay is more likely to be logged late than paid late. */
 export const missedPayday = (standing: JobStanding, today: Day): Day | null =>
   paydaysOf(standing, today).at(-1)?.expectedOn ?? null;
+
+/** Pay from a source that no job has had, on a day that is not the due job's payday. */
+export function mayBeAnotherJob(ledger: Ledger, source: string, date: Day): boolean {
+  const due = jobNamed(ledger, source) ? undefined : jobDueOn(ledger, date);
+  return !!due?.lastPaidOn && schedulePreview(due, { id: '', date, keepsSchedule: false }).isOffSchedule;
+}

@@ -4,9 +4,12 @@ import { addDays, daysBetween } from '@/core/basics/time/day';
 import { earningsIn } from '@/core/features/roth/rothYear';
 import { testBudget } from '@/core/testing/testBudget';
 import { todosOf } from '@/core/whole/todos/todos';
+import { nameId } from '@/core/basics/ids';
+import { linkedBudget } from '@/core/features/bank/testing/linkedBudget';
+import { PRESET_SPLITS } from '@/core/features/buckets/split';
 import { jobDueOn, missedPayday } from './likelyJob';
 import { schedulePreview } from './schedulePreview';
-import { jobStandingOf } from './standings';
+import { jobStandingOf, jobStandings } from './standings';
 
 function paidOn(payFrequency, days, setUp = {}) {
   const budget = testBudget({ today: days[0], payFrequency, ...setUp });
@@ -147,6 +150,26 @@ describe('several jobs', () => {
     budget.today = '2027-01-09';
     budget.earn(12_000);
     expect(budget.safe()).toMatchObject({ cents: 36_000, nextPayday: '2027-01-22' });
+  });
+
+  it.each([
+    [{}, 1],
+    [{ jobId: nameId('pool'), newJob: { name: 'Pool', payFrequency: 'varies' } }, 2],
+  ])('a deposit from a new payer, split with %j, sweeps nothing and moves no payday', (terms, jobCount) => {
+    const budget = linkedBudget();
+    budget.earn(60_000, { source: 'Diner' });
+    budget.wait(5);
+    budget.receive([budget.credit(12_000)]);
+    const [{ id }] = budget.waiting();
+    budget.run('bank.placeDeposit', {
+      id,
+      kind: 'paycheck',
+      split: PRESET_SPLITS.balanced,
+      leftoverChoice: 'save',
+      ...terms,
+    });
+    expect(budget.safe()).toMatchObject({ cents: 36_000, nextPayday: '2027-01-22' });
+    expect(jobStandings(budget.ledger)).toHaveLength(jobCount);
   });
 
   it('shows one job’s payday while the other is late, and drops a paused job', () => {

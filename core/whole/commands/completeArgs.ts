@@ -4,9 +4,10 @@ import { addDays, type Day, FIRST_DAY, isInRange } from '@/core/basics/time/day'
 import { expectedBalance, unansweredPayday } from '@/core/features/balanceCheck/expected';
 import { netChange } from '@/core/features/buckets/balances';
 import { heldAfterRedating } from '@/core/features/period/redated';
+import { KEEP } from '@/core/features/period/carryPreview';
 import { MOST_HELD } from '@/core/features/period/commands';
 import { goalsOverview } from '@/core/features/goals/overview';
-import { jobDueOn, jobNamed } from '@/core/features/jobs/likelyJob';
+import { jobDueOn, jobNamed, mayBeAnotherJob } from '@/core/features/jobs/likelyJob';
 import { payableBillIds } from '@/core/features/bank/figures';
 import { billTypedFor } from '@/core/features/bank/keep';
 import { termsFor } from '@/core/features/period/paydayTerms';
@@ -48,7 +49,9 @@ const COMPLETERS: { [Name in CommandName]?: Completer<Name> } = {
     if (!deposit || args.kind !== 'paycheck') return;
     const { date, merchant } = deposit;
     const jobId = args.jobId ?? (jobNamed(ledger, merchant) ?? jobDueOn(ledger, date))?.job.id;
-    return { jobId, ...termsFor(ledger, { ...args, date, jobId }) };
+    // It must not move the other job's paydays or sweep its money.
+    const aside = mayBeAnotherJob(ledger, merchant, date) && { ...KEEP, keepsSchedule: true };
+    return { jobId, ...termsFor(ledger, { ...args, date, jobId }), ...aside };
   },
 
   'move.check': ({ bucket }, ledger) => (bucket === 'goals' ? goalRoom(ledger) : undefined),
