@@ -10,7 +10,7 @@ import {
   signUp,
   submit,
 } from './support/actions';
-import { audit, auditDialog, cutOff, LOOKS } from './support/audit';
+import { audit, auditDialog, cutOff, loaded, LOOKS } from './support/audit';
 import { runningAnimations } from './support/game';
 import { startTrial } from './support/plans';
 import { callApi, screenUrls } from './support/screens';
@@ -131,21 +131,36 @@ test('the core job by keyboard, finding each control by the role and name that a
   await expect(move).toBeChecked();
 });
 
-test('the core job at 320 px with text at 200%', async ({ page, server }) => {
-  await page.setViewportSize({ width: 320, height: 640 });
-  await page.addInitScript(() =>
-    document.addEventListener('readystatechange', () => (document.documentElement.style.fontSize = '200%')),
+test.describe('at 320 px with text at 200%', () => {
+  test.use({ viewport: { width: 320, height: 640 } });
+  test.beforeEach(({ page }) =>
+    page.addInitScript(() =>
+      document.addEventListener('readystatechange', () => (document.documentElement.style.fontSize = '200%')),
+    ),
   );
-  await signUp(page, server);
-  const label = page.getByText('No paycheck yet');
-  await expect(label).toHaveCSS('font-size', '28px');
-  await page.getByTestId('log-paycheck').click();
-  await page.getByTestId('amount').fill('1234.56');
-  expect(await cutOff(page)).toEqual([]);
-  await submit(page);
-  await page.getByTestId('celebration-done').click();
-  await expectSafeToSpend(page, '$617.28');
-  await page.getByTestId('move-save').click();
-  await expect(page.getByTestId('move-save')).toBeChecked();
-  expect(await cutOff(page)).toEqual([]);
+
+  test('the core job', async ({ page, server }) => {
+    await signUp(page, server);
+    const label = page.getByText('No paycheck yet');
+    await expect(label).toHaveCSS('font-size', '28px');
+    await page.getByTestId('log-paycheck').click();
+    await page.getByTestId('amount').fill('1234.56');
+    expect(await cutOff(page)).toEqual([]);
+    await submit(page);
+    await page.getByTestId('celebration-done').click();
+    await expectSafeToSpend(page, '$617.28');
+    await page.getByTestId('move-save').click();
+    await expect(page.getByTestId('move-save')).toBeChecked();
+    expect(await cutOff(page)).toEqual([]);
+  });
+
+  test('no screen of a full account runs past the edge', async ({ page }) => {
+    test.setTimeout(600_000);
+    await openSample(page);
+    for (const url of await screenUrls(page)) {
+      await page.goto(url);
+      await loaded(page);
+      expect.soft(await cutOff(page), url).toEqual([]);
+    }
+  });
 });

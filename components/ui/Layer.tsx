@@ -2,6 +2,7 @@ import { createContext, type ReactElement, type ReactNode, use, useId, useLayout
 import { Modal, Platform } from 'react-native';
 import { create } from 'zustand';
 import { TapShield } from './doubleTap';
+import { useIsCovered } from './useIsCovered';
 
 /** iOS drops a modal that opens while another is showing or still closing. */
 const CLOSING_MS = 100;
@@ -52,6 +53,7 @@ export function Layer({ label, onClose, fades, children }: LayerProps): ReactEle
   // One that is rendered inside another is presented by it.
   const takesTurns = !use(InLayer) && Platform.OS === 'ios';
   const hasTurn = useTurn(({ showing }) => !takesTurns || showing === id);
+  const isCovered = useIsCovered(id);
   useLayoutEffect(() => (takesTurns ? takeTurn(id) : undefined), [takesTurns, id]);
 
   return (
@@ -62,6 +64,7 @@ export function Layer({ label, onClose, fades, children }: LayerProps): ReactEle
       navigationBarTranslucent
       animationType={fades ? 'fade' : 'none'}
       aria-label={label}
+      aria-hidden={isCovered}
       onRequestClose={onClose}
     >
       <InLayer value>{children}</InLayer>

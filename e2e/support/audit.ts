@@ -19,10 +19,14 @@ export const cutOff = (page: Page) =>
       .map((element) => element.textContent),
   );
 
-/** No axe violation, and nothing wider than the window. */
-export async function audit(page: Page, name: string) {
+export async function loaded(page: Page) {
   await expect(page.getByRole('heading').or(page.getByRole('dialog')).first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+}
+
+/** No axe violation, and nothing wider than the window. */
+export async function audit(page: Page, name: string) {
+  await loaded(page);
   // Fades and slides are measured once they have come to rest.
   await expect(async () => {
     // The app has no frames, so axe need not open a second page to merge their results.
