@@ -45,6 +45,8 @@ export function likelyAccount(ledger: Ledger, lines: readonly Line[]): BankAccou
       (row) =>
         row.amountCents === line.amountCents &&
         row.direction === line.direction &&
+        // A wallet's payment and the bank's line that funded it look alike, but are of two accounts.
+        (row.purpose === 'wallet') === (line.purpose === 'wallet') &&
         namesAgree(row.merchant, line.merchant),
     );
     if (same) shared.set(same.accountId, (shared.get(same.accountId) ?? 0) + 1);

@@ -13,10 +13,11 @@ import { hasTip, isCommonPrice, JOIN_DAYS, RANKS } from './sameMoney';
 import type { Statement } from './statement';
 import { TRANSFER_DAYS } from './transfers';
 
-/** A wallet's payment shows again at the bank that funded it, as "VENMO". */
+/** A wallet's payment shows again at the bank that funded it, as "VENMO". A line that is a transfer funds no other. */
 const funds = (row: BankRow, payment: BankRow, paidFrom: BankAccount): boolean =>
   row.purpose === 'wallet' &&
   row.direction === 'debit' &&
+  !row.partnerId &&
   paidFrom.type === 'wallet' &&
   payment.purpose !== 'own';
 

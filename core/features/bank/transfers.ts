@@ -4,6 +4,7 @@ import type { RowSource } from '@/core/basics/ledger/tables';
 import { sumCents } from '@/core/basics/money/sum';
 import { compareText } from '@/core/basics/text/compareText';
 import { daysBetween } from '@/core/basics/time/day';
+import { isLinkFeed } from './accounts';
 import { billClaimOf } from './billMatch';
 import { makeMove, moveMadeBy, unmakeMove } from './madeMoves';
 import { datedNear, live } from './nearby';
@@ -26,6 +27,10 @@ function leadsTo(rows: RowSource, { purpose }: BankRow, other: BankRow): boolean
   return purpose !== 'ordinary';
 }
 
+/** A bank's line that a wallet's file shows too stands for a whole payment, and not for a top-up. */
+const areInOneFile = (a: BankRow, b: BankRow): boolean =>
+  a.feeds.some((feed) => !isLinkFeed(feed) && b.feeds.includes(feed));
+
 /** The same transfer as another account shows it. */
 function partnerOf(rows: RowSource, row: BankRow): BankRow | undefined {
   const daysOff = ({ date }: BankRow): number => Math.abs(daysBetween(date, row.date));
@@ -38,6 +43,7 @@ function partnerOf(rows: RowSource, row: BankRow): BankRow | undefined {
         leadsTo(rows, row, other) &&
         leadsTo(rows, other, row) &&
         !other.partnerId &&
+        !areInOneFile(row, other) &&
         ['transfer', 'imported', 'waiting'].includes(other.outcome),
     )
     .sort((a, b) => daysOff(a) - daysOff(b) || compareText(a.id, b.id))[0];

@@ -51,7 +51,7 @@ export function lineReader(
 export function prepare(ledger: Ledger, reading: Reading, today: Day): Prepared {
   const countsFrom = budgetStart(ledger, today);
   const [keptFrom, lastDay] = [historyKeptFrom({ countsFrom }), addDays(today, JOIN_DAYS)];
-  const all = [...reading.lines].sort((a, b) => compareText(a.date, b.date));
+  const all = reading.lines.concat(reading.topUps).sort((a, b) => compareText(a.date, b.date));
   const recent = all.filter(({ date }) => date >= keptFrom && date <= lastDay);
   const lines = recent.map(lineReader(ledger, reading, today));
   const from = all[0] && all[0].date < today ? all[0].date : today;

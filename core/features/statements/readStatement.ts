@@ -11,6 +11,7 @@ import { isOfx, ofxTable } from './read/ofxTable';
 import { type Answers, type Layout, type Problem, type Reading, type Table, unread } from './read/reading';
 import { cellAt, settledRows, skippedForDirection } from './read/settled';
 import { widthsOf } from './read/shifted';
+import { partialTopUps } from './read/topUps';
 
 const fileProblem = (message: string): Reading => unread({ kind: 'file', message });
 
@@ -63,7 +64,12 @@ function readTable(table: Table, known: Record<string, Answers>): Reading {
   if (!order) return unread(datesProblem(dates, orders), layout);
 
   const dayOfCell = remembered((cell: string) => parseDay(cell, order));
-  const { settled, skipped } = settledRows(table.rows, widthsOf(table.headings, sample), columns, dayOfCell);
+  const { settled, skipped, topUps } = settledRows(
+    table.rows,
+    widthsOf(table.headings, sample),
+    columns,
+    dayOfCell,
+  );
   const ways = waysOf(settled, columns).map((way) => (answers.swapped ? -way : way));
   const rows = settled.filter((_, at) => ways[at]);
   const lines = ways.filter(Boolean).map((way, at) => fileLine(rows[at]!, way, columns));
@@ -72,7 +78,16 @@ function readTable(table: Table, known: Record<string, Answers>): Reading {
     lines.forEach((line, at) => (line.isOwnTransfer ||= paysCard(line, rows[at]!, columns)));
   }
   const unclear = settled.filter((_, at) => !ways[at]).map(skippedForDirection);
-  return { lines, skipped: skipped.concat(unclear), account, layout, problem: null };
+  const partial = account.type === 'wallet' ? partialTopUps(topUps, lines) : [];
+  const taken = new Set(partial.map(({ asSkipped }) => asSkipped));
+  return {
+    lines,
+    topUps: partial.map((row) => ({ ...fileLine(row, 1, columns), isOwnTransfer: true })),
+    skipped: skipped.filter((each) => !taken.has(each)).concat(unclear),
+    account,
+    layout,
+    problem: null,
+  };
 }
 
 /**

@@ -62,6 +62,8 @@ export type Problem =
 export interface Reading {
   /** The settled lines, in the file's order. Empty while there is a problem. */
   lines: FileLine[];
+  /** What a wallet drew from a card or a bank for part of a payment. These are transfers, and in no total. */
+  topUps: FileLine[];
   skipped: Skipped[];
   account: FileAccount;
   /** Null when the file holds no table at all. */
@@ -73,6 +75,7 @@ export const UNKNOWN_ACCOUNT: FileAccount = { type: 'checking', mask: '', bankNa
 
 export const unread = (problem: Problem, layout: Layout | null = null): Reading => ({
   lines: [],
+  topUps: [],
   skipped: [],
   account: UNKNOWN_ACCOUNT,
   layout,

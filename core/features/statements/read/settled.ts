@@ -14,6 +14,12 @@ export interface Settled {
   side: 'out' | 'in' | null;
 }
 
+/** Money that a wallet drew from a card or a bank for a payment. */
+export interface TopUp extends Settled {
+  /** How it is listed if it is left out. */
+  asSkipped: Skipped;
+}
+
 export const cellAt = (cells: string[], column: number | undefined): string =>
   column === undefined ? '' : (cells[column] ?? '').trim();
 
@@ -21,7 +27,8 @@ const SUMMARY =
   /^(((beginning|opening|starting|previous|ending|closing|daily|available|current) (\w+ )?balance|balance (forward|brought|as of))\b|(sub|grand )?totals?( (debits|credits|withdrawals|deposits))?:?$)/i;
 const PENDING = /pending|processing|hold|authori[sz]|scheduled|in progress|unposted|uncleared|waiting/i;
 const FAILED = /fail|declin|denied|cancel|void|revers|revert|reject|expired|removed/i;
-const NOT_A_PAYMENT = /\b(hold|authorization|card deposit|deposit to pp)\b|^memo$/i;
+const TOP_UP = /\b(card deposit|deposit to pp)\b/i;
+const NOT_A_PAYMENT = new RegExp(`\\b(hold|authorization)\\b|^memo$|${TOP_UP.source}`, 'i');
 const SECTION = /^(pending|posted|cleared|completed)( transactions| activity)?:?$/i;
 
 const skip = (reason: SkipReason, cells: string[]): Skipped => ({
@@ -40,6 +47,15 @@ function amountOf(cells: string[], columns: Columns): Pick<Settled, 'cents' | 's
   return out ? { cents: out, side: 'out' } : { cents: into, side: 'in' };
 }
 
+const isInDollars = (cells: string[], { currency }: Columns): boolean =>
+  /^(usd?|\$|us dollars?)?$/i.test(cellAt(cells, currency));
+
+/** One from a bank stays "Pending" for days after its payment has gone through. */
+const isTopUp = (cells: string[], columns: Columns): boolean =>
+  columns.kinds.some((column) => TOP_UP.test(cellAt(cells, column))) &&
+  !FAILED.test(cellAt(cells, columns.status)) &&
+  isInDollars(cells, columns);
+
 function whyUnsettled(cells: string[], columns: Columns): SkipReason | undefined {
   const status = cellAt(cells, columns.status);
   if (columns.kinds.some((column) => NOT_A_PAYMENT.test(cellAt(cells, column)))) return 'funding';
@@ -50,7 +66,7 @@ function whyUnsettled(cells: string[], columns: Columns): SkipReason | undefined
     /^pending\b/i.test(cellAt(cells, columns.description)) ||
     (columns.posted !== undefined && !/\d/.test(cellAt(cells, columns.posted)));
   if (isPending) return 'pending';
-  return /^(usd?|\$|us dollars?)?$/i.test(cellAt(cells, columns.currency)) ? undefined : 'currency';
+  return isInDollars(cells, columns) ? undefined : 'currency';
 }
 
 /** Sorts rows into those where money moved and those skipped. Titles, balances and notices are neither. */
@@ -59,9 +75,10 @@ export function settledRows(
   widths: Widths,
   columns: Columns,
   dayOfCell: (cell: string) => Day | undefined,
-): { settled: Settled[]; skipped: Skipped[] } {
+): { settled: Settled[]; skipped: Skipped[]; topUps: TopUp[] } {
   const settled: Settled[] = [];
   const skipped: Skipped[] = [];
+  const topUps: TopUp[] = [];
   let isPendingSection = false;
   for (const row of rows) {
     const cells = unshifted(row, widths, columns);
@@ -75,12 +92,17 @@ export function settledRows(
     else if (isPendingSection || PENDING.test(dateCell)) skipped.push(skip('pending', row));
     else {
       const reason = whyUnsettled(cells ?? row, columns);
-      if (!reason && date && amount?.cents)
-        settled.push({ cells: cells!, date, cents: amount.cents, side: amount.side });
-      else skipped.push(skip(reason ?? (!date ? 'date' : amount ? 'zero' : 'amount'), row));
+      const moved =
+        date && amount?.cents ? { cells: cells!, date, cents: amount.cents, side: amount.side } : null;
+      if (moved && !reason) settled.push(moved);
+      else {
+        const asSkipped = skip(reason ?? (!date ? 'date' : amount ? 'zero' : 'amount'), row);
+        skipped.push(asSkipped);
+        if (moved && isTopUp(moved.cells, columns)) topUps.push({ ...moved, asSkipped });
+      }
     }
   }
-  return { settled, skipped };
+  return { settled, skipped, topUps };
 }
 
 export const skippedForDirection = ({ cells }: Settled): Skipped => skip('direction', cells);
