@@ -18,7 +18,10 @@ import { streakHistory } from './streak';
 export const MOST = { checklists: 10, cents: 100_000, withinSpend: 6, checkIns: 100, challenges: 5 } as const;
 
 /** Only finished checklists count, so that no badge interrupts one. */
-const overChecklists = (worth: (checklist: Checklist) => number | boolean, enough: number = MOST.checklists): Measure =>
+const overChecklists = (
+  worth: (checklist: Checklist) => number | boolean,
+  enough: number = MOST.checklists,
+): Measure =>
   addingUp('incomes', (ledger, today) =>
     firstDeeds(enough, checklists(ledger, today), (checklist) => {
       const adds = checklist.finishedOn ? Number(worth(checklist)) : 0;
