@@ -19,6 +19,8 @@ export async function dumpDatabase(db): Promise<string> {
   );
   return [
     ...readMigrationFiles(migrationOptions).flatMap(({ sql }) => sql),
+    // An enum's new value cannot be used in the transaction that adds it.
+    'commit;',
     JOURNAL,
     // Foreign keys are checked at the end of a statement, so within one the tables can come in any order.
     `with ${inserts.join(',\n')}\nselect;`,
