@@ -1,3 +1,4 @@
+import { hasDatedRows } from '@/core/basics/ledger/hasDatedRows';
 import { derive } from '@/core/basics/ledger/ledger';
 import { addDays, type Day, daysBetween } from '@/core/basics/time/day';
 import { linkedAccounts } from '@/core/features/bank/figures';
@@ -12,10 +13,7 @@ const DATED_TABLES = ['transactions', 'incomes', 'transfers', 'balanceChecks'] a
 /** How many days old the figure is, once that is old enough to doubt. A linked bank keeps it fresh. */
 export const staleDays = derive((ledger, today: Day): number | null => {
   if (linkedAccounts(ledger).length > 0) return null;
-  const isEmpty = DATED_TABLES.every(
-    (table) => ledger.valuesOf(table, 'date')[Symbol.iterator]().next().done,
-  );
-  if (isEmpty) return null;
+  if (!hasDatedRows(ledger, DATED_TABLES)) return null;
   const checkedInOn = lastCheckInOn(ledger);
   const limit = Math.min(OLDEST_COUNTED_DAYS, checkedInOn ? daysBetween(checkedInOn, today) : Infinity);
   const hasEntry = (day: Day): boolean =>

@@ -1,3 +1,4 @@
+import { hasDatedRows } from '@/core/basics/ledger/hasDatedRows';
 import { derive, type Ledger } from '@/core/basics/ledger/ledger';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import { shareOf, sumCents } from '@/core/basics/money/sum';
@@ -77,7 +78,5 @@ export const safeToSpend = derive((ledger, today: Day): SafeToSpend => {
 });
 
 function hasEntries(ledger: Ledger): boolean {
-  const hasRows = (table: 'transactions' | 'transfers'): boolean =>
-    !ledger.valuesOf(table, 'date')[Symbol.iterator]().next().done;
-  return incomesInOrder(ledger).length > 0 || hasRows('transactions') || hasRows('transfers');
+  return incomesInOrder(ledger).length > 0 || hasDatedRows(ledger, ['transactions', 'transfers']);
 }
