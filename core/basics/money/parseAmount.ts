@@ -18,12 +18,10 @@ const MAX_LENGTH = 40;
 const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const CURRENCY = /^\+?\s*(?:usd?)?\s*\$?\s*|\s*(?:\$|usd|dollars?|bucks)$/gi;
 
-/** Each captures the dollars, then the digits after the decimal mark. */
+/** Each with its decimal mark. */
 const SPELLINGS = [
-  /^(\d*)(?:\.(\d*))?$/,
-  /^([1-9]\d{0,2}(?:[, ]\d{3})+)(?:\.(\d*))?$/,
-  /^(\d*),(\d{0,2})$/,
-  /^([1-9]\d{0,2}(?:[. ]\d{3})+),(\d{1,2})$/,
+  { mark: '.', pattern: /^(?:\d*|[1-9]\d{0,2}(?:[, ]\d{3})+)(?:\.\d*)?$/ },
+  { mark: ',', pattern: /^(?:\d*,\d{0,2}|[1-9]\d{0,2}(?:[. ]\d{3})+,\d{1,2})$/ },
 ];
 
 const refused = (cause: keyof typeof AMOUNT_MESSAGES): ParsedAmount => ({
@@ -31,7 +29,23 @@ const refused = (cause: keyof typeof AMOUNT_MESSAGES): ParsedAmount => ({
   message: AMOUNT_MESSAGES[cause],
 });
 
-/** The one reader of typed or pasted money. It works on digits, so no float ever holds an amount. */
+/** Digits and separators as cents, or what is wrong with them. No fraction ever holds an amount. */
+export function centsOfFigure(figure: string): Cents | 'separators' | 'decimals' | 'tooLarge' {
+  const mark = SPELLINGS.find(({ pattern }) => pattern.test(figure))?.mark;
+  if (!mark) return 'separators';
+  let digits = 0;
+  let decimals = -1;
+  for (let at = 0; at < figure.length; at += 1) {
+    const digit = figure.charCodeAt(at) - 48;
+    if (digit >= 0) digits = digits * 10 + digit;
+    if (decimals >= 0 || figure[at] === mark) decimals += 1;
+  }
+  if (decimals > 2) return 'decimals';
+  const cents = digits * (decimals === 2 ? 1 : decimals === 1 ? 10 : 100);
+  return cents > MAX_CENTS ? 'tooLarge' : cents;
+}
+
+/** The one reader of typed or pasted money. */
 export function parseAmount(typed: string, { allowZero = false } = {}): ParsedAmount {
   const trimmed = typed.replace(INVISIBLE, '').trim();
   if (trimmed.length > MAX_LENGTH) return refused(/^[\d.,]+$/.test(trimmed) ? 'tooLarge' : 'notANumber');
@@ -44,12 +58,7 @@ export function parseAmount(typed: string, { allowZero = false } = {}): ParsedAm
   if (/^[-−–(]\s*\$?\s*[\d.]/.test(text)) return refused('negative');
   if (!/^[\d., ]+$/.test(text) || !/\d/.test(text)) return refused('notANumber');
 
-  const match = SPELLINGS.find((spelling) => spelling.test(text))?.exec(text);
-  if (!match) return refused('separators');
-  const [, dollars = '', decimals = ''] = match;
-  if (decimals.length > 2) return refused('decimals');
-
-  const cents = Number(dollars.replace(/\D/g, '') + decimals.padEnd(2, '0'));
-  if (cents > MAX_CENTS) return refused('tooLarge');
+  const cents = centsOfFigure(text);
+  if (typeof cents === 'string') return refused(cents);
   return cents === 0 && !allowZero ? refused('zero') : { ok: true, cents };
 }

@@ -6,6 +6,7 @@ import type { RowSource } from '@/core/basics/ledger/tables';
 import type { Transaction } from '@/core/features/spending/records';
 import { compareText } from '@/core/basics/text/compareText';
 import { addDays, type Day } from '@/core/basics/time/day';
+import { namesAgree } from './names';
 import { live } from './nearby';
 import { isWithinPercent } from './patterns';
 import type { BankRow } from './records';
@@ -18,7 +19,7 @@ import {
   MOST_DAYS_LATE,
   RANKS,
 } from './sameMoney';
-import { billMoney, rowMoney } from './sides';
+import { billMoney, billNames, rowMoney } from './sides';
 
 export interface BillClaim extends Likeness {
   bill: Bill;
@@ -52,9 +53,14 @@ function claimsOn(rows: RowSource, bill: Bill, row: BankRow): BillClaim[] {
 /** The due date that a debit names and pays: of the bill closest in amount, the one closest in time. */
 export function billClaimOf(rows: RowSource, row: BankRow, bills: readonly Bill[]): BillClaim | undefined {
   if (row.direction !== 'debit') return undefined;
+  let claims: BillClaim[] | undefined;
+  for (const bill of bills) {
+    if (!isWithinPercent(row.amountCents, bill.amountCents, BILL_PERCENT)) continue;
+    if (billNames(bill).some((name) => namesAgree(name, row.merchant)))
+      claims = claimsOn(rows, bill, row).concat(claims ?? []);
+  }
   const centsOff = ({ bill }: BillClaim): number => Math.abs(bill.amountCents - row.amountCents);
-  return bills
-    .filter((bill) => isWithinPercent(row.amountCents, bill.amountCents, BILL_PERCENT))
-    .flatMap((bill) => claimsOn(rows, bill, row))
-    .sort((a, b) => centsOff(a) - centsOff(b) || bestFirst(a, b) || compareText(a.bill.id, b.bill.id))[0];
+  return claims?.sort(
+    (a, b) => centsOff(a) - centsOff(b) || bestFirst(a, b) || compareText(a.bill.id, b.bill.id),
+  )[0];
 }

@@ -1,17 +1,17 @@
 import { paymentId } from '@/core/features/bills/payments';
 import type { Bill } from '@/core/features/bills/records';
 import type { RowSource } from '@/core/basics/ledger/tables';
-import { remembered } from '@/core/basics/remembered';
-import type { Day } from '@/core/basics/time/day';
+import { dayNumber } from '@/core/basics/time/day';
 import { billClaimOf } from './billMatch';
 import { readMerchant } from './merchant';
 import { live, nearEachDay } from './nearby';
 import { type BankRow, type Direction, payeeId } from './records';
 import {
   compareMoney,
-  JOIN_DAYS,
   type Likeness,
-  mayBeSame,
+  mostCentsOf,
+  type Reach,
+  reachOf,
   type Money,
   NEAR_DUE_DAYS,
   RANKS,
@@ -26,7 +26,16 @@ export interface Candidate extends Likeness {
   isTypedLater: boolean;
 }
 
+/** One of the user's own entries, as they made it. Its days are numbers. */
+interface Typed extends Reach {
+  entry: Entry;
+  money: Money;
+  day: number;
+  dueDay: number;
+}
+
 export interface Candidates {
+  /** Among stored lines. */
   ofEntry(entry: Entry): Candidate[];
   ofRow(row: BankRow): Candidate[];
   /** The line that an entry has joined. */
@@ -40,79 +49,67 @@ const isOpen = (rows: RowSource, row: BankRow): boolean =>
   ['imported', 'waiting', 'joined', 'history'].includes(row.outcome) &&
   (!row.entryId || !!entryOf(rows, row));
 
-/** What `pick` makes of the items that it takes. It takes few, and `flatMap` would make a list for each. */
-function picked<Item>(
-  items: readonly Item[],
-  pick: (item: Item) => Candidate | false | undefined,
-): Candidate[] {
-  const found: Candidate[] = [];
-  for (const item of items) {
-    const candidate = pick(item);
-    if (candidate) found.push(candidate);
-  }
-  return found;
-}
+const reachesDay = ({ day, dueDay, days }: Typed, to: number): boolean =>
+  Math.abs(day - to) <= days || Math.abs(dueDay - to) <= days;
 
-/** Finds what could be paired, among stored rows and `unsaved` lines. Make a new one after writing. */
-export function candidatesIn(
-  rows: RowSource,
-  unsaved: readonly BankRow[],
-  bills: readonly Bill[],
-): Candidates {
-  const unsavedOn = new Map<Day, BankRow[]>();
-  for (const row of unsaved) unsavedOn.get(row.date)?.push(row) ?? unsavedOn.set(row.date, [row]);
-  const rowsNear = nearEachDay(NEAR_DUE_DAYS, (day) => [
-    ...rows.where('bankRows', 'date', day),
-    ...(unsavedOn.get(day) ?? []),
-  ]);
-  const joinedRow = remembered((entry: Entry) => {
+/** Finds what could be paired, a bill's payment perhaps twice. Make a new one after writing. */
+export function candidatesIn(rows: RowSource, bills: readonly Bill[]): Candidates {
+  function joinedRow(entry: Entry): BankRow | undefined {
     const row = rowBehind(rows, entry);
     return row?.outcome === 'joined' ? row : undefined;
-  });
-  const isUsers = (entry: Entry): boolean =>
-    (entry.bankTxnId === null || !!joinedRow(entry)) && !isGap(rows, entry);
-  // A joined expense can sit on its line's day, which is up to three before its own.
-  const spentNear = nearEachDay<Entry>(2 * JOIN_DAYS, (day) => rows.where('transactions', 'date', day));
-  const incomesNear = nearEachDay<Entry>(2 * JOIN_DAYS, (day) => rows.where('incomes', 'date', day));
-  const paymentsNear = nearEachDay<Entry>(NEAR_DUE_DAYS, (day) =>
-    rows
-      .where('billPayments', 'dueOn', day)
-      .flatMap((payment) => live(rows, 'transactions', payment.transactionId) ?? []),
+  }
+
+  function typedOf(entries: readonly (Entry | undefined)[]): Typed[] {
+    const typed: Typed[] = [];
+    for (const entry of entries) {
+      const row = entry?.bankTxnId ? joinedRow(entry) : undefined;
+      if (!entry || (entry.bankTxnId && !row) || isGap(rows, entry)) continue;
+      const money = entryMoney(rows, entry, row);
+      const { leastCents, mostCents, days } = reachOf(money);
+      const day = dayNumber(money.date);
+      const dueDay = money.dueOn ? dayNumber(money.dueOn) : day;
+      typed.push({ leastCents, mostCents, days, entry, money, day, dueDay });
+    }
+    return typed;
+  }
+
+  // A bill's payment is found by its due date too, and a joined expense can sit three days before its own.
+  const expensesNear = nearEachDay(
+    NEAR_DUE_DAYS,
+    (day) =>
+      typedOf(
+        rows
+          .where('billPayments', 'dueOn', day)
+          .map((payment) => live(rows, 'transactions', payment.transactionId))
+          .concat(rows.where('transactions', 'date', day)),
+      ),
+    reachesDay,
   );
-  const expensesNear = remembered((day: Day) => [...new Set(spentNear(day).concat(paymentsNear(day)))]);
-  /** Null for an entry that is not the user's own. */
-  const typedMoney = remembered((entry: Entry) =>
-    isUsers(entry) ? entryMoney(rows, entry, joinedRow(entry)) : null,
-  );
-  const separatedNear = remembered((day: Day) =>
-    rowsNear(day).filter(({ apartFrom }) => apartFrom.length > 0),
-  );
-  const realMoney = remembered((row: BankRow) => rowMoney(rows, row));
-  const claimOf = remembered((row: BankRow) => billClaimOf(rows, row, bills));
+  const incomesNear = nearEachDay(NEAR_DUE_DAYS, (day) => typedOf(rows.where('incomes', 'date', day)));
+  const rowsNear = nearEachDay(NEAR_DUE_DAYS, (day) => rows.where('bankRows', 'date', day));
 
   /** Each is the payment of a bill, but not of the same one. */
   function payDifferentBills(entry: Entry, row: BankRow): boolean {
     const payment = paymentBy(rows, entry);
     if (!payment || row.entryId === entry.id) return false;
     const own = entryOf(rows, row);
-    const claim = claimOf(row);
+    const claim = billClaimOf(rows, row, bills);
     return !!(own && paymentBy(rows, own)) || (!!claim && paymentId(claim.bill, claim.dueOn) !== payment.id);
   }
 
   /** The user has told it from a charge like this one, such as yesterday's fare, or it names another shop. */
   function isInDoubt(entry: Entry, row: BankRow, rank: number): boolean {
     const isLike = (other: BankRow): boolean => other.merchantKey === row.merchantKey;
-    if (separatedNear(entry.date).some((other) => other.apartFrom.includes(entry.id) && isLike(other)))
+    if (rowsNear(entry.date).some((other) => other.apartFrom.includes(entry.id) && isLike(other)))
       return true;
     if (rank !== RANKS.unusual || !isExpense(entry) || !entry.merchant) return false;
     const { key } = readMerchant(entry.merchant);
     return key !== row.merchantKey && !!live(rows, 'bankPayees', payeeId('debit', key))?.sightings.length;
   }
 
-  function compare(entry: Entry, typed: Money | null, row: BankRow, real: Money): Candidate | undefined {
-    const likeness = typed && compareMoney(typed, real);
-    if (!likeness || row.apartFrom.includes(entry.id)) return undefined;
-    if (!isOpen(rows, row) || payDifferentBills(entry, row)) return undefined;
+  function candidateOf({ entry, money }: Typed, row: BankRow, likeness: Likeness): Candidate | undefined {
+    if (row.apartFrom.includes(entry.id) || !isOpen(rows, row) || payDifferentBills(entry, row))
+      return undefined;
     const { verdict, rank, daysApart } = likeness;
     const isDoubtful = verdict === 'same' && row.entryId !== entry.id && isInDoubt(entry, row, rank);
     return {
@@ -121,28 +118,37 @@ export function candidatesIn(
       daysApart,
       entry,
       row,
-      isTypedLater: typed.date > row.date,
+      isTypedLater: money.date > row.date,
     };
   }
 
-  const areClose = (entry: Entry, row: BankRow): boolean =>
-    mayBeSame(entry.amountCents, row.amountCents) && directionOf(entry) === row.direction;
+  function among(entries: readonly Typed[], row: BankRow): Candidate[] {
+    const found: Candidate[] = [];
+    const mostCents = mostCentsOf(row);
+    let real: Money | undefined;
+    for (const typed of entries) {
+      if (row.amountCents > typed.mostCents || mostCents < typed.leastCents) continue;
+      const likeness = compareMoney(typed.money, (real ??= rowMoney(rows, row)));
+      const candidate = likeness && candidateOf(typed, row, likeness);
+      if (candidate) found.push(candidate);
+    }
+    return found;
+  }
 
   return {
     joinedRow,
     ofEntry(entry) {
-      const typed = typedMoney(entry);
-      if (!typed) return [];
-      const near = rowsNear(entry.date);
-      const all = typed.dueOn ? [...new Set([...near, ...rowsNear(typed.dueOn)])] : near;
-      return picked(all, (row) => areClose(entry, row) && compare(entry, typed, row, realMoney(row)));
+      const typed = typedOf([entry]);
+      if (!typed[0]) return [];
+      const { dueOn } = typed[0].money;
+      const near = dueOn ? rowsNear(entry.date).concat(rowsNear(dueOn)) : rowsNear(entry.date);
+      return near.flatMap((row) => (row.direction === directionOf(entry) ? among(typed, row) : []));
     },
     ofRow(row) {
-      const markedPaid = claimOf(row)?.markedPaid;
-      const near = row.direction === 'debit' ? expensesNear(row.date) : incomesNear(row.date);
-      const all = markedPaid && !near.includes(markedPaid) ? [...near, markedPaid] : near;
-      const real = realMoney(row);
-      return picked(all, (entry) => areClose(entry, row) && compare(entry, typedMoney(entry), row, real));
+      if (row.direction === 'credit') return among(incomesNear(row.date), row);
+      const markedPaid = billClaimOf(rows, row, bills)?.markedPaid;
+      const near = expensesNear(row.date);
+      return among(markedPaid ? near.concat(typedOf([markedPaid])) : near, row);
     },
   };
 }

@@ -4,12 +4,17 @@ import { NAMES_REMEMBERED } from './merchant';
 
 const SHORTEST_CUT_NAME = 6;
 const SHORTEST_NAME = 2;
-const PAIRS_REMEMBERED = 50;
 
-const wordsOf = remembered(
-  (name: string): string[] => foldText(name).match(/[^\s!-/:-@[-`{-~]+/g) ?? [],
-  NAMES_REMEMBERED,
-);
+interface Spelling {
+  words: string[];
+  /** The words run together. */
+  letters: string;
+}
+
+const spellingOf = remembered((name: string): Spelling => {
+  const words = foldText(name).match(/[^\s!-/:-@[-`{-~]+/g) ?? [];
+  return { words, letters: words.join('') };
+}, NAMES_REMEMBERED);
 
 /** Whether some words in a row spell the name, however it is spaced. */
 function spells(words: string[], name: string): boolean {
@@ -20,24 +25,21 @@ function spells(words: string[], name: string): boolean {
   });
 }
 
-/** Whether a name is all or part of `longer`. */
-const isIn = remembered((longer: string) => {
-  const words = wordsOf(longer);
-  return remembered((shorter: string): boolean => {
-    const name = wordsOf(shorter).join('');
-    if (name.length < SHORTEST_NAME) return false;
-    // Banks cut long names short.
-    return spells(words, name) || (name.length >= SHORTEST_CUT_NAME && words.join('').startsWith(name));
-  }, PAIRS_REMEMBERED);
-}, NAMES_REMEMBERED);
+function isIn({ letters }: Spelling, longer: Spelling): boolean {
+  const at = letters.length < SHORTEST_NAME ? -1 : longer.letters.indexOf(letters);
+  // Banks cut long names short.
+  return at >= 0 && ((at === 0 && letters.length >= SHORTEST_CUT_NAME) || spells(longer.words, letters));
+}
 
 /** "Lunch at Chipotle" agrees with "Chipotle", "Wal-Mart" with "Walmart", and "Taco Bell" not with "Taco Loco". */
 export function namesAgree(a: string, b: string): boolean {
   if (a === b) return a !== '';
-  return isIn(b)(a) || isIn(a)(b);
+  const first = spellingOf(a);
+  const second = spellingOf(b);
+  return first.letters.length <= second.letters.length ? isIn(first, second) : isIn(second, first);
 }
 
 export function shareAWord(a: string, b: string): boolean {
-  const others = wordsOf(b);
-  return wordsOf(a).some((word) => word.length > SHORTEST_NAME && others.includes(word));
+  const others = spellingOf(b).words;
+  return spellingOf(a).words.some((word) => word.length > SHORTEST_NAME && others.includes(word));
 }

@@ -1,7 +1,7 @@
 import type { Id } from '@/core/basics/ids';
 import type { RowSource, TableName, Tables } from '@/core/basics/ledger/tables';
 import { remembered } from '@/core/basics/remembered';
-import { addDays, type Day } from '@/core/basics/time/day';
+import { addDays, type Day, dayNumber } from '@/core/basics/time/day';
 
 type DatedTable = 'transactions' | 'incomes' | 'transfers' | 'bankRows';
 
@@ -34,8 +34,24 @@ export function datedNear<Table extends DatedTable>(
   return joined(daysAround(day, before, after).map((each) => rows.where(table, 'date', each)));
 }
 
-/** For asking about many days while nothing is written: `on` is called once for each. */
-export function nearEachDay<Item>(days: number, on: (day: Day) => readonly Item[]): (day: Day) => Item[] {
-  const onDay = remembered(on);
-  return remembered((day) => joined(daysAround(day, days).map(onDay)));
+/**
+ * For asking about many days while nothing is written: `on` is called once for each. `isNear` can leave out an item
+ * that is too far from the day, which it gets as a number.
+ */
+export function nearEachDay<Item>(
+  days: number,
+  on: (day: Day) => readonly Item[],
+  isNear?: (item: Item, dayNumber: number) => boolean,
+): (day: Day) => Item[] {
+  const onDay = new Map<number, readonly Item[]>();
+  return remembered((day) => {
+    const middle = dayNumber(day);
+    const near: Item[] = [];
+    for (let number = middle - days; number <= middle + days; number += 1) {
+      let items = onDay.get(number);
+      if (!items) onDay.set(number, (items = on(addDays(day, number - middle))));
+      for (const item of items) if (!isNear || isNear(item, middle)) near.push(item);
+    }
+    return near;
+  });
 }

@@ -1,3 +1,4 @@
+import { groupBy } from '@/core/basics/groupBy';
 import { compareText } from '@/core/basics/text/compareText';
 
 /** A pair that could be made. `left` and `right` name things of two kinds. */
@@ -10,12 +11,6 @@ export interface Link {
   made?: 'firm' | 'loose';
   /** Stands by its rank alone, and is never shifted to make room. */
   isFixed?: boolean;
-}
-
-function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) groups.get(keyOf(item))?.push(item) ?? groups.set(keyOf(item), [item]);
-  return groups;
 }
 
 const inOrder = (a: Link, b: Link): number =>

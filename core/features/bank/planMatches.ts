@@ -3,7 +3,7 @@ import type { Id } from '@/core/basics/ids';
 import type { RowSource } from '@/core/basics/ledger/tables';
 import { remembered } from '@/core/basics/remembered';
 import { compareText } from '@/core/basics/text/compareText';
-import { addDays } from '@/core/basics/time/day';
+import { addDays, FIRST_DAY, LAST_DAY } from '@/core/basics/time/day';
 import { type Candidate, candidatesIn } from './candidates';
 import { type Link, pairUp, spareRights } from './pairUp';
 import type { BankRow } from './records';
@@ -46,11 +46,14 @@ function candidatesAround(
   source: RowSource,
   { entries = [], rows = [], unsaved = [], bills = [] }: Arrivals,
 ): Candidate[] {
-  const toVisit: (Entry | BankRow)[] = [...entries, ...rows, ...unsaved];
-  const days = [...new Set(toVisit.map(({ date }) => date))].sort();
-  if (days.length === 0) return [];
-  const [firstDay, lastDay] = [addDays(days[0]!, -REACH_DAYS), addDays(days.at(-1)!, REACH_DAYS)];
-  const candidates = candidatesIn(source, unsaved, bills);
+  const toVisit: (Entry | BankRow)[] = [...entries, ...rows];
+  let [first, last] = [LAST_DAY, FIRST_DAY];
+  for (const { date } of toVisit.concat(unsaved)) {
+    if (date < first) first = date;
+    if (date > last) last = date;
+  }
+  const [firstDay, lastDay] = [addDays(first, -REACH_DAYS), addDays(last, REACH_DAYS)];
+  const candidates = candidatesIn(source, bills);
   const ofRow = remembered(candidates.ofRow);
 
   /** Not joined to an entry that the user confirmed or edited, or that pays a bill. */
@@ -62,16 +65,22 @@ function candidatesAround(
   }
 
   const found = new Map<string, Candidate>();
+  function take(candidate: Candidate): boolean {
+    const { entry, row } = candidate;
+    if (!isAvailable(row) || !isAvailable(candidates.joinedRow(entry))) return false;
+    found.set(entry.id + row.id, candidate);
+    toVisit.push(entry);
+    return true;
+  }
+  for (const row of unsaved) candidates.ofRow(row).forEach(take);
+
   const seen = new Set<Id>();
   for (const next of toVisit) {
     if (seen.has(next.id)) continue;
     seen.add(next.id);
     for (const candidate of 'outcome' in next ? ofRow(next) : candidates.ofEntry(next)) {
-      const { entry, row } = candidate;
-      if (!isAvailable(row) || !isAvailable(candidates.joinedRow(entry))) continue;
-      found.set(entry.id + row.id, candidate);
-      toVisit.push(entry);
-      if (rankOf(candidate) !== undefined || row.outcome === 'joined') toVisit.push(row);
+      const { row } = candidate;
+      if (take(candidate) && (rankOf(candidate) !== undefined || row.outcome === 'joined')) toVisit.push(row);
     }
   }
   return [...found.values()];
@@ -97,7 +106,7 @@ export function planMatches(source: RowSource, arrivals: Arrivals): MatchPlan {
   const paired = new Set(pairs.flatMap(({ left, right }) => [left, right]));
   const spare = spareRights(links, pairs);
   const byIds = (a: Candidate, b: Candidate): number =>
-    compareText(a.row.id + a.entry.id, b.row.id + b.entry.id);
+    compareText(a.row.id, b.row.id) || compareText(a.entry.id, b.entry.id);
 
   return {
     parts: parts.map(({ candidate }) => candidate.row),

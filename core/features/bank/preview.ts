@@ -1,6 +1,8 @@
+import type { Id } from '@/core/basics/ids';
 import type { RowSource } from '@/core/basics/ledger/tables';
 import { billClaimOf, billsOf } from './billMatch';
 import { planMatches } from './planMatches';
+import type { BankRow } from './records';
 import { findRepeats } from './repeats';
 import { newRow, type Statement } from './statement';
 import { historyKeptFrom } from './takeIn';
@@ -11,34 +13,38 @@ export type Fate = 'new' | 'deposit' | 'history' | 'repeat' | 'joined' | 'asked'
 
 /** What `takeInLines` would make of each line of a file, by the same rules. It writes nothing. */
 export function previewLines(source: RowSource, statement: Statement): Fate[] {
-  const rows = statement.lines.map((line) => newRow(statement, line, line.bankTxnId));
+  // A line's id is its place in the file.
+  const rows = statement.lines.map((line, index) => newRow(statement, line, String(index)));
   const bills = billsOf(source, statement.billIds);
   const repeats = findRepeats(source, statement, rows);
   const keptFrom = historyKeptFrom(statement);
-  const fates = new Map<string, Fate>();
+  const unsaved: BankRow[] = [];
+  /** Stored lines of history that the file makes count, which are then among the unsaved ones. */
+  const counted = new Set<Id>();
 
-  const unsaved = rows.flatMap((row) => {
+  function fateAlone(row: BankRow): Fate {
     const stored = repeats.get(row.id);
-    if (stored && stored.outcome !== 'history') fates.set(row.id, 'repeat');
-    else if (row.date < statement.countsFrom) fates.set(row.id, 'history');
-    else if (isTransfer(source, row, bills)) fates.set(row.id, 'transfer');
-    else return [stored ? { ...stored, id: row.id, outcome: row.outcome } : row];
-    const isKept = !stored && row.date >= keptFrom && row.date < statement.countsFrom;
-    return isKept ? [{ ...row, outcome: 'history' as const }] : [];
-  });
+    if (stored && stored.outcome !== 'history') return 'repeat';
+    if (row.date < statement.countsFrom) {
+      if (!stored && row.date >= keptFrom) unsaved.push({ ...row, outcome: 'history' });
+      return 'history';
+    }
+    if (isTransfer(source, row, bills)) return 'transfer';
+    unsaved.push(stored ? { ...stored, id: row.id, outcome: row.outcome } : row);
+    if (stored) counted.add(stored.id);
+    return row.direction === 'credit' ? 'deposit' : billClaimOf(source, row, bills) ? 'bill' : 'new';
+  }
+  const fates = rows.map(fateAlone);
 
-  // A stored line of history that the file makes count is among the unsaved ones.
-  const counted = new Set([...repeats].flatMap(([id, stored]) => (fates.has(id) ? [] : stored.id)));
   const rest: RowSource = {
     peek: source.peek,
     where: (table, field, value) => source.where(table, field, value).filter(({ id }) => !counted.has(id)),
   };
-  const { joins, asks } = planMatches(rest, { unsaved, bills });
-  for (const { row } of asks) fates.set(row.id, 'asked');
-  for (const { row } of joins) fates.set(row.id, 'joined');
-  return rows.map(
-    (row) =>
-      fates.get(row.id) ??
-      (row.direction === 'credit' ? 'deposit' : billClaimOf(source, row, bills) ? 'bill' : 'new'),
-  );
+  const { joins, asks } = planMatches(counted.size > 0 ? rest : source, { unsaved, bills });
+  for (const [pairs, fate] of [
+    [asks, 'asked'],
+    [joins, 'joined'],
+  ] as const)
+    for (const { row } of pairs) if (Number(row.id) in fates) fates[Number(row.id)] = fate;
+  return fates;
 }

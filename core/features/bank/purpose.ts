@@ -27,18 +27,13 @@ interface Described {
   isOwnTransfer: boolean;
 }
 
-/** What a line's text says about where the money went, or came from. */
-export function purposeOf(line: Described, ownMasks: readonly string[]): Purpose {
-  const text = line.descriptor.slice(0, TEXT_READ);
+function purposeIn(text: string, isIn: boolean, isOwn: boolean): Purpose {
   const isTransfer = TRANSFER.test(text);
-  // "TRANSFER TO SAV ...7730", where 7730 ends one of the user's accounts.
-  const isOwn =
-    line.isOwnTransfer || (isTransfer && !!text.match(/\d+/g)?.some((digits) => ownMasks.includes(digits)));
   if (!isOwn) {
     if (WALLET.test(text)) return 'wallet';
     if (TO_A_PERSON.test(text) || AT_A_TILL.test(text) || NOT_A_DEPOSIT.test(text)) return 'ordinary';
   }
-  if (line.amountCents > 0) {
+  if (isIn) {
     const isFromOwn = isTransfer ? SAVINGS.test(text) : PAYMENT.test(text) && THANKS.test(text);
     return isOwn || isFromOwn ? 'own' : isTransfer ? 'transfer' : 'ordinary';
   }
@@ -48,3 +43,21 @@ export function purposeOf(line: Described, ownMasks: readonly string[]): Purpose
   if (CARD.test(text) && (PAYMENT.test(text) || /CRCARD|\b(CARD|CRD)\b/i.test(text))) return 'card';
   return isOwn ? 'own' : isTransfer ? 'transfer' : 'ordinary';
 }
+
+/** `purposeOf` for lines whose text is this one, but for its numbers. */
+export function purposeReader(descriptor: string): (line: Described, ownMasks: readonly string[]) => Purpose {
+  const text = descriptor.slice(0, TEXT_READ);
+  const isTransfer = TRANSFER.test(text);
+  const known: Purpose[] = [];
+  return (line, ownMasks) => {
+    const isIn = line.amountCents > 0;
+    // "TRANSFER TO SAV ...7730", where 7730 ends one of the user's accounts.
+    const numbers = isTransfer && line.descriptor.slice(0, TEXT_READ).match(/\d+/g);
+    const isOwn = line.isOwnTransfer || (!!numbers && numbers.some((digits) => ownMasks.includes(digits)));
+    return (known[(isIn ? 1 : 0) + (isOwn ? 2 : 0)] ??= purposeIn(text, isIn, isOwn));
+  };
+}
+
+/** What a line's text says about where the money went, or came from. */
+export const purposeOf = (line: Described, ownMasks: readonly string[]): Purpose =>
+  purposeReader(line.descriptor)(line, ownMasks);

@@ -7,7 +7,7 @@ import { type Day, daysBetween } from '@/core/basics/time/day';
 import { mayBeOneAccount } from './accounts';
 import { namesAgree, shareAWord } from './names';
 import { live, nearEachDay } from './nearby';
-import { pairUp } from './pairUp';
+import { type Link, pairUp } from './pairUp';
 import { type BankAccount, type BankRow, stands } from './records';
 import { hasTip, isCommonPrice, JOIN_DAYS, RANKS } from './sameMoney';
 import type { Statement } from './statement';
@@ -49,17 +49,18 @@ export function findRepeats(
     return isEqual && isFunding ? RANKS.common : undefined;
   }
 
-  const links = fresh.flatMap((row) =>
-    storedNear(row.date).flatMap((stored) => {
+  const links: (Link & { stored: BankRow })[] = [];
+  for (const row of fresh) {
+    for (const stored of storedNear(row.date)) {
       const isClose =
         stored.amountCents === row.amountCents ||
         (stored.pending && hasTip(stored.amountCents, row.amountCents));
-      if (!isClose || stored.direction !== row.direction) return [];
+      if (!isClose || stored.direction !== row.direction) continue;
       const daysApart = Math.abs(daysBetween(stored.date, row.date));
       const rank = rankOf(row, stored, daysApart);
-      return rank === undefined ? [] : [{ left: row.id, right: stored.id, rank, daysApart, stored }];
-    }),
-  );
+      if (rank !== undefined) links.push({ left: row.id, right: stored.id, rank, daysApart, stored });
+    }
+  }
   return new Map(pairUp(links).map(({ left, stored }) => [left, stored]));
 }
 

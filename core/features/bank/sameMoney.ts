@@ -56,22 +56,32 @@ export const hasTip = (before: Cents, after: Cents): boolean =>
 
 const isRounded = (typed: Cents, real: Cents): boolean => typed % 100 === 0 && Math.abs(typed - real) < 100;
 
-/** No rule pairs amounts further apart, so this spares most comparisons. */
-export const mayBeSame = (typed: Cents, real: Cents): boolean =>
-  isWithinPercent(real, typed, HALF) || isWithinPercent(typed, real, HALF) || isRounded(typed, real);
-
 const isTipped = (typed: Money, real: Money): boolean =>
   hasTip(typed.amountCents, real.amountCents) ||
   (!!real.pending && hasTip(real.amountCents, typed.amountCents));
 
-/** Only a bill or a paycheck can be far off. Amounts cost less to compare than days or names, so they go first. */
-function areAmountsClose(typed: Money, real: Money): boolean {
-  const { kind, amountCents } = typed;
-  if (kind === 'bill' || kind === 'paycheck') return mayBeSame(amountCents, real.amountCents);
-  return (
-    amountCents === real.amountCents || isRounded(amountCents, real.amountCents) || isTipped(typed, real)
-  );
+/** No rule takes a line outside these bounds for the same money, which spares most comparisons. */
+export interface Reach {
+  leastCents: Cents;
+  mostCents: Cents;
+  days: number;
 }
+
+const withTip = (cents: Cents): Cents => Math.ceil((cents * (100 + TIP_PERCENT)) / 100);
+
+export function reachOf({ kind, amountCents }: Money): Reach {
+  const rounding = amountCents % 100 === 0 ? 99 : 0;
+  const isLoose = kind === 'bill' || kind === 'paycheck';
+  return {
+    leastCents: Math.min(amountCents - rounding, isLoose ? amountCents >> 1 : amountCents),
+    mostCents: Math.max(amountCents + rounding, isLoose ? 2 * amountCents : withTip(amountCents)),
+    days: kind === 'bill' ? MOST_DAYS_LATE : kind === 'paycheck' ? PAY_DAYS_LATE : JOIN_DAYS,
+  };
+}
+
+/** The most that a line can come to. */
+export const mostCentsOf = ({ amountCents, pending }: Pick<Money, 'amountCents' | 'pending'>): Cents =>
+  pending ? withTip(amountCents) : amountCents;
 
 type Finding = [Likeness['verdict'], number] | undefined;
 
@@ -108,8 +118,7 @@ function asPaycheck(typed: Money, real: Money, isNamed: boolean): Finding {
   return isOnPayday ? ['same', RANKS.near] : ['ask', RANKS.changed];
 }
 
-function findingFor(typed: Money, real: Money, daysApart: number): Finding {
-  const isNamed = typed.names.some((name) => real.names.some((other) => namesAgree(name, other)));
+function findingFor(typed: Money, real: Money, isNamed: boolean, daysApart: number): Finding {
   if (typed.kind === 'bill' && isNamed) return asNamedBill(typed, real, daysApart);
   const isNear = daysApart <= JOIN_DAYS;
   const found = isNear ? byAmount(typed.amountCents, real.amountCents, isNamed) : undefined;
@@ -120,17 +129,22 @@ function findingFor(typed: Money, real: Money, daysApart: number): Finding {
     : undefined;
 }
 
+function shareAName(typed: Money, real: Money): boolean {
+  for (const name of typed.names) for (const other of real.names) if (namesAgree(name, other)) return true;
+  return false;
+}
+
 /** The one rule for whether what the user entered is the same money as `real`, which goes the same way. */
 export function compareMoney(typed: Money, real: Money): Likeness | undefined {
-  if (!areAmountsClose(typed, real)) return undefined;
+  const { leastCents, mostCents, days } = reachOf(typed);
+  if (real.amountCents > mostCents || mostCentsOf(real) < leastCents) return undefined;
+  const isNamed = shareAName(typed, real);
+  // With no name to go by, only a paycheck can be a dollar off.
+  if (!isNamed && typed.kind !== 'paycheck' && Math.abs(typed.amountCents - real.amountCents) >= 100)
+    return undefined;
   const daysFrom = (day: Day): number => Math.abs(daysBetween(day, real.date));
   const daysApart = Math.min(daysFrom(typed.date), typed.dueOn ? daysFrom(typed.dueOn) : Infinity);
-  if (
-    daysApart >
-    (typed.kind === 'bill' ? MOST_DAYS_LATE : typed.kind === 'paycheck' ? PAY_DAYS_LATE : JOIN_DAYS)
-  )
-    return undefined;
-  const found = findingFor(typed, real, daysApart);
+  const found = daysApart <= days ? findingFor(typed, real, isNamed, daysApart) : undefined;
   return found && { verdict: found[0], rank: found[1], daysApart };
 }
 

@@ -1,14 +1,12 @@
+import { groupBy } from '@/core/basics/groupBy';
 import type { Ledger } from '@/core/basics/ledger/ledger';
-import { remembered } from '@/core/basics/remembered';
-import { compareText } from '@/core/basics/text/compareText';
 import { addDays, type Day } from '@/core/basics/time/day';
-import { readMerchant } from '@/core/features/bank/merchant';
-import { purposeOf } from '@/core/features/bank/purpose';
 import { JOIN_DAYS } from '@/core/features/bank/sameMoney';
 import type { Line, Statement } from '@/core/features/bank/statement';
 import { historyKeptFrom } from '@/core/features/bank/takeIn';
 import { budgetStart } from './budgetStart';
 import type { FileLine, Reading } from './read/reading';
+import { wordingReader } from './wording';
 
 /** A file's lines, oldest first, set against the budget's own dates. */
 export interface Prepared extends Required<Pick<Statement, 'covers' | 'countsFrom'>> {
@@ -28,9 +26,9 @@ export function lineReader(
   today: Day,
 ): (line: FileLine, index: number) => Line {
   const masks = [reading.account, ...ledger.all('bankAccounts')].map(({ mask }) => mask).filter(Boolean);
-  const merchantOf = remembered(readMerchant);
+  const wordingOf = wordingReader();
   return (line, index) => {
-    const { name, key } = merchantOf(line.descriptor);
+    const { name, key, purposeOf } = wordingOf(line.descriptor);
     return {
       bankTxnId: String(index),
       replacesTxnId: null,
@@ -51,17 +49,23 @@ export function lineReader(
 export function prepare(ledger: Ledger, reading: Reading, today: Day): Prepared {
   const countsFrom = budgetStart(ledger, today);
   const [keptFrom, lastDay] = [historyKeptFrom({ countsFrom }), addDays(today, JOIN_DAYS)];
-  const all = reading.lines.concat(reading.topUps).sort((a, b) => compareText(a.date, b.date));
-  const recent = all.filter(({ date }) => date >= keptFrom && date <= lastDay);
+  const byDay = groupBy(reading.lines.concat(reading.topUps), ({ date }) => date);
+  const days = [...byDay.keys()].sort();
+  const old: FileLine[] = [];
+  const recent: FileLine[] = [];
+  const future: FileLine[] = [];
+  for (const day of days) {
+    const part = day < keptFrom ? old : day <= lastDay ? recent : future;
+    for (const line of byDay.get(day)!) part.push(line);
+  }
   const lines = recent.map(lineReader(ledger, reading, today));
-  const from = all[0] && all[0].date < today ? all[0].date : today;
-  const old = all.filter(({ date }) => date < keptFrom);
+  const from = days[0] && days[0] < today ? days[0] : today;
   return {
     countsFrom,
     covers: { from, to: (lines.at(-1) ?? old.at(-1))?.date ?? today },
     old,
     recent,
     lines,
-    future: all.filter(({ date }) => date > lastDay),
+    future,
   };
 }

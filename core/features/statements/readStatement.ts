@@ -1,6 +1,5 @@
-import { remembered } from '@/core/basics/remembered';
-import { type DateOrder, parseDay } from '@/core/basics/time/parseDay';
-import { type Columns, findColumns, isComplete, sampleOf } from './read/columns';
+import { type DateOrder, dayReader, parseDay } from '@/core/basics/time/parseDay';
+import { cellAt, type Columns, findColumns, isComplete, sampleOf, spreadOf } from './read/columns';
 import { csvTable } from './read/csvTable';
 import { isDay, possibleOrders } from './read/days';
 import { waysOf } from './read/direction';
@@ -9,7 +8,7 @@ import { FILE_MESSAGES, refusalOf, textOf } from './read/fileText';
 import { plainHeading } from './read/headings';
 import { isOfx, ofxTable } from './read/ofxTable';
 import { type Answers, type Layout, type Problem, type Reading, type Table, unread } from './read/reading';
-import { cellAt, settledRows, skippedForDirection } from './read/settled';
+import { settledRows, skippedForDirection } from './read/settled';
 import { widthsOf } from './read/shifted';
 import { partialTopUps } from './read/topUps';
 
@@ -46,7 +45,7 @@ function datesProblem(cells: string[], orders: DateOrder[]): Problem {
   };
 }
 
-/** Enough different dates to hold a day past the 12th, if the file has one. */
+/** Enough to hold a day past the 12th, in a file that runs past one. */
 const DATES_TRIED = 60;
 
 function readTable(table: Table, known: Record<string, Answers>): Reading {
@@ -57,25 +56,24 @@ function readTable(table: Table, known: Record<string, Answers>): Reading {
   const layout = layoutOf(key, table, sample, columns);
   if (!isComplete(columns)) return unread(columnsProblem(columns), layout);
 
-  const dates = [...new Set(table.rows.map((row) => cellAt(row, columns.date)))];
-  const step = Math.ceil(dates.length / DATES_TRIED);
-  const orders = possibleOrders(dates.filter((_, at) => at % step === 0));
+  const dated = [...spreadOf(table.rows, DATES_TRIED), ...table.rows.slice(-1)];
+  const dates = [...new Set(dated.map((row) => cellAt(row, columns.date)))];
+  const orders = possibleOrders(dates);
   const order = orders.length > 1 ? orders.find((each) => each === answers.dateOrder) : orders[0];
   if (!order) return unread(datesProblem(dates, orders), layout);
 
-  const dayOfCell = remembered((cell: string) => parseDay(cell, order));
   const { settled, skipped, topUps } = settledRows(
     table.rows,
     widthsOf(table.headings, sample),
     columns,
-    dayOfCell,
+    dayReader(order),
   );
   const ways = waysOf(settled, columns).map((way) => (answers.swapped ? -way : way));
   const rows = settled.filter((_, at) => ways[at]);
   const lines = ways.filter(Boolean).map((way, at) => fileLine(rows[at]!, way, columns));
   const account = { ...accountOf(lines, rows, columns), ...table.account };
   if (account.type === 'card') {
-    lines.forEach((line, at) => (line.isOwnTransfer ||= paysCard(line, rows[at]!, columns)));
+    lines.forEach((line, at) => (line.isOwnTransfer ||= paysCard(line, rows[at]!)));
   }
   const unclear = settled.filter((_, at) => !ways[at]).map(skippedForDirection);
   const partial = account.type === 'wallet' ? partialTopUps(topUps, lines) : [];

@@ -1,3 +1,4 @@
+import { remembered } from '@/core/basics/remembered';
 import { centsIn, isBlank } from './amounts';
 import { isDay } from './days';
 import { columnsMeaning, type Meaning, plainHeading } from './headings';
@@ -20,12 +21,20 @@ export interface Columns extends MainColumns {
   isWallet: boolean;
 }
 
+export const cellAt = (cells: string[], column: number | undefined): string =>
+  column === undefined ? '' : (cells[column] ?? '').trim();
+
 const SAMPLE_ROWS = 40;
+
+/** Up to `count` items at even steps. */
+export function spreadOf<Item>(items: readonly Item[], count: number): Item[] {
+  const step = Math.ceil(items.length / count) || 1;
+  return Array.from({ length: Math.ceil(items.length / step) }, (_, index) => items[index * step]!);
+}
 
 /** Rows from all through the file, without its titles and notices. */
 export function sampleOf(rows: string[][]): string[][] {
-  const step = Math.ceil(rows.length / SAMPLE_ROWS);
-  const spread = rows.filter((_, index) => index % step === 0);
+  const spread = spreadOf(rows, SAMPLE_ROWS);
   const dated = spread.filter((row) => row.some(isDay));
   return dated.length > 0 ? dated : spread;
 }
@@ -35,10 +44,11 @@ const isWords = (cell: string): boolean => /[a-z]|[^ -~]/i.test(cell) && !isDay(
 
 /** What the cells of each column hold, which confirms a heading or stands in for one. */
 function contentsOf(sample: string[][]) {
-  const cells = (column: number): string[] =>
-    sample.map((row) => row[column] ?? '').filter((cell) => !isBlank(cell));
-  const mostly = (test: (cell: string) => boolean) => (column: number) =>
-    cells(column).filter(test).length * 2 >= cells(column).length;
+  const cells = remembered((column: number): string[] =>
+    sample.map((row) => row[column] ?? '').filter((cell) => !isBlank(cell)),
+  );
+  const mostly = (test: (cell: string) => boolean) =>
+    remembered((column: number) => cells(column).filter(test).length * 2 >= cells(column).length);
   return {
     cells,
     isFilled: (column: number): boolean => cells(column).length > 0,

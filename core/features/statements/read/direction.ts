@@ -1,24 +1,12 @@
 import { centsIn } from './amounts';
-import type { Columns } from './columns';
-import { cellAt, type Settled } from './settled';
+import { cellAt, type Columns } from './columns';
+import { type Way, wayIn } from './labels';
+import type { Settled } from './settled';
 
-/** 1 for money in, -1 for money out, 0 for no telling. */
-type Way = number;
-
-const KIND_IN =
-  /refund|return|deposit|directdep|dslip|interest|dividend|income|received|credit(?! card)|^(cr?|in|dep|int|\+)$/i;
-const KIND_OUT = /debit|withdraw|purchase|sale|fee|expense|sent|^(d[rb]?|out|pos|atm|check|-)$/i;
 const WORDS_IN =
   /^deposit|\b(payroll|(direct|mobile|ach|atm|check) deposit|dir dep|refund|return|interest (earned|paid)|dividend|thank you|(zelle|transfer|payment|received) from)\b/i;
 const WORDS_OUT =
   /\b(purchase|withdrawal|debit|checkcard|pos|(zelle|transfer|payment|sent) to)\b|\* ?[a-z]|#\d|\w [a-z]{2} *$/i;
-
-const wayIn = (text: string, into: RegExp, out: RegExp): Way =>
-  into.test(text) ? 1 : out.test(text) ? -1 : 0;
-
-function labelledWay({ cells }: Settled, { kinds }: Columns): Way {
-  return kinds.map((column) => wayIn(cellAt(cells, column), KIND_IN, KIND_OUT)).find(Boolean) ?? 0;
-}
 
 // A wallet's notes are what friends typed, and prove nothing.
 const wordedWay = ({ cells }: Settled, { description, otherNames, isWallet }: Columns): Way =>
@@ -44,15 +32,12 @@ function balanceWays(rows: Settled[], { balance }: Columns): Way[] {
 
 /** For amounts without signs: a label, a plus, the balance, and last the row's own words. */
 function unsignedWays(rows: Settled[], columns: Columns): Way[] {
-  const isMarked = ({ cells }: Settled): boolean => /^\+|cr?$/i.test(cellAt(cells, columns.amount));
+  const isMarked = ({ cells }: Settled): boolean => /^\s*\+|cr?\s*$/i.test(cells[columns.amount!]!);
   if (rows.some(isMarked)) return rows.map((row) => (isMarked(row) ? 1 : -1));
-  const labels = rows.map((row) => labelledWay(row, columns));
+  const labels = rows.map((row) => row.labels.way);
   if (labels.every(Boolean)) return labels;
-  const isCard = !rows.some(({ cells }) =>
-    columns.kinds.some((at) => /deposit|debit|withdraw/i.test(cellAt(cells, at))),
-  );
-  const paymentWay = ({ cells }: Settled): Way =>
-    columns.kinds.some((at) => /^payment$/i.test(cellAt(cells, at))) ? (isCard ? 1 : -1) : 0;
+  const isCard = !rows.some((row) => row.labels.isBanks);
+  const paymentWay = (row: Settled): Way => (row.labels.isPayment ? (isCard ? 1 : -1) : 0);
   const steps = balanceWays(rows, columns);
   const ways = rows.map((row, at) => labels[at] || steps[at] || wordedWay(row, columns) || paymentWay(row));
   const isStated = labels.includes(1) || steps.includes(1);
@@ -68,7 +53,7 @@ const VOTING_ROWS = 200;
 function arePurchasesPositive(rows: Settled[], columns: Columns): boolean {
   // On what may be a card, a row that says nothing is more likely a purchase.
   const unsaid = columns.isWallet || columns.balance !== undefined ? 0 : -0.25;
-  const way = (row: Settled): Way => labelledWay(row, columns) || wordedWay(row, columns) || unsaid;
+  const way = (row: Settled): Way => row.labels.way || wordedWay(row, columns) || unsaid;
   return sum(rows.map((row) => way(row) * Math.sign(row.cents))) < 0;
 }
 
@@ -80,7 +65,7 @@ export function waysOf(rows: Settled[], columns: Columns): Way[] {
     return rows.map(({ side, cents }) => Math.sign(cents) * (side === 'out' ? -out! : into!));
   }
   const voters = rows.slice(0, VOTING_ROWS);
-  const labelled = (way: Way): Settled[] => voters.filter((row) => labelledWay(row, columns) === way);
+  const labelled = (way: Way): Settled[] => voters.filter((row) => row.labels.way === way);
   const hasSigns =
     rows.some(({ cents }) => cents < 0) && !(usualSign(labelled(1)) > 0 && usualSign(labelled(-1)) > 0);
   if (!hasSigns && !(columns.isWallet && labelled(-1).length === 0)) {

@@ -1,46 +1,43 @@
 import { decodeHTMLStrict } from 'entities/decode';
 import { unwrap } from '@/core/features/bank/merchants/wrappers';
-import type { Columns } from './columns';
+import { cellAt, type Columns } from './columns';
 import type { FileAccount, FileLine } from './reading';
-import { cellAt, type Settled } from './settled';
+import type { Settled } from './settled';
 
 const DESCRIPTOR_LIMIT = 200;
 const NO_NAME = /^(no description|n\/a|none|null|-*)$/i;
-const OWN_TRANSFER = /acct_xfer|(internal|standard|instant) transfer|(initiated|general) withdrawal/i;
 const WALLET_TRANSFER = /^(add cash|cash (in|out))$/i;
 const CARD_PAYMENT = /\b(payment|pymt|pmt|autopay)\b/i;
 
 /** "POS Debit" alone names nobody, and the shop is then in another column. */
 const isName = (cell: string): boolean => !NO_NAME.test(cell) && (cell.length > 30 || unwrap(cell) !== '');
 
-function descriptorOf(cells: string[], columns: Columns, kind: string, isIn: boolean): string {
-  // A request for money goes from the one who is then paid.
-  const other = isIn !== /\b(charge|request)\b/i.test(kind) ? columns.from : columns.to;
-  const names = [other, columns.description, ...columns.otherNames]
-    .map((at) => cellAt(cells, at))
-    .filter(Boolean);
-  const name = (names.length > 1 && names.find(isName)) || names[0] || kind;
-  return decodeHTMLStrict(name.slice(0, DESCRIPTOR_LIMIT));
+function nameIn({ cells, labels }: Settled, columns: Columns, isIn: boolean): string {
+  const other = cellAt(cells, isIn !== labels.isRequest ? columns.from : columns.to);
+  let name = other || cellAt(cells, columns.description);
+  for (const column of other ? [columns.description, ...columns.otherNames] : columns.otherNames) {
+    const next = cellAt(cells, column);
+    if (next && name && isName(name)) break;
+    if (!name || (next && isName(next))) name = next;
+  }
+  return name || labels.kind;
 }
 
-const kindOf = (cells: string[], { kinds }: Columns): string =>
-  kinds.map((at) => cellAt(cells, at)).join(' ');
-
-export function fileLine({ cells, date, cents }: Settled, way: number, columns: Columns): FileLine {
-  const kind = kindOf(cells, columns).trim();
-  const descriptor = descriptorOf(cells, columns, kind, way > 0);
+export function fileLine(row: Settled, way: number, columns: Columns): FileLine {
+  const name = nameIn(row, columns, way > 0).slice(0, DESCRIPTOR_LIMIT);
+  const descriptor = name.includes('&') ? decodeHTMLStrict(name) : name;
   return {
-    date,
+    date: row.date,
     descriptor,
-    amountCents: way * Math.abs(cents),
-    category: cellAt(cells, columns.category),
-    isOwnTransfer: OWN_TRANSFER.test(kind) || (columns.isWallet && WALLET_TRANSFER.test(descriptor)),
+    amountCents: way * Math.abs(row.cents),
+    category: cellAt(row.cells, columns.category),
+    isOwnTransfer: row.labels.isOwnTransfer || (columns.isWallet && WALLET_TRANSFER.test(descriptor)),
   };
 }
 
 /** On a card, money in that is called a payment came from the user's own account. */
-export const paysCard = (line: FileLine, { cells }: Settled, columns: Columns): boolean =>
-  line.amountCents > 0 && CARD_PAYMENT.test(`${line.descriptor} ${kindOf(cells, columns)} ${line.category}`);
+export const paysCard = (line: FileLine, { labels }: Settled): boolean =>
+  line.amountCents > 0 && CARD_PAYMENT.test(`${line.descriptor} ${labels.kind} ${line.category}`);
 
 const THANKED =
   /thank you|^(autopay|payment)( received)?$|\b(mobile|online|autopay|internet) (pymt|payment)$/i;
