@@ -1,5 +1,5 @@
 import type { Cents } from '@/core/basics/money/formatMoney';
-import { type Day, FIRST_DAY, LAST_DAY } from '@/core/basics/time/day';
+import type { Day } from '@/core/basics/time/day';
 import { perBucket, type PerBucket } from './buckets';
 
 /** Money added up by day. */
@@ -24,49 +24,61 @@ export function periodIndex(starts: readonly Day[], day: Day): number {
   return low;
 }
 
-/** `known` holds the sums of the first periods, whose days are passed over. */
-function sumPeriods(days: Map<Day, Cents>, starts: readonly Day[], known: Cents[]): Cents[] {
-  const sums = known.concat(new Array<Cents>(starts.length + 1 - known.length).fill(0));
-  const firstUnknown = starts[known.length - 1] ?? FIRST_DAY;
-  let [index, from, until] = [0, LAST_DAY, FIRST_DAY];
-  days.forEach((cents, day) => {
-    if (day < firstUnknown) return;
-    // Days come mostly in order, so most are in the period of the one before.
-    if (day < from || day >= until) {
-      index = periodIndex(starts, day);
-      from = starts[index - 1] ?? FIRST_DAY;
-      until = starts[index] ?? LAST_DAY;
-    }
-    sums[index]! += cents;
-  });
-  return sums;
-}
-
 function noDailyTotal(): DailyTotal {
-  const days = new Map<Day, Cents>();
+  /** The days that have had any money, in order, and each one's sum. */
+  const [days, amounts]: [Day[], Cents[]] = [[], []];
   // The periods last asked for are kept current, so an entry touches one and a new payday two.
   let starts: readonly Day[] | undefined;
   let sums: Cents[] = [];
+
+  function sumOf(from: number, until: number): Cents {
+    let sum = 0;
+    for (let at = from; at < until; at += 1) sum += amounts[at]!;
+    return sum;
+  }
+
+  function daysBefore(day: Day): number {
+    const upTo = periodIndex(days, day);
+    return days[upTo - 1] === day ? upTo - 1 : upTo;
+  }
+
+  function addEarlier(day: Day, cents: Cents): void {
+    const at = daysBefore(day);
+    if (days[at] === day) return void (amounts[at]! += cents);
+    days.splice(at, 0, day);
+    amounts.splice(at, 0, cents);
+  }
 
   return {
     total: 0,
     add(day, cents) {
       this.total += cents;
-      days.set(day, (days.get(day) ?? 0) + cents);
+      const last = days.length - 1;
+      // Most entries are on the newest day yet, or after it.
+      if (last < 0 || day > days[last]!) {
+        days.push(day);
+        amounts.push(cents);
+      } else if (day === days[last]) amounts[last]! += cents;
+      else addEarlier(day, cents);
       if (starts) sums[periodIndex(starts, day)]! += cents;
     },
     between(from, to) {
-      let sum = 0;
-      days.forEach((cents, day) => {
-        if (day >= from && day <= to) sum += cents;
-      });
-      return sum;
+      const [first, until] = [daysBefore(from), periodIndex(days, to)];
+      // Most of a history is the whole, less the few days outside.
+      const isMost = (until - first) * 2 > days.length;
+      return isMost ? this.total - sumOf(0, first) - sumOf(until, days.length) : sumOf(first, until);
     },
     perPeriod(wanted) {
       if (wanted === starts) return sums;
-      let shared = 0;
-      while (shared < wanted.length && wanted[shared] === starts?.[shared]) shared += 1;
-      sums = sumPeriods(days, wanted, sums.slice(0, shared));
+      let index = 0;
+      while (index < wanted.length && wanted[index] === starts?.[index]) index += 1;
+      sums = sums.slice(0, index);
+      for (let at = index && daysBefore(wanted[index - 1]!); index <= wanted.length; index += 1) {
+        const next = wanted[index];
+        let sum = 0;
+        for (; at < days.length && (!next || days[at]! < next); at += 1) sum += amounts[at]!;
+        sums.push(sum);
+      }
       starts = wanted;
       return sums;
     },
