@@ -51,7 +51,7 @@ export default function Devices(): ReactElement {
             icon={device.name?.endsWith('browser') ? 'globe-outline' : 'phone-portrait-outline'}
             title={nameOf(device)}
             caption={captionOf(device, today)}
-            trailing={
+            action={
               !device.isThis && (
                 <Button
                   small

@@ -53,13 +53,13 @@ export default function Recap({ payday = '' }: { payday?: string }): ReactElemen
       title={spanOf(recap.start, recap.end, today)}
       action={<IconButton icon="share-outline" label="Share this recap" onPress={share} />}
       footer={
-        <Row gap="sm">
+        <Row wrap gap="sm">
           {isLast && <Button kind="secondary" icon="share-outline" label="Share" onPress={share} />}
           <Button
             repeats={index < cards.length - 2}
             label={isLast ? 'Done' : 'Next'}
             onPress={isLast ? goBack : () => setTurned(index + 1)}
-            style={layout.grow}
+            style={layout.widen}
           />
         </Row>
       }

@@ -1,5 +1,5 @@
 import { addExpense, button, openSample, openTab, signUp, submit } from './support/actions';
-import { audit, auditDialog, LOOKS } from './support/audit';
+import { audit, auditDialog, LOOKS, nameOf } from './support/audit';
 import { linkSampleBank } from './support/bank';
 import { celebrationDone, checkMoves } from './support/game';
 import { field } from './support/tabs';
@@ -25,7 +25,7 @@ const holdBanners = (page) =>
   });
 
 for (const look of LOOKS) {
-  test.describe(`${look.colorScheme}, ${look.viewport.width} px wide`, () => {
+  test.describe(nameOf(look), () => {
     test.use({ ...look, contextOptions: { reducedMotion: 'reduce' } });
     test.describe.configure({ timeout: 600_000 });
 

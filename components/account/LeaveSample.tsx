@@ -13,9 +13,9 @@ const LABEL = 'Start my own budget';
 export function LeaveSampleLink(): ReactElement {
   return (
     <Touchable label={`Sample data. ${LABEL}`} onPress={() => void signOut()} style={styles.link}>
-      <Text variant="caption" tone="muted">
+      <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4}>
         Sample ·{' '}
-        <Text variant="caption" tone="link" style={styles.underlined}>
+        <Text variant="caption" tone="link" maxFontSizeMultiplier={1.4} style={styles.underlined}>
           {LABEL}
         </Text>
       </Text>

@@ -9,8 +9,9 @@ import type { Entry } from '@/core/features/activity/entries';
 import { friendlyDate } from '@/core/basics/time/dayLabels';
 import { useLedger } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
-import { radius, space } from '@/src/theme/scales';
+import { radius, space, TOUCH_TARGET } from '@/src/theme/scales';
 import { themedStyles } from '@/src/theme/theme';
+import { useIsCramped } from '@/src/theme/useIsCramped';
 import { EndlessList } from './EndlessList';
 import { EntryRow } from './EntryRow';
 
@@ -20,6 +21,8 @@ interface Item {
   entry: Entry;
   opensDay: boolean;
   closesDay: boolean;
+  /** Some rows end in a Split button, so the others leave room for one, and the amounts line up. */
+  hasSplits: boolean;
 }
 
 interface EntryListProps extends Pick<ActivityFilter, 'search' | 'bucket'> {
@@ -35,10 +38,12 @@ export function EntryList({ search, bucket, header, empty }: EntryListProps): Re
   const limit = read.filter === filter ? read.limit : PAGE;
 
   const { entries, more } = activity(useLedger(), { search, bucket, limit, today: useToday() });
+  const hasSplits = entries.some(({ kind }) => kind === 'expense');
   const items = entries.map((entry, index): Item => ({
     entry,
     opensDay: entries[index - 1]?.date !== entry.date,
     closesDay: entries[index + 1]?.date !== entry.date,
+    hasSplits,
   }));
   return (
     <EndlessList
@@ -56,9 +61,10 @@ export function EntryList({ search, bucket, header, empty }: EntryListProps): Re
   );
 }
 
-function DayItem({ entry, opensDay, closesDay }: Item): ReactElement {
+function DayItem({ entry, opensDay, closesDay, hasSplits }: Item): ReactElement {
   const styles = useStyles();
   const today = useToday();
+  const gap = !useIsCramped() && hasSplits && <View style={styles.gap} />;
   return (
     <>
       {opensDay && (
@@ -70,9 +76,7 @@ function DayItem({ entry, opensDay, closesDay }: Item): ReactElement {
         {!opensDay && <Divider inset />}
         <EntryRow
           entry={entry}
-          trailing={
-            entry.kind === 'expense' ? <SplitAction key={entry.id} transactionId={entry.id} /> : undefined
-          }
+          trailing={entry.kind === 'expense' ? <SplitAction key={entry.id} transactionId={entry.id} /> : gap}
         />
       </View>
     </>
@@ -82,6 +86,7 @@ function DayItem({ entry, opensDay, closesDay }: Item): ReactElement {
 const useStyles = themedStyles((colors) => ({
   day: { paddingTop: space.gutter, paddingBottom: space.sm },
   row: { borderLeftWidth: 1, borderRightWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  gap: { width: TOUCH_TARGET },
   first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 }));

@@ -57,7 +57,7 @@ export function AccountList({
               }
               title={accountTitle(account)}
               caption={`${money(account.balanceCents)} at ${account.bankName}\n${status}`}
-              trailing={
+              action={
                 <Button
                   small
                   kind="quiet"

@@ -29,7 +29,7 @@ export function DismissedSubscriptions({
           icon="repeat-outline"
           title={merchant}
           caption={`${money(amountCents)} · Dismissed`}
-          trailing={
+          action={
             <Button
               small
               kind="quiet"

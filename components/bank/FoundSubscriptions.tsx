@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { act } from '@/components/forms/act';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { IconBadge } from '@/components/ui/Icon';
-import { Column, layout, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/List';
 import { Footnote } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { dismissedSubscriptions, foundSubscriptions } from '@/core/features/bank/figures';
 import { intervalOf } from '@/core/features/bank/patterns';
@@ -17,6 +17,7 @@ import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 import { choose } from '@/components/ui/Confirm';
 import { billTypedFor } from '@/core/features/bank/keep';
+import { space } from '@/src/theme/scales';
 import { DismissedSubscriptions } from './DismissedSubscriptions';
 
 const INTERVAL_NAMES = { week: 'Weekly', two_weeks: 'Every two weeks', month: 'Monthly', year: 'Yearly' };
@@ -51,23 +52,19 @@ function Found({ subscription }: { subscription: DetectedSubscription }): ReactE
   };
 
   return (
-    <Card testID="found-subscription">
-      <Row>
-        <IconBadge name="repeat-outline" />
-        <Column grow gap="xs">
-          <Text variant="row">{merchant}</Text>
-          <Text variant="caption" tone="muted">
-            {INTERVAL_NAMES[intervalOf(intervalDays)]} · last charged {shortDate(lastSeen, today)}
-          </Text>
-        </Column>
-        <Text variant="amount">{money(amountCents)}</Text>
-      </Row>
-      <Row gap="sm">
+    <Card testID="found-subscription" style={styles.card}>
+      <ListRow
+        icon="repeat-outline"
+        title={merchant}
+        caption={`${INTERVAL_NAMES[intervalOf(intervalDays)]} · last charged ${shortDate(lastSeen, today)}`}
+        value={money(amountCents)}
+      />
+      <Row wrap gap="sm" style={styles.answers}>
         <Button
           small
           label={`Keep ${merchant}`}
           text="Keep"
-          style={layout.grow}
+          style={styles.answer}
           onPress={() => void keep()}
         />
         <Button
@@ -75,7 +72,7 @@ function Found({ subscription }: { subscription: DetectedSubscription }): ReactE
           kind="secondary"
           label={`Dismiss ${merchant}`}
           text="Dismiss"
-          style={layout.grow}
+          style={styles.answer}
           onPress={() => void answer('dismissed')}
         />
       </Row>
@@ -102,3 +99,9 @@ export function FoundSubscriptions(): ReactElement | null {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0 },
+  answers: { paddingHorizontal: space.card, paddingBottom: space.card },
+  answer: { flexGrow: 1, minWidth: '45%' },
+});

@@ -35,7 +35,7 @@ export function UncountedList(): ReactElement | null {
               icon={isIn ? 'arrow-down-outline' : 'swap-horizontal-outline'}
               title={row.merchant}
               caption={`${money(row.amountCents)} · ${why} · ${shortDate(row.date, today)}`}
-              trailing={
+              action={
                 <Button
                   small
                   kind="quiet"

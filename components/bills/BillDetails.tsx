@@ -31,11 +31,11 @@ export function BillDetails({ bill }: { bill: Bill }): ReactElement {
 
   const actions = nextDueOn && (
     <Column>
-      <Row>
+      <Row wrap>
         <Button
           kind={settledBy ? 'secondary' : 'primary'}
           label={settledBy ? `Mark ${shortDate(nextDueOn, today)} paid` : 'Mark paid'}
-          style={layout.grow}
+          style={layout.widen}
           onPress={() => void settleBill('pay', bill, nextDueOn)}
         />
         <Button kind="secondary" label="Skip" onPress={() => void settleBill('skip', bill, nextDueOn)} />

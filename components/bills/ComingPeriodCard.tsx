@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconBadge } from '@/components/ui/Icon';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
 import { formatMoneySigned } from '@/core/basics/money/formatMoney';
@@ -10,6 +12,8 @@ import type { ComingPeriod } from '@/core/features/period/whatsComing';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
+import { radius } from '@/src/theme/scales';
+import { useColors } from '@/src/theme/theme';
 import { openBill } from './billActions';
 
 function titleOf({ start, until }: ComingPeriod, today: Day): string {
@@ -21,11 +25,14 @@ function titleOf({ start, until }: ComingPeriod, today: Day): string {
 export function ComingPeriodCard({ period }: { period: ComingPeriod }): ReactElement {
   const today = useToday();
   const money = useMoney();
+  const colors = useColors();
   const hasJobs = activeJobs(useLedger()).length > 1;
   const { start, paydays, bills, forBillsCents, leavesCents } = period;
   const isKnown = !start || paydays.some(({ usualCents }) => usualCents > 0);
   const amount = money(Math.abs(leavesCents));
-  const estimate = leavesCents < 0 ? `About ${amount} short` : `About ${amount} to spend`;
+  const isShort = leavesCents < 0;
+  const isAlone = paydays.length + bills.length === 0;
+  const estimate = isShort ? `About ${amount} short` : `About ${amount} to spend`;
   return (
     <Section title={titleOf(period, today)}>
       <ListCard>
@@ -46,22 +53,41 @@ export function ComingPeriodCard({ period }: { period: ComingPeriod }): ReactEle
             title={bill.name}
             caption={dueLabel(dueOn, today)}
             captionTone={dueOn < today ? 'danger' : 'muted'}
-            value={money(amountCents)}
+            value={money(-amountCents, formatMoneySigned)}
             onPress={() => openBill(bill)}
           />
         ))}
         {isKnown && (
-          <ListRow
-            icon="wallet-outline"
-            title={start ? estimate : leavesCents < 0 ? `Over by ${amount}` : `${amount} safe to spend`}
-            caption={
-              [start && 'Estimate', forBillsCents > 0 && `${money(forBillsCents)} set aside for bills`]
-                .filter(Boolean)
-                .join(' · ') || undefined
-            }
-          />
+          <View
+            style={[
+              styles.outcome,
+              isAlone && styles.alone,
+              { backgroundColor: isShort ? colors.dangerTint : colors.tint },
+            ]}
+          >
+            <ListRow
+              icon={
+                <IconBadge
+                  name={isShort ? 'alert-circle-outline' : 'wallet-outline'}
+                  ink={isShort ? colors.danger : undefined}
+                  tint={colors.card}
+                />
+              }
+              title={start ? estimate : isShort ? `Over by ${amount}` : `${amount} safe to spend`}
+              caption={
+                [start && 'Estimate', forBillsCents > 0 && `${money(forBillsCents)} set aside for bills`]
+                  .filter(Boolean)
+                  .join(' · ') || undefined
+              }
+            />
+          </View>
         )}
       </ListCard>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  outcome: { borderBottomLeftRadius: radius.card - 1, borderBottomRightRadius: radius.card - 1 },
+  alone: { borderRadius: radius.card - 1 },
+});

@@ -5,10 +5,15 @@ import { Text } from '@/components/ui/Text';
 import { BUCKET_NAMES, BUCKETS, type PerBucket } from '@/core/features/buckets/buckets';
 import type { Split } from '@/core/features/buckets/split';
 import { useColors } from '@/src/theme/theme';
+import { useIsCramped } from '@/src/theme/useIsCramped';
+
+const LONGEST_ABREAST = '$999.99'.length;
 
 /** A picture of a split, with each share in words under it. */
 export function SplitBar({ split, amounts }: { split: Split; amounts?: PerBucket<string> }): ReactElement {
   const colors = useColors();
+  const isTwoByTwo =
+    useIsCramped() || Object.values(amounts ?? {}).some(({ length }) => length > LONGEST_ABREAST);
   return (
     <Column gap={amounts ? 'md' : 'sm'}>
       <View style={styles.bar}>
@@ -21,12 +26,12 @@ export function SplitBar({ split, amounts }: { split: Split; amounts?: PerBucket
       </View>
       <Row wrap spread gap="sm">
         {BUCKETS.map((bucket) => (
-          <Column key={bucket} gap="xs">
+          <Column key={bucket} gap="xs" style={isTwoByTwo && styles.half}>
             <Text variant="tab" maxFontSizeMultiplier={2} color={colors.buckets[bucket].ink}>
               {BUCKET_NAMES[bucket]} {split[bucket]}%
             </Text>
             {amounts && (
-              <Text variant="amount" testID={`preview-${bucket}`}>
+              <Text variant="amount" maxFontSizeMultiplier={1.6} testID={`preview-${bucket}`}>
                 {amounts[bucket]}
               </Text>
             )}
@@ -39,5 +44,6 @@ export function SplitBar({ split, amounts }: { split: Split; amounts?: PerBucket
 
 const styles = StyleSheet.create({
   bar: { height: 8, flexDirection: 'row', gap: 3 },
+  half: { minWidth: '48%' },
   part: { borderRadius: 4 },
 });

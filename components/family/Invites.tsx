@@ -55,6 +55,7 @@ export function Invites({ invites, parents }: Family): ReactElement {
         <Submit
           form={form}
           submitLabel={invites.length > 0 ? 'Make another code' : 'Make an invite code'}
+          kind={invites.length > 0 ? 'secondary' : 'primary'}
           onSubmit={makeCode}
         />
       )}

@@ -7,9 +7,12 @@ import { showToast } from '@/components/ui/Toast';
 import type { Milestone, TeenSummary } from '@/core/features/family/api';
 import { api } from '@/src/api/client';
 import { refreshServerQueries } from '@/src/api/useServerQuery';
+import { useIsCramped } from '@/src/theme/useIsCramped';
+import { Pair } from '@/components/ui/Pair';
 
 /** With no `path` it is the teen's own look at them, and has no buttons. */
 export function Milestones({ summary, path }: { summary: TeenSummary; path?: string }): ReactElement {
+  const isCramped = useIsCramped();
   async function send({ id, cheer }: Milestone): Promise<void> {
     await api.post(`${path}/encouragements`, { id, message: cheer });
     showToast(`Sent: ${cheer}`);
@@ -18,11 +21,13 @@ export function Milestones({ summary, path }: { summary: TeenSummary; path?: str
   return (
     <>
       {summary.milestones.map((milestone) => (
-        <Row key={milestone.id}>
-          <IconBadge name="ribbon-outline" />
-          <Text variant="row" style={layout.grow}>
-            {milestone.title}
-          </Text>
+        <Pair key={milestone.id}>
+          <Row>
+            {!isCramped && <IconBadge name="ribbon-outline" />}
+            <Text variant="row" style={layout.grow}>
+              {milestone.title}
+            </Text>
+          </Row>
           {path && (
             <BusyButton
               small
@@ -31,7 +36,7 @@ export function Milestones({ summary, path }: { summary: TeenSummary; path?: str
               work={() => send(milestone)}
             />
           )}
-        </Row>
+        </Pair>
       ))}
     </>
   );

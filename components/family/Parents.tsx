@@ -31,7 +31,7 @@ export function Parents({ parents }: Family): ReactElement | null {
             icon="person-outline"
             title={parent.name}
             caption={parent.email ?? undefined}
-            trailing={
+            action={
               <Button
                 small
                 kind="quiet"

@@ -17,12 +17,19 @@ interface SubmitProps {
 }
 
 /** A form's main button, under any refusal that has no field of its own. */
-export function Submit({ form, submitLabel, onSubmit, blockedBy }: SubmitProps): ReactElement {
+export function Submit({
+  form,
+  submitLabel,
+  onSubmit,
+  blockedBy,
+  kind,
+}: SubmitProps & { kind?: 'primary' | 'secondary' }): ReactElement {
   return (
     <>
       <Problem>{blockedBy ?? form.problem}</Problem>
       <Button
         testID="submit"
+        kind={kind}
         label={submitLabel}
         busy={form.busy}
         disabled={!!blockedBy}

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/components/ui/Layout';
@@ -9,15 +9,20 @@ import { finishCelebration } from '@/src/game/queue';
 import { feel } from '@/src/game/settings';
 import { HEADER_HEIGHT, radius, raised, space } from '@/src/theme/scales';
 import { themedStyles } from '@/src/theme/theme';
+import { navigationRef } from '@/src/navigation/router';
 import { Pop } from './Pop';
 import { useArt } from './useArt';
 
 const SHOWN_MS = 4_000;
 
+const onNavigate = (listener: () => void): (() => void) => navigationRef.addListener('state', listener);
+const hasBack = (): boolean => navigationRef.isReady() && !!navigationRef.getRootState()?.index;
+
 /** Announces badges over the header's title, so that it covers neither Back nor any field. Taps pass through it. */
 export function BadgeNote({ note: { key, badges, level } }: { note: CelebrationOf<'note'> }): ReactElement {
   const styles = useStyles();
   const top = useSafeAreaInsets().top + 2;
+  const left = useSyncExternalStore(onNavigate, hasBack) ? HEADER_HEIGHT : space.md;
   const art = useArt(true);
   const newBadges = badges.length > 0 && (badges.length === 1 ? 'New badge' : 'New badges');
   const overline = [newBadges, level && `Level ${level.number}`].filter(Boolean).join(' · ');
@@ -31,7 +36,7 @@ export function BadgeNote({ note: { key, badges, level } }: { note: CelebrationO
   }, [key, overline, names]);
 
   return (
-    <View role="status" testID="badge-note" style={[styles.place, { top }]}>
+    <View role="status" testID="badge-note" style={[styles.place, { top, left }]}>
       <Pop on={key} atStart>
         <View style={[styles.note, raised]}>
           {art && badges[0] && <art.Medal code={badges[0]} size={38} />}
@@ -50,7 +55,7 @@ export function BadgeNote({ note: { key, badges, level } }: { note: CelebrationO
 }
 
 const useStyles = themedStyles((colors) => ({
-  place: { position: 'absolute', left: HEADER_HEIGHT, right: space.md, pointerEvents: 'none' },
+  place: { position: 'absolute', right: space.md, pointerEvents: 'none' },
   note: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -56,7 +56,7 @@ export function Overlay({ celebration }: { celebration: FullCelebration }): Reac
             )}
           </View>
         )}
-        <Row gap="sm" style={styles.buttons}>
+        <Row wrap gap="sm" style={styles.buttons}>
           {subject && (
             <Button
               kind="secondary"
@@ -68,7 +68,7 @@ export function Overlay({ celebration }: { celebration: FullCelebration }): Reac
               }}
             />
           )}
-          <Button label="Continue" testID="celebration-done" onPress={finish} style={layout.grow} />
+          <Button label="Continue" testID="celebration-done" onPress={finish} style={layout.widen} />
         </Row>
       </View>
     </Cover>

@@ -41,13 +41,19 @@ export function GoalBar({
           <Text variant="amount">{goal.percent}%</Text>
         </Pair>
         <ProgressBar share={goal.percent / 100} label={`${goal.name} progress`} color={ink} />
-        <Row wrap spread gap="xs">
-          <Text variant="caption" tone="muted">
-            {savedOfTarget(goal, money)}
-          </Text>
-          {children}
-        </Row>
-        {!!note && <Text variant="caption">{note}</Text>}
+        <Column gap="xs">
+          <Row wrap spread gap="xs">
+            <Text variant="caption" tone="muted">
+              {savedOfTarget(goal, money)}
+            </Text>
+            {children}
+          </Row>
+          {!!note && (
+            <Text variant="caption" tone="muted">
+              {note}
+            </Text>
+          )}
+        </Column>
       </Column>
     </Row>
   );

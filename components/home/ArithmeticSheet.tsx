@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { act } from '@/components/forms/act';
 import { CarryField } from '@/components/income/CarryField';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Column, layout, Row } from '@/components/ui/Layout';
-import { Divider } from '@/components/ui/List';
+import { Divider, ListCard, ListRow } from '@/components/ui/List';
 import { Footnote } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -18,6 +16,7 @@ import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 import { activeJobs, isPayIrregular } from '@/core/features/jobs/standings';
 import type { PlainRoute } from '@/src/navigation/routes';
+import { Pair } from '@/components/ui/Pair';
 
 export default function ArithmeticSheet({ onClose }: { onClose: () => void }): ReactElement {
   const today = useToday();
@@ -36,24 +35,20 @@ export default function ArithmeticSheet({ onClose }: { onClose: () => void }): R
     <Sheet title="How it adds up" onClose={onClose}>
       <Card>
         {arithmeticOf(figure, today).map((line, index) => (
-          <Row key={index}>
-            <Text style={layout.grow}>
-              {line.ofCents
-                ? `${line.label}: ${money(-line.cents, formatMoneyShort)} of ${money(line.ofCents, formatMoneyShort)}`
-                : line.label}
+          <Pair key={index}>
+            <Text>
+              {line.ofCents ? `${line.label} (${money(line.ofCents, formatMoneyShort)})` : line.label}
             </Text>
             <Text variant="amount">{money(line.cents, formatMoneySigned)}</Text>
-          </Row>
+          </Pair>
         ))}
         <Divider />
-        <Row>
-          <Text variant="row" style={layout.grow}>
-            Safe to Spend
-          </Text>
+        <Pair>
+          <Text variant="row">Safe to Spend</Text>
           <Text variant="section" tone={cents < 0 ? 'danger' : 'text'}>
             {money(cents, formatMoney)}
           </Text>
-        </Row>
+        </Pair>
       </Card>
       {perDayCents !== null && perDayDays !== null && (
         <Footnote icon="calendar-outline">
@@ -73,15 +68,19 @@ export default function ArithmeticSheet({ onClose }: { onClose: () => void }): R
           onAnswer={(answer) => void act('period.answerCarry', { periodStart: start, ...answer })}
         />
       )}
-      <Column gap="sm">
+      <ListCard>
         {(jobCount > 1 || ledger.all('bills').length > 0) && (
-          <Button label="What’s coming" onPress={open('/coming')} />
+          <ListRow icon="calendar-outline" title="What’s coming" onPress={open('/coming')} />
         )}
-        <Button kind="secondary" label="Check against my bank balance" onPress={open('/balance-check')} />
+        <ListRow
+          icon="refresh-outline"
+          title="Check against my bank balance"
+          onPress={open('/balance-check')}
+        />
         {!isPayIrregular(ledger) && (
-          <Button kind="secondary" label="Change next payday" onPress={open('/next-payday')} />
+          <ListRow icon="cash-outline" title="Change next payday" onPress={open('/next-payday')} />
         )}
-      </Column>
+      </ListCard>
     </Sheet>
   );
 }

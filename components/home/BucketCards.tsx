@@ -9,12 +9,11 @@ import { BUCKET_NAMES, BUCKETS } from '@/core/features/buckets/buckets';
 import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useMoney, useSplit } from '@/src/store/profile';
-import { COLUMN_WIDTH, radius, space, type } from '@/src/theme/scales';
+import { fitFigure } from '@/src/theme/fitFigure';
+import { COLUMN_WIDTH, radius, space } from '@/src/theme/scales';
 import { themedStyles } from '@/src/theme/theme';
 import { useIsCramped } from '@/src/theme/useIsCramped';
 
-/** The average width of a bold amount's characters, as a share of the font size. */
-const CHARACTER_WIDTH = 0.6;
 const SMALLEST_SIZE = 12;
 const [GAP, PADDING] = [6, 4];
 
@@ -27,10 +26,9 @@ export function BucketCards(): ReactElement {
   const isCramped = useIsCramped();
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.gutter;
   const longest = Math.max(...BUCKETS.map((bucket) => money(held[bucket]).length));
-  const largestIn = (columns: number): number =>
-    ((width + GAP) / columns - GAP - 2 * PADDING) / (longest * CHARACTER_WIDTH);
-  const columns = isCramped || largestIn(4) < SMALLEST_SIZE ? 2 : 4;
-  const fontSize = Math.min(type.amount.fontSize, largestIn(columns));
+  const fitIn = (columns: number) =>
+    fitFigure('amount', longest, (width + GAP) / columns - GAP - 2 * PADDING);
+  const columns = isCramped || fitIn(4).style.fontSize < SMALLEST_SIZE ? 2 : 4;
 
   return (
     <Row wrap style={styles.row}>
@@ -45,13 +43,7 @@ export function BucketCards(): ReactElement {
           <Text variant="caption" tone="muted">
             {BUCKET_NAMES[bucket]}
           </Text>
-          <Text
-            testID={`bucket-${bucket}`}
-            variant="amount"
-            tone={held[bucket] < 0 ? 'danger' : 'text'}
-            maxFontSizeMultiplier={Math.max(1, largestIn(columns) / fontSize)}
-            style={{ fontSize }}
-          >
+          <Text testID={`bucket-${bucket}`} {...fitIn(columns)} tone={held[bucket] < 0 ? 'danger' : 'text'}>
             {money(held[bucket])}
           </Text>
         </Touchable>

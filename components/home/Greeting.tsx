@@ -27,7 +27,7 @@ export function Greeting(): ReactElement {
           {isSample ? (
             <LeaveSampleLink />
           ) : (
-            <Text variant="caption" tone="muted">
+            <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4}>
               {weekdayDate(today, today)}
             </Text>
           )}

@@ -11,14 +11,12 @@ import { safeToSpend } from '@/core/features/period/safeToSpend';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
-import { COLUMN_WIDTH, space, type } from '@/src/theme/scales';
+import { COLUMN_WIDTH, space } from '@/src/theme/scales';
 import { useColors } from '@/src/theme/theme';
+import { fitFigure } from '@/src/theme/fitFigure';
 import { asideWords, leftTodayWords, outlookLine } from './figureWords';
 
 const ArithmeticSheet = later('ArithmeticSheet');
-
-/** The widest a bold tabular character gets, as a share of the font size. */
-const CHARACTER_WIDTH = 0.62;
 
 export function SafeFigure(): ReactElement {
   const today = useToday();
@@ -37,8 +35,6 @@ export function SafeFigure(): ReactElement {
   const leftToday = leftTodayWords(figure, money);
   const aside = asideWords(figure, money);
   const room = Math.min(width, COLUMN_WIDTH) - 2 * space.gutter;
-  const largestThatFits = room / (amount.length * CHARACTER_WIDTH);
-  const fontSize = Math.min(type.hero.fontSize, largestThatFits);
 
   return (
     <>
@@ -58,11 +54,9 @@ export function SafeFigure(): ReactElement {
         </Row>
         <Text
           testID="safe-to-spend"
-          variant="hero"
+          {...fitFigure('hero', amount.length, room)}
           center
           color={isOver ? colors.danger : undefined}
-          maxFontSizeMultiplier={largestThatFits / fontSize}
-          style={{ fontSize }}
         >
           {isOver && (
             <Text variant="title" tone="danger">

@@ -35,7 +35,7 @@ export function AskParent({ isTeen }: { isTeen: boolean }): ReactElement | null 
                 ? 'Asked. You’ll see their answer on Home.'
                 : 'If they get Family, it covers you. Your bank stays private.'
             }
-            trailing={
+            action={
               !isAskedToPay && (
                 <BusyButton
                   small

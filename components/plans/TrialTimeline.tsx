@@ -11,10 +11,12 @@ import { weekdayDate } from '@/core/basics/time/dayLabels';
 import { useToday } from '@/src/store/today';
 import { space } from '@/src/theme/scales';
 import { themedStyles } from '@/src/theme/theme';
+import { useIsCramped } from '@/src/theme/useIsCramped';
 
 export function TrialTimeline({ days, price }: { days: number; price: string }): ReactElement {
   const styles = useStyles();
   const today = useToday();
+  const isCramped = useIsCramped();
   const after = (count: number): string => weekdayDate(addDays(today, count), today);
   const steps: [IconName, string, string][] = [
     ['lock-open-outline', 'Today', 'Bank linking turns on. You pay nothing.'],
@@ -28,10 +30,12 @@ export function TrialTimeline({ days, price }: { days: number; price: string }):
           const isLast = index === steps.length - 1;
           return (
             <Row key={icon} style={styles.step}>
-              <View style={styles.rail}>
-                <IconBadge name={icon} size={36} round />
-                {!isLast && <View style={styles.line} />}
-              </View>
+              {!isCramped && (
+                <View style={styles.rail}>
+                  <IconBadge name={icon} size={36} round />
+                  {!isLast && <View style={styles.line} />}
+                </View>
+              )}
               <Column grow style={[styles.words, !isLast && styles.spaced]}>
                 <Text variant="row">{when}</Text>
                 <Text tone="muted">{what}</Text>

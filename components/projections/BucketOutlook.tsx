@@ -13,6 +13,7 @@ import { shortDate } from '@/core/basics/time/dayLabels';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
+import { useIsCramped } from '@/src/theme/useIsCramped';
 import { ChartKey, ProjectionChart } from './ProjectionChart';
 
 /** The year-end total, one bucket's chart at a time, and every bucket's figures in words. */
@@ -43,7 +44,7 @@ export function BucketOutlook(): ReactElement {
         <Card>
           <Row wrap spread>
             <Figure name="Today" value={now} />
-            <Figure name={`By ${end}`} value={later} />
+            <Figure name={`By ${end}`} value={later} atEnd />
           </Row>
           <ProjectionChart
             bucket={bucket}
@@ -53,7 +54,7 @@ export function BucketOutlook(): ReactElement {
           />
           <Row spread>
             {[shortDate(historyStart, today), end].map((label) => (
-              <Text key={label} variant="caption" tone="muted">
+              <Text key={label} variant="caption" tone="muted" maxFontSizeMultiplier={1.4}>
                 {label}
               </Text>
             ))}
@@ -85,9 +86,10 @@ export function BucketOutlook(): ReactElement {
   );
 }
 
-function Figure({ name, value }: { name: string; value: string }): ReactElement {
+function Figure({ name, value, atEnd }: { name: string; value: string; atEnd?: boolean }): ReactElement {
+  const isCramped = useIsCramped();
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={atEnd && !isCramped && { alignItems: 'flex-end' }}>
       <Text variant="caption" tone="muted">
         {name}
       </Text>

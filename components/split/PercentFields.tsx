@@ -9,6 +9,7 @@ import { TextField } from '@/components/ui/TextField';
 import { type Bucket, BUCKET_NAMES, BUCKETS } from '@/core/features/buckets/buckets';
 import { parsePercent } from '@/core/features/buckets/split';
 import { useColors } from '@/src/theme/theme';
+import { useIsCramped, useTextScale } from '@/src/theme/useIsCramped';
 import type { SplitDraft } from './SplitPicker';
 
 export function PercentFields({
@@ -19,13 +20,16 @@ export function PercentFields({
   onChange: (draft: SplitDraft) => void;
 }): ReactElement {
   const colors = useColors();
+  const isCramped = useIsCramped();
+  // The field's padding, and room for “100 %”.
+  const width = 38 + 48 * useTextScale();
   const type = (bucket: Bucket, text: string): void =>
     onChange({ personality: 'custom', typed: { ...value.typed, [bucket]: text } });
   return (
     <Card>
       {BUCKETS.map((bucket) => (
         <Row key={bucket}>
-          <BucketBadge bucket={bucket} />
+          {!isCramped && <BucketBadge bucket={bucket} />}
           <Column grow style={styles.middle}>
             <Text variant="label">{BUCKET_NAMES[bucket]}</Text>
             {/* Keyboards and screen readers use the field beside it, which sets the same value. */}
@@ -44,7 +48,7 @@ export function PercentFields({
               />
             </View>
           </Column>
-          <View style={styles.field}>
+          <View style={{ width }}>
             <TextField
               label={`${BUCKET_NAMES[bucket]} percent`}
               hideLabel
@@ -64,5 +68,4 @@ export function PercentFields({
 const styles = StyleSheet.create({
   middle: { gap: 0 },
   slider: { height: 44, marginBottom: -8 },
-  field: { width: 86 },
 });

@@ -74,7 +74,7 @@ export function PickStep({ refusal, onPick, onUndo }: PickStepProps): ReactEleme
             icon="time-outline"
             title="Your last import"
             caption={weekdayDate(dayOf(new Date(last.startedAt)), today)}
-            trailing={
+            action={
               <Button
                 small
                 kind="secondary"

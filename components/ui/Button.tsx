@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { radius, raised, space, TOUCH_TARGET } from '@/src/theme/scales';
 import { themedStyles, useColors } from '@/src/theme/theme';
+import { useIsCramped } from '@/src/theme/useIsCramped';
 import { Icon, type IconName } from './Icon';
 import { Text, type Tone } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -32,6 +33,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const isCramped = useIsCramped();
   const tone = TONES[kind];
   return (
     <Touchable
@@ -40,6 +42,7 @@ export function Button({
       style={[
         styles.button,
         small && styles.small,
+        isCramped && styles.cramped,
         styles[kind],
         kind === 'primary' && !small && raised,
         style,
@@ -49,7 +52,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator color={colors[tone]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} tone={tone} size={18} />
+        icon && !isCramped && <Icon name={icon} tone={tone} size={18} />
       )}
       <Text variant={small ? 'label' : 'row'} tone={tone} center style={styles.text}>
         {text ?? props.label}
@@ -101,6 +104,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.card,
   },
   small: { minHeight: TOUCH_TARGET, gap: 6, paddingHorizontal: 14, borderRadius: radius.input },
+  cramped: { paddingHorizontal: space.md },
   text: { flexShrink: 1 },
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { radius, space, TOUCH_TARGET } from '@/src/theme/scales';
 import { themedStyles } from '@/src/theme/theme';
+import { useIsCramped } from '@/src/theme/useIsCramped';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { layout, Row } from './Layout';
@@ -77,6 +78,9 @@ export function SegmentField<Value>({
   ...frame
 }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
+  const isCramped = useIsCramped();
+  // A pair shares the track equally, and four that must wrap do so two by two.
+  const size = isCramped ? options.length === 4 && styles.half : options.length === 2 && styles.equal;
   return (
     <Field {...frame}>
       <View role="radiogroup" aria-label={frame.label} style={styles.track}>
@@ -87,7 +91,7 @@ export function SegmentField<Value>({
             role="radio"
             aria-checked={own === value}
             onPress={() => onChange(own)}
-            style={[styles.segment, own === value && styles.thumb]}
+            style={[styles.segment, size, own === value && styles.thumb]}
           >
             <Text
               variant="label"
@@ -112,7 +116,8 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: 14,
-    borderRadius: radius.pill,
+    paddingVertical: space.xs,
+    borderRadius: TOUCH_TARGET / 2,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
@@ -138,5 +143,7 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.tint,
   },
+  equal: { flexBasis: 0 },
+  half: { minWidth: '45%' },
   thumb: { borderColor: colors.accent, backgroundColor: colors.card },
 }));

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { radius, space } from '@/src/theme/scales';
 import { themedStyles } from '@/src/theme/theme';
@@ -40,14 +41,15 @@ export function choose(question: Question): Promise<boolean | null> {
 
 export function ConfirmHost(): ReactElement | null {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const { asked } = useQuestion();
   if (!asked) return null;
   return (
     <Layer label={asked.title} onClose={() => asked.answer(null)}>
       <ScrollView contentContainerStyle={styles.scrim}>
-        <View style={styles.dialog}>
+        <View style={[styles.dialog, { marginTop: insets.top, marginBottom: insets.bottom }]}>
           <Column gap="sm">
-            <Heading>{asked.title}</Heading>
+            <Heading maxFontSizeMultiplier={1.8}>{asked.title}</Heading>
             <Text tone="muted">{asked.body}</Text>
           </Column>
           <Column gap="sm">
@@ -78,6 +80,8 @@ const useStyles = themedStyles((colors) => ({
     gap: space.gutter,
     padding: space.gutter,
     borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.card,
   },
 }));

@@ -30,6 +30,7 @@ export function DatePicker({
         padding: '0 12px',
         borderRadius: radius.pill,
         border: `1px solid ${chosen ? colors.accent : colors.border}`,
+        boxShadow: chosen ? `inset 0 0 0 1px ${colors.accent}` : undefined,
         background: chosen ? colors.tint : colors.card,
         color: colors.text,
         colorScheme: scheme,

@@ -18,16 +18,18 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, body, children }: EmptyStateProps): ReactElement {
   return (
-    <Column center style={styles.empty}>
+    <Column center gap="card" style={styles.empty}>
       <IconBadge name={icon} size={64} round />
-      <Text variant="section" center>
-        {title}
-      </Text>
-      {body !== undefined && (
-        <Text tone="muted" center style={styles.body}>
-          {body}
+      <Column center gap="sm">
+        <Text variant="section" center>
+          {title}
         </Text>
-      )}
+        {body !== undefined && (
+          <Text tone="muted" center style={styles.body}>
+            {body}
+          </Text>
+        )}
+      </Column>
       {children}
     </Column>
   );

@@ -24,7 +24,7 @@ export function Problem({ children }: { children: string | null | undefined }): 
   if (!children) return null;
   return (
     <View ref={view} collapsable={false}>
-      <Row gap="xs" role="alert" aria-live="assertive">
+      <Row gap="sm" role="alert" aria-live="assertive">
         <Icon name="alert-circle-outline" size={16} tone="danger" />
         <Text variant="label" tone="danger" style={layout.grow}>
           {children}

@@ -43,7 +43,12 @@ export function Row({
   );
 }
 
-export const layout = StyleSheet.create({ grow: { flex: 1, minWidth: 0 }, shrink: { flexShrink: 1 } });
+export const layout = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1 },
+  /** Fills its line of a wrapping row, and is never squeezed. */
+  widen: { flexGrow: 1 },
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

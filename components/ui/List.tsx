@@ -38,6 +38,8 @@ export interface ListRowProps {
   valueTone?: Tone;
   /** A control of its own, at the right. It sits outside the row's press. */
   trailing?: ReactNode;
+  /** The same for a button with words, which large text moves below the row. */
+  action?: ReactNode;
   onPress?: () => void;
   testID?: string;
 }
@@ -50,6 +52,7 @@ export function ListRow({
   value,
   valueTone,
   trailing,
+  action,
   onPress,
   testID,
 }: ListRowProps): ReactElement {
@@ -61,6 +64,8 @@ export function ListRow({
       {value}
     </Text>
   );
+  const control = trailing || action;
+  const isStacked = isCramped && !!action;
   const content = (
     <>
       {!isCramped && badge}
@@ -76,11 +81,11 @@ export function ListRow({
         {isCramped && amount}
       </View>
       {!isCramped && amount}
-      {onPress && value === undefined && !trailing && <Icon name="chevron-forward" size={18} tone="muted" />}
+      {onPress && value === undefined && !control && <Icon name="chevron-forward" size={18} tone="muted" />}
     </>
   );
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isStacked && styles.stacked]}>
       {onPress ? (
         <Touchable
           label={[title, caption, value].filter(Boolean).join(', ')}
@@ -95,7 +100,7 @@ export function ListRow({
           {content}
         </View>
       )}
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {control && <View style={isStacked ? styles.below : styles.trailing}>{control}</View>}
     </View>
   );
 }
@@ -122,6 +127,7 @@ const useStyles = themedStyles((colors) => ({
   divider: { height: 1, backgroundColor: colors.border },
   inset: { marginLeft: 68 },
   row: { flexDirection: 'row', alignItems: 'center' },
+  stacked: { flexWrap: 'wrap' },
   main: {
     flex: 1,
     minHeight: 70,
@@ -132,5 +138,6 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.md,
   },
   words: { flex: 1, gap: 2 },
+  below: { width: '100%', alignItems: 'flex-end', paddingHorizontal: space.md, paddingBottom: space.md },
   trailing: { marginLeft: -space.sm, paddingRight: space.md },
 }));

@@ -51,9 +51,10 @@ export function Footnote({
   icon?: IconName;
   children: string;
 }): ReactElement {
+  const isCramped = useIsCramped();
   return (
     <Row gap="sm" style={styles.top}>
-      <Icon name={icon} size={16} tone="muted" />
+      {!isCramped && <Icon name={icon} size={16} tone="muted" />}
       <Text variant="caption" tone="muted" style={layout.grow}>
         {children}
       </Text>
@@ -79,6 +80,7 @@ export function Tag({
   return (
     <Text
       variant="tab"
+      maxFontSizeMultiplier={1.6}
       color={ink ?? colors.accent}
       style={[styles.tag, { backgroundColor: tint ?? colors.tint }]}
     >

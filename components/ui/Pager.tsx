@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useRef } from 'react';
 import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET } from '@/src/theme/scales';
 import { themedStyles } from '@/src/theme/theme';
@@ -24,6 +24,12 @@ export function Pager({ pages, index, onTurn, width, style }: PagerProps): React
     scrolledTo.current = index;
     scroller.current?.scrollTo({ x: index * width, animated: false });
   }, [index, width]);
+
+  // A browser follows the page that it had snapped to when another is put before it, which would hide the new one.
+  const order = pages.map(({ key }) => key).join();
+  useLayoutEffect(() => {
+    scroller.current?.scrollTo({ x: scrolledTo.current * width, animated: false });
+  }, [order, width]);
 
   const next = (index + 1) % pages.length;
   return (

@@ -125,6 +125,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
   },
   tabHeader: { minHeight: 68, paddingHorizontal: space.gutter },
   action: { minWidth: TOUCH_TARGET },

@@ -56,7 +56,9 @@ export default function SheetPanel({ title, onClose, dirty, children }: SheetPro
                 style={[styles.content, { paddingBottom: insets.bottom + space.section }]}
               >
                 <Row>
-                  <Heading style={layout.grow}>{title}</Heading>
+                  <Heading maxFontSizeMultiplier={1.6} style={layout.grow}>
+                    {title}
+                  </Heading>
                   <IconButton icon="close" label="Close" bordered onPress={onClose} />
                 </Row>
                 <InputContext value={SHEET_INPUT}>
@@ -81,6 +83,8 @@ const useStyles = themedStyles((colors) => ({
   background: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
+    // In the dark theme the scrim alone does not show where the sheet begins.
+    boxShadow: `0 0 0 1px ${colors.border}`,
     backgroundColor: colors.page,
   },
   handle: {

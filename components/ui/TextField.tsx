@@ -3,6 +3,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { fonts, radius, space, type } from '@/src/theme/scales';
 import { scaledText } from '@/src/theme/textScale';
 import { themedStyles, useColors, useScheme } from '@/src/theme/theme';
+import { useIsCramped } from '@/src/theme/useIsCramped';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -35,6 +36,7 @@ export function TextField({
   const colors = useColors();
   const scheme = useScheme();
   const { Input } = use(InputContext);
+  const isCramped = useIsCramped();
   const growthLimit = large ? 1.3 : undefined;
   const [focused, setFocused] = useState(false);
   return (
@@ -42,7 +44,7 @@ export function TextField({
       <View
         style={[styles.box, large && styles.largeBox, focused && styles.focused, !!error && styles.invalid]}
       >
-        {icon && <Icon name={icon} size={18} tone="muted" />}
+        {icon && !isCramped && <Icon name={icon} size={18} tone="muted" />}
         {prefix !== undefined && (
           <Text variant={large ? 'title' : 'row'} tone="muted" aria-hidden>
             {prefix}

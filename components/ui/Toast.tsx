@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { create } from 'zustand';
-import { radius, space, TOUCH_TARGET } from '@/src/theme/scales';
+import { radius, raised, space, TOUCH_TARGET } from '@/src/theme/scales';
 import { themedStyles } from '@/src/theme/theme';
-import { layout } from './Layout';
+import { useIsCramped } from '@/src/theme/useIsCramped';
 import { useTabBarClearance } from './Screen';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -26,6 +26,7 @@ export function showToast(message: string, action?: Toast['action'], actionLabel
 export function ToastHost(): ReactElement {
   const styles = useStyles();
   const bottom = useTabBarClearance() - space.md;
+  const isCramped = useIsCramped();
   const { toast } = useToast();
 
   useEffect(() => {
@@ -37,20 +38,20 @@ export function ToastHost(): ReactElement {
   return (
     <View role="status" style={[styles.host, { bottom }]}>
       {toast && (
-        <View style={styles.toast}>
-          <Text tone="onPrimary" style={[layout.grow, styles.message]}>
+        <View style={[styles.toast, raised, isCramped && styles.stacked]}>
+          <Text tone="onPrimary" style={styles.message}>
             {toast.message}
           </Text>
           {toast.action && (
             <Touchable
               label={toast.actionLabel}
-              style={styles.action}
+              style={[styles.action, isCramped && styles.below]}
               onPress={() => {
                 hideToast();
                 toast.action?.();
               }}
             >
-              <Text variant="row" tone="onPrimary">
+              <Text variant="row" tone="onPrimary" style={styles.underlined}>
                 {toast.actionLabel}
               </Text>
             </Touchable>
@@ -63,13 +64,29 @@ export function ToastHost(): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   host: { position: 'absolute', left: space.gutter, right: space.gutter, pointerEvents: 'box-none' },
+  // Only as wide as its words, so that it is not taken for the screen's main button.
   toast: {
+    maxWidth: '100%',
+    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
-    borderRadius: radius.card,
+    borderRadius: radius.feature,
     backgroundColor: colors.primary,
     pointerEvents: 'box-none',
   },
-  message: { padding: space.card, pointerEvents: 'none' },
-  action: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: space.card },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
+  message: {
+    flexShrink: 1,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+    pointerEvents: 'none',
+  },
+  action: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingLeft: space.sm,
+    paddingRight: space.gutter,
+  },
+  below: { alignSelf: 'flex-end', marginTop: -space.sm, marginBottom: space.sm },
+  underlined: { textDecorationLine: 'underline' },
 }));

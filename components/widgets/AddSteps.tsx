@@ -58,11 +58,11 @@ export function AddSteps({ phone, kind }: { phone: Phone; kind: WidgetKind }): R
             {place}
           </Heading>
           {steps.map((step, index) => (
-            <Row key={step}>
-              <Text variant="label" tone="accent" center style={styles.number}>
+            <Row key={step} style={styles.step}>
+              <Text variant="label" tone="accent" center maxFontSizeMultiplier={1.2} style={styles.number}>
                 {index + 1}
               </Text>
-              <Text style={layout.grow}>{step}</Text>
+              <Text style={[layout.grow, styles.words]}>{step}</Text>
             </Row>
           ))}
         </Card>
@@ -72,6 +72,8 @@ export function AddSteps({ phone, kind }: { phone: Phone; kind: WidgetKind }): R
 }
 
 const useStyles = themedStyles((colors) => ({
+  step: { alignItems: 'flex-start' },
+  words: { paddingTop: 4 },
   number: {
     minWidth: 28,
     paddingVertical: 6,

@@ -1,11 +1,15 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-/** Each theme, and each end of the range of phone widths. */
+/** Each theme, each end of the range of phone widths, and the largest text on the narrowest. */
 export const LOOKS = [
   { colorScheme: 'light', viewport: { width: 320, height: 700 } },
   { colorScheme: 'dark', viewport: { width: 390, height: 700 } },
+  { colorScheme: 'light', viewport: { width: 320, height: 640 }, largeText: true },
 ] as const;
+
+export const nameOf = (look) =>
+  `${look.colorScheme}, ${look.viewport.width} px wide${look.largeText ? ', with text at 200%' : ''}`;
 
 export const cutOff = (page: Page) =>
   page.evaluate(() =>
@@ -19,14 +23,39 @@ export const cutOff = (page: Page) =>
       .map((element) => element.textContent),
   );
 
+/** Words that break in the middle, text that spills out of its box, and numbers too wide for their field. */
+export const squeezed = (page: Page) =>
+  page.evaluate(() => {
+    const found: string[] = [];
+    const top = [...document.querySelectorAll('[role="dialog"]')].at(-1) ?? document.body;
+    for (const field of top.querySelectorAll('input[inputmode="numeric"], input[inputmode="decimal"]'))
+      if (field.scrollWidth > field.clientWidth + 1) found.push(`${field.ariaLabel}: ${field.value}`);
+    for (const text of top.querySelectorAll('[dir="auto"]')) {
+      if (!text.checkVisibility() || text.closest('[aria-hidden="true"], [role="img"]')) continue;
+      const [own, box] = [text, text.parentElement].map((element) => element.getBoundingClientRect());
+      if (own.width > box.width + 1) found.push(text.textContent);
+      const parts = document.createTreeWalker(text, NodeFilter.SHOW_TEXT);
+      while (parts.nextNode()) {
+        const part = parts.currentNode;
+        // An e-mail address may be longer than any line.
+        if (part.data.includes('@')) continue;
+        for (const { 0: word, index } of part.data.matchAll(/[\w$.,’]+/g)) {
+          const range = new Range();
+          range.setStart(part, index);
+          range.setEnd(part, index + word.length);
+          if (range.getClientRects().length > 1) found.push(word);
+        }
+      }
+    }
+    return found;
+  });
+
 export async function loaded(page: Page) {
   await expect(page.getByRole('heading').or(page.getByRole('dialog')).first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
 }
 
-/** No axe violation, and nothing wider than the window. */
-export async function audit(page: Page, name: string) {
-  await loaded(page);
+async function expectNoViolation(page: Page, name: string) {
   // Fades and slides are measured once they have come to rest.
   await expect(async () => {
     // The app has no frames, so axe need not open a second page to merge their results.
@@ -40,7 +69,16 @@ export async function audit(page: Page, name: string) {
   })
     .toPass({ timeout: 10_000 })
     .catch((error) => expect.soft(error.message).toBeUndefined());
-  expect.soft(await cutOff(page), name).toEqual([]);
+}
+
+/** No axe violation, nothing wider than the window, and nothing squeezed. */
+export async function audit(page: Page, name: string) {
+  await loaded(page);
+  // Axe is slow, and measures nothing that larger text would make worse.
+  if (!(await page.evaluate(() => document.documentElement.style.fontSize)))
+    await expectNoViolation(page, name);
+  await page.evaluate(() => document.fonts.ready);
+  expect.soft([...(await cutOff(page)), ...(await squeezed(page))], name).toEqual([]);
 }
 
 /** Presses the first button with this name, and audits the sheet or question that it opens. */

@@ -13,6 +13,8 @@ interface Fixtures {
   startTime: string | undefined;
   /** Set by `test.use`: gives each test its own server, with these settings. */
   serverEnv: Record<string, string> | undefined;
+  /** Set by `test.use`: every device has its text at 200%. */
+  largeText: boolean;
   server: TestServer;
   /** Opens a page in a browser context of its own, like a second phone. */
   newDevice(options?: BrowserContextOptions): Promise<Page>;
@@ -21,9 +23,13 @@ interface Fixtures {
   devices: { add(context: BrowserContext): Promise<void>; setTime(time: Date | string): Promise<void> };
 }
 
+const enlargeText = () =>
+  document.addEventListener('readystatechange', () => (document.documentElement.style.fontSize = '200%'));
+
 export const test = base.extend<Fixtures, { sharedServer(): Promise<TestServer> }>({
   startTime: [undefined, { option: true }],
   serverEnv: [undefined, { option: true }],
+  largeText: [false, { option: true }],
 
   sharedServer: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
@@ -46,7 +52,7 @@ export const test = base.extend<Fixtures, { sharedServer(): Promise<TestServer> 
 
   baseURL: ({ server }, use) => use(server.url),
 
-  async devices({ startTime }, use) {
+  async devices({ startTime, largeText }, use) {
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
     let offset = startTime ? new Date(startTime).getTime() - Date.now() : undefined;
@@ -58,6 +64,7 @@ export const test = base.extend<Fixtures, { sharedServer(): Promise<TestServer> 
         contexts.push(context);
         context.on('weberror', (event) => errors.push(event.error().stack || event.error().message));
         await setClock(context);
+        if (largeText) await context.addInitScript(enlargeText);
       },
       async setTime(time) {
         offset = new Date(time).getTime() - Date.now();

@@ -5,8 +5,10 @@ import { browserTextScale } from './textScale';
 /** A 390 px phone at 150% text. */
 const LEAST_ROOM = 260;
 
+/** How much larger than usual the user has set text. */
+export const useTextScale = (): number => useWindowDimensions().fontScale * browserTextScale();
+
 /** True when large text leaves no room for things side by side. Stack them, and drop decoration. */
 export function useIsCramped(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return Math.min(width, COLUMN_WIDTH) / (fontScale * browserTextScale()) < LEAST_ROOM;
+  return Math.min(useWindowDimensions().width, COLUMN_WIDTH) / useTextScale() < LEAST_ROOM;
 }

@@ -19,6 +19,9 @@ import { useIsCramped } from '@/src/theme/useIsCramped';
 import { Medal } from '../art/Medal';
 import { SpinningMedal } from './SpinningMedal';
 
+/** Any larger, and neighbours' names run together. A badge's sheet has them at full size. */
+const CELL_GROWTH = 1.6;
+
 /** Each badge opens a sheet that says how it is earned. */
 export function BadgeGrid({ badges }: { badges: BadgeStanding[] }): ReactElement {
   const today = useToday();
@@ -45,7 +48,12 @@ export function BadgeGrid({ badges }: { badges: BadgeStanding[] }): ReactElement
           style={[styles.cell, { width }]}
         >
           <Medal code={badge.code} size={68} locked={!badge.earnedOn} />
-          <Text variant="label" center tone={badge.earnedOn ? 'text' : 'muted'}>
+          <Text
+            variant="label"
+            center
+            maxFontSizeMultiplier={CELL_GROWTH}
+            tone={badge.earnedOn ? 'text' : 'muted'}
+          >
             {badge.name}
           </Text>
           {!badge.earnedOn && (
@@ -53,7 +61,7 @@ export function BadgeGrid({ badges }: { badges: BadgeStanding[] }): ReactElement
               <ProgressBar share={badge.share} label={badge.name} />
             </View>
           )}
-          <Text variant="caption" tone="muted" center>
+          <Text variant="caption" tone="muted" center maxFontSizeMultiplier={CELL_GROWTH}>
             {badge.earnedOn ? shortDate(badge.earnedOn, today) : standingWords(badge)}
           </Text>
         </Touchable>

@@ -14,6 +14,7 @@ import { router } from '@/src/navigation/router';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 import { useColors } from '@/src/theme/theme';
+import { useIsCramped } from '@/src/theme/useIsCramped';
 import { challengeIcon, challengeTitle, progressWords, statusWords } from './challengeWords';
 
 export function ChallengeInvite({ endsOn }: { endsOn: Day }): ReactElement {
@@ -34,6 +35,7 @@ export function ChallengeInvite({ endsOn }: { endsOn: Day }): ReactElement {
 export function ChallengeProgress({ standing }: { standing: ChallengeStanding }): ReactElement {
   const money = useMoney();
   const colors = useColors();
+  const isCramped = useIsCramped();
   const { challenge, share, status } = standing;
   const title = challengeTitle(challenge, money);
   const caption = `${progressWords(standing, money)} · ${statusWords(standing, useToday())}`;
@@ -41,10 +43,12 @@ export function ChallengeProgress({ standing }: { standing: ChallengeStanding })
     <Touchable label={`Your challenge: ${title}. ${caption}`} onPress={() => router.navigate('/challenge')}>
       <Card tinted>
         <Row>
-          <IconBadge
-            name={status === 'won' ? 'trophy-outline' : challengeIcon(challenge)}
-            tint={colors.card}
-          />
+          {!isCramped && (
+            <IconBadge
+              name={status === 'won' ? 'trophy-outline' : challengeIcon(challenge)}
+              tint={colors.card}
+            />
+          )}
           <Column grow gap="xs">
             <Text variant="row">{title}</Text>
             <Text tone="muted">{caption}</Text>

@@ -12,6 +12,7 @@ import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { COLUMN_WIDTH, radius, space } from '@/src/theme/scales';
 import { themedStyles, useColors } from '@/src/theme/theme';
+import { fitFigure } from '@/src/theme/fitFigure';
 import { Confetti } from '../art/Confetti';
 import { Beat, MAKE_ROOM, Motion, POP, RISE, SQUASH } from '../art/Motion';
 import { Odometer } from '../art/Odometer';
@@ -44,6 +45,8 @@ export function IncomeScene({ incomeId, headline }: { incomeId: Id; headline: st
   const largest = Math.max(...Object.values(shares));
   const round = roundClosedOn(ledger, income.date);
   const amount = money(income.amountCents);
+  const longest = Math.max(...BUCKETS.map((bucket) => money(shares[bucket], formatMoneyShort).length));
+  const shareSize = fitFigure('amount', longest, pitch - space.xs);
 
   return (
     <Motion
@@ -87,11 +90,17 @@ export function IncomeScene({ incomeId, headline }: { incomeId: Id; headline: st
                 coins={coins}
                 at={at}
               />
-              <Text variant="label" color={colors.buckets[bucket].ink} center style={styles.name}>
+              <Text
+                variant="label"
+                color={colors.buckets[bucket].ink}
+                center
+                maxFontSizeMultiplier={1.4}
+                style={styles.name}
+              >
                 {BUCKET_NAMES[bucket]}
               </Text>
               <Motion frames={POP} at={at + 380}>
-                <Text variant={amount.length > 9 ? 'tab' : 'amount'} center maxFontSizeMultiplier={1.2}>
+                <Text {...shareSize} center>
                   {money(shares[bucket], formatMoneyShort)}
                 </Text>
               </Motion>

@@ -15,6 +15,7 @@ import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 import { BillShares } from '@/components/bills/BillShares';
 import { billSharesOf } from '@/core/features/period/billShares';
+import { useIsCramped } from '@/src/theme/useIsCramped';
 
 const isForStreak = (checklist: Checklist): boolean => isPayday(checklist) && checklist.status === 'open';
 
@@ -30,13 +31,14 @@ export function Landing({ income }: { income: Income }): ReactElement {
   const ledger = useLedger();
   const today = useToday();
   const money = useMoney();
+  const isCramped = useIsCramped();
   const { cents, period } = safeToSpend(ledger, today);
   const checklist = checklistOf(ledger, income.id, today);
   const count = checklist ? uncheckedCount([checklist]) : 0;
   return (
     <Card>
       <Column center gap="xs">
-        <Text variant="overline" tone="link">
+        <Text variant="overline" tone="link" center>
           Now safe to spend
         </Text>
         <Text variant="figure" tone={cents < 0 ? 'danger' : 'text'} center>
@@ -50,7 +52,9 @@ export function Landing({ income }: { income: Income }): ReactElement {
         <>
           <Divider />
           <Row>
-            <IconBadge name={isForStreak(checklist) ? 'flame-outline' : 'checkmark-done-outline'} />
+            {!isCramped && (
+              <IconBadge name={isForStreak(checklist) ? 'flame-outline' : 'checkmark-done-outline'} />
+            )}
             <Column grow gap="xs">
               <Text variant="row">{countOf(count, 'move')} to make</Text>
               <Text variant="caption" tone="muted">
