@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { settleBill } from '@/components/bills/billActions';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { compareText } from '@/core/basics/text/compareText';
 import { shortDate } from '@/core/basics/time/dayLabels';
 import { type BillDue, unpaidBillsThrough } from '@/core/features/bills/unpaid';
 import { activeJobs, type JobStanding } from '@/core/features/jobs/standings';
@@ -20,6 +21,7 @@ export function useOpenQuestion(): { question: Question | undefined; putOff: (ke
   const questions: Question[] = [
     ...activeJobs(ledger)
       .filter(({ nextPayday }) => nextPayday && nextPayday <= today)
+      .sort((a, b) => compareText(a.nextPayday!, b.nextPayday!))
       .map((job) => ({ key: job.job.id, job })),
     ...unpaidBillsThrough(ledger, today).map((due) => ({ key: due.bill.id, due })),
   ];
@@ -51,7 +53,7 @@ export function OpenQuestion({
         <Button
           small
           label="Yes, log it"
-          onPress={() => router.navigate('/log-income', { job: job.id, date: nextPayday!, then: 'back' })}
+          onPress={() => router.navigate('/log-income', { job: job.id, date: nextPayday!, then: 'check' })}
         />
         {notYet}
       </Notice>

@@ -1,7 +1,7 @@
 import { BUCKETS } from '@/core/features/buckets/buckets';
 import { testBudget } from '@/core/testing/testBudget';
 import { pickDate } from '@/src/testing/pickDate';
-import { expectSafe, press, renderApp, screen, type } from '@/src/testing/renderApp';
+import { expectSafe, openLink, press, renderApp, screen, type } from '@/src/testing/renderApp';
 
 /** Paycheck 500 with its moves done and 50 logged, nine days ago. */
 function behind() {
@@ -67,4 +67,53 @@ it('starts a new user from what they have today, and then offers bills', async (
   expect(screen.getByText('$13.83 a day · Payday Thu, Jan 14')).toBeOnTheScreen();
   await press('No bills');
   expect(screen.queryByText('Do you pay any bills?')).toBeNull();
+});
+
+it('logs missed pay on the way with no celebration, and sweeps no leftover that was really spent', async () => {
+  const budget = behind();
+  budget.today = '2027-01-22';
+  const incomeId = budget.earn(50_000, { leftoverChoice: 'save' });
+  for (const bucket of BUCKETS) budget.run('move.check', { incomeId, bucket, moved: true });
+  budget.today = '2027-02-08';
+  await renderApp({ budget, url: '/balance-check' });
+  await press('Yes, log it');
+  await type('amount', '500');
+  await press('submit');
+  await type('amount', '500');
+  await press('submit');
+  await expectSafe('$250.00');
+  expect(screen.getByTestId('bucket-save')).toHaveTextContent('$500.00');
+});
+
+it('goes on with the check when the pay was not the whole difference', async () => {
+  await renderApp({ budget: behind(), url: '/balance-check' });
+  await type('amount', '240');
+  for (const step of ['Extra Money', 'Log it']) await press(step);
+  await type('How much did you get?', '100');
+  for (const step of ['Save and split', 'Catch up']) await press(step);
+  await expectSafe('$190.00');
+});
+
+it('does not take moves that were made and never checked off for spending', async () => {
+  const budget = testBudget();
+  budget.earn(50_000);
+  budget.today = '2027-01-22';
+  budget.earn(50_000, { leftoverChoice: 'spend' });
+  await renderApp({ budget, url: '/balance-check' });
+  await type('amount', '670');
+  for (const step of ['Some', 'I made the moves for Jan 8']) await press(step);
+  expect(screen.getByText('$80.00')).toBeOnTheScreen();
+  await press('submit');
+  await expectSafe('$420.00');
+});
+
+it('takes off what is owed on a card, and asks for it again next time', async () => {
+  await renderApp({ budget: behind(), url: '/balance-check' });
+  await type('amount', '240');
+  for (const step of ['I use a credit card too', 'submit']) await press(step);
+  await type('What do you owe on it now?', '90');
+  await press('submit');
+  await expectSafe('$150.00');
+  await openLink('/balance-check');
+  expect(screen.getByLabelText('What do you owe on it now?')).toBeOnTheScreen();
 });

@@ -64,6 +64,21 @@ describe('a balance check', () => {
     expect(budget.safe().cents).toBe(19_000);
   });
 
+  it.each([
+    [12_000, 'expense'],
+    [23_000, 'transfer'],
+  ])('of %i is taken back when its %s is deleted, and returns with it', (stated, kind) => {
+    const budget = behind();
+    budget.check(stated);
+    budget.run(`${kind}.delete`, { id: budget.id });
+    const forgotten = budget.spend(3_000, { date: '2027-01-12' });
+    expect(budget.safe().cents).toBe(17_000);
+    budget.run('expense.delete', { id: forgotten });
+    budget.run(`${kind}.restore`, { id: budget.id });
+    budget.spend(3_000, { date: '2027-01-12' });
+    expect(budget.safe().cents).toBe(stated);
+  });
+
   it('expects a leftover that has not been moved, and counts one that had no answer', () => {
     const saved = behind();
     saved.today = '2027-01-22';

@@ -1,4 +1,4 @@
-import { derive } from '@/core/basics/ledger/ledger';
+import { derive, type Ledger } from '@/core/basics/ledger/ledger';
 import { oldestFirst } from '@/core/basics/ledger/order';
 import type { RowSource } from '@/core/basics/ledger/tables';
 import type { Day, Instant } from '@/core/basics/time/day';
@@ -7,6 +7,9 @@ import type { BalanceCheck } from './records';
 export const checksInOrder = derive((ledger): BalanceCheck[] =>
   [...ledger.all('balanceChecks')].sort(oldestFirst),
 );
+
+export const latestCheck = (ledger: Ledger): BalanceCheck | undefined =>
+  checksInOrder(ledger).findLast(({ standing }) => standing !== 'start');
 
 /** The stated balances that an entry can still fall behind, oldest first. */
 export const standingChecks = (rows: RowSource): BalanceCheck[] =>

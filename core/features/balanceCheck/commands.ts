@@ -46,11 +46,14 @@ export const balanceCheckCommands = {
       id: idField,
       statedCents: amountOrZeroField,
       alsoHolds: z.array(bucketField).max(BUCKETS.length).default([]),
+      /** What is owed on credit cards. Without it, that is taken from imported statements. */
+      cardCents: amountOrZeroField.optional(),
       ...gapFields,
       gapCents: gapFields.gapCents.unwrap(),
     }),
-    ({ id, statedCents, alsoHolds, ...gap }, context) => {
+    ({ id, statedCents, alsoHolds: buckets, cardCents, ...gap }, context) => {
       if (context.peek('balanceChecks', id)) return;
+      const alsoHolds = cardCents === undefined ? buckets : [...buckets, 'card' as const];
       stateBalance(context, { id, standing: 'recent', bucket: 'spend', statedCents, alsoHolds }, gap);
       const recent = standingChecks(context).filter(({ standing }) => standing === 'recent');
       for (const old of recent.slice(0, -RECENT_CHECKS))

@@ -3,11 +3,9 @@ import type { Cents } from '@/core/basics/money/formatMoney';
 import type { Day } from '@/core/basics/time/day';
 import { balances } from '@/core/features/buckets/balances';
 import { type Bucket, BUCKETS } from '@/core/features/buckets/buckets';
-import { incomesInOrder } from '@/core/features/income/incomes';
-import { unmovedCents } from '@/core/features/income/moved';
-import type { Income } from '@/core/features/income/records';
-import { periods, sweeps } from '@/core/features/period/periods';
+import { periods } from '@/core/features/period/periods';
 import { owedOnCards } from '@/core/features/bank/cards';
+import { uncheckedMoves } from './uncheckedMoves';
 
 /** What the account should hold, by its parts. */
 export interface Expected {
@@ -20,29 +18,17 @@ export interface Expected {
   cents: Cents;
 }
 
-const openShare = (ledger: Ledger, income: Income, bucket: Bucket): Cents => {
-  const share = ledger.where('allocations', 'incomeId', income.id).find((each) => each.bucket === bucket);
-  return share && !income.returnedTo ? unmovedCents(share) : 0;
-};
-
 function unmovedTo(ledger: Ledger, bucket: Bucket): Cents {
-  const shares = incomesInOrder(ledger).reduce(
-    (cents, income) => cents + openShare(ledger, income, bucket),
-    0,
-  );
-  // A leftover, or what Save covers, travels with its payday's move for that bucket.
-  const swept = sweeps(ledger).reduce((cents, { date, fromBucket, toBucket, amountCents }) => {
-    if (fromBucket !== bucket && toBucket !== bucket) return cents;
-    const isOpen = ledger
-      .where('incomes', 'date', date)
-      .some((income) => income.kind === 'paycheck' && openShare(ledger, income, bucket) > 0);
-    return cents + (isOpen ? (toBucket === bucket ? amountCents : -amountCents) : 0);
-  }, 0);
+  const unchecked = uncheckedMoves(ledger).reduce((sum, { cents }) => sum + cents[bucket], 0);
   // Money that was spent from the bucket before it was moved has left the account too.
-  return Math.min(shares + swept, Math.max(0, balances(ledger)[bucket]));
+  return Math.min(unchecked, Math.max(0, balances(ledger)[bucket]));
 }
 
-export function expectedBalance(ledger: Ledger, alsoHolds: readonly Bucket[]): Expected {
+export function expectedBalance(
+  ledger: Ledger,
+  alsoHolds: readonly Bucket[],
+  onCardsCents = owedOnCards(ledger),
+): Expected {
   const held = balances(ledger);
   const others = BUCKETS.filter((bucket) => bucket !== 'spend');
   const total = (centsOf: (bucket: Bucket) => Cents): Cents =>
@@ -50,7 +36,7 @@ export function expectedBalance(ledger: Ledger, alsoHolds: readonly Bucket[]): E
   const parts = {
     spendCents: held.spend,
     unmovedCents: total((bucket) => (alsoHolds.includes(bucket) ? 0 : unmovedTo(ledger, bucket))),
-    onCardsCents: owedOnCards(ledger),
+    onCardsCents,
     alsoHeldCents: total((bucket) => (alsoHolds.includes(bucket) ? held[bucket] : 0)),
   };
   return { ...parts, cents: Object.values(parts).reduce((sum, cents) => sum + cents) };

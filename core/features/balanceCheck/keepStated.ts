@@ -69,6 +69,17 @@ function effectOf(change: Change | undefined, sign: 1 | -1): Effect[] {
   }));
 }
 
+/** Deleting a check's gap takes the check back, or it would go on hiding the entries that replace the gap. */
+function followGaps(context: CommandContext, before: RowSource, changes: readonly Change[]): void {
+  for (const { table, row, deleted } of changes) {
+    if (table !== 'transactions' && table !== 'transfers') continue;
+    if (before.peek(table, row.id)?.deleted !== !deleted) continue;
+    if (before.peek('balanceChecks', row.id)?.row.standing !== 'recent') continue;
+    if (deleted) context.remove('balanceChecks', row.id);
+    else context.restore('balanceChecks', row.id);
+  }
+}
+
 /**
  * A stated balance already holds everything before it, so a change to an earlier entry only explains more or less
  * of its gap. Run after any command or bank import, with the rows as they were before it.
@@ -78,14 +89,14 @@ export function keepStatedBalances(
   before: RowSource,
   changes: Iterable<Change>,
 ): void {
-  const effects = [...changes]
-    .filter(({ table }) => table in EFFECTS)
-    .flatMap((change) =>
-      [...effectOf(before.peek(change.table, change.row.id), -1), ...effectOf(change, 1)].map((effect) => ({
-        ...effect,
-        id: change.row.id,
-      })),
-    );
+  const entries = [...changes].filter(({ table }) => table in EFFECTS);
+  followGaps(context, before, entries);
+  const effects = entries.flatMap((change) =>
+    [...effectOf(before.peek(change.table, change.row.id), -1), ...effectOf(change, 1)].map((effect) => ({
+      ...effect,
+      id: change.row.id,
+    })),
+  );
   if (effects.length === 0) return;
 
   // One that this very change states has counted it already.

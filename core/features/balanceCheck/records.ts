@@ -14,8 +14,8 @@ export interface BalanceCheck {
   id: Id;
   standing: (typeof CHECK_STANDINGS)[number];
   bucket: Bucket;
-  /** Other buckets whose money is in the same account. */
-  alsoHolds: Bucket[];
+  /** Other buckets whose money is in the same account, and `card` when the user also said what they owe on cards. */
+  alsoHolds: (Bucket | 'card')[];
   statedCents: Cents;
   date: Day;
   createdAt: Instant;

@@ -28,7 +28,9 @@ export const paydayLines: Exports<keyof (JobTables & BalanceCheckTables)> = {
     name: standing === 'start' ? `Start of ${BUCKET_NAMES[bucket]}` : 'Balance check',
     details: {
       Balance: formatMoney(statedCents),
-      'Also holds': alsoHolds.map((other) => BUCKET_NAMES[other]).join(', '),
+      'Also holds': alsoHolds
+        .map((other) => (other === 'card' ? 'Credit card' : BUCKET_NAMES[other]))
+        .join(', '),
     },
   }),
 };
