@@ -12,6 +12,7 @@ import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { ActionRow } from './ActionRow';
+import { CallItEven } from './CallItEven';
 import { NudgeSheet } from './NudgeSheet';
 import { TabEntryRow } from './TabEntryRow';
 
@@ -42,7 +43,7 @@ export function PersonTab({ person }: { person: Person }): ReactElement {
           overline={TAB_STATE_NAMES[tab.state]}
           figure={money(tab.openCents)}
           caption={
-            history.length > 0 && isOneWay
+            history.length > 0 && isOneWay && tab.netCents >= 0
               ? `${money(tab.repaidCents)} of ${money(tab.itemsCents)} paid back`
               : undefined
           }
@@ -72,6 +73,7 @@ export function PersonTab({ person }: { person: Person }): ReactElement {
           <RoundAction icon="paper-plane-outline" label="Nudge" onPress={() => setNudging(true)} />
         )}
       </ActionRow>
+      <CallItEven tab={tab} />
       {history.length > 0 ? (
         <Section title="History">
           <LongList items={history} row={(entry) => <TabEntryRow key={entry.id} entry={entry} />} />

@@ -13,9 +13,11 @@ import { MoneyField } from '@/components/ui/TextField';
 import { isBucket } from '@/core/features/buckets/buckets';
 import { splitOf } from '@/core/features/buckets/split';
 import { formatForInput } from '@/core/basics/money/formatMoney';
+import { shortDate } from '@/core/basics/time/dayLabels';
 import { bucketThatPaid } from '@/core/features/tabs/bucketThatPaid';
 import type { Person, Repayment } from '@/core/features/tabs/records';
 import { destinationOf } from '@/core/features/tabs/repayments';
+import { nextRunOn, nextSharedWith } from '@/core/features/tabs/roommateBills';
 import { tabOf } from '@/core/features/tabs/tabs';
 import { newId } from '@/src/platform/newId';
 import { run, useLedger } from '@/src/store/budget';
@@ -48,6 +50,12 @@ export function RepaymentForm({
   const money = useMoney();
   const typed = form.isSubmitted() ? 0 : typedCents(form.values.amountCents);
 
+  const owedCents = netCents + (repayment?.amountCents ?? 0);
+  const shared = typed > owedCents && nextSharedWith(ledger, person.id);
+  const hint = shared
+    ? `That’s ${money(typed - owedCents)} ahead, toward ${shared.name} on ${shortDate(nextRunOn(shared), today)}.`
+    : tabAfter({ person, netCents: owedCents }, -typed, money);
+
   const save = form.submit(async (values) => {
     const fields = { ...values, amountCents: readAmount(values.amountCents) };
     if (repayment) await run('repayment.edit', { id, split, ...onlyChanged(form, fields) });
@@ -69,7 +77,7 @@ export function RepaymentForm({
           label={`How much did ${person.name} pay?`}
           testID="amount"
           autoFocus={!repayment}
-          hint={tabAfter({ person, netCents: netCents + (repayment?.amountCents ?? 0) }, -typed, money)}
+          hint={hint}
           onSubmitEditing={save}
           {...form.field('amountCents')}
         />

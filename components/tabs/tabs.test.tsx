@@ -119,3 +119,26 @@ test('splitting a charge that a roommate bill already shares says so', async () 
   await press('Split internet');
   expect(await screen.findByText('Internet is a roommate bill')).toBeTruthy();
 });
+
+test('a roommate who pays before the bill is due is ahead, and the money goes back to Spend', async () => {
+  const budget = tabBudget();
+  budget.shareMonthly(20);
+  const server = await renderApp({ url: `/person?id=${budget.sam}`, budget });
+  await press('Log repayment');
+  await type('amount', '20');
+  expect(screen.getByText('That’s $20.00 ahead, toward Internet on Jan 20.')).toBeTruthy();
+  await press('submit');
+  expect(screen.getByText('Paid ahead')).toBeTruthy();
+  await waitFor(() =>
+    expect(server.ledger().all('incomes')).toMatchObject([{ amountCents: 2_000, returnedTo: 'spend' }]),
+  );
+});
+
+test.each([1_300, 1_200])('12.80 paid back as %i cents can be called even', async (paidCents) => {
+  const budget = tabBudget();
+  budget.lend(1_280);
+  budget.repay(paidCents);
+  await renderApp({ url: `/person?id=${budget.sam}`, budget });
+  await press('Call it even');
+  expect(screen.getByText('Settled')).toBeTruthy();
+});

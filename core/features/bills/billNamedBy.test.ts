@@ -20,6 +20,13 @@ test.each([
   expect(withBill(fields).named(merchant, amountCents)?.isLikely).toBe(isLikely);
 });
 
+test('the exact rent on rent day is the rent, under any name', () => {
+  const { budget, named } = withBill({ name: 'Rent', amountCents: 85_000 });
+  expect(named('Landlord', 85_000).isLikely).toBe(false);
+  budget.today = '2027-01-15';
+  expect(named('Landlord', 85_000).isLikely).toBe(true);
+});
+
 test('a bill that is set aside is offered however far off it is due', () => {
   const { named } = withBill({ dueDay: 5 }, { payFrequency: 'monthly' });
   expect(named('Phone', 4_000)).toMatchObject({ dueOn: '2027-02-05', isLikely: false });

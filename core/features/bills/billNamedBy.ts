@@ -17,6 +17,9 @@ export interface NamedBill extends BillDue {
 
 type Typed = Pick<Transaction, 'merchant' | 'amountCents' | 'date'>;
 
+/** Nothing else costs exactly as much as the rent, on rent day, whatever name it is typed under. */
+const NO_COINCIDENCE_CENTS = 25_000;
+
 const namesOf = ({ name, matchMerchant }: Bill): string[] => (matchMerchant ? [name, matchMerchant] : [name]);
 
 function seemsToPay(
@@ -27,14 +30,16 @@ function seemsToPay(
   const wasJustPaid = datedNear(ledger, 'transactions', date, JOIN_DAYS)
     .flatMap(({ id }) => ledger.where('billPayments', 'transactionId', id))
     .some(({ billId }) => billId === bill.id);
+  if (wasJustPaid) return false;
+  const isOnTime = Math.abs(daysBetween(dueOn, date)) <= JOIN_DAYS;
+  if (isOnTime && amountCents === bill.amountCents && amountCents >= NO_COINCIDENCE_CENTS) return true;
   return (
     // "Amazon" may be Amazon Prime, but is more likely a parcel.
     namesOf(bill).some((name) => holdsName(merchant, name)) &&
     compareMoney(
       { ...billMoney(bill, dueOn), names: namesOf(bill) },
       { kind: 'expense', amountCents, date, names: [merchant] },
-    )?.verdict === 'same' &&
-    !wasJustPaid
+    )?.verdict === 'same'
   );
 }
 

@@ -55,6 +55,12 @@ export const roommateBills = derive((ledger): RecurringSplit[] =>
   ),
 );
 
+/** The running roommate bill that a person's next share comes from. */
+export const nextSharedWith = (ledger: Ledger, personId: Id): RecurringSplit | undefined =>
+  roommateBills(ledger)
+    .filter(({ endedOn, shares }) => !endedOn && shares.some((share) => share.personId === personId))
+    .sort((a, b) => compareText(nextRunOn(a), nextRunOn(b)))[0];
+
 /** A bill that has a month's items still to make. */
 export function firstBillBehind(ledger: Ledger, today: Day): RecurringSplit | undefined {
   return roommateBills(ledger).find((bill) => isBehind(bill, today));
@@ -74,7 +80,7 @@ export function billLike(
   return ledger
     .all('bills')
     .filter((bill) => isMonthly(bill) && !taken.includes(bill.id) && namesOverlap(bill.name, name))
-    .find((bill) => bill.name === name || isWhole(bill, totalCents));
+    .find((bill) => foldText(bill.name) === foldText(name) || isWhole(bill, totalCents));
 }
 
 export const isMonthly = ({ recurring, every }: Bill): boolean => recurring && every === 'month';

@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 import { runCommand } from '@/core/whole/commands/runCommand';
 import { bucketThatPaid } from './bucketThatPaid';
+import { billLike } from './roommateBills';
 import { divideEqually } from './shares';
+import { tabTotals } from './tabs';
 import { tabBudget } from './testing/tabBudget';
 
 /** Paid 500 on Jan 29, with 60 for Internet shared three ways on the last day. */
@@ -78,4 +80,24 @@ test('a command that says nothing of a Bill, as those stored by 1.1.0, makes non
   expect(runCommand(stored, budget.userId, budget.ledger).changes.map(({ table }) => table)).toEqual([
     'recurringSplits',
   ]);
+});
+
+test('a Bill for the user’s own share is the same bill, whatever its letter case', () => {
+  const budget = tabBudget();
+  const id = budget.run('bill.add', {
+    id: budget.newId(),
+    name: 'Rent',
+    amountCents: 70_000,
+    dueDay: 1,
+    recurring: true,
+  });
+  expect(billLike(budget.ledger, { name: 'rent ', totalCents: 140_000 })?.id).toBe(id);
+});
+
+test('what a roommate pays ahead is no debt of the user’s, and what they cover for the user is', () => {
+  const { budget } = shareInternet();
+  budget.repay(2_000);
+  expect([budget.tab().state, tabTotals(budget.ledger).youOweCents]).toEqual(['ahead', 0]);
+  budget.lend(900, { personId: budget.ana, iOwe: true });
+  expect([budget.tab(budget.ana).state, tabTotals(budget.ledger).youOweCents]).toEqual(['youOwe', 900]);
 });

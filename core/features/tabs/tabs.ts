@@ -5,13 +5,15 @@ import type { Cents } from '@/core/basics/money/formatMoney';
 import { foldText } from '@/core/basics/text/cleanText';
 import { compareText } from '@/core/basics/text/compareText';
 import type { Person, Repayment, TabItem } from './records';
+import { nextSharedWith } from './roommateBills';
 
-const STATES = ['owes', 'youOwe', 'empty', 'settled'] as const;
+const STATES = ['owes', 'youOwe', 'ahead', 'empty', 'settled'] as const;
 export type TabState = (typeof STATES)[number];
 
 export const TAB_STATE_NAMES: Record<TabState, string> = {
   owes: 'Owes you',
   youOwe: 'You owe',
+  ahead: 'Paid ahead',
   empty: 'Nothing on the tab yet',
   settled: 'Settled',
 };
@@ -41,12 +43,17 @@ const itemCounts = tally(
   (counts, { personId }, sign) => counts.set(personId, (counts.get(personId) ?? 0) + sign),
 );
 
+function stateOf(ledger: Ledger, { id }: Person, netCents: Cents): TabState {
+  if (netCents > 0) return 'owes';
+  if (netCents === 0) return itemCounts(ledger).get(id) ? 'settled' : 'empty';
+  return nextSharedWith(ledger, id) && isRepayment(tabHistory(ledger, id)[0]!) ? 'ahead' : 'youOwe';
+}
+
 export function tabOf(ledger: Ledger, person: Person): Tab {
   const itemsCents = itemTotals(ledger).get(person.id) ?? 0;
   const repaidCents = repaidTotals(ledger).get(person.id) ?? 0;
   const netCents = itemsCents - repaidCents;
-  const state =
-    netCents > 0 ? 'owes' : netCents < 0 ? 'youOwe' : itemCounts(ledger).get(person.id) ? 'settled' : 'empty';
+  const state = stateOf(ledger, person, netCents);
   return { person, itemsCents, repaidCents, netCents, openCents: Math.abs(netCents), state };
 }
 
@@ -76,10 +83,10 @@ export interface TabTotals {
 /** What the user owes one friend does not lower what another owes them. */
 export function tabTotals(ledger: Ledger): TabTotals {
   const totals = { owedCents: 0, debtorCount: 0, youOweCents: 0 };
-  for (const { netCents } of allTabs(ledger)) {
+  for (const { netCents, state } of allTabs(ledger)) {
     totals.owedCents += Math.max(netCents, 0);
     totals.debtorCount += Number(netCents > 0);
-    totals.youOweCents += Math.max(-netCents, 0);
+    if (state === 'youOwe') totals.youOweCents -= netCents;
   }
   return totals;
 }
