@@ -22,7 +22,7 @@ export default function LogIncomeScreen({
       jobId={job}
       date={dayField.safeParse(date).data}
       amountCents={amount}
-      staysAfter={then === 'back'}
+      isForCheck={then === 'check'}
     />
   );
 }

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
+import { act } from '@/components/forms/act';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { useForm } from '@/components/forms/useForm';
 import { JobChips } from '@/components/income/JobChips';
+import { Button } from '@/components/ui/Button';
 import { SegmentField } from '@/components/ui/Chips';
 import { DateField } from '@/components/ui/DateField';
 import { Footnote } from '@/components/ui/Notice';
 import { goBack } from '@/components/ui/Screen';
+import { showToast } from '@/components/ui/Toast';
 import { jobDueOn } from '@/core/features/jobs/likelyJob';
 import { jobStandingOf } from '@/core/features/jobs/standings';
 import { run, useLedger } from '@/src/store/budget';
@@ -29,6 +32,13 @@ export default function NextPayday({ job }: { job?: string }): ReactElement {
   const save = form.submit(async () => {
     if (!varies) await run('period.correctPayday', { jobId: standing?.job.id, lastPaidOn, date, fromNowOn });
     goBack();
+  });
+
+  const end = form.submit(async () => {
+    const { id } = standing!.job;
+    await run('job.edit', { id, status: 'ended' });
+    goBack();
+    showToast('No more paydays are expected from it.', () => act('job.edit', { id, status: 'active' }));
   });
 
   return (
@@ -59,6 +69,9 @@ export default function NextPayday({ job }: { job?: string }): ReactElement {
           options={SCOPES}
           {...form.field('fromNowOn')}
         />
+      )}
+      {standing?.job.status === 'active' && lastPaidOn && (
+        <Button kind="quiet" label="I left this job" onPress={() => void end()} />
       )}
     </FormScreen>
   );

@@ -15,13 +15,12 @@ export function BillShares({ shares }: { shares: BillShare[] }): ReactElement | 
   const money = useMoney();
   if (shares.length === 0) return null;
   const total = shares.reduce((cents, { addedCents }) => cents + addedCents, 0);
-  const named = shares
-    .slice(0, MOST_NAMED)
-    .map(({ bill, heldCents, ofCents }) =>
-      heldCents < ofCents
-        ? `${bill.name}: ${money(heldCents, formatMoneyShort)} of ${money(ofCents, formatMoneyShort)}`
-        : `${bill.name}: covered`,
-    );
+  const named = shares.slice(0, MOST_NAMED).map(({ bill: { name, amountCents }, heldCents, ofCents }) => {
+    if (heldCents >= ofCents) return `${name}: covered`;
+    // Earlier due dates that are still unpaid are held whole.
+    const progress = `${money(amountCents - (ofCents - heldCents), formatMoneyShort)} of ${money(amountCents, formatMoneyShort)}`;
+    return `${name}: ${progress}${ofCents > amountCents ? ' for the next one' : ''}`;
+  });
   const more = shares.length > MOST_NAMED ? [countOf(shares.length - MOST_NAMED, 'more bill')] : [];
   return (
     <>

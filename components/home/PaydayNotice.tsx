@@ -22,7 +22,7 @@ export function PaydayNotice({ state, title, job }: TodoOf<'payday'>): ReactElem
     <Notice
       icon={state === 'today' ? 'sunny-outline' : 'time-outline'}
       title={job ? `${title}: ${job.name}` : title}
-      body="Log it when it lands. Until then, your figure keeps counting from your last paycheck."
+      body="Has it landed? It counts in Safe to Spend once you log it."
     >
       <Button small label="I got paid" onPress={log} />
       <Button

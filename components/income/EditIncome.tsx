@@ -34,7 +34,7 @@ export function EditIncome({ income }: { income: Income }): ReactElement {
     jobId: jobStandingOf(ledger, income.jobId)?.job.id,
     keepsSchedule: income.keepsSchedule,
   });
-  const { kind, date = income.date, jobId, keepsSchedule } = form.values;
+  const { kind, date = income.date, jobId, keepsSchedule = false } = form.values;
   const standing = kind === 'paycheck' ? jobStandingOf(ledger, jobId) : undefined;
   const period = periods(ledger).find(
     ({ start }) => standing && income.kind === 'paycheck' && start === income.date,
@@ -54,7 +54,7 @@ export function EditIncome({ income }: { income: Income }): ReactElement {
       {standing && <JobChips value={jobId} onChange={form.field('jobId').onChange} />}
       <IncomeFields
         form={form}
-        shown={{ date, source: form.values.source ?? source }}
+        shown={{ date, source: form.values.source ?? source, keepsSchedule }}
         split={wholeTo ? allTo(wholeTo) : splitOf(income)}
         onSubmit={save}
         schedule={

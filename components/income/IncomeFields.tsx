@@ -21,10 +21,11 @@ import { KeepPaydaySwitch } from './KeepPaydaySwitch';
 interface IncomeFieldsProps {
   form: Pick<Form<IncomeValues>, 'values' | 'field'>;
   /** As typed, or else the likely ones. */
-  shown: { date: Day; source: string };
+  shown: { date: Day; source: string; keepsSchedule: boolean };
   /** Null when it changes no bucket. */
   split: Split | null;
   onSubmit: () => unknown;
+  onSource?: (source: string) => void;
   autoFocus?: boolean;
   /** Shortcuts under the amount. */
   offers?: ReactNode;
@@ -44,7 +45,7 @@ const REFUND_OPTIONS = [
 const SOURCE_EXAMPLES: Record<IncomeKind, string> = {
   paycheck: 'Your job',
   gift: 'Who it’s from',
-  side_gig: 'Babysitting, mowing…',
+  side_gig: 'Tips, babysitting…',
   refund: 'Who paid you back',
 };
 
@@ -53,6 +54,7 @@ export function IncomeFields({
   shown,
   split,
   onSubmit,
+  onSource = form.field('source').onChange,
   autoFocus,
   offers,
   underSplit,
@@ -96,6 +98,7 @@ export function IncomeFields({
         onSubmitEditing={onSubmit}
         {...form.field('source')}
         value={shown.source}
+        onChange={onSource}
       />
       {underSource}
       <DateField
@@ -108,7 +111,13 @@ export function IncomeFields({
         {...form.field('date')}
         value={shown.date}
       />
-      {schedule?.keepable && <KeepPaydaySwitch payday={schedule.keepable} {...form.field('keepsSchedule')} />}
+      {schedule?.keepable && (
+        <KeepPaydaySwitch
+          payday={schedule.keepable}
+          {...form.field('keepsSchedule')}
+          value={shown.keepsSchedule}
+        />
+      )}
     </>
   );
 }

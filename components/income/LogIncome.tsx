@@ -11,6 +11,7 @@ import { isInRange } from '@/core/basics/time/day';
 import { BUCKET_NAMES } from '@/core/features/buckets/buckets';
 import { allTo, splitAmount } from '@/core/features/buckets/split';
 import { recentIncomes } from '@/core/features/income/incomes';
+import { likelyKind } from '@/core/features/income/likelyKind';
 import { billSharesWith } from '@/core/features/period/billShares';
 import { chosenFor } from '@/core/features/period/carry';
 import { carryPreview, KEEP } from '@/core/features/period/carryPreview';
@@ -34,11 +35,11 @@ import { StatedBalanceQuestions } from './StatedBalanceQuestions';
 import { usePaycheckDraft } from './usePaycheckDraft';
 
 interface LogIncomeProps extends Pick<LogValues, 'kind' | 'jobId' | 'amountCents' | 'date'> {
-  /** Goes back to the screen that opened it, and not to Home. */
-  staysAfter: boolean;
+  /** A balance check opened it. */
+  isForCheck: boolean;
 }
 
-export function LogIncome({ staysAfter, ...start }: LogIncomeProps): ReactElement {
+export function LogIncome({ isForCheck, ...start }: LogIncomeProps): ReactElement {
   const ledger = useLedger();
   const today = useToday();
   const split = useSplit();
@@ -47,12 +48,12 @@ export function LogIncome({ staysAfter, ...start }: LogIncomeProps): ReactElemen
   const [id] = useState(newId);
   const form = useForm<LogValues>({
     ...start,
-    ...{ source: undefined, returnedTo: null, keepsSchedule: false },
+    ...{ source: undefined, returnedTo: null, keepsSchedule: undefined },
     ...{ isAnotherJob: undefined, payFrequency: 'varies', isInBalance: false, stillToMove: undefined },
   });
-  const { kind, keepsSchedule, leftoverChoice, overspendChoice } = form.values;
+  const { kind, leftoverChoice, overspendChoice } = form.values;
   const draft = usePaycheckDraft(id, form.values);
-  const { date, source, standing, newJob, holdingCheck, stillToMove } = draft;
+  const { date, source, standing, newJob, keepsSchedule, holdingCheck, stillToMove } = draft;
 
   const isPaycheck = kind === 'paycheck';
   const isHistory = holdingCheck !== undefined && !stillToMove;
@@ -62,14 +63,16 @@ export function LogIncome({ staysAfter, ...start }: LogIncomeProps): ReactElemen
   const terms = { jobId, keepsSchedule, isInBalance: !!draft.sameDayCheck && form.values.isInBalance };
   const carry = isPaycheck && isInRange(date) ? carryPreview(ledger, date, terms) : null;
   const picked = { ...(leftoverChoice && { leftoverChoice }), ...(overspendChoice && { overspendChoice }) };
-  const answer = { ...(newJob ? KEEP : carry?.answer), ...picked };
+  // Unless this is the check's whole gap, the check goes on. What was left is not known until it is done.
+  const resumesCheck = isForCheck && (typed === 0 || typed !== typedCents(start.amountCents));
+  const answer = { ...(newJob || resumesCheck ? KEEP : carry?.answer), ...picked };
   const billShares =
     carry && typed > 0
       ? billSharesWith(ledger, today, { ...terms, date, amountCents: typed, returnedTo }, newJob)
       : [];
 
   const found = isPaycheck ? waitingPaycheck(ledger, today) : undefined;
-  const leave = (): void => (staysAfter ? goBack() : router.popTo('/'));
+  const leave = (): void => (resumesCheck ? goBack() : router.popTo('/'));
 
   const splitFound = form.submit(async () => {
     if (!found) return;
@@ -85,11 +88,17 @@ export function LogIncome({ staysAfter, ...start }: LogIncomeProps): ReactElemen
     const isRepeat = !newJob && (await confirmRepeat(ledger, today, income, money));
     const log = (): Promise<void> =>
       run('income.log', { ...income, ...terms, ...answer, split, returnedTo, isRepeat, stillToMove, newJob });
-    await (returnedTo ? log() : saveAndCelebrate(id, log));
+    await (returnedTo || resumesCheck ? log() : saveAndCelebrate(id, log));
     if (isHistory) showToast('Recorded. Your balance already counted it.');
     else if (returnedTo) showToast(`${money(amountCents)} is back in ${BUCKET_NAMES[returnedTo]}.`);
+    else if (resumesCheck) showToast(`Logged and split ${money(amountCents)}.`);
     leave();
   });
+
+  function changeSource(next: string): void {
+    const isGuessed = kind === likelyKind(ledger, source);
+    form.set({ source: next, ...(isGuessed && { kind: likelyKind(ledger, next) }) });
+  }
 
   return (
     <FormScreen
@@ -107,7 +116,8 @@ export function LogIncome({ staysAfter, ...start }: LogIncomeProps): ReactElemen
       )}
       <IncomeFields
         form={form}
-        shown={{ date, source }}
+        shown={{ date, source, keepsSchedule }}
+        onSource={changeSource}
         split={isHistory ? null : returnedTo ? allTo(returnedTo) : split}
         onSubmit={save}
         autoFocus={!found}
@@ -125,7 +135,7 @@ export function LogIncome({ staysAfter, ...start }: LogIncomeProps): ReactElemen
         schedule={draft.schedule}
       >
         <StatedBalanceQuestions form={form} draft={draft} />
-        {carry && !holdingCheck && (
+        {carry && !holdingCheck && !resumesCheck && (
           <CarryField
             cents={carry.cents}
             payday={date}

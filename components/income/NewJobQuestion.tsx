@@ -22,7 +22,7 @@ export function NewJobQuestion({
         label={`Is ${draft.source.trim()} another job?`}
         options={[
           { value: true, label: 'Another job' },
-          { value: false, label: `Same as ${draft.standing?.name}` },
+          { value: false, label: draft.usualSource ? `Same as ${draft.standing?.name}` : 'Same job' },
         ]}
         {...form.field('isAnotherJob')}
         value={draft.newJob !== undefined}

@@ -33,7 +33,7 @@ export async function confirmRepeat(
 ): Promise<boolean> {
   const earlier = loggedAlready(ledger, income);
   if (!earlier) return false;
-  const body = `You already logged this ${money(income.amountCents)} for ${shortDate(earlier.date, today)}.`;
+  const body = `You already logged this ${money(earlier.amountCents)} for ${shortDate(earlier.date, today)}.`;
   const isRepeat = await confirm({ title: 'Log it a second time?', body, yes: 'Yes, I got it twice' });
   return isRepeat || refuse('amountCents', 'This one is already logged, so it wasn’t added.');
 }

@@ -122,3 +122,51 @@ it('records pay from before a starting balance without making money of it', asyn
   for (const step of ['Yesterday', 'Record it']) await press(step);
   await expectSafe('$83.00');
 });
+
+it('takes tips for earned money, unless the user says otherwise', async () => {
+  await renderApp({ budget: paid(), url: '/log-income?kind=gift' });
+  await type('From (optional)', 'Saturday tips');
+  expect(screen.getByLabelText('Side gig')).toBeChecked();
+  await type('From (optional)', 'Tipton');
+  expect(screen.getByLabelText('Gift')).toBeChecked();
+  await press('Refund');
+  await type('From (optional)', 'Tips');
+  expect(screen.getByLabelText('Refund')).toBeChecked();
+});
+
+it.each(['', 'Tips'])(
+  'a night’s tips logged as a paycheck from “%s” move no payday and owe no bill a share',
+  async (source) => {
+    const budget = testBudget();
+    budget.earn(40_000);
+    const insurance = { name: 'Insurance', amountCents: 54_000, recurring: true, every: 'half_year' };
+    budget.run('bill.add', { id: budget.newId(), ...insurance, dueOn: '2027-03-03' });
+    budget.today = '2027-01-17';
+    await renderApp({ budget, url: '/log-income' });
+    await type('amount', '62');
+    await type('From (optional)', source);
+    for (const step of ['submit', 'celebration-done']) await press(step);
+    await expectSafe('$96.00');
+    expect(screen.getByText(/Payday Fri, Jan 22$/)).toBeOnTheScreen();
+  },
+);
+
+it.each([
+  ['Campus', '1100', 'Another job'],
+  ['Campus', '510', 'Same as Diner'],
+  ['Diner overtime', '1100', 'Same as Diner'],
+])('on payday, takes %s paying %s for: %s', async (source, amount, answer) => {
+  await renderApp({ budget: Object.assign(paid(), { today: '2027-01-22' }), url: '/log-income' });
+  await type('amount', amount);
+  await type('From (optional)', source);
+  expect(screen.getByLabelText(answer)).toBeChecked();
+});
+
+it('ends a job from its late payday, and takes the next source for a new one', async () => {
+  await renderApp({ budget: Object.assign(paid(), { today: '2027-01-25' }) });
+  for (const step of ['Change payday', 'I left this job']) await press(step);
+  expect(screen.queryByText(/days late/)).toBeNull();
+  await press('log-paycheck');
+  await type('From (optional)', 'Campus');
+  expect(screen.getByLabelText('Another job')).toBeChecked();
+});

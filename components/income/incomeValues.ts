@@ -13,7 +13,7 @@ export interface IncomeValues extends CarryAnswer {
   date: Day | undefined;
   returnedTo: Bucket | null;
   jobId: Id | undefined;
-  keepsSchedule: boolean;
+  keepsSchedule: boolean | undefined;
 }
 
 export interface LogValues extends IncomeValues {

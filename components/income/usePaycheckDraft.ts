@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { typedCents } from '@/components/forms/typedCents';
 import type { Id } from '@/core/basics/ids';
 import { type Day, isInRange, LAST_DAY } from '@/core/basics/time/day';
 import { checkHolding, standingChecks } from '@/core/features/balanceCheck/checks';
 import type { BalanceCheck } from '@/core/features/balanceCheck/records';
+import { shareAWord } from '@/core/features/bank/names';
 import { NEW_JOB } from '@/core/features/jobs/jobs';
 import { jobDueOn, jobNamed, missedPayday } from '@/core/features/jobs/likelyJob';
 import type { Job } from '@/core/features/jobs/records';
@@ -18,6 +20,8 @@ import type { LogValues } from './incomeValues';
 export interface PaycheckDraft {
   date: Day;
   source: string;
+  /** What its job goes by. Empty for someone who has never named theirs. */
+  usualSource: string;
   /** The job that it is from, unless it is from a new one. Undefined for Extra Money. */
   standing: JobStanding | undefined;
   /** A payday that came with no paycheck, which is the likelier date. */
@@ -25,6 +29,7 @@ export interface PaycheckDraft {
   /** The source is one that no job has had, so the form asks whether it is another job. */
   isNewSource: boolean;
   newJob: Job | undefined;
+  keepsSchedule: boolean;
   schedule: SchedulePreview | undefined;
   /** A balance stated on this very day, which may or may not include it. */
   sameDayCheck: BalanceCheck | undefined;
@@ -32,6 +37,9 @@ export interface PaycheckDraft {
   holdingCheck: BalanceCheck | undefined;
   stillToMove: boolean;
 }
+
+/** Pay this many times the job's usual, or that much smaller, is not its usual paycheck. */
+const FAR_FROM_USUAL = 2;
 
 export function usePaycheckDraft(id: Id, values: LogValues): PaycheckDraft {
   const ledger = useLedger();
@@ -48,12 +56,28 @@ export function usePaycheckDraft(id: Id, values: LogValues): PaycheckDraft {
   const usualSource = standing ? standing.job.name || (standing.paychecks.at(-1)?.source ?? '') : '';
   const source = values.source ?? usualSource;
 
-  const isNewSource = !!standing && usualSource !== '' && source.trim() !== '' && !jobNamed(ledger, source);
-  const isOffSchedule = (date: Day): boolean =>
+  const likelyDate = values.date ?? missed ?? today;
+  const isOffSchedule =
+    !!standing?.lastPaidOn &&
+    isInRange(likelyDate) &&
+    schedulePreview(standing, { id, date: likelyDate, keepsSchedule: false }).isOffSchedule;
+  const typed = typedCents(values.amountCents);
+  const timesUsual = typed > 0 && standing?.usualCents ? typed / standing.usualCents : 1;
+  const isUnusual = timesUsual <= 1 / FAR_FROM_USUAL || timesUsual >= FAR_FROM_USUAL;
+  const isOver = !!standing && standing.job.status !== 'active';
+
+  // A first name for the one job, on its payday, needs no question.
+  const isNewSource =
     !!standing &&
-    isInRange(date) &&
-    schedulePreview(standing, { id, date, keepsSchedule: false }).isOffSchedule;
-  const isAnotherJob = isNewSource && (values.isAnotherJob ?? isOffSchedule(values.date ?? missed ?? today));
+    source.trim() !== '' &&
+    !jobNamed(ledger, source) &&
+    (usualSource !== '' || isOffSchedule || isOver);
+  const seemsAnother =
+    isOver || (isOffSchedule && usualSource !== '') || (isUnusual && !shareAWord(source, usualSource));
+  const isAnotherJob = isNewSource && (values.isAnotherJob ?? seemsAnother);
+  // A night's tips or a small bonus says nothing about when the next paycheck comes.
+  const keepsSchedule =
+    values.keepsSchedule ?? (!isAnotherJob && isOffSchedule && isUnusual && timesUsual < 1);
   const newJob = isAnotherJob
     ? { ...NEW_JOB, ...USUAL_SCHEDULE, id: newJobId, name: source, payFrequency: values.payFrequency }
     : undefined;
@@ -68,14 +92,13 @@ export function usePaycheckDraft(id: Id, values: LogValues): PaycheckDraft {
   return {
     date,
     source,
+    usualSource,
     standing,
     missed,
     isNewSource,
     newJob,
-    schedule:
-      payer && isInRange(date)
-        ? schedulePreview(payer, { id, date, keepsSchedule: values.keepsSchedule })
-        : undefined,
+    keepsSchedule,
+    schedule: payer && isInRange(date) ? schedulePreview(payer, { id, date, keepsSchedule }) : undefined,
     sameDayCheck,
     holdingCheck,
     stillToMove: values.stillToMove ?? holdingCheck?.standing !== 'start',

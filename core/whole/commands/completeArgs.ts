@@ -7,7 +7,8 @@ import { heldAfterRedating } from '@/core/features/period/redated';
 import { KEEP } from '@/core/features/period/carryPreview';
 import { MOST_HELD } from '@/core/features/period/commands';
 import { goalsOverview } from '@/core/features/goals/overview';
-import { jobDueOn, jobNamed, mayBeAnotherJob } from '@/core/features/jobs/likelyJob';
+import { mayBeAnotherJob } from '@/core/features/jobs/likelyJob';
+import { depositJob, jobOfPayer } from '@/core/features/bank/depositJob';
 import { payableBillIds } from '@/core/features/bank/figures';
 import { billTypedFor } from '@/core/features/bank/keep';
 import { termsFor } from '@/core/features/period/paydayTerms';
@@ -48,9 +49,10 @@ const COMPLETERS: { [Name in CommandName]?: Completer<Name> } = {
     const deposit = ledger.get('bankRows', args.id);
     if (!deposit || args.kind !== 'paycheck') return;
     const { date, merchant } = deposit;
-    const jobId = args.jobId ?? (jobNamed(ledger, merchant) ?? jobDueOn(ledger, date))?.job.id;
+    const jobId = args.jobId ?? depositJob(ledger, deposit)?.job.id;
     // It must not move the other job's paydays or sweep its money.
-    const aside = mayBeAnotherJob(ledger, merchant, date) && { ...KEEP, keepsSchedule: true };
+    const aside = !jobOfPayer(ledger, deposit) &&
+      mayBeAnotherJob(ledger, merchant, date) && { ...KEEP, keepsSchedule: true };
     return { jobId, ...termsFor(ledger, { ...args, date, jobId }), ...aside };
   },
 
@@ -78,8 +80,8 @@ const COMPLETERS: { [Name in CommandName]?: Completer<Name> } = {
         }
       : undefined,
 
-  'balance.check': ({ statedCents, alsoHolds = [] }, ledger) => ({
-    gapCents: statedCents - expectedBalance(ledger, alsoHolds).cents,
+  'balance.check': ({ statedCents, alsoHolds = [], cardCents }, ledger) => ({
+    gapCents: statedCents - expectedBalance(ledger, alsoHolds, cardCents).cents,
     unansweredPayday: unansweredPayday(ledger),
   }),
 };
