@@ -27,7 +27,7 @@ export default function Devices(): ReactElement {
   async function signOut(device?: Device): Promise<void> {
     const isSure = await confirm({
       title: device ? `Sign out ${device.name ?? 'that device'}?` : 'Sign out all other devices?',
-      body: 'Your budget leaves each one the next time it’s online. You can sign in there again.',
+      body: `Your budget leaves ${device ? 'it' : 'each one'} the next time it’s online. You can sign in there again.`,
       yes: device ? 'Sign it out' : 'Sign them out',
       danger: true,
     });

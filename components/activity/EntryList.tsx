@@ -21,7 +21,7 @@ interface Item {
   entry: Entry;
   opensDay: boolean;
   closesDay: boolean;
-  /** Some rows end in a Split button, so the others leave room for one, and the amounts line up. */
+  /** Some of the day's rows end in a Split button, so the others leave room for one, and the amounts line up. */
   hasSplits: boolean;
 }
 
@@ -38,12 +38,12 @@ export function EntryList({ search, bucket, header, empty }: EntryListProps): Re
   const limit = read.filter === filter ? read.limit : PAGE;
 
   const { entries, more } = activity(useLedger(), { search, bucket, limit, today: useToday() });
-  const hasSplits = entries.some(({ kind }) => kind === 'expense');
+  const daysWithSplits = new Set(entries.filter(({ kind }) => kind === 'expense').map(({ date }) => date));
   const items = entries.map((entry, index): Item => ({
     entry,
     opensDay: entries[index - 1]?.date !== entry.date,
     closesDay: entries[index + 1]?.date !== entry.date,
-    hasSplits,
+    hasSplits: daysWithSplits.has(entry.date),
   }));
   return (
     <EndlessList

@@ -27,7 +27,7 @@ export function SplitBar({ split, amounts }: { split: Split; amounts?: PerBucket
       <Row wrap spread gap="sm">
         {BUCKETS.map((bucket) => (
           <Column key={bucket} gap="xs" style={isTwoByTwo && styles.half}>
-            <Text variant="tab" maxFontSizeMultiplier={2} color={colors.buckets[bucket].ink}>
+            <Text variant="tab" maxFontSizeMultiplier={1.8} color={colors.buckets[bucket].ink}>
               {BUCKET_NAMES[bucket]} {split[bucket]}%
             </Text>
             {amounts && (

@@ -21,8 +21,9 @@ const hasBack = (): boolean => navigationRef.isReady() && !!navigationRef.getRoo
 /** Announces badges over the header's title, so that it covers neither Back nor any field. Taps pass through it. */
 export function BadgeNote({ note: { key, badges, level } }: { note: CelebrationOf<'note'> }): ReactElement {
   const styles = useStyles();
-  const top = useSafeAreaInsets().top + 2;
-  const left = useSyncExternalStore(onNavigate, hasBack) ? HEADER_HEIGHT : space.md;
+  const isBesideBack = useSyncExternalStore(onNavigate, hasBack);
+  const top = useSafeAreaInsets().top + (isBesideBack ? 2 : 12);
+  const left = isBesideBack ? HEADER_HEIGHT : space.md;
   const art = useArt(true);
   const newBadges = badges.length > 0 && (badges.length === 1 ? 'New badge' : 'New badges');
   const overline = [newBadges, level && `Level ${level.number}`].filter(Boolean).join(' · ');

@@ -79,8 +79,9 @@ export function IconButton({
 
 export function RoundAction({ icon, ...props }: IconControlProps): ReactElement {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   return (
-    <Touchable style={styles.round} {...props}>
+    <Touchable style={[styles.round, isCramped && styles.roomy]} {...props}>
       <View style={[styles.disc, raised]}>
         <Icon name={icon} size={25} tone="onPrimary" />
       </View>
@@ -118,6 +119,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
   },
   round: { flex: 1, maxWidth: 106, alignItems: 'center', gap: space.sm },
+  roomy: { minWidth: 90 },
   disc: {
     width: 58,
     height: 58,
