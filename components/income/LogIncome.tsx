@@ -9,7 +9,7 @@ import { goBack } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
 import { isInRange } from '@/core/basics/time/day';
 import { BUCKET_NAMES } from '@/core/features/buckets/buckets';
-import { allTo, splitAmount } from '@/core/features/buckets/split';
+import { allTo, splitAmount, splitColumns } from '@/core/features/buckets/split';
 import { recentIncomes } from '@/core/features/income/incomes';
 import { likelyKind } from '@/core/features/income/likelyKind';
 import { billSharesWith } from '@/core/features/period/billShares';
@@ -68,7 +68,12 @@ export function LogIncome({ isForCheck, ...start }: LogIncomeProps): ReactElemen
   const answer = { ...(newJob || resumesCheck ? KEEP : carry?.answer), ...picked };
   const billShares =
     carry && typed > 0
-      ? billSharesWith(ledger, today, { ...terms, date, amountCents: typed, returnedTo }, newJob)
+      ? billSharesWith(
+          ledger,
+          today,
+          { ...terms, ...answer, ...splitColumns(split), date, amountCents: typed, returnedTo },
+          newJob,
+        )
       : [];
 
   const found = isPaycheck ? waitingPaycheck(ledger, today) : undefined;

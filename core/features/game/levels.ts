@@ -4,7 +4,7 @@ import type { Day } from '@/core/basics/time/day';
 import { heldBadges } from './badges';
 import { type BadgeCode, badgeOf } from './catalogue';
 import { confirmedDays } from './checkIns';
-import { paydayChecklists } from './moves';
+import { streakHistory } from './streak';
 
 export const POINTS = { payday: 10, badge: 10, checkIn: 1 } as const;
 
@@ -28,7 +28,7 @@ function givesPoints(code: BadgeCode): boolean {
 }
 
 export const pointsOf = derive((ledger, today: Day): number => {
-  const paydays = paydayChecklists(ledger, today).filter(({ status }) => status === 'done').length;
+  const paydays = streakHistory(ledger, today).at(-1)?.doneCount ?? 0;
   const badges = heldBadges(ledger, today).filter(givesPoints).length;
   return POINTS.payday * paydays + POINTS.badge * badges + POINTS.checkIn * confirmedDays(ledger).length;
 });

@@ -1,5 +1,5 @@
-import { derive } from '@/core/basics/ledger/ledger';
 import { oldestFirst } from '@/core/basics/ledger/order';
+import { deriveAlong, keeping } from '@/core/basics/ledger/walk';
 import { type Day, FIRST_DAY, monthOf } from '@/core/basics/time/day';
 import type { Bucket } from '@/core/features/buckets/buckets';
 import { contributionsTo } from '@/core/features/goals/progress';
@@ -8,7 +8,7 @@ import { availableIn, sweeps } from '@/core/features/period/periods';
 import { isRepayment } from '@/core/features/tabs/tabs';
 import { challengesInOrder, challengeStanding } from './challenges';
 import { checkInDays } from './checkIns';
-import { addingUp, type Deed, firstDeeds, type Measure } from './measure';
+import { addingUp, type Deed, firstDeeds, type Measure, type Step } from './measure';
 import { type Checklist, checklists, isPayday, laterOf, paydayChecklists } from './moves';
 import type { Challenge } from './records';
 import { periodsIn, rounds } from './rounds';
@@ -52,14 +52,10 @@ export const movedTo = (bucket: Bucket): Measure => ({
 
 export const streakLength: Measure = {
   table: 'incomes',
-  steps: derive((ledger, today: Day) => {
+  steps: deriveAlong(streakHistory, (steps: Step[], { checklist: { status, finishedOn, income }, run }) => {
     // Overlapping paydays can be finished out of order: a run dates from its last check.
-    let on = FIRST_DAY;
-    return streakHistory(ledger, today).map(({ checklist: { status, finishedOn, income }, run }) => {
-      if (status === 'missed') on = FIRST_DAY;
-      if (status === 'done') on = laterOf(on, finishedOn!);
-      return { on, value: run, about: income.id };
-    });
+    const since = status === 'missed' ? FIRST_DAY : (steps[steps.length - 1]?.on ?? FIRST_DAY);
+    steps.push({ on: status === 'done' ? laterOf(since, finishedOn!) : since, value: run, about: income.id });
   }),
 };
 
@@ -67,15 +63,21 @@ export const streakLength: Measure = {
 const hasSlipped = (list: Checklist): boolean =>
   list.status === 'missed' && firstChecks(list).some((day) => day === null || day > list.deadline);
 
-export const comebacks = addingUp('incomes', (ledger, today) =>
-  paydayChecklists(ledger, today)
-    .filter(({ status }) => status === 'done' || status === 'missed')
-    .flatMap(({ status, finishedOn, income }, index, settled) => {
-      const before = settled[index - 1];
-      const isBack = status === 'done' && before && hasSlipped(before) && finishedOn! > before.deadline;
-      return isBack ? { on: finishedOn!, about: income.id } : [];
-    }),
+const settledPaydays = deriveAlong(
+  paydayChecklists,
+  keeping(({ status }: Checklist) => status === 'done' || status === 'missed'),
 );
+
+const returns = deriveAlong(
+  settledPaydays,
+  (deeds: Deed[], { status, finishedOn, income }, index, settled) => {
+    const before = settled[index - 1];
+    const isBack = status === 'done' && before && hasSlipped(before) && finishedOn! > before.deadline;
+    if (isBack) deeds.push({ on: finishedOn!, about: income.id });
+  },
+);
+
+export const comebacks = addingUp('incomes', (ledger, today) => returns(ledger, today).slice());
 
 /** A round counts once a paycheck closes it, and only if spending was logged in it. */
 export const roundsWithinSpend = addingUp('incomes', (ledger) =>

@@ -1,9 +1,10 @@
 import { derive, type Ledger } from '@/core/basics/ledger/ledger';
+import { countBefore } from '@/core/basics/ledger/order';
+import { changesIn, deriveAlong, keeping, walkFor } from '@/core/basics/ledger/walk';
 import type { Cents } from '@/core/basics/money/formatMoney';
-import { sumCents } from '@/core/basics/money/sum';
 import { addDays, type Day } from '@/core/basics/time/day';
 import { type Bucket, BUCKETS } from '@/core/features/buckets/buckets';
-import { incomesInOrder } from '@/core/features/income/incomes';
+import { incomeDays, isPaycheck } from '@/core/features/income/incomes';
 import { unmovedCents, wasChecked } from '@/core/features/income/moved';
 import type { Allocation, Income } from '@/core/features/income/records';
 import { type Sweep, sweeps } from '@/core/features/period/periods';
@@ -47,53 +48,75 @@ const deadlineOf = ({ date }: Income): Day => addDays(date, DAYS_TO_MOVE);
 const isHistory = (income: Income): boolean =>
   income.loggedOn > income.date && income.loggedOn > deadlineOf(income);
 
-function moveOf(bucket: Bucket, allShares: Allocation[]): Move[] {
-  const shares = allShares.filter((share) => share.bucket === bucket);
-  const leftCents = shares.reduce((sum, share) => sum + unmovedCents(share), 0);
-  if (shares.length === 0) return [];
-  return [{ bucket, shares, amountCents: sumCents(shares), leftCents, moved: leftCents === 0 }];
+function movesOf(allShares: Allocation[]): Move[] {
+  const moves: Move[] = [];
+  for (const bucket of BUCKETS) {
+    const move: Move = { bucket, shares: [], amountCents: 0, leftCents: 0, moved: false };
+    for (const share of allShares) {
+      if (share.bucket !== bucket) continue;
+      move.shares.push(share);
+      move.amountCents += share.amountCents;
+      move.leftCents += unmovedCents(share);
+    }
+    move.moved = move.leftCents === 0;
+    if (move.shares.length > 0) moves.push(move);
+  }
+  return moves;
 }
 
-function checklistFrom(incomes: Income[], shares: Allocation[], today: Day): Checklist {
+function checklistOfGroup(ledger: Ledger, incomes: Income[], today: Day): Checklist {
   const income = incomes[0]!;
+  const shares: Allocation[] = [];
+  let finishedOn: Day | null = income.date;
+  for (const { id } of incomes) {
+    for (const share of ledger.where('allocations', 'incomeId', id)) {
+      if (share.amountCents === 0) continue;
+      shares.push(share);
+      finishedOn = finishedOn && wasChecked(share) ? laterOf(finishedOn, share.movedOn ?? finishedOn) : null;
+    }
+  }
   const deadline = deadlineOf(income);
-  const finishedOn = shares.every(wasChecked)
-    ? shares.reduce((latest, { movedOn }) => laterOf(latest, movedOn ?? latest), income.date)
-    : null;
   const doneInTime = finishedOn !== null && finishedOn <= deadline;
   const unfinished = finishedOn === null && today <= deadline ? 'open' : 'missed';
   const status = isHistory(income) ? 'history' : doneInTime ? 'done' : unfinished;
-  const moves = BUCKETS.flatMap((bucket) => moveOf(bucket, shares));
-  return { income, incomes, moves, deadline, finishedOn, status };
+  return { income, incomes, moves: movesOf(shares), deadline, finishedOn, status };
 }
 
 /** The incomes of each checklist, oldest first. */
-const incomeGroups = derive((ledger): Income[][] => {
-  const groups = new Map<string, Income[]>();
-  for (const income of incomesInOrder(ledger)) {
+const incomeGroups = deriveAlong(incomeDays, (groups: Income[][], day) => {
+  if (day.length === 1 && !day[0]!.returnedTo) return groups.push(day);
+  const byList = new Map<string, Income[]>();
+  for (const income of day) {
     if (income.returnedTo) continue;
-    const shared =
-      income.kind === 'paycheck' ? 'pay' : income.amountCents <= SMALL_CENTS ? 'small' : income.id;
-    const key = `${income.date}/${shared}/${isHistory(income)}`;
-    groups.set(key, [...(groups.get(key) ?? []), income]);
+    const shared = isPaycheck(income) ? 'pay' : income.amountCents <= SMALL_CENTS ? 'small' : income.id;
+    const key = `${shared}/${isHistory(income)}`;
+    byList.set(key, [...(byList.get(key) ?? []), income]);
   }
-  return [...groups.values()];
+  return groups.push(...byList.values());
 });
 
-/** Kept for each group, so that a change to one leaves the others as they are. */
-function checklistOfGroup(ledger: Ledger, incomes: Income[], today: Day): Checklist {
-  const shares = incomes
-    .flatMap(({ id }) => ledger.where('allocations', 'incomeId', id))
-    .filter(({ amountCents }) => amountCents > 0);
-  return ledger.cached(incomes[0]!, [today, ...incomes, ...shares], () =>
-    checklistFrom(incomes, shares, today),
-  );
-}
+const countDatedBefore = (groups: Income[][], day: Day): number =>
+  countBefore(groups, ([income]) => income!.date < day);
+
+const changedShares = changesIn('allocations');
 
 /** Oldest first. */
-export const checklists = derive((ledger, today: Day): Checklist[] =>
-  incomeGroups(ledger).map((incomes) => checklistOfGroup(ledger, incomes, today)),
-);
+export const checklists = derive((ledger, today: Day): Checklist[] => {
+  const groups = incomeGroups(ledger);
+  // Before its deadline, a checklist's status goes by the day.
+  const firstUnsettled = changedShares(ledger).reduce(
+    (first, { incomeId }) => {
+      const date = ledger.get('incomes', incomeId)?.date;
+      return date && date < first ? date : first;
+    },
+    addDays(today, -DAYS_TO_MOVE),
+  );
+  return walkFor<Income[], Checklist>(ledger, changedShares)(
+    groups,
+    (lists, incomes) => lists.push(checklistOfGroup(ledger, incomes, today)),
+    countDatedBefore(groups, firstUnsettled),
+  );
+});
 
 /** A refund that went back to one bucket has none. */
 export function checklistOf(ledger: Ledger, incomeId: string, today: Day): Checklist | undefined {
@@ -101,12 +124,10 @@ export function checklistOf(ledger: Ledger, incomeId: string, today: Day): Check
   return group && checklistOfGroup(ledger, group, today);
 }
 
-export const isPayday = ({ income }: Checklist): boolean => income.kind === 'paycheck';
+export const isPayday = ({ income }: Checklist): boolean => isPaycheck(income);
 
 /** One for each payday, which is what the streak counts. Oldest first. */
-export const paydayChecklists = derive((ledger, today: Day): Checklist[] =>
-  checklists(ledger, today).filter(isPayday),
-);
+export const paydayChecklists = deriveAlong(checklists, keeping(isPayday));
 
 export const checkedCount = ({ moves }: Checklist): number => moves.filter(({ moved }) => moved).length;
 
@@ -118,7 +139,7 @@ function unfinished(ledger: Ledger, today: Day): Checklist[] {
   const groups = incomeGroups(ledger);
   const oldest = addDays(today, -DAYS_TO_MOVE - DAYS_IN_VIEW_LATE);
   return groups
-    .slice(groups.findLastIndex(([income]) => income!.date < oldest) + 1)
+    .slice(countDatedBefore(groups, oldest))
     .map((incomes) => checklistOfGroup(ledger, incomes, today))
     .filter(({ moves }) => moves.some(({ moved }) => !moved));
 }

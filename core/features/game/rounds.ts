@@ -1,4 +1,6 @@
-import { derive, type Ledger } from '@/core/basics/ledger/ledger';
+import type { Ledger } from '@/core/basics/ledger/ledger';
+import { countBefore } from '@/core/basics/ledger/order';
+import { deriveAlong } from '@/core/basics/ledger/walk';
 import { type Day, daysBetween } from '@/core/basics/time/day';
 import { paychecksInOrder } from '@/core/features/income/incomes';
 import type { Income } from '@/core/features/income/records';
@@ -14,21 +16,19 @@ export interface Round {
 }
 
 /** Those that are over, oldest first. */
-export const rounds = derive((ledger): Round[] => {
-  const closed: Round[] = [];
-  let start: Day | undefined;
-  for (const paycheck of paychecksInOrder(ledger)) {
-    start ??= paycheck.date;
-    if (daysBetween(start, paycheck.date) < SHORTEST_DAYS) continue;
-    closed.push({ start, closedBy: paycheck });
-    start = paycheck.date;
-  }
-  return closed;
+export const rounds = deriveAlong(paychecksInOrder, (closed: Round[], paycheck, _index, paychecks) => {
+  const start = (closed[closed.length - 1]?.closedBy ?? paychecks[0]!).date;
+  if (daysBetween(start, paycheck.date) >= SHORTEST_DAYS) closed.push({ start, closedBy: paycheck });
 });
 
-export const periodsIn = (ledger: Ledger, { start, closedBy }: Round): Period[] =>
-  periods(ledger).filter((period) => period.start && period.start >= start && period.start < closedBy.date);
+const countStartedBefore = (all: Period[], day: Day): number =>
+  countBefore(all, ({ start }) => start === null || start < day);
+
+export function periodsIn(ledger: Ledger, { start, closedBy }: Round): Period[] {
+  const all = periods(ledger);
+  return all.slice(countStartedBefore(all, start), countStartedBefore(all, closedBy.date));
+}
 
 /** The first period that starts on or after a day. Its `carriedCents` is what was left until then. */
 export const periodFrom = (ledger: Ledger, day: Day): Period | undefined =>
-  periods(ledger).find(({ start }) => start !== null && start >= day);
+  periods(ledger)[countStartedBefore(periods(ledger), day)];

@@ -1,4 +1,5 @@
 import { derive } from '@/core/basics/ledger/ledger';
+import { deriveAlong } from '@/core/basics/ledger/walk';
 import { shareOf } from '@/core/basics/money/sum';
 import type { Day } from '@/core/basics/time/day';
 import { type Checklist, paydayChecklists } from './moves';
@@ -9,30 +10,31 @@ export interface Streak {
   lastPaydayCompleted: Day | null;
 }
 
-export interface Payday {
+/** Where things stand once a payday is counted. */
+export interface Payday extends Omit<Streak, 'current'> {
   checklist: Checklist;
-  /** The streak once this payday is counted. */
   run: number;
+  /** How many were finished in time, in any run. */
+  doneCount: number;
 }
 
 /** Oldest first. A payday that is still open, or is history, leaves the run as it was. */
-export const streakHistory = derive((ledger, today: Day): Payday[] => {
-  let run = 0;
-  return paydayChecklists(ledger, today).map((checklist) => {
-    if (checklist.status === 'missed') run = 0;
-    if (checklist.status === 'done') run += 1;
-    return { checklist, run };
+export const streakHistory = deriveAlong(paydayChecklists, (history: Payday[], checklist) => {
+  const before = history[history.length - 1];
+  const isDone = checklist.status === 'done';
+  const run = checklist.status === 'missed' ? 0 : (before?.run ?? 0) + Number(isDone);
+  history.push({
+    checklist,
+    run,
+    best: Math.max(before?.best ?? 0, run),
+    doneCount: (before?.doneCount ?? 0) + Number(isDone),
+    lastPaydayCompleted: isDone ? checklist.income.date : (before?.lastPaydayCompleted ?? null),
   });
 });
 
 export const streakOf = derive((ledger, today: Day): Streak => {
-  const streak: Streak = { current: 0, best: 0, lastPaydayCompleted: null };
-  for (const { checklist, run } of streakHistory(ledger, today)) {
-    streak.current = run;
-    streak.best = Math.max(streak.best, run);
-    if (checklist.status === 'done') streak.lastPaydayCompleted = checklist.income.date;
-  }
-  return streak;
+  const { run = 0, best = 0, lastPaydayCompleted = null } = streakHistory(ledger, today).at(-1) ?? {};
+  return { current: run, best, lastPaydayCompleted };
 });
 
 const MILESTONES = [4, 12, 26, 52] as const;

@@ -1,3 +1,4 @@
+import { createWalk, type Walk } from '@/core/basics/ledger/walk';
 import { addDays, type Day, daysBetween } from '@/core/basics/time/day';
 import { dateAt, indexFrom } from '@/core/basics/time/repeat';
 import type { Income } from '@/core/features/income/records';
@@ -88,34 +89,19 @@ function opening(job: Job, paidOn: Day | null): Position | null {
   );
 }
 
-interface Step {
-  job: Job;
-  previous: Step | Day | null;
-  position: Position | null;
-}
-
-/** Each paycheck's step is kept, so that a new one costs one step and not the whole history. */
-const steps = new WeakMap<Pay, Step>();
+const walks = new WeakMap<Job, Walk<Pay, Position | null>>();
 
 /** Follows a job's paychecks, oldest first, along its calendar. Null while it has no payday. */
 export function followPay(job: Job, paychecks: readonly Pay[]): Position | null {
-  let paidOn: Day | null = null;
-  let last: Step | undefined;
-  for (const pay of paychecks) {
-    if (pay.date !== paidOn && pay.date > (job.setAfter ?? '')) {
-      const previous = last ?? paidOn;
-      let step = steps.get(pay);
-      if (step?.job !== job || step.previous !== previous) {
-        const before = last ? last.position : opening(job, paidOn);
-        const after = before ? afterPay(job, before, pay, paidOn === null) : startedBy(job, pay.date);
-        step = { job, previous, position: withMove(job, after, pay.date) };
-        steps.set(pay, step);
-      }
-      last = step;
-    }
-    paidOn = pay.date;
-  }
-  return last ? last.position : opening(job, paidOn);
+  if (!walks.has(job)) walks.set(job, createWalk());
+  const positions = walks.get(job)!(paychecks, (made, pay, index) => {
+    const paidOn = paychecks[index - 1]?.date ?? null;
+    if (pay.date === paidOn || pay.date <= (job.setAfter ?? '')) return;
+    const before = made.length > 0 ? made[0] : opening(job, paidOn);
+    const after = before ? afterPay(job, before, pay, paidOn === null) : startedBy(job, pay.date);
+    made[0] = withMove(job, after, pay.date);
+  });
+  return positions.length > 0 ? positions[0]! : opening(job, paychecks.at(-1)?.date ?? null);
 }
 
 /** How many days off the last two paychecks were, when both missed the expected day by the same amount. */

@@ -1,6 +1,7 @@
 import { type CommandContext, refuse } from '@/core/basics/commands/command';
 import type { Id } from '@/core/basics/ids';
-import { derive } from '@/core/basics/ledger/ledger';
+import { derive, type Ledger } from '@/core/basics/ledger/ledger';
+import { keeping, walkFor } from '@/core/basics/ledger/walk';
 import { compareText } from '@/core/basics/text/compareText';
 import type { Income } from '@/core/features/income/records';
 import { paychecksInOrder } from '@/core/features/income/incomes';
@@ -32,24 +33,31 @@ function firstJobOf({
 }
 
 /** The first job, then the others by name. */
-export const jobsOf = derive((ledger): Job[] => {
+export function jobsOf(ledger: Ledger): Job[] {
   const setting = settingOf(ledger);
   if (!setting) return [];
-  const others = ledger
-    .all('jobs')
-    .filter(({ id }) => id !== setting.id)
-    .sort((a, b) => compareText(a.name, b.name) || compareText(a.id, b.id));
-  return [ledger.get('jobs', setting.id) ?? firstJobOf(setting), ...others];
-});
+  const stored = ledger.all('jobs');
+  const { id, payFrequency, semimonthlyDays, correctedPayday, correctedAfter } = setting;
+  // A payday's answer changes the setting too, and must not send each job back over its paychecks.
+  const basis = [stored, id, payFrequency, semimonthlyDays, correctedPayday, correctedAfter];
+  return ledger.cached(jobsOf, basis, () => [
+    stored.find((job) => job.id === id) ?? firstJobOf(setting),
+    ...stored
+      .filter((job) => job.id !== id)
+      .sort((a, b) => compareText(a.name, b.name) || compareText(a.id, b.id)),
+  ]);
+}
 
 /** Each job's paychecks, oldest first. One that names no job is the first job's. */
 export const paychecksByJob = derive((ledger): Map<Id, Income[]> => {
-  const byJob = new Map(jobsOf(ledger).map(({ id }): [Id, Income[]] => [id, []]));
-  const [ofFirstJob] = byJob.values();
-  for (const paycheck of paychecksInOrder(ledger)) {
-    ((paycheck.jobId && byJob.get(paycheck.jobId)) || ofFirstJob)?.push(paycheck);
-  }
-  return byJob;
+  const jobs = jobsOf(ledger);
+  const jobOf = ({ jobId }: Income): Job | undefined => jobs.find(({ id }) => id === jobId) ?? jobs[0];
+  const paychecksOf = (job: Job): Income[] =>
+    walkFor<Income, Income>(ledger, job, [jobs])(
+      paychecksInOrder(ledger),
+      keeping((paycheck) => jobOf(paycheck) === job),
+    );
+  return new Map(jobs.map((job) => [job.id, paychecksOf(job)]));
 });
 
 export function needJob(context: CommandContext, id: Id = context.userId): Job {

@@ -1,13 +1,15 @@
-import { createFigureCache } from '@/core/basics/ledger/figureCache';
+import { type Alteration, altered } from '@/core/basics/ledger/altered';
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import { type Day, LAST_DAY } from '@/core/basics/time/day';
 import { allHeld, centsByBill } from '@/core/features/bills/instalments';
 import type { Bill } from '@/core/features/bills/records';
+import type { SplitColumns } from '@/core/features/buckets/split';
 import type { Income } from '@/core/features/income/records';
 import type { Job } from '@/core/features/jobs/records';
 import type { TableName } from '@/core/basics/ledger/tables';
 import { billMoney, currentStretch } from './billMoney';
+import type { CarryAnswer } from './carryChoices';
 import { heldFor, type NewPaycheck } from './carryPreview';
 import { paydays } from './paydays';
 
@@ -42,14 +44,11 @@ export function billSharesOf(
     .sort((a, b) => b.addedCents - a.addedCents);
 }
 
-/**
- * What a paycheck that is not logged yet would put toward bills. It is laid over the lists of rows and left out of
- * the running totals, which calendars and bills do not read.
- */
+/** What a paycheck that is not logged yet would put toward bills. */
 export function billSharesWith(
   ledger: Ledger,
   today: Day,
-  paycheck: NewPaycheck & Pick<Income, 'amountCents' | 'returnedTo'>,
+  paycheck: NewPaycheck & CarryAnswer & SplitColumns & Pick<Income, 'amountCents' | 'returnedTo'>,
   newJob?: Job,
 ): BillShare[] {
   if (ledger.all('bills').length === 0) return [];
@@ -57,13 +56,15 @@ export function billSharesWith(
   const before = startsPeriod ? undefined : centsByBill(allHeld(billMoney(ledger, today)));
   const unlogged = {
     ...paycheck,
+    id: 'unlogged',
     kind: 'paycheck',
     status: 'split',
     createdAt: LAST_DAY,
     splitAt: LAST_DAY,
     held: heldFor(ledger, paycheck.date),
   };
-  const added: Partial<Record<TableName, object[]>> = { incomes: [unlogged], jobs: newJob && [newJob] };
-  const all = ((table) => [...ledger.all(table), ...(added[table] ?? [])]) as Ledger['all'];
-  return billSharesOf({ ...ledger, all, cached: createFigureCache().cached }, today, before);
+  const added: Partial<Record<TableName, object>> = { incomes: unlogged, jobs: newJob };
+  const rowsOf = (table: TableName): object[] | undefined =>
+    added[table] && [...ledger.all(table), added[table]];
+  return billSharesOf(altered(ledger, rowsOf as Alteration), today, before);
 }

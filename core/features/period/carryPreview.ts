@@ -6,14 +6,14 @@ import { checkHolding } from '@/core/features/balanceCheck/checks';
 import { netChange } from '@/core/features/buckets/balances';
 import { periodIndex } from '@/core/features/buckets/dailyTotals';
 import type { HeldForBill } from '@/core/features/income/records';
-import { followPay } from '@/core/features/jobs/followPay';
+import { followPay, type Pay } from '@/core/features/jobs/followPay';
 import { activeJobs, isPayIrregular, jobStandingOf } from '@/core/features/jobs/standings';
 import { settingOf } from '@/core/features/profile/profile';
 import { spentByDay } from '@/core/features/spending/spent';
 import { heldOnEveOf } from './billMoney';
 import { heldFrom, lessMoved } from './carry';
 import type { CarryAnswer } from './carryChoices';
-import { paydays } from './paydays';
+import { paydayOn, paydays } from './paydays';
 import { periods } from './periods';
 import { movedSince, stillNeeded } from './staysInSpend';
 
@@ -38,13 +38,14 @@ function isBetweenPaydays(ledger: Ledger, paycheck: NewPaycheck): boolean {
   if (checkHolding(ledger, { ...paycheck, createdAt: LAST_DAY })) return true;
   const standing = jobStandingOf(ledger, jobId);
   return (
-    !!standing && followPay(standing.job, [...standing.paychecks, { date, keepsSchedule }])?.paidFor === null
+    !!standing &&
+    followPay(standing.job, (standing.paychecks as readonly Pay[]).concat({ date, keepsSchedule }))?.paidFor === null
   );
 }
 
 /** The answer that a paycheck takes without being asked, if any. */
 export function assumedAnswer(ledger: Ledger, paycheck: NewPaycheck): AssumedAnswer | undefined {
-  if (paydays(ledger).byDay.has(paycheck.date)) return undefined;
+  if (paydayOn(ledger, paycheck.date)) return undefined;
   if (isBetweenPaydays(ledger, paycheck)) return KEEP;
   const hasOtherJobs = activeJobs(ledger).some(
     ({ job }) => job.id !== jobStandingOf(ledger, paycheck.jobId)?.job.id,
@@ -76,8 +77,8 @@ export interface CarryPreview {
 }
 
 function foundInSpend(ledger: Ledger, date: Day): Pick<CarryPreview, 'cents' | 'heldCents'> {
-  const begun = periods(ledger).find(({ start }) => start === date);
-  if (begun) return { cents: begun.carriedCents, heldCents: begun.heldCents };
+  const begun = periods(ledger)[periodIndex(paydays(ledger).starts, date)]!;
+  if (begun.start === date) return { cents: begun.carriedCents, heldCents: begun.heldCents };
   const spendCents = netChange(ledger, FIRST_DAY, addDays(date, -1)).spend;
   const heldCents = heldFrom(spendCents, stillNeeded(ledger, heldFor(ledger, date) ?? [], date));
   return { heldCents, cents: lessMoved(spendCents - heldCents, movedSince(ledger, date)) };
@@ -89,7 +90,7 @@ export function carryPreview(
   date: Day,
   paycheck: Omit<NewPaycheck, 'date'> = {},
 ): CarryPreview {
-  const sameDay = paydays(ledger).byDay.get(date);
+  const sameDay = paydayOn(ledger, date);
   const setting = settingOf(ledger);
   return {
     ...foundInSpend(ledger, date),

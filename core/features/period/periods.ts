@@ -1,13 +1,14 @@
 import type { Bucket } from '@/core/features/buckets/buckets';
 import { transferredByDay } from '@/core/features/buckets/transferred';
 import { allocatedByDay } from '@/core/features/income/allocated';
-import { derive } from '@/core/basics/ledger/ledger';
+import { derive, type Ledger } from '@/core/basics/ledger/ledger';
+import { createWalk, deriveAlong, sharedLength, type Step } from '@/core/basics/ledger/walk';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import { spentByDay } from '@/core/features/spending/spent';
 import type { Day } from '@/core/basics/time/day';
 import { carryAt, chosenFor, heldFrom } from './carry';
 import type { LeftoverChoice } from './carryChoices';
-import { paydays } from './paydays';
+import { type PaydayRecord, paydays } from './paydays';
 import { behindStatedBalances, heldForBills, loggedLate, movedByHand } from './staysInSpend';
 
 /** The Spend bucket from one payday to the next. */
@@ -33,29 +34,37 @@ export interface Period {
 export const availableIn = (period: Period): Cents =>
   period.keptCents + period.allocatedCents + period.transferredCents;
 
+/** What the periods are made from. The first three have an entry for each period, and the rest one for each payday. */
+const columnsOf = (ledger: Ledger, starts: readonly Day[]) =>
+  [
+    allocatedByDay(ledger).spend.perPeriod(starts).slice(),
+    transferredByDay(ledger).spend.perPeriod(starts).slice(),
+    spentByDay(ledger).spend.perPeriod(starts).slice(),
+    heldForBills(ledger),
+    loggedLate(ledger),
+    behindStatedBalances(ledger),
+    movedByHand(ledger),
+  ] as const;
+
 /** Every period, oldest first. Carries are derived, never stored, so they follow back-dated edits. */
 export const periods = derive((ledger): Period[] => {
   const { starts, records } = paydays(ledger);
-  const allocated = allocatedByDay(ledger).spend.perPeriod(starts);
-  const transferred = transferredByDay(ledger).spend.perPeriod(starts);
-  const spent = spentByDay(ledger).spend.perPeriod(starts);
-  const [forBills, late, stated] = [heldForBills(ledger), loggedLate(ledger), behindStatedBalances(ledger)];
-  const byHand = movedByHand(ledger);
+  const columns = columnsOf(ledger, starts);
+  const [allocated, transferred, spent, forBills, late, stated, byHand] = columns;
 
-  let closingCents = 0;
-  return [undefined, ...records].map((payday, index) => {
+  const step: Step<PaydayRecord | undefined, Period> = (made, payday, index) => {
+    const closingCents = made[index - 1]?.closingCents ?? 0;
     const spendCents = closingCents - (stated[index - 1] ?? 0);
     const billsCents = forBills[index - 1] ?? 0;
     const carriedCents = payday
-      ? carryAt({ spendCents, billsCents, lateCents: late[index - 1]!, moved: byHand.get(index - 1) }, payday)
+      ? carryAt({ spendCents, billsCents, lateCents: late[index - 1]!, moved: byHand[index - 1] }, payday)
       : 0;
     const carriedTo = chosenFor(carriedCents, payday);
     const keptCents = closingCents - (carriedTo === 'spend' ? 0 : carriedCents);
     const allocatedCents = allocated[index]!;
     const transferredCents = transferred[index]!;
     const spentCents = spent[index]!;
-    closingCents = (carriedTo ? keptCents : closingCents) + allocatedCents + transferredCents - spentCents;
-    return {
+    made.push({
       start: payday?.start ?? null,
       carriedCents,
       carriedTo,
@@ -64,9 +73,17 @@ export const periods = derive((ledger): Period[] => {
       allocatedCents,
       transferredCents,
       spentCents,
-      closingCents,
-    };
-  });
+      closingCents: (carriedTo ? keptCents : closingCents) + allocatedCents + transferredCents - spentCents,
+    });
+  };
+
+  const last = ledger.cached(columnsOf, [], () => ({
+    columns,
+    walk: createWalk<PaydayRecord | undefined, Period>(),
+  }));
+  const firstChanged = Math.min(...columns.map((column, at) => sharedLength(column, last.columns[at]!)));
+  last.columns = columns;
+  return last.walk([undefined as PaydayRecord | undefined].concat(records), step, firstChanged);
 });
 
 /** A leftover leaving Spend on a payday, or Save covering an overspend. */
@@ -77,13 +94,12 @@ export interface Sweep {
   amountCents: Cents;
 }
 
-export const sweeps = derive((ledger): Sweep[] =>
-  periods(ledger)
-    .filter(({ carriedTo }) => carriedTo && carriedTo !== 'spend')
-    .map(({ start, carriedCents, carriedTo }) => ({
-      date: start!,
-      fromBucket: carriedCents > 0 ? 'spend' : carriedTo!,
-      toBucket: carriedCents > 0 ? carriedTo! : 'spend',
-      amountCents: Math.abs(carriedCents),
-    })),
-);
+export const sweeps = deriveAlong(periods, (made: Sweep[], { start, carriedCents, carriedTo }) => {
+  if (!carriedTo || carriedTo === 'spend') return;
+  made.push({
+    date: start!,
+    fromBucket: carriedCents > 0 ? 'spend' : carriedTo,
+    toBucket: carriedCents > 0 ? carriedTo : 'spend',
+    amountCents: Math.abs(carriedCents),
+  });
+});

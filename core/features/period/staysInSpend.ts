@@ -1,14 +1,15 @@
-import { derive, type Ledger } from '@/core/basics/ledger/ledger';
+import { derive, type Ledger, tally } from '@/core/basics/ledger/ledger';
+import { countBefore, keepInOrder } from '@/core/basics/ledger/order';
+import { changesIn, deriveAlong, keeping, walkFor } from '@/core/basics/ledger/walk';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import { covers, checksInOrder } from '@/core/features/balanceCheck/checks';
 import { settlementOf } from '@/core/features/bills/unpaid';
 import { periodIndex } from '@/core/features/buckets/dailyTotals';
 import { sharesOf } from '@/core/features/income/allocate';
-import { incomesInOrder } from '@/core/features/income/incomes';
 import type { Day } from '@/core/basics/time/day';
 import type { Transfer } from '@/core/features/buckets/records';
 import type { HeldForBill } from '@/core/features/income/records';
-import { paydays } from './paydays';
+import { type PaydayRecord, paydays } from './paydays';
 
 // Money that a payday's answer must leave alone. Each figure has one amount for each payday, oldest first.
 
@@ -23,29 +24,38 @@ export function stillNeeded(ledger: Ledger, held: readonly HeldForBill[], start:
   return cents;
 }
 
-/** What was held for bills as each payday came. Each is kept by itself, so a new payday adds up only its own. */
-export const heldForBills = derive((ledger): Cents[] =>
-  paydays(ledger).records.map(({ start, held }) =>
-    held?.length ? ledger.cached(held, [start], () => stillNeeded(ledger, held, start)) : 0,
-  ),
+const changedPayments = changesIn('billPayments');
+
+/** What was held for bills as each payday came. */
+export const heldForBills = derive((ledger): Cents[] => {
+  const { starts, records } = paydays(ledger);
+  // A payment matters only to the paydays after it.
+  const firstTouched = changedPayments(ledger).reduce(
+    (first, { paidOn }) => (paidOn ? Math.min(first, periodIndex(starts, paidOn)) : first),
+    records.length,
+  );
+  return walkFor<PaydayRecord, Cents>(ledger, changedPayments, [ledger.all('bills')])(
+    records,
+    (cents, { start, held }) => cents.push(held ? stillNeeded(ledger, held, start) : 0),
+    firstTouched,
+  );
+});
+
+const withLateIncome = deriveAlong(
+  (ledger) => paydays(ledger).records,
+  keeping(({ loggedLate }: PaydayRecord) => loggedLate.length > 0),
 );
 
 /** Spend's share of income that is dated before a payday but was logged after that payday had its answer. */
 export const loggedLate = derive((ledger): Cents[] => {
-  const { starts, records } = paydays(ledger);
-  const checks = checksInOrder(ledger);
-  const cents = records.map(() => 0);
-  for (const income of incomesInOrder(ledger)) {
-    const { splitAt } = income;
-    if (!splitAt) continue;
-    for (let index = periodIndex(starts, income.date); index < records.length; index += 1) {
-      if ((records[index]!.answeredAt ?? records[index]!.splitAt) >= splitAt) break;
+  const { starts } = paydays(ledger);
+  const checks = checksInOrder(ledger).filter(({ bucket }) => bucket === 'spend');
+  const cents = new Array<Cents>(starts.length).fill(0);
+  for (const { start, loggedLate: incomes } of withLateIncome(ledger)) {
+    for (const income of incomes) {
       // A balance that already held it accounts for it.
-      if (
-        checks.some((check) => check.bucket === 'spend' && check.createdAt < splitAt && covers(check, income))
-      )
-        break;
-      cents[index]! += sharesOf(income).spend;
+      if (checks.some((check) => check.createdAt < income.splitAt! && covers(check, income))) continue;
+      cents[periodIndex(starts, start) - 1]! += sharesOf(income).spend;
     }
   }
   return cents;
@@ -54,7 +64,7 @@ export const loggedLate = derive((ledger): Cents[] => {
 /** Entries added behind a stated balance change nothing on the paydays between their date and that balance. */
 export const behindStatedBalances = derive((ledger): Cents[] => {
   const { starts } = paydays(ledger);
-  const cents = starts.map(() => 0);
+  const cents = new Array<Cents>(starts.length).fill(0);
   for (const { date, explained } of checksInOrder(ledger)) {
     for (const [day, spendCents] of Object.entries(explained)) {
       for (let index = periodIndex(starts, day); index < periodIndex(starts, date); index += 1) {
@@ -70,33 +80,44 @@ export interface MovedByHand {
   inCents: Cents;
 }
 
-const noneMoved = (): MovedByHand => ({ outCents: 0, inCents: 0 });
-
-function count(moved: MovedByHand, { fromBucket, toBucket, amountCents }: Transfer): MovedByHand {
-  if (fromBucket === 'spend') moved.outCents += amountCents;
-  else if (fromBucket && toBucket === 'spend') moved.inCents += amountCents;
+function totalMoved(transfers: readonly Transfer[]): MovedByHand {
+  const moved = { outCents: 0, inCents: 0 };
+  for (const { fromBucket, toBucket, amountCents } of transfers) {
+    if (fromBucket === 'spend') moved.outCents += amountCents;
+    else if (fromBucket && toBucket === 'spend') moved.inCents += amountCents;
+  }
   return moved;
 }
 
-export const movedSince = (ledger: Ledger, day: Day): MovedByHand =>
-  ledger
-    .all('transfers')
-    .filter(({ date }) => date >= day)
-    .reduce(count, noneMoved());
+const transfersInOrder = tally('transfers', (): Transfer[] => [], keepInOrder);
+const changedTransfers = changesIn('transfers');
+
+export function movedSince(ledger: Ledger, day: Day): MovedByHand {
+  const transfers = transfersInOrder(ledger);
+  return totalMoved(transfers.slice(countBefore(transfers, ({ date }) => date < day)));
+}
 
 export type MovedInPeriod = Record<'ever' | 'beforeAnswer', MovedByHand>;
 
 /** Money moved out of and into Spend after each payday that has any: in all, and before the payday had an answer. */
-export const movedByHand = derive((ledger): Map<number, MovedInPeriod> => {
+export const movedByHand = derive((ledger): (MovedInPeriod | undefined)[] => {
   const { starts, records } = paydays(ledger);
-  const moved = new Map<number, MovedInPeriod>();
-  for (const transfer of ledger.all('transfers')) {
-    const index = periodIndex(starts, transfer.date) - 1;
-    if (index < 0) continue;
-    const totals = moved.get(index) ?? { ever: noneMoved(), beforeAnswer: noneMoved() };
-    moved.set(index, totals);
-    count(totals.ever, transfer);
-    if (transfer.createdAt < (records[index]!.answeredAt ?? '')) count(totals.beforeAnswer, transfer);
-  }
-  return moved;
+  const transfers = transfersInOrder(ledger);
+  const countBy = (day: Day): number => countBefore(transfers, ({ date }) => date < day);
+  const firstTouched = changedTransfers(ledger).reduce(
+    (first, { date }) => Math.min(first, Math.max(0, periodIndex(starts, date) - 1)),
+    records.length,
+  );
+  // Each period is added up at the payday that ends it.
+  const ends = (records as (PaydayRecord | null)[]).concat(null).slice(1);
+  return walkFor<PaydayRecord | null, MovedInPeriod | undefined>(ledger, changedTransfers, [records[0]])(
+    ends,
+    (moved, next, index) => {
+      const { start, answeredAt } = records[index]!;
+      const ever = transfers.slice(countBy(start), next ? countBy(next.start) : undefined);
+      const beforeAnswer = ever.filter(({ createdAt }) => createdAt < (answeredAt ?? ''));
+      moved.push(ever[0] && { ever: totalMoved(ever), beforeAnswer: totalMoved(beforeAnswer) });
+    },
+    firstTouched,
+  );
 });
