@@ -27,7 +27,7 @@ export function ComingPeriodCard({ period }: { period: ComingPeriod }): ReactEle
   const money = useMoney();
   const colors = useColors();
   const hasJobs = activeJobs(useLedger()).length > 1;
-  const { start, paydays, bills, forBillsCents, leavesCents } = period;
+  const { start, paydays, bills, repaidCents, forBillsCents, leavesCents } = period;
   const isKnown = !start || paydays.some(({ usualCents }) => usualCents > 0);
   const amount = money(Math.abs(leavesCents));
   const isShort = leavesCents < 0;
@@ -46,6 +46,14 @@ export function ComingPeriodCard({ period }: { period: ComingPeriod }): ReactEle
             valueTone="good"
           />
         ))}
+        {repaidCents > 0 && (
+          <ListRow
+            icon="people-outline"
+            title="Roommates pay you back"
+            value={money(repaidCents, formatMoneySigned)}
+            valueTone="good"
+          />
+        )}
         {bills.map(({ bill, dueOn, amountCents }) => (
           <ListRow
             key={`${bill.id} ${dueOn}`}

@@ -72,3 +72,16 @@ test('a double tap on Home pays one due date, and a later tap the next', async (
   await tap();
   expect(screen.getByText('Due today.')).toBeTruthy();
 });
+
+test('on day one, Home asks for the usual pay and holds what it will not cover', async () => {
+  const budget = testBudget({ payFrequency: 'weekly' });
+  budget.run('bucket.setStartingBalance', { bucket: 'spend', amountCents: 80_000 });
+  budget.run('period.correctPayday', { lastPaidOn: null, date: '2027-01-12' });
+  const rent = { name: 'Rent', amountCents: 85_000, recurring: true, every: 'month', dueOn: '2027-01-15' };
+  budget.run('bill.add', { id: budget.newId(), ...rent });
+  await renderApp({ budget });
+  await press('Enter usual pay');
+  await type('amount', '700');
+  await press('submit');
+  await expectSafe('$300.00');
+});

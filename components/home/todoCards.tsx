@@ -24,6 +24,7 @@ import { StaleNotice } from '@/components/balanceCheck/StaleNotice';
 import { BillsOffer, ShortfallNotice, SpreadingNotice } from '@/components/bills/BillPlanNotices';
 import { LoggedTwiceNotice } from '@/components/income/LoggedTwiceNotice';
 import { ScheduleOffer } from '@/components/jobs/ScheduleOffer';
+import { UsualPayNotice } from '@/components/jobs/UsualPayNotice';
 import { CarryNotice } from './CarryNotice';
 import { PaydayNotice } from './PaydayNotice';
 
@@ -37,6 +38,7 @@ const CARDS: { [Kind in TodoKind]?: ComponentType<TodoOf<Kind>> } = {
   loggedTwice: LoggedTwiceNotice,
   payday: PaydayNotice,
   stale: StaleNotice,
+  usualPay: UsualPayNotice,
   shortfall: ShortfallNotice,
   billsOffer: BillsOffer,
   spreading: SpreadingNotice,

@@ -61,7 +61,8 @@ export function LogIncome({ isForCheck, ...start }: LogIncomeProps): ReactElemen
   const typed = typedCents(form.values.amountCents);
   const jobId = (newJob ?? standing?.job)?.id ?? null;
   const terms = { jobId, keepsSchedule, isInBalance: !!draft.sameDayCheck && form.values.isInBalance };
-  const carry = isPaycheck && isInRange(date) ? carryPreview(ledger, date, terms) : null;
+  const carry =
+    isPaycheck && isInRange(date) ? carryPreview(ledger, date, { ...terms, amountCents: typed }) : null;
   const picked = { ...(leftoverChoice && { leftoverChoice }), ...(overspendChoice && { overspendChoice }) };
   // Unless this is the check's whole gap, the check goes on. What was left is not known until it is done.
   const resumesCheck = isForCheck && (typed === 0 || typed !== typedCents(start.amountCents));

@@ -1,4 +1,5 @@
-import { addDays, type Day, dayOfMonth, weekdayOf } from './day';
+import { remembered } from '@/core/basics/remembered';
+import { addDays, type Day, dayOfMonth, DAYS_REMEMBERED, weekdayOf } from './day';
 
 const [SUNDAY, MONDAY, THURSDAY, SATURDAY] = [0, 1, 4, 6];
 
@@ -31,6 +32,7 @@ function isBankHoliday(day: Day): boolean {
 }
 
 /** The day itself, or the last one before it on which deposits settle. */
-export function businessDayBy(day: Day): Day {
-  return isWeekend(day) || isBankHoliday(day) ? businessDayBy(addDays(day, -1)) : day;
-}
+export const businessDayBy = remembered(
+  (day: Day): Day => (isWeekend(day) || isBankHoliday(day) ? businessDayBy(addDays(day, -1)) : day),
+  DAYS_REMEMBERED,
+);

@@ -30,7 +30,7 @@ export function dateOf(day: Day): Date {
 }
 
 /** Matching a statement asks about the same days for every line. This is over 25 years of them. */
-const DAYS_REMEMBERED = 10_000;
+export const DAYS_REMEMBERED = 10_000;
 
 const dayNumbered = remembered((number: number): Day => {
   const date = new Date(number * millisecondsInDay);
@@ -45,17 +45,20 @@ export const dayNumber = remembered(
   (day: Day): number => Date.parse(day) / millisecondsInDay,
   DAYS_REMEMBERED,
 );
-export function monthNumber(day: Day): number {
-  const digit = (at: number): number => day.charCodeAt(at) - 48;
-  return (digit(0) * 1000 + digit(1) * 100 + digit(2) * 10 + digit(3)) * 12 + digit(5) * 10 + digit(6) - 1;
-}
+export const monthNumber = remembered(
+  (day: Day): number => yearOf(day) * 12 + Number(day.slice(5, 7)) - 1,
+  DAYS_REMEMBERED,
+);
 
-/** A date in a numbered month, or that month's last day when it is shorter. */
-export function dayInMonth(month: number, date: number): Day {
+const dayInMonthAt = remembered((place: number): Day => {
+  const [month, date] = [Math.floor(place / 32), place % 32];
   const [year, monthIndex] = [Math.floor(month / 12), month % 12];
   const lastDate = date > 28 ? new Date(Date.UTC(year, monthIndex + 1, 0)).getUTCDate() : date;
   return dayFrom(year, monthIndex, Math.min(date, lastDate));
-}
+}, DAYS_REMEMBERED);
+
+/** A date from 1 to 31 in a numbered month, or that month's last day when it is shorter. */
+export const dayInMonth = (month: number, date: number): Day => dayInMonthAt(month * 32 + date);
 
 /** Clamps to a shorter month: Jan 31 plus one is Feb 28. */
 export const addMonths = (day: Day, count: number): Day =>

@@ -1,6 +1,6 @@
 import type { Id } from '@/core/basics/ids';
 import type { Cents } from '@/core/basics/money/formatMoney';
-import { type Day, daysBetween } from '@/core/basics/time/day';
+import { addDays, type Day, daysBetween } from '@/core/basics/time/day';
 import type { Payday } from '@/core/features/jobs/comingPaydays';
 import type { Bill } from './records';
 import { type BillDue, type OpenDue, soonestDue } from './unpaid';
@@ -20,19 +20,27 @@ export interface Stretch {
   /** What each bill had set aside when the period began. */
   heldBefore: ReadonlyMap<Id, Cents>;
   /** The paydays whose pay began the period, and those still to come. Null when pay has no schedule. */
-  paydays: { paid: readonly Share[]; later: readonly Share[] } | null;
+  paydays: { paid: readonly Share[]; later: readonly Payday[] } | null;
+}
+
+export interface SetAside extends BillDue {
+  /** The part that is held before its share falls due, because later pay could not cover that share. */
+  earlyCents?: Cents;
 }
 
 export interface BillMoney {
   /** Due before the stretch ends. */
   bills: BillDue[];
   /** The part of a later bill that has fallen due. */
-  setAside: BillDue[];
+  setAside: SetAside[];
 }
 
 function payBetween(paydays: readonly Share[], { previousOn, dueOn }: OpenDue): Cents {
   let cents = 0;
+  // They are in the order that pay is expected, which is within a few days of the calendar's.
+  const lastOn = addDays(dueOn, 7);
   for (const { scheduledOn, usualCents } of paydays) {
+    if (scheduledOn > lastOn) break;
     if (scheduledOn > previousOn && scheduledOn <= dueOn) cents += usualCents;
   }
   return cents;
@@ -84,7 +92,7 @@ export function billMoneyIn(open: readonly OpenBill[], { until, heldBefore, payd
   return money;
 }
 
-export const allHeld = ({ bills, setAside }: BillMoney): BillDue[] => [...bills, ...setAside];
+export const allHeld = ({ bills, setAside }: BillMoney): SetAside[] => [...bills, ...setAside];
 
 export function centsByBill(held: readonly Pick<BillDue, 'bill' | 'amountCents'>[]): Map<Id, Cents> {
   const cents = new Map<Id, Cents>();

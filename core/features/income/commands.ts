@@ -19,6 +19,7 @@ import { addIncome, allocate, setIncomeDeleted } from './allocate';
 import { checkMove } from './moved';
 import { addNewJob, paycheckColumns, paycheckTerms, rememberTerms } from './paycheckTerms';
 import { INCOME_KINDS } from './records';
+import { tradeTermsWithTwin } from './twin';
 
 const details = z.object({
   amountCents: amountField,
@@ -99,13 +100,17 @@ export const incomeCommands = {
           if (moved) checkMove(context, doubleOf, bucket, true, movedOn ?? undefined);
         }
       }
+      const income = context.get('incomes', id);
+      if (income) tradeTermsWithTwin(context, income);
       setIncomeDeleted(context, id, true);
       followIncome(context, id);
     },
   ),
 
   'income.restore': command('Bring back income', z.object({ id: idField }), ({ id }, context) => {
+    const wasDeleted = context.peek('incomes', id)?.deleted;
     setIncomeDeleted(context, id, false);
+    if (wasDeleted) tradeTermsWithTwin(context, context.need('incomes', id, 'income'));
     followIncome(context, id);
   }),
 };

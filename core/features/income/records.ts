@@ -21,6 +21,8 @@ export interface HeldForBill {
   billId: Id;
   dueOn: Day;
   amountCents: Cents;
+  /** The part that was held before its share fell due. */
+  earlyCents?: Cents;
 }
 
 /** It keeps the percentages it was previewed with. Until it is split it counts in no figure. */

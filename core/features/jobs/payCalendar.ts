@@ -4,7 +4,7 @@ import { dateAt, indexFrom, type Repeat } from '@/core/basics/time/repeat';
 import type { PayFrequency, PaySchedule, SemimonthlyDays } from './schedule';
 
 /** Pay this close to a scheduled payday is that payday. */
-const DAYS_OFF_SCHEDULE = 3;
+export const DAYS_OFF_SCHEDULE = 3;
 
 export const isNear = (a: Day, b: Day): boolean => Math.abs(daysBetween(a, b)) <= DAYS_OFF_SCHEDULE;
 

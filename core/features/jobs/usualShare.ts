@@ -1,5 +1,6 @@
 import type { Id } from '@/core/basics/ids';
 import type { Ledger } from '@/core/basics/ledger/ledger';
+import { countBefore } from '@/core/basics/ledger/order';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import { sumCents } from '@/core/basics/money/sum';
 import { addDays, type Day, daysBetween } from '@/core/basics/time/day';
@@ -21,7 +22,9 @@ export function usualSpendShare(ledger: Ledger, payCents: Cents): Cents {
 export function recentSpendShare(ledger: Ledger, today: Day, jobId?: Id): Cents {
   const all = (jobId && paychecksByJob(ledger).get(jobId)) || incomesInOrder(ledger);
   const since = addDays(today, -DAYS_AVERAGED);
-  const recent = all.filter(({ date, kind }) => date > since && kind !== 'refund');
+  const recent = all
+    .slice(countBefore(all, ({ date }) => date <= since))
+    .filter(({ kind }) => kind !== 'refund');
   const days = Math.min(
     DAYS_AVERAGED,
     Math.max(DAYS_WITHOUT_PAYDAY, daysBetween(all[0]?.date ?? today, today)),

@@ -25,6 +25,22 @@ describe('bill money outlasts a slip', () => {
     expect(budget.safe()).toMatchObject({ cents: 13_750, billsCents: 42_500 });
   });
 
+  it.each(['2027-01-14', '2027-01-16'])(
+    'when the first of two copies is deleted, and the other is dated %s',
+    (date) => {
+      const { budget, paidOn } = renter();
+      const first = paidOn('2027-01-15');
+      const saved = budget.balances().save;
+      paidOn('2027-01-16', { date, leftoverChoice: undefined });
+      const withBoth = budget.safe();
+      budget.run('income.delete', { id: first });
+      expect(budget.safe()).toMatchObject({ cents: 13_750, billsCents: 42_500 });
+      expect(budget.balances().save).toBe(saved);
+      budget.run('income.restore', { id: first });
+      expect(budget.safe()).toMatchObject({ cents: withBoth.cents, billsCents: withBoth.billsCents });
+    },
+  );
+
   it('when a paycheck is logged again on the right day, and the wrong one is deleted', () => {
     const { budget, paidOn } = renter();
     const wrong = paidOn('2027-01-17');
@@ -88,4 +104,12 @@ it('with two jobs, Extra Money that is changed to a paycheck keeps what is left'
   const id = budget.earn(12_000, { kind: 'side_gig' });
   budget.run('income.edit', { id, kind: 'paycheck', jobId });
   expect(budget.safe().cents).toBe(36_000);
+});
+
+it('does not count a bill paid on payday as spending out of that paycheck', () => {
+  const { budget, billId } = renter();
+  budget.today = '2027-02-05';
+  budget.run('bill.pay', { billId, dueOn: '2027-02-01' });
+  budget.spend(300);
+  expect(carryPreview(budget.ledger, budget.today).spentThatDayCents).toBe(300);
 });

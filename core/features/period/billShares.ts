@@ -8,10 +8,11 @@ import type { SplitColumns } from '@/core/features/buckets/split';
 import type { Income } from '@/core/features/income/records';
 import type { Job } from '@/core/features/jobs/records';
 import type { TableName } from '@/core/basics/ledger/tables';
-import { billMoney, currentStretch } from './billMoney';
+import { billMoney } from './billMoney';
 import type { CarryAnswer } from './carryChoices';
 import { heldFor, type NewPaycheck } from './carryPreview';
 import { paydays } from './paydays';
+import { heldOver } from './stretch';
 
 export interface BillShare {
   bill: Bill;
@@ -26,7 +27,7 @@ export interface BillShare {
 export function billSharesOf(
   ledger: Ledger,
   today: Day,
-  before = currentStretch(ledger, today).heldBefore,
+  before = centsByBill(heldOver(ledger)),
 ): BillShare[] {
   const held = allHeld(billMoney(ledger, today));
   return [...centsByBill(held)]
@@ -61,7 +62,7 @@ export function billSharesWith(
     status: 'split',
     createdAt: LAST_DAY,
     splitAt: LAST_DAY,
-    held: heldFor(ledger, paycheck.date),
+    held: heldFor(ledger, paycheck),
   };
   const added: Partial<Record<TableName, object>> = { incomes: unlogged, jobs: newJob };
   const rowsOf = (table: TableName): object[] | undefined =>

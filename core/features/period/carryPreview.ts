@@ -1,4 +1,5 @@
 import type { Id } from '@/core/basics/ids';
+import { type Alteration, altered } from '@/core/basics/ledger/altered';
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import { addDays, type Day, FIRST_DAY, LAST_DAY } from '@/core/basics/time/day';
@@ -9,12 +10,12 @@ import type { HeldForBill } from '@/core/features/income/records';
 import { followPay, type Pay } from '@/core/features/jobs/followPay';
 import { activeJobs, isPayIrregular, jobStandingOf } from '@/core/features/jobs/standings';
 import { settingOf } from '@/core/features/profile/profile';
-import { spentByDay } from '@/core/features/spending/spent';
 import { heldOnEveOf } from './billMoney';
 import { heldFrom, lessMoved } from './carry';
 import type { CarryAnswer } from './carryChoices';
 import { paydayOn, paydays } from './paydays';
 import { periods } from './periods';
+import { spentFreelyOn } from './spentFreely';
 import { movedSince, stillNeeded } from './staysInSpend';
 
 export interface NewPaycheck {
@@ -22,6 +23,7 @@ export interface NewPaycheck {
   jobId?: Id | null;
   keepsSchedule?: boolean;
   isInBalance?: boolean;
+  amountCents?: Cents;
 }
 
 export interface AssumedAnswer extends CarryAnswer {
@@ -39,7 +41,8 @@ function isBetweenPaydays(ledger: Ledger, paycheck: NewPaycheck): boolean {
   const standing = jobStandingOf(ledger, jobId);
   return (
     !!standing &&
-    followPay(standing.job, (standing.paychecks as readonly Pay[]).concat({ date, keepsSchedule }))?.paidFor === null
+    followPay(standing.job, (standing.paychecks as readonly Pay[]).concat({ date, keepsSchedule }))
+      ?.paidFor === null
   );
 }
 
@@ -58,11 +61,20 @@ export function assumedAnswer(ledger: Ledger, paycheck: NewPaycheck): AssumedAns
   };
 }
 
+/** The very first paycheck says what usual pay is, if the user has not. */
+function withUsualPay(ledger: Ledger, { jobId, amountCents }: NewPaycheck): Ledger {
+  const job = jobStandingOf(ledger, jobId)?.job;
+  if (!job || job.usualCents !== null || !amountCents) return ledger;
+  const jobs = [...ledger.all('jobs').filter(({ id }) => id !== job.id), { ...job, usualCents: amountCents }];
+  return altered(ledger, ((table) => (table === 'jobs' ? jobs : undefined)) as Alteration);
+}
+
 /** The bill money that a paycheck carries over. An earlier or same-day one takes the next payday's, in case that is deleted. */
-export function heldFor(ledger: Ledger, date: Day): HeldForBill[] | null {
+export function heldFor(ledger: Ledger, paycheck: NewPaycheck): HeldForBill[] | null {
   const { starts, records } = paydays(ledger);
-  const next = records[periodIndex(starts, addDays(date, -1))];
-  return next ? next.held : heldOnEveOf(ledger, date);
+  const next = records[periodIndex(starts, addDays(paycheck.date, -1))];
+  if (next) return next.held;
+  return heldOnEveOf(records.length > 0 ? ledger : withUsualPay(ledger, paycheck), paycheck.date);
 }
 
 export interface CarryPreview {
@@ -76,11 +88,12 @@ export interface CarryPreview {
   spentThatDayCents: Cents;
 }
 
-function foundInSpend(ledger: Ledger, date: Day): Pick<CarryPreview, 'cents' | 'heldCents'> {
+function foundInSpend(ledger: Ledger, paycheck: NewPaycheck): Pick<CarryPreview, 'cents' | 'heldCents'> {
+  const { date } = paycheck;
   const begun = periods(ledger)[periodIndex(paydays(ledger).starts, date)]!;
   if (begun.start === date) return { cents: begun.carriedCents, heldCents: begun.heldCents };
   const spendCents = netChange(ledger, FIRST_DAY, addDays(date, -1)).spend;
-  const heldCents = heldFrom(spendCents, stillNeeded(ledger, heldFor(ledger, date) ?? [], date));
+  const heldCents = heldFrom(spendCents, stillNeeded(ledger, heldFor(ledger, paycheck) ?? [], date));
   return { heldCents, cents: lessMoved(spendCents - heldCents, movedSince(ledger, date)) };
 }
 
@@ -93,11 +106,11 @@ export function carryPreview(
   const sameDay = paydayOn(ledger, date);
   const setting = settingOf(ledger);
   return {
-    ...foundInSpend(ledger, date),
+    ...foundInSpend(ledger, { ...paycheck, date }),
     answer: assumedAnswer(ledger, { ...paycheck, date }) ?? {
       leftoverChoice: sameDay?.leftoverChoice ?? setting?.leftoverDefault,
       overspendChoice: sameDay?.overspendChoice ?? setting?.overspendDefault,
     },
-    spentThatDayCents: spentByDay(ledger).spend.between(date, date),
+    spentThatDayCents: spentFreelyOn(ledger, date),
   };
 }

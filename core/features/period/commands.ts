@@ -12,7 +12,14 @@ export const carryAnswerFields = {
 
 /** Filled in by the device, from the figure that the user saw. */
 export const heldField = z
-  .array(z.object({ billId: idField, dueOn: dayField, amountCents: amountField }))
+  .array(
+    z.object({
+      billId: idField,
+      dueOn: dayField,
+      amountCents: amountField,
+      earlyCents: amountField.optional(),
+    }),
+  )
   .max(MOST_HELD)
   .nullable()
   .optional();

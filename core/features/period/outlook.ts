@@ -1,48 +1,28 @@
 import { derive, type Ledger } from '@/core/basics/ledger/ledger';
 import type { Cents } from '@/core/basics/money/formatMoney';
-import { sumCents } from '@/core/basics/money/sum';
 import { addDays, type Day, daysBetween } from '@/core/basics/time/day';
-import { allHeld, billMoneyIn, centsByBill } from '@/core/features/bills/instalments';
-import { periodDay } from '@/core/features/bills/spreading';
-import { nextPaydayOf, type Payday, paydaysFrom } from '@/core/features/jobs/comingPaydays';
+import { nextPaydayOf } from '@/core/features/jobs/comingPaydays';
 import { DAYS_WITHOUT_PAYDAY } from '@/core/features/jobs/schedule';
 import { activeJobs, isPayIrregular } from '@/core/features/jobs/standings';
-import { usualSpendShare } from '@/core/features/jobs/usualShare';
-import { billMoney, openBills } from './billMoney';
+import { leftOverIn, neededBefore, type PeriodAhead } from './ahead';
+import { billMoney, billPlan } from './billMoney';
 
-/** A pay period that has not begun, at usual pay. */
-export interface PeriodAhead {
-  start: Day;
-  /** The payday after it. */
-  until: Day;
-  paydays: Payday[];
-  shareCents: Cents;
-  /** What that share has to put toward bills, beyond what is held already. */
-  forBillsCents: Cents;
-}
-
-/** The periods that start from today to `lastStart`. */
+/** The periods that start from today to `lastStart`. Each hands on to the next what a lean one will need. */
 export function periodsAhead(ledger: Ledger, today: Day, lastStart: Day): PeriodAhead[] {
-  let later = paydaysFrom(ledger, periodDay(ledger, today)).filter(({ expectedOn }) => expectedOn >= today);
-  const starts = [...new Set(later.map(({ expectedOn }) => expectedOn))];
-  const count = Math.min(starts.filter((start) => start <= lastStart).length, starts.length - 1);
-  if (count < 1) return [];
-  const open = openBills(ledger, today, starts[count]!);
-  let held = allHeld(billMoney(ledger, today));
-
-  return starts.slice(0, count).map((start, index) => {
-    const [until, before] = [starts[index + 1]!, held];
-    const paid = later.filter(({ expectedOn }) => expectedOn === start);
-    later = later.slice(paid.length);
-    held = allHeld(billMoneyIn(open, { until, heldBefore: centsByBill(before), paydays: { paid, later } }));
-    return {
-      start,
-      until,
-      paydays: paid,
-      shareCents: paid.reduce((cents, { usualCents }) => cents + usualSpendShare(ledger, usualCents), 0),
-      forBillsCents: sumCents(held) - sumCents(before),
-    };
-  });
+  const { ahead: all, holdsEarly } = billPlan(ledger, today);
+  const needed = holdsEarly ? neededBefore(all) : [];
+  let earlyCents = billMoney(ledger, today).setAside.reduce(
+    (cents, held) => cents + (held.earlyCents ?? 0),
+    0,
+  );
+  return all
+    .map((period, index) => {
+      const before = earlyCents;
+      const overCents = before + leftOverIn(period);
+      earlyCents = Math.max(0, Math.min(overCents, needed[index + 1] ?? 0));
+      return { ...period, forBillsCents: period.forBillsCents + earlyCents - before };
+    })
+    .filter(({ start }) => start >= today && start <= lastStart);
 }
 
 /** By `days` from today, the figure will have been given `addedCents` more. */
@@ -62,9 +42,9 @@ const limitsAhead = derive((ledger, today: Day): Limit[] => {
     .at(-1)!;
   const limits = [{ days: daysBetween(today, nextPayday), addedCents: 0 }];
   if (lastToPay === nextPayday) return limits;
-  for (const { until, shareCents, forBillsCents } of periodsAhead(ledger, today, addDays(lastToPay, -1))) {
-    const addedCents = limits.at(-1)!.addedCents + shareCents - forBillsCents;
-    limits.push({ days: daysBetween(today, until), addedCents });
+  for (const period of periodsAhead(ledger, today, addDays(lastToPay, -1))) {
+    const addedCents = limits.at(-1)!.addedCents + leftOverIn(period);
+    limits.push({ days: daysBetween(today, period.until), addedCents });
   }
   return limits;
 });

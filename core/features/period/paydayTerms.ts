@@ -3,6 +3,7 @@ import type { Ledger } from '@/core/basics/ledger/ledger';
 import { ledgerOf } from '@/core/basics/ledger/rowStore';
 import type { Change, Field, TableName } from '@/core/basics/ledger/tables';
 import { INTERVALS } from '@/core/basics/time/repeat';
+import { startingBalanceId } from '@/core/features/buckets/startingBalance';
 import type { PaycheckTerms } from '@/core/features/income/paycheckTerms';
 import { JOB_STATUSES } from '@/core/features/jobs/records';
 import { assumedAnswer, heldFor, type NewPaycheck } from './carryPreview';
@@ -13,7 +14,7 @@ export function termsFor(ledger: Ledger, paycheck: PaycheckTerms & NewPaycheck):
   const isAnswered = paycheck.leftoverChoice ?? paycheck.overspendChoice;
   return {
     ...(!isAnswered && assumedAnswer(ledger, paycheck)),
-    held: heldFor(ledger, paycheck.date)?.slice(0, MOST_HELD) ?? null,
+    held: heldFor(ledger, paycheck)?.slice(0, MOST_HELD) ?? null,
   };
 }
 
@@ -35,7 +36,7 @@ export function paydayRows(context: CommandContext): Ledger | undefined {
   if (plan.length === 0 && setting?.row.payFrequency !== 'varies') return undefined;
   return ledgerOf([
     ...plan,
-    ...(setting ? [setting] : []),
+    ...[setting, context.peek('transfers', startingBalanceId('spend'))].flatMap((change) => change ?? []),
     ...having('billPayments', 'status', ['paid', 'skipped']),
     ...having('incomes', 'status', ['split']),
     ...having('balanceChecks', 'standing', ['start', 'recent']),

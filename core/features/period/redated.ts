@@ -14,7 +14,7 @@ export function heldAfterRedating(
   newDate: Day,
 ): HeldForBill[] | null {
   const isPassed = (other: Income): boolean => other.id !== id && other.date >= date && other.date < newDate;
-  if (paychecksInOrder(ledger).some(isPassed)) return heldFor(ledger, newDate);
+  if (paychecksInOrder(ledger).some(isPassed)) return heldFor(ledger, { date: newDate });
   const paidBetween = ledger.all('billPayments').flatMap(({ billId, dueOn, paidOn, transactionId }) => {
     const expense =
       paidOn && paidOn >= newDate && paidOn < date && ledger.get('transactions', transactionId ?? '');

@@ -4,13 +4,13 @@ import type { Cents } from '@/core/basics/money/formatMoney';
 import { shareOf, sumCents } from '@/core/basics/money/sum';
 import { type Day, daysBetween } from '@/core/basics/time/day';
 import { allHeld, type BillMoney } from '@/core/features/bills/instalments';
-import { paysABill } from '@/core/features/bills/payments';
 import { type BillDue, unpaidBillsThrough } from '@/core/features/bills/unpaid';
 import { incomesInOrder } from '@/core/features/income/incomes';
 import { nextPaydayOf } from '@/core/features/jobs/comingPaydays';
 import { billMoney } from './billMoney';
 import { perDayOf } from './outlook';
 import { availableIn, type Period, periods } from './periods';
+import { spentFreelyOn } from './spentFreely';
 
 export interface SafeToSpend extends BillMoney {
   /** Negative when over. */
@@ -35,16 +35,6 @@ export interface SafeToSpend extends BillMoney {
   /** How much of this period's Spend money is still safe, from 0 to 1. */
   shareLeft: number;
 }
-
-/** Bills had their own money, and a balance check's gap was spent on earlier days. */
-const spentFreelyOn = (ledger: Ledger, day: Day): Cents =>
-  sumCents(
-    ledger
-      .where('transactions', 'date', day)
-      .filter(
-        ({ id, bucket }) => bucket === 'spend' && !paysABill(ledger, id) && !ledger.peek('balanceChecks', id),
-      ),
-  );
 
 /** The one figure. Home, its arithmetic and the widgets all read it from here. */
 export const safeToSpend = derive((ledger, today: Day): SafeToSpend => {

@@ -3,10 +3,10 @@ import type { Cents } from '@/core/basics/money/formatMoney';
 import { addDays, type Day } from '@/core/basics/time/day';
 import { type BillDue, unpaidBillsThrough } from '@/core/features/bills/unpaid';
 import type { Payday } from '@/core/features/jobs/comingPaydays';
+import { leftOverIn } from './ahead';
+import { DAYS_IN_VIEW } from './billMoney';
 import { periodsAhead } from './outlook';
 import { safeToSpend } from './safeToSpend';
-
-const DAYS_SHOWN = 35;
 
 export interface ComingPeriod {
   /** Null for the period under way. */
@@ -15,6 +15,8 @@ export interface ComingPeriod {
   until: Day | null;
   paydays: Payday[];
   bills: BillDue[];
+  /** What roommates should have paid back by its start. */
+  repaidCents: Cents;
   /** What its pay has to put toward bills. */
   forBillsCents: Cents;
   /** What it should leave to spend: today's figure, or an estimate at usual pay with nothing carried over. */
@@ -23,7 +25,7 @@ export interface ComingPeriod {
 
 /** The next five weeks of paydays and bills. */
 export const whatsComing = derive((ledger, today: Day): ComingPeriod[] => {
-  const lastDay = addDays(today, DAYS_SHOWN);
+  const lastDay = addDays(today, DAYS_IN_VIEW);
   const ahead = periodsAhead(ledger, today, lastDay);
   const unpaid = unpaidBillsThrough(ledger, ahead.length > 0 ? addDays(ahead.at(-1)!.until, -1) : lastDay);
   const dueIn = (start: Day | null, until: Day | null): BillDue[] =>
@@ -36,13 +38,14 @@ export const whatsComing = derive((ledger, today: Day): ComingPeriod[] => {
       until,
       paydays: [],
       bills: dueIn(null, until),
+      repaidCents: 0,
       forBillsCents: billsCents,
       leavesCents: cents,
     },
-    ...ahead.map(({ shareCents, ...period }) => ({
+    ...ahead.map((period) => ({
       ...period,
       bills: dueIn(period.start, period.until),
-      leavesCents: shareCents - period.forBillsCents,
+      leavesCents: leftOverIn(period),
     })),
   ];
 });

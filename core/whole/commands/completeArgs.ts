@@ -48,12 +48,12 @@ const COMPLETERS: { [Name in CommandName]?: Completer<Name> } = {
   'bank.placeDeposit': (args, ledger) => {
     const deposit = ledger.get('bankRows', args.id);
     if (!deposit || args.kind !== 'paycheck') return;
-    const { date, merchant } = deposit;
+    const { date, merchant, amountCents } = deposit;
     const jobId = args.jobId ?? depositJob(ledger, deposit)?.job.id;
     // It must not move the other job's paydays or sweep its money.
     const aside = !jobOfPayer(ledger, deposit) &&
       mayBeAnotherJob(ledger, merchant, date) && { ...KEEP, keepsSchedule: true };
-    return { jobId, ...termsFor(ledger, { ...args, date, jobId }), ...aside };
+    return { jobId, ...termsFor(ledger, { ...args, date, jobId, amountCents }), ...aside };
   },
 
   'move.check': ({ bucket }, ledger) => (bucket === 'goals' ? goalRoom(ledger) : undefined),

@@ -10,7 +10,7 @@ import { challenge, challengeOffer, checkIn, recap } from './entries/habits';
 import { lateMoves, moves } from './entries/moves';
 import { payday } from './entries/payday';
 import { askToPay, plan } from './entries/plan';
-import { billsOffer, shortfall, spreading } from './entries/billPlan';
+import { billsOffer, shortfall, spreading, usualPay } from './entries/billPlan';
 import { loggedTwice } from './entries/loggedTwice';
 import { scheduleOffer } from './entries/scheduleOffer';
 import { stale } from './entries/stale';
@@ -31,6 +31,7 @@ const SOURCES = {
   carry,
   bill,
   stale,
+  usualPay,
   shortfall,
   billsOffer,
   spreading,

@@ -1,6 +1,8 @@
+import type { Id } from '@/core/basics/ids';
 import { daysBetween } from '@/core/basics/time/day';
 import { billShortfall, needsSpreading, type Shortfall } from '@/core/features/bills/spreading';
 import { startingCheckId } from '@/core/features/buckets/startingBalance';
+import { activeJobs } from '@/core/features/jobs/standings';
 import { settingOf } from '@/core/features/profile/profile';
 import type { Source } from '../todo';
 
@@ -11,6 +13,16 @@ export const shortfall: Source<Shortfall> = (ledger, today) => {
   return short
     ? [{ ...short, urgency: 'soon', title: 'Bills cost more than Spend gets', route: '/bills' }]
     : [];
+};
+
+/** Until a job has paid, only the user can say whether its pay will cover the bills in time. */
+export const usualPay: Source<{ jobId: Id }> = (ledger) => {
+  const jobs = activeJobs(ledger);
+  const unknown = jobs.find(({ nextPayday, usualCents }) => nextPayday && usualCents === null);
+  if (!unknown || ledger.all('bills').length === 0) return [];
+  const title =
+    jobs.length > 1 ? `About how much does ${unknown.name} pay?` : 'About how much is a paycheck?';
+  return [{ jobId: unknown.job.id, urgency: 'soon', title, route: '/' }];
 };
 
 /** Shown once, when bills first grow large enough to be set aside a share at a time. */
