@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/src/theme/scales';
 import { useIsCramped } from '@/src/theme/useIsCramped';
+import { groupThousands } from '@/core/basics/money/formatMoney';
 
 const PAGE = 20;
 
@@ -29,7 +30,7 @@ export function LineGroup<Item>({
 }: LineGroupProps<Item>): ReactElement {
   const [shown, setShown] = useState(0);
   const isCramped = useIsCramped();
-  const count = items.length.toLocaleString('en-US');
+  const count = groupThousands(items.length);
   return (
     <>
       <Touchable

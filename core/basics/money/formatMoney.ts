@@ -1,6 +1,7 @@
 export type Cents = number;
 
-const groupThousands = (whole: number): string => String(whole).replace(/\B(?=(\d{3})+$)/g, ',');
+/** Not `toLocaleString`, whose first call loads the locale's data. */
+export const groupThousands = (whole: number): string => String(whole).replace(/\B(?=(\d{3})+$)/g, ',');
 const fraction = (cents: Cents): string => String(Math.abs(cents) % 100).padStart(2, '0');
 const wholeDollars = (cents: Cents): number => Math.floor(Math.abs(cents) / 100);
 

@@ -1,3 +1,5 @@
+import { groupThousands } from '@/core/basics/money/formatMoney';
+
 // Each is far above real use. docs/sync.md says what happens past it.
 
 export const VALUES_PER_COMMAND = 5_000;
@@ -16,4 +18,4 @@ export const SYNCS_AT_ONCE = 120;
 export const ROWS_PER_USER = 500_000;
 
 /** As a refusal writes a limit: 30,000. */
-export const stated = (limit: number): string => limit.toLocaleString('en-US');
+export const stated = (limit: number): string => groupThousands(limit);

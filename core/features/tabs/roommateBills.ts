@@ -87,8 +87,11 @@ export const isMonthly = ({ recurring, every }: Bill): boolean => recurring && e
 
 /** Whether a Bill sets or did set its whole amount aside, so that it is Spend that pays the others' shares. */
 export function isInBills(ledger: Ledger, shared: RecurringSplit): boolean {
-  const entered = billLike(ledger, shared);
-  return !!ledger.peek('bills', billIdOf(shared)) || (!!entered && isWhole(entered, shared.totalCents));
+  // Each of a tab's monthly items asks.
+  return ledger.cached(shared, [], () => {
+    const entered = billLike(ledger, shared);
+    return !!ledger.peek('bills', billIdOf(shared)) || (!!entered && isWhole(entered, shared.totalCents));
+  });
 }
 
 /** A running roommate bill that already shares out this charge. */
