@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { AccountSettings } from '@/components/account/AccountSettings';
 import { SignInSettings } from '@/components/account/SignInSettings';
+import { useOnlyGuides } from '@/components/family/useOnlyGuides';
 import { act } from '@/components/forms/act';
 import { GameSettings } from '@/components/game/GameSettings';
 import { PaySettings } from '@/components/jobs/PaySettings';
@@ -24,6 +25,7 @@ const THEME_OPTIONS = optionsOf(THEMES, { system: 'Match device', light: 'Light'
 export default function Settings(): ReactElement | null {
   const profile = useProfile();
   const email = useSession(({ session }) => session?.user.email);
+  const keepsBudget = !useOnlyGuides();
   if (!profile) return null;
 
   return (
@@ -36,7 +38,7 @@ export default function Settings(): ReactElement | null {
           onPress={() => router.navigate('/profile')}
         />
       </ListCard>
-      <PaySettings />
+      {keepsBudget && <PaySettings />}
       <Section title="Look and privacy">
         <SegmentField
           label="Theme"
@@ -56,7 +58,7 @@ export default function Settings(): ReactElement | null {
           {deviceLock.isOffered && <AppLockRow />}
         </ListCard>
       </Section>
-      <GameSettings />
+      {keepsBudget && <GameSettings />}
       <SignInSettings />
       <AccountSettings />
       <ListCard>

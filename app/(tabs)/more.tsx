@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { LeaveSampleNotice } from '@/components/account/LeaveSample';
+import { useOnlyGuides } from '@/components/family/useOnlyGuides';
 import type { IconName } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { MenuRow } from '@/components/ui/List';
@@ -74,11 +75,18 @@ const MENU: Record<string, { icon: IconName; title: string; caption: string; hre
   ],
 };
 
+/** All that a parent with no budget has a use for. Linking a bank is one way to start a budget. */
+const FOR_GUIDES: PlainRoute[] = ['/bank', '/family', '/plan', '/settings'];
+
 export default function More(): ReactElement {
+  const onlyGuides = useOnlyGuides();
+  const groups = Object.entries(MENU)
+    .map(([group, rows]) => ({ group, rows: rows.filter(({ href }) => !onlyGuides || FOR_GUIDES.includes(href)) }))
+    .filter(({ rows }) => rows.length > 0);
   return (
     <Screen tab title="More">
       <LeaveSampleNotice />
-      {Object.entries(MENU).map(([group, rows]) => (
+      {groups.map(({ group, rows }) => (
         <Column key={group} gap="sm">
           <Heading variant="overline" tone="muted">
             {group}

@@ -8,7 +8,7 @@ import { Footnote } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { BUCKET_NAMES, BUCKETS } from '@/core/features/buckets/buckets';
-import { GOAL_STEP_PERCENT, type TeenSummary } from '@/core/features/family/api';
+import type { TeenSummary } from '@/core/features/family/api';
 import { countOf } from '@/core/basics/text/countOf';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
@@ -31,7 +31,7 @@ export function TeenProgress({ summary, path, onEditSplit }: TeenProgressProps):
       <HeroCard
         overline="Streak"
         figure={countOf(streak.current, 'payday')}
-        caption={`It grows when they check off a paycheck’s moves within 7 days.${streak.best > 0 ? ` Their best is ${streak.best}.` : ''}`}
+        caption={`It grows when they check off a paycheck’s moves within 7 days.${streak.best > streak.current ? ` Their best is ${streak.best}.` : ''}`}
       />
       <Card>
         <Text>{weekSentence(summary, money)}</Text>
@@ -55,8 +55,8 @@ export function TeenProgress({ summary, path, onEditSplit }: TeenProgressProps):
           ))}
         </ListCard>
         <Footnote>
-          Paychecks count at once. Gifts and side gigs are added once a month, as one sum. Refunds, repayments
-          and leftovers aren’t counted.
+          Paychecks count at once. Gifts and side gigs are added once a month, two or more in one sum. Refunds,
+          repayments and leftovers aren’t counted.
         </Footnote>
       </Section>
       <Section title="Goals">
@@ -65,11 +65,10 @@ export function TeenProgress({ summary, path, onEditSplit }: TeenProgressProps):
         ) : (
           <ListCard>
             {goals.map((goal, index) => (
-              <GoalBar key={index} goal={goal} />
+              <GoalBar key={index} goal={goal} isRoundedDown />
             ))}
           </ListCard>
         )}
-        {goals.length > 0 && <Footnote>{`Goals move in steps of ${GOAL_STEP_PERCENT}%.`}</Footnote>}
       </Section>
     </>
   );

@@ -39,7 +39,7 @@ export function newsWords(
   }[kind];
 }
 
-export function weekSentence({ name, week, streak }: TeenSummary, money: MoneyFormatter): string {
+export function weekSentence({ name, week }: TeenSummary, money: MoneyFormatter): string {
   const did = [
     week.paychecks > 0 &&
       `split ${week.paychecks === 1 ? 'a paycheck' : countOf(week.paychecks, 'paycheck')}`,
@@ -48,7 +48,7 @@ export function weekSentence({ name, week, streak }: TeenSummary, money: MoneyFo
       `added to ${week.goalsFunded.length > 1 ? countOf(week.goalsFunded.length, 'goal') : `“${week.goalsFunded[0]}”`}`,
   ].filter((words) => words !== false);
   if (did.length > 0) return `This week ${name} ${listNames(did)}.`;
-  return streak.current > 0 ? 'No payday this week. Their streak is still going.' : 'No payday this week.';
+  return `${name} logged no pay this week.`;
 }
 
 export function splitSentence({ name, split, splitSet }: TeenSummary, today: Day): string {

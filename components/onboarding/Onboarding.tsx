@@ -31,7 +31,7 @@ const STEPS = [
   },
   {
     title: 'How often are you paid?',
-    body: 'So we know how long your money needs to last.',
+    body: 'So we know how long your money needs to last. An allowance counts.',
     button: 'Continue',
   },
   {
@@ -58,37 +58,41 @@ export default function Onboarding(): ReactElement {
   const { title, body, button } = STEPS[step]!;
 
   const isLast = step === STEPS.length - 1;
+  // The other steps are about a budget, which most parents do not keep.
+  const isOnlyStep = step === 0 && role === 'parent';
 
-  const skip = form.submit(() => run('profile.setUp', { ...answers, split }));
+  const skip = form.submit(() =>
+    // A custom split that was left unfinished on a later step must not stop a parent.
+    run('profile.setUp', { ...answers, split: splitProblem(split) ? PRESET_SPLITS.balanced : split }),
+  );
   const finish = form.submit((values) => run('profile.setUp', { ...answers, split, ...readStart(values) }));
   const advance = form.submit(async () => {
     readWith(profileCommands['profile.edit'].schema, answers);
     setStep(step + 1);
   });
+  const next = isOnlyStep ? skip : isLast ? finish : advance;
 
   return (
     <Screen
       key={step}
-      title={`Step ${step + 1} of ${STEPS.length}`}
+      title={isOnlyStep ? 'One step' : `Step ${step + 1} of ${STEPS.length}`}
       onBack={() => (step === 0 ? void signOut() : setStep(step - 1))}
       footer={
         <>
           <Submit
             form={form}
             submitLabel={button}
-            onSubmit={isLast ? finish : advance}
+            onSubmit={next}
             blockedBy={step === 1 ? splitProblem(split) : null}
           />
           {isLast && <Button kind="quiet" label="Skip for now" onPress={skip} />}
-          {step > 0 && !isLast && answers.role === 'parent' && !splitProblem(split) && (
-            <Button kind="quiet" label="Skip: I’m only here for my teen" onPress={skip} />
-          )}
+          {isOnlyStep && <Button kind="quiet" label="Set up my own budget too" onPress={advance} />}
         </>
       }
     >
       <Column gap="sm">
         <View style={styles.progress}>
-          <ProgressBar share={(step + 1) / STEPS.length} label="Set-up progress" />
+          <ProgressBar share={isOnlyStep ? 1 : (step + 1) / STEPS.length} label="Set-up progress" />
         </View>
         <Heading variant="title">{title}</Heading>
         <Text tone="muted">{body}</Text>
@@ -99,7 +103,7 @@ export default function Onboarding(): ReactElement {
           label="First name (optional)"
           icon="person-outline"
           autoComplete="given-name"
-          onSubmitEditing={advance}
+          onSubmitEditing={next}
           {...form.field('displayName')}
         />
       )}

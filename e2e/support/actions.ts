@@ -23,6 +23,7 @@ export async function onboard(page: Page, { role = 'solo', name = '', personalit
   await page.getByRole('radio', { name: ROLE_TITLES[role] }).click();
   await page.getByLabel('First name').fill(name);
   await submit(page);
+  if (role === 'parent') return expect(page.getByTestId('parent-home')).toBeVisible();
   await page.getByRole('radio', { name: new RegExp(`^${personality}\\.`) }).click();
   await submit(page);
   await expect(page.getByText('How often are you paid?')).toBeVisible();
