@@ -46,7 +46,7 @@ export default function Projections(): ReactElement {
       </Section>
       <Column gap="sm">
         <Footnote icon="calculator-outline">
-          {`Based on your last ${RECENT_DAYS} days, so it runs low while you’re new. It counts no interest or investment returns.`}
+          {`Based on up to ${RECENT_DAYS} days of your entries, with no interest or investment returns.`}
         </Footnote>
         <NoAdviceNotice />
       </Column>

@@ -81,7 +81,10 @@ const FOR_GUIDES: PlainRoute[] = ['/bank', '/family', '/plan', '/settings'];
 export default function More(): ReactElement {
   const onlyGuides = useOnlyGuides();
   const groups = Object.entries(MENU)
-    .map(([group, rows]) => ({ group, rows: rows.filter(({ href }) => !onlyGuides || FOR_GUIDES.includes(href)) }))
+    .map(([group, rows]) => ({
+      group,
+      rows: rows.filter(({ href }) => !onlyGuides || FOR_GUIDES.includes(href)),
+    }))
     .filter(({ rows }) => rows.length > 0);
   return (
     <Screen tab title="More">

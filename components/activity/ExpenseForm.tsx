@@ -7,6 +7,7 @@ import { FormScreen } from '@/components/forms/FormScreen';
 import { onlyChanged } from '@/components/forms/onlyChanged';
 import { typedCents } from '@/components/forms/typedCents';
 import { readAmount, useForm } from '@/components/forms/useForm';
+import { BuysGoalSwitch } from '@/components/goals/BuysGoalSwitch';
 import { DeleteExpenseButton } from '@/components/tabs/DeleteExpenseButton';
 import { SharesSwitch } from '@/components/tabs/SharesSwitch';
 import { SplitAction } from '@/components/tabs/SplitAction';
@@ -18,9 +19,11 @@ import { goBack } from '@/components/ui/Screen';
 import { MoneyField, TextField } from '@/components/ui/TextField';
 import { billNamedBy } from '@/core/features/bills/billNamedBy';
 import type { Bucket } from '@/core/features/buckets/buckets';
+import { purchaseId } from '@/core/features/goals/purchase';
 import type { Id } from '@/core/basics/ids';
 import { formatForInput } from '@/core/basics/money/formatMoney';
 import { safeToSpend } from '@/core/features/period/safeToSpend';
+import { goalForExpense } from '@/core/features/spending/loggedAlready';
 import { rememberedCategory, suggestMerchants } from '@/core/features/spending/merchants';
 import {
   CATEGORIES,
@@ -72,17 +75,20 @@ export function ExpenseForm({
   const [saidPays, setSaidPays] = useState<Record<Id, boolean>>({});
   const named = expense ? undefined : billNamedBy(ledger, today, typed);
   const pays = named && (saidPays[named.bill.id] ?? named.isLikely) ? named : undefined;
+  const savedFor = expense || named ? undefined : goalForExpense(ledger, typed);
+  const buys = savedFor && (saidPays[savedFor.goal.id] ?? savedFor.isLikely) ? savedFor.goal : undefined;
+  const paidFrom = buys ? 'goals' : values.bucket;
 
   const category =
     values.category ?? (pays ? 'bills' : rememberedCategory(ledger, values.merchant)) ?? 'other';
   const suggestions = expense && !changed.merchant ? [] : suggestMerchants(ledger, values.merchant, 2);
   const leavesNote = useLeavesNote(
-    expense || form.isSubmitted() ? undefined : { ...typed, id, category },
+    expense || buys || form.isSubmitted() ? undefined : { ...typed, id, category },
     pays,
   );
-  const isBeforePayday = values.bucket === 'spend' && date < (safeToSpend(ledger, today).period.start ?? '');
-  const isOtherBucket = values.bucket !== 'spend' && !form.isSubmitted();
-  const overdraft = useOverdraftNote(isOtherBucket ? values.bucket : null, typed.amountCents, expense);
+  const isBeforePayday = paidFrom === 'spend' && date < (safeToSpend(ledger, today).period.start ?? '');
+  const isOtherBucket = paidFrom !== 'spend' && !form.isSubmitted();
+  const overdraft = useOverdraftNote(isOtherBucket ? paidFrom : null, typed.amountCents, expense);
 
   const [withShares, setWithShares] = useState(true);
   const editCommand =
@@ -93,11 +99,14 @@ export function ExpenseForm({
   async function write(): Promise<void> {
     const amountCents = readAmount(values.amountCents);
     const due = pays && { billId: pays.bill.id, dueOn: pays.dueOn };
-    if (!expense) await run('expense.add', { ...values, id, amountCents, category, date, pays: due });
+    if (buys) await run('goal.buy', { id: buys.id, amountCents, date });
+    else if (!expense) await run('expense.add', { ...values, id, amountCents, category, date, pays: due });
     else if (form.dirty) await run(editCommand, { id, ...onlyChanged(form, { ...values, amountCents }) });
   }
   const save = form.submit(() => write().then(goBack));
-  const saveAndStay = form.submit(() => write().then(() => onAnother?.({ id, date })));
+  const saveAndStay = form.submit(() =>
+    write().then(() => onAnother?.({ id: buys ? purchaseId(buys.id) : id, date })),
+  );
 
   return (
     <FormScreen
@@ -161,9 +170,18 @@ export function ExpenseForm({
             onChange={(said) => setSaidPays({ [named.bill.id]: said })}
           />
         )}
+        {savedFor && (
+          <BuysGoalSwitch
+            goal={savedFor.goal}
+            value={!!buys}
+            onChange={(said) => setSaidPays({ [savedFor.goal.id]: said })}
+          />
+        )}
       </Column>
-      <BucketField label="From which bucket?" {...form.field('bucket')} />
-      <ChipField label="Category" options={CATEGORY_OPTIONS} {...form.field('category')} value={category} />
+      {!buys && <BucketField label="From which bucket?" {...form.field('bucket')} />}
+      {!buys && (
+        <ChipField label="Category" options={CATEGORY_OPTIONS} {...form.field('category')} value={category} />
+      )}
       <DateField
         label="Date"
         today={today}

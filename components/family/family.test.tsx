@@ -181,3 +181,14 @@ it('shows a parent each teen’s progress, and asks before dropping a note that 
   await press('Keep editing');
   expect(screen.getByLabelText('Your note')).toHaveDisplayValue('x'.repeat(282));
 });
+
+it('sets a parent up in one step, and leaves a budget’s menus out', async () => {
+  const budget = Object.assign(testBudget(), { history: [] });
+  await renderApp({ budget, prepare: ({ routes }) => (routes['GET /api/family'] = () => NO_FAMILY) });
+  await press(/^A parent/);
+  await press('submit');
+  expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();
+  await press('More');
+  expect(await screen.findByLabelText(/^My plan,/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Roth IRA,/)).toBeNull();
+});

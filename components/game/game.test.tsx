@@ -80,3 +80,13 @@ test('moves left unchecked stay on Home after their 7 days, and can still be mad
   await press('Back');
   expect(await screen.findByText('3 moves still to make')).toBeOnTheScreen();
 });
+
+test('Extra Money moves that were left for months can still be checked off', async () => {
+  const budget = testBudget();
+  budget.earn(3_000, { kind: 'side_gig' });
+  budget.today = '2027-04-01';
+  await renderApp({ url: '/moves', budget });
+  await press('Show older unchecked moves');
+  await press(/^Done all/);
+  expect(await screen.findByText('All moves done')).toBeOnTheScreen();
+});

@@ -43,7 +43,9 @@ export const sourceWords = ({ income, incomes }: Checklist): string =>
 
 export function checklistCaption(checklist: Checklist, today: Day): string {
   const { status, deadline, income } = checklist;
-  const when = status === 'open' ? timeLeft(deadline, today) : shortDate(income.date, today);
+  // Only a payday has a deadline, since only it counts toward the streak.
+  const when =
+    status === 'open' && isPayday(checklist) ? timeLeft(deadline, today) : shortDate(income.date, today);
   return `${when} · ${sourceWords(checklist)}`;
 }
 

@@ -1,6 +1,7 @@
 import { fundedWords } from '@/components/goals/fundedWords';
 import { showToast } from '@/components/ui/Toast';
 import type { Bucket } from '@/core/features/buckets/buckets';
+import { leftoverSourceId } from '@/core/features/goals/funding';
 import type { Allocation } from '@/core/features/income/records';
 import { rothOfferFor } from '@/core/features/roth/offer';
 import { router } from '@/src/navigation/router';
@@ -11,7 +12,7 @@ export function sayWhatFollowed(shares: Allocation[]): void {
   const { ledger } = useBudget.getState();
   const incomesOf = (bucket: Bucket): string[] =>
     shares.filter((share) => share.bucket === bucket).map(({ incomeId }) => incomeId);
-  const funded = fundedWords(incomesOf('goals'));
+  const funded = fundedWords(incomesOf('goals').flatMap((id) => [id, leftoverSourceId(id)]));
   const incomeId = incomesOf('invest').find((id) => rothOfferFor(ledger, id));
   // There is room for one, and the question comes first only for someone who has a Roth IRA.
   if (incomeId && (!funded || ledger.all('rothContributions').length > 0))

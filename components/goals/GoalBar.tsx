@@ -17,14 +17,22 @@ type GoalFigures = TeenSummary['goals'][number];
 export const savedOfTarget = ({ savedCents, targetCents }: GoalFigures, money: MoneyFormatter): string =>
   `${money(savedCents, formatMoneyShort)} of ${money(targetCents, formatMoneyShort)}`;
 
+const atLeastOfTarget = (goal: GoalFigures, money: MoneyFormatter): string =>
+  goal.percent > 0
+    ? `At least ${savedOfTarget(goal, money)}`
+    : `Saving toward ${money(goal.targetCents, formatMoneyShort)}`;
+
 /** A goal's row in a `ListCard`, for its owner or a parent. `children` go beside its amounts, and `note` below. */
 export function GoalBar({
   goal,
   note,
+  isRoundedDown,
   children,
 }: {
   goal: GoalFigures;
   note?: string;
+  /** A parent gets progress in steps. */
+  isRoundedDown?: boolean;
   children?: ReactNode;
 }): ReactElement {
   const money = useMoney();
@@ -44,7 +52,7 @@ export function GoalBar({
         <Column gap="xs">
           <Row wrap spread gap="xs">
             <Text variant="caption" tone="muted">
-              {savedOfTarget(goal, money)}
+              {(isRoundedDown ? atLeastOfTarget : savedOfTarget)(goal, money)}
             </Text>
             {children}
           </Row>

@@ -67,21 +67,18 @@ export function GoalStanding({ goal }: { goal: Goal }): ReactElement {
   }
 
   const isReached = goal.status === 'completed';
+  const hasMoney = goalProgress(ledger, goal).savedCents > 0;
+  const buy = (): void => router.navigate('/goal-purchase', { id });
   const open = (move: 'add' | 'take') => (): void => router.navigate('/goal-entry', { goalId: id, move });
   return (
     <Column>
       <Row wrap gap="sm">
         {isReached ? (
-          <Button
-            icon="bag-check-outline"
-            label="Bought it"
-            style={styles.action}
-            onPress={() => router.navigate('/goal-purchase', { id })}
-          />
+          <Button icon="bag-check-outline" label="Bought it" style={styles.action} onPress={buy} />
         ) : (
           <Button icon="add" label="Add money" style={styles.action} onPress={open('add')} />
         )}
-        {goalProgress(ledger, goal).savedCents > 0 && (
+        {hasMoney && (
           <Button kind="secondary" label="Take back" style={styles.action} onPress={open('take')} />
         )}
       </Row>
@@ -93,6 +90,9 @@ export function GoalStanding({ goal }: { goal: Goal }): ReactElement {
         />
       ) : (
         <PaceCard goal={goal} />
+      )}
+      {!isReached && hasMoney && (
+        <Button kind="quiet" icon="bag-check-outline" label="Bought it already" onPress={buy} />
       )}
     </Column>
   );

@@ -45,7 +45,11 @@ export function PurchaseForm({ goal }: { goal: Goal }): ReactElement {
 
   return (
     <FormScreen title="Bought it" form={form} submitLabel="Log purchase" onSubmit={save}>
-      <HeroCard overline="In this goal" figure={money(savedCents)} caption={goal.name} />
+      <HeroCard
+        overline="In this goal"
+        figure={money(savedCents)}
+        caption={goal.completedAt ? goal.name : `${goal.name} will finish at this amount`}
+      />
       {logged && (
         <ListCard>
           <SwitchRow

@@ -1,5 +1,5 @@
 import { goalBudget } from '@/core/features/goals/testing/goalBudget';
-import { press, renderApp, screen, type } from '@/src/testing/renderApp';
+import { expectSafe, press, renderApp, screen, type } from '@/src/testing/renderApp';
 
 test('a bad target gets a message and keeps the name, then the goal is listed', async () => {
   await renderApp({ url: '/goals' });
@@ -30,12 +30,12 @@ test('money is taken back, and a deleted entry comes back with Undo', async () =
 });
 
 test('Projections charts the chosen bucket and says its figures', async () => {
-  const budget = goalBudget({ today: '2027-11-01' });
+  const budget = goalBudget({ today: '2027-11-05' });
   budget.earn(50_000);
   await renderApp({ url: '/projections', budget });
-  expect(await screen.findByLabelText('Save: $100.00 today, projected $200.00 by Dec 31')).toBeTruthy();
+  expect(await screen.findByLabelText('Save: $100.00 today, projected $500.00 by Dec 31')).toBeTruthy();
   await press('Invest');
-  expect(screen.getByLabelText('Invest: $75.00 today, projected $150.00 by Dec 31')).toBeTruthy();
+  expect(screen.getByLabelText('Invest: $75.00 today, projected $375.00 by Dec 31')).toBeTruthy();
 });
 
 test('a finished goal is no longer due', async () => {
@@ -73,4 +73,29 @@ test('buying a goal for more than it holds is said first', async () => {
   await renderApp({ url: `/goal-purchase?id=${id}`, budget });
   await type('amount', '55');
   expect(screen.getByText(/^That’s \$15\.00 more than this goal holds/)).toBeTruthy();
+});
+
+test('a goal that is typed in as an expense comes out of Goals, and leaves Safe to Spend alone', async () => {
+  const budget = goalBudget();
+  const id = budget.addGoal(8_000, { name: 'Headphones' });
+  budget.earn(50_000);
+  budget.contribute(id, 7_500);
+  await renderApp({ budget });
+  await press('add-expense');
+  await type('amount', '70');
+  await type('merchant', 'headphones ');
+  expect(screen.getByText('It’s my “Headphones” goal')).toBeTruthy();
+  await press('submit');
+  await press('celebration-done');
+  await expectSafe('$250.00');
+  expect(screen.getByTestId('bucket-goals')).toHaveTextContent('$5.00');
+});
+
+test('the Roth IRA asks whether small pay is an allowance, which is not earned', async () => {
+  const budget = goalBudget();
+  budget.earn(2_000);
+  await renderApp({ url: '/roth', budget });
+  expect(await screen.findByTestId('roth-earned')).toHaveTextContent(/\$20$/);
+  await press(/^My pay is an allowance/);
+  expect(screen.getByTestId('roth-earned')).toHaveTextContent(/\$0$/);
 });

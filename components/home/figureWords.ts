@@ -27,8 +27,10 @@ export function leftTodayWords({ leftTodayCents }: SafeToSpend, money: MoneyForm
     : `${money(leftTodayCents)} left today`;
 }
 
-function answeredWords({ carriedCents, carriedTo }: SafeToSpend['period'], amount: string): string | null {
-  if (!carriedTo) return null;
+function answeredWords({ cents, period }: SafeToSpend, amount: string): string | null {
+  const { carriedCents, carriedTo } = period;
+  // Once some of it is spent, the figure no longer includes it.
+  if (!carriedTo || (carriedTo === 'spend' && carriedCents > Math.max(0, cents))) return null;
   if (carriedCents < 0)
     return carriedTo === 'spend' ? `After ${amount} overspent before` : `Save covered ${amount} overspent`;
   return carriedTo === 'spend'
@@ -47,7 +49,7 @@ export function asideWords(figure: SafeToSpend, money: MoneyFormatter): string |
   const billCount = new Set(allHeld(figure).map(({ bill }) => bill.id)).size;
   if (billCount > 0)
     return `${money(billsCents, formatMoneyShort)} set aside for ${countOf(billCount, 'bill')}`;
-  if (paydayBills.length === 0) return answeredWords(period, carried);
+  if (paydayBills.length === 0) return answeredWords(figure, carried);
   const names = paydayBills.map(({ bill }) => bill.name).join(', ');
   return `Due on payday: ${names} (${money(sumCents(paydayBills), formatMoneyShort)})`;
 }

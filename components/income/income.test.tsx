@@ -55,13 +55,14 @@ it('sends a refund back to its bucket without the four-bucket show', async () =>
   await expectSafe('$270.00');
 });
 
-it('asks whether ten times the usual pay is right', async () => {
-  const budget = paid();
+it.each([500, 20])('asks whether ten times the usual pay of $%d is right', async (usual) => {
+  const budget = testBudget();
+  budget.earn(100 * usual);
   budget.today = '2027-01-22';
   const server = await renderApp({ budget, url: '/log-income' });
-  await type('amount', '5000');
+  await type('amount', `${usual}0`);
   for (const step of ['submit', 'Fix it']) await press(step);
-  expect(screen.getByText('Your pay is usually about $500.00.')).toBeOnTheScreen();
+  expect(screen.getByText(`Your pay is usually about $${usual}.00.`)).toBeOnTheScreen();
   expect(server.ledger().all('incomes')).toHaveLength(1);
 });
 

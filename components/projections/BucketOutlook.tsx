@@ -3,7 +3,6 @@ import { BucketBadge, BucketField } from '@/components/buckets/bucketLook';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { ListCard, ListRow } from '@/components/ui/List';
-import { Footnote } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { type Bucket, BUCKET_NAMES, BUCKETS } from '@/core/features/buckets/buckets';
@@ -75,12 +74,6 @@ export function BucketOutlook(): ReactElement {
             />
           ))}
         </ListCard>
-        {BUCKETS.some((each) => buckets[each].yearEndCents < 0) && (
-          <Footnote>
-            Below zero isn’t debt. More has left that bucket lately than went in, and the line carries that
-            on.
-          </Footnote>
-        )}
       </Section>
     </>
   );

@@ -5,10 +5,9 @@ import { Chip } from '@/components/ui/Chips';
 import { Field, type FieldProps } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Layout';
 import { TextField } from '@/components/ui/TextField';
-import { peopleByName, personNamed } from '@/core/features/tabs/tabs';
-import { newId } from '@/src/platform/newId';
-import { run, useLedger } from '@/src/store/budget';
-import type { ShareDraft } from './shareDraft';
+import { peopleByName } from '@/core/features/tabs/tabs';
+import { useLedger } from '@/src/store/budget';
+import { type ShareDraft, withNewName } from './shareDraft';
 
 /** Pick any number of people, and add new ones without leaving the form. */
 export function PeopleField({ value, onChange, ...frame }: FieldProps<ShareDraft>): ReactElement {
@@ -19,10 +18,7 @@ export function PeopleField({ value, onChange, ...frame }: FieldProps<ShareDraft
   const newcomer = useForm({});
 
   const add = newcomer.submit(async () => {
-    const known = personNamed(ledger, newName);
-    const id = known?.id ?? newId();
-    if (!known) await run('person.add', { id, name: newName });
-    onChange({ ...value, personIds: [...new Set([...personIds, id])], newName: '' });
+    onChange(await withNewName(value));
     setAdding(false);
   });
 

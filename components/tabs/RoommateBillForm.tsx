@@ -60,7 +60,7 @@ export function RoommateBillForm({ bill }: { bill?: RecurringSplit }): ReactElem
   const setAside = form.values.setAside ?? (!bill || hasBill || !!entered);
 
   const save = form.submit(async ({ totalCents, shares, name }) => {
-    const terms = { id, setAside, billId: entered?.id, ...readDivision(totalCents, shares) };
+    const terms = { id, setAside, billId: entered?.id, ...(await readDivision(totalCents, shares)) };
     if (!bill) await run('roommateBill.add', { ...terms, name, dayOfMonth });
     else if (form.dirty)
       await run('roommateBill.edit', { ...terms, ...onlyChanged(form, { name, dayOfMonth }) });

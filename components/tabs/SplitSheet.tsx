@@ -3,6 +3,7 @@ import { Submit } from '@/components/forms/FormScreen';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { typedCents } from '@/components/forms/typedCents';
 import { useForm } from '@/components/forms/useForm';
+import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Footnote, Notice } from '@/components/ui/Notice';
@@ -36,6 +37,7 @@ export interface SplitSheetProps {
 export function SplitSheet({ charge: stored, edits, onSplit, onClose }: SplitSheetProps): ReactElement {
   const today = useToday();
   const [id] = useState(newId);
+  const [isOtherCharge, setIsOtherCharge] = useState(false);
   const form = useForm({
     totalCents: '',
     description: '',
@@ -62,11 +64,26 @@ export function SplitSheet({ charge: stored, edits, onSplit, onClose }: SplitShe
           date: charge.date,
         }
       : { description, date, ...expense };
-    await run('expense.split', { id, ...what, ...readDivision(total, shares) });
+    const division = await readDivision(total, shares);
+    await run('expense.split', { id, ...what, ...division });
     onClose();
     onSplit?.();
-    showToast(`Added to ${countOf(shares.personIds.length, 'tab')}${'logAs' in what ? ', and logged' : ''}.`);
+    showToast(`Added to ${countOf(division.shares.length, 'tab')}${'logAs' in what ? ', and logged' : ''}.`);
   });
+
+  if (monthly && !isOtherCharge) {
+    return (
+      <FormSheet title="Split expense" form={form} onClose={onClose}>
+        <Notice
+          icon="repeat-outline"
+          title={`${monthly.name} is split already`}
+          body="It’s a roommate bill, so their shares go on their tabs each month."
+        />
+        <Button label="Done" onPress={onClose} />
+        <Button kind="quiet" label="This is a different charge" onPress={() => setIsOtherCharge(true)} />
+      </FormSheet>
+    );
+  }
 
   return (
     <FormSheet title="Split expense" form={form} onClose={onClose}>
@@ -85,13 +102,6 @@ export function SplitSheet({ charge: stored, edits, onSplit, onClose }: SplitShe
           <TextField label="What for" placeholder="Pizza night" {...form.field('description')} />
           <DateField label="Date" today={today} {...form.field('date')} />
         </>
-      )}
-      {monthly && (
-        <Notice
-          icon="repeat-outline"
-          title={`${monthly.name} is a roommate bill`}
-          body="It already goes on their tabs each month, so splitting this would charge them twice."
-        />
       )}
       <SharesField total={total} {...form.field('shares')} />
       {charge ? (

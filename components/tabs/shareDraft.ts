@@ -5,6 +5,9 @@ import type { Id } from '@/core/basics/ids';
 import { formatForInput } from '@/core/basics/money/formatMoney';
 import { parseAmount } from '@/core/basics/money/parseAmount';
 import { divideEqually, type Division } from '@/core/features/tabs/shares';
+import { personNamed } from '@/core/features/tabs/tabs';
+import { newId } from '@/src/platform/newId';
+import { run, useBudget } from '@/src/store/budget';
 
 /** Stands for the user among people's ids. */
 export const OWN = 'own';
@@ -36,10 +39,19 @@ export function previewDivision(typedTotal: string, { personIds, typed }: ShareD
   return { totalCents, shares, ownCents: typedCents(typed[OWN]) };
 }
 
+/** Puts the name that is typed in the split, and starts a tab for it if it has none. */
+export async function withNewName(draft: ShareDraft): Promise<ShareDraft> {
+  const known = personNamed(useBudget.getState().ledger, draft.newName);
+  const id = known?.id ?? newId();
+  if (!known) await run('person.add', { id, name: draft.newName });
+  return { ...draft, personIds: [...new Set([...draft.personIds, id])], newName: '' };
+}
+
 /** The division to save, or a refusal beside `totalCents` or `shares`. Call it inside `form.submit`. */
-export function readDivision(typedTotal: string, draft: ShareDraft): Division {
+export async function readDivision(typedTotal: string, draft: ShareDraft): Promise<Division> {
   readAmount(typedTotal, 'totalCents');
-  if (draft.newName.trim()) refuse('shares', `Tap Add to put ${draft.newName.trim()} in the split.`);
+  if (draft.newName.trim() && !draft.typed) return previewDivision(typedTotal, await withNewName(draft));
+  if (draft.newName.trim()) refuse('shares', `Tap Add to give ${draft.newName.trim()} a share.`);
   if ([OWN, ...draft.personIds].some((id) => !parseShare(draft.typed?.[id]).ok)) {
     refuse('shares', 'Fix the share that’s marked above.');
   }

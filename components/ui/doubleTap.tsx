@@ -44,5 +44,10 @@ export function TapShield(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  shield: { position: 'absolute', width: 2 * DOUBLE_TAP.points, height: 2 * DOUBLE_TAP.points, userSelect: 'none' },
+  shield: {
+    position: 'absolute',
+    width: 2 * DOUBLE_TAP.points,
+    height: 2 * DOUBLE_TAP.points,
+    userSelect: 'none',
+  },
 });

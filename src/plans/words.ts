@@ -103,7 +103,7 @@ export function alertWords({ kind, at }: PlanAlert, today: Day): { title: string
   return {
     trialEnding: {
       title: `Your free trial ends ${inDays(daysUntil(at, today))}`,
-      body: `Your first payment is on ${date}. To pay nothing, cancel a day before.`,
+      body: `Your first payment is on ${date}. To pay nothing, cancel ${daysUntil(at, today) > 1 ? 'a day before' : 'now'}.`,
     },
     grace: {
       title: 'A plan payment didn’t go through',

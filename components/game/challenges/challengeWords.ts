@@ -22,7 +22,10 @@ export function challengeTitle({ kind, target, category }: Terms, money: MoneyFo
 }
 
 /** Why it is the size that it is. */
-export function offerCaption({ kind, usual }: ChallengeOffer, money: MoneyFormatter): string {
+export function offerCaption(offer: ChallengeOffer, money: MoneyFormatter): string {
+  const { kind, target } = offer;
+  // What is usual explains only a target that is a step past it.
+  const usual = kind === 'category' || (offer.usual ?? 0) < target ? offer.usual : null;
   if (kind === 'no_spend')
     return `${usual === null ? 'Any days, in a row or not' : `You usually have ${usual}`}. Bills don’t count.`;
   if (usual === null) return 'Sized to what you have to spend.';

@@ -15,7 +15,13 @@ import { contributionCommands } from './contributionCommands';
 import { fundingCommands } from './fundingCommands';
 import { purchaseId, purchaseOf } from './purchase';
 import { GOAL_ICONS, STARTING_SOURCES } from './records';
-import { bringInStartingAmount, needUnspentGoal, settleGoal, startingTransferId } from './upkeep';
+import {
+  bringInStartingAmount,
+  finishEarly,
+  needUnspentGoal,
+  settleGoal,
+  startingTransferId,
+} from './upkeep';
 
 export const goalName = z.object({ name: textField('Name your goal, like “New headphones”.') });
 
@@ -91,8 +97,8 @@ export const goalCommands = {
     ({ id, amountCents, date, expenseId, notExpenseId }, context) => {
       const goal = context.need('goals', id, 'goal');
       if (purchaseOf(context, id)) return;
-      if (!goal.completedAt) refuse(null, 'Finish this goal first, or lower its target to what you paid.');
       refuseFuture(date, context);
+      if (!goal.completedAt) finishEarly(context, goal);
       const purchase = {
         id: purchaseId(id),
         merchant: goal.name,

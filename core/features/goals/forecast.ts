@@ -7,6 +7,7 @@ import { lateChecklists, openChecklists } from '@/core/features/game/moves';
 import { paydaysOf, soonestPayday } from '@/core/features/jobs/comingPaydays';
 import { activeJobs } from '@/core/features/jobs/standings';
 import { settingOf } from '@/core/features/profile/profile';
+import { waitingLeftoverCents } from './leftover';
 import { goalsOverview } from './overview';
 import { paceOf } from './pace';
 import { goalProgress } from './progress';
@@ -21,10 +22,13 @@ export const ownSharingRule = (ledger: Ledger): SharingRule =>
 /** The Goals money that no goal holds: what will go in when its move is checked, and what is free to share out. */
 export const looseGoalMoney = derive((ledger, today: Day): { waitingCents: Cents; readyCents: Cents } => {
   const unassignedCents = Math.max(0, goalsOverview(ledger).unassignedCents);
-  const moves = [...openChecklists(ledger, today), ...lateChecklists(ledger, today)].flatMap(
-    (list) => list.moves,
+  const uncheckedCents = [...openChecklists(ledger, today), ...lateChecklists(ledger, today)].reduce(
+    (sum, list) =>
+      sum +
+      (list.moves.find(({ bucket }) => bucket === 'goals')?.leftCents ?? 0) +
+      waitingLeftoverCents(ledger, list),
+    0,
   );
-  const uncheckedCents = moves.reduce((sum, move) => sum + (move.bucket === 'goals' ? move.leftCents : 0), 0);
   const waitingCents = ownSharingRule(ledger).isOn ? Math.min(unassignedCents, uncheckedCents) : 0;
   return { waitingCents, readyCents: unassignedCents - waitingCents };
 });
@@ -60,10 +64,16 @@ const filledOn = derive((ledger, today: Day): Map<Id, Day> => {
   return days;
 });
 
-/** When a goal should be reached: by usual pay, or else at its recent pace. Null if that is unknown or over ten years off. */
+/**
+ * When a goal should be reached: by usual pay, or else at its recent pace. Null if that is unknown or over ten years off.
+ * A goal that gifts and leftovers keep on pace goes by that pace, so that the day never contradicts "On pace".
+ */
 export function reachedOn(ledger: Ledger, goal: Goal, today: Day): Day | null {
-  const days = Math.ceil(
-    goalProgress(ledger, goal).leftCents / paceOf(ledger, goal, today).actualPerDayCents,
-  );
-  return filledOn(ledger, today).get(goal.id) ?? (days <= DAYS_FORECAST ? addDays(today, days) : null);
+  const { status, actualPerDayCents } = paceOf(ledger, goal, today);
+  const days = Math.ceil(goalProgress(ledger, goal).leftCents / actualPerDayCents);
+  const byPace = days <= DAYS_FORECAST ? addDays(today, days) : null;
+  const byPay = filledOn(ledger, today).get(goal.id) ?? byPace;
+  if (status !== 'on_pace' || !goal.targetDate) return byPay;
+  // The daily pace is rounded down, which can put its day just past the date that the exact pace meets.
+  return [byPay, byPace].find((day) => day !== null && day <= goal.targetDate!) ?? goal.targetDate;
 }

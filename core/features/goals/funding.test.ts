@@ -131,3 +131,45 @@ test('each goal is reached on the day that was forecast, if pay stays as it is',
     { numRuns: 25 },
   );
 });
+
+test('a leftover sent to Goals goes in with its payday’s Goals move, and comes out with it', () => {
+  const budget = payday([100_000]);
+  budget.check();
+  budget.today = '2027-01-22';
+  const incomeId = budget.earn(50_000, { leftoverChoice: 'goals' });
+  const check = (moved) => budget.run('moves.check', { moves: [{ incomeId, bucket: 'goals' }], moved });
+  expect(looseGoalMoney(budget.ledger, budget.today)).toEqual({ waitingCents: 32_500, readyCents: 0 });
+  for (const [moved, saved] of [
+    [true, 40_000],
+    [true, 40_000],
+    [false, 7_500],
+    [true, 40_000],
+  ]) {
+    check(moved);
+    expect(budget.all()).toEqual([saved]);
+  }
+  budget.run('income.delete', { id: incomeId });
+  expect([budget.all(), budget.unassigned()]).toEqual([[7_500], 0]);
+});
+
+test('a goal that is on pace is never said to get there after its date', () => {
+  const budget = goalBudget();
+  const id = budget.addGoal(100_000, { dueIn: 20 });
+  budget.earn(2_000);
+  budget.contribute(id, 80_000);
+  expect(budget.pace(id).status).toBe('on_pace');
+  expect(reachedOn(budget.ledger, budget.goal(id), budget.today)).toBe(addDays(budget.today, 16));
+});
+
+test('a goal that is bought early finishes at what it holds', () => {
+  const budget = payday([10_000]);
+  const [id] = budget.ids;
+  expect(() => budget.buy(id, 7_000)).toThrow(/holds nothing/);
+  budget.check();
+  budget.buy(id, 7_000);
+  expect([budget.stage(id), budget.goal(id).targetCents, budget.unassigned()]).toEqual([
+    'bought',
+    7_500,
+    500,
+  ]);
+});

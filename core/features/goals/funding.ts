@@ -1,6 +1,7 @@
 import type { CommandContext } from '@/core/basics/commands/command';
 import { type Id, nameId } from '@/core/basics/ids';
 import type { Cents } from '@/core/basics/money/formatMoney';
+import { MAX_CENTS } from '@/core/basics/money/parseAmount';
 import { pour } from '@/core/basics/money/pour';
 import { sumCents } from '@/core/basics/money/sum';
 import { compareText } from '@/core/basics/text/compareText';
@@ -11,6 +12,8 @@ import { shareOut, sharingRuleOf, wantsOf } from './shareOut';
 import { settleGoal } from './upkeep';
 
 const fundingId = (sourceId: Id, goalId: Id): Id => nameId('goal funding', sourceId, goalId);
+
+export const leftoverSourceId = (incomeId: Id): Id => nameId('leftover to goals', incomeId);
 
 /** Shares an amount among the goals, on top of what the same source has given them. */
 export function fundGoals(
@@ -56,6 +59,15 @@ function withdraw(context: CommandContext, sourceId: Id, cents: Cents): void {
   });
 }
 
+/** A leftover sent to Goals is named on its payday's checklist, so it goes in with that Goals move. */
+export function fundWithLeftover(context: CommandContext, incomeId: Id, cents: Cents): void {
+  const income = context.get('incomes', incomeId);
+  const sourceId = leftoverSourceId(incomeId);
+  const isFunded = context.where('goalContributions', 'sourceId', sourceId).length > 0;
+  if (income && !isFunded && sharingRuleOf(context, context.userId).isOn)
+    fundGoals(context, sourceId, cents, income.date);
+}
+
 export interface Check {
   on: Day;
   /** The most that it may put into goals. */
@@ -77,6 +89,7 @@ export function followGoalsMove(
   { fromCents, toCents, check }: MoveChange,
 ): void {
   if (fromCents === toCents) return;
+  if (toCents === 0) withdraw(context, leftoverSourceId(incomeId), MAX_CENTS);
   const unfundedCents = toCents - sumCents(context.where('goalContributions', 'sourceId', incomeId));
   if (toCents < fromCents) return withdraw(context, incomeId, -unfundedCents);
 

@@ -7,7 +7,7 @@ import { nextPaydayOf, oneCycleAfter } from '@/core/features/jobs/comingPaydays'
 import { contributionsTo, goalProgress } from './progress';
 import type { Goal } from './records';
 
-/** Paces and projections average over this many days, today included, however young the records are. */
+/** Paces and projections average over this many days, today included. */
 export const RECENT_DAYS = 60;
 
 export const firstRecentDay = (today: Day): Day => addDays(today, 1 - RECENT_DAYS);

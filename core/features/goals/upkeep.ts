@@ -41,6 +41,14 @@ export function settleGoal(context: CommandContext, id: Id, field: string | null
   });
 }
 
+/** Bought before its target was reached, as in a sale: it ends at what it holds. */
+export function finishEarly(context: CommandContext, goal: Goal): void {
+  const { savedCents } = goalProgress(context, goal);
+  if (savedCents === 0) refuse(null, 'This goal holds nothing yet. Log it with Add expense instead.');
+  context.update('goals', goal.id, { targetCents: savedCents });
+  settleGoal(context, goal.id);
+}
+
 /** The goal whose starting amount this transfer brought in. */
 export const goalStartedBy = (ledger: Ledger, transferId: Id): Goal | undefined =>
   ledger.all('goals').find(({ id }) => startingTransferId(id) === transferId);

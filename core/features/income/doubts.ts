@@ -46,4 +46,4 @@ export const loggedTwice = derive((ledger, today: Day): { first: Income; again: 
 });
 
 export const isFarAboveUsual = (amountCents: Cents, usualCents: Cents | null): usualCents is Cents =>
-  usualCents !== null && amountCents >= TIMES_USUAL * usualCents && amountCents - usualCents >= 20_000;
+  usualCents !== null && amountCents >= TIMES_USUAL * usualCents && amountCents - usualCents >= 4_000;

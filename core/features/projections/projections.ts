@@ -4,6 +4,9 @@ import { firstRecentDay, RECENT_DAYS } from '@/core/features/goals/pace';
 import { derive, type Ledger } from '@/core/basics/ledger/ledger';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import { purchaseOf } from '@/core/features/goals/purchase';
+import { sharesOf } from '@/core/features/income/allocate';
+import { paychecksInOrder } from '@/core/features/income/incomes';
+import { nextPaydayOf, oneCycleAfter } from '@/core/features/jobs/comingPaydays';
 import type { Transaction } from '@/core/features/spending/records';
 import { addDays, type Day, daysBetween, LAST_DAY, yearOf } from '@/core/basics/time/day';
 
@@ -51,16 +54,38 @@ function recentChange(ledger: Ledger, today: Day): PerBucket<Cents> {
   return net;
 }
 
-/** Each bucket carried on to December 31 at its recent daily average, with no interest or returns. */
+/**
+ * What the paydays before a new user's first one would have added, so that their pay is averaged over the days it
+ * covers and not over days with no budget. Spend gets none, as its share is there to be spent.
+ */
+function payBeforeStart(ledger: Ledger, today: Day): PerBucket<Cents> {
+  const paychecks = paychecksInOrder(ledger);
+  const firstOn = paychecks[0]?.date ?? today;
+  const lastOn = paychecks.at(-1)?.date ?? today;
+  const coveredUntil = nextPaydayOf(ledger, today) ?? oneCycleAfter(ledger, lastOn);
+  const days = Math.max(daysBetween(firstOn, coveredUntil), daysBetween(firstOn, today) + 1);
+  const shares = days < RECENT_DAYS ? paychecks.map(sharesOf) : [];
+  return perBucket((bucket) =>
+    bucket === 'spend'
+      ? 0
+      : (shares.reduce((sum, share) => sum + share[bucket], 0) * (RECENT_DAYS - days)) / days,
+  );
+}
+
+/** Each bucket carried on to December 31 at its recent daily average, with no interest or returns. It can run out, and no more. */
 export const projections = derive((ledger, today: Day): Projections => {
   const year = yearOf(today);
   const yearEnd = `${year}-12-31`;
   const daysLeft = daysBetween(today, yearEnd);
   const daysBack = Math.max(RECENT_DAYS, daysBetween(`${year}-01-01`, today));
   const current = balances(ledger);
-  const recent = recentChange(ledger, today);
-  const atYearEnd = perBucket(
-    (bucket) => current[bucket] + Math.round((recent[bucket] * daysLeft) / RECENT_DAYS),
+  const [change, earlierPay] = [recentChange(ledger, today), payBeforeStart(ledger, today)];
+  const recent = perBucket((bucket) => change[bucket] + earlierPay[bucket]);
+  const atYearEnd = perBucket((bucket) =>
+    Math.max(
+      Math.min(0, current[bucket]),
+      current[bucket] + Math.round((recent[bucket] * daysLeft) / RECENT_DAYS),
+    ),
   );
   const changesSince = Array.from({ length: HISTORY_STEPS }, (_, step) => {
     const daysAgo = Math.round(daysBack * (1 - step / HISTORY_STEPS));
@@ -72,7 +97,7 @@ export const projections = derive((ledger, today: Day): Projections => {
     yearEnd,
     todayShare: daysBack / (daysBack + daysLeft),
     buckets: perBucket((bucket) => ({
-      history: [...changesSince.map((change) => current[bucket] - change[bucket]), current[bucket]],
+      history: [...changesSince.map((since) => current[bucket] - since[bucket]), current[bucket]],
       currentCents: current[bucket],
       dailyCents: Math.round(recent[bucket] / RECENT_DAYS),
       yearEndCents: atYearEnd[bucket],

@@ -5,6 +5,7 @@ import { shareOf, sumCents } from '@/core/basics/money/sum';
 import { type Day, yearOf } from '@/core/basics/time/day';
 import { jobStandings } from '@/core/features/jobs/standings';
 import { grossIncomeId } from './commands';
+import { isAllowance } from './earned';
 import { type AnnualLimit, limitFor } from './limits';
 import type { RothContribution } from './records';
 import { openTaxYears } from './taxYears';
@@ -26,9 +27,9 @@ export interface Earnings {
 }
 
 export function earningsIn(ledger: Ledger, taxYear: number): Earnings {
-  const allowances = jobStandings(ledger)
-    .flatMap(({ job, paychecks }) => (job.isAllowance ? paychecks : []))
-    .filter(({ date }) => yearOf(date) === taxYear);
+  const allowances = jobStandings(ledger).flatMap(({ job, paychecks }) =>
+    paychecks.filter((paycheck) => yearOf(paycheck.date) === taxYear && isAllowance(paycheck, job)),
+  );
   const takeHomeCents = (earnedByYear(ledger).get(taxYear) ?? 0) - sumCents(allowances);
   const grossCents = ledger.get('grossIncomes', grossIncomeId(taxYear))?.amountCents ?? null;
   return { takeHomeCents, grossCents, earnedCents: grossCents ?? takeHomeCents };

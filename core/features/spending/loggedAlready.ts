@@ -4,11 +4,14 @@ import { bestFirst, compareMoney, type Money, MOST_DAYS_EARLY, RANKS } from '@/c
 import { billMoney, billNames, isGap, rowBehind } from '@/core/features/bank/sides';
 import { paysABill } from '@/core/features/bills/payments';
 import type { Bill } from '@/core/features/bills/records';
-import { purchaseId } from '@/core/features/goals/purchase';
+import { goalsOverview } from '@/core/features/goals/overview';
+import { goalProgress } from '@/core/features/goals/progress';
+import { purchaseId, purchaseOf } from '@/core/features/goals/purchase';
 import type { Goal } from '@/core/features/goals/records';
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import { newestFirst } from '@/core/basics/ledger/order';
 import type { Cents } from '@/core/basics/money/formatMoney';
+import { foldText } from '@/core/basics/text/cleanText';
 import { type Day, daysBetween } from '@/core/basics/time/day';
 import type { Transaction } from './records';
 
@@ -64,4 +67,20 @@ export function expenseForGoal(
       .filter((expense) => 2 * expense.amountCents >= goal.targetCents)
       .sort(newestFirst)[0]
   );
+}
+
+/** The goal that an expense being typed may have bought. It is likely when the names are the same. */
+export function goalForExpense(
+  ledger: Ledger,
+  { merchant, amountCents }: Pick<Transaction, 'merchant' | 'amountCents'>,
+): { goal: Goal; isLikely: boolean } | undefined {
+  const { active, trophies } = goalsOverview(ledger);
+  const goal = [...trophies, ...active].find(
+    (each) =>
+      namesAgree(merchant, each.name) &&
+      2 * amountCents >= each.targetCents &&
+      goalProgress(ledger, each).savedCents > 0 &&
+      !purchaseOf(ledger, each.id),
+  );
+  return goal && { goal, isLikely: foldText(merchant.trim()) === foldText(goal.name) };
 }

@@ -6,6 +6,7 @@ import { netChange } from '@/core/features/buckets/balances';
 import { heldAfterRedating } from '@/core/features/period/redated';
 import { KEEP } from '@/core/features/period/carryPreview';
 import { MOST_HELD } from '@/core/features/period/commands';
+import { leftoverWith } from '@/core/features/goals/leftover';
 import { goalsOverview } from '@/core/features/goals/overview';
 import { mayBeAnotherJob } from '@/core/features/jobs/likelyJob';
 import { depositJob, jobOfPayer } from '@/core/features/bank/depositJob';
@@ -58,7 +59,10 @@ const COMPLETERS: { [Name in CommandName]?: Completer<Name> } = {
 
   'move.check': ({ bucket }, ledger) => (bucket === 'goals' ? goalRoom(ledger) : undefined),
 
-  'moves.check': (_args, ledger) => goalRoom(ledger),
+  'moves.check': ({ moves, moved }, ledger, today) => {
+    const leftover = moved && leftoverWith(ledger, moves, today);
+    return { ...goalRoom(ledger), ...(leftover && { leftover }) };
+  },
 
   'bank.answerSubscription': ({ id, state, billId }, ledger) => {
     const found = state === 'kept' && billId === undefined && ledger.get('detectedSubscriptions', id);
