@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import DataLoader from 'dataloader';
 import { millisecondsInDay } from 'date-fns/constants';
 import { eq, type SQL, sql } from 'drizzle-orm';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
@@ -17,7 +18,7 @@ const DEVICE_NAME_LIMIT = 40;
 
 declare module 'fastify' {
   interface FastifyInstance {
-    sessionQuery: ReturnType<typeof sessionQuery>;
+    tokens: ReturnType<typeof tokenFinder>;
   }
   interface FastifyRequest {
     /** Set by `requireUser`. */
@@ -27,18 +28,28 @@ declare module 'fastify' {
   }
 }
 
-function sessionQuery(db: Database) {
-  return db
-    .select({ session: sessions, user: users })
+/** Every request needs its token's session. Those that arrive in the same turn of the event loop share a query. */
+function tokenFinder(db: Database) {
+  const { tokenHash, userId, lastUsedAt, deviceName } = sessions;
+  const query = db
+    .select({ tokenHash, userId, lastUsedAt, deviceName, syncVersion: users.syncVersion })
     .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_session');
+    .innerJoin(users, eq(users.id, userId))
+    // Given the list itself, PostgreSQL would plan each run anew for its length.
+    .where(sql`${tokenHash} = any (array(select unnest(${sql.placeholder('hashes')}::text[])))`)
+    .prepare('find sessions');
+  return new DataLoader(
+    async (hashes: readonly string[]) => {
+      const found = new Map((await query.execute({ hashes })).map((session) => [session.tokenHash, session]));
+      return hashes.map((hash) => found.get(hash));
+    },
+    { cache: false, batchScheduleFn: setImmediate },
+  );
 }
 
 /** Readies an app for `requireUser`. */
 export function useSessions(app: FastifyInstance, db: Database): void {
-  app.decorate('sessionQuery', sessionQuery(db));
+  app.decorate('tokens', tokenFinder(db));
   app.decorateRequest('userId', '');
   app.decorateRequest('syncVersion', 0);
 }
@@ -78,14 +89,18 @@ export async function explainSignOut(error: Error, request: FastifyRequest): Pro
 export async function ownSession(
   request: FastifyRequest,
 ): Promise<{ session: typeof sessions.$inferSelect; user: User }> {
-  const [found] = await request.server.sessionQuery.execute({ tokenHash: bearerTokenHash(request) });
+  const [found] = await request.server.services.db
+    .select({ session: sessions, user: users })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(isOwnSession(request));
   return found ?? refuseSignedOut();
 }
 
 /** An `onRequest` hook that sets `request.userId`, or answers 401. */
 export async function requireUser(request: FastifyRequest): Promise<void> {
-  const { services } = request.server;
-  const { session, user } = await ownSession(request);
+  const { services, tokens } = request.server;
+  const session = (await tokens.load(bearerTokenHash(request))) ?? refuseSignedOut();
   const now = services.now();
   const idleMs = now.getTime() - session.lastUsedAt.getTime();
   if (idleMs >= SESSION_IDLE_MS) refuseSignedOut();
@@ -95,7 +110,7 @@ export async function requireUser(request: FastifyRequest): Promise<void> {
   if (idleMs >= millisecondsInDay || deviceName !== session.deviceName)
     await services.db.update(sessions).set({ lastUsedAt: now, deviceName }).where(isOwnSession(request));
   request.userId = session.userId;
-  request.syncVersion = user.syncVersion;
+  request.syncVersion = session.syncVersion;
 }
 
 export async function endSession({ db }: Services, request: FastifyRequest): Promise<void> {

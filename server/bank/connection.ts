@@ -8,7 +8,7 @@ import { parseSettings } from '../config';
 import type { DatabaseTransaction } from '../db/database';
 import { bankAccounts, bankCursors, bankUsers } from '../db/schema/bank';
 import type { Services } from '../services';
-import { lockUser } from '../sync/writeChanges';
+import { lockUser } from '../sync/lockUser';
 import type { Link } from './accounts';
 import type { Bank } from './provider';
 import { providerFor } from './providerFor';

@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Id } from '@/core/basics/ids';
 import { bankUsers } from '../db/schema/bank';
 import type { Services } from '../services';
-import { lockUser } from '../sync/writeChanges';
+import { lockUser } from '../sync/lockUser';
 import { forgetLink, type Link, linksOf } from './accounts';
 import { type Connection, openConnection } from './connection';
 import { NeedsReauth } from './provider';

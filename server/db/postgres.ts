@@ -4,6 +4,7 @@ import pg from 'pg';
 import { OperatorError } from '../operatorError';
 import type { Connection, Database } from './database';
 import { drizzleOptions, migrationOptions } from './options';
+import { keepStatements } from './statements';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 const PROBE_QUIET_LINK_AFTER_MS = 10_000;
@@ -11,15 +12,21 @@ const PROBE_QUIET_LINK_AFTER_MS = 10_000;
 /** A transaction whose process has vanished would otherwise hold its user's lock for hours. */
 const END_ORPHANS = `set idle_in_transaction_session_timeout = '60s'`;
 
+/** The planner guesses 100 entries for any JSON list, and would compile statements that take under a millisecond. */
+const NO_JIT = 'set jit = off';
+
 /** Drizzle's own never gives a connection back to the pool if it is lost before BEGIN is answered. */
 function transactionsOn(pool: pg.Pool): Database['transaction'] {
   const handles = new WeakMap<pg.PoolClient, Database>();
   return async (work, config) => {
     const client = await pool.connect();
     if (!handles.has(client)) handles.set(client, drizzle(client, drizzleOptions));
-    return handles
-      .get(client)!
-      .transaction(work, config)
+    const handle = handles.get(client)!;
+    return handle
+      .transaction((tx) => {
+        keepStatements(tx, handle);
+        return work(tx);
+      }, config)
       .finally(() => client.release());
   };
 }
@@ -45,7 +52,7 @@ export async function openPostgres(connectionString: string): Promise<Connection
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: PROBE_QUIET_LINK_AFTER_MS,
-    onConnect: (client) => client.on('error', ignore).query(END_ORPHANS),
+    onConnect: (client) => client.on('error', ignore).query(`${END_ORPHANS}; ${NO_JIT}`),
   });
   pool.on('error', ignore);
   const db = drizzle(pool, drizzleOptions);

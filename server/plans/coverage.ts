@@ -11,7 +11,7 @@ import { users } from '../db/schema/accounts';
 import { familyLinks } from '../db/schema/family';
 import { activeParentsOf, activeTeensOf } from '../family/links';
 import { changeBudget } from '../sync/changeBudget';
-import { lockUser } from '../sync/writeChanges';
+import { lockUser } from '../sync/lockUser';
 import { coversOf, hasPremium, ownSubscription } from './access';
 
 async function teensOf(db: Database, parentId: Id, now: Date): Promise<LinkedTeen[]> {

@@ -1,8 +1,9 @@
 import type { CommandContext, Occasion } from '@/core/basics/commands/command';
 import { applyRules } from '@/core/whole/commands/applyRules';
 import type { DatabaseTransaction } from '../db/database';
+import { lockUser } from './lockUser';
 import { withLookUps } from './lookUps';
-import { lockUser, writeChanges } from './writeChanges';
+import { writeChanges } from './writeChanges';
 
 /**
  * A change that only the server may make, such as a bank import. Devices get it at their next sync.
@@ -14,7 +15,7 @@ export async function changeBudget<Result>(
   rules: (context: CommandContext) => Result,
 ): Promise<Result> {
   const user = await lockUser(tx, occasion.userId);
-  const { changes, result } = await withLookUps(tx, user.id, (rows) => applyRules(rows, occasion, rules));
+  const { changes, result } = await withLookUps(tx, user.userId, (rows) => applyRules(rows, occasion, rules));
   await writeChanges(tx, user, { changes, outcomes: [], now: occasion.at });
   return result;
 }

@@ -5,7 +5,7 @@ import { createRowStore } from '@/core/basics/ledger/rowStore';
 import type { RowSource, TableName } from '@/core/basics/ledger/tables';
 import type { Outcome } from '@/core/basics/sync/protocol';
 import type { DatabaseTransaction } from '../db/database';
-import { statementName } from './statementName';
+import { runFor } from '../db/statements';
 import { fromStored, layouts, type StoredRow } from './storedRows';
 
 type Source = TableName | 'outcomes';
@@ -28,26 +28,27 @@ const SOURCES = {
   outcomes: { name: 'command_outcomes', fields: [{ field: 'id', column: 'id', type: 'uuid' }] },
 };
 
-const FOUND = { source: sql<Source>`source`, row: sql<StoredRow>`"row"` };
+const FOUND = { userId: sql<Id>`"userId"`, source: sql<Source>`source`, row: sql<StoredRow>`"row"` };
 
 /** `offset 0` makes it one index search for each value. Else the planner may read all of the user's rows. */
 function selectMatches({ source, field }: LookUp, index: number): string {
   const { column, type } = SOURCES[source].fields.find((each) => each.field === field)!;
   return `select '${source}' as source, to_json(t) as row
-    from asked, json_array_elements_text(asked.lists -> ${index}) sought,
-      lateral (select * from ${SOURCES[source].name} where user_id = asked.id and "${column}" = sought::${type} offset 0) t`;
+    from json_array_elements_text(asked.lists -> ${index}) sought,
+      lateral (select * from ${SOURCES[source].name} where user_id = asked."userId" and "${column}" = sought::${type} offset 0) t`;
 }
 
-function find(tx: DatabaseTransaction, userId: Id, lookUps: LookUp[], limit: string) {
-  const lists = JSON.stringify(lookUps.map(({ values }) => values));
-  const selects = `${lookUps.map(selectMatches).join(' union all ')} limit ${limit}`;
-  return tx
-    .select(FOUND)
-    .from(
-      sql`(with asked as (select ${userId}::uuid as id, ${lists}::text::json as lists) ${sql.raw(selects)}) found`,
-    )
-    .prepare(statementName(selects))
-    .execute();
+function find(tx: DatabaseTransaction, userId: Id, lookUps: LookUp[], most: number | null) {
+  return runFor(
+    tx,
+    `find ${lookUps.map(({ source, field }) => `${source}.${field}`).join()}`,
+    (db, asks) =>
+      db.select(FOUND).from(
+        sql`json_to_recordset(${asks}) as asked("userId" uuid, lists json, most int),
+          lateral (${sql.raw(lookUps.map(selectMatches).join(' union all '))} limit asked.most) found`,
+      ),
+    { userId, lists: lookUps.map(({ values }) => values), most },
+  );
 }
 
 /**
@@ -77,12 +78,7 @@ export async function withLookUps<Result>(
   /** Answers whether it found any row. */
   async function loadNoted(): Promise<boolean> {
     if (noted.size === 0) return false;
-    const found = await find(
-      tx,
-      userId,
-      [...noted.values()],
-      mostRows < Infinity ? `${mostRows + 1}` : 'all',
-    );
+    const found = await find(tx, userId, [...noted.values()], mostRows < Infinity ? mostRows + 1 : null);
     noted.clear();
     if ((loaded += found.length) > mostRows) throw new TooManyRows();
     for (const { source, row } of found) {

@@ -6,8 +6,9 @@ import { hasBelievableDate, WRONG_DATE } from '@/core/basics/sync/believableDate
 import { ROWS_PER_USER, stated } from '@/core/basics/sync/limits';
 import type { Command, Outcome } from '@/core/basics/sync/protocol';
 import { type CommandResult, tryCommand } from '@/core/whole/commands/runCommand';
+import type { LockedUser } from './lockUser';
 import type { Stored } from './lookUps';
-import type { LockedUser, Write } from './writeChanges';
+import type { Write } from './writeChanges';
 
 /** A round ends with the command that passes this many rows looked at or written, so that none is long. */
 const ROWS_PER_ROUND = 2_000;
@@ -26,6 +27,8 @@ export interface Pass {
   user: LockedUser;
   commands: Command[];
   now: Date;
+  /** How many users divide the round's rows between them. */
+  sharers: number;
   /** Given to the new ones, in place of running them. */
   refusal?: Refusal;
 }
@@ -38,7 +41,7 @@ export interface Passed extends Omit<Write, 'now'> {
 }
 
 /** Runs, in memory and in order, the commands that were not run before, until they make a round. */
-export function runInMemory({ user, commands, now, refusal }: Pass, stored: Stored): Passed {
+export function runInMemory({ user, commands, now, sharers, refusal }: Pass, stored: Stored): Passed {
   const draft = createDraft(stored);
   const outcomes = new Map<Id, Write['outcomes'][number]>();
   const faults: unknown[] = [];
@@ -61,7 +64,7 @@ export function runInMemory({ user, commands, now, refusal }: Pass, stored: Stor
     if (user.forgottenUpTo && new Date(command.at) <= user.forgottenUpTo) {
       return { ok: false, refusal: MAY_BE_SAVED };
     }
-    const result = tryCommand(command, user.id, counted, (error) => faults.push(error));
+    const result = tryCommand(command, user.userId, counted, (error) => faults.push(error));
     const overflows = result.ok && user.rowCount >= ROWS_PER_USER && result.changes.some(addsRow);
     return overflows ? { ok: false, refusal: ACCOUNT_FULL } : result;
   }
@@ -78,7 +81,7 @@ export function runInMemory({ user, commands, now, refusal }: Pass, stored: Stor
   }
 
   for (const command of commands) {
-    if (rowsHandled > ROWS_PER_ROUND) break;
+    if (rowsHandled > ROWS_PER_ROUND / sharers) break;
     const { id, refusal } = stored.outcomeOf(command.id) ?? outcomes.get(command.id) ?? runNew(command);
     answers.push({ id, refusal });
   }

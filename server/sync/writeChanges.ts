@@ -1,13 +1,12 @@
 import { randomInt } from 'node:crypto';
-import { eq, type SQL, sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import type { Id } from '@/core/basics/ids';
 import type { Change, TableName } from '@/core/basics/ledger/tables';
 import type { Outcome } from '@/core/basics/sync/protocol';
 import type { Instant } from '@/core/basics/time/day';
-import { refuseSignedOut } from '../auth/sessions';
-import type { DatabaseTransaction } from '../db/database';
-import { users } from '../db/schema/accounts';
-import { statementName } from './statementName';
+import type { Database, DatabaseTransaction } from '../db/database';
+import { runFor } from '../db/statements';
+import type { LockedUser } from './lockUser';
 import { layouts, toStored } from './storedRows';
 
 /**
@@ -16,84 +15,62 @@ import { layouts, toStored } from './storedRows';
  */
 const VERSIONS_PER_ROW = 2 ** 20;
 
-export interface LockedUser {
-  id: Id;
-  version: number;
-  rowCount: number;
-  forgottenUpTo: Date | null;
-}
-
-/** Holds off every other change to this user's rows until the transaction ends. */
-export async function lockUser(tx: DatabaseTransaction, id: Id): Promise<LockedUser> {
-  const [user] = await tx
-    .select({ version: users.syncVersion, rowCount: users.rowCount, forgottenUpTo: users.forgottenUpTo })
-    .from(users)
-    .where(eq(users.id, id))
-    .for('no key update')
-    .prepare('lock user')
-    .execute();
-  return { id, ...(user ?? refuseSignedOut()) };
-}
-
 export interface Write {
   changes: Change[];
   outcomes: (Outcome & { at: Instant })[];
   now: Instant;
 }
 
-function upsert(table: TableName, rows: object[]): SQL {
+function upsert(table: TableName): string {
   const { name, fields } = layouts[table];
   const columns = [...fields.map(({ column }) => column), 'version', 'deleted'];
   const replace = columns.map((column) => `"${column}" = excluded."${column}"`).join();
-  return sql`${sql.raw(`insert into ${name} select * from json_populate_recordset(null::${name},`)} ${JSON.stringify(rows)}::text::json)
-    on conflict (user_id, id) do update set ${sql.raw(replace)} returning xmax = 0 as is_new`;
+  return `insert into ${name} select t.* from asked, json_populate_recordset(null::${name}, asked."${table}") t
+    on conflict (user_id, id) do update set ${replace} returning user_id, xmax = 0 as is_new`;
 }
 
-/**
- * Saves rows, and the outcomes of the commands that made them. Answers the user's new version.
- * It is one statement, so rows that refer to each other can come in any order.
- */
+/** `any` keeps it to an index search. With the join alone, the planner may read every user. */
+function moveVersion(tables: TableName[]): string {
+  const added = tables.map((table) => `(select count(*) from "save_${table}" where is_new and user_id = id)`);
+  return `update users set sync_version = asked.version, row_count = row_count + ${added.join(' + ')}
+    from asked where id = "userId" and id = any (array(select "userId" from asked))`;
+}
+
+const NOTE_VERSION = `insert into sync_points (user_id, version, made_at) select "userId", version, now from asked`;
+
+const SAVE_OUTCOMES = `insert into command_outcomes (user_id, ran_at, id, refusal, made_at)
+  select "userId", now, outcome.*
+  from asked, json_to_recordset(outcomes) as outcome(id uuid, refusal jsonb, at timestamptz)`;
+
+/** It is one statement, so rows that refer to each other can come in any order. */
+function saveTo(tables: TableName[], db: Database, asks: SQL) {
+  const steps = new Map(tables.map((table) => [`save_${table}`, upsert(table)]));
+  if (tables.length > 0) steps.set('move_version', moveVersion(tables)).set('note_version', NOTE_VERSION);
+  steps.set('save_outcomes', SAVE_OUTCOMES);
+  const lists = sql.raw(['outcomes', ...tables].map((list) => `"${list}" json`).join());
+  const asked = sql`select * from json_to_recordset(${asks}) as asked("userId" uuid, version bigint, now timestamptz, ${lists})`;
+  return db
+    .with(
+      db.$with('asked', {}).as(asked),
+      ...[...steps].map(([name, step]) => db.$with(name, {}).as(sql.raw(step))),
+    )
+    .select({ userId: sql<Id>`"userId"` })
+    .from(sql`asked`);
+}
+
+/** Saves rows, and the outcomes of the commands that made them. Answers the user's new version. */
 export async function writeChanges(
   tx: DatabaseTransaction,
-  user: LockedUser,
+  { userId, version }: LockedUser,
   { changes, outcomes, now }: Write,
 ): Promise<number> {
-  const steps = new Map<string, SQL>();
-  let { version } = user;
+  if (changes.length > 0) version += changes.length * VERSIONS_PER_ROW + randomInt(VERSIONS_PER_ROW);
+  else if (outcomes.length === 0) return version;
 
-  if (changes.length > 0) {
-    version += changes.length * VERSIONS_PER_ROW + randomInt(VERSIONS_PER_ROW);
-    const tables = [...new Set(changes.map(({ table }) => table))];
-    for (const table of tables) {
-      const rows = changes.filter((change) => change.table === table);
-      const stored = rows.map((change) => toStored(change, user.id, version));
-      steps.set(`save_${table}`, upsert(table, stored));
-    }
-    const added = tables.map((table) => `(select count(*) from "save_${table}" where is_new)`).join(' + ');
-    steps.set(
-      'move_version',
-      sql`update users set sync_version = ${version}, row_count = row_count + ${sql.raw(added)} where id = ${user.id}`,
-    );
-    steps.set(
-      'note_version',
-      sql`insert into sync_points (user_id, version, made_at) values (${user.id}, ${version}, ${now})`,
-    );
-  }
-  if (outcomes.length > 0) {
-    steps.set(
-      'save_outcomes',
-      sql`insert into command_outcomes (user_id, ran_at, id, refusal, made_at) select ${user.id}, ${now}, outcome.*
-        from json_to_recordset(${JSON.stringify(outcomes)}::text::json) as outcome(id uuid, refusal jsonb, at timestamptz)`,
-    );
-  }
-
-  if (steps.size > 0) {
-    await tx
-      .with(...[...steps].map(([name, step]) => tx.$with(name, {}).as(step)))
-      .select({ done: sql`1` })
-      .from(sql`(select) once`)
-      .prepare(statementName([...steps.keys()].join()))
-      .execute();
-  }
+  const rows: { [Table in TableName]?: object[] } = {};
+  for (const change of changes) (rows[change.table] ??= []).push(toStored(change, userId, version));
+  const tables = Object.keys(rows).sort() as TableName[];
+  const ask = { userId, version, now, outcomes, ...rows };
+  await runFor(tx, `save ${tables.join()}`, (db, asks) => saveTo(tables, db, asks), ask);
   return version;
 }
