@@ -93,13 +93,13 @@ test('every tab follows a sign-out and the next account, which gets nothing of t
 test('a damaged cache is pulled again, with what was unsent', async ({ page, server }) => {
   await signUp(page, server);
   await addExpense(page, '5', 'Boba');
-  await expect.poll(() => damageCache(page, '"amountCents":500', '"amountCents":500')).toBe(1);
+  await expect.poll(() => damageCache(page, '[[500]]', '[[500]]')).toBe(1);
   await page.route('**/sync', (route) =>
     route.fulfill({ contentType: 'text/html', body: '<h1>Café Wi-Fi</h1>' }),
   );
   await addExpense(page, '7', 'Tacos');
   await expect(button(page, /not sent yet$/)).toBeVisible();
-  expect(await damageCache(page, '"amountCents":500', '"amountCents":900')).toBe(1);
+  expect(await damageCache(page, '[[500]]', '[[900]]')).toBe(1);
 
   await page.reload();
   await expect(page.getByText('This device needs a connection once')).toBeVisible();

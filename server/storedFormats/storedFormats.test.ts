@@ -1,5 +1,6 @@
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { unpack } from '@/core/basics/ledger/blocks';
 import { changeKey } from '@/core/basics/ledger/tables';
 import { rowsPrefix } from '@/src/sync/keys';
 import { createRowCache } from '@/src/sync/rowCache';
@@ -51,6 +52,14 @@ describe.each(fixtureNames)('%s', (format) => {
     expect(figuresOf(device, account)).toEqual(account.onDevice);
   });
 
+  test('a cache with one digit changed does not open', async () => {
+    const damaged = cache.map(([key, text]) => [
+      key,
+      text.replace(/\d(?=\D*$)/, (digit) => (Number(digit) + 1) % 10),
+    ]);
+    expect((await openDevice(null, account, new Map(damaged))).state.ready).toBe(false);
+  });
+
   test('each cached row is upgraded to what the migrated database holds', async () => {
     const device = await openDevice(app, account);
     await device.engine.sync();
@@ -64,8 +73,8 @@ describe.each(fixtureNames)('%s', (format) => {
     const stored = ({ stored }) => createRowCache(memoryStorage(stored), rowsPrefix(account.userId)).load();
     const rows = await stored(updated);
     expect(rows).toMatchObject({ isOutdated: false });
-    expect(new Set(rows.changes.map(changeKey))).toEqual(
-      new Set((await stored(fresh)).changes.map(changeKey)),
+    expect(new Set(unpack(rows.blocks).map(changeKey))).toEqual(
+      new Set(unpack((await stored(fresh)).blocks).map(changeKey)),
     );
 
     const keys = [...updated.stored.keys()];

@@ -72,8 +72,8 @@ describe('the network', () => {
 describe('storage', () => {
   it.each([
     ['is cut short', (text) => text.slice(0, -20)],
-    ['has another amount', (text) => text.replace('"amountCents":1,', '"amountCents":7,')],
-    ['is from a later release', (text) => seal({ ...unseal(text), format: 99 })],
+    ['has another amount', (text) => text.replace('\n[[1]]\n', '\n[[7]]\n')],
+    ['is from a later release', (text) => seal(unseal(text).replace(/"format":\d+/, '"format":99'))],
   ])('whose cache %s is pulled again, and the outbox kept', async (_, damage) => {
     await phone.spend(2);
     for (const key of phone.keysIn('rows')) phone.stored.set(key, damage(phone.stored.get(key)));

@@ -186,7 +186,8 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
     cursor = cached?.cursor ?? null;
     isOutdated = cached?.isOutdated ?? false;
     if (storedLoss) loss = lossSchema.safeParse(storedLoss).data ?? NO_LOSS;
-    replay(cached?.changes);
+    replica = createReplica(userId, cached?.blocks);
+    replay();
   });
 
   return {

@@ -1,5 +1,6 @@
 import { tryCommand } from '@/core/whole/commands/runCommand';
 import type { Id } from '@/core/basics/ids';
+import type { Block } from '@/core/basics/ledger/blocks';
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import { createRowStore } from '@/core/basics/ledger/rowStore';
 import { type Change, changeKey, rowKey, type TableName } from '@/core/basics/ledger/tables';
@@ -17,8 +18,8 @@ export interface Replica {
   rebase(pulled: Change[], unsent: Command[]): void;
 }
 
-export function createReplica(userId: Id): Replica {
-  const { ledger, put, forget } = createRowStore();
+export function createReplica(userId: Id, stored?: Block[]): Replica {
+  const { ledger, put, forget } = createRowStore(stored);
   /** For each row that the overlay changed, the server's, if it has one. */
   const beneath = new Map<string, { overlaid: Change; confirmed?: Change }>();
 

@@ -1,12 +1,12 @@
+import { type Block, unpack } from '@/core/basics/ledger/blocks';
 import { type Change, changeKey } from '@/core/basics/ledger/tables';
 import { ROW_FORMAT } from '@/core/basics/sync/rowFormat';
 import { compareText } from '@/core/basics/text/compareText';
-import { upgradeRow } from '@/core/whole/sync/upgradeRow';
-import { seal, unseal } from './seal';
+import { blocksOfPages, type PageHeader, readPage, writePage } from './page';
 import type { Storage } from './storage';
 
-/** Small enough to write again on every sync, and far below Android's limit for one key. */
-const ROWS_PER_PAGE = 200;
+/** Few enough to write again on every sync. */
+const SHORT_SPAN_ROWS = 200;
 
 /** The rows that changed after `since`, as they stood at `cursor`. */
 export interface Span {
@@ -15,19 +15,16 @@ export interface Span {
   changes: Change[];
 }
 
-interface Page extends Span {
-  format: number;
-  spanId: string;
-  pageCount: number;
-}
-
-export interface CachedRows extends Span {
+export interface CachedRows {
+  cursor: number;
+  /** Oldest first. A row can be in several, and the last has it as it is now. */
+  blocks: Block[];
   /** An earlier release stored them. They are upgraded, but the server may have filled in more. */
   isOutdated: boolean;
 }
 
-interface StoredSpan extends Span {
-  format: number;
+interface StoredSpan extends PageHeader {
+  blocks: Block[];
   keys: string[];
   isWhole: boolean;
 }
@@ -42,14 +39,18 @@ export interface RowCache {
   clear(keys?: string[]): Promise<void>;
 }
 
+const rowCount = ({ blocks }: StoredSpan): number => blocks.reduce((sum, { size }) => sum + size, 0);
+
 /** Earliest first, and of those the longest. Null when any page cannot be trusted. */
 function spansIn(entries: [string, string][]): StoredSpan[] | null {
   const spans = new Map<string, StoredSpan>();
-  for (const [key, text] of entries) {
-    const page = unseal(text) as Page | undefined;
-    if (!page || page.format > ROW_FORMAT) return null;
-    const span = spans.get(page.spanId) ?? { ...page, changes: [], keys: [], isWhole: false };
-    span.changes.push(...(page.format < ROW_FORMAT ? page.changes.map(upgradeRow) : page.changes));
+  // Not every storage answers in key order, and days are added up fastest oldest first.
+  for (const [key, text] of [...entries].sort(([a], [b]) => compareText(a, b))) {
+    // A browser's storage can hold other things than text.
+    const page = readPage(String(text));
+    if (!page) return null;
+    const span = spans.get(page.spanId) ?? { ...page, blocks: [], keys: [], isWhole: false };
+    span.blocks.push(...page.blocks);
     span.isWhole = span.keys.push(key) === page.pageCount;
     spans.set(page.spanId, span);
   }
@@ -96,28 +97,26 @@ export function createRowCache(storage: Storage, prefix: string): RowCache {
       const covered = spans.filter((span) => span.cursor <= cursor && !chain.includes(span));
       if (covered.length > 0) await tidy(covered.flatMap(({ keys }) => keys));
       const isOutdated = chain.some(({ format }) => format < ROW_FORMAT);
-      return { since: 0, cursor, changes: chain.flatMap(({ changes }) => changes), isOutdated };
+      return { cursor, blocks: chain.flatMap(({ blocks }) => blocks), isOutdated };
     },
 
     async append(span, spanId) {
       // A short last span is taken in, or every sync would leave a page behind. The first span never is:
       // after another tab has cleared the cache, an older state would come back looking whole.
-      const joined = last && last.since > 0 && last.changes.length < ROWS_PER_PAGE ? last : undefined;
-      const rows = [...(joined?.changes ?? []), ...span.changes];
-      const changes = [...new Map(rows.map((change) => [changeKey(change), change])).values()];
-      const pageCount = Math.max(1, Math.ceil(changes.length / ROWS_PER_PAGE));
+      const joined = last && last.since > 0 && rowCount(last) < SHORT_SPAN_ROWS ? last : undefined;
+      const rows = [...unpack(joined?.blocks ?? []), ...span.changes];
+      const pages = blocksOfPages([...new Map(rows.map((change) => [changeKey(change), change])).values()]);
       const { since } = joined ?? span;
-      const header = { format: ROW_FORMAT, spanId, pageCount, since, cursor: span.cursor };
+      const header = { format: ROW_FORMAT, spanId, pageCount: pages.length, since, cursor: span.cursor };
       const folder = `${prefix}${String(span.cursor).padStart(16, '0')}/${spanId}/`;
-      const keys = Array.from({ length: pageCount }, (_, index) => folder + index);
-      const writes = keys.map(async (key, index) => {
-        const part = changes.slice(index * ROWS_PER_PAGE, (index + 1) * ROWS_PER_PAGE);
-        await storage.set(key, seal({ ...header, changes: part } satisfies Page));
-      });
+      const keys = pages.map((_, index) => folder + String(index).padStart(5, '0'));
+      const writes = pages.map(async (blocks, index) =>
+        storage.set(keys[index]!, writePage({ ...header, blocks })),
+      );
       // None may still be on its way when a failure is cleared up.
       await Promise.allSettled(writes);
       await Promise.all(writes);
-      last = { ...header, changes, keys, isWhole: true };
+      last = { ...header, blocks: pages.flat(), keys, isWhole: true };
       if (joined) await tidy(joined.keys);
     },
 

@@ -1,26 +1,38 @@
-const CHECKSUM_LENGTH = 8;
+/** The largest prime under 2³². */
+const MODULUS = 4_294_967_291;
+/** The sums of this many words are still exact in a double. */
+const WORDS_AT_ONCE = 1_024;
+const CHECKSUM_LENGTH = 16;
+/** Keeps the text's last bytes from being the ones that fill no word. */
+const PADDING = '\n  ';
 
-/** FNV-1a with a rotation, four bytes at a time: it reads a whole history on every start. */
+const hex = (sum: number): string => sum.toString(16).padStart(8, '0');
+
+/**
+ * Fletcher's two sums of all that follows the checksum's place, four bytes at a time. Every start reads a whole
+ * history through this loop, and on Hermes a hash that multiplies takes more than twice as long.
+ */
 function checksumOf(text: string): string {
-  const bytes = new TextEncoder().encode(`${text}   `);
-  const words = new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length >> 2);
-  let hash = bytes.length;
-  // Hermes would look both of these up on every turn, which takes longer than the sum itself.
-  const [{ imul }, { length }] = [Math, words];
-  for (let index = 0; index < length; index += 1) {
-    hash = imul(((hash << 5) | (hash >>> 27)) ^ words[index]!, 0x01000193);
+  const bytes = new TextEncoder().encode(text);
+  const words = new Uint32Array(bytes.buffer, bytes.byteOffset, bytes.length >> 2);
+  let [sum, sumOfSums] = [bytes.length, 0];
+  for (let at = CHECKSUM_LENGTH / 4; at < words.length;) {
+    for (const end = Math.min(words.length, at + WORDS_AT_ONCE); at < end; at += 1) {
+      sum += words[at]!;
+      sumOfSums += sum;
+    }
+    sum %= MODULUS;
+    sumOfSums %= MODULUS;
   }
-  return (hash >>> 0).toString(16).padStart(CHECKSUM_LENGTH, '0');
+  return hex(sum) + hex(sumOfSums);
 }
 
-/** JSON behind its checksum. */
-export function seal(value: unknown): string {
-  const json = JSON.stringify(value);
-  return checksumOf(json) + json;
-}
+/** The text behind its checksum. */
+export const seal = (text: string): string =>
+  checksumOf(' '.repeat(CHECKSUM_LENGTH) + text + PADDING) + text + PADDING;
 
 /** Undefined when the text is not as it was sealed. */
-export function unseal(text: string): unknown {
-  const json = String(text).slice(CHECKSUM_LENGTH);
-  return String(text).startsWith(checksumOf(json)) ? JSON.parse(json) : undefined;
+export function unseal(sealed: string): string | undefined {
+  const isWhole = sealed.endsWith(PADDING) && sealed.startsWith(checksumOf(sealed));
+  return isWhole ? sealed.slice(CHECKSUM_LENGTH, -PADDING.length) : undefined;
 }

@@ -1,3 +1,4 @@
+import type { Columns } from './columns';
 import type { Field, RowSource, TableName, Tables } from './tables';
 
 /** One user's rows in memory, with the indexes and cached figures built on them. */
@@ -16,6 +17,8 @@ export interface Tally<Table extends TableName, State> {
   table: Table;
   start: () => State;
   count: (state: State, row: Tables[Table], sign: 1 | -1) => void;
+  /** Counts many rows at once, without their being built. See `tallyColumns`. */
+  countColumns?: (state: State, columns: Columns<Table>, sign: 1 | -1) => void;
 }
 
 /**
@@ -39,23 +42,3 @@ export function derive<Args extends unknown[], Value>(
 }
 
 export type Groups<Row> = Map<string, Row[]>;
-
-/** Live rows grouped by a computed key. */
-export function grouping<Table extends TableName>(
-  table: Table,
-  keyOf: (row: Tables[Table]) => string,
-): (ledger: Ledger) => Groups<Tables[Table]> {
-  return tally(
-    table,
-    (): Groups<Tables[Table]> => new Map(),
-    (groups, row, sign) => {
-      const key = keyOf(row);
-      const group = groups.get(key);
-      if (!group) groups.set(key, [row]);
-      else if (sign > 0) group.push(row);
-      else if (group.length === 1) groups.delete(key);
-      // From the end, because the rows that change are mostly recent.
-      else group.splice(group.lastIndexOf(row), 1);
-    },
-  );
-}

@@ -1,14 +1,16 @@
+import type { Block } from './blocks';
+import { type Columns, idsBy } from './columns';
 import { createFigureCache } from './figureCache';
-import { grouping, type Groups, type Ledger, type Tally } from './ledger';
+import type { Groups, Ledger, Tally } from './ledger';
+import { createTableRows, type TableRows } from './tableRows';
 import type { Change, Field, TableName, Tables } from './tables';
 
-type Row = Tables[TableName];
-
 interface TableState {
-  rows: Map<string, Change>;
+  rows: TableRows;
   revision: number;
   tallies: Map<Tally<TableName, unknown>, unknown>;
-  indexes: Map<string, (ledger: Ledger) => Groups<Row>>;
+  /** For each field, the ids of the live rows with each value. */
+  indexes: Map<string, (ledger: Ledger) => Groups<string>>;
 }
 
 export interface RowStore {
@@ -18,6 +20,8 @@ export interface RowStore {
   forget(table: TableName, id: string): void;
 }
 
+const NO_ROWS: readonly never[] = Object.freeze([]);
+
 function recount({ tallies }: TableState, previous: Change | undefined, next: Change | undefined): void {
   tallies.forEach((running, { count }) => {
     if (previous && !previous.deleted) count(running, previous.row, -1);
@@ -25,14 +29,16 @@ function recount({ tallies }: TableState, previous: Change | undefined, next: Ch
   });
 }
 
-export function createRowStore(): RowStore {
+/** It starts with the rows of `stored`, of which a later block has the newer ones. */
+export function createRowStore(stored: Block[] = []): RowStore {
   const tables = new Map<TableName, TableState>();
   const figures = createFigureCache();
 
   function stateOf(table: TableName): TableState {
     let state = tables.get(table);
     if (!state) {
-      state = { rows: new Map(), revision: 0, tallies: new Map(), indexes: new Map() };
+      const rows = createTableRows(stored.filter((block) => block.table === table));
+      state = { rows, revision: 0, tallies: new Map(), indexes: new Map() };
       tables.set(table, state);
     }
     return state;
@@ -40,49 +46,43 @@ export function createRowStore(): RowStore {
 
   const read = (table: TableName): TableState => figures.noteRead(stateOf(table));
 
-  function indexOf<Table extends TableName>(table: Table, field: Field<Table>): Groups<Tables[Table]> {
+  function indexOf<Table extends TableName>(table: Table, field: Field<Table>): Groups<string> {
     const { indexes } = stateOf(table);
-    if (!indexes.has(field)) {
-      indexes.set(
-        field,
-        grouping(table, (row) => row[field] as string),
-      );
-    }
-    return indexes.get(field)!(ledger) as Groups<Tables[Table]>;
+    if (!indexes.has(field)) indexes.set(field, idsBy(table, field));
+    return indexes.get(field)!(ledger);
   }
 
   function replace(table: TableName, id: string, next: Change | undefined): void {
     const state = stateOf(table);
-    // A start puts every row before any tally is asked for.
-    if (state.tallies.size > 0) recount(state, state.rows.get(id), next);
-    if (next) state.rows.set(id, next);
-    else state.rows.delete(id);
+    // A first sync puts every row before any tally is asked for.
+    if (state.tallies.size > 0) recount(state, state.rows.peek(id), next);
+    state.rows.set(id, next);
     state.revision += 1;
   }
 
   const ledger: Ledger = {
-    peek: (table, id) => read(table).rows.get(id) as Change<typeof table> | undefined,
+    peek: (table, id) => read(table).rows.peek(id) as Change<typeof table> | undefined,
     get(table, id) {
       const stored = ledger.peek(table, id);
       return stored?.deleted ? undefined : stored?.row;
     },
-    all(table) {
-      return figures.cached(stateOf(table), [], () => {
-        const live: Row[] = [];
-        read(table).rows.forEach(({ row, deleted }) => deleted || live.push(row));
-        return live as Tables[typeof table][];
-      });
+    all: (table) =>
+      figures.cached(stateOf(table), [], () => read(table).rows.live() as Tables[typeof table][]),
+    where(table, field, value) {
+      const ids = indexOf(table, field).get(value);
+      if (!ids) return NO_ROWS;
+      const { rows } = stateOf(table);
+      return ids.map((id) => rows.peek(id)!.row as Tables[typeof table]);
     },
-    where: (table, field, value) => indexOf(table, field).get(value)?.slice() ?? [],
     valuesOf: (table, field) => indexOf(table, field).keys(),
     running<Table extends TableName, State>(definition: Tally<Table, State>) {
       const state = read(definition.table);
       const tallies = state.tallies as Map<unknown, unknown>;
       if (!tallies.has(definition)) {
-        const running = definition.start();
-        state.rows.forEach(
-          ({ row, deleted }) => deleted || definition.count(running, row as Tables[Table], 1),
-        );
+        const { start, count, countColumns } = definition;
+        const running = start();
+        if (!countColumns) state.rows.live().forEach((row) => count(running, row as Tables[Table], 1));
+        else state.rows.liveColumns().forEach((batch) => countColumns(running, batch as Columns<Table>, 1));
         tallies.set(definition, running);
       }
       return tallies.get(definition) as State;

@@ -18,7 +18,8 @@ export type Entry = Transaction | Income;
 export const isExpense = (entry: Entry): entry is Transaction => 'merchant' in entry;
 
 /** "Unlogged spending" stands for many purchases, and shrinks by itself as they come in. */
-export const isGap = (rows: RowSource, { id }: Entry): boolean => !!rows.peek('balanceChecks', id);
+export const isGap = (rows: RowSource, { id }: Pick<Entry, 'id'>): boolean =>
+  !!rows.peek('balanceChecks', id);
 
 export const rowBehind = (rows: RowSource, { bankTxnId }: Entry): BankRow | undefined =>
   bankTxnId === null ? undefined : live(rows, 'bankRows', bankRowId(bankTxnId));

@@ -55,11 +55,11 @@ function noDailyTotal(): DailyTotal {
       this.total += cents;
       const last = days.length - 1;
       // Most entries are on the newest day yet, or after it.
-      if (last < 0 || day > days[last]!) {
+      if (day === days[last]) amounts[last]! += cents;
+      else if (last < 0 || day > days[last]!) {
         days.push(day);
         amounts.push(cents);
-      } else if (day === days[last]) amounts[last]! += cents;
-      else addEarlier(day, cents);
+      } else addEarlier(day, cents);
       if (starts) sums[periodIndex(starts, day)]! += cents;
     },
     between(from, to) {

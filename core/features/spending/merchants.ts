@@ -1,16 +1,37 @@
-import { derive, grouping, type Ledger } from '@/core/basics/ledger/ledger';
+import { tallyColumns } from '@/core/basics/ledger/columns';
+import { derive, type Groups, type Ledger } from '@/core/basics/ledger/ledger';
 import { oldestFirst } from '@/core/basics/ledger/order';
 import { foldText } from '@/core/basics/text/cleanText';
 import { isGap } from '@/core/features/bank/sides';
 import type { Category, Transaction } from './records';
 
+type Visit = Pick<Transaction, 'id' | 'merchant' | 'date' | 'createdAt'>;
+
 interface Merchant {
   /** Its transactions, in one group for each way that it was spelled. */
-  spellings: Transaction[][];
+  spellings: Visit[][];
   visits: number;
 }
 
-const bySpelling = grouping('transactions', (transaction) => transaction.merchant);
+const bySpelling = tallyColumns(
+  'transactions',
+  (): Groups<Visit> => new Map(),
+  (groups, column, sign) => {
+    const [ids, dates, times] = [column('id'), column('date'), column('createdAt')];
+    column('merchant').forEach((merchant, at) => {
+      const visit = { id: ids[at]!, merchant, date: dates[at]!, createdAt: times[at]! };
+      const group = groups.get(merchant);
+      if (!group) groups.set(merchant, [visit]);
+      else if (sign > 0) group.push(visit);
+      else if (group.length === 1) groups.delete(merchant);
+      else
+        group.splice(
+          group.findLastIndex(({ id }) => id === visit.id),
+          1,
+        );
+    });
+  },
+);
 
 /** By folded name, most used first. Typing reads this and copies no transactions. */
 const merchants = derive((ledger): Map<string, Merchant> => {
@@ -24,15 +45,15 @@ const merchants = derive((ledger): Map<string, Merchant> => {
   return new Map([...byName].sort(([, a], [, b]) => b.visits - a.visits));
 });
 
-const latest = (transactions: Transaction[]): Transaction =>
-  transactions.reduce((newest, next) => (oldestFirst(newest, next) < 0 ? next : newest));
+const latest = (visits: Visit[]): Visit =>
+  visits.reduce((newest, next) => (oldestFirst(newest, next) < 0 ? next : newest));
 
-const lastVisit = ({ spellings }: Merchant): Transaction => latest(spellings.map(latest));
+const lastVisit = ({ spellings }: Merchant): Visit => latest(spellings.map(latest));
 
 /** The category last used for this merchant, however it was capitalised. */
 export function rememberedCategory(ledger: Ledger, merchant: string): Category | undefined {
   const known = merchants(ledger).get(foldText(merchant));
-  return known && lastVisit(known).category;
+  return known && ledger.get('transactions', lastVisit(known).id)?.category;
 }
 
 /** The most used merchants that have a word starting with what was typed, as they were last spelled. */

@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
+import { unpack } from '@/core/basics/ledger/blocks';
 import { rowsPrefix } from '@/src/sync/keys';
 import { createRowCache } from '@/src/sync/rowCache';
 import { memoryStorage } from '@/src/sync/testing/memoryStorage';
@@ -23,5 +24,7 @@ export function readFixture(name) {
 /** The fixture's cached rows, as today's app reads them. */
 export async function cachedRows(name) {
   const { account, cache } = readFixture(name);
-  return (await createRowCache(memoryStorage(new Map(cache)), rowsPrefix(account.userId)).load()).changes;
+  return unpack(
+    (await createRowCache(memoryStorage(new Map(cache)), rowsPrefix(account.userId)).load()).blocks,
+  );
 }

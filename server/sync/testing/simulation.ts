@@ -101,7 +101,7 @@ export async function simulate(
 
   function damageCache({ stored }) {
     const key = random.pick([...stored.keys()].filter((key) => key.includes('/rows/')));
-    if (key) stored.set(key, stored.get(key).replace(/Pct":\d/, 'Pct":-1'));
+    if (key) stored.set(key, stored.get(key).replace(/\n\[\[\d/, '\n[[-1'));
   }
 
   async function dropAll(messages) {
