@@ -69,7 +69,7 @@ const MENU: Record<string, { icon: IconName; title: string; caption: string; hre
     {
       icon: 'settings-outline',
       title: 'Settings',
-      caption: 'Your split, theme, reminders and data',
+      caption: 'Your choices, account and data',
       href: '/settings',
     },
   ],

@@ -17,10 +17,10 @@ type GoalFigures = TeenSummary['goals'][number];
 export const savedOfTarget = ({ savedCents, targetCents }: GoalFigures, money: MoneyFormatter): string =>
   `${money(savedCents, formatMoneyShort)} of ${money(targetCents, formatMoneyShort)}`;
 
-const atLeastOfTarget = (goal: GoalFigures, money: MoneyFormatter): string =>
-  goal.percent > 0
-    ? `At least ${savedOfTarget(goal, money)}`
-    : `Saving toward ${money(goal.targetCents, formatMoneyShort)}`;
+function atLeastOfTarget(goal: GoalFigures, money: MoneyFormatter): string {
+  if (goal.percent === 0) return `Saving toward ${money(goal.targetCents, formatMoneyShort)}`;
+  return `${goal.percent < 100 ? 'At least ' : ''}${savedOfTarget(goal, money)}`;
+}
 
 /** A goal's row in a `ListCard`, for its owner or a parent. `children` go beside its amounts, and `note` below. */
 export function GoalBar({

@@ -57,7 +57,7 @@ test('on December 31 the projection is the balance, and a day later it looks a y
   budget.today = '2028-01-01';
   expect(outlook(budget)).toMatchObject({
     yearEnd: '2028-12-31',
-    buckets: { spend: { yearEndCents: 212_500 } },
+    buckets: { spend: { yearEndCents: 30_000 } },
   });
 });
 

@@ -55,21 +55,22 @@ function recentChange(ledger: Ledger, today: Day): PerBucket<Cents> {
 }
 
 /**
- * What the paydays before a new user's first one would have added, so that their pay is averaged over the days it
- * covers and not over days with no budget. Spend gets none, as its share is there to be spent.
+ * A new user's pay is averaged over the days that it covers, and not over days with no budget.
+ * Their Spend is not carried upward: what it holds is for the days to payday.
  */
-function payBeforeStart(ledger: Ledger, today: Day): PerBucket<Cents> {
+function evenedOut(ledger: Ledger, today: Day, change: PerBucket<Cents>): PerBucket<Cents> {
   const paychecks = paychecksInOrder(ledger);
-  const firstOn = paychecks[0]?.date ?? today;
-  const lastOn = paychecks.at(-1)?.date ?? today;
-  const coveredUntil = nextPaydayOf(ledger, today) ?? oneCycleAfter(ledger, lastOn);
-  const days = Math.max(daysBetween(firstOn, coveredUntil), daysBetween(firstOn, today) + 1);
-  const shares = days < RECENT_DAYS ? paychecks.map(sharesOf) : [];
-  return perBucket((bucket) =>
-    bucket === 'spend'
-      ? 0
-      : (shares.reduce((sum, share) => sum + share[bucket], 0) * (RECENT_DAYS - days)) / days,
-  );
+  const [first, last] = [paychecks[0], paychecks.at(-1)];
+  if (!first || !last) return change;
+  const coveredUntil = nextPaydayOf(ledger, today) ?? oneCycleAfter(ledger, last.date);
+  const days = Math.max(daysBetween(first.date, coveredUntil), daysBetween(first.date, today) + 1);
+  if (days >= RECENT_DAYS) return change;
+  const shares = paychecks.map(sharesOf);
+  return perBucket((bucket) => {
+    if (bucket === 'spend') return Math.min(0, change.spend);
+    const paidCents = shares.reduce((sum, share) => sum + share[bucket], 0);
+    return change[bucket] + (paidCents * (RECENT_DAYS - days)) / days;
+  });
 }
 
 /** Each bucket carried on to December 31 at its recent daily average, with no interest or returns. It can run out, and no more. */
@@ -79,8 +80,7 @@ export const projections = derive((ledger, today: Day): Projections => {
   const daysLeft = daysBetween(today, yearEnd);
   const daysBack = Math.max(RECENT_DAYS, daysBetween(`${year}-01-01`, today));
   const current = balances(ledger);
-  const [change, earlierPay] = [recentChange(ledger, today), payBeforeStart(ledger, today)];
-  const recent = perBucket((bucket) => change[bucket] + earlierPay[bucket]);
+  const recent = evenedOut(ledger, today, recentChange(ledger, today));
   const atYearEnd = perBucket((bucket) =>
     Math.max(
       Math.min(0, current[bucket]),
