@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
-import { createWalk } from './walk';
+import { createWalk, keeping } from './walk';
 
 /** Drops zeros, and adds up each run of odd numbers. */
 function step(made, item) {
@@ -14,10 +14,14 @@ it('gives what a walk from the start would, and leaves its earlier answers as th
   fc.assert(
     fc.property(fc.array(edit), (edits) => {
       const walk = createWalk();
+      const copy = createWalk();
       let items = [];
       const answers = edits.map(({ kept, added, unsettledFrom }) => {
         items = [...items.slice(0, kept), ...added];
-        return [walk(items, step, unsettledFrom), createWalk()(items, step)];
+        const made = walk(items, step, unsettledFrom);
+        // A second walk follows the first, as figures do, though not at every turn.
+        if (kept % 3) expect(copy(made, keeping(Boolean))).toEqual(made);
+        return [made, createWalk()(items, step)];
       });
       for (const [resumed, afresh] of answers) expect(resumed).toEqual(afresh);
     }),

@@ -14,10 +14,15 @@ export type Walk<Item, Made> = (
   unsettledFrom?: number,
 ) => Made[];
 
+/** For each list that a walk made: how many entries it took over from the one made before it. */
+const origins = new WeakMap<readonly unknown[], { walk: object; turn: number; keptLength: number }>();
+
 /** How many entries two lists have in common at their start. */
 export function sharedLength(a: readonly unknown[], b: readonly unknown[]): number {
   const most = Math.min(a.length, b.length);
-  let length = a === b ? most : 0;
+  const [earlier, later] = [origins.get(a), origins.get(b)];
+  const follows = earlier && later?.walk === earlier.walk && later.turn === earlier.turn + 1;
+  let length = a === b ? most : follows ? later.keptLength : 0;
   while (length < most && a[length] === b[length]) length += 1;
   return length;
 }
@@ -25,7 +30,7 @@ export function sharedLength(a: readonly unknown[], b: readonly unknown[]): numb
 export function createWalk<Item, Made>(): Walk<Item, Made> {
   let walked: readonly Item[] = [];
   let made: Made[] = [];
-  let settled = 0;
+  let [settled, turn] = [0, 0];
   // How `made` stood before each step.
   const lengths = [0];
   const lasts: (Made | undefined)[] = [undefined];
@@ -35,6 +40,7 @@ export function createWalk<Item, Made>(): Walk<Item, Made> {
     if (from === items.length && from === walked.length) return made;
     settled = from;
     made = made.slice(0, lengths[from]);
+    origins.set(made, { walk: lengths, turn: (turn += 1), keptLength: Math.max(0, made.length - 1) });
     if (made.length > 0) made[made.length - 1] = lasts[from]!;
     for (let index = from; index < items.length; index += 1) {
       step(made, items[index]!, index, items);

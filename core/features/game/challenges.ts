@@ -1,5 +1,6 @@
 import { type Id, nameId } from '@/core/basics/ids';
 import { derive, type Ledger } from '@/core/basics/ledger/ledger';
+import { countBefore } from '@/core/basics/ledger/order';
 import { shareOf, sumCents } from '@/core/basics/money/sum';
 import { compareText } from '@/core/basics/text/compareText';
 import { addDays, type Day } from '@/core/basics/time/day';
@@ -42,7 +43,7 @@ export function noSpendDays(ledger: Ledger, from: Day, to: Day): Day[] {
 
 /** A day counts only once the user has vouched for it on a later one, so logging nothing wins nothing. */
 const vouchedAfter = (ledger: Ledger, day: Day): Day | null =>
-  confirmedDays(ledger).find((confirmed) => confirmed > day) ?? null;
+  confirmedDays(ledger)[countBefore(confirmedDays(ledger), (confirmed) => confirmed <= day)] ?? null;
 
 /** Whether the next word on a day was a balance check that found unlogged spending. */
 function isInGap(ledger: Ledger, day: Day): boolean {

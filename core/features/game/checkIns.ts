@@ -1,16 +1,24 @@
 import { type Id, nameId } from '@/core/basics/ids';
-import { derive, type Ledger } from '@/core/basics/ledger/ledger';
+import { derive, type Ledger, tally } from '@/core/basics/ledger/ledger';
+import { countBefore, keepInOrder } from '@/core/basics/ledger/order';
+import { deriveAlong } from '@/core/basics/ledger/walk';
 import { addDays, type Day } from '@/core/basics/time/day';
 import { daysFrom } from '@/core/features/insights/spentBetween';
 import { safeToSpend } from '@/core/features/period/safeToSpend';
+import type { CheckIn } from './records';
 
 const LONGEST_STRIP = 35;
 const STRIP_WITHOUT_PAYDAY = 14;
 
 export const checkInId = (day: Day): Id => nameId('check-in', day);
 
+const checkInsInOrder = tally('checkIns', (): CheckIn[] => [], keepInOrder);
+
 /** Oldest first. */
-export const checkInDays = derive((ledger): Day[] => [...ledger.valuesOf('checkIns', 'date')].sort());
+export const checkInDays = deriveAlong(
+  (ledger) => checkInsInOrder(ledger).slice(),
+  (days: Day[], { date }) => date !== days[days.length - 1] && days.push(date),
+);
 
 export const lastCheckInOn = (ledger: Ledger): Day | null => checkInDays(ledger).at(-1) ?? null;
 
@@ -23,9 +31,14 @@ const balanceCheckDays = derive((ledger): Day[] =>
 );
 
 /** Each day on which the user vouched for their entries, by a check-in or a balance check. Oldest first. */
-export const confirmedDays = derive((ledger): Day[] =>
-  [...new Set([...checkInDays(ledger), ...balanceCheckDays(ledger)])].sort(),
-);
+export const confirmedDays = derive((ledger): Day[] => {
+  const days = checkInDays(ledger).slice();
+  for (const day of balanceCheckDays(ledger)) {
+    const at = countBefore(days, (other) => other < day);
+    if (days[at] !== day) days.splice(at, 0, day);
+  }
+  return days;
+});
 
 export interface StripDay {
   day: Day;

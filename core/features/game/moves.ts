@@ -135,14 +135,13 @@ export const uncheckedCount = (lists: Checklist[]): number =>
   lists.flatMap(({ moves }) => moves).filter(({ moved }) => !moved).length;
 
 /** Only the last few weeks are read, so asking about another day costs the same with any history. */
-function unfinished(ledger: Ledger, today: Day): Checklist[] {
+const unfinished = derive((ledger, today: Day): Checklist[] => {
   const groups = incomeGroups(ledger);
-  const oldest = addDays(today, -DAYS_TO_MOVE - DAYS_IN_VIEW_LATE);
   return groups
-    .slice(countDatedBefore(groups, oldest))
+    .slice(countDatedBefore(groups, addDays(today, -DAYS_TO_MOVE - DAYS_IN_VIEW_LATE)))
     .map((incomes) => checklistOfGroup(ledger, incomes, today))
     .filter(({ moves }) => moves.some(({ moved }) => !moved));
-}
+});
 
 /** Inside their 7 days with money still to move. */
 export const openChecklists = derive((ledger, today: Day): Checklist[] =>

@@ -30,13 +30,12 @@ export interface GoalsOverview {
 
 export const goalsOverview = derive((ledger): GoalsOverview => {
   const goals = [...ledger.all('goals')].sort(soonestGoal);
+  const stageOfEach = goals.map((goal) => stageOf(ledger, goal));
   const at = (...stages: GoalStage[]): Goal[] =>
-    goals.filter((goal) => stages.includes(stageOf(ledger, goal)));
+    goals.filter((_, index) => stages.includes(stageOfEach[index]!));
+  const holding = at('active', 'completed');
   const bucketCents = balances(ledger).goals;
-  const assignedCents = at('active', 'completed').reduce(
-    (total, goal) => total + goalProgress(ledger, goal).savedCents,
-    0,
-  );
+  const assignedCents = holding.reduce((total, goal) => total + goalProgress(ledger, goal).savedCents, 0);
   return {
     active: at('active'),
     trophies: at('completed', 'bought').sort((a, b) => compareText(b.completedAt ?? '', a.completedAt ?? '')),
@@ -44,7 +43,7 @@ export const goalsOverview = derive((ledger): GoalsOverview => {
     bucketCents,
     assignedCents,
     unassignedCents: bucketCents - assignedCents,
-    targetCents: at('active', 'completed').reduce((total, goal) => total + goal.targetCents, 0),
+    targetCents: holding.reduce((total, goal) => total + goal.targetCents, 0),
   };
 });
 

@@ -3,6 +3,7 @@ import { countBefore, keepInOrder } from '@/core/basics/ledger/order';
 import { changesIn, deriveAlong, keeping, walkFor } from '@/core/basics/ledger/walk';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import { covers, checksInOrder } from '@/core/features/balanceCheck/checks';
+import { isDueByWeek } from '@/core/features/bills/dueDates';
 import { settlementOf } from '@/core/features/bills/unpaid';
 import { periodIndex } from '@/core/features/buckets/dailyTotals';
 import { sharesOf } from '@/core/features/income/allocate';
@@ -34,7 +35,9 @@ export const heldForBills = derive((ledger): Cents[] => {
     (first, { paidOn }) => (paidOn ? Math.min(first, periodIndex(starts, paidOn)) : first),
     records.length,
   );
-  return walkFor<PaydayRecord, Cents>(ledger, changedPayments, [ledger.all('bills')])(
+  // Of a bill itself, all that matters is which due date a payment settles.
+  const weekly = ledger.all('bills').flatMap((bill) => (isDueByWeek(bill) ? bill.id : []));
+  return walkFor<PaydayRecord, Cents>(ledger, changedPayments, weekly)(
     records,
     (cents, { start, held }) => cents.push(held ? stillNeeded(ledger, held, start) : 0),
     firstTouched,
@@ -61,16 +64,19 @@ export const loggedLate = derive((ledger): Cents[] => {
   return cents;
 });
 
+const explainedByDay = derive((ledger) =>
+  checksInOrder(ledger).flatMap(({ date, explained }) =>
+    Object.entries(explained).map(([day, spendCents]) => ({ day, spendCents, statedOn: date })),
+  ),
+);
+
 /** Entries added behind a stated balance change nothing on the paydays between their date and that balance. */
 export const behindStatedBalances = derive((ledger): Cents[] => {
   const { starts } = paydays(ledger);
   const cents = new Array<Cents>(starts.length).fill(0);
-  for (const { date, explained } of checksInOrder(ledger)) {
-    for (const [day, spendCents] of Object.entries(explained)) {
-      for (let index = periodIndex(starts, day); index < periodIndex(starts, date); index += 1) {
-        cents[index]! += spendCents;
-      }
-    }
+  for (const { day, spendCents, statedOn } of explainedByDay(ledger)) {
+    const end = periodIndex(starts, statedOn);
+    for (let index = periodIndex(starts, day); index < end; index += 1) cents[index]! += spendCents;
   }
   return cents;
 });

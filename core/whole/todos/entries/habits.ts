@@ -13,7 +13,7 @@ const RECAP_NEWS_DAYS = 7;
 /** Once done, it stays as the strip of days to payday. */
 export const checkIn: Source = (ledger, today) => {
   if (!safeToSpend(ledger, today).hasEntries) return [];
-  const isDone = confirmedDays(ledger).lastIndexOf(today) >= 0;
+  const isDone = confirmedDays(ledger).findLast((day) => day <= today) === today;
   return [{ urgency: isDone ? 'done' : 'soon', title: isDone ? 'Checked in' : 'Daily check-in', route: '/' }];
 };
 
