@@ -20,3 +20,14 @@ export async function liveRows(
   );
   return rows.map(({ table, row }) => fromStored(table, row));
 }
+
+/** It changes with every write to one of these tables, and costs the same however many rows they hold. */
+export async function newestVersion(db: Database, userId: Id, tables: readonly TableName[]): Promise<number> {
+  const each = tables.map(
+    (table) => sql`(select max(version) from ${sql.raw(layouts[table].name)} where user_id = ${userId})`,
+  );
+  const { rows } = await db.execute<{ version: string | null }>(
+    sql`select greatest(${sql.join(each, sql`, `)}) as version`,
+  );
+  return Number(rows[0]!.version);
+}
