@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { ConfirmIdentity } from '@/components/account/ConfirmIdentity';
+import { LostMailbox } from '@/components/account/LostMailbox';
 import { CodeForm } from '@/components/signIn/CodeForm';
 import { EmailForm } from '@/components/signIn/EmailForm';
 import { Loading, Unavailable } from '@/components/ui/EmptyState';
@@ -28,8 +29,12 @@ export default function ChangeEmail(): ReactElement {
       </Screen>
     );
   }
-  if (!account.isConfirmed)
-    return <ConfirmIdentity account={account} submitLabel="Continue" onConfirmed={refetch} />;
+  if (!account.isConfirmed && !account.mailboxWait?.isOver)
+    return (
+      <ConfirmIdentity account={account} submitLabel="Continue" onConfirmed={refetch}>
+        <LostMailbox account={account} onStarted={refetch} />
+      </ConfirmIdentity>
+    );
   if (sent)
     return (
       <CodeForm

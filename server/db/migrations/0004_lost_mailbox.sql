@@ -1,0 +1,1 @@
+ALTER TABLE "sessions" ADD COLUMN "mailbox_lost_at" timestamp with time zone;
