@@ -1,30 +1,37 @@
 import { Parser } from 'htmlparser2';
+import { remembered } from '@/core/basics/remembered';
 import { isState } from '@/core/features/bank/merchants/places';
 import { MAX_FILE_ROWS } from './fileText';
 import type { FileAccount, Table } from './reading';
 
 const TOP_CHARACTERS = 5000;
 const NAME_WIDTH = 32;
+const ACCOUNT_TAGS = ['CURDEF', 'ACCTTYPE', 'ACCTID', 'ORG'];
+const TRANSACTION_TAGS = ['DTPOSTED', 'DTUSER', 'DTTRAN', 'NAME', 'MEMO', 'TRNTYPE', 'TRNAMT'];
 
 export const isOfx = (text: string): boolean => /<OFX[\s>]/i.test(text.slice(0, TOP_CHARACTERS));
 
-/** The first value of each tag. OFX 1 leaves its values unclosed, so a value is whatever follows its tag. */
-function valuesIn(markup: string): Map<string, string> {
-  const values = new Map<string, string>();
-  let tag: string | null = null;
+/** Gives the first value of each of these tags. OFX 1 leaves its values unclosed, so one is whatever follows its tag. */
+function valueReader(tags: readonly string[]): (markup: string) => string[] {
+  const placeOf = remembered((name: string) => tags.indexOf(name.toUpperCase()));
+  let values: string[] = [];
+  let open = -1;
   const parser = new Parser(
     {
       onopentagname(name) {
-        tag = values.has(name.toUpperCase()) ? null : name.toUpperCase();
-        if (tag) values.set(tag, '');
+        open = placeOf(name);
+        if (open >= 0 && values[open]) open = -1;
       },
-      ontext: (text) => tag && values.set(tag, values.get(tag) + text),
-      onclosetag: () => (tag = null),
+      ontext: (text) => open >= 0 && (values[open] += text),
+      onclosetag: () => (open = -1),
     },
     { xmlMode: true },
   );
-  parser.end(markup.slice(0, TOP_CHARACTERS));
-  return values;
+  return (markup) => {
+    [values, open] = [tags.map(() => ''), -1];
+    parser.parseComplete(markup.slice(0, TOP_CHARACTERS));
+    return values.map((value) => value.trim());
+  };
 }
 
 /** A name is cut at 32 characters, even in the middle of a word, and runs on in the memo. */
@@ -36,29 +43,24 @@ function wholeName(name: string, memo: string): string {
   return isBetweenWords ? `${name} ${memo}` : name + memo;
 }
 
-function accountIn(top: Map<string, string>): FileAccount {
-  const isSavings = /SAVINGS|MONEYMRKT/i.test(top.get('ACCTTYPE') ?? '');
-  return {
-    type: top.has('CCSTMTRS') ? 'card' : isSavings ? 'savings' : 'checking',
-    mask: (top.get('ACCTID') ?? '').replace(/\D/g, '').slice(-4),
-    bankName: top.get('ORG')?.trim() ?? '',
-  };
-}
-
 /** An OFX or QFX file as a table, so that one reader serves every kind. Undefined when it has too many rows. */
 export function ofxTable(text: string): Table | undefined {
   const [start = '', ...transactions] = text.split(/<STMTTRNP?>/i, MAX_FILE_ROWS + 2);
   if (transactions.length > MAX_FILE_ROWS) return undefined;
-  const top = valuesIn(start);
-  const currency = top.get('CURDEF')?.trim() ?? '';
+  const [currency = '', kind = '', number = '', bankName = ''] = valueReader(ACCOUNT_TAGS)(start);
+  const valuesIn = valueReader(TRANSACTION_TAGS);
   const rows = transactions.map((markup) => {
-    const values = valuesIn(markup.split(/<\/STMTTRN/i, 1)[0]!);
-    const [posted, made, pendingSince, name, memo, type, amount] = [
-      ...['DTPOSTED', 'DTUSER', 'DTTRAN', 'NAME', 'MEMO', 'TRNTYPE', 'TRNAMT'],
-    ].map((tag) => values.get(tag)?.trim() ?? '') as [string, string, string, string, string, string, string];
+    const end = markup.search(/<\/STMTTRN/i);
+    const [posted = '', made = '', pendingSince = '', name = '', memo = '', type = '', amount = ''] = valuesIn(
+      end < 0 ? markup : markup.slice(0, end),
+    );
     const status = pendingSince && !posted ? 'Pending' : '';
     return [made || posted || pendingSince, wholeName(name, memo), memo, type, amount, status, currency];
   });
-  const headings = ['Date', 'Description', 'Memo', 'Type', 'Amount', 'Status', 'Currency'];
-  return { headings, rows, account: accountIn(top) };
+  const account: FileAccount = {
+    type: /<CCSTMTRS>/i.test(start) ? 'card' : /SAVINGS|MONEYMRKT/i.test(kind) ? 'savings' : 'checking',
+    mask: number.replace(/\D/g, '').slice(-4),
+    bankName,
+  };
+  return { headings: ['Date', 'Description', 'Memo', 'Type', 'Amount', 'Status', 'Currency'], rows, account };
 }
