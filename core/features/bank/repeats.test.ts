@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { addDays } from '@/core/basics/time/day';
-import { likelyAccount, linkAccount } from './accounts';
+import { linkAccount } from './accounts';
+import { likelyAccount } from './sameAccount';
 import { readLine } from './statement';
 import { CHECKING, SAVINGS } from './testing/linkedBudget';
 import { paidBudget } from './testing/paidBudget';

@@ -4,11 +4,11 @@ import type { RowSource } from '@/core/basics/ledger/tables';
 import { remembered } from '@/core/basics/remembered';
 import { compareText } from '@/core/basics/text/compareText';
 import { type Day, daysBetween } from '@/core/basics/time/day';
-import { mayBeOneAccount } from './accounts';
 import { namesAgree, shareAWord } from './names';
 import { live, nearEachDay } from './nearby';
 import { type Link, pairUp } from './pairUp';
 import { type BankAccount, type BankRow, stands } from './records';
+import { haveOneNumber } from './sameAccount';
 import { hasTip, isCommonPrice, JOIN_DAYS, RANKS } from './sameMoney';
 import type { Statement } from './statement';
 import { TRANSFER_DAYS } from './transfers';
@@ -26,6 +26,7 @@ export function findRepeats(
   rows: RowSource,
   { account, feed, covers }: Statement,
   fresh: readonly BankRow[],
+  recognised: readonly Id[] = [],
 ): Map<Id, BankRow> {
   const accountOf = remembered((id: Id) => live(rows, 'bankAccounts', id));
   const storedNear = nearEachDay(TRANSFER_DAYS, (day) =>
@@ -38,12 +39,13 @@ export function findRepeats(
     const isEqual = row.amountCents === stored.amountCents;
     // A file that starts the day after a fare does not hold that fare.
     const isCovered = !covers || (stored.date >= covers.from && stored.date <= covers.to);
-    if (isCovered && daysApart <= JOIN_DAYS && mayBeOneAccount(account, itsAccount)) {
+    const isOneAccount = haveOneNumber(account, itsAccount) || recognised.includes(itsAccount.id);
+    if (isCovered && daysApart <= JOIN_DAYS && isOneAccount) {
       if (namesAgree(row.merchant, stored.merchant)) return isEqual ? RANKS.equal : RANKS.near;
       // Two layouts can word one line differently.
       const isTelling =
         !isCommonPrice(row.amountCents) || (daysApart === 0 && shareAWord(row.merchant, stored.merchant));
-      if (isEqual && isTelling && account.id === itsAccount.id) return RANKS.unusual;
+      if (isEqual && isTelling) return RANKS.unusual;
     }
     const isFunding = funds(row, stored, itsAccount) || funds(stored, row, account);
     return isEqual && isFunding ? RANKS.common : undefined;

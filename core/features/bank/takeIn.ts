@@ -9,6 +9,7 @@ import { sight } from './payees';
 import { placeRows } from './place';
 import { type BankRow, bankRowId, isFoundPaycheck, stands } from './records';
 import { findRepeats, tradeDays } from './repeats';
+import { recogniseFiles } from './sameAccount';
 import { JOIN_DAYS } from './sameMoney';
 import { type Line, newRow, type Statement } from './statement';
 import { detectSubscriptions } from './subscriptions';
@@ -80,6 +81,7 @@ function putAccount(context: CommandContext, { account, feed }: Statement): void
 /** Brings lines from the linked bank or a file into the budget, and answers how many paychecks it found. Safe to repeat. */
 export function takeInLines(context: CommandContext, statement: Statement): number {
   putAccount(context, statement);
+  const recognised = recogniseFiles(context, statement);
   const lines = [...statement.lines].sort((a, b) => compareText(a.date, b.date));
   const toPlace: Id[] = [];
   const fresh = new Map<string, Line>();
@@ -108,7 +110,7 @@ export function takeInLines(context: CommandContext, statement: Statement): numb
     statement,
     [...fresh.values()].map((line) => newRow(statement, line, bankRowId(line.bankTxnId))),
   );
-  const repeats = findRepeats(context, statement, rows);
+  const repeats = findRepeats(context, statement, rows, recognised);
   for (const row of rows) {
     const stored = repeats.get(row.id);
     toPlace.push(

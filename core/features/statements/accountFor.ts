@@ -1,7 +1,7 @@
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import { compareText } from '@/core/basics/text/compareText';
-import { likelyAccount } from '@/core/features/bank/accounts';
 import type { BankAccount } from '@/core/features/bank/records';
+import { likelyAccount } from '@/core/features/bank/sameAccount';
 import type { Prepared } from './prepare';
 import type { FileAccount } from './read/reading';
 
