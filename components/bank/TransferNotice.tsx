@@ -3,9 +3,11 @@ import { act } from '@/components/forms/act';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/Toast';
+import { leftoverIn } from '@/core/features/bank/leftoverMove';
 import { type BankRow, MOST_IDS, type Treatment } from '@/core/features/bank/records';
 import { sumCents } from '@/core/basics/money/sum';
 import { shortDate } from '@/core/basics/time/dayLabels';
+import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 
@@ -16,34 +18,45 @@ const DONE: Record<Treatment, string> = {
   invest: 'Moved from Spend to Invest.',
 };
 
-function answersFor({ purpose }: BankRow): [Treatment, string][] {
+function answersFor({ purpose }: BankRow, hasLeftover: boolean): [Treatment, string][] {
   if (purpose === 'card') {
     return [
       ['counted', 'Yes, don’t count it'],
       ['spending', 'No, count it as spending'],
     ];
   }
-  return [
+  const move: [Treatment, string] =
     purpose === 'broker'
       ? ['invest', 'Move it from Spend to Invest']
-      : ['save', 'Move it from Spend to Save'],
-    ['counted', 'It was set aside already'],
-    ['spending', 'It was spending'],
-  ];
+      : ['save', 'Move it from Spend to Save'];
+  const spent: [Treatment, string] = ['spending', 'It was spending'];
+  return hasLeftover
+    ? [['counted', 'Yes, that’s it'], move, spent]
+    : [move, ['counted', 'It was set aside already'], spent];
 }
 
 /** Asks what one payee's transfers or card payments were. The answer holds for the later ones too. */
 export function TransferNotice({ rows }: { rows: BankRow[] }): ReactElement {
   const today = useToday();
   const money = useMoney();
-  const asked = rows.slice(0, MOST_IDS);
+  const ledger = useLedger();
+  const leftoverCents = leftoverIn(ledger, rows[0]!);
+  // One with a leftover is asked about alone, and the answer for the others is not its answer.
+  const asked = leftoverCents
+    ? rows.slice(0, 1)
+    : rows.slice(0, MOST_IDS).filter((row) => !leftoverIn(ledger, row));
   const latest = asked[0]!;
   const isCard = latest.purpose === 'card';
   const amount = money(sumCents(asked));
   const when = asked.length === 1 ? shortDate(latest.date, today) : `${asked.length} times`;
 
+  const question = leftoverCents
+    ? `That matches ${leftoverCents < latest.amountCents ? 'your payday move plus ' : ''}the ${money(leftoverCents)} you had left at payday.`
+    : `${isCard ? 'Do you log or import what you buy with it?' : 'It isn’t one of your payday moves. What was it?'} We’ll remember for next time.`;
+
   const say = async (treatAs: Treatment): Promise<void> => {
-    if (await act('bank.answerTransfer', { rowIds: asked.map(({ id }) => id), treatAs }))
+    const answer = { treatAs, leftoverCents: treatAs === 'counted' ? leftoverCents : undefined };
+    if (await act('bank.answerTransfer', { rowIds: asked.map(({ id }) => id), ...answer }))
       showToast(DONE[treatAs]);
   };
 
@@ -52,13 +65,9 @@ export function TransferNotice({ rows }: { rows: BankRow[] }): ReactElement {
       testID="transfer-question"
       icon={isCard ? 'card-outline' : 'swap-horizontal-outline'}
       title={isCard ? `You paid ${amount} to a card` : `You moved ${amount}`}
-      body={`${latest.merchant}, ${when}. ${
-        isCard
-          ? 'Do you log or import what you buy with it?'
-          : 'It isn’t one of your payday moves. What was it?'
-      } We’ll remember for next time.`}
+      body={`${latest.merchant}, ${when}. ${question}`}
     >
-      {answersFor(latest).map(([treatAs, label], index) => (
+      {answersFor(latest, !!leftoverCents).map(([treatAs, label], index) => (
         <Button
           key={treatAs}
           small

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { paymentId, paysABill } from '@/core/features/bills/payments';
 import { command, refuse } from '@/core/basics/commands/command';
-import { dayField, idField } from '@/core/basics/commands/fields';
+import { amountField, dayField, idField } from '@/core/basics/commands/fields';
 import { billsOf } from './billMatch';
 import { learnStatementName, payBillWith } from './debits';
 import { depositCommands } from './depositCommands';
@@ -75,18 +75,20 @@ export const bankCommands = {
     },
   ),
 
-  /** The answer holds for the payee's later transfers too. */
+  /** The answer holds for the payee's later transfers too, unless this one carried a payday's leftover. */
   'bank.answerTransfer': command(
     'What was this transfer?',
-    z.object({ rowIds: ids, treatAs: z.enum(TREATMENTS) }),
-    ({ rowIds, treatAs }, context) => {
+    z.object({ rowIds: ids, treatAs: z.enum(TREATMENTS), leftoverCents: amountField.optional() }),
+    ({ rowIds, treatAs, leftoverCents = 0 }, context) => {
       for (const id of rowIds) {
         const row = context.get('bankRows', id);
         if (row?.direction !== 'debit' || !['transfer', 'imported'].includes(row.outcome)) continue;
-        updatePayee(context, row, { treatAs });
+        if (leftoverCents === 0) updatePayee(context, row, { treatAs });
         if (row.outcome === 'transfer') undoTransfer(context, { ...row, partnerId: null });
         context.update('bankRows', id, { question: null, partnerId: row.partnerId });
-        const move = treatAs === 'counted' && moveMadeBy(context, asTransfer(context, row));
+        const amountCents = row.amountCents - leftoverCents;
+        const move =
+          treatAs === 'counted' && moveMadeBy(context, { ...asTransfer(context, row), amountCents });
         if (move) makeMove(context, row, move);
         else if (treatAs !== 'spending') setAside(context, row, treatAs);
         else if (row.outcome === 'transfer') {

@@ -63,13 +63,15 @@ export type Purpose = (typeof PURPOSES)[number];
 export const TREATMENTS = ['spending', 'counted', 'save', 'invest'] as const;
 export type Treatment = (typeof TREATMENTS)[number];
 
-/** The moves of one income that a transfer made. */
+/** The moves of one checklist that a transfer made. */
 export interface MadeMove {
   incomeId: Id;
   buckets: Bucket[];
   /** Those that the user had not checked off. */
   checked: Bucket[];
   checkedCents: Cents;
+  /** The checklist's other incomes, such as a second job's pay on the same day. */
+  others?: Pick<MadeMove, 'incomeId' | 'checked'>[];
 }
 
 /** One line of the bank's statement and what became of it. It outlives its entry, so nothing comes in twice. */

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { PRESET_SPLITS } from '@/core/features/buckets/split';
 import { owedOnCards } from './cards';
 import { uncountedRows } from './figures';
+import { leftoverIn } from './leftoverMove';
 import { linkedBudget, SAVINGS as SAVINGS_ACCOUNT } from './testing/linkedBudget';
 import { paidBudget } from './testing/paidBudget';
 
@@ -50,6 +51,34 @@ describe('payday moves', () => {
     });
     expect(bank.all('allocations').filter(({ moved }) => moved)).toMatchObject([{ bucket: 'save' }]);
     expect([bank.safe().cents, bank.questions()]).toEqual([25000, []]);
+  });
+
+  test('of two jobs paid on one day are one transfer, and are unchecked together', () => {
+    const bank = paidBudget();
+    bank.earn(20830);
+    const transfer = bank.debit(7500 + 3124, { descriptor: BROKER, pending: true });
+    bank.receive([transfer]);
+    expect([bank.moved(), bank.questions()]).toEqual([['invest', 'invest'], []]);
+    bank.receive([], { removedTxnIds: [transfer.bankTxnId] });
+    expect(bank.moved()).toEqual([]);
+  });
+
+  test.each([
+    [10000 + 21000, ['save']],
+    [21000, []],
+  ])('of %i with a leftover of $210 leave Spend alone, and teach the payee nothing', (cents, moved) => {
+    const bank = paidBudget();
+    bank.spend(4000);
+    bank.wait(14);
+    bank.earn(50000, { leftoverChoice: 'save' });
+    bank.charge(cents, SAVINGS);
+    const [row] = bank.questions()[0].rows;
+    const leftoverCents = leftoverIn(bank.ledger, row);
+    expect(leftoverCents).toBe(21000);
+    bank.run('bank.answerTransfer', { rowIds: [row.id], treatAs: 'counted', leftoverCents });
+    expect([bank.safe().cents, bank.moved(), bank.questions()]).toEqual([25000, moved, []]);
+    bank.charge(2000, SAVINGS);
+    expect(leftoverIn(bank.ledger, bank.questions()[0].rows[0])).toBeUndefined();
   });
 
   test('that the bank takes back are unchecked', () => {
