@@ -42,7 +42,9 @@ const merchantCalled = remembered((words: string): Merchant => {
 
 /** Finds the merchant in a statement line such as `CHECKCARD 0104 SQ *TACO LOCO #0412 AUSTIN TX`. */
 export function readMerchant(descriptor: string): Merchant {
-  const whole = cleanText(descriptor.slice(0, DESCRIPTOR_LIMIT).replace(FIXED_WIDTH, '$1'));
+  const whole = cleanText(
+    descriptor.slice(0, DESCRIPTOR_LIMIT).replace(FIXED_WIDTH, '$1').replace(/[–—]/g, '-'),
+  );
   for (const text of [unwrap(whole), whole]) {
     const merchant = merchantCalled(nameWords(text).join(' '));
     if (merchant.key) return merchant;

@@ -11,7 +11,8 @@ const STEMS: [Category, RegExp][] = [
     'food',
     startingWith(`food restaurant dining grocer supermarket market\\b coffee cafe bakery pizz taco burger chicken noodle sushi
       deli\\b diner grill boba donut eats\\b vending doordash grubhub mcdonald starbucks chipotle subway dunkin
-      wendy chick.fil panera panda wingstop kroger aldi`),
+      wendy chick.fil panera panda wingstop whataburger popeyes kfc sonic\\b dairy_queen five_guys raising_cane smoothie
+      kroger aldi safeway publix h.?e.?b\\b trader_joe`),
   ],
   [
     'bills',
@@ -20,7 +21,7 @@ const STEMS: [Category, RegExp][] = [
   [
     'transport',
     startingWith(
-      'transport transit travel auto(motive|\\b) gas(oline|\\b) fuel parking toll metro\\b uber lyft shell\\b chevron exxon',
+      'transport transit travel auto(motive|\\b) gas(oline|\\b) fuel parking toll metro\\b uber lyft shell\\b chevron exxon bp\\b speedway',
     ),
   ],
   ['school', startingWith('school educat tuition college universit campus book')],
@@ -38,7 +39,7 @@ const STEMS: [Category, RegExp][] = [
   [
     'shopping',
     startingWith(
-      'shopping merchandise retail cloth apparel electronics thrift shoes amazon amzn target wal.?mart best_buy depop etsy ebay',
+      'shopping merchandise retail cloth apparel electronics thrift shoes amazon amzn target wal.?mart best_buy dollar_(tree|general) five_below costco shein temu depop etsy ebay',
     ),
   ],
 ];

@@ -46,6 +46,15 @@ test.each([
   ]);
 });
 
+test('a summary above rows with no headings is not taken for one of them', () => {
+  const reading = read([
+    '0001234567890,2026/12/01,2026/12/31,100.00,193.55',
+    '2026/12/13,100.00,SUNNY SCOOPS,,00012345,CREDIT',
+    '2026/12/14,6.45,BOBA BARN,TOLEDO OH,POS0012,DEBIT',
+  ]);
+  expect(amounts(reading)).toEqual([10000, -645]);
+});
+
 test('quotes left open on every row lose none', () => {
   expect(read(['Date,Payee,Amount', ...Array(9).fill('12/13/2026,"A,-1.00')]).lines).toHaveLength(9);
 });

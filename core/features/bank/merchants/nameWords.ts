@@ -6,13 +6,13 @@ const ACH_TAIL =
 
 /** A note, a confirmation, the card, or the bank's own words once more. */
 const CARD_TAIL =
-  /\s(for ["“]|(CONF|CONFIRMATION|REF|TRANSACTION) ?[:#]|(CARD|DATE|ON) [#X*]*\d|(DEBIT CARD |POS |MOBILE )?PURCHASE\b|- |\().*/i;
+  /\s(for ["“]|(CONF|CONFIRMATION|REF|TRANSACTION) ?[:#]|(CARD|DATE|ON):? [#X*]*\d|(DEBIT CARD |POS |MOBILE )?PURCHASE\b|- |\().*/i;
 
 /** After its own name and a star, a shop writes what it likes, often a new code each time. */
 const AFTER_STAR = /\s?\*(?! ?(EATS|PRIME)\b).*/i;
 
 const WEB_ENDING = /\.(COM|NET|ORG|IO|TV|CO|APP|GOV|EDU)\b.*/i;
-const TRAILING_WORD = /^(INC|LLC|LTD|CORP|USA?|STORE|PPD|RECURRING|REFUND|REF|ON|[-&]+)[.,]?$/i;
+const TRAILING_WORD = /^(COM|INC|LLC|LTD|CORP|USA?|STORE|PPD|RECURRING|REFUND|REF|ON|[-&]+)[.,]?$/i;
 
 /** A store number, date, phone number or order code. Short numbers are names: "Forever 21", "Way2Save". */
 const isReference = (word: string): boolean =>

@@ -3,25 +3,27 @@ const anyOf = (words: string): string => `(?:${words.trim().split(/\s+/).join('|
 /** Words that only a bank puts first. */
 const BANK_WORD = anyOf(`
   (?:DEBIT|CHECK|CHK|DBT|CREDIT|VISA|ATM|BANK|RECURRING|PURCHASE)_?(?:CARD|CRD|CD) CHKCARD CKCD
-  PURCHASE PURCH PUR DEBIT DEB DBT POS\\d* POINT_OF_SALE VISA MASTERCARD MASTERMONEY DDA ACH EFT W/D WDL
-  WITHDRAWAL WITHDRAW DEPOSIT DIRECT_DEP PAYMENT PYMT PMT REFUND REVERSAL ADJUSTMENT PENDING RECURRING RECUR
-  PRE-?AUTH(?:ORIZED|ORIZATION)? AUTHORI[SZ]ED CONTACTLESS WITH_PIN NON-PIN TRANSACTION
+  PURCHASE(?:_WITH_CASH_BACK_\\$\\s?[\\d.,]+)? PURCH PUR DEBIT(?:_CHIP)? DEB DBT POS\\d*(?:_(?:WD|DB|TRAN))? POINT_OF_SALE VISA MASTERCARD MASTERMONEY DDA ACH EFT W/D WDL
+  WITHDRAWAL WITHDRAW DEPOSIT DIRECT_DEP PAYMENT PYMT PMT PMNT(?:_SENT)? BILL_?PAY PAID(?=_TO) TAP_TO_PAY
+  REFUND REVERSAL ADJUSTMENT PENDING (?:NON-?)?RECURRING RECUR (?:EARLY_PAY_)?PAYROLL(?=_[A-Z]{3}) \\([A-Z]{3}\\)
+  PRE-?AUTH(?:ORIZED|ORIZATION)? AUTHORI[SZ]ED CONTACTLESS (?:WITH|W/O?)_PIN NON-PIN TRANSACTION TXN MONEY_TRANSFER(?=_AUTH)
   APLPAY APPLE_PAY GGLPAY GOOGLE_PAY ORIG_CO_NAME PAYPAL_(?:DES:)?INST_XFER(?:_ID)? PAYPAL_PURCHASE`);
 
 /** Words that also begin names, as in "Card Kingdom". They go only with a bank's word or number after them. */
 const EVERYDAY_WORD = anyOf(`
   CARD CHECK CREDIT MOBILE DIGITAL ONLINE ELECTRONIC EXTERNAL DIRECT MERCHANT INTERNATIONAL INTL FOREIGN
-  WEB PIN SIG SIGNATURE RETURN SALE POINT AP ON REF MC ENDING IN MISC AUTOMATIC WALLET`);
+  WEB PIN SIG SIGNATURE RETURN SALE POINT AP ON REF MC ENDING IN MISC AUTOMATIC WALLET
+  ATM CHK CRD DB VSA EXT AUT DATE TERMINAL BILL CHECKING RETAIL E-?COMMERCE`);
 
 /** A card's digits, a date, a time or a trace number. Short numbers are names: "24 Hour Fitness". */
 const NUMBER = anyOf(`
-  [#*X.]*\\d{4,} [A-Z]{1,3}\\d{6,} \\d\\d?[/-]\\d\\d?(?:[/-]\\d{2,4})? \\d{4}-\\d\\d-\\d\\d
+  [#*X.]*\\d{4,} [A-Z]{1,3}\\d{6,} [A-Z]\\d{3}(?=_DATE) \\d\\d?[/-]\\d\\d?(?:[/-]\\d{2,4})? \\d{4}-\\d\\d-\\d\\d
   \\d\\d?:\\d\\d(?::\\d\\d)?(?:_?[AP]M|[AP])? (?:JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC)_\\d\\d`);
 
 const GAP = '[\\s:/,*-]';
 const LINK = anyOf('AT FROM TO RETURN CREDIT(?=\\s*-) PIN(?=\\s*-) CARD(?=\\s*-)');
 const WRAPPER = new RegExp(
-  `^(?:${EVERYDAY_WORD}[\\s:#-]+){0,4}(?:${BANK_WORD}(?:${GAP}+${LINK})?(?:${GAP}+|$)|${NUMBER}(?:\\s${GAP}*|$))`,
+  `^(?:${EVERYDAY_WORD}[\\s:#/-]+){0,4}(?:${BANK_WORD}(?:${GAP}+${LINK})?(?:${GAP}+|$)|${NUMBER}(?:,?\\s${GAP}*|$))`,
   'i',
 );
 

@@ -1,8 +1,10 @@
+import { groupBy } from '@/core/basics/groupBy';
 import { remembered } from '@/core/basics/remembered';
 import { centsIn, isBlank } from './amounts';
 import { isDay } from './days';
 import { columnsMeaning, type Meaning, plainHeading } from './headings';
 import type { MainColumns, Table } from './reading';
+import { widthsOf } from './shifted';
 
 /** Where each thing is in a row. */
 export interface Columns extends MainColumns {
@@ -35,8 +37,10 @@ export function spreadOf<Item>(items: readonly Item[], count: number): Item[] {
 /** Rows from all through the file, without its titles and notices. */
 export function sampleOf(rows: string[][]): string[][] {
   const spread = spreadOf(rows, SAMPLE_ROWS);
-  const dated = spread.filter((row) => row.some(isDay));
-  return dated.length > 0 ? dated : spread;
+  const byDayColumn = groupBy(spread, (row) => row.findIndex(isDay));
+  byDayColumn.delete(-1);
+  const [most = spread] = [...byDayColumn.values()].sort((a, b) => b.length - a.length);
+  return most;
 }
 
 const isAmount = (cell: string): boolean => centsIn(cell) !== undefined;
@@ -74,28 +78,45 @@ function namedMoney(named: (meaning: Meaning) => number[], contents: Contents): 
   return amount === undefined ? { out: only('out', 'in'), in: only('in', 'out') } : { amount };
 }
 
-function isRunningBalance(sample: string[][], column: number, amount: number): boolean {
-  const cents = (row: string[], at: number): number => centsIn(row[at]) ?? NaN;
-  const steps = sample.slice(1).filter((row, index) => {
-    const step = Math.abs(cents(row, column) - cents(sample[index]!, column));
-    return [row, sample[index]!].some((each) => Math.abs(cents(each, amount)) === step);
-  });
-  return steps.length * 2 >= sample.length;
+/** How many rows moved a running balance by the amount in a column, and which way on the whole. */
+function stepsOf(rows: string[][], balance: number, amount: number): { count: number; way: number } {
+  const cents = (row: string[] | undefined, at: number): number => centsIn(row?.[at]) ?? NaN;
+  const [oldestFirst, newestFirst] = [-1, 1].map((earlier) =>
+    rows.flatMap((row, index) => {
+      const step = cents(row, balance) - cents(rows[index + earlier], balance);
+      return step !== 0 && Math.abs(step) === Math.abs(cents(row, amount)) ? Math.sign(step) : [];
+    }),
+  ) as [number[], number[]];
+  const steps = oldestFirst.length >= newestFirst.length ? oldestFirst : newestFirst;
+  return { count: steps.length, way: steps.reduce((sum, way) => sum + way, 0) };
 }
 
-/** Without headings, one column of money is the amount. With more, only a running balance can be ruled out. */
-function unnamedMoney({ headings, rows }: Table, contents: Contents): Pick<Columns, 'amount' | 'balance'> {
+/** Without headings, one column of money is the amount. With more, only a running balance can tell them apart. */
+function unnamedMoney(
+  { headings, rows }: Table,
+  sample: string[][],
+  contents: Contents,
+): MainColumns & Pick<Columns, 'balance'> {
   const money = [...headings.keys()].filter(
     (column) =>
+      column < widthsOf(headings, sample).usual &&
       contents.holdsAmounts(column) &&
       contents.cells(column).some((cell) => /[.,$(-]/.test(cell) && isAmount(cell)),
   );
   if (money.length === 1) return { amount: money[0] };
-  if (money.length !== 2) return {};
-  const [a, b] = money as [number, number];
   const top = rows.slice(0, SAMPLE_ROWS);
-  if (isRunningBalance(top, b, a)) return { amount: a, balance: b };
-  return isRunningBalance(top, a, b) ? { amount: b, balance: a } : {};
+  for (const balance of money.length <= 3 ? [...money].reverse() : []) {
+    const others = money
+      .filter((column) => column !== balance)
+      .map((column) => ({ column, ...stepsOf(top, balance, column) }))
+      .sort((a, b) => a.way - b.way);
+    if (others.reduce((sum, { count }) => sum + count, 0) * 2 < top.length) continue;
+    const [first, second] = others.map(({ column }) => column);
+    if (second === undefined) return { amount: first, balance };
+    const areApart = top.every((row) => !centsIn(row[first!]) || !centsIn(row[second]));
+    if (areApart && others[0]!.way < others[1]!.way) return { out: first, in: second, balance };
+  }
+  return {};
 }
 
 /** Finds columns by what their headings mean and their cells hold. The user's own choice comes first. */
@@ -141,7 +162,7 @@ export function findColumns(table: Table, sample: string[][], chosen?: MainColum
     category: named('category')[0],
     account: named('account')[0],
     isWallet: named('wallet').length > 0 || (from !== undefined && to !== undefined),
-    ...(isNamed ? money : unnamedMoney(table, contents)),
+    ...(isNamed ? money : unnamedMoney(table, sample, contents)),
   };
   return chosen ? { ...found, amount: undefined, out: undefined, in: undefined, ...chosen } : found;
 }

@@ -5,7 +5,7 @@ import type { FileAccount, FileLine } from './reading';
 import type { Settled } from './settled';
 
 const DESCRIPTOR_LIMIT = 200;
-const NO_NAME = /^(no description|n\/a|none|null|-*)$/i;
+const NO_NAME = /^(no\sdescription|n\/a|none|null|-*)$/i;
 const WALLET_TRANSFER = /^(add cash|cash (in|out))$/i;
 const CARD_PAYMENT = /\b(payment|pymt|pmt|autopay)\b/i;
 

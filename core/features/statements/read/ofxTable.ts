@@ -1,4 +1,4 @@
-import { Parser } from 'htmlparser2';
+import { decodeXML } from 'entities/decode';
 import { remembered } from '@/core/basics/remembered';
 import { isState } from '@/core/features/bank/merchants/places';
 import { MAX_FILE_ROWS } from './fileText';
@@ -11,26 +11,20 @@ const TRANSACTION_TAGS = ['DTPOSTED', 'DTUSER', 'DTTRAN', 'NAME', 'MEMO', 'TRNTY
 
 export const isOfx = (text: string): boolean => /<OFX[\s>]/i.test(text.slice(0, TOP_CHARACTERS));
 
-/** Gives the first value of each of these tags. OFX 1 leaves its values unclosed, so one is whatever follows its tag. */
+/** A tag and its value. OFX 1 leaves values unclosed, so one is whatever follows its tag. */
+const VALUE = /<([\w.]+)>(?:\s*<!\[CDATA\[([^]{0,1000}?)\]\]>|([^<]*))/g;
+
+/** Gives the first value of each of these tags. */
 function valueReader(tags: readonly string[]): (markup: string) => string[] {
   const placeOf = remembered((name: string) => tags.indexOf(name.toUpperCase()));
-  let values: string[] = [];
-  let open = -1;
-  const parser = new Parser(
-    {
-      onopentagname(name) {
-        open = placeOf(name);
-        if (open >= 0 && values[open]) open = -1;
-      },
-      ontext: (text) => open >= 0 && (values[open] += text),
-      onclosetag: () => (open = -1),
-    },
-    { xmlMode: true },
-  );
   return (markup) => {
-    [values, open] = [tags.map(() => ''), -1];
-    parser.parseComplete(markup.slice(0, TOP_CHARACTERS));
-    return values.map((value) => value.trim());
+    const values = tags.map(() => '');
+    const top = markup.slice(0, TOP_CHARACTERS);
+    for (let match; (match = VALUE.exec(top));) {
+      const place = placeOf(match[1]!);
+      if (place >= 0) values[place] ||= (match[2] ?? decodeXML(match[3]!)).trim();
+    }
+    return values;
   };
 }
 
@@ -51,9 +45,8 @@ export function ofxTable(text: string): Table | undefined {
   const valuesIn = valueReader(TRANSACTION_TAGS);
   const rows = transactions.map((markup) => {
     const end = markup.search(/<\/STMTTRN/i);
-    const [posted = '', made = '', pendingSince = '', name = '', memo = '', type = '', amount = ''] = valuesIn(
-      end < 0 ? markup : markup.slice(0, end),
-    );
+    const [posted = '', made = '', pendingSince = '', name = '', memo = '', type = '', amount = ''] =
+      valuesIn(end < 0 ? markup : markup.slice(0, end));
     const status = pendingSince && !posted ? 'Pending' : '';
     return [made || posted || pendingSince, wholeName(name, memo), memo, type, amount, status, currency];
   });

@@ -55,6 +55,7 @@ export const LAYOUTS = {
   'from and to': { Datetime: (line) => `${iso(line)}T23:59:01`, Type: () => 'Payment', Note: () => 'refund for pizza', From: way('Sam Lee', name), To: way(name, 'Sam Lee'), 'Amount (total)': signed },
   snake_case: { posted_at: (line) => `${iso(line)}T01:00:00.000Z`, merchant_name: name, amount_usd: signed, is_pending: () => 'false' },
   'headings in Spanish': { Fecha: us, Concepto: name, Importe: signed, Saldo: balance },
+  'no headings, and two columns beside a balance': { _1: us, _2: name, _3: way(plain, ''), _4: way('', plain), _5: balance },
   'no headings': { _1: us, _2: signed, _3: () => '*', _4: blank, _5: name },
 };
 
