@@ -3,6 +3,7 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 import { AppState } from 'react-native';
 import { importInto, putAccounts } from '@/core/features/bank/testing/linkedBudget';
 import { NO_PLAN } from '@/core/features/plans/standing';
+import { useBudget } from '@/src/store/budget';
 import { testBudget } from '@/core/testing/testBudget';
 import {
   act,
@@ -139,7 +140,7 @@ test('an expense typed after its charge came in is asked about, and then counts 
   );
 });
 
-test('a goal’s purchase that joined a bank charge leads to the expense, as undoing would lose the charge', async () => {
+test('undoing a goal’s purchase that joined a bank charge keeps the charge', async () => {
   const budget = testBudget();
   const goal = { name: 'Taco Loco', targetCents: 1200, targetDate: null, icon: 'star' };
   const id = budget.run('goal.add', {
@@ -150,8 +151,13 @@ test('a goal’s purchase that joined a bank charge leads to the expense, as und
   });
   budget.run('goal.buy', { id, amountCents: 1200, date: budget.today });
   await open({ url: `/goal?id=${id}`, budget, account: {} });
-  await press('See the expense');
-  expect(await screen.findByText('Matched with your bank')).toBeTruthy();
+  await press('Undo purchase');
+  await press('Undo it');
+  expect(await screen.findByText('You did it!')).toBeTruthy();
+  const { ledger } = useBudget.getState();
+  expect(ledger.where('transactions', 'merchant', 'Taco Loco')).toMatchObject([
+    { origin: 'bank', bucket: 'spend' },
+  ]);
 });
 
 test('a lapsed plan pauses sync and keeps the accounts', async () => {

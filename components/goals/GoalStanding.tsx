@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { act } from '@/components/forms/act';
 import { Button } from '@/components/ui/Button';
+import { confirm } from '@/components/ui/Confirm';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/Toast';
 import { goalProgress } from '@/core/features/goals/progress';
-import { purchaseId, purchaseOf } from '@/core/features/goals/purchase';
+import { purchaseOf } from '@/core/features/goals/purchase';
 import type { Goal } from '@/core/features/goals/records';
 import { shortDate } from '@/core/basics/time/dayLabels';
 import { router } from '@/src/navigation/router';
@@ -24,9 +25,10 @@ export function GoalStanding({ goal }: { goal: Goal }): ReactElement {
   const purchase = purchaseOf(ledger, id);
 
   async function undoPurchase(): Promise<void> {
-    const expense = { id: purchaseId(id) };
-    if (!(await act('expense.delete', expense))) return;
-    showToast('The money is back in this goal', () => act('expense.restore', expense));
+    const body =
+      'The money goes back into this goal. An expense that you typed for it, or a bank charge, stays as spending.';
+    if (!(await confirm({ title: 'Undo this purchase?', body, yes: 'Undo it' }))) return;
+    if (await act('goal.undoPurchase', { id })) showToast('The money is back in this goal');
   }
 
   if (purchase) {
@@ -36,17 +38,7 @@ export function GoalStanding({ goal }: { goal: Goal }): ReactElement {
         title="Bought it!"
         body={`${money(purchase.amountCents)} on ${shortDate(purchase.date, today)}. The trophy is yours to keep.`}
       >
-        {/* Undoing would also delete the bank's charge. The expense's own screen can separate the two. */}
-        {purchase.bankTxnId ? (
-          <Button
-            small
-            kind="secondary"
-            label="See the expense"
-            onPress={() => router.navigate('/expense/:id', { id: purchase.id })}
-          />
-        ) : (
-          <Button small kind="secondary" label="Undo purchase" onPress={() => void undoPurchase()} />
-        )}
+        <Button small kind="secondary" label="Undo purchase" onPress={() => void undoPurchase()} />
       </Notice>
     );
   }

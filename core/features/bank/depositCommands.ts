@@ -79,6 +79,7 @@ export const depositCommands = {
     ({ id, personId, bucket, split }, context) => {
       const row = waitingDeposit(context, id);
       if (!row) return;
+      updatePayee(context, row, { notPaycheck: true });
       const logged = repaymentLoggedFor(context, row, personId);
       if (logged) {
         if (!logged.routedToBuckets) routeRepayment(context, logged.id, bucket, split);

@@ -147,3 +147,14 @@ describe('other deposits', () => {
     expect([bank.balances().save, bank.all('allocations').length]).toEqual([0, 0]);
   });
 });
+
+test('a friend who repays every month is not taken for an employer', () => {
+  const bank = linkedBudget();
+  const personId = bank.run('person.add', { id: bank.newId(), name: 'Alex' });
+  const zelle = () => bank.receive([bank.credit(70000, { descriptor: 'ZELLE FROM ALEX RIVERA' })]);
+  zelle();
+  const split = { spend: 50, save: 20, invest: 15, goals: 15 };
+  bank.run('bank.placeRepayment', { id: bank.waiting()[0].id, personId, bucket: 'spend', split });
+  bank.wait(30);
+  expect([zelle(), bank.waiting().length]).toEqual([0, 1]);
+});

@@ -1,11 +1,11 @@
-import { BUCKETS } from '@/core/features/buckets/buckets';
 import { PRESET_SPLITS, splitColumns, splitOf } from '@/core/features/buckets/split';
 import type { CommandContext } from '@/core/basics/commands/command';
 import { type Id, nameId } from '@/core/basics/ids';
 import { addIncome, allocate, setIncomeDeleted } from '@/core/features/income/allocate';
-import { allocationId, checkMove } from '@/core/features/income/moved';
+import { checksOf } from '@/core/features/income/moved';
 import type { Income } from '@/core/features/income/records';
 import { followIncome } from '@/core/features/tabs/repayments';
+import { updatePayee } from './payees';
 import type { BankRow } from './records';
 import { isPay, ownAmount } from './sides';
 
@@ -43,7 +43,7 @@ function editIncome(context: CommandContext, id: Id, fields: Partial<Income>): v
   followIncome(context, id);
 }
 
-/** Gives the user's own income the day, the answers and the checked moves of the one that it replaces. */
+/** Gives the user's own income the day and the answers of the one that it replaces. */
 function inherit(context: CommandContext, typed: Income, placed: Income): void {
   editIncome(context, typed.id, {
     date: placed.date,
@@ -56,16 +56,16 @@ function inherit(context: CommandContext, typed: Income, placed: Income): void {
       splitAt: placed.splitAt,
     }),
   });
-  for (const bucket of BUCKETS) {
-    const done = context.get('allocations', allocationId(placed.id, bucket));
-    if (done?.moved) checkMove(context, typed.id, bucket, true, done.movedOn ?? undefined);
-  }
 }
 
 export function joinDeposit(context: CommandContext, row: BankRow, typed: Income): void {
   const placed = row.entryId ? context.get('incomes', row.entryId) : undefined;
-  if (placed?.status === 'split') inherit(context, typed, placed);
+  const giveChecks = placed?.status === 'split' && checksOf(context, placed.id);
+  if (placed && giveChecks) inherit(context, typed, placed);
   withdrawDeposit(context, row);
+  if (giveChecks) giveChecks(typed.id);
+  // A friend who repays every month is no employer.
+  if (context.get('repayments', typed.id)) updatePayee(context, row, { notPaycheck: true });
   editIncome(context, typed.id, { bankTxnId: row.bankTxnId, amountCents: row.amountCents });
   context.update('bankRows', row.id, {
     outcome: 'joined',

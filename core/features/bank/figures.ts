@@ -1,6 +1,7 @@
 import type { Id } from '@/core/basics/ids';
 import { derive, type Ledger } from '@/core/basics/ledger/ledger';
 import type { Person } from '@/core/features/tabs/records';
+import { nextSharedWith } from '@/core/features/tabs/roommateBills';
 import { allTabs } from '@/core/features/tabs/tabs';
 import { compareText } from '@/core/basics/text/compareText';
 import { addMonths, type Day, daysBetween } from '@/core/basics/time/day';
@@ -42,12 +43,12 @@ export const waitingDeposits = derive((ledger): BankRow[] =>
   ),
 );
 
-/** Someone whom a deposit names, as in "Zelle from Jordan Lee", and who owes the user or has just repaid them. */
+/** Someone whom a deposit names, as in "Zelle from Jordan Lee", and who owes the user, is about to, or just has repaid. */
 export const debtorIn = (ledger: Ledger, row: BankRow): Person | undefined =>
   allTabs(ledger).find(
     ({ state, person }) =>
       namesAgree(person.name, row.merchant) &&
-      (state === 'owes' || repaymentLoggedFor(ledger, row, person.id)),
+      (state === 'owes' || nextSharedWith(ledger, person.id) || repaymentLoggedFor(ledger, row, person.id)),
   )?.person;
 
 const byName = (a: DetectedSubscription, b: DetectedSubscription): number =>

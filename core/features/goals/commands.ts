@@ -15,6 +15,7 @@ import { contributionCommands } from './contributionCommands';
 import { fundingCommands } from './fundingCommands';
 import { purchaseId, purchaseOf } from './purchase';
 import { GOAL_ICONS, STARTING_SOURCES } from './records';
+import { keepForUndo, undoPurchase } from './undoPurchase';
 import {
   bringInStartingAmount,
   finishEarly,
@@ -105,17 +106,22 @@ export const goalCommands = {
         bucket: 'goals' as const,
         amountCents,
         date,
+        createdAt: context.at,
       };
       context.insert('transactions', newTransaction(context, { ...purchase, category: 'shopping' }));
       // Buying again after an undo revives the same row, which keeps any bank charge joined to it.
       context.restore('transactions', purchase.id);
       context.update('transactions', purchase.id, purchase);
       const logged = expenseId && context.get('transactions', expenseId);
-      if (logged && logged.id !== purchase.id) absorbExpense(context, logged, purchase.id);
+      const absorbed = logged && logged.id !== purchase.id ? logged : undefined;
+      if (absorbed) absorbExpense(context, absorbed, purchase.id);
+      keepForUndo(context, purchase, goal, absorbed?.id);
       keepChargeApart(context, notExpenseId, purchase.id);
       matchEntry(context, purchase.id);
     },
   ),
+
+  'goal.undoPurchase': command('Undo a purchase', byId, ({ id }, context) => undoPurchase(context, id)),
 
   'goal.delete': command('Delete goal', byId, ({ id }, context) => {
     context.remove('goals', id);

@@ -9,6 +9,7 @@ import type { Day } from '@/core/basics/time/day';
 import { goalProgress } from './progress';
 import { purchaseOf } from './purchase';
 import { shareOut, sharingRuleOf, wantsOf } from './shareOut';
+import { sureRoom } from './sureRoom';
 import { settleGoal } from './upkeep';
 
 const fundingId = (sourceId: Id, goalId: Id): Id => nameId('goal funding', sourceId, goalId);
@@ -70,8 +71,8 @@ export function fundWithLeftover(context: CommandContext, incomeId: Id, cents: C
 
 export interface Check {
   on: Day;
-  /** The most that it may put into goals. */
-  roomCents: Cents;
+  /** The most that it may put into goals, when that is known. */
+  roomCents?: Cents;
 }
 
 export interface MoveChange {
@@ -96,11 +97,13 @@ export function followGoalsMove(
   const income = context.get('incomes', incomeId);
   if (!income || !sharingRuleOf(context, context.userId).isOn) return;
   // An edit only gives back what one took away. A move that never filled a goal was shared out by hand.
-  const fundedOn = wantsOf(context).flatMap(
+  const wants = wantsOf(context);
+  const fundedOn = wants.flatMap(
     ({ goal }) => context.peek('goalContributions', fundingId(incomeId, goal.id))?.row.date ?? [],
   );
   const date = check?.on ?? fundedOn[0];
-  if (!date) return;
-  const cents = Math.min(toCents - fromCents, unfundedCents, check?.roomCents ?? Infinity);
+  if (!date || wants.length === 0) return;
+  const roomCents = check ? (check.roomCents ?? sureRoom(context, income.date)) : Infinity;
+  const cents = Math.min(toCents - fromCents, unfundedCents, roomCents);
   fundGoals(context, incomeId, cents, income.date, date);
 }

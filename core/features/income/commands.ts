@@ -16,7 +16,7 @@ import { answerCarry } from '@/core/features/period/commands';
 import { matchEntry } from '@/core/features/bank/settle';
 import { paydayRows, termsFor } from '@/core/features/period/paydayTerms';
 import { addIncome, allocate, setIncomeDeleted } from './allocate';
-import { checkMove } from './moved';
+import { checksOf } from './moved';
 import { addNewJob, paycheckColumns, paycheckTerms, rememberTerms } from './paycheckTerms';
 import { INCOME_KINDS } from './records';
 import { tradeTermsWithTwin } from './twin';
@@ -93,17 +93,14 @@ export const incomeCommands = {
         idField.optional(),
     }),
     ({ id, doubleOf }, context) => {
-      if (doubleOf) {
-        // Two devices that each answer must not delete one each.
-        if (!context.get('incomes', doubleOf)) return;
-        for (const { bucket, moved, movedOn } of context.where('allocations', 'incomeId', id)) {
-          if (moved) checkMove(context, doubleOf, bucket, true, movedOn ?? undefined);
-        }
-      }
+      // Two devices that each answer must not delete one each.
+      if (doubleOf && !context.get('incomes', doubleOf)) return;
+      const giveChecks = doubleOf && checksOf(context, id);
       const income = context.get('incomes', id);
       if (income) tradeTermsWithTwin(context, income);
       setIncomeDeleted(context, id, true);
       followIncome(context, id);
+      if (giveChecks) giveChecks(doubleOf);
     },
   ),
 

@@ -1,8 +1,9 @@
 import type { CommandContext } from '@/core/basics/commands/command';
 import { type Id, nameId } from '@/core/basics/ids';
 import type { Cents } from '@/core/basics/money/formatMoney';
+import { sumCents } from '@/core/basics/money/sum';
 import type { Day } from '@/core/basics/time/day';
-import type { Bucket } from '@/core/features/buckets/buckets';
+import { type Bucket, BUCKETS } from '@/core/features/buckets/buckets';
 import { type Check, followGoalsMove } from '@/core/features/goals/funding';
 import type { Allocation } from './records';
 
@@ -52,13 +53,25 @@ export function checkMove(
   bucket: Bucket,
   moved: boolean,
   on: Day = context.today,
-  goalRoomCents: Cents = Infinity,
+  goalRoomCents?: Cents,
 ): void {
   const share = context.need('allocations', allocationId(incomeId, bucket), 'income');
   keepingGoalsInStep(context, incomeId, () => setMoved(context, share, moved, on), {
     on,
     roomCents: goalRoomCents,
   });
+}
+
+/** Reads an income's checks, and answers a function that gives them to its double. Goals get no more than they got. */
+export function checksOf(context: CommandContext, incomeId: Id): (doubleId: Id) => void {
+  const shares = BUCKETS.flatMap(
+    (bucket) => context.get('allocations', allocationId(incomeId, bucket)) ?? [],
+  );
+  const fundedCents = sumCents(context.where('goalContributions', 'sourceId', incomeId));
+  return (doubleId) => {
+    for (const { bucket, moved, movedOn } of shares)
+      if (moved) checkMove(context, doubleId, bucket, true, movedOn ?? undefined, fundedCents);
+  };
 }
 
 function setMoved(context: CommandContext, share: Allocation, moved: boolean, on: Day): void {
