@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { act } from '@/components/forms/act';
 import { Gone } from '@/components/forms/Gone';
 import { IsPlaying } from '@/components/game/art/Motion';
@@ -16,7 +15,8 @@ import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
-import { COLUMN_WIDTH, radius, space } from '@/src/theme/scales';
+import { radius } from '@/src/theme/scales';
+import { useContentWidth } from '@/src/theme/useIsCramped';
 
 /** The cards of the recap that `payday` closed. */
 export default function Recap({ payday = '' }: { payday?: string }): ReactElement {
@@ -24,7 +24,7 @@ export default function Recap({ payday = '' }: { payday?: string }): ReactElemen
   const today = useToday();
   const money = useMoney();
   const isStill = useIsStill();
-  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.gutter;
+  const width = useContentWidth();
   const [turned, setTurned] = useState(0);
   const recap = recapOf(ledger, payday, today);
 

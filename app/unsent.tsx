@@ -30,7 +30,7 @@ export default function Unsent(): ReactElement {
             <Notice
               icon="cloud-offline-outline"
               title={syncProblem ?? 'Sending…'}
-              body={`${unsent.length} saved on this device. They send by themselves once you’re connected.`}
+              body="What’s below is saved on this device, and sends by itself once you’re connected."
             >
               <Button small label="Send now" onPress={() => void syncNow()} />
             </Notice>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { BucketBadge } from '@/components/buckets/bucketLook';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -10,9 +9,9 @@ import { router } from '@/src/navigation/router';
 import { useLedger } from '@/src/store/budget';
 import { useMoney, useSplit } from '@/src/store/profile';
 import { fitFigure } from '@/src/theme/fitFigure';
-import { COLUMN_WIDTH, radius, space } from '@/src/theme/scales';
+import { radius, space } from '@/src/theme/scales';
 import { themedStyles } from '@/src/theme/theme';
-import { useIsCramped } from '@/src/theme/useIsCramped';
+import { useContentWidth, useIsCramped } from '@/src/theme/useIsCramped';
 
 const SMALLEST_SIZE = 12;
 const [GAP, PADDING] = [6, 4];
@@ -24,7 +23,7 @@ export function BucketCards(): ReactElement {
   const split = useSplit();
   const money = useMoney();
   const isCramped = useIsCramped();
-  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.gutter;
+  const width = useContentWidth();
   const longest = Math.max(...BUCKETS.map((bucket) => money(held[bucket]).length));
   const fitIn = (columns: number) =>
     fitFigure('amount', longest, (width + GAP) / columns - GAP - 2 * PADDING);

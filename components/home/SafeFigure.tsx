@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { later } from '@/components/ui/later';
 import { layout, Row } from '@/components/ui/Layout';
@@ -11,9 +11,10 @@ import { safeToSpend } from '@/core/features/period/safeToSpend';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
-import { COLUMN_WIDTH, space } from '@/src/theme/scales';
+import { space } from '@/src/theme/scales';
 import { useColors } from '@/src/theme/theme';
 import { fitFigure } from '@/src/theme/fitFigure';
+import { useContentWidth } from '@/src/theme/useIsCramped';
 import { asideWords, leftTodayWords, outlookLine } from './figureWords';
 
 const ArithmeticSheet = later('ArithmeticSheet');
@@ -24,7 +25,6 @@ export function SafeFigure(): ReactElement {
   const figure = safeToSpend(ledger, today);
   const money = useMoney();
   const colors = useColors();
-  const { width } = useWindowDimensions();
   const [explaining, setExplaining] = useState(false);
 
   const isOver = figure.cents < 0;
@@ -34,7 +34,7 @@ export function SafeFigure(): ReactElement {
     : outlookLine(figure, today, money);
   const leftToday = leftTodayWords(figure, money);
   const aside = asideWords(figure, money);
-  const room = Math.min(width, COLUMN_WIDTH) - 2 * space.gutter;
+  const room = useContentWidth();
 
   return (
     <>

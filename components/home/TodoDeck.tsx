@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Pager } from '@/components/ui/Pager';
 import type { Todo } from '@/core/whole/todos/todos';
 import { useToday } from '@/src/store/today';
-import { COLUMN_WIDTH, radius, space } from '@/src/theme/scales';
+import { radius } from '@/src/theme/scales';
 import { themedStyles } from '@/src/theme/theme';
+import { useContentWidth } from '@/src/theme/useIsCramped';
 import { KeepCard } from './keepCard';
 import { TodoCard } from './todoCards';
 import { useTodos } from './useTodos';
@@ -30,7 +30,7 @@ function arranged(todos: Todo[], { order, kept }: Place): Todo[] {
 
 function Deck({ todos, startAfresh }: { todos: Todo[]; startAfresh: () => void }): ReactElement | null {
   const styles = useStyles();
-  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.gutter;
+  const width = useContentWidth();
   const [place, setPlace] = useState(UNTOUCHED);
   const navigation = useNavigation();
   const isTouched = place !== UNTOUCHED;

@@ -29,7 +29,7 @@ export function UnsentSign({ children }: { children: ReactElement }): ReactEleme
   return (
     <Touchable label={label} onPress={() => router.navigate('/unsent')} style={styles.sign}>
       <Icon name="cloud-offline-outline" size={14} tone="muted" />
-      <Text variant="caption" tone="muted" style={layout.shrink}>
+      <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4} style={layout.shrink}>
         {label}
       </Text>
     </Touchable>

@@ -1,14 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { fitFigure } from '@/src/theme/fitFigure';
 import { radius, space } from '@/src/theme/scales';
 import { themedStyles } from '@/src/theme/theme';
-import { useIsCramped } from '@/src/theme/useIsCramped';
+import { useContentWidth, useIsCramped } from '@/src/theme/useIsCramped';
 import { Text } from './Text';
 
 export function Card({ tinted, style, ...props }: ViewProps & { tinted?: boolean }): ReactElement {
   const styles = useStyles();
   return <View style={[styles.card, tinted && styles.tinted, style]} {...props} />;
 }
+
+const ASIDE_ROOM = 80;
 
 interface HeroCardProps {
   overline: string;
@@ -22,7 +25,9 @@ interface HeroCardProps {
 /** The dark card at the top of a screen. Text inside it takes the `onHero` tones. */
 export function HeroCard({ overline, figure, caption, aside, children }: HeroCardProps): ReactElement {
   const styles = useStyles();
-  const isCramped = useIsCramped();
+  const hasAside = !useIsCramped() && !!aside;
+  const room = useContentWidth() - 2 * space.gutter - (hasAside ? ASIDE_ROOM : 0);
+  const longestWord = Math.max(1, ...(figure?.split(' ') ?? []).map(({ length }) => length));
   return (
     <View>
       <View style={styles.peek} />
@@ -33,13 +38,16 @@ export function HeroCard({ overline, figure, caption, aside, children }: HeroCar
               {overline}
             </Text>
             {figure !== undefined && (
-              <Text variant={figure.length > 11 ? 'title' : 'figure'} tone="onHero">
+              <Text
+                {...fitFigure(figure.length > 11 ? 'title' : 'figure', longestWord, room, 1.3)}
+                tone="onHero"
+              >
                 {figure}
               </Text>
             )}
             {caption !== undefined && <Text tone="onHeroMuted">{caption}</Text>}
           </View>
-          {!isCramped && aside}
+          {hasAside && aside}
         </View>
         {children}
       </View>

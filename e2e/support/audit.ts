@@ -43,7 +43,7 @@ export const squeezed = (page: Page) =>
           const range = new Range();
           range.setStart(part, index);
           range.setEnd(part, index + word.length);
-          if (range.getClientRects().length > 1) found.push(word);
+          if (new Set([...range.getClientRects()].map((piece) => piece.top)).size > 1) found.push(word);
         }
       }
     }

@@ -10,8 +10,17 @@ interface FittedText {
 }
 
 /** Props for a `Text` that keep a figure of this many characters on one line, at any text size. */
-export function fitFigure(variant: keyof typeof type, characters: number, room: number): FittedText {
+export function fitFigure(
+  variant: keyof typeof type,
+  characters: number,
+  room: number,
+  mostGrowth = Infinity,
+): FittedText {
   const largestThatFits = room / (characters * CHARACTER_WIDTH);
   const fontSize = Math.min(type[variant].fontSize, largestThatFits);
-  return { variant, maxFontSizeMultiplier: largestThatFits / fontSize, style: { fontSize } };
+  return {
+    variant,
+    maxFontSizeMultiplier: Math.min(mostGrowth, largestThatFits / fontSize),
+    style: { fontSize },
+  };
 }

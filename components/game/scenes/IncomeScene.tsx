@@ -10,9 +10,10 @@ import { formatMoneyShort } from '@/core/basics/money/formatMoney';
 import { shareOf } from '@/core/basics/money/sum';
 import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
-import { COLUMN_WIDTH, radius, space } from '@/src/theme/scales';
+import { radius, space } from '@/src/theme/scales';
 import { themedStyles, useColors } from '@/src/theme/theme';
 import { fitFigure } from '@/src/theme/fitFigure';
+import { useContentWidth } from '@/src/theme/useIsCramped';
 import { Confetti } from '../art/Confetti';
 import { Beat, MAKE_ROOM, Motion, POP, RISE, SQUASH } from '../art/Motion';
 import { Odometer } from '../art/Odometer';
@@ -33,8 +34,8 @@ export function IncomeScene({ incomeId, headline }: { incomeId: Id; headline: st
   const colors = useColors();
   const ledger = useLedger();
   const money = useMoney();
-  const { width, height } = useWindowDimensions();
-  const pitch = (Math.min(width, COLUMN_WIDTH) - 2 * space.gutter) / BUCKETS.length;
+  const { height } = useWindowDimensions();
+  const pitch = useContentWidth() / BUCKETS.length;
   const isShort = height < SHORT_SCREEN;
   const income = ledger.get('incomes', incomeId);
   if (!income) return null;
@@ -46,7 +47,7 @@ export function IncomeScene({ incomeId, headline }: { incomeId: Id; headline: st
   const round = roundClosedOn(ledger, income.date);
   const amount = money(income.amountCents);
   const longest = Math.max(...BUCKETS.map((bucket) => money(shares[bucket], formatMoneyShort).length));
-  const shareSize = fitFigure('amount', longest, pitch - space.xs);
+  const shareSize = fitFigure('amount', longest, pitch - space.md);
 
   return (
     <Motion

@@ -15,7 +15,9 @@ import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 import { BillShares } from '@/components/bills/BillShares';
 import { billSharesOf } from '@/core/features/period/billShares';
-import { useIsCramped } from '@/src/theme/useIsCramped';
+import { useContentWidth, useIsCramped } from '@/src/theme/useIsCramped';
+import { fitFigure } from '@/src/theme/fitFigure';
+import { space } from '@/src/theme/scales';
 
 const isForStreak = (checklist: Checklist): boolean => isPayday(checklist) && checklist.status === 'open';
 
@@ -32,6 +34,7 @@ export function Landing({ income }: { income: Income }): ReactElement {
   const today = useToday();
   const money = useMoney();
   const isCramped = useIsCramped();
+  const room = useContentWidth() - 2 * space.card;
   const { cents, period } = safeToSpend(ledger, today);
   const checklist = checklistOf(ledger, income.id, today);
   const count = checklist ? uncheckedCount([checklist]) : 0;
@@ -41,7 +44,11 @@ export function Landing({ income }: { income: Income }): ReactElement {
         <Text variant="overline" tone="link" center>
           Now safe to spend
         </Text>
-        <Text variant="figure" tone={cents < 0 ? 'danger' : 'text'} center>
+        <Text
+          {...fitFigure('figure', money(cents).length, room, 1.3)}
+          tone={cents < 0 ? 'danger' : 'text'}
+          center
+        >
           {cents < 0 ? `over by ${money(Math.abs(cents))}` : money(cents)}
         </Text>
       </Column>

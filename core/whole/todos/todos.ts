@@ -25,8 +25,9 @@ const SOURCES = {
   questions,
   bankSync,
   loggedTwice,
-  payday,
+  // A changed split should be read before the paycheck that it splits is logged.
   familyNews,
+  payday,
   moves,
   carry,
   bill,
