@@ -4,6 +4,7 @@ import { amountField, dayField, idField, optionalTextField, textField } from '@/
 import { newTransaction } from '@/core/features/spending/newTransaction';
 import { replaceExpense } from '@/core/features/spending/replaceExpense';
 import type { Id } from '@/core/basics/ids';
+import { isMonthly } from '@/core/features/tabs/roommateBills';
 import { followBill } from '@/core/features/tabs/sharedBill';
 import { keepChargeApart, matchEntry } from '@/core/features/bank/settle';
 import { learnStatementName } from '@/core/features/bank/debits';
@@ -20,6 +21,8 @@ const details = timingFields.extend({
   spread: z.enum(SPREAD_CHOICES).optional(),
   matchMerchant: optionalTextField().optional(),
 });
+/** `withRoommates` carries the change to a roommate bill that shares this one. */
+const byId = z.object({ id: idField, withRoommates: z.boolean().optional() });
 export const dueDate = z.object({ billId: idField, dueOn: dayField });
 
 /** Another device may have moved the date since this one showed it. */
@@ -52,8 +55,8 @@ export const billCommands = {
 
   'bill.edit': command(
     'Edit bill',
-    details.partial().extend({ id: idField }),
-    ({ id, name, amountCents, matchMerchant, spread, ...timing }, context) => {
+    details.partial().extend(byId.shape),
+    ({ id, withRoommates, name, amountCents, matchMerchant, spread, ...timing }, context) => {
       const bill = context.need('bills', id, 'bill');
       context.update('bills', id, {
         name,
@@ -62,7 +65,7 @@ export const billCommands = {
         spread,
         ...retimed(context, bill, timing),
       });
-      followBill(context, id);
+      if (withRoommates && isMonthly(bill)) followBill(context, id);
     },
   ),
 
@@ -72,16 +75,16 @@ export const billCommands = {
     (choice, context) => context.update('splitSettings', context.userId, choice),
   ),
 
-  'bill.delete': command('Delete bill', z.object({ id: idField }), ({ id }, context) => {
+  'bill.delete': command('Delete bill', byId, ({ id, withRoommates }, context) => {
     if (!context.get('bills', id)) return;
     context.remove('bills', id);
-    followBill(context, id);
+    if (withRoommates) followBill(context, id);
   }),
 
-  'bill.restore': command('Bring back bill', z.object({ id: idField }), ({ id }, context) => {
+  'bill.restore': command('Bring back bill', byId, ({ id, withRoommates }, context) => {
     if (!context.peek('bills', id)?.deleted) return;
     context.restore('bills', id);
-    followBill(context, id, true);
+    if (withRoommates) followBill(context, id, true);
   }),
 
   /** `notExpenseId` is an expense that the user has said did not pay it. */

@@ -9,6 +9,8 @@ import { divisionFields, refuseBadDivision } from './shares';
 const DAY = 'Pick a day from 1 to 31.';
 
 const byId = z.object({ id: idField });
+/** `withBill` carries the change to its Bill. */
+const billField = { withBill: z.boolean().optional() };
 const details = byId.extend({
   name: textField('Give the bill a name, like “Internet”.'),
   dayOfMonth: z.int(DAY).min(1, DAY).max(31, DAY),
@@ -35,23 +37,22 @@ export const roommateCommands = {
   // The total and its shares change together, or they would not add up.
   'roommateBill.edit': command(
     'Edit roommate bill',
-    details.partial({ name: true, dayOfMonth: true }),
-    ({ id, ownCents, setAside, billId, ...fields }, context) => {
+    details.partial({ name: true, dayOfMonth: true }).extend(billField),
+    ({ id, ownCents, setAside, billId, withBill, ...fields }, context) => {
       const before = context.need('recurringSplits', id, 'roommate bill');
       if (before.endedOn) refuse(null, 'That roommate bill has ended.');
       refuseBadDivision(context, { ...fields, ownCents });
       changeTerms(context, id, fields);
       if (setAside === false) context.remove('bills', billIdOf(before));
-      else if (setAside || context.get('bills', billIdOf(before))) putInBills(context, id, billId);
+      else if (setAside || (withBill && context.get('bills', billIdOf(before))))
+        putInBills(context, id, billId);
     },
   ),
 
   'roommateBill.catchUp': command('Roommate bill items', byId, ({ id }, context) => catchUp(context, id)),
 
-  'roommateBill.end': command(
-    'End roommate bill',
-    byId.extend({ withBill: z.boolean().optional() }),
-    ({ id, withBill }, context) => (withBill ? endWithBill : stopItems)(context, id),
+  'roommateBill.end': command('End roommate bill', byId.extend(billField), ({ id, withBill }, context) =>
+    (withBill ? endWithBill : stopItems)(context, id),
   ),
 
   'roommateBill.delete': command('Delete roommate bill', byId, ({ id }, context) => {

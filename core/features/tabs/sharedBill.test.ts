@@ -82,6 +82,18 @@ test('a command that says nothing of a Bill, as those stored by 1.1.0, makes non
   ]);
 });
 
+test.each([
+  ['bill.delete', {}, 'bills'],
+  ['bill.edit', { recurring: false, dueOn: '2027-02-10' }, 'bills'],
+  ['bill.edit', { amountCents: 9_000 }, 'bills'],
+  ['roommateBill.edit', { name: 'Wi-Fi' }, 'recurringSplits'],
+])('%s %j from a 1.1.0 outbox changes only what its user saw change', (name, fields, table) => {
+  const { budget, id } = shareInternet();
+  const division = name === 'roommateBill.edit' && divideEqually(9_000, [budget.sam, budget.ana]);
+  const stored = { ...budget.history.at(-1), name, args: { id, ...division, ...fields } };
+  expect(runCommand(stored, budget.userId, budget.ledger).changes).toMatchObject([{ table }]);
+});
+
 test('a Bill for the user’s own share is the same bill, whatever its letter case', () => {
   const budget = tabBudget();
   const id = budget.run('bill.add', {

@@ -28,6 +28,9 @@ const goalRoom = (ledger: Ledger): { unassignedCents: Cents } => ({
   unassignedCents: Math.max(0, goalsOverview(ledger).unassignedCents),
 });
 
+const withItsBill = ({ withBill = true }: { withBill?: boolean }) => ({ withBill });
+const withItsRoommates = ({ withRoommates = true }: { withRoommates?: boolean }) => ({ withRoommates });
+
 const COMPLETERS: { [Name in CommandName]?: Completer<Name> } = {
   'income.log': (args, ledger, today) =>
     args.kind === 'paycheck' && isDay(args.date) && args.date <= today ? termsFor(ledger, args) : undefined,
@@ -72,7 +75,11 @@ const COMPLETERS: { [Name in CommandName]?: Completer<Name> } = {
   // Defaults are written into the command, so one that waited in an outbox means what its user saw.
   'roommateBill.add': ({ setAside = true }) => ({ setAside }),
 
-  'roommateBill.end': ({ withBill = true }) => ({ withBill }),
+  'roommateBill.edit': withItsBill,
+  'roommateBill.end': withItsBill,
+  'bill.edit': withItsRoommates,
+  'bill.delete': withItsRoommates,
+  'bill.restore': withItsRoommates,
 
   'bank.separate': (_args, ledger, today) => ({ billIds: payableBillIds(ledger, today) }),
 
