@@ -65,10 +65,15 @@ export const nextUnpaidOn = (ledger: Ledger, bill: Bill): Day | undefined =>
 export const soonestDue = (a: BillDue, b: BillDue): number =>
   compareText(a.dueOn, b.dueOn) || compareText(a.bill.id, b.bill.id);
 
+const firstUnpaidOfEach = derive((ledger) =>
+  ledger.all('bills').map((bill) => ({ bill, firstOn: nextUnpaidOn(ledger, bill) })),
+);
+
 /** Every due date up to and including `lastDay` that is neither paid nor skipped, soonest first. */
 export const unpaidBillsThrough = derive((ledger, lastDay: Day): BillDue[] => {
   const unpaid: BillDue[] = [];
-  for (const bill of ledger.all('bills')) {
+  for (const { bill, firstOn } of firstUnpaidOfEach(ledger)) {
+    if (!firstOn || firstOn > lastDay) continue;
     for (const { dueOn } of openDues(ledger, bill)) {
       if (dueOn > lastDay) break;
       unpaid.push({ bill, dueOn, amountCents: bill.amountCents });

@@ -28,23 +28,26 @@ export interface GoalsOverview {
   unassignedCents: Cents;
 }
 
-export const goalsOverview = derive((ledger): GoalsOverview => {
+/** Apart from the bucket's balance, so that pay coming in does not add up every goal again. */
+const goalsByStage = derive((ledger): Omit<GoalsOverview, 'bucketCents' | 'unassignedCents'> => {
   const goals = [...ledger.all('goals')].sort(soonestGoal);
   const stageOfEach = goals.map((goal) => stageOf(ledger, goal));
   const at = (...stages: GoalStage[]): Goal[] =>
     goals.filter((_, index) => stages.includes(stageOfEach[index]!));
   const holding = at('active', 'completed');
-  const bucketCents = balances(ledger).goals;
   const assignedCents = holding.reduce((total, goal) => total + goalProgress(ledger, goal).savedCents, 0);
   return {
     active: at('active'),
     trophies: at('completed', 'bought').sort((a, b) => compareText(b.completedAt ?? '', a.completedAt ?? '')),
     archived: at('archived'),
-    bucketCents,
     assignedCents,
-    unassignedCents: bucketCents - assignedCents,
     targetCents: holding.reduce((total, goal) => total + goal.targetCents, 0),
   };
+});
+
+export const goalsOverview = derive((ledger): GoalsOverview => {
+  const [goals, bucketCents] = [goalsByStage(ledger), balances(ledger).goals];
+  return { ...goals, bucketCents, unassignedCents: bucketCents - goals.assignedCents };
 });
 
 /** How much of an amount the unassigned money does not cover. An entry being edited frees its own. */
