@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { ConfirmIdentity } from '@/components/account/ConfirmIdentity';
-import { LostMailbox } from '@/components/account/LostMailbox';
 import { CodeForm } from '@/components/signIn/CodeForm';
 import { EmailForm } from '@/components/signIn/EmailForm';
 import { Loading, Unavailable } from '@/components/ui/EmptyState';
@@ -29,12 +28,8 @@ export default function ChangeEmail(): ReactElement {
       </Screen>
     );
   }
-  if (!account.isConfirmed && !account.mailboxWait?.isOver)
-    return (
-      <ConfirmIdentity account={account} submitLabel="Continue" onConfirmed={refetch}>
-        <LostMailbox account={account} onStarted={refetch} />
-      </ConfirmIdentity>
-    );
+  if (!account.isConfirmed)
+    return <ConfirmIdentity account={account} submitLabel="Continue" onConfirmed={refetch} />;
   if (sent)
     return (
       <CodeForm

@@ -1,11 +1,8 @@
 import { createTransport } from 'nodemailer';
-import { LOST_MAILBOX_WAIT_DAYS } from '@/core/features/auth/account';
 import type { Config } from './config';
 
 export interface Mailer {
   sendSignInCode(email: string, code: string): Promise<void>;
-  /** To an address that a device says can no longer be read. */
-  sendChangeWarning(email: string): Promise<void>;
   /** To the address that an account had until now. */
   sendEmailChanged(oldEmail: string): Promise<void>;
 }
@@ -33,11 +30,6 @@ export function createMailer({ mode, smtpUrl, mailFrom }: Config): Mailer {
         'If you did not ask for it, you can ignore this email.',
       ]);
     },
-    sendChangeWarning: (email) =>
-      send(email, 'Someone asked to change your Teen Budget Planner email', [
-        `A device that is signed in to your budget says that you can no longer read this mail. In ${LOST_MAILBOX_WAIT_DAYS} days it can move your budget to a different email.`,
-        'If that was not you, sign in with this email, or open Settings, Change email and ask for a code. Entering the code stops it. Then sign out all other devices in Settings.',
-      ]),
     sendEmailChanged: (oldEmail) =>
       send(oldEmail, 'Your Teen Budget Planner email was changed', [
         'Your budget now signs in with a different email, and this one no longer opens it.',

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Submit } from '@/components/forms/FormScreen';
 import { useForm } from '@/components/forms/useForm';
 import { CodeForm } from '@/components/signIn/CodeForm';
@@ -17,8 +17,6 @@ interface ConfirmIdentityProps {
   submitLabel: string;
   onConfirmed: () => Promise<unknown>;
   onBack?: () => void;
-  /** Another way on, under the buttons. */
-  children?: ReactNode;
 }
 
 /** Asks for a code or a store sign-in, in place of a screen that changes something for good. */
@@ -27,7 +25,6 @@ export function ConfirmIdentity({
   submitLabel,
   onConfirmed,
   onBack,
-  children,
 }: ConfirmIdentityProps): ReactElement {
   const { email } = account.user;
   const [isSent, setIsSent] = useState(false);
@@ -63,7 +60,6 @@ export function ConfirmIdentity({
       <Column>
         {email && <Submit form={form} submitLabel="Email me a code" onSubmit={sendCode} />}
         <StoreSignIn providers={account.providers} onAsk={confirmByStore} />
-        {children}
       </Column>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { and, eq, ne, notExists } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
-import { callOffMailboxWaits, ownSession } from '../auth/sessions';
+import { ownSession } from '../auth/sessions';
 import { redeemSignInCode } from '../auth/signInCodes';
 import { users } from '../db/schema/accounts';
 import { HttpError } from '../http/errors';
@@ -25,7 +25,6 @@ export async function changeEmail(request: FastifyRequest, email: string, code: 
       'email',
     );
 
-  await callOffMailboxWaits(services.db, user.id);
   if (user.email && user.email !== email)
     void services.mailer
       .sendEmailChanged(user.email)

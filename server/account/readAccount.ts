@@ -5,12 +5,11 @@ import { isConfirmed } from '../auth/confirmation';
 import { ownSession } from '../auth/sessions';
 import { sessions } from '../db/schema/accounts';
 import { identities } from '../db/schema/identities';
-import { mailboxWaitOf } from './lostMailbox';
 
 const MOST_DEVICES = 100;
 
 export async function readAccount(request: FastifyRequest): Promise<Account> {
-  const { db, now } = request.server.services;
+  const { db } = request.server.services;
   const { session: own, user } = await ownSession(request);
   const stores = await db
     .selectDistinct({ provider: identities.provider })
@@ -26,7 +25,6 @@ export async function readAccount(request: FastifyRequest): Promise<Account> {
     user,
     providers: stores.map(({ provider }) => provider),
     isConfirmed: await isConfirmed(request),
-    mailboxWait: mailboxWaitOf(own.mailboxLostAt, now()),
     devices: signedIn.map(({ id, deviceName, createdAt, lastUsedAt }) => ({
       id,
       name: deviceName,

@@ -12,7 +12,6 @@ import { HttpError } from '../http/errors';
 import { OK, okSchema, type Routes } from '../http/routes';
 import { changeEmail } from './changeEmail';
 import { deleteAccount } from './deleteAccount';
-import { requireConfirmedOrWaited, startMailboxWait } from './lostMailbox';
 import { readAccount } from './readAccount';
 
 const response = { 200: okSchema };
@@ -64,24 +63,10 @@ export const accountRoutes: Routes = async (app, { services }) => {
     },
   );
 
-  app.post(
-    '/api/account/lost-mailbox',
-    {
-      schema: {
-        summary: 'Start the wait after which this device can change the address with no proof',
-        response,
-      },
-    },
-    async (request) => {
-      await startMailboxWait(request);
-      return OK;
-    },
-  );
-
   app.put(
     '/api/account/email',
     {
-      onRequest: requireConfirmedOrWaited,
+      onRequest: requireConfirmed,
       schema: {
         summary: 'Change the address, with a code that /auth/code sent to the new one (needs a fresh proof)',
         body: z.object({ email: emailSchema, code: signInCodeSchema }),

@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { FastifyRequest } from 'fastify';
 import { sessions } from '../db/schema/accounts';
 import { HttpError } from '../http/errors';
-import { callOffMailboxWaits, isOwnSession, ownSession } from './sessions';
+import { isOwnSession, ownSession } from './sessions';
 
 // Whoever picks up an unlocked phone has its token. So what cannot be undone asks for a sign-in once more.
 
@@ -12,7 +12,6 @@ const FRESH_MS = 10 * millisecondsInMinute;
 export async function noteConfirmed(request: FastifyRequest): Promise<void> {
   const { db, now } = request.server.services;
   await db.update(sessions).set({ confirmedAt: now() }).where(isOwnSession(request));
-  await callOffMailboxWaits(db, request.userId);
 }
 
 /** Signing in is a proof too. A sample account has no way to give one, and nothing to lose. */

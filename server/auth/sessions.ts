@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import DataLoader from 'dataloader';
 import { millisecondsInDay } from 'date-fns/constants';
-import { and, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { ACCOUNT_DELETED } from '@/core/features/auth/accountDeleted';
 import { cleanText } from '@/core/basics/text/cleanText';
@@ -54,14 +54,6 @@ export function useSessions(app: FastifyInstance, db: Database): void {
   app.decorateRequest('syncVersion', 0);
 }
 
-/** A user who can prove who they are has no need of one, and may not be the one who asked. */
-export async function callOffMailboxWaits(db: Database, userId: string): Promise<void> {
-  await db
-    .update(sessions)
-    .set({ mailboxLostAt: null })
-    .where(and(eq(sessions.userId, userId), isNotNull(sessions.mailboxLostAt)));
-}
-
 /** Returns the bearer token. Only its hash is stored. */
 export async function createSession(
   services: Services,
@@ -71,7 +63,6 @@ export async function createSession(
   const token = randomBytes(32).toString('base64url');
   const now = services.now();
   await tx.insert(sessions).values({ tokenHash: sha256(token), userId, createdAt: now, lastUsedAt: now });
-  await callOffMailboxWaits(tx, userId);
   return token;
 }
 

@@ -2,8 +2,6 @@ import { z } from 'zod';
 import { sessionSchema } from './schemas';
 import { PROVIDERS } from './storeSignIn';
 
-export const LOST_MAILBOX_WAIT_DAYS = 7;
-
 const deviceSchema = z.object({
   id: z.uuid(),
   /** As the device gave it, if it has. */
@@ -21,8 +19,6 @@ export const accountSchema = z.object({
   providers: z.array(z.enum(PROVIDERS)),
   /** Whether this device may change the e-mail address or delete the account right now. */
   isConfirmed: z.boolean(),
-  /** This device's wait to change an address whose mail cannot be read. Once over, that needs no proof. */
-  mailboxWait: z.object({ endsAt: z.iso.datetime(), isOver: z.boolean() }).nullable(),
   devices: z.array(deviceSchema),
 });
 export type Account = z.infer<typeof accountSchema>;

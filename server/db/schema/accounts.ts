@@ -40,8 +40,6 @@ export const sessions = pgTable(
     createdAt: timestamp({ withTimezone: true }).notNull(),
     /** When its user last proved who they are, if they have since signing in. */
     confirmedAt: timestamp({ withTimezone: true }),
-    /** When it asked to change the address without a proof. Any proof by its user calls that off. */
-    mailboxLostAt: timestamp({ withTimezone: true }),
     /** Up to a day behind. */
     lastUsedAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
   },

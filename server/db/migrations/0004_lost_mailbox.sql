@@ -1,1 +1,0 @@
-ALTER TABLE "sessions" ADD COLUMN "mailbox_lost_at" timestamp with time zone;
