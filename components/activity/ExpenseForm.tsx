@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { GapNote } from '@/components/balanceCheck/GapNote';
 import { BankMatch } from '@/components/bank/BankMatch';
 import { PaysBillSwitch } from '@/components/bills/PaysBillSwitch';
 import { BucketField } from '@/components/buckets/bucketLook';
@@ -120,6 +121,7 @@ export function ExpenseForm({
       }
     >
       {previous && <JustSaved id={previous.id} />}
+      {expense && <GapNote id={id} />}
       <MoneyField
         testID="amount"
         label="How much?"

@@ -171,3 +171,30 @@ it('ends a job from its late payday, and takes the next source for a new one', a
   await type('From (optional)', 'Campus');
   expect(screen.getByLabelText('Another job')).toBeChecked();
 });
+
+it('asks about a paycheck that is typed again without its cents', async () => {
+  const budget = testBudget();
+  budget.earn(42_044);
+  budget.today = '2027-01-09';
+  await renderApp({ budget, url: '/log-income' });
+  await type('amount', '420');
+  await press('submit');
+  expect(screen.getByText('You already logged this $420.44 for Jan 8.')).toBeOnTheScreen();
+});
+
+it('takes an overspend from the new pay unless told otherwise, so that bill money is not offered to spend', async () => {
+  const budget = paid();
+  budget.spend(28_000);
+  budget.today = '2027-01-22';
+  budget.run('bill.add', {
+    id: budget.newId(),
+    name: 'Phone',
+    amountCents: 4_000,
+    dueDay: 25,
+    recurring: true,
+  });
+  await renderApp({ budget, url: '/log-income' });
+  await type('amount', '500');
+  for (const step of ['submit', 'celebration-done']) await press(step);
+  await expectSafe('$180.00');
+});

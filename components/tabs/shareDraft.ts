@@ -39,12 +39,24 @@ export function previewDivision(typedTotal: string, { personIds, typed }: ShareD
   return { totalCents, shares, ownCents: typedCents(typed[OWN]) };
 }
 
-/** Puts the name that is typed in the split, and starts a tab for it if it has none. */
+const knownAs = (name: string): Id | undefined => personNamed(useBudget.getState().ledger, name)?.id;
+
+/** "Sam, Ava and Leo" is three people, unless someone already goes by all of it. */
+function namesIn(typed: string): string[] {
+  const names = typed.split(/[,&]|\sand\s/i).filter((name) => name.trim() !== '');
+  return names.length === 0 || knownAs(typed) ? [typed] : names;
+}
+
+/** Puts the names that are typed in the split, and starts a tab for each that has none. */
 export async function withNewName(draft: ShareDraft): Promise<ShareDraft> {
-  const known = personNamed(useBudget.getState().ledger, draft.newName);
-  const id = known?.id ?? newId();
-  if (!known) await run('person.add', { id, name: draft.newName });
-  return { ...draft, personIds: [...new Set([...draft.personIds, id])], newName: '' };
+  const ids = new Set(draft.personIds);
+  for (const name of namesIn(draft.newName)) {
+    const known = knownAs(name);
+    const id = known ?? newId();
+    if (!known) await run('person.add', { id, name });
+    ids.add(id);
+  }
+  return { ...draft, personIds: [...ids], newName: '' };
 }
 
 /** The division to save, or a refusal beside `totalCents` or `shares`. Call it inside `form.submit`. */

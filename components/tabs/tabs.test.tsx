@@ -142,3 +142,15 @@ test.each([1_300, 1_200])('12.80 paid back as %i cents can be called even', asyn
   await press('Call it even');
   expect(screen.getByText('Settled')).toBeTruthy();
 });
+
+test('names typed together are several people', async () => {
+  await renderApp({ url: '/tabs', budget: tabBudget() });
+  await press('Split expense');
+  await type('amount', '40');
+  await type('What for', 'Tacos');
+  await press('Someone new');
+  await type('Their name', 'sam, Leo and Andy');
+  for (const step of ['Add', 'submit']) await press(step);
+  for (const name of ['Sam', 'Leo', 'Andy'])
+    expect(screen.getByLabelText(`${name}, Owes you, $10.00`)).toBeTruthy();
+});

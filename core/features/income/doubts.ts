@@ -20,6 +20,8 @@ type Logged = Pick<Income, 'id' | 'date' | 'amountCents' | 'kind' | 'source' | '
 export function loggedAlready(ledger: Ledger, income: Logged): Income | undefined {
   const job = income.kind === 'paycheck' ? jobStandingOf(ledger, income.jobId)?.job : undefined;
   const hasPaydays = job !== undefined && job.payFrequency !== 'varies';
+  // Typed from memory, a paycheck loses its cents.
+  const slackCents = hasPaydays ? 99 : 0;
   const isSameSource = (other: Income): boolean => {
     const [own, others] = [foldText(income.source), foldText(other.source)];
     if (!job) return own === others;
@@ -28,7 +30,7 @@ export function loggedAlready(ledger: Ledger, income: Logged): Income | undefine
   return (hasPaydays ? DAYS_APART : [0])
     .flatMap((days) => ledger.where('incomes', 'date', addDays(income.date, days)))
     .filter(({ id, status, kind }) => id !== income.id && status === 'split' && kind === income.kind)
-    .find((other) => other.amountCents === income.amountCents && isSameSource(other));
+    .find((other) => Math.abs(other.amountCents - income.amountCents) <= slackCents && isSameSource(other));
 }
 
 /** A recent income that was typed twice, as on two devices that were offline, and that nobody has been asked about. */

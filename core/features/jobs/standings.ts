@@ -19,8 +19,12 @@ export interface JobStanding {
   nextPayday: Day | null;
 }
 
+const PAYCHECKS_SEARCHED = 20;
+
+/** Pay between paydays, such as a bonus or a night's tips, says nothing of what a payday brings. */
 function medianOfLastThree(paychecks: readonly Income[]): Cents | null {
-  const amounts = paychecks.slice(-3).map(({ amountCents }) => amountCents);
+  const regular = paychecks.slice(-PAYCHECKS_SEARCHED).filter(({ keepsSchedule }) => !keepsSchedule);
+  const amounts = (regular.length > 0 ? regular : paychecks).slice(-3).map(({ amountCents }) => amountCents);
   const [low, middle = low, high] = amounts.sort((a, b) => a - b);
   if (low === undefined || middle === undefined) return null;
   return high === undefined ? Math.floor((low + middle) / 2) : middle;

@@ -105,11 +105,13 @@ export function carryPreview(
 ): CarryPreview {
   const sameDay = paydayOn(ledger, date);
   const setting = settingOf(ledger);
+  // Left unanswered, an overspend is not in the figure, and would come out of what is held for bills.
+  const safeChoice = ledger.all('bills').length > 0 ? 'spend' : null;
   return {
     ...foundInSpend(ledger, { ...paycheck, date }),
     answer: assumedAnswer(ledger, { ...paycheck, date }) ?? {
       leftoverChoice: sameDay?.leftoverChoice ?? setting?.leftoverDefault,
-      overspendChoice: sameDay?.overspendChoice ?? setting?.overspendDefault,
+      overspendChoice: sameDay?.overspendChoice ?? setting?.overspendDefault ?? safeChoice,
     },
     spentThatDayCents: spentFreelyOn(ledger, date),
   };
