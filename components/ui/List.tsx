@@ -2,10 +2,13 @@ import { Children, Fragment, isValidElement, type ReactElement, type ReactNode }
 import { View } from 'react-native';
 import { radius, space } from '@/src/theme/scales';
 import { themedStyles } from '@/src/theme/theme';
-import { useIsCramped } from '@/src/theme/useIsCramped';
+import { useContentWidth, useIsCramped, useTextScale } from '@/src/theme/useIsCramped';
 import { Icon, IconBadge, type IconName } from './Icon';
 import { Text, type Tone } from './Text';
 import { Touchable } from './Touchable';
+
+/** In points at the usual text size: a row's padding, badge and gaps, a control, an amount's character, and a word. */
+const WIDTHS = { frame: 96, control: 48, character: 9, word: 64 };
 
 export function Divider({ inset }: { inset?: boolean }): ReactElement {
   const styles = useStyles();
@@ -65,6 +68,8 @@ export function ListRow({
     </Text>
   );
   const control = trailing || action;
+  const room = (useContentWidth() - WIDTHS.frame - (control ? WIDTHS.control : 0)) / useTextScale();
+  const isAmountBelow = isCramped || room < WIDTHS.word + (value?.length ?? 0) * WIDTHS.character;
   const isStacked = isCramped && !!action;
   const content = (
     <>
@@ -78,9 +83,9 @@ export function ListRow({
             {caption}
           </Text>
         )}
-        {isCramped && amount}
+        {isAmountBelow && amount}
       </View>
-      {!isCramped && amount}
+      {!isAmountBelow && amount}
       {onPress && value === undefined && !control && <Icon name="chevron-forward" size={18} tone="muted" />}
     </>
   );
