@@ -145,6 +145,10 @@ test('Android asks for no permission that it does not use', () => {
   );
 });
 
+test('Android draws edge to edge, so the keyboard’s height includes the navigation bar that the footer gives up', () => {
+  expect(read('android/gradle.properties')).toContain('edgeToEdgeEnabled=true');
+});
+
 test('Android has room for years of rows, and keeps no picture of the app in Recents', () => {
   expect(read('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=200');
   expect(read(`${ANDROID}/java/app/teenbudgetplanner/MainActivity.kt`)).toMatch(

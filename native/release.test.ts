@@ -3,7 +3,7 @@ import { cpSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
-import { binOf, ROOT } from '../scripts/lib/run.mjs';
+import { binOf, readJson, ROOT } from '../scripts/lib/run.mjs';
 
 const folder = mkdtempSync(join(tmpdir(), 'teen-budget-release-'));
 afterAll(() => rmSync(folder, { recursive: true, force: true }));
@@ -25,6 +25,10 @@ test('a release is bundled only with an https address, and a development build n
   expect(bundling('run:android', false, 'http://192.168.1.5:3000')).toContain('set API_URL');
   expect(bundling('export:embed', false, 'https://budget.example.com')).toBe('');
   expect(bundling('run:ios', true, '')).toBe('');
+});
+
+test('a development build has the launcher, without which it is never told which computer serves it', () => {
+  expect(readJson('package.json').dependencies).toHaveProperty('expo-dev-client');
 });
 
 test('the patch to the Android widgets applies, guards their pictures and counts their taps', () => {
