@@ -1,8 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { type ReactElement, useEffect } from 'react';
-import { Platform } from 'react-native';
+import { type ReactElement, useEffect, useLayoutEffect } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppLock } from '@/components/lock/AppLock';
 import { CrashGuard } from '@/components/shell/CrashGuard';
@@ -11,35 +9,33 @@ import { Navigation } from '@/components/shell/Navigation';
 import type { RouteScreen } from '@/components/shell/screen';
 import { ThemedFrame } from '@/components/shell/ThemedFrame';
 import { ConfirmHost } from '@/components/ui/Confirm';
-import { Loading } from '@/components/ui/EmptyState';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { later } from '@/components/ui/later';
 import { ToastHost } from '@/components/ui/Toast';
 import { useAppLock, watchAppLock } from '@/src/lock/appLock';
-import { linkConfig } from '@/src/navigation/links';
+import { linksTo } from '@/src/navigation/links';
 import { TAB_GROUP } from '@/src/navigation/routes';
 import { prepareOffline } from '@/src/platform/prepareOffline';
 import { restoreSession, useSession } from '@/src/store/session';
 import { watchToday } from '@/src/store/today';
-import { fontFiles } from '@/src/theme/fontFiles';
+import { useFontsReady } from '@/src/theme/useFontsReady';
 import TabLayout from './(tabs)/_layout';
 import { SCREENS } from './_routes';
 
 const Stack = createNativeStackNavigator();
-const LINKS = linkConfig(Object.keys(SCREENS));
+const LINKS = linksTo(Object.keys(SCREENS));
 
 const OutsideWatcher = later('OutsideWatcher');
 
 void SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout(): ReactElement {
-  const [fontsLoaded] = useFonts(fontFiles);
+  const hasFonts = useFontsReady();
   const isLockKnown = useAppLock((state) => state.loaded);
-  // A browser redraws text when its font arrives. A phone does not, so it waits.
-  const canDraw =
-    useSession((state) => state.loaded) && isLockKnown && (fontsLoaded || Platform.OS === 'web');
+  const canDraw = useSession((state) => state.loaded) && isLockKnown && hasFonts;
 
-  useEffect(() => {
+  // A plain effect would leave storage unread until a frame had been drawn.
+  useLayoutEffect(() => {
     void restoreSession();
     return watchToday();
   }, []);
@@ -56,7 +52,7 @@ export default function RootLayout(): ReactElement {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <KeyboardProvider>
         <ThemedFrame>
-          {canDraw ? (
+          {canDraw && (
             <AppLock>
               <CrashGuard>
                 <Gate>
@@ -67,8 +63,6 @@ export default function RootLayout(): ReactElement {
                 <ConfirmHost />
               </CrashGuard>
             </AppLock>
-          ) : (
-            <Loading />
           )}
         </ThemedFrame>
       </KeyboardProvider>

@@ -1,13 +1,13 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import type { LinkConfig } from '@/src/navigation/links';
+import type { Links } from '@/src/navigation/links';
 import { navigationRef } from '@/src/navigation/router';
 import { openingLink } from '@/src/platform/openingLink';
 import { useSession } from '@/src/store/session';
 import { useColors, useScheme } from '@/src/theme/theme';
 
 interface NavigationProps {
-  links: LinkConfig;
+  links: Links;
   children: ReactNode;
 }
 
@@ -23,7 +23,7 @@ export function Navigation({ links, children }: NavigationProps): ReactElement {
   return (
     <NavigationContainer
       ref={navigationRef}
-      linking={{ prefixes: ['teenbudget://'], config: links, getInitialURL: openingLink.read }}
+      linking={{ prefixes: ['teenbudget://'], ...links, getInitialURL: openingLink.read }}
       documentTitle={{ enabled: false }}
       theme={{ ...base, colors: { ...base.colors, background: page } }}
     >

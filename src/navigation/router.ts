@@ -2,11 +2,10 @@ import {
   CommonActions,
   createNavigationContainerRef,
   findFocusedRoute,
-  getStateFromPath,
   type NavigationAction,
   StackActions,
 } from '@react-navigation/native';
-import { linkConfig, type StackParams } from './links';
+import { linksTo, type StackParams } from './links';
 import { TAB_GROUP, TAB_ROUTES, type Target } from './routes';
 
 export const navigationRef = createNavigationContainerRef<StackParams>();
@@ -33,7 +32,7 @@ export const router = {
 
 /** Where an address such as `/moves?income=abc` leads. One that names no screen leads Home. */
 export function targetOf(address: string): Target {
-  const state = getStateFromPath(address, linkConfig(navigationRef.getRootState()?.routeNames ?? []));
+  const state = linksTo(navigationRef.getRootState()?.routeNames ?? []).getStateFromPath(address);
   const route = state && findFocusedRoute(state);
   return route ? ([route.name, route.params] as Target) : ['/'];
 }
