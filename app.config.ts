@@ -88,7 +88,6 @@ export default {
     './native/plugins/blankInRecents.js',
     './native/plugins/sourceMapApart.js',
   ],
-  experiments: { reactCompiler: true },
   extra: {
     apiUrl: process.env.API_URL || undefined,
     // In development the API is on the dev server's host, at this port.

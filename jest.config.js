@@ -2,15 +2,7 @@
 const NEEDS_BABEL = [
   ...['react-native', '@react-native', '@react-navigation', 'expo', '@expo'],
   ...['@gorhom', '@shopify/flash-list', 'nanoid', 'uuid', 'standard-navigation'],
-  ...[
-    'htmlparser2',
-    'entities',
-    'domhandler',
-    'domutils',
-    'domelementtype',
-    'dom-serializer',
-    '@exodus/bytes',
-  ],
+  ...['entities', '@exodus/bytes'],
 ];
 
 const project = (platform) => ({

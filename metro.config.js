@@ -2,9 +2,11 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// Each module runs when it is first used, so Home does not wait for the rest.
+// React Native's own defaults. Each module runs when it is first used, so Home does not wait for the rest.
+// Expo's import support makes a function of every export, which is 0.4 MB of bytecode. Its `reactCompiler`
+// setting would turn that support on again, so babel.config.js runs the compiler.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: false, inlineRequires: true },
 });
 
 // The web build inlines these settings into a cached module, which would otherwise keep the old values.

@@ -1,3 +1,6 @@
+// Only the widget function's own text reaches the extension, so React Compiler must leave it as it is.
+'use no memo';
+
 import { Capsule, Gauge, HStack, Image, Link, Spacer, Text, VStack, ZStack } from '@expo/ui/swift-ui';
 import {
   accessibilityHidden,

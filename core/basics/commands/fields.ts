@@ -21,7 +21,10 @@ export const dayField = asInput(
 /** A line of text that may be empty. */
 export function optionalTextField(limit = NAME_LIMIT): z.ZodString {
   const tooLong = `Keep it to ${limit} characters or fewer.`;
-  return asInput('text', measuredText(tooLong).overwrite(cleanText).max(limit, tooLong));
+  // `max` would count an emoji as two characters.
+  const fits = (text: string): boolean => [...text].length <= limit;
+  const schema = measuredText(tooLong).overwrite(cleanText).refine(fits, tooLong);
+  return asInput('text', schema.meta({ maxLength: limit }));
 }
 
 export function textField(whenEmpty: string, limit = NAME_LIMIT): z.ZodString {
