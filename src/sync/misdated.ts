@@ -15,9 +15,15 @@ function likelyMs({ command, likelyAt }: OutboxEntry, { serverMs, deviceMs }: Re
   const isAfter = (ms: number): boolean => madeMs > ms + millisecondsInHour;
   const guessed = likelyAt ? Date.parse(likelyAt) : undefined;
 
-  if (errorMs > TOLERATED_ERROR_MS && isAfter(serverMs)) return Math.max(madeMs - errorMs, guessed ?? 0);
+  /** The clock may have been out by another amount then, and this would give a date that cannot be true. */
+  function lessError(): number {
+    const at = new Date(Math.max(madeMs - errorMs, guessed ?? 0)).toISOString();
+    return hasBelievableDate({ ...command, at, day: at.slice(0, 10) }, serverMs) ? Date.parse(at) : serverMs;
+  }
+
+  if (errorMs > TOLERATED_ERROR_MS && isAfter(serverMs)) return lessError();
   // One that is later than a clock that is behind was made before the clock went wrong.
-  if (errorMs < -TOLERATED_ERROR_MS && madeMs <= deviceMs) return Math.max(madeMs - errorMs, guessed ?? 0);
+  if (errorMs < -TOLERATED_ERROR_MS && madeMs <= deviceMs) return lessError();
   // The clock has been corrected since.
   const isImpossible = !hasBelievableDate(command, serverMs) || isAfter(Math.max(serverMs, deviceMs));
   return guessed ?? (isImpossible ? serverMs : undefined);
