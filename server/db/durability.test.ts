@@ -83,8 +83,12 @@ test(
   { timeout: 120_000 * (KILL_ROUNDS + 1) },
   async ({ annotate }) => {
     const dataDir = temporaryFolder();
-    // Two accounts on two devices each, so that writes also meet on one user.
-    const devices = ['sam', 'sam', 'ana', 'ana'].map((name) => ({ name, cursor: 0, acknowledged: [] }));
+    // Writes meet on one user, and different users share transactions.
+    const devices = ['sam', 'sam', 'ana', 'ana', 'ben', 'cal'].map((name) => ({
+      name,
+      cursor: 0,
+      acknowledged: [],
+    }));
     const tokens = {};
     for (let round = 0; round < KILL_ROUNDS; round++) {
       const server = await startServerProcess({ DATA_DIR: dataDir });
@@ -103,11 +107,14 @@ test(
     const [stored, shares, outcomes] = await Promise.all(
       [incomes.id, allocations.incomeId, commandOutcomes.id].map(sorted),
     );
+    const { rows: shared } = await db.execute(
+      sql`select from incomes group by xmin::text having count(distinct user_id) > 1`,
+    );
     await close();
     const acknowledged = devices.flatMap((device) => device.acknowledged);
     expect(acknowledged.filter((id) => !stored.includes(id))).toEqual([]);
     expect(outcomes).toEqual(stored);
     expect(shares).toEqual(stored.flatMap((id) => [id, id, id, id]));
-    await annotate(`${acknowledged.length} acknowledged paychecks`);
+    await annotate(`${acknowledged.length} acknowledged paychecks, ${shared.length} shared transactions`);
   },
 );

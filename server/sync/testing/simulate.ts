@@ -2,6 +2,9 @@ import { commandNames } from '@/core/testing/argsFor';
 import { openTestDatabase, testDatabaseUrl } from '../../testing/database';
 import { simulate } from './simulation';
 
+/** Enough that many rounds share a transaction with other seeds' users. */
+const SEEDS_AT_ONCE = 32;
+
 /** npm run test:simulation -- [seeds] [first seed]. It uses the PostgreSQL of TEST_DATABASE_URL, if that is set. */
 async function main(): Promise<void> {
   const [count = 200, first = 1] = process.argv.slice(2).map(Number);
@@ -19,7 +22,7 @@ async function main(): Promise<void> {
       });
     }
   }
-  await Promise.all(Array.from({ length: testDatabaseUrl ? 8 : 1 }, work));
+  await Promise.all(Array.from({ length: testDatabaseUrl ? SEEDS_AT_ONCE : 1 }, work));
   await connection.close();
 
   const missed = commandNames.filter((name) => !accepted.has(name));
