@@ -1,15 +1,19 @@
+import type { Ledger } from '@/core/basics/ledger/ledger';
 import { type Day, dayOf, daysBetween, type Instant } from '@/core/basics/time/day';
 import { encouragementsOf, unreadNews } from '@/core/features/family/notes';
 import type { Encouragement, FamilyNews } from '@/core/features/family/records';
+import { paychecksInOrder } from '@/core/features/income/incomes';
 import type { Standing } from '@/core/features/plans/standing';
 import type { Source, Urgency } from '../todo';
 import { standingAt } from './plan';
 
 const DAYS_FRESH = 7;
 
-/** It stays until it is read, but after a week no longer comes before a payday's moves. */
-const urgencyOf = (sentAt: Instant, today: Day): Urgency =>
-  daysBetween(dayOf(new Date(sentAt)), today) > DAYS_FRESH ? 'whenever' : 'today';
+/** It stays until it is read, but stops coming first once it is a week old and pay has been logged past it. */
+function urgencyOf(ledger: Ledger, sentAt: Instant, today: Day): Urgency {
+  const isOld = daysBetween(dayOf(new Date(sentAt)), today) > DAYS_FRESH;
+  return isOld && (paychecksInOrder(ledger).at(-1)?.createdAt ?? '') > sentAt ? 'whenever' : 'today';
+}
 
 function fitsPlan({ kind, fromId }: FamilyNews, { active, coveredBy }: Standing): boolean {
   if (kind === 'covered') return coveredBy.some(({ id }) => id === fromId);
@@ -21,7 +25,7 @@ export const familyNews: Source<{ news: FamilyNews }> = (ledger, today, { now })
     .filter((news) => fitsPlan(news, standingAt(ledger, now)))
     .map((news) => ({
       id: news.id,
-      urgency: urgencyOf(news.sentAt, today),
+      urgency: urgencyOf(ledger, news.sentAt, today),
       title: news.change ? 'Your split was changed' : 'News from your family',
       route: '/family',
       news,
@@ -30,5 +34,7 @@ export const familyNews: Source<{ news: FamilyNews }> = (ledger, today, { now })
 /** The oldest unread one. */
 export const familyNote: Source<{ note: Encouragement }> = (ledger, today) => {
   const note = encouragementsOf(ledger).findLast(({ read }) => !read);
-  return note ? [{ urgency: urgencyOf(note.sentAt, today), title: 'You have a note', route: '/', note }] : [];
+  return note
+    ? [{ urgency: urgencyOf(ledger, note.sentAt, today), title: 'You have a note', route: '/', note }]
+    : [];
 };
