@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { inviteMessage } from '@/core/features/family/api';
 import { unreadNews } from '@/core/features/family/notes';
 import { ledgerOf } from '@/core/basics/ledger/rowStore';
 import { hasPremium } from '../plans/access';
 import { grantPlan } from '../plans/testing/grantPlan';
-import { liveRows } from '../sync/readChanges';
+import * as readChanges from '../sync/readChanges';
 import { startTestServer } from '../testing';
 import { invite, link, member } from './testing/family';
 import { leaveAllFamilies } from './unlink';
@@ -21,7 +21,8 @@ const teenAndParent = async () => [
   await member(server, 'teen', 'Maya'),
   await member(server, 'parent', 'Dana'),
 ];
-const rowsOf = async ({ userId }, table) => ledgerOf(await liveRows(server.services.db, userId)).all(table);
+const rowsOf = async ({ userId }, table) =>
+  ledgerOf(await readChanges.liveRows(server.services.db, userId)).all(table);
 const join = async (parent, code) => (await parent.post('/api/family/join', { code })).json();
 const refusal = (words) => ({ field: 'code', message: expect.stringContaining(words) });
 const cheer = (parent, url, message, id = randomUUID()) =>
@@ -119,6 +120,21 @@ describe('a linked parent', () => {
       goals: [],
       sent: [],
     });
+  });
+
+  it('has no history read for an open summary until the teen earns something', async () => {
+    const [teen, parent] = await teenAndParent();
+    const url = await link(teen, parent);
+    const reads = vi.spyOn(readChanges, 'liveRows');
+    onTestFinished(() => reads.mockRestore());
+    async function after(action) {
+      action();
+      await teen.push();
+      return [(await parent.get(`${url}/summary`)).json().allocatedCents.save, reads.mock.calls.length];
+    }
+    expect(await after(() => teen.budget.earn(50000))).toEqual([10000, 1]);
+    expect(await after(() => teen.budget.spend(1234))).toEqual([10000, 1]);
+    expect(await after(() => teen.budget.earn(10000))).toEqual([12000, 2]);
   });
 
   it('changes the split for later income only, and the teen is told', async () => {
@@ -250,7 +266,7 @@ describe('a linked parent', () => {
 
 describe('when a link ends', () => {
   const banners = async ({ userId }) =>
-    unreadNews(ledgerOf(await liveRows(server.services.db, userId)))
+    unreadNews(ledgerOf(await readChanges.liveRows(server.services.db, userId)))
       .map(({ kind, fromName }) => `${kind} ${fromName}`.trim())
       .sort();
   const unlink = (who, url) => who.delete(url);

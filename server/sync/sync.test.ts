@@ -125,6 +125,13 @@ it('asks an app of the first format to update, once its budget holds something t
   expect(upgradeRow(note).deleted).toBe(true);
 });
 
+it('refuses such an app the outline that it asks for first, after which it pulls', async () => {
+  const user = await server.signIn();
+  await sync(user, payday().budget.history);
+  expect((await user.get('/sync/outline')).statusCode).toBe(404);
+  expect(safeIn(await sync(user))).toBe(23_750);
+});
+
 it('gives such an app a schedule that it can draw beside the note', async () => {
   const { changes } = await sync(await server.signIn(), testBudget({ payFrequency: 'varies' }).history);
   const ledger = ledgerOf(changes);
