@@ -24,10 +24,11 @@ import { useToday } from '@/src/store/today';
 export default function BalanceCheck(): ReactElement {
   const ledger = useLedger();
   const [id] = useState(newId);
+  const [hasCard] = useState(() => usesCard(ledger));
   const knownCents = knownCardDebt(ledger, useToday());
   const form = useForm({
     statedCents: '',
-    cardCents: !usesCard(ledger) ? null : knownCents === null ? '' : formatForInput(knownCents),
+    cardCents: !hasCard ? null : knownCents === null ? '' : formatForInput(knownCents),
     alsoHolds: latestCheck(ledger)?.alsoHolds.filter((held) => held !== 'card') ?? [],
     surplus: 'correction' as Surplus,
   });
@@ -61,6 +62,9 @@ export default function BalanceCheck(): ReactElement {
     showToast('You’re caught up.', () => act('balance.undoCheck', { id }));
   });
 
+  // Most people have no card, and the preview has to show above their keyboard.
+  const cardField = <CardDebtField {...form.field('cardCents')} />;
+
   return (
     <FormScreen
       title="Balance check"
@@ -78,9 +82,10 @@ export default function BalanceCheck(): ReactElement {
         onSubmitEditing={save}
         {...form.field('statedCents')}
       />
-      <CardDebtField {...form.field('cardCents')} />
+      {hasCard && cardField}
       <GapPreview expected={expected} gapCents={gapCents} surplus={form.field('surplus')} />
-      {!question && gapCents !== null && gapCents < 0 && <MadeMovesQuestion alsoHolds={alsoHolds} />}
+      {!question && gapCents !== null && <MadeMovesQuestion missingCents={-gapCents} alsoHolds={alsoHolds} />}
+      {!hasCard && cardField}
       <AccountPicker {...form.field('alsoHolds')} />
     </FormScreen>
   );

@@ -103,6 +103,7 @@ it('does not take moves that were made and never checked off for spending', asyn
   await type('amount', '670');
   for (const step of ['Some', 'I made the moves for Jan 8']) await press(step);
   expect(screen.getByText('$80.00')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Made your/)).toBeNull();
   await press('submit');
   await expectSafe('$420.00');
 });
