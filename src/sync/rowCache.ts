@@ -7,6 +7,8 @@ import type { Storage } from './storage';
 
 /** Few enough to write again on every sync. */
 const SHORT_SPAN_ROWS = 200;
+/** Few enough to write again once, without a wait that shows. */
+const GATHERED_ROWS = 2_000;
 
 /** The rows that changed after `since`, as they stood at `cursor`. */
 export interface Span {
@@ -39,7 +41,8 @@ export interface RowCache {
   clear(keys?: string[]): Promise<void>;
 }
 
-const rowCount = ({ blocks }: StoredSpan): number => blocks.reduce((sum, { size }) => sum + size, 0);
+const blocksOf = (spans: StoredSpan[]): Block[] => spans.flatMap(({ blocks }) => blocks);
+const rowCount = (spans: StoredSpan[]): number => blocksOf(spans).reduce((sum, { size }) => sum + size, 0);
 
 /** Earliest first, and of those the longest. Null when any page cannot be trusted. */
 function spansIn(entries: [string, string][]): StoredSpan[] | null {
@@ -71,11 +74,23 @@ function chainOf(spans: StoredSpan[]): StoredSpan[] | null {
 }
 
 /**
+ * The last spans, which a new one takes in: a short one, or every sync would leave a page behind, and now and then
+ * all the small ones, as long blocks are quicker to open. The first span never is: after another tab has cleared
+ * the cache, an older state would come back looking whole.
+ */
+function takenIn(chain: StoredSpan[]): StoredSpan[] {
+  const staysPut = (span: StoredSpan): boolean => span.since === 0 || rowCount([span]) > GATHERED_ROWS / 2;
+  const small = chain.slice(chain.findLastIndex(staysPut) + 1);
+  if (rowCount(small) >= GATHERED_ROWS) return small;
+  return small.slice(-1).filter((span) => rowCount([span]) < SHORT_SPAN_ROWS);
+}
+
+/**
  * A page is written once under a key of its own, and removed only when others cover it. So a crash leaves the
  * earlier state whole, and several tabs can write at once without a lock.
  */
 export function createRowCache(storage: Storage, prefix: string): RowCache {
-  let last: StoredSpan | undefined;
+  let chain: StoredSpan[] = [];
   // What is left over does no harm, and the next start tries again.
   const tidy = (keys: string[]): Promise<void> => storage.remove(keys).catch(() => undefined);
   // Cut short, this leaves a gap. In another order it could leave an old state that looks whole.
@@ -86,8 +101,8 @@ export function createRowCache(storage: Storage, prefix: string): RowCache {
     async load() {
       const entries = await storage.entries(prefix);
       const spans = spansIn(entries) ?? [];
-      const chain = chainOf(spans) ?? [];
-      last = chain.at(-1);
+      chain = chainOf(spans) ?? [];
+      const last = chain.at(-1);
       if (!last) {
         await removeOldestFirst(entries.map(([key]) => key));
         return null;
@@ -97,16 +112,14 @@ export function createRowCache(storage: Storage, prefix: string): RowCache {
       const covered = spans.filter((span) => span.cursor <= cursor && !chain.includes(span));
       if (covered.length > 0) await tidy(covered.flatMap(({ keys }) => keys));
       const isOutdated = chain.some(({ format }) => format < ROW_FORMAT);
-      return { cursor, blocks: chain.flatMap(({ blocks }) => blocks), isOutdated };
+      return { cursor, blocks: blocksOf(chain), isOutdated };
     },
 
     async append(span, spanId) {
-      // A short last span is taken in, or every sync would leave a page behind. The first span never is:
-      // after another tab has cleared the cache, an older state would come back looking whole.
-      const joined = last && last.since > 0 && rowCount(last) < SHORT_SPAN_ROWS ? last : undefined;
-      const rows = [...unpack(joined?.blocks ?? []), ...span.changes];
+      const joined = takenIn(chain);
+      const rows = [...unpack(blocksOf(joined)), ...span.changes];
       const pages = blocksOfPages([...new Map(rows.map((change) => [changeKey(change), change])).values()]);
-      const { since } = joined ?? span;
+      const { since } = joined[0] ?? span;
       const header = { format: ROW_FORMAT, spanId, pageCount: pages.length, since, cursor: span.cursor };
       const folder = `${prefix}${String(span.cursor).padStart(16, '0')}/${spanId}/`;
       const keys = pages.map((_, index) => folder + String(index).padStart(5, '0'));
@@ -116,14 +129,17 @@ export function createRowCache(storage: Storage, prefix: string): RowCache {
       // None may still be on its way when a failure is cleared up.
       await Promise.allSettled(writes);
       await Promise.all(writes);
-      last = { ...header, blocks: pages.flat(), keys, isWhole: true };
-      if (joined) await tidy(joined.keys);
+      chain = [
+        ...chain.filter((kept) => !joined.includes(kept)),
+        { ...header, blocks: pages.flat(), keys, isWhole: true },
+      ];
+      if (joined.length > 0) await tidy(joined.flatMap((taken) => taken.keys));
     },
 
     keys: storedKeys,
 
     async clear(keys) {
-      last = undefined;
+      chain = [];
       await removeOldestFirst(keys ?? (await storedKeys()));
     },
   };

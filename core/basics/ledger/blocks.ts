@@ -52,15 +52,15 @@ function valuesIn({ size, columns }: Block, field: string): unknown[] {
 /** It parses each column once. */
 export const readerOf = (block: Block): BlockReader => remembered((field) => valuesIn(block, field));
 
-export function changesIn(block: Block, read: BlockReader): Change[] {
-  const { table, deleted, size, columns } = block;
-  const rows = read('id').map((): Record<string, unknown> => ({}));
-  for (const field of Object.keys(columns)) {
-    const values = read(field);
-    for (let at = 0; at < size; at += 1) rows[at]![field] = values[at];
-  }
-  return rows.map((row) => ({ table, row: row as unknown as Tables[TableName], deleted }));
+export function buildRows({ table, deleted, columns }: Block, read: BlockReader): Change[] {
+  const fields = Object.keys(columns);
+  const values = fields.map(read);
+  return read('id').map((_, at) => {
+    const row: Record<string, unknown> = {};
+    for (let nth = 0; nth < fields.length; nth += 1) row[fields[nth]!] = values[nth]![at];
+    return { table, row: row as unknown as Tables[TableName], deleted };
+  });
 }
 
 export const unpack = (blocks: Block[]): Change[] =>
-  blocks.flatMap((block) => changesIn(block, readerOf(block)));
+  blocks.flatMap((block) => buildRows(block, readerOf(block)));

@@ -1,4 +1,4 @@
-import { type Block, type BlockReader, changesIn, readerOf } from './blocks';
+import { type Block, type BlockReader, buildRows, readerOf } from './blocks';
 import { type Columns, columnsOf } from './columns';
 import type { Change, TableName, Tables } from './tables';
 
@@ -29,55 +29,54 @@ function currentColumns({ read, replaced }: Packed): BlockReader {
 
 /** Where two blocks have the same id, the later one's row counts. */
 export function createTableRows(stored: Block[]): TableRows {
-  const rows = new Map<string, Change | Packed>();
+  const built = new Map<string, Change>();
   const unbuilt = new Set<Packed>();
+  const storedIn = new Map<string, Packed>();
 
-  for (const block of stored) {
-    const read = readerOf(block);
-    const packed = { block, read, replaced: new Set<string>() };
-    const ids = read('id') as string[];
+  stored.forEach((block) => {
+    const packed = { block, read: readerOf(block), replaced: new Set<string>() };
+    const ids = packed.read('id') as string[];
     for (let at = 0; at < ids.length; at += 1) {
-      (rows.get(ids[at]!) as Packed | undefined)?.replaced.add(ids[at]!);
-      rows.set(ids[at]!, packed);
+      storedIn.get(ids[at]!)?.replaced.add(ids[at]!);
+      storedIn.set(ids[at]!, packed);
     }
     unbuilt.add(packed);
-  }
+  });
 
-  function build(packed: Packed): void {
+  function build(packed: Packed | undefined): void {
+    if (!packed || !unbuilt.delete(packed)) return;
     const { block, read, replaced } = packed;
-    unbuilt.delete(packed);
-    changesIn(block, read).forEach(
-      (change) => replaced.has(change.row.id) || rows.set(change.row.id, change),
+    buildRows(block, read).forEach(
+      (change) => replaced.has(change.row.id) || built.set(change.row.id, change),
     );
+    if (unbuilt.size === 0) storedIn.clear();
   }
 
   function peek(id: string): Change | undefined {
-    const held = rows.get(id);
-    if (!held || 'row' in held) return held;
-    build(held);
-    return rows.get(id) as Change;
+    if (unbuilt.size > 0) build(storedIn.get(id));
+    return built.get(id);
   }
 
-  function built(): Row[] {
+  function builtLive(): Row[] {
     const live: Row[] = [];
-    rows.forEach((held) => 'row' in held && !held.deleted && live.push(held.row));
+    built.forEach(({ row, deleted }) => deleted || live.push(row));
     return live;
   }
 
   return {
     peek,
     set(id, change) {
-      if (unbuilt.size > 0) peek(id);
-      if (change) rows.set(id, change);
-      else rows.delete(id);
+      build(storedIn.get(id));
+      if (change) built.set(id, change);
+      else built.delete(id);
     },
     live() {
       unbuilt.forEach(build);
-      return built();
+      return builtLive();
     },
     liveColumns: () => [
       ...([...unbuilt].filter(({ block }) => !block.deleted).map(currentColumns) as Columns<TableName>[]),
-      columnsOf(built()),
+      columnsOf(builtLive()),
     ],
   };
 }

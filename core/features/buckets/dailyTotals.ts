@@ -27,6 +27,8 @@ export function periodIndex(starts: readonly Day[], day: Day): number {
 function noDailyTotal(): DailyTotal {
   /** The days that have had any money, in order, and each one's sum. */
   const [days, amounts]: [Day[], Cents[]] = [[], []];
+  /** Days that came out of order. They are filed together at the next reading, as an import can bring years of them. */
+  const unfiled = new Map<Day, Cents>();
   // The periods last asked for are kept current, so an entry touches one and a new payday two.
   let starts: readonly Day[] | undefined;
   let sums: Cents[] = [];
@@ -42,11 +44,24 @@ function noDailyTotal(): DailyTotal {
     return days[upTo - 1] === day ? upTo - 1 : upTo;
   }
 
+  const putAside = (day: Day, cents: Cents): unknown => unfiled.set(day, (unfiled.get(day) ?? 0) + cents);
+
   function addEarlier(day: Day, cents: Cents): void {
     const at = daysBefore(day);
-    if (days[at] === day) return void (amounts[at]! += cents);
-    days.splice(at, 0, day);
-    amounts.splice(at, 0, cents);
+    if (days[at] === day) amounts[at]! += cents;
+    else putAside(day, cents);
+  }
+
+  function file(): void {
+    if (unfiled.size === 0) return;
+    const from = daysBefore([...unfiled.keys()].reduce((first, day) => (day < first ? day : first)));
+    const later = amounts.splice(from);
+    days.splice(from).forEach((day, at) => putAside(day, later[at]!));
+    for (const day of [...unfiled.keys()].sort()) {
+      days.push(day);
+      amounts.push(unfiled.get(day)!);
+    }
+    unfiled.clear();
   }
 
   return {
@@ -63,6 +78,7 @@ function noDailyTotal(): DailyTotal {
       if (starts) sums[periodIndex(starts, day)]! += cents;
     },
     between(from, to) {
+      file();
       const [first, until] = [daysBefore(from), periodIndex(days, to)];
       // Most of a history is the whole, less the few days outside.
       const isMost = (until - first) * 2 > days.length;
@@ -70,6 +86,7 @@ function noDailyTotal(): DailyTotal {
     },
     perPeriod(wanted) {
       if (wanted === starts) return sums;
+      file();
       let index = 0;
       while (index < wanted.length && wanted[index] === starts?.[index]) index += 1;
       sums = sums.slice(0, index);
