@@ -33,7 +33,7 @@ test('a statement is imported offline, reaches another device, and is undone the
     page,
     ['Date,Description,Amount', '01/15/2027,SQ *TACO LOCO,-21.60', ...fares].join('\n'),
   );
-  await expect(button(page, /^New expenses: 160/)).toBeVisible();
+  await expect(button(page, /^New expenses, .*, 160$/)).toBeVisible();
   await submit(page);
   await page.getByTestId('import-done').click();
   await openTab(page, 'Home');
@@ -62,7 +62,7 @@ test('each step of an import passes the accessibility audit at 320 px', async ({
   await page.getByRole('radiogroup', { name: 'Money in' }).getByRole('radio', { name: /^D/ }).click();
   await audit(page, 'columns');
   await submit(page);
-  await button(page, /^Skipped: 1/).click();
+  await button(page, /^Skipped, .*, 1$/).click();
   await audit(page, 'preview');
   await submit(page);
   await expect(page.getByTestId('import-done')).toBeVisible();

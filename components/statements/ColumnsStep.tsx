@@ -1,11 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { Button } from '@/components/ui/Button';
 import { ChipField, SegmentField } from '@/components/ui/Chips';
 import { Notice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
 import { isComplete } from '@/core/features/statements/read/columns';
 import type { Layout, MainColumns } from '@/core/features/statements/read/reading';
-import { IMPORT_TITLE } from './importWords';
+import { Step } from './Step';
 
 const LABELS: Record<keyof MainColumns, string> = {
   date: 'Date',
@@ -54,17 +52,11 @@ export function ColumnsStep({ layout, message, onBack, onAnswer }: ColumnsStepPr
   );
 
   return (
-    <Screen
-      title={IMPORT_TITLE}
+    <Step
+      label="See the preview"
+      isReady={isComplete(columns)}
+      onNext={() => onAnswer(columns)}
       onBack={onBack}
-      footer={
-        <Button
-          testID="submit"
-          label="See the preview"
-          disabled={!isComplete(columns)}
-          onPress={() => onAnswer(columns)}
-        />
-      }
     >
       <Notice
         icon="grid-outline"
@@ -80,6 +72,6 @@ export function ColumnsStep({ layout, message, onBack, onAnswer }: ColumnsStepPr
         onChange={setPair}
       />
       {money.map(field)}
-    </Screen>
+    </Step>
   );
 }

@@ -17,7 +17,8 @@ import { useToday } from '@/src/store/today';
 import { IMPORT_TITLE } from './importWords';
 
 function summaryOf(preview: Preview): string {
-  const added = preview.new.length + preview.bill.length;
+  const asked = preview.asked.filter(({ amountCents }) => amountCents < 0);
+  const added = preview.new.length + preview.bill.length + asked.length;
   const parts = [
     added > 0 && `${countOf(added, 'expense')} added.`,
     preview.joined.length > 0 && `${preview.joined.length} matched what you had logged.`,

@@ -1,12 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Icon, IconBadge, type IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/src/theme/scales';
-import { useIsCramped } from '@/src/theme/useIsCramped';
 import { groupThousands } from '@/core/basics/money/formatMoney';
 
 const PAGE = 20;
@@ -21,34 +20,16 @@ interface LineGroupProps<Item> {
 }
 
 /** One kind of line in a preview. It opens to list them. */
-export function LineGroup<Item>({
-  icon,
-  title,
-  caption,
-  items,
-  describe,
-}: LineGroupProps<Item>): ReactElement {
+export function LineGroup<Item>({ items, describe, ...words }: LineGroupProps<Item>): ReactElement {
   const [shown, setShown] = useState(0);
-  const isCramped = useIsCramped();
-  const count = groupThousands(items.length);
   return (
     <>
-      <Touchable
-        label={`${title}: ${count}. ${caption}`}
-        aria-expanded={shown > 0}
+      <ListRow
+        {...words}
+        value={groupThousands(items.length)}
+        isOpen={shown > 0}
         onPress={() => setShown(shown > 0 ? 0 : PAGE)}
-        style={styles.head}
-      >
-        {!isCramped && <IconBadge name={icon} />}
-        <Column grow style={styles.words}>
-          <Text variant="row">{title}</Text>
-          <Text variant="caption" tone="muted">
-            {caption}
-          </Text>
-        </Column>
-        <Text variant="amount">{count}</Text>
-        <Icon name={shown > 0 ? 'chevron-up' : 'chevron-down'} size={18} tone="muted" />
-      </Touchable>
+      />
       {shown > 0 && (
         <Column style={styles.lines}>
           {items
@@ -76,14 +57,6 @@ export function LineGroup<Item>({
 }
 
 const styles = StyleSheet.create({
-  head: {
-    minHeight: 70,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.card,
-    paddingVertical: space.md,
-  },
   words: { gap: 2 },
   lines: { paddingHorizontal: space.card, paddingBottom: space.card },
 });

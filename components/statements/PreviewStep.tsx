@@ -4,7 +4,6 @@ import { ChipField } from '@/components/ui/Chips';
 import { Column } from '@/components/ui/Layout';
 import { ListCard } from '@/components/ui/List';
 import { Footnote } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
 import { Heading, Text } from '@/components/ui/Text';
 import { formatMoneySigned } from '@/core/basics/money/formatMoney';
 import { shortDate } from '@/core/basics/time/dayLabels';
@@ -25,8 +24,9 @@ import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 import { Directions } from './Directions';
-import { FATE_WORDS, IMPORT_TITLE } from './importWords';
+import { FATE_WORDS } from './importWords';
 import { LineGroup } from './LineGroup';
+import { Step } from './Step';
 
 interface PreviewStepProps {
   name: string;
@@ -85,22 +85,18 @@ export function PreviewStep({
   }
 
   return (
-    <Screen
-      title={IMPORT_TITLE}
+    <Step
+      label={hasNews ? 'Import' : 'Nothing new to import'}
+      isReady={hasNews}
+      onNext={start}
       onBack={onBack}
-      footer={
-        <Button
-          testID="submit"
-          label={hasNews ? 'Import' : 'Nothing new to import'}
-          disabled={!hasNews}
-          onPress={start}
-        />
-      }
     >
       <Column gap="xs">
         <Heading numberOfLines={2}>{name}</Heading>
         {fates.length > 0 && (
-          <Text tone="muted">{`${shortDate(covers.from, today)} to ${shortDate(covers.to, today)}`}</Text>
+          <Text tone="muted">
+            {[...new Set([covers.from, covers.to])].map((day) => shortDate(day, today)).join(' to ')}
+          </Text>
         )}
       </Column>
       {reading.lines.length > 0 && <Directions lines={reading.lines} onSwap={onSwap} />}
@@ -136,6 +132,6 @@ export function PreviewStep({
       </Column>
       <ChipField label="Which account is it from?" options={accounts} value={choice} onChange={setPicked} />
       <Button kind="quiet" label="Names or dates look wrong?" onPress={onColumns} />
-    </Screen>
+    </Step>
   );
 }

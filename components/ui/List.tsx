@@ -43,6 +43,8 @@ export interface ListRowProps {
   trailing?: ReactNode;
   /** The same for a button with words, which large text moves below the row. */
   action?: ReactNode;
+  /** For a row whose press shows or hides more below it. */
+  isOpen?: boolean;
   onPress?: () => void;
   testID?: string;
 }
@@ -56,6 +58,7 @@ export function ListRow({
   valueTone,
   trailing,
   action,
+  isOpen,
   onPress,
   testID,
 }: ListRowProps): ReactElement {
@@ -87,6 +90,7 @@ export function ListRow({
       </View>
       {!isAmountBelow && amount}
       {onPress && value === undefined && !control && <Icon name="chevron-forward" size={18} tone="muted" />}
+      {isOpen !== undefined && <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} tone="muted" />}
     </>
   );
   return (
@@ -94,6 +98,7 @@ export function ListRow({
       {onPress ? (
         <Touchable
           label={[title, caption, value].filter(Boolean).join(', ')}
+          aria-expanded={isOpen}
           onPress={onPress}
           testID={testID}
           style={styles.main}

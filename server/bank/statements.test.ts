@@ -146,3 +146,16 @@ test('payday moves to another bank and a broker are checked off', async () => {
   const moved = (await user.all('allocations')).filter((share) => share.moved).map(({ bucket }) => bucket);
   expect([await user.safe(), moved.sort()]).toEqual([25000, ['invest', 'save']]);
 });
+
+test('a Goals move that the bank checks adds only what was not added by hand', async () => {
+  const user = await linked();
+  const goal = { name: 'Bike', icon: 'star', targetDate: null, startingCents: 0, startingSource: 'bucket' };
+  const goalId = user.newId();
+  await user.run('goal.add', { id: goalId, targetCents: 30000, ...goal });
+  await user.run('goal.contribute', { id: user.newId(), goalId, amountCents: 5000, date: '2027-01-08' });
+  user.charge(7500, 'TRANSFER TO SAVINGS');
+  await user.sync();
+  expect((await user.all('goalContributions')).map(({ amountCents }) => amountCents).sort()).toEqual([
+    2500, 5000,
+  ]);
+});

@@ -1,10 +1,12 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { remembered } from '@/core/basics/remembered';
-import { type Day, dayInMonth, isInRange } from './day';
+import { addDays, type Day, FIRST_DAY, isInRange } from './day';
 import { MONTH_NAMES } from './monthNames';
 
 export type DateOrder = 'mdy' | 'dmy' | 'ymd';
 
 const LONGEST = 60;
+const FIRST_TIME = Date.parse(FIRST_DAY);
 
 const WEEKDAY = '(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]* )?';
 const NTH = '(?:st|nd|rd|th)?';
@@ -26,9 +28,12 @@ function dayFrom(year: string, month: string, date: string): Day | undefined {
     : Number(month) - 1;
   const isSound = year.length % 2 === 0 && date.length <= 2 && Number(date) > 0;
   if (!isSound || monthIndex < 0 || monthIndex > 11 || (month.length > 2 && !isWord(month))) return undefined;
-  const day = dayInMonth((Number(year) + (year.length === 2 ? 2000 : 0)) * 12 + monthIndex, Number(date));
-  // February 30 has become the 28th.
-  return isInRange(day) && day.endsWith(date) ? day : undefined;
+  const fullYear = Number(year) + (year.length === 2 ? 2000 : 0);
+  const time = Date.UTC(fullYear, monthIndex, Number(date));
+  // February 30 would roll over into March.
+  if (time >= Date.UTC(fullYear, monthIndex + 1)) return undefined;
+  const day = addDays(FIRST_DAY, (time - FIRST_TIME) / millisecondsInDay);
+  return isInRange(day) ? day : undefined;
 }
 
 function dayWritten(text: string, order: DateOrder): Day | undefined {

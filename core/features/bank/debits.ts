@@ -20,6 +20,10 @@ function bucketFor(context: CommandContext, row: BankRow, previous: Transaction 
   return context.get('bankAccounts', row.accountId)?.type === 'savings' ? 'save' : 'spend';
 }
 
+/** A typed expense is Other until the user picks something. */
+const isChosen = (expense: Transaction | undefined): expense is Transaction =>
+  !!expense && (expense.origin === 'bank' || expense.category !== 'other');
+
 /** Gives a debit an expense of its own. */
 export function addExpense(context: CommandContext, row: BankRow): void {
   const id = nameId('bank expense', row.bankTxnId);
@@ -33,7 +37,7 @@ export function addExpense(context: CommandContext, row: BankRow): void {
       merchant: row.merchant,
       date: row.date,
       bucket: bucketFor(context, row, previous),
-      category: previous?.category ?? row.category,
+      category: isChosen(previous) ? previous.category : row.category,
       origin: 'bank',
       bankTxnId: row.bankTxnId,
       bankAccountId: row.accountId,

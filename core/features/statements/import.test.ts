@@ -95,6 +95,15 @@ test('a category comes from the user’s last choice, then the file, then the na
   });
 });
 
+test('an expense typed with no category does not hide the guess for its shop', () => {
+  const budget = paid();
+  budget.spend(275, { merchant: 'Metro', category: 'other', date: '2027-01-09' });
+  importFile(budget, file('01/09/2027,POS METRO,-2.75,', '01/14/2027,POS METRO,-2.75,'));
+  expect(budget.ledger.where('transactions', 'date', '2027-01-14')).toMatchObject([
+    { category: 'transport' },
+  ]);
+});
+
 test('a card and the checking account that pays it count each purchase once', () => {
   const budget = paid();
   importFile(budget, file('01/09/2027,BYTE DEPOT #4,60.00,', '01/13/2027,PAYMENT - THANK YOU,-60.00,'));

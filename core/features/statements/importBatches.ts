@@ -29,7 +29,10 @@ export function importBatches(
 ): ImportArgs[] {
   const lineOf = lineReader(ledger, reading, today);
   const guess = remembered(guessCategory);
-  const chosenBefore = remembered((merchant: string) => rememberedCategory(ledger, merchant));
+  const chosenBefore = remembered((merchant: string) => {
+    const category = rememberedCategory(ledger, merchant);
+    return category === 'other' ? undefined : category;
+  });
   const usefulFrom = addMonths(today, -HISTORY.months);
   const history = old.filter(({ date }) => date >= usefulFrom).slice(-HISTORY.lines);
 
