@@ -90,8 +90,9 @@ export function LogIncome({ isForCheck, ...start }: LogIncomeProps): ReactElemen
   const save = form.submit(async (values) => {
     const amountCents = readAmount(values.amountCents);
     const income = { id, amountCents, date, kind, source, jobId };
-    if (!newJob) await confirmAmount(amountCents, standing?.usualCents ?? null, money);
-    const isRepeat = !newJob && (await confirmRepeat(ledger, today, income, money));
+    const isJobGuessed = isPaycheck && values.jobId === undefined && values.source === undefined;
+    const isRepeat = !newJob && (await confirmRepeat(ledger, today, income, money, isJobGuessed));
+    if (!newJob && !isRepeat) await confirmAmount(amountCents, standing?.usualCents ?? null, money);
     const log = (): Promise<void> =>
       run('income.log', { ...income, ...terms, ...answer, split, returnedTo, isRepeat, stillToMove, newJob });
     await (returnedTo || resumesCheck ? log() : saveAndCelebrate(id, log));

@@ -172,9 +172,10 @@ it('ends a job from its late payday, and takes the next source for a new one', a
   expect(screen.getByLabelText('Another job')).toBeChecked();
 });
 
-it('asks about a paycheck that is typed again without its cents', async () => {
+it.each([1, 2])('with %d jobs, asks about a paycheck that is typed again without its cents', async (jobs) => {
   const budget = testBudget();
   budget.earn(42_044);
+  if (jobs > 1) budget.run('job.add', { id: budget.newId(), name: 'Tips', payFrequency: 'varies' });
   budget.today = '2027-01-09';
   await renderApp({ budget, url: '/log-income' });
   await type('amount', '420');
