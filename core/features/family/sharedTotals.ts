@@ -2,7 +2,7 @@ import type { Id } from '@/core/basics/ids';
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import { type Day, monthOf } from '@/core/basics/time/day';
-import { BUCKETS, perBucket, type PerBucket } from '@/core/features/buckets/buckets';
+import { perBucket, type PerBucket } from '@/core/features/buckets/buckets';
 import { sharesOf } from '@/core/features/income/allocate';
 import { incomesInOrder } from '@/core/features/income/incomes';
 import type { Income } from '@/core/features/income/records';
@@ -17,23 +17,12 @@ const ofKind = (ledger: Ledger, ...kinds: Income['kind'][]): Income[] =>
 
 export const sharedPaychecks = (ledger: Ledger): Income[] => ofKind(ledger, 'paycheck');
 
-/**
- * Taken once a month and kept, so that a back-dated entry, an edit or a delete also waits for the next.
- * A new entry that is the only change since `last` would be the whole sum, so it waits for another.
- */
-export function extrasToShare(ledger: Ledger, today: Day, last: SharedExtras = {}): SharedExtras {
+/** Taken once a month and kept, so that a back-dated entry, an edit or a delete also waits for the next. */
+export function extrasToShare(ledger: Ledger, today: Day): SharedExtras {
   const earlier = ofKind(ledger, 'gift', 'side_gig').filter(
     ({ loggedOn }) => monthOf(loggedOn) < monthOf(today),
   );
-  const extras = Object.fromEntries(earlier.map((income) => [income.id, sharesOf(income)]));
-  const [first, ...others] = Object.keys({ ...last, ...extras }).filter(
-    (id) =>
-      // One that became a paycheck has moved the totals already, and hides nothing.
-      ledger.get('incomes', id)?.kind !== 'paycheck' &&
-      BUCKETS.some((bucket) => last[id]?.[bucket] !== extras[id]?.[bucket]),
-  );
-  if (first && !last[first] && others.length === 0) delete extras[first];
-  return extras;
+  return Object.fromEntries(earlier.map((income) => [income.id, sharesOf(income)]));
 }
 
 export function sumOfShares(shares: PerBucket<Cents>[]): PerBucket<Cents> {

@@ -1,7 +1,7 @@
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import { sumCents } from '@/core/basics/money/sum';
-import { addDays, type Day } from '@/core/basics/time/day';
+import type { Day } from '@/core/basics/time/day';
 import { billMoneyIn, centsByBill } from '@/core/features/bills/instalments';
 import type { OpenBills } from '@/core/features/bills/openBills';
 import { repaidByBill } from '@/core/features/bills/repaid';
@@ -9,8 +9,6 @@ import { monthlyBillCents } from '@/core/features/bills/spreading';
 import type { BillDue } from '@/core/features/bills/unpaid';
 import type { Payday } from '@/core/features/jobs/comingPaydays';
 import { usualSpendShare } from '@/core/features/jobs/usualShare';
-
-const MOST_DAYS_AHEAD = 366;
 
 /** A pay period that has not begun, at usual pay. */
 export interface PeriodAhead {
@@ -38,13 +36,12 @@ export interface Outset {
 }
 
 /**
- * Plays the coming paydays through the rule for bills, to those of `lastStart` and on until they have left enough
- * over for every bill's next due date and a month more, which no later run of lean periods uses up.
+ * Plays the coming paydays through the rule for bills, as far as `lastStart`. It goes on toward `lastDay` until they
+ * have left enough over for every bill's next due date and a month more, which no later run of lean periods uses up.
  */
-export function playAhead(ledger: Ledger, outset: Outset, lastStart: Day): PeriodAhead[] {
+export function playAhead(ledger: Ledger, outset: Outset, lastStart: Day, lastDay: Day): PeriodAhead[] {
   const ahead: PeriodAhead[] = [];
   const cushionCents = sumCents(ledger.all('bills')) + monthlyBillCents(ledger);
-  const lastDay = addDays(outset.until, MOST_DAYS_AHEAD);
   let { later, setAside, until: from } = outset;
   let [overCents, repaidCents] = [0, 0];
   const repaid = repaidByBill(ledger);
@@ -52,7 +49,7 @@ export function playAhead(ledger: Ledger, outset: Outset, lastStart: Day): Perio
     const start = later[0]?.expectedOn ?? lastDay;
     const count = later.findIndex(({ expectedOn }) => expectedOn > start);
     const isSafe = overCents >= cushionCents - sumCents(setAside);
-    if (count < 0 || start >= lastDay || (isSafe && start > lastStart)) return ahead;
+    if (count < 0 || (start > lastStart && (isSafe || start >= lastDay))) return ahead;
 
     const [paid, before] = [later.slice(0, count), setAside];
     later = later.slice(count);

@@ -5,7 +5,7 @@ import { addDays, type Day, FIRST_DAY } from '@/core/basics/time/day';
 import { lessCharged } from '@/core/features/bank/billQuestions';
 import { allHeld, type BillMoney, billMoneyIn, type SetAside } from '@/core/features/bills/instalments';
 import { openBills } from '@/core/features/bills/openBills';
-import { ownMonthlyBillCents, scheduledShareCents } from '@/core/features/bills/spreading';
+import { billShortfall, ownMonthlyBillCents, scheduledShareCents } from '@/core/features/bills/spreading';
 import { type BillDue, settlementOf, soonestDue } from '@/core/features/bills/unpaid';
 import type { HeldForBill } from '@/core/features/income/records';
 import { activeJobs } from '@/core/features/jobs/standings';
@@ -16,14 +16,16 @@ import { currentStretch } from './stretch';
 
 export const DAYS_IN_VIEW = 35;
 
+/** Far enough for a bill that is due more often than pay comes to have a whole period's due dates held early. */
+const DAYS_HELD_EARLY = 62;
+
 interface BillPlan {
   /** The bills and shares that have fallen due. */
   money: BillMoney;
-  /** Each bill's first due date after this period. */
-  next: BillDue[];
-  /** Whether a lean period is provided for: every bill is spread, and regular pay covers them over a year. */
-  holdsEarly: boolean;
+  until: Day;
   ahead: PeriodAhead[];
+  /** What has to be in hand as each of those periods starts. Empty unless every bill is spread, and pay covers them. */
+  needed: Cents[];
 }
 
 function planBills(ledger: Ledger, today: Day, lastStart: Day | null, asOf?: Day): BillPlan {
@@ -32,16 +34,24 @@ function planBills(ledger: Ledger, today: Day, lastStart: Day | null, asOf?: Day
   const open = openBills(ledger, today, asOf);
   const bills = open(FIRST_DAY, until);
   const money = billMoneyIn(bills, stretch);
+  const shareCents = scheduledShareCents(ledger);
   const holdsEarly =
+    shareCents > 0 &&
     bills.length > 0 &&
     bills.every(({ isSpread }) => isSpread) &&
-    ownMonthlyBillCents(ledger) <= scheduledShareCents(ledger);
-  const next: BillDue[] = [];
-  for (const { bill, dues } of open(until, until))
-    if (dues[0]) next.push({ bill, dueOn: dues[0].dueOn, amountCents: bill.amountCents });
+    !billShortfall(ledger, today);
+  if (!holdsEarly && !lastStart) return { money, until, ahead: [], needed: [] };
+  // Where pay that varies has to cover part of the bills, a month at a time is provided for.
+  const days = ownMonthlyBillCents(ledger) <= shareCents ? 366 : 31;
   const outset = { until, open, setAside: money.setAside, later: stretch.paydays?.later ?? [] };
-  const ahead = holdsEarly || lastStart ? playAhead(ledger, outset, lastStart ?? FIRST_DAY) : [];
-  return { money, next, holdsEarly, ahead };
+  const lastDay = addDays(until, holdsEarly ? days : 0);
+  const ahead = playAhead(ledger, outset, lastStart ?? FIRST_DAY, lastDay);
+  return {
+    money,
+    until,
+    ahead,
+    needed: holdsEarly ? neededBefore(ahead.filter(({ start }) => start < lastDay)) : [],
+  };
 }
 
 /** It looks five weeks ahead, or until every job has paid if that is later. */
@@ -67,11 +77,11 @@ function paidBefore(ledger: Ledger, date: Day): BillDue[] {
   );
 }
 
-/** Shares `cents` among the bills' next due dates, soonest first, on top of what each has. */
-function withEarly({ money, next }: BillPlan, cents: Cents): SetAside[] {
+/** Shares `cents` among the coming due dates, soonest first, on top of what each has. */
+function withEarly(setAside: SetAside[], coming: BillDue[], cents: Cents): SetAside[] {
   let leftCents = cents;
-  return [...next].sort(soonestDue).flatMap((due) => {
-    const share = money.setAside.find(({ bill }) => bill === due.bill);
+  return coming.sort(soonestDue).flatMap((due) => {
+    const share = setAside.find(({ bill, dueOn }) => bill === due.bill && dueOn === due.dueOn);
     const shareCents = share?.amountCents ?? 0;
     const earlyCents = Math.min(leftCents, due.amountCents - shareCents);
     leftCents -= earlyCents;
@@ -80,13 +90,19 @@ function withEarly({ money, next }: BillPlan, cents: Cents): SetAside[] {
 }
 
 /** What the coming paydays cannot cover is held now, out of what this period had left after its own bills. */
-function heldBy(ledger: Ledger, today: Day, plan: BillPlan): BillMoney {
-  const { money, holdsEarly, ahead } = plan;
-  const neededCents = holdsEarly ? neededBefore(ahead)[0]! : 0;
-  if (neededCents === 0) return money;
+function heldBy(ledger: Ledger, today: Day, { money, until, needed }: BillPlan, asOf?: Day): BillMoney {
+  if (!needed[0]) return money;
   const ownBills = [...allHeld(money), ...paidBefore(ledger, addDays(today, 1))];
   const spareCents = availableIn(periods(ledger).at(-1)!) - sumCents(ownBills);
-  return { ...money, setAside: withEarly(plan, Math.max(0, Math.min(neededCents, spareCents))) };
+  if (spareCents <= 0) return money;
+  const coming = openBills(
+    ledger,
+    today,
+    asOf,
+  )(until, addDays(until, DAYS_HELD_EARLY)).flatMap(({ bill, dues }) =>
+    dues.map(({ dueOn }) => ({ bill, dueOn, amountCents: bill.amountCents })),
+  );
+  return { ...money, setAside: withEarly(money.setAside, coming, Math.min(needed[0], spareCents)) };
 }
 
 /** What Safe to Spend leaves out for bills. */
@@ -100,7 +116,7 @@ export const billMoney = derive((ledger, today: Day): BillMoney =>
  */
 export function heldOnEveOf(ledger: Ledger, date: Day): HeldForBill[] {
   const eve = addDays(date, -1);
-  const money = heldBy(ledger, eve, planBills(ledger, eve, null, date));
+  const money = heldBy(ledger, eve, planBills(ledger, eve, null, date), date);
   const held: SetAside[] = [...allHeld(lessCharged(ledger, date, money)), ...paidBefore(ledger, date)];
   return held.map(({ bill, dueOn, amountCents, earlyCents }) => ({
     billId: bill.id,

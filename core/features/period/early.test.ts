@@ -72,6 +72,20 @@ describe('what later pay cannot cover', () => {
     expect(budget.safe().cents).toBe(13_750);
   });
 
+  it('is left alone when pay never covers the bills, which Home says', () => {
+    const { budget } = dayOne(30_000);
+    expect(budget.safe().cents).toBe(80_000);
+    expect(billShortfall(budget.ledger, budget.today)).toEqual({ billsCents: 85_000, shareCents: 65_000 });
+  });
+
+  it('is held a month at a time when tips pay part of the rent', () => {
+    const { budget } = dayOne(30_000);
+    const jobId = budget.run('job.add', { id: budget.newId(), name: 'Tips', payFrequency: 'varies' });
+    budget.earn(100_000, { jobId });
+    // Spend holds 1,300. The paydays of Jan 29 to Feb 26 bring 750, for the rents of Feb 1 and Mar 1.
+    expect(budget.safe()).toMatchObject({ cents: 35_000, billsCents: 95_000 });
+  });
+
   it('carries a weekly bill through the months that have five of it', () => {
     const { diary } = live({
       jobs: [{ payFrequency: 'monthly', usualCents: 200_000 }],

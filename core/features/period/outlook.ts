@@ -4,18 +4,17 @@ import { addDays, type Day, daysBetween } from '@/core/basics/time/day';
 import { nextPaydayOf } from '@/core/features/jobs/comingPaydays';
 import { DAYS_WITHOUT_PAYDAY } from '@/core/features/jobs/schedule';
 import { activeJobs, isPayIrregular } from '@/core/features/jobs/standings';
-import { leftOverIn, neededBefore, type PeriodAhead } from './ahead';
+import { leftOverIn, type PeriodAhead } from './ahead';
 import { billMoney, billPlan } from './billMoney';
 
 /** The periods that start from today to `lastStart`. Each hands on to the next what a lean one will need. */
 export function periodsAhead(ledger: Ledger, today: Day, lastStart: Day): PeriodAhead[] {
-  const { ahead: all, holdsEarly } = billPlan(ledger, today);
-  const needed = holdsEarly ? neededBefore(all) : [];
+  const { ahead, needed } = billPlan(ledger, today);
   let earlyCents = billMoney(ledger, today).setAside.reduce(
     (cents, held) => cents + (held.earlyCents ?? 0),
     0,
   );
-  return all
+  return ahead
     .map((period, index) => {
       const before = earlyCents;
       const overCents = before + leftOverIn(period);

@@ -4,9 +4,6 @@ import { firstRecentDay, RECENT_DAYS } from '@/core/features/goals/pace';
 import { derive, type Ledger } from '@/core/basics/ledger/ledger';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import { purchaseOf } from '@/core/features/goals/purchase';
-import { sharesOf } from '@/core/features/income/allocate';
-import { paychecksInOrder } from '@/core/features/income/incomes';
-import { nextPaydayOf, oneCycleAfter } from '@/core/features/jobs/comingPaydays';
 import type { Transaction } from '@/core/features/spending/records';
 import { addDays, type Day, daysBetween, LAST_DAY, yearOf } from '@/core/basics/time/day';
 
@@ -54,38 +51,16 @@ function recentChange(ledger: Ledger, today: Day): PerBucket<Cents> {
   return net;
 }
 
-/**
- * A new user's pay is averaged over the days that it covers, and not over days with no budget.
- * Their Spend is not carried upward: what it holds is for the days to payday.
- */
-function evenedOut(ledger: Ledger, today: Day, change: PerBucket<Cents>): PerBucket<Cents> {
-  const paychecks = paychecksInOrder(ledger);
-  const [first, last] = [paychecks[0], paychecks.at(-1)];
-  if (!first || !last) return change;
-  const coveredUntil = nextPaydayOf(ledger, today) ?? oneCycleAfter(ledger, last.date);
-  const days = Math.max(daysBetween(first.date, coveredUntil), daysBetween(first.date, today) + 1);
-  if (days >= RECENT_DAYS) return change;
-  const shares = paychecks.map(sharesOf);
-  return perBucket((bucket) => {
-    if (bucket === 'spend') return Math.min(0, change.spend);
-    const paidCents = shares.reduce((sum, share) => sum + share[bucket], 0);
-    return change[bucket] + (paidCents * (RECENT_DAYS - days)) / days;
-  });
-}
-
-/** Each bucket carried on to December 31 at its recent daily average, with no interest or returns. It can run out, and no more. */
+/** Each bucket carried on to December 31 at its recent daily average, with no interest or returns. */
 export const projections = derive((ledger, today: Day): Projections => {
   const year = yearOf(today);
   const yearEnd = `${year}-12-31`;
   const daysLeft = daysBetween(today, yearEnd);
   const daysBack = Math.max(RECENT_DAYS, daysBetween(`${year}-01-01`, today));
   const current = balances(ledger);
-  const recent = evenedOut(ledger, today, recentChange(ledger, today));
-  const atYearEnd = perBucket((bucket) =>
-    Math.max(
-      Math.min(0, current[bucket]),
-      current[bucket] + Math.round((recent[bucket] * daysLeft) / RECENT_DAYS),
-    ),
+  const recent = recentChange(ledger, today);
+  const atYearEnd = perBucket(
+    (bucket) => current[bucket] + Math.round((recent[bucket] * daysLeft) / RECENT_DAYS),
   );
   const changesSince = Array.from({ length: HISTORY_STEPS }, (_, step) => {
     const daysAgo = Math.round(daysBack * (1 - step / HISTORY_STEPS));
@@ -97,7 +72,7 @@ export const projections = derive((ledger, today: Day): Projections => {
     yearEnd,
     todayShare: daysBack / (daysBack + daysLeft),
     buckets: perBucket((bucket) => ({
-      history: [...changesSince.map((since) => current[bucket] - since[bucket]), current[bucket]],
+      history: [...changesSince.map((change) => current[bucket] - change[bucket]), current[bucket]],
       currentCents: current[bucket],
       dailyCents: Math.round(recent[bucket] / RECENT_DAYS),
       yearEndCents: atYearEnd[bucket],
