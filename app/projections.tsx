@@ -46,7 +46,7 @@ export default function Projections(): ReactElement {
       </Section>
       <Column gap="sm">
         <Footnote icon="calculator-outline">
-          {`Based on up to ${RECENT_DAYS} days of your entries, with no interest or investment returns.`}
+          {`An average of the last ${RECENT_DAYS} days, any before you began included. It counts no interest or investment returns.`}
         </Footnote>
         <NoAdviceNotice />
       </Column>

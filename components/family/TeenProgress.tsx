@@ -55,8 +55,8 @@ export function TeenProgress({ summary, path, onEditSplit }: TeenProgressProps):
           ))}
         </ListCard>
         <Footnote>
-          Paychecks count at once. Gifts and side gigs are added once a month, two or more in one sum.
-          Refunds, repayments and leftovers aren’t counted.
+          Paychecks count at once. Gifts and side gigs are added once a month, as one sum. Refunds, repayments
+          and leftovers aren’t counted.
         </Footnote>
       </Section>
       <Section title="Goals">

@@ -3,6 +3,7 @@ import { BucketBadge, BucketField } from '@/components/buckets/bucketLook';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { ListCard, ListRow } from '@/components/ui/List';
+import { Footnote } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { type Bucket, BUCKET_NAMES, BUCKETS } from '@/core/features/buckets/buckets';
@@ -74,6 +75,9 @@ export function BucketOutlook(): ReactElement {
             />
           ))}
         </ListCard>
+        {BUCKETS.some((each) => buckets[each].yearEndCents < 0) && (
+          <Footnote>Below zero means that the bucket would run out at this pace.</Footnote>
+        )}
       </Section>
     </>
   );

@@ -17,7 +17,7 @@ import { latestRunningDay } from './memberRows';
 async function extrasThisMonth(db: Database, teenId: Id, ledger: Ledger, today: Day): Promise<SharedExtras> {
   const [kept] = await db.select().from(sharedExtras).where(eq(sharedExtras.teenId, teenId));
   if (kept?.month === monthOf(today)) return kept.extras;
-  const fresh = { month: monthOf(today), extras: extrasToShare(ledger, today, kept?.extras) };
+  const fresh = { month: monthOf(today), extras: extrasToShare(ledger, today) };
   await db
     .insert(sharedExtras)
     .values({ teenId, ...fresh })
