@@ -15,8 +15,9 @@ import { ToastHost } from '@/components/ui/Toast';
 import { useAppLock, watchAppLock } from '@/src/lock/appLock';
 import { linksTo } from '@/src/navigation/links';
 import { TAB_GROUP } from '@/src/navigation/routes';
+import { afterFrame } from '@/src/platform/afterFrame';
 import { prepareOffline } from '@/src/platform/prepareOffline';
-import { restoreSession, useSession } from '@/src/store/session';
+import { restoreSession, useIsLoaded } from '@/src/store/session';
 import { watchToday } from '@/src/store/today';
 import { useFontsReady } from '@/src/theme/useFontsReady';
 import TabLayout from './(tabs)/_layout';
@@ -32,9 +33,10 @@ void SplashScreen.preventAutoHideAsync();
 export default function RootLayout(): ReactElement {
   const hasFonts = useFontsReady();
   const isLockKnown = useAppLock((state) => state.loaded);
-  const canDraw = useSession((state) => state.loaded) && isLockKnown && hasFonts;
+  const isLoaded = useIsLoaded();
+  const canDraw = isLockKnown && hasFonts;
 
-  // A plain effect would leave storage unread until a frame had been drawn.
+  // Storage is asked at once, not after a frame.
   useLayoutEffect(() => {
     void restoreSession();
     return watchToday();
@@ -42,11 +44,10 @@ export default function RootLayout(): ReactElement {
   useEffect(() => watchAppLock(), []);
 
   useEffect(() => {
-    if (!canDraw) return;
+    if (!canDraw || !isLoaded) return;
     void SplashScreen.hideAsync();
-    // A frame later, so that it never competes with the first screen.
-    requestAnimationFrame(() => setTimeout(prepareOffline));
-  }, [canDraw]);
+    return afterFrame(prepareOffline);
+  }, [canDraw, isLoaded]);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -58,7 +59,7 @@ export default function RootLayout(): ReactElement {
                 <Gate>
                   <Screens />
                 </Gate>
-                <OutsideWatcher />
+                {isLoaded && <OutsideWatcher />}
                 <ToastHost />
                 <ConfirmHost />
               </CrashGuard>

@@ -14,14 +14,14 @@ const OverSheets = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
 /** Hides the budget in the app switcher, and while the app is locked. What was being typed stays behind it. */
 export function AppLock({ children }: { children: ReactNode }): ReactElement {
   const isSignedIn = useSession(({ session }) => session !== null);
-  const hasExpired = useSession(({ ending }) => ending === 'expired');
+  const hasLeft = useSession(({ loaded, session, ending }) => loaded && !session && ending !== 'expired');
   const { isOn, isAway, isLocked: wantsOwner } = useAppLock();
   const isLocked = isSignedIn && wantsOwner;
 
   // The lock is its owner's choice, so the next person to sign in does not inherit it.
   useEffect(() => {
-    if (isOn && !isSignedIn && !hasExpired) setAppLock(false).catch(() => undefined);
-  }, [isOn, isSignedIn, hasExpired]);
+    if (isOn && hasLeft) setAppLock(false).catch(() => undefined);
+  }, [isOn, hasLeft]);
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useEffect } from 'react';
 import { dropQuestion } from '@/components/ui/Confirm';
 import { later } from '@/components/ui/later';
 import { hideToast } from '@/components/ui/Toast';
@@ -6,7 +6,7 @@ import { LedgerChanges, useBudget } from '@/src/store/budget';
 import { subscribeToDraw } from '@/src/store/drawing';
 import { keepSynced } from '@/src/store/keepSynced';
 import { useProfile } from '@/src/store/profile';
-import { useSession } from '@/src/store/session';
+import { useIsLoaded, useSession } from '@/src/store/session';
 import { FirstSync } from './FirstSync';
 
 const Welcome = later('Welcome');
@@ -15,7 +15,13 @@ const GameLayer = later('GameLayer');
 const Watchers = later('Watchers');
 
 /** Welcome and Onboarding show in place of the route, so a link still leads to its screen after them. */
-export function Gate({ children }: { children: ReactNode }): ReactElement {
+export function Gate({ children }: { children: ReactNode }): ReactElement | null {
+  const isLoaded = useIsLoaded();
+  // The navigator is built, with empty screens, while the rows are read. Deferred, so that the reading goes first.
+  const mayBuild = useDeferredValue(
+    useSession(({ isOpening }) => isOpening),
+    false,
+  );
   const userId = useSession(({ session }) => session?.user.id);
   const ready = useBudget((state) => state.ready);
   const isSetUp = useProfile() !== undefined;
@@ -30,14 +36,15 @@ export function Gate({ children }: { children: ReactNode }): ReactElement {
     [userId],
   );
 
-  if (!userId) return <Welcome />;
-  if (!ready) return <FirstSync />;
-  if (!isSetUp) return <Onboarding />;
+  if (!isLoaded && !mayBuild) return null;
+  if (isLoaded && !userId) return <Welcome />;
+  if (isLoaded && !ready) return <FirstSync />;
+  if (isLoaded && !isSetUp) return <Onboarding />;
   return (
     <LedgerChanges value={subscribeToDraw}>
       {children}
-      <GameLayer />
-      <Watchers />
+      {isLoaded && <GameLayer />}
+      {isLoaded && <Watchers />}
     </LedgerChanges>
   );
 }

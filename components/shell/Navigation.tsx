@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import type { Links } from '@/src/navigation/links';
 import { navigationRef } from '@/src/navigation/router';
 import { openingLink } from '@/src/platform/openingLink';
-import { useSession } from '@/src/store/session';
+import { useIsLoaded, useSession } from '@/src/store/session';
 import { useColors, useScheme } from '@/src/theme/theme';
 
 interface NavigationProps {
@@ -19,7 +19,8 @@ function forgetLink(): void {
 export function Navigation({ links, children }: NavigationProps): ReactElement {
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const { page } = useColors();
-  useEffect(() => forgetLink, []);
+  const isShown = useIsLoaded();
+  useEffect(() => (isShown ? forgetLink : undefined), [isShown]);
   return (
     <NavigationContainer
       ref={navigationRef}

@@ -6,6 +6,7 @@ import { useUnusedTabs } from '@/components/family/useOnlyGuides';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsLoaded } from '@/src/store/session';
 import { space, TAB_BAR } from '@/src/theme/scales';
 import { themedStyles, useScheme } from '@/src/theme/theme';
 
@@ -21,13 +22,15 @@ interface TabBarProps {
   onSelect: (name: string) => void;
 }
 
-export function TabBar({ tabs, active, onSelect }: TabBarProps): ReactElement {
+export function TabBar({ tabs, active, onSelect }: TabBarProps): ReactElement | null {
   const styles = useStyles();
   const bottom = Math.max(useSafeAreaInsets().bottom, space.md);
   const unused = useUnusedTabs();
+  const scheme = useScheme();
+  if (!useIsLoaded()) return null;
   return (
     <View style={[styles.bar, { bottom }]}>
-      <BlurView intensity={60} tint={useScheme()} style={styles.blur}>
+      <BlurView intensity={60} tint={scheme} style={styles.blur}>
         <View role="tablist" style={styles.tabs}>
           {tabs.map(({ name, label, icon }) => {
             if (name !== active && unused.includes(name)) return null;

@@ -1,7 +1,13 @@
+import { render } from '@testing-library/react-native';
+import { receiveLink } from 'expo-linking';
+import RootLayout from '@/app/_layout';
 import { testBudget } from '@/core/testing/testBudget';
+import { navigationRef } from '@/src/navigation/router';
+import { deviceStorage } from '@/src/platform/deviceStorage';
+import { secrets } from '@/src/platform/secrets';
 import { syncNow } from '@/src/store/budget';
-import { signInWith } from '@/src/store/session';
-import { act, expectSafe, press, renderApp, screen } from '@/src/testing/renderApp';
+import { leave, signInWith, useSession } from '@/src/store/session';
+import { act, expectSafe, press, renderApp, screen, waitFor } from '@/src/testing/renderApp';
 
 const EMAIL = 'maya@example.com';
 
@@ -34,6 +40,32 @@ it('shows a new device its progress, and no figure until it has every row', asyn
   expect(screen.queryByTestId('safe-to-spend')).toBeNull();
   await act(async () => sendLastPage());
   await expectSafe('$220.00');
+});
+
+it('shows nothing while slow storage is read, and keeps the link and the app lock', async () => {
+  await renderApp({ budget: paidAndSpent() });
+  const session = await secrets.read('session');
+  screen.unmount();
+  await leave();
+  await secrets.write('session', session);
+  await deviceStorage.set('appLock', 'on');
+  useSession.setState({ loaded: false });
+
+  let answer;
+  const held = new Promise((resolve) => (answer = resolve));
+  const { entries } = deviceStorage;
+  const slow = jest
+    .spyOn(deviceStorage, 'entries')
+    .mockImplementation((prefix) => (prefix === 'appLock' ? entries(prefix) : held.then(() => entries(prefix))));
+  receiveLink('teenbudget://bucket/save');
+  render(<RootLayout />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  expect(screen.queryByText(/./, { includeHiddenElements: true })).toBeNull();
+
+  slow.mockRestore();
+  await act(async () => answer());
+  await screen.findByRole('heading', { name: 'Save' });
+  expect(await deviceStorage.entries('appLock')).toHaveLength(1);
 });
 
 it('brings a hidden tab up to date when it is selected again', async () => {

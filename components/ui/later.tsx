@@ -1,5 +1,6 @@
 import { type ComponentType, type ReactNode, useEffect } from 'react';
 import { create } from 'zustand';
+import { afterFrame } from '@/src/platform/afterFrame';
 
 const RETRY_MS = 2_000;
 
@@ -24,7 +25,7 @@ function load(): void {
 /** Something from `later.ts`, or undefined until that has loaded. The first use loads it. */
 function useLater<Name extends LaterName>(name: Name): Parts[Name] | undefined {
   useEffect(() => {
-    if (!isAsked) load();
+    if (!isAsked) afterFrame(load);
     isAsked = true;
   }, []);
   return useLoaded(({ parts }) => parts?.[name]);

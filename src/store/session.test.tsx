@@ -90,7 +90,7 @@ test('a session that ends while its budget is opening stays ended', async () => 
   jest.spyOn(deviceStorage, 'entries').mockImplementationOnce(async () => ((leaving = leave('expired')), []));
   await restoreSession();
   await leaving;
-  expect(useSession.getState()).toEqual({ loaded: true, session: null, ending: 'expired' });
+  expect(useSession.getState()).toEqual({ loaded: true, isOpening: false, session: null, ending: 'expired' });
   expect(await syncNow()).toBe(false);
 });
 

@@ -14,12 +14,21 @@ import { asSession, SESSION_KEY, storedSession } from './storedSession';
 interface SessionState {
   /** False until the stored session and its budget have been read. */
   loaded: boolean;
+  /** A session was found at the start, and its budget is being read. */
+  isOpening: boolean;
   session: Session | null;
   /** The server ended the last session, so Welcome says why it is back. */
   ending: Ending | null;
 }
 
-export const useSession = create<SessionState>(() => ({ loaded: false, session: null, ending: null }));
+export const useSession = create<SessionState>(() => ({
+  loaded: false,
+  isOpening: false,
+  session: null,
+  ending: null,
+}));
+
+export const useIsLoaded = (): boolean => useSession(({ loaded }) => loaded);
 
 /** Set at once, while `useSession` waits for the budget to open. */
 let active: Session | null = null;
@@ -36,14 +45,15 @@ async function enter(session: Session): Promise<void> {
   if (active) useSession.setState({ session: null });
   active = session;
   authorize({ token: session.token, onEnded: (ending) => void leave(ending) });
+  useSession.setState(({ loaded }) => ({ isOpening: !loaded }));
   await openBudget(session.user.id, session.token);
-  if (active === session) useSession.setState({ loaded: true, session, ending: null });
+  if (active === session) useSession.setState({ loaded: true, isOpening: false, session, ending: null });
 }
 
 function exit(ending: Ending | null): Promise<void> {
   active = null;
   authorize(null);
-  useSession.setState({ loaded: true, session: null, ending });
+  useSession.setState({ loaded: true, isOpening: false, session: null, ending });
   return closeBudget();
 }
 

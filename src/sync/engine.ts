@@ -176,9 +176,9 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
   });
 
   await onDevice(async () => {
-    // The outbox is read first: an entry that another tab trims meanwhile is then in the rows.
-    await waiting.read().catch(ignore);
-    const [cached, storedLoss] = await Promise.all([
+    // The outbox is asked for first: an entry that another tab trims meanwhile is then in the rows.
+    const [, cached, storedLoss] = await Promise.all([
+      waiting.read().catch(ignore),
       cache.load().catch(() => void (isCaching = false)),
       readStored(storage, lossKey(userId)),
       clock.load(),

@@ -1,6 +1,6 @@
 /** The device's key-value store. Only a write of one key is assumed to be atomic. */
 export interface Storage {
-  /** Every entry whose key starts with `prefix`. */
+  /** Every entry whose key starts with `prefix`. Reads are answered in the order asked. */
   entries(prefix: string): Promise<[key: string, value: string][]>;
   set(key: string, value: string): Promise<void>;
   remove(keys: string[]): Promise<void>;

@@ -41,8 +41,8 @@ export async function renderApp({ url = '/', budget = testBudget(), prepare = (s
   refreshToday();
   render(<RootLayout />);
   await waitFor(() => expect(budget ? useBudget.getState().ready : useSession.getState().loaded).toBe(true));
-  // The first screen's code loads now.
-  await act(async () => {});
+  // The first screen's code loads after a frame.
+  await act(async () => jest.advanceTimersByTime(20));
   return server;
 }
 
