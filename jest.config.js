@@ -2,7 +2,7 @@
 const NEEDS_BABEL = [
   ...['react-native', '@react-native', '@react-navigation', 'expo', '@expo'],
   ...['@gorhom', '@shopify/flash-list', 'nanoid', 'uuid', 'standard-navigation'],
-  ...['entities', '@exodus/bytes'],
+  ...['character-entities-html4', '@exodus/bytes'],
 ];
 
 const project = (platform) => ({

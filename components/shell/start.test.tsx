@@ -56,7 +56,9 @@ it('shows nothing while slow storage is read, and keeps the link and the app loc
   const { entries } = deviceStorage;
   const slow = jest
     .spyOn(deviceStorage, 'entries')
-    .mockImplementation((prefix) => (prefix === 'appLock' ? entries(prefix) : held.then(() => entries(prefix))));
+    .mockImplementation((prefix) =>
+      prefix === 'appLock' ? entries(prefix) : held.then(() => entries(prefix)),
+    );
   receiveLink('teenbudget://bucket/save');
   render(<RootLayout />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));

@@ -1,7 +1,7 @@
-import { decodeHTMLStrict } from 'entities/decode';
 import { unwrap } from '@/core/features/bank/merchants/wrappers';
 import { cellAt, type Columns } from './columns';
 import type { FileAccount, FileLine } from './reading';
+import { unescaped } from './unescaped';
 import type { Settled } from './settled';
 
 const DESCRIPTOR_LIMIT = 200;
@@ -25,7 +25,7 @@ function nameIn({ cells, labels }: Settled, columns: Columns, isIn: boolean): st
 
 export function fileLine(row: Settled, way: number, columns: Columns): FileLine {
   const name = nameIn(row, columns, way > 0).slice(0, DESCRIPTOR_LIMIT);
-  const descriptor = name.includes('&') ? decodeHTMLStrict(name) : name;
+  const descriptor = unescaped(name);
   return {
     date: row.date,
     descriptor,

@@ -1,8 +1,8 @@
-import { decodeXML } from 'entities/decode';
 import { remembered } from '@/core/basics/remembered';
 import { isState } from '@/core/features/bank/merchants/places';
 import { MAX_FILE_ROWS } from './fileText';
 import type { FileAccount, Table } from './reading';
+import { unescaped } from './unescaped';
 
 const TOP_CHARACTERS = 5000;
 const NAME_WIDTH = 32;
@@ -22,7 +22,7 @@ function valueReader(tags: readonly string[]): (markup: string) => string[] {
     const top = markup.slice(0, TOP_CHARACTERS);
     for (let match; (match = VALUE.exec(top));) {
       const place = placeOf(match[1]!);
-      if (place >= 0) values[place] ||= (match[2] ?? decodeXML(match[3]!)).trim();
+      if (place >= 0) values[place] ||= (match[2] ?? unescaped(match[3]!)).trim();
     }
     return values;
   };
