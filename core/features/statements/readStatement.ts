@@ -7,8 +7,17 @@ import { accountOf, fileLine, paysCard } from './read/fileLine';
 import { FILE_MESSAGES, refusalOf, textOf } from './read/fileText';
 import { plainHeading } from './read/headings';
 import { isOfx, ofxTable } from './read/ofxTable';
-import { type Answers, type Layout, type Problem, type Reading, type Table, unread } from './read/reading';
-import { settledRows, skippedForDirection } from './read/settled';
+import {
+  type Answers,
+  type FileLine,
+  type Layout,
+  type Problem,
+  type Reading,
+  type Skipped,
+  type Table,
+  unread,
+} from './read/reading';
+import { type Settled, settledRows, skippedForDirection } from './read/settled';
 import { widthsOf } from './read/shifted';
 import { partialTopUps } from './read/topUps';
 
@@ -68,14 +77,19 @@ function readTable(table: Table, known: Record<string, Answers>): Reading {
     columns,
     dayReader(order),
   );
-  const ways = waysOf(settled, columns).map((way) => (answers.swapped ? -way : way));
-  const rows = settled.filter((_, at) => ways[at]);
-  const lines = ways.filter(Boolean).map((way, at) => fileLine(rows[at]!, way, columns));
+  const rows: Settled[] = [];
+  const lines: FileLine[] = [];
+  const unclear: Skipped[] = [];
+  waysOf(settled, columns).forEach((way, at) => {
+    const row = settled[at]!;
+    if (!way) return void unclear.push(skippedForDirection(row));
+    rows.push(row);
+    lines.push(fileLine(row, answers.swapped ? -way : way, columns));
+  });
   const account = { ...accountOf(lines, rows, columns), ...table.account };
   if (account.type === 'card') {
     lines.forEach((line, at) => (line.isOwnTransfer ||= paysCard(line, rows[at]!)));
   }
-  const unclear = settled.filter((_, at) => !ways[at]).map(skippedForDirection);
   const partial = account.type === 'wallet' ? partialTopUps(topUps, lines) : [];
   const taken = new Set(partial.map(({ asSkipped }) => asSkipped));
   return {

@@ -38,7 +38,7 @@ function rowsOf(text: string, separator: string, repairs = 0): string[][] {
   const opened = new Set(errors.map(({ index }) => index!));
   const strays = [...opened].filter((start) => {
     const [restOfLine = ''] = text.slice(start, start + LONGEST_CELL).split('\n', 1);
-    return !`${restOfLine.replaceAll('""', '')}${separator}`.includes(`"${separator}`);
+    return !`${restOfLine.trimEnd().replaceAll('""', '')}${separator}`.includes(`"${separator}`);
   });
   if (strays.length === 0) return data;
   // With this many, the file's quotes mean nothing.
@@ -68,11 +68,13 @@ function headingRowOf(rows: string[][]): number {
 /** Undefined when the file has too many rows. */
 export function csvTable(fileText: string): Table | undefined {
   const text = fileText
-    .replace(/\r\n?/g, '\n')
+    .replace(/\r(?!\n)/g, '\n')
     .replace(/([,;|]) "/g, '$1"')
     .trimEnd();
   const all = rowsOf(text, separatorOf(text));
   if (all.length > MAX_FILE_ROWS) return undefined;
+  // Cheaper than taking the carriage returns out of the whole text.
+  for (const row of all) row[row.length - 1] = row[row.length - 1]!.trimEnd();
   const rows = all.filter((row) => row.length <= MOST_COLUMNS && row.some((cell) => cell.trim()));
   const at = headingRowOf(rows);
   const width = Math.max(0, ...rows.slice(0, TOP_ROWS).map((row) => row.length));
