@@ -76,13 +76,14 @@ export function candidatesIn(rows: RowSource, bills: readonly Bill[]): Candidate
   // A bill's payment is found by its due date too, and a joined expense can sit three days before its own.
   const expensesNear = nearEachDay(
     NEAR_DUE_DAYS,
-    (day) =>
-      typedOf(
-        rows
-          .where('billPayments', 'dueOn', day)
-          .map((payment) => live(rows, 'transactions', payment.transactionId))
-          .concat(rows.where('transactions', 'date', day)),
-      ),
+    (day) => {
+      const payments = rows.where('billPayments', 'dueOn', day);
+      const dated = typedOf(rows.where('transactions', 'date', day));
+      if (payments.length === 0) return dated;
+      return dated.concat(
+        typedOf(payments.map(({ transactionId }) => live(rows, 'transactions', transactionId))),
+      );
+    },
     reachesDay,
   );
   const incomesNear = nearEachDay(NEAR_DUE_DAYS, (day) => typedOf(rows.where('incomes', 'date', day)));
@@ -139,10 +140,12 @@ export function candidatesIn(rows: RowSource, bills: readonly Bill[]): Candidate
     joinedRow,
     ofEntry(entry) {
       const typed = typedOf([entry]);
-      if (!typed[0]) return [];
-      const { dueOn } = typed[0].money;
-      const near = dueOn ? rowsNear(entry.date).concat(rowsNear(dueOn)) : rowsNear(entry.date);
-      return near.flatMap((row) => (row.direction === directionOf(entry) ? among(typed, row) : []));
+      const found: Candidate[] = [];
+      if (!typed[0]) return found;
+      for (const day of new Set([entry.date, typed[0].money.dueOn ?? entry.date]))
+        for (const row of rowsNear(day))
+          if (row.direction === directionOf(entry)) found.push(...among(typed, row));
+      return found;
     },
     ofRow(row) {
       if (row.direction === 'credit') return among(incomesNear(row.date), row);

@@ -44,14 +44,23 @@ export function nearEachDay<Item>(
   isNear?: (item: Item, dayNumber: number) => boolean,
 ): (day: Day) => Item[] {
   const onDay = new Map<number, readonly Item[]>();
+  /** The days from `first` to `last` that have any items. Asking for the next day moves it along by one. */
+  let span: { number: number; items: readonly Item[] }[] = [];
+  let [first, last] = [0, -1];
   return remembered((day) => {
     const middle = dayNumber(day);
-    const near: Item[] = [];
-    for (let number = middle - days; number <= middle + days; number += 1) {
+    if (middle - days < first || middle - days > last) [span, last] = [[], middle - days - 1];
+    first = middle - days;
+    while (span[0] && span[0].number < first) span.shift();
+    for (let number = last + 1; number <= middle + days; number += 1) {
       let items = onDay.get(number);
       if (!items) onDay.set(number, (items = on(addDays(day, number - middle))));
-      for (const item of items) if (!isNear || isNear(item, middle)) near.push(item);
+      if (items.length > 0) span.push({ number, items });
     }
+    last = middle + days;
+    const near: Item[] = [];
+    for (const { items } of span)
+      for (const item of items) if (!isNear || isNear(item, middle)) near.push(item);
     return near;
   });
 }

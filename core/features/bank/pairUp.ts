@@ -97,9 +97,7 @@ export function pairUp<Each extends Link>(links: readonly Each[]): Each[] {
 
 /** The paired `right`s that could be given up with no `left` losing out. */
 export function spareRights(links: readonly Link[], pairs: readonly Link[]): Set<string> {
-  const rightOf = new Map(
-    pairs.flatMap(({ left, right, isFixed }) => (isFixed ? [] : [[left, right] as const])),
-  );
+  const rightOf = new Map(pairs.filter(({ isFixed }) => !isFixed).map(({ left, right }) => [left, right]));
   const linksTo = groupBy(
     links.filter(({ isFixed }) => !isFixed),
     ({ right }) => right,

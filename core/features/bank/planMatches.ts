@@ -89,28 +89,32 @@ function candidatesAround(
 /** Works out who joins whom around what has arrived, so that the order of arrival makes no difference. */
 export function planMatches(source: RowSource, arrivals: Arrivals): MatchPlan {
   const found = candidatesAround(source, arrivals);
-  const links = found.flatMap((candidate): (Link & { candidate: Candidate })[] => {
+  const links: (Link & { candidate: Candidate })[] = [];
+  for (const candidate of found) {
     const { entry, row, isTypedLater } = candidate;
     const rank = rankOf(candidate);
-    if (rank === undefined) return [];
+    if (rank === undefined) continue;
     // A charge posts on the day of its purchase or after it.
     const daysApart = candidate.daysApart + (isTypedLater ? 0.25 : 0);
     const made = isMade(candidate) ? (isTypedLater ? 'loose' : 'firm') : undefined;
-    return [
-      { left: entry.id, right: row.id, rank, daysApart, made, isFixed: row.outcome === 'history', candidate },
-    ];
-  });
+    const isFixed = row.outcome === 'history';
+    links.push({ left: entry.id, right: row.id, rank, daysApart, made, isFixed, candidate });
+  }
   const pairs = pairUp(links);
   const kept = new Set(pairs);
   const parts = links.filter((link) => link.made && !kept.has(link));
-  const paired = new Set(pairs.flatMap(({ left, right }) => [left, right]));
+  const paired = new Set<Id>();
+  for (const { left, right } of pairs) paired.add(left).add(right);
   const spare = spareRights(links, pairs);
   const byIds = (a: Candidate, b: Candidate): number =>
     compareText(a.row.id, b.row.id) || compareText(a.entry.id, b.entry.id);
 
   return {
     parts: parts.map(({ candidate }) => candidate.row),
-    joins: pairs.flatMap(({ made, isFixed, candidate }) => (made || isFixed ? [] : candidate)).sort(byIds),
+    joins: pairs
+      .filter(({ made, isFixed }) => !made && !isFixed)
+      .map(({ candidate }) => candidate)
+      .sort(byIds),
     // A joined line is worth asking about too, when its entry has another to fall back on.
     asks: found
       .filter(({ entry, row }) => !paired.has(entry.id) && row.outcome !== 'history')
