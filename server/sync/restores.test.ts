@@ -46,6 +46,18 @@ it.each([0, 1, 5])(
   },
 );
 
+it('a lost command that had changed nothing is sent again in its place, and never after later ones', async () => {
+  const remove = () => phone.run('expense.delete', { id: first.id }).then(phone.sync);
+  await remove();
+  restore = await backUpUser(server.services.db, user.userId);
+  await remove();
+  await restore();
+  await phone.run('expense.restore', { id: first.id }).then(phone.sync);
+
+  for (const key of phone.keysIn('rows')) phone.stored.delete(key);
+  expect((await newDevice({ stored: phone.stored })).spent()).toEqual([1]);
+});
+
 it('a device whose answer is lost on the way sends them once more', async () => {
   await phone.spend(2).then(phone.sync);
   await restore();

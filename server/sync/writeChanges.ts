@@ -32,7 +32,7 @@ function upsert(table: TableName): string {
 /** `any` keeps it to an index search. With the join alone, the planner may read every user. */
 function moveVersion(tables: TableName[]): string {
   const added = tables.map((table) => `(select count(*) from "save_${table}" where is_new and user_id = id)`);
-  return `update users set sync_version = asked.version, row_count = row_count + ${added.join(' + ')}
+  return `update users set sync_version = asked.version, row_count = ${['row_count', ...added].join(' + ')}
     from asked where id = "userId" and id = any (array(select "userId" from asked))`;
 }
 
@@ -43,9 +43,9 @@ const SAVE_OUTCOMES = `insert into command_outcomes (user_id, ran_at, id, refusa
   from asked, json_to_recordset(outcomes) as outcome(id uuid, refusal jsonb, at timestamptz)`;
 
 /** It is one statement, so rows that refer to each other can come in any order. */
-function saveTo(tables: TableName[], db: Database, asks: SQL) {
+function saveTo(tables: TableName[], movesOn: boolean, db: Database, asks: SQL) {
   const steps = new Map(tables.map((table) => [`save_${table}`, upsert(table)]));
-  if (tables.length > 0) steps.set('move_version', moveVersion(tables)).set('note_version', NOTE_VERSION);
+  if (movesOn) steps.set('move_version', moveVersion(tables)).set('note_version', NOTE_VERSION);
   steps.set('save_outcomes', SAVE_OUTCOMES);
   const lists = sql.raw(['outcomes', ...tables].map((list) => `"${list}" json`).join());
   const asked = sql`select * from json_to_recordset(${asks}) as asked("userId" uuid, version bigint, now timestamptz, ${lists})`;
@@ -64,13 +64,15 @@ export async function writeChanges(
   { userId, version }: LockedUser,
   { changes, outcomes, now }: Write,
 ): Promise<number> {
-  if (changes.length > 0) version += changes.length * VERSIONS_PER_ROW + randomInt(VERSIONS_PER_ROW);
+  // A command that changed nothing counts too, or its device would not notice a restore that forgot it.
+  const movesOn = changes.length > 0 || outcomes.some(({ refusal }) => !refusal);
+  if (movesOn) version += Math.max(1, changes.length) * VERSIONS_PER_ROW + randomInt(VERSIONS_PER_ROW);
   else if (outcomes.length === 0) return version;
 
   const rows: { [Table in TableName]?: object[] } = {};
   for (const change of changes) (rows[change.table] ??= []).push(toStored(change, userId, version));
   const tables = Object.keys(rows).sort() as TableName[];
   const ask = { userId, version, now, outcomes, ...rows };
-  await runFor(tx, `save ${tables.join()}`, (db, asks) => saveTo(tables, db, asks), ask);
+  await runFor(tx, `save ${movesOn} ${tables.join()}`, (db, asks) => saveTo(tables, movesOn, db, asks), ask);
   return version;
 }
