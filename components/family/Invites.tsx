@@ -81,6 +81,7 @@ function InviteCard({ linkId, code, expiresAt }: Family['invites'][number]): Rea
           testID="invite-code"
           variant="title"
           selectable
+          maxFontSizeMultiplier={1.2}
           aria-label={[...code].join(' ')}
           role="img"
           style={styles.code}

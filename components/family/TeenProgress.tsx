@@ -4,6 +4,7 @@ import { SplitBar } from '@/components/buckets/SplitBar';
 import { GoalBar } from '@/components/goals/GoalBar';
 import { Card, HeroCard } from '@/components/ui/Card';
 import { ListCard, ListRow } from '@/components/ui/List';
+import { LongList } from '@/components/ui/LongList';
 import { Footnote } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -24,6 +25,7 @@ interface TeenProgressProps {
 
 export function TeenProgress({ summary, path, onEditSplit }: TeenProgressProps): ReactElement {
   const { split, allocatedCents, streak, goals } = summary;
+  const unfinishedFirst = [...goals].sort((a, b) => Number(a.percent >= 100) - Number(b.percent >= 100));
   const money = useMoney();
   const today = useToday();
   return (
@@ -63,11 +65,11 @@ export function TeenProgress({ summary, path, onEditSplit }: TeenProgressProps):
         {goals.length === 0 ? (
           <Text tone="muted">No goals yet. They’ll show here once one is added.</Text>
         ) : (
-          <ListCard>
-            {goals.map((goal, index) => (
-              <GoalBar key={index} goal={goal} isRoundedDown />
-            ))}
-          </ListCard>
+          <LongList
+            page={5}
+            items={unfinishedFirst}
+            row={(goal, index) => <GoalBar key={index} goal={goal} isRoundedDown />}
+          />
         )}
       </Section>
     </>

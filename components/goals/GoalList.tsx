@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Icon } from '@/components/ui/Icon';
 import { layout, Row } from '@/components/ui/Layout';
-import { ListCard, ListRow } from '@/components/ui/List';
+import { ListRow } from '@/components/ui/List';
+import { LongList } from '@/components/ui/LongList';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { paceLabel, paceOf } from '@/core/features/goals/pace';
@@ -23,15 +24,17 @@ const open = ({ id }: Goal): void => router.navigate('/goal', { id });
 export function GoalList({ goals }: { goals: Goal[] }): ReactElement {
   const ledger = useLedger();
   return (
-    <ListCard>
-      {goals.map((goal) =>
+    <LongList
+      page={10}
+      items={goals}
+      row={(goal) =>
         goal.status === 'active' && !purchaseOf(ledger, goal.id) ? (
           <ActiveGoalRow key={goal.id} goal={goal} />
         ) : (
           <RestingGoalRow key={goal.id} goal={goal} />
-        ),
-      )}
-    </ListCard>
+        )
+      }
+    />
   );
 }
 

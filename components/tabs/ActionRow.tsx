@@ -8,7 +8,11 @@ import { useIsCramped } from '@/src/theme/useIsCramped';
 export function ActionRow({ children }: { children: ReactNode }): ReactElement {
   const isTwoByTwo = useIsCramped() && Children.toArray(children).length > 3;
   return (
-    <Row gap="xs" wrap={isTwoByTwo} style={[styles.actions, isTwoByTwo && styles.twoByTwo]}>
+    <Row
+      gap={isTwoByTwo ? 'card' : 'xs'}
+      wrap={isTwoByTwo}
+      style={[styles.actions, isTwoByTwo && styles.twoByTwo]}
+    >
       {children}
     </Row>
   );
@@ -17,5 +21,5 @@ export function ActionRow({ children }: { children: ReactNode }): ReactElement {
 // It reaches into the gutters, so that four labels fit on a narrow phone.
 const styles = StyleSheet.create({
   actions: { alignItems: 'flex-start', justifyContent: 'center', marginHorizontal: -space.md },
-  twoByTwo: { width: 240, alignSelf: 'center', rowGap: space.md },
+  twoByTwo: { width: 240, alignSelf: 'center' },
 });

@@ -41,7 +41,7 @@ export interface ListRowProps {
   valueTone?: Tone;
   /** A control of its own, at the right. It sits outside the row's press. */
   trailing?: ReactNode;
-  /** The same for a button with words, which large text moves below the row. */
+  /** The same for a wide control, such as a button with words, which large text moves below the row. */
   action?: ReactNode;
   /** For a row whose press shows or hides more below it. */
   isOpen?: boolean;

@@ -29,7 +29,7 @@ export function SwitchRow({
       accessibilityHint={hint}
       onPress={() => onChange(!value)}
     >
-      <ListRow icon={icon} title={label} caption={hint} trailing={track} />
+      <ListRow icon={icon} title={label} caption={hint} action={track} />
     </Touchable>
   );
 }
