@@ -1,4 +1,4 @@
-import { createStore, delMany, promisifyRequest, set } from 'idb-keyval';
+import { createStore, delMany, promisifyRequest } from 'idb-keyval';
 import type { Storage } from '@/src/sync/storage';
 
 // AsyncStorage is a 5 MB localStorage in a browser, which a few years of history outgrow.
@@ -18,6 +18,12 @@ const read: Storage['entries'] = async (prefix) =>
 export const deviceStorage: Storage = {
   entries: (prefix) =>
     read(prefix).catch((error: Error) => (error.name === 'SecurityError' ? [] : Promise.reject(error))),
-  set: async (key, value) => set(key, value, store),
+  set: async (key, value) =>
+    store('readwrite', (table) => {
+      table.put(value, key);
+      // Left to itself, the browser waits for the write's answer before it starts to commit.
+      table.transaction.commit();
+      return promisifyRequest(table.transaction);
+    }),
   remove: async (keys) => delMany(keys, store),
 };
