@@ -1,6 +1,18 @@
 import { addExpense, signUp } from './support/actions';
 import { expect, test } from './support/test';
 
+test('the app tries nothing that the page’s security policy forbids', async ({ page, server }) => {
+  const forbidden = [];
+  await page.exposeFunction('noteForbidden', (what) => forbidden.push(what));
+  await page.addInitScript(() =>
+    addEventListener('securitypolicyviolation', ({ blockedURI }) => window.noteForbidden(blockedURI)),
+  );
+  await signUp(page, server);
+  await addExpense(page, '12', 'Taco truck');
+  await expect(page.getByTestId('safe-to-spend')).toHaveText('over by $12.00');
+  expect(forbidden).toEqual([]);
+});
+
 test.describe(() => {
   test.use({ serviceWorkers: 'block' });
 
