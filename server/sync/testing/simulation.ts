@@ -71,7 +71,7 @@ export async function simulate(
       const args = argsFor(name, { random, today: device.today(), userId, ledger, idsIn });
       if (!args) continue;
       device.run(tab, name, args);
-      const undo = name.replace(/\.delete$/, '.restore');
+      const undo = name === 'goal.buy' ? 'goal.undoPurchase' : name.replace(/\.delete$/, '.restore');
       if (undo !== name && commandNames.includes(undo) && random.chance(0.3)) device.run(tab, undo, args);
       return;
     }
