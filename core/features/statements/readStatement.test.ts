@@ -192,3 +192,12 @@ test('damage to one row’s name changes no other row', () => {
     { numRuns: 300 },
   );
 });
+
+test.each([
+  ['full-width digits', '０１/１４/２０２７,Shell,－１２．５０'],
+  ['cells shielded from a spreadsheet', '="01/14/2027",Shell,"=""-12.50"""'],
+])('reads %s', (_, row) => {
+  expect(read(['Date,Description,Amount', row]).lines).toMatchObject([
+    { date: '2027-01-14', amountCents: -1250 },
+  ]);
+});
