@@ -80,7 +80,7 @@ describe('errors', () => {
   });
 
   test('a body over 1 MB is refused with the limit', async () => {
-    const response = await local.anonymous.post('/auth/code', { email: 'a'.repeat(2 ** 20) });
+    const response = await local.anonymous.post('/auth/store', { email: 'a'.repeat(2 ** 20) });
     expect([response.statusCode, response.json().message]).toEqual([413, expect.stringContaining('1 MB')]);
   });
 

@@ -85,3 +85,16 @@ test('text from a bank or a file keeps no more than 30 accents on a letter', () 
   expect(cleanText(LONG)).toHaveLength('Zq'.length + 30);
   expect(cleanText('Vie\u0323\u0302t')).toBe('Việt');
 });
+
+test.each(['/auth/code', '/auth/verify'])(
+  '%s measures its text, and refuses a long body unread',
+  async (url) => {
+    const calls = watchTextWork();
+    const pasted = await server.anonymous.post(url, { email: PASTED, code: PASTED });
+    expect([pasted.statusCode, calls]).toEqual([400, []]);
+
+    const headers = { 'content-type': 'application/json' };
+    const answer = await server.app.inject({ method: 'POST', url, headers, payload: '{'.repeat(320_000) });
+    expect([answer.statusCode, answer.json().message]).toEqual([400, expect.stringContaining('16 KB')]);
+  },
+);

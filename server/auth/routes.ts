@@ -1,15 +1,27 @@
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { emailSchema, sessionSchema, signInCodeSchema } from '@/core/features/auth/schemas';
+import { HttpError } from '../http/errors';
 import { OK, okSchema, type Routes } from '../http/routes';
 import { isReviewAddress, redeemReviewCode } from '../storeReview/reviewSignIn';
 import { createSession, endSession } from './sessions';
 import { redeemSignInCode, sendSignInCode } from './signInCodes';
 import { findOrCreateUserByEmail } from './users';
 
+/** More than the longest address and code that are read, in any encoding. */
+const MOST_BYTES = 16_384;
+
+/** Anyone can call these routes, and decoding a long body would take time from everyone else. */
+async function refuseLongBody({ headers }: FastifyRequest): Promise<void> {
+  if (Number(headers['content-length']) > MOST_BYTES)
+    throw new HttpError(400, 'That’s too long for an email or a code. The limit is 16 KB.');
+}
+
 export const authRoutes: Routes = async (app, { services }) => {
   app.post(
     '/auth/code',
     {
+      onRequest: refuseLongBody,
       schema: {
         summary: 'Send a sign-in code',
         security: [],
@@ -27,6 +39,7 @@ export const authRoutes: Routes = async (app, { services }) => {
   app.post(
     '/auth/verify',
     {
+      onRequest: refuseLongBody,
       schema: {
         summary: 'Trade a sign-in code for a session, making the account if it is new',
         security: [],
