@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { nameId } from '@/core/basics/ids';
 import { runCommand } from '@/core/whole/commands/runCommand';
 import { bucketThatPaid } from './bucketThatPaid';
 import { billLike } from './roommateBills';
@@ -40,6 +41,18 @@ test('a Bill that is already there becomes its Bill, and is not set aside twice'
   );
   edit(9_000);
   expect([bills().length, budget.safe().cents]).toEqual([1, 16_000]);
+});
+
+test('of two Bills with its name, it takes the same one in whatever order they are stored', () => {
+  const bill = { name: 'Internet', amountCents: 900, dueDay: 5, recurring: true };
+  const ids = [nameId('a'), nameId('b')];
+  const [first, second] = [ids, [...ids].reverse()].map(
+    (order) =>
+      shareInternet((budget) => order.forEach((id) => budget.run('bill.add', { id, ...bill }))).shared()
+        .billId,
+  );
+  expect(ids).toContain(first);
+  expect(second).toBe(first);
 });
 
 test('an edit to either is an edit to both', () => {

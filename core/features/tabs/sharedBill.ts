@@ -1,6 +1,7 @@
 import { type CommandContext, refuse } from '@/core/basics/commands/command';
 import type { Id } from '@/core/basics/ids';
 import type { RowSource } from '@/core/basics/ledger/tables';
+import { compareText } from '@/core/basics/text/compareText';
 import { addBill } from '@/core/features/bills/addBill';
 import { dueDayColumns, firstDueOn, trueDueDay } from '@/core/features/bills/dueDates';
 import { retimed } from '@/core/features/bills/timing';
@@ -23,7 +24,9 @@ export function putInBills(context: CommandContext, id: Id, enteredId?: Id): voi
   const shared = context.need('recurringSplits', id, 'roommate bill');
   const terms = { name: shared.name, amountCents: shared.totalCents };
   const dueDay = monthDayOf(shared.dayOfMonth);
-  const entered = [context.get('bills', enteredId ?? id) ?? [], context.where('bills', 'name', shared.name)]
+  // `where` has no order, and a device and the server must pick the same one.
+  const namesakes = [...context.where('bills', 'name', shared.name)].sort((a, b) => compareText(a.id, b.id));
+  const entered = [context.get('bills', enteredId ?? id) ?? [], namesakes]
     .flat()
     .find((bill) => isMonthly(bill) && !roommateBillOf(context, bill.id));
   const bill = context.get('bills', billIdOf(shared)) ?? entered;
