@@ -14,7 +14,7 @@ test('checking the Goals move fills the goals, which say when they should be rea
   await press('move-goals');
   await screen.findByText('Headphones +$40 · Car +$35');
   await openLink('/goals');
-  await screen.findByLabelText(/^Headphones, \$40 of \$200, .*Should get there Mar 5$/);
+  await screen.findByLabelText(/^Headphones, \$40 of \$200, .*Should still get there Mar 5$/);
   expect(screen.getByText('10% of the way to $700')).toBeTruthy();
 });
 
