@@ -1,5 +1,7 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { inTurn } from '@/core/basics/sync/turns';
 import { emailSchema, sessionSchema, signInCodeSchema } from '@/core/features/auth/schemas';
 import { HttpError } from '../http/errors';
 import { OK, okSchema, type Routes } from '../http/routes';
@@ -11,10 +13,17 @@ import { findOrCreateUserByEmail } from './users';
 /** More than the longest address and code that are read, in any encoding. */
 const MOST_BYTES = 16_384;
 
-/** Anyone can call these routes, and decoding a long body would take time from everyone else. */
+const REFUSAL_MS = 20;
+const refusing = inTurn();
+
+/**
+ * Anyone can call these routes, and decoding a long body would take time from everyone else. So would throwing such
+ * bodies away as fast as they can be sent, so the refusals take turns.
+ */
 async function refuseLongBody({ headers }: FastifyRequest): Promise<void> {
-  if (Number(headers['content-length']) > MOST_BYTES)
-    throw new HttpError(400, 'That’s too long for an email or a code. The limit is 16 KB.');
+  if (!(Number(headers['content-length']) > MOST_BYTES)) return;
+  await refusing(() => sleep(REFUSAL_MS));
+  throw new HttpError(400, 'That’s too long for an email or a code. The limit is 16 KB.');
 }
 
 export const authRoutes: Routes = async (app, { services }) => {
