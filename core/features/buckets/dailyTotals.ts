@@ -1,3 +1,4 @@
+import { countBefore } from '@/core/basics/ledger/order';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import type { Day } from '@/core/basics/time/day';
 import { perBucket, type PerBucket } from './buckets';
@@ -13,16 +14,8 @@ export interface DailyTotal {
 }
 
 /** How many of the sorted `starts` are on or before `day`, which is the index of its period. */
-export function periodIndex(starts: readonly Day[], day: Day): number {
-  let low = 0;
-  let high = starts.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (starts[middle]! <= day) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
+export const periodIndex = (starts: readonly Day[], day: Day): number =>
+  countBefore(starts, (start) => start <= day);
 
 function noDailyTotal(): DailyTotal {
   /** The days that have had any money, in order, and each one's sum. */
