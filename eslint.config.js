@@ -118,7 +118,7 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         {
-          selector: "ImportExpression[source.value!='@/later']",
+          selector: 'ImportExpression',
           message: 'Add it to later.ts: a browser loads whatever two lazy files share before Home.',
         },
       ],

@@ -73,9 +73,14 @@ export { default as ArithmeticSheet } from './components/home/ArithmeticSheet';
 export { default as RecentActivity } from './components/home/RecentActivity';
 export { default as Onboarding } from './components/onboarding/Onboarding';
 export { default as OutsideWatcher } from './components/shell/OutsideWatcher';
+export { default as SyncWatcher } from './components/shell/SyncWatcher';
 export { default as Watchers } from './components/shell/Watchers';
 export { default as Welcome } from './components/signIn/Welcome';
 export { default as ChargeSheet } from './components/tabs/ChargeSheet';
 export { default as SheetPanel } from './components/ui/SheetPanel';
+export { HeaderButtons } from './components/home/HeaderButtons';
 export { TodoDeck } from './components/home/TodoDeck';
+
+export { refreshBank } from './components/bank/refreshBank';
 export * as art from './components/game/art';
+export * as engineParts from './src/sync/laterParts';

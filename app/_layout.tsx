@@ -26,6 +26,7 @@ import { SCREENS } from './_routes';
 const Stack = createNativeStackNavigator();
 const LINKS = linksTo(Object.keys(SCREENS));
 
+const SyncWatcher = later('SyncWatcher');
 const OutsideWatcher = later('OutsideWatcher');
 
 void SplashScreen.preventAutoHideAsync();
@@ -59,6 +60,7 @@ export default function RootLayout(): ReactElement {
                 <Gate>
                   <Screens />
                 </Gate>
+                {isLoaded && <SyncWatcher />}
                 {isLoaded && <OutsideWatcher />}
                 <ToastHost />
                 <ConfirmHost />

@@ -13,6 +13,13 @@ test('the app tries nothing that the page’s security policy forbids', async ({
   expect(forbidden).toEqual([]);
 });
 
+test('zod and the commands are left to the later script', async ({ request, server }) => {
+  const text = async (path) => (await request.get(server.url + path)).text();
+  const paths = [...(await text('/')).matchAll(/<script src="([^"]+)"/g)].map(([, path]) => path);
+  const scripts = (await Promise.all(paths.map(text))).join();
+  expect(['safe-to-spend', 'ZodError'].filter((word) => scripts.includes(word))).toEqual(['safe-to-spend']);
+});
+
 test.describe(() => {
   test.use({ serviceWorkers: 'block' });
 

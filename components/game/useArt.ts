@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
+import { loadLater } from '@/src/platform/loadLater';
 
 type Art = typeof import('./art');
 
@@ -7,13 +8,7 @@ const AFTER_HOME_MS = 800;
 
 const useLoaded = create<{ art: Art | null }>(() => ({ art: null }));
 
-/** A browser that is offline may fail to fetch it. The game then shows its words alone, and tries again later. */
-function loadArt(): void {
-  import('@/later').then(
-    ({ art }) => useLoaded.setState({ art }),
-    () => undefined,
-  );
-}
+const loadArt = (): void => void loadLater().then(({ art }) => useLoaded.setState({ art }));
 
 /** Fetches the drawing and motion libraries once Home is up, so that they are there by the next celebration. */
 export function loadArtSoon(): () => void {

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { LeaveSampleLink } from '@/components/account/LeaveSample';
-import { act } from '@/components/forms/act';
-import { StreakPill } from '@/components/game/StreakPill';
 import { UnsentSign } from '@/components/sync/UnsentSign';
-import { IconButton } from '@/components/ui/Button';
+import { later } from '@/components/ui/later';
 import { Column, Row } from '@/components/ui/Layout';
 import { Heading, Text } from '@/components/ui/Text';
 import { weekdayDate } from '@/core/basics/time/dayLabels';
@@ -13,8 +11,11 @@ import { useSession } from '@/src/store/session';
 import { useToday } from '@/src/store/today';
 import { space } from '@/src/theme/scales';
 
+// The streak reads every payday's moves, which the figure need not wait for.
+const HeaderButtons = later('HeaderButtons');
+
 export function Greeting(): ReactElement {
-  const { displayName, hideAmounts } = useProfile() ?? {};
+  const displayName = useProfile()?.displayName;
   const isSample = useSession(({ session }) => session?.user.isSample);
   const today = useToday();
   return (
@@ -33,13 +34,7 @@ export function Greeting(): ReactElement {
           )}
         </UnsentSign>
       </Column>
-      <IconButton
-        bordered
-        icon={hideAmounts ? 'eye-off-outline' : 'eye-outline'}
-        label={hideAmounts ? 'Show amounts' : 'Hide amounts'}
-        onPress={() => void act('profile.edit', { hideAmounts: !hideAmounts })}
-      />
-      <StreakPill />
+      <HeaderButtons />
     </Row>
   );
 }

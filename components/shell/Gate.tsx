@@ -4,7 +4,6 @@ import { later } from '@/components/ui/later';
 import { hideToast } from '@/components/ui/Toast';
 import { LedgerChanges, useBudget } from '@/src/store/budget';
 import { subscribeToDraw } from '@/src/store/drawing';
-import { keepSynced } from '@/src/store/keepSynced';
 import { useProfile } from '@/src/store/profile';
 import { useIsLoaded, useSession } from '@/src/store/session';
 import { FirstSync } from './FirstSync';
@@ -26,7 +25,6 @@ export function Gate({ children }: { children: ReactNode }): ReactElement | null
   const ready = useBudget((state) => state.ready);
   const isSetUp = useProfile() !== undefined;
 
-  useEffect(() => (userId ? keepSynced() : undefined), [userId]);
   // What was said to one person is not for the next.
   useEffect(
     () => () => {

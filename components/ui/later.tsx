@@ -1,12 +1,9 @@
 import { type ComponentType, type ReactNode, useEffect } from 'react';
 import { create } from 'zustand';
 import { afterFrame } from '@/src/platform/afterFrame';
+import { type Later as Parts, loadLater } from '@/src/platform/loadLater';
 
-const RETRY_MS = 2_000;
-
-type Parts = typeof import('@/later');
-
-export type LaterName = Exclude<keyof Parts, 'art'>;
+export type LaterName = Extract<keyof Parts, Capitalize<string>>;
 
 export type LaterProps<Name extends LaterName> =
   Parameters<Parts[Name]> extends [infer Props] ? Props & object : object;
@@ -14,13 +11,7 @@ export type LaterProps<Name extends LaterName> =
 const useLoaded = create<{ parts: Parts | null }>(() => ({ parts: null }));
 let isAsked = false;
 
-function load(): void {
-  import('@/later').then(
-    (parts) => useLoaded.setState({ parts }),
-    // A browser can lose its connection before it has kept the whole app.
-    () => setTimeout(load, RETRY_MS),
-  );
-}
+const load = (): void => void loadLater().then((parts) => useLoaded.setState({ parts }));
 
 /** Something from `later.ts`, or undefined until that has loaded. The first use loads it. */
 function useLater<Name extends LaterName>(name: Name): Parts[Name] | undefined {

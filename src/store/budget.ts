@@ -7,6 +7,7 @@ import type { Ledger } from '@/core/basics/ledger/ledger';
 import { ledgerOf } from '@/core/basics/ledger/rowStore';
 import { api } from '@/src/api/client';
 import { deviceStorage } from '@/src/platform/deviceStorage';
+import { loadLater } from '@/src/platform/loadLater';
 import { newId } from '@/src/platform/newId';
 import { tabChannel } from '@/src/platform/tabChannel';
 import { openEngine } from '@/src/sync/engine';
@@ -52,6 +53,7 @@ export async function openBudget(userId: Id, token: string): Promise<void> {
       userId,
       storage: deviceStorage,
       send: async (request) => (await api.post('/sync', request, { headers })).data,
+      loadParts: async () => (await loadLater()).engineParts,
       now: () => new Date(),
       newId,
       onChange: (state) => void (current === opening && useBudget.setState(state)),

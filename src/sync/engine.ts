@@ -1,22 +1,19 @@
 import { refuse, Refused } from '@/core/basics/commands/command';
 import { TOO_MANY_BYTES } from '@/core/basics/commands/refuseOversized';
 import { BYTES_PER_COMMAND } from '@/core/basics/sync/limits';
+import type { Block } from '@/core/basics/ledger/blocks';
 import type { Command, SyncResponse } from '@/core/basics/sync/protocol';
 import { inTurn, shared } from '@/core/basics/sync/turns';
-import { completeArgs } from '@/core/whole/commands/completeArgs';
-import { tryCommand } from '@/core/whole/commands/runCommand';
 import { dayHere } from '@/src/platform/localTime';
 import { createClock } from './clock';
-import type { Engine, EngineOptions } from './engineTypes';
-import { type Ask, askServer, exchange } from './exchange';
+import type { Engine, EngineOptions, LaterParts } from './engineTypes';
+import type { Ask } from './exchange';
 import { lossKey, outboxPrefix, rowsPrefix, sentPrefix, serverTimeKey } from './keys';
 import { lostEntries, NO_LOSS, stillLost, withLoss } from './loss';
-import { redated, withDatesSettled } from './misdated';
 import { bytesOf, createOutbox } from './outbox';
-import { createReplica } from './replica';
+import { createReplica, type Replica } from './replica';
 import { createRowCache, type Span } from './rowCache';
-import { lossSchema } from './schemas';
-import { sendAgain, type SentAgain } from './sendAgain';
+import type { SentAgain } from './sendAgain';
 import { createSentLog } from './sentLog';
 import { readStored } from './storage';
 import { createWaiting, notSaved } from './waiting';
@@ -25,13 +22,20 @@ const ignore = (): undefined => undefined;
 
 export async function openEngine(options: EngineOptions): Promise<Engine> {
   const { userId, storage, now, newId, onChange, tabs } = options;
+  /** Loaded by the time there is an entry or a sync. */
+  let parts: LaterParts;
+  const needParts = async (): Promise<LaterParts> => (parts ??= await options.loadParts());
+  const replicaOf = (stored?: Block[]): Replica =>
+    createReplica((command, rows) => parts.tryCommand(command, userId, rows), stored);
   const cache = createRowCache(storage, rowsPrefix(userId));
-  const outbox = createOutbox(storage, outboxPrefix(userId));
+  const outbox = createOutbox(storage, outboxPrefix(userId), async (id, stored) =>
+    (await needParts()).readEntry(id, stored),
+  );
   const waiting = createWaiting(outbox, (news) => tabs?.tell(news));
-  const sentLog = createSentLog(storage, sentPrefix(userId));
+  const sentLog = createSentLog(storage, sentPrefix(userId), (stored) => parts.readBatch(stored));
   const clock = createClock(storage, serverTimeKey(userId));
   const onDevice = inTurn();
-  let replica = createReplica(userId);
+  let replica = replicaOf();
   let cursor: number | null = null;
   /** The newest cursor that another tab has stored. */
   let reachedElsewhere = 0;
@@ -66,13 +70,14 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
   /** Once the clock is right again, entries whose dates are in doubt count on their likely days. */
   function replay(confirmed: Span['changes'] = []): void {
     wasClockWrong = correction() !== undefined;
-    const unsent = waiting.unsent().map((entry) => (wasClockWrong ? entry : redated(entry)).command);
+    const unsent = waiting.unsent().map((entry) => (wasClockWrong ? entry : parts.redated(entry)).command);
     replica.rebase(confirmed, unsent);
     publish();
   }
 
-  /** Storage that was blocked at the start may be back. */
-  async function needOutbox(): Promise<void> {
+  async function prepare(): Promise<void> {
+    await needParts();
+    // Storage that was blocked at the start may be back.
     if (!waiting.isRead()) await waiting.read().then(() => replay(), notSaved);
   }
 
@@ -121,14 +126,14 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
       loss = withLoss(loss, { entries: lost, isBeyondLog });
       await storage.set(lossKey(userId), JSON.stringify(loss)).catch(ignore);
     }
-    [replica, isOutdated, reachedElsewhere] = [createReplica(userId), false, 0];
+    [replica, isOutdated, reachedElsewhere] = [replicaOf(), false, 0];
     await commit({ ...answer, outcomes: [] }, replaced);
   }
 
   const ask: Ask = async (since, commands) => {
     refuseIfClosed();
     const askedMs = now().getTime();
-    const page = await askServer(options.send, since, commands);
+    const page = await parts.askServer(options.send, since, commands);
     refuseIfClosed();
     await clock.hear({ serverMs: Date.parse(page.now), deviceMs: now().getTime() }, askedMs);
     if (cursor === null && page.more) {
@@ -142,9 +147,9 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
   async function startOver(): Promise<void> {
     // Pages that another tab stores from here on may be newer than this answer, so they stay.
     const replaced = await cache.keys().catch(() => ((isCaching = false), []));
-    const everything = await exchange(ask, 0, []);
+    const everything = await parts.exchange(ask, 0, []);
     const sent = await sentLog.load(Date.parse(everything.now)).catch(() => ({ older: [], recent: [] }));
-    const sentAgain = await sendAgain(ask, everything, sent);
+    const sentAgain = await parts.sendAgain(ask, everything, sent);
     await onDevice(() => replaceRows(sentAgain, replaced));
   }
 
@@ -152,7 +157,10 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
   async function checkedBatch(): Promise<Command[]> {
     const reading = clock.read(now().getTime());
     const isClockWrong = correction() !== undefined;
-    const hasChanged = reading && !closed && (await waiting.checkDates(reading, !isClockWrong));
+    const hasChanged =
+      reading &&
+      !closed &&
+      (await waiting.revise((entry) => parts.withDateReviewed(entry, reading, !isClockWrong)));
     if (hasChanged || isClockWrong !== wasClockWrong) replay();
     return reading ? waiting.nextBatch() : [];
   }
@@ -161,7 +169,7 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
     if (cursor === null || isOutdated) return startOver();
     // This tab's cursor can be in a backup that lacks what another tab has stored.
     if (reachedElsewhere > cursor && (await ask(reachedElsewhere, [])).since === 0) return startOver();
-    const answer = await exchange(ask, cursor, commands);
+    const answer = await parts.exchange(ask, cursor, commands);
     await (answer.since === cursor ? onDevice(() => commit(answer)) : startOver());
   }
 
@@ -169,6 +177,7 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
   const stopListening = tabs?.listen((news) => {
     if ('reached' in news) return void (reachedElsewhere = Math.max(reachedElsewhere, news.reached));
     void onDevice(async () => {
+      await needParts();
       if ('discarded' in news) waiting.entries.delete(news.discarded);
       else if (!waiting.entries.get(news.saved.command.id)?.refusal) waiting.keep(news.saved);
       replay();
@@ -185,8 +194,8 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
     ]);
     cursor = cached?.cursor ?? null;
     isOutdated = cached?.isOutdated ?? false;
-    if (storedLoss) loss = lossSchema.safeParse(storedLoss).data ?? NO_LOSS;
-    replica = createReplica(userId, cached?.blocks);
+    if (storedLoss) loss = (await needParts()).readLoss(storedLoss);
+    replica = replicaOf(cached?.blocks);
     replay();
   });
 
@@ -194,11 +203,17 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
     run: (name, args) =>
       onDevice(async () => {
         refuseIfClosed();
-        await needOutbox();
+        await prepare();
         const moment = now();
         const [at, day] = [moment.toISOString(), dayHere(moment)];
-        const command = { id: newId(), name, args: completeArgs(name, args, replica.ledger, day), at, day };
-        const result = tryCommand(command, userId, replica.ledger, console.error);
+        const command = {
+          id: newId(),
+          name,
+          args: parts.completeArgs(name, args, replica.ledger, day),
+          at,
+          day,
+        };
+        const result = parts.tryCommand(command, userId, replica.ledger, console.error);
         if (!result.ok) throw new Refused(result.refusal);
         if (bytesOf(command) > BYTES_PER_COMMAND) refuse(null, TOO_MANY_BYTES);
         const trueMs = correction();
@@ -209,7 +224,7 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
       }),
 
     sync: shared(async () => {
-      await onDevice(needOutbox).catch(ignore);
+      await onDevice(prepare).catch(ignore);
       let batch = await onDevice(checkedBatch);
       do {
         await syncOnce(batch);
@@ -228,6 +243,7 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
 
     settleDates: (choice) =>
       onDevice(async () => {
+        const { withDatesSettled } = await needParts();
         try {
           for (const entry of withDatesSettled(waiting.unsent(), choice, replica)) await waiting.save(entry);
         } finally {

@@ -27,10 +27,13 @@ export interface EngineState {
 
 export type TabNews = { saved: OutboxEntry } | { discarded: Id } | { reached: number };
 
+export type LaterParts = typeof import('./laterParts');
+
 export interface EngineOptions {
   userId: Id;
   storage: Storage;
   send: Send;
+  loadParts(): Promise<LaterParts>;
   now(): Date;
   newId(): Id;
   onChange(state: EngineState): void;

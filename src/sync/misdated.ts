@@ -1,5 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { hasBelievableDate } from '@/core/basics/sync/believableDate';
+import { isAutomatic } from '@/core/whole/commands/automatic';
 import { completeArgs } from '@/core/whole/commands/completeArgs';
 import type { CommandName } from '@/core/whole/commands/registry';
 import { redate } from '@/core/whole/sync/redate';
@@ -46,6 +47,12 @@ export function redated({ likelyAt, ...entry }: OutboxEntry): OutboxEntry {
     command: redate(entry.command, likelyAt, dayHere(new Date(likelyAt))),
     isDateSettled: true,
   };
+}
+
+/** As `withDateChecked`, but the user is not asked about what they never entered. */
+export function withDateReviewed(entry: OutboxEntry, reading: Reading, isClockRight: boolean): OutboxEntry {
+  const checked = withDateChecked(entry, reading);
+  return checked.likelyAt && isClockRight && isAutomatic(entry.command) ? redated(checked) : checked;
 }
 
 /** An earlier date can be true: the entry may be older than the clock's mistake. */

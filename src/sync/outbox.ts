@@ -2,7 +2,7 @@ import type { Id } from '@/core/basics/ids';
 import { BYTES_PER_SYNC, COMMANDS_PER_SYNC } from '@/core/basics/sync/limits';
 import type { Command } from '@/core/basics/sync/protocol';
 import { compareText } from '@/core/basics/text/compareText';
-import { type OutboxEntry, readEntry } from './schemas';
+import type { OutboxEntry } from './schemas';
 import { parseStored, type Storage } from './storage';
 
 export type { OutboxEntry };
@@ -27,11 +27,17 @@ export interface Outbox {
 }
 
 /** One key a command, so that no write, and no other tab, can damage another entry. */
-export function createOutbox(storage: Storage, prefix: string): Outbox {
+export function createOutbox(
+  storage: Storage,
+  prefix: string,
+  readEntry: (id: Id, stored: unknown) => Promise<OutboxEntry>,
+): Outbox {
   return {
     load: async () =>
-      (await storage.entries(prefix)).map(([key, text]) =>
-        readEntry(key.slice(prefix.length), parseStored(text)),
+      Promise.all(
+        (await storage.entries(prefix)).map(([key, text]) =>
+          readEntry(key.slice(prefix.length), parseStored(text)),
+        ),
       ),
     save: (entry) => storage.set(prefix + entry.command.id, JSON.stringify(entry)),
     remove: (commandIds) => storage.remove(commandIds.map((id) => prefix + id)),

@@ -1,10 +1,9 @@
-import { tryCommand } from '@/core/whole/commands/runCommand';
-import type { Id } from '@/core/basics/ids';
 import type { Block } from '@/core/basics/ledger/blocks';
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import { createRowStore } from '@/core/basics/ledger/rowStore';
 import { type Change, changeKey, rowKey, type TableName } from '@/core/basics/ledger/tables';
 import type { Command } from '@/core/basics/sync/protocol';
+import type { CommandResult } from '@/core/whole/commands/runCommand';
 
 /** The server's rows with the unsent commands played on top. */
 export interface Replica {
@@ -18,7 +17,10 @@ export interface Replica {
   rebase(pulled: Change[], unsent: Command[]): void;
 }
 
-export function createReplica(userId: Id, stored?: Block[]): Replica {
+export function createReplica(
+  run: (command: Command, ledger: Ledger) => CommandResult,
+  stored?: Block[],
+): Replica {
   const { ledger, put, forget } = createRowStore(stored);
   /** For each row that the overlay changed, the server's, if it has one. */
   const beneath = new Map<string, { overlaid: Change; confirmed?: Change }>();
@@ -34,7 +36,7 @@ export function createReplica(userId: Id, stored?: Block[]): Replica {
 
   function play(command: Command): void {
     // One that no longer applies stays in the outbox: refusing it is the server's decision.
-    const result = tryCommand(command, userId, ledger);
+    const result = run(command, ledger);
     if (result.ok) overlay(result.changes);
   }
 

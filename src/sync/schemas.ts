@@ -1,10 +1,10 @@
-// What the engine checks as it reads it. With nothing unsent, Home is drawn before this file, or zod, has run.
+// What the engine checks as it reads it.
 import { z } from 'zod';
 import type { Id } from '@/core/basics/ids';
 import type { Change, TableName } from '@/core/basics/ledger/tables';
-import { commandSchema } from '@/core/basics/sync/protocol';
+import { type Command, commandSchema } from '@/core/basics/sync/protocol';
 import { FIRST_DAY } from '@/core/basics/time/day';
-import { NOUNS } from './loss';
+import { NO_LOSS, NOUNS } from './loss';
 
 const refusalSchema = z.object({ field: z.string().nullable(), message: z.string() });
 
@@ -38,7 +38,9 @@ export function readEntry(id: Id, stored: unknown): OutboxEntry {
   return entry?.command.id === id ? entry : damagedEntry(id, stored);
 }
 
-export const batchSchema = z.array(commandSchema);
+const batchSchema = z.array(commandSchema);
+
+export const readBatch = (stored: unknown): Command[] => batchSchema.safeParse(stored).data ?? [];
 
 const lostEntrySchema = z.object({
   table: z.custom<TableName>((table) => String(table) in NOUNS),
@@ -50,12 +52,15 @@ const lostEntrySchema = z.object({
 export type LostEntry = z.infer<typeof lostEntrySchema>;
 
 /** What a restored backup lacked, and this device could not send again. */
-export const lossSchema = z.object({
+const lossSchema = z.object({
   entries: z.array(lostEntrySchema),
   /** The backup is older than the sent log, so edits and deletions may be gone too. */
   isBeyondLog: z.boolean(),
 });
 export type Loss = z.infer<typeof lossSchema>;
+
+export const readLoss = (stored: unknown): Loss => lossSchema.safeParse(stored).data ?? NO_LOSS;
+
 const isChange = (change?: Partial<Change>): boolean =>
   typeof change?.table === 'string' && typeof change.row?.id === 'string';
 

@@ -1,6 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Command, SyncResponse } from '@/core/basics/sync/protocol';
-import { batchSchema } from './schemas';
 import { parseStored, removeAll, type Storage } from './storage';
 
 export const SENT_LOG_DAYS = 30;
@@ -19,7 +18,11 @@ export interface SentLog {
 }
 
 /** The commands that the server accepted lately, kept in case it is restored from a backup that lacks them. */
-export function createSentLog(storage: Storage, prefix: string): SentLog {
+export function createSentLog(
+  storage: Storage,
+  prefix: string,
+  readBatch: (stored: unknown) => Command[],
+): SentLog {
   let prunedMs = -Infinity;
 
   async function sorted(serverMs: number): Promise<Record<'old' | 'recent', [string, string][]>> {
@@ -29,7 +32,7 @@ export function createSentLog(storage: Storage, prefix: string): SentLog {
   }
 
   const commandsIn = (entries: [string, string][]): Command[] =>
-    entries.flatMap(([, text]) => batchSchema.safeParse(parseStored(text)).data ?? []);
+    entries.flatMap(([, text]) => readBatch(parseStored(text)));
 
   return {
     async load(serverMs) {

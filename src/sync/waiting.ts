@@ -1,10 +1,7 @@
 import { refuse } from '@/core/basics/commands/command';
 import type { Id } from '@/core/basics/ids';
 import type { Command } from '@/core/basics/sync/protocol';
-import { isAutomatic } from '@/core/whole/commands/automatic';
-import type { Reading } from './clock';
 import type { TabNews } from './engineTypes';
-import { redated, withDateChecked } from './misdated';
 import { firstBatch, inOrder, type Outbox, type OutboxEntry } from './outbox';
 
 export const notSaved = (): never =>
@@ -23,8 +20,8 @@ export interface Waiting {
   add(command: Command, likelyAt?: string): Promise<void>;
   /** Stores a new or changed entry, and tells the other tabs. */
   save(entry: OutboxEntry): Promise<void>;
-  /** Marks the entries whose dates the server's clock casts doubt on. Answers whether any changed. */
-  checkDates(reading: Reading, isClockRight: boolean): Promise<boolean>;
+  /** Stores each unsent entry that `change` answers anew. Answers whether there were any. */
+  revise(change: (entry: OutboxEntry) => OutboxEntry): Promise<boolean>;
   /** What can be sent now: it ends before the first entry whose date is in doubt. */
   nextBatch(): Command[];
 }
@@ -60,15 +57,13 @@ export function createWaiting(outbox: Outbox, tell: (news: TabNews) => void): Wa
     refused: () => inOrder([...entries.values()].filter(({ refusal }) => refusal)),
     add: (command, likelyAt) => save({ order: lastOrder + 1, command, ...(likelyAt && { likelyAt }) }),
 
-    async checkDates(reading, isClockRight) {
+    async revise(change) {
       let hasChanged = false;
       for (const entry of unsent()) {
-        let checked = withDateChecked(entry, reading);
-        // The user is not asked about what they never entered.
-        if (checked.likelyAt && isClockRight && isAutomatic(entry.command)) checked = redated(checked);
-        if (checked === entry) continue;
+        const revised = change(entry);
+        if (revised === entry) continue;
         hasChanged = true;
-        await save(checked).catch(() => keep(checked));
+        await save(revised).catch(() => keep(revised));
       }
       return hasChanged;
     },

@@ -6,6 +6,7 @@ import { earnedIn } from '@/core/features/game/testing/playing';
 import { dayOf } from '@/core/basics/time/day';
 import { createReferee } from '@/src/game/referee';
 import { openEngine } from '@/src/sync/engine';
+import * as laterParts from '@/src/sync/laterParts';
 
 /** The app's own engine and referee on a device with its own clock. It is offline until `sync` is called. */
 export async function openPlayer(user) {
@@ -26,6 +27,7 @@ export async function openPlayer(user) {
   });
   engine = await openEngine({
     userId: user.userId,
+    loadParts: async () => laterParts,
     storage: { entries: async () => [], set: async () => {}, remove: async () => {} },
     send: async (request) => (await user.post('/sync', request)).json(),
     now: () => new Date((time += 1)),

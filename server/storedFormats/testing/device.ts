@@ -7,6 +7,7 @@ import { planStandingOf, planStatusOf } from '@/core/features/plans/standing';
 import { tabTotals } from '@/core/features/tabs/tabs';
 import { dateOf } from '@/core/basics/time/day';
 import { openEngine } from '@/src/sync/engine';
+import * as laterParts from '@/src/sync/laterParts';
 import { memoryStorage } from '@/src/sync/testing/memoryStorage';
 
 /** The real client engine over `stored`, at noon on the account's day, talking to `app`. */
@@ -15,6 +16,7 @@ export async function openDevice(app, { userId, token, today }, stored = new Map
   const storage = memoryStorage(stored);
   device.engine = await openEngine({
     userId,
+    loadParts: async () => laterParts,
     storage,
     async send(payload) {
       const headers = { authorization: `Bearer ${token}` };

@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { Refused } from '@/core/basics/commands/command';
 import { dayOf } from '@/core/basics/time/day';
 import { openEngine } from '@/src/sync/engine';
+import * as laterParts from '@/src/sync/laterParts';
 import { memoryStorage } from '@/src/sync/testing/memoryStorage';
 
 /** Lets every engine run until it waits for the network. */
@@ -24,6 +25,7 @@ export function simulatedDevice({ userId, random, now, send, tabCount }) {
     });
     tab.engine = await openEngine({
       userId,
+      loadParts: async () => laterParts,
       storage,
       send: (request) => (ownLife.isOver ? forever() : send(request, device)),
       now: () => new Date(now() + device.clockError),

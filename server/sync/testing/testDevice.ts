@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { PRESET_SPLITS } from '@/core/features/buckets/split';
 import { openEngine } from '@/src/sync/engine';
+import * as laterParts from '@/src/sync/laterParts';
 import { memoryStorage } from '@/src/sync/testing/memoryStorage';
 
 export const expense = (amountCents = 100, fields = {}) => ({
@@ -44,6 +45,7 @@ export async function testDevice(
   };
   const engine = await openEngine({
     userId: user.userId,
+    loadParts: async () => laterParts,
     storage,
     send: (request) => (send ? send(request, post) : post(request)),
     now,
