@@ -1,4 +1,4 @@
-import { addExpense, button, openSample, openTab, signUp, submit } from './support/actions';
+import { addExpense, button, openSample, openTab, signIn, signUp, submit } from './support/actions';
 import { audit, auditDialog, LOOKS, nameOf } from './support/audit';
 import { linkSampleBank } from './support/bank';
 import { celebrationDone, checkMoves } from './support/game';
@@ -28,6 +28,20 @@ for (const look of LOOKS) {
   test.describe(nameOf(look), () => {
     test.use({ ...look, contextOptions: { reducedMotion: 'reduce' } });
     test.describe.configure({ timeout: 600_000 });
+
+    test('a screen that throws, and a first sync that fails', async ({ page, server, newDevice }) => {
+      const email = await signUp(page, server);
+      await page.route('**/api/family', (route) => route.fulfill({ json: {} }));
+      await page.goto('/family');
+      await expect(button(page, 'Back to Home')).toBeVisible();
+      await audit(page, 'crash');
+
+      const phone = await newDevice({ colorScheme: look.colorScheme, viewport: look.viewport });
+      await phone.route('**/sync', (route) => route.abort());
+      await signIn(phone, server, email);
+      await expect(button(phone, 'Try again')).toBeVisible();
+      await audit(phone, 'first sync');
+    });
 
     test('sheets, and forms that refuse', async ({ page }) => {
       await openSample(page);

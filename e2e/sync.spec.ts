@@ -25,7 +25,7 @@ test('an expense logged under a wrong clock waits, and is re-dated for every dev
   await page.reload();
   await expect(page.getByText('This device’s date is wrong')).toBeVisible();
   await addExpense(page, '12.50', 'Boba');
-  await expect(page.getByText('1 change dated Jan 15 was probably made on Jan 8.')).toBeVisible();
+  await expect(page.getByText('1 change is dated Jan 15, but was probably made on Jan 8.')).toBeVisible();
 
   await devices.setTime('2027-01-08T18:05:00Z');
   await page.reload();

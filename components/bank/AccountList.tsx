@@ -9,10 +9,10 @@ import { updatedLabel } from '@/core/features/bank/age';
 import { accountTitle } from '@/core/features/bank/figures';
 import type { BankAccount } from '@/core/features/bank/records';
 import { unlinkBank } from '@/src/bank/linkBank';
-import { syncBank } from '@/src/bank/syncBank';
 import { useMinute } from '@/src/bank/useMinute';
 import { useMoney } from '@/src/store/profile';
 import { BusyButton } from './BusyButton';
+import { syncAndSay } from './refreshBank';
 
 async function askToUnlink(account: BankAccount): Promise<void> {
   const agreed = await confirm({
@@ -22,10 +22,6 @@ async function askToUnlink(account: BankAccount): Promise<void> {
     danger: true,
   });
   if (agreed && (await orToast(unlinkBank(account.id)))) showToast(`Unlinked ${accountTitle(account)}.`);
-}
-
-async function syncAndSay(): Promise<void> {
-  if ((await syncBank()).ok) showToast('You’re up to date.');
 }
 
 export function AccountList({

@@ -4,13 +4,13 @@ import { Notice } from '@/components/ui/Notice';
 import { isStale, updatedLabel } from '@/core/features/bank/age';
 import { linkedAccounts } from '@/core/features/bank/figures';
 import { linkBank } from '@/src/bank/linkBank';
-import { syncBank } from '@/src/bank/syncBank';
 import { useMinute } from '@/src/bank/useMinute';
 import { router } from '@/src/navigation/router';
 import { useMaySell } from '@/src/plans/useCatalog';
 import { usePremium } from '@/src/plans/usePremium';
 import { useLedger } from '@/src/store/budget';
 import { BusyButton } from './BusyButton';
+import { syncAndSay } from './refreshBank';
 
 const TROUBLES = {
   refused: 'turned down the last sync',
@@ -73,7 +73,7 @@ export function SyncNotice({ onHome }: { onHome?: boolean }): ReactElement | nul
       title={`${stale.bankName} ${TROUBLES[stale.problem ?? 'none']}`}
       body={`These are your last figures, so new purchases may be missing. ${updatedLabel(stale.lastSyncedAt, now)}.`}
     >
-      <BusyButton small kind="secondary" label="Sync again" work={syncBank} />
+      <BusyButton small kind="secondary" label="Sync again" work={syncAndSay} />
     </Notice>
   );
 }

@@ -1,30 +1,41 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { MoveMoneySheet } from '@/components/buckets/MoveMoneySheet';
 import { act } from '@/components/forms/act';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/Toast';
 import { formatMoneyShort } from '@/core/basics/money/formatMoney';
 import type { Shortfall } from '@/core/features/bills/spreading';
+import { balances } from '@/core/features/buckets/balances';
+import type { Bucket } from '@/core/features/buckets/buckets';
 import type { TodoOf } from '@/core/whole/todos/todos';
 import { router } from '@/src/navigation/router';
+import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
+
+const SOURCES: Bucket[] = ['save', 'goals', 'invest'];
 
 export function ShortfallNotice({ billsCents, shareCents }: Shortfall): ReactElement {
   const money = useMoney();
+  const held = balances(useLedger());
+  const [from, setFrom] = useState<Bucket | null>(null);
   return (
-    <Notice
-      icon="alert-circle-outline"
-      title="Bills cost more than Spend gets"
-      body={`They come to ${money(billsCents, formatMoneyShort)} a month, and Spend gets about ${money(shareCents, formatMoneyShort)}.`}
-    >
-      <Button small label="Change split" onPress={() => router.navigate('/split')} />
-      <Button
-        small
-        kind="secondary"
-        label="Move money"
-        onPress={() => router.navigate('/bucket/:name', { name: 'spend' })}
-      />
-    </Notice>
+    <>
+      <Notice
+        icon="alert-circle-outline"
+        title="Bills cost more than Spend gets"
+        body={`They come to ${money(billsCents, formatMoneyShort)} a month, and Spend gets about ${money(shareCents, formatMoneyShort)}.`}
+      >
+        <Button small label="Change split" onPress={() => router.navigate('/split')} />
+        <Button
+          small
+          kind="secondary"
+          label="Move money"
+          onPress={() => setFrom(SOURCES.find((bucket) => held[bucket] > 0) ?? 'save')}
+        />
+      </Notice>
+      {from && <MoveMoneySheet from={from} onClose={() => setFrom(null)} />}
+    </>
   );
 }
 

@@ -13,13 +13,11 @@ import { UnassignedRow } from '@/components/goals/UnassignedRow';
 import { AskNotice } from '@/components/plans/AskNotice';
 import { PlanNotices } from '@/components/plans/PlanNotices';
 import { ClockNotice } from '@/components/sync/ClockNotice';
+import { LossNotice } from '@/components/sync/LossNotice';
 import { RefusedNotice } from '@/components/sync/RefusedNotice';
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { WidgetOffer } from '@/components/widgets/WidgetOffer';
 import type { Entry } from '@/core/whole/todos/todo';
 import type { Todo, TodoKind, TodoOf } from '@/core/whole/todos/todos';
-import { router, targetOf } from '@/src/navigation/router';
 import { StaleNotice } from '@/components/balanceCheck/StaleNotice';
 import { BillsOffer, ShortfallNotice, SpreadingNotice } from '@/components/bills/BillPlanNotices';
 import { LoggedTwiceNotice } from '@/components/income/LoggedTwiceNotice';
@@ -29,8 +27,9 @@ import { CarryNotice } from './CarryNotice';
 import { PaydayNotice } from './PaydayNotice';
 
 /** A card's props are its entry in the ranked list. */
-const CARDS: { [Kind in TodoKind]?: ComponentType<TodoOf<Kind>> } = {
+const CARDS: { [Kind in TodoKind]: ComponentType<TodoOf<Kind>> } = {
   wrongClock: ClockNotice,
+  loss: LossNotice,
   refused: RefusedNotice,
   deposit: DepositNotice,
   questions: QuestionsNotice,
@@ -60,20 +59,7 @@ const CARDS: { [Kind in TodoKind]?: ComponentType<TodoOf<Kind>> } = {
   widgetOffer: WidgetOffer,
 };
 
-function PlainCard({ title, route, urgency }: Entry): ReactElement {
-  return (
-    <Notice icon="notifications-outline" title={title} urgent={urgency === 'urgent'}>
-      <Button
-        small
-        text="Take a look"
-        label={`Take a look: ${title}`}
-        onPress={() => router.navigate(...targetOf(route))}
-      />
-    </Notice>
-  );
-}
-
 export function TodoCard({ todo: { key, ...todo } }: { todo: Todo }): ReactElement {
-  const Card = (CARDS[todo.kind] ?? PlainCard) as ComponentType<Entry>;
+  const Card = CARDS[todo.kind] as ComponentType<Entry>;
   return <Card key={key} {...todo} />;
 }

@@ -23,9 +23,9 @@ export function LoggedTwiceNotice({ title, first, again }: TodoOf<'loggedTwice'>
     <Notice
       icon="copy-outline"
       title={title}
-      body={`${incomeTitle(first)}, ${money(first.amountCents)}, is in twice for ${days}.`}
+      body={`You logged ${money(first.amountCents)} as “${incomeTitle(first)}” twice, on ${days}. Both count for now.`}
     >
-      <Button small label="It’s one" onPress={() => void countOnce()} />
+      <Button small label="Count it once" onPress={() => void countOnce()} />
       <Button
         small
         kind="secondary"

@@ -24,7 +24,7 @@ export function ScheduleOffer({
     >
       <Button
         small
-        label="Move it"
+        label="Yes, it moved"
         onPress={() =>
           void act('period.correctPayday', { jobId, lastPaidOn, date: movedOn, fromNowOn: true })
         }
@@ -32,7 +32,7 @@ export function ScheduleOffer({
       <Button
         small
         kind="secondary"
-        label="Leave it"
+        label="No, keep it"
         onPress={() => void act('job.edit', { id: jobId, keptDespiteDays: missDays })}
       />
     </Notice>

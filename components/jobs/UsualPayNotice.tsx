@@ -21,7 +21,7 @@ function UsualPaySheet({ jobId, onClose }: { jobId: Id; onClose: () => void }): 
         testID="amount"
         label="Take-home, for one paycheck"
         large
-        hint="A guess is fine. Your real pay takes its place."
+        hint="Your real pay takes its place once you log it."
         onSubmitEditing={save}
         {...form.field('usualCents')}
       />
@@ -37,7 +37,7 @@ export function UsualPayNotice({ title, jobId }: TodoOf<'usualPay'>): ReactEleme
       <Notice
         icon="cash-outline"
         title={title}
-        body="If it won’t cover your bills in time, the rest is set aside from what you have now."
+        body="A guess is fine. It decides how much of today’s money to keep for your bills."
       >
         <Button small label="Enter usual pay" onPress={() => setIsAsking(true)} />
       </Notice>

@@ -1,11 +1,11 @@
 import { Fragment, type ReactElement, type ReactNode, useEffect } from 'react';
 import { Platform, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { Curtain } from '@/components/ui/Curtain';
 import { LayersHidden } from '@/components/ui/Layer';
 import { layout } from '@/components/ui/Layout';
 import { setAppLock, useAppLock } from '@/src/lock/appLock';
 import { useSession } from '@/src/store/session';
-import { Curtain } from './Curtain';
 import { LockScreen } from './LockScreen';
 
 /** On iOS an open sheet is above the app's own views, and would show in the switcher. */

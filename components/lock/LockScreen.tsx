@@ -1,9 +1,8 @@
 import { type ReactElement, useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Heading } from '@/components/ui/Text';
+import { Curtain } from '@/components/ui/Curtain';
 import { unlock } from '@/src/lock/appLock';
-import { Curtain } from './Curtain';
 
 export function LockScreen(): ReactElement {
   useEffect(() => {
@@ -15,10 +14,7 @@ export function LockScreen(): ReactElement {
   }, []);
 
   return (
-    <Curtain testID="lock-screen">
-      <Heading level={1} variant="title" center>
-        Your budget is locked
-      </Heading>
+    <Curtain testID="lock-screen" title="Your budget is locked">
       <Button icon="lock-open-outline" label="Unlock" onPress={() => void unlock()} />
     </Curtain>
   );

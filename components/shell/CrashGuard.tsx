@@ -1,7 +1,6 @@
 import { Component, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
+import { Curtain } from '@/components/ui/Curtain';
 import { openingLink } from '@/src/platform/openingLink';
 
 /** Catches a screen that throws. The app then starts again from Home. */
@@ -13,15 +12,9 @@ export class CrashGuard extends Component<{ children: ReactNode }, { hasCrashed:
   render(): ReactNode {
     if (!this.state.hasCrashed) return this.props.children;
     return (
-      <Screen>
-        <EmptyState
-          icon="bandage-outline"
-          title="That screen hit a snag"
-          body="Everything you saved is still here."
-        >
-          <Button label="Back to Home" onPress={() => this.retry()} />
-        </EmptyState>
-      </Screen>
+      <Curtain title="That screen hit a snag" body="Everything you saved is still here.">
+        <Button label="Back to Home" onPress={() => this.retry()} />
+      </Curtain>
     );
   }
 

@@ -1,43 +1,44 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { BusyButton } from '@/components/bank/BusyButton';
 import { Button } from '@/components/ui/Button';
-import { Loading, Unavailable } from '@/components/ui/EmptyState';
+import { Curtain } from '@/components/ui/Curtain';
+import { Loading } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { syncNow, useBudget } from '@/src/store/budget';
 import { signOut } from '@/src/store/session';
+
+const TITLE = 'Getting your budget';
 
 /** A new device shows no figure until it has every row. */
 export function FirstSync(): ReactElement {
   const problem = useBudget((state) => state.syncProblem);
   const progress = useBudget((state) => state.progress);
+  if (problem) {
+    return (
+      <Curtain title={problem} body="This device needs a connection once, to get your budget.">
+        <BusyButton label="Try again" work={syncNow} />
+        <Button kind="quiet" label="Sign out" onPress={() => void signOut()} />
+      </Curtain>
+    );
+  }
   return (
-    <Screen>
-      <Column grow center style={styles.middle}>
-        {problem ? (
+    <Curtain title={TITLE}>
+      <Column gap="sm" style={styles.progress}>
+        {progress > 0 ? (
           <>
-            <Unavailable message={problem} onRetry={syncNow} />
-            <Text tone="muted" center>
-              This device needs a connection once, to get your budget.
-            </Text>
-            <Button kind="quiet" label="Sign out" onPress={() => void signOut()} />
+            <ProgressBar share={progress} label={TITLE} />
+            <Text tone="muted" center>{`${Math.floor(100 * progress)}%`}</Text>
           </>
         ) : (
-          <>
-            <Loading />
-            <Text tone="muted" center>
-              {progress > 0 ? `Getting your budget… ${Math.floor(100 * progress)}%` : 'Getting your budget…'}
-            </Text>
-            <View style={styles.bar}>
-              {progress > 0 && <ProgressBar share={progress} label="Getting your budget" />}
-            </View>
-          </>
+          <Loading />
         )}
       </Column>
-    </Screen>
+    </Curtain>
   );
 }
 
-const styles = StyleSheet.create({ middle: { justifyContent: 'center' }, bar: { width: 220, height: 12 } });
+// As tall as the spinner, so that nothing moves when the bar takes its place.
+const styles = StyleSheet.create({ progress: { width: 220, minHeight: 68, alignSelf: 'center' } });

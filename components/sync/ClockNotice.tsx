@@ -2,13 +2,24 @@ import type { ReactElement } from 'react';
 import { orToast } from '@/components/forms/act';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { countOf } from '@/core/basics/text/countOf';
+import type { Day } from '@/core/basics/time/day';
 import { shortDate } from '@/core/basics/time/dayLabels';
 import { dayHere } from '@/src/platform/localTime';
 import { settleDates, useBudget } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 import { mayKeepDate } from '@/src/sync/misdated';
+import type { OutboxEntry } from '@/src/sync/outbox';
 import { heldEntries } from './ownEntries';
+
+function heldWords(held: OutboxEntry[], today: Day): string {
+  const { command, likelyAt } = held[0]!;
+  const dated = shortDate(command.day, today);
+  const likely = shortDate(dayHere(new Date(likelyAt!)), command.day);
+  const mistake = `dated ${dated}, but was probably made on ${likely}.`;
+  return held.length > 1
+    ? `${held.length} changes are waiting. The first is ${mistake}`
+    : `1 change is ${mistake}`;
+}
 
 /** Says that the device's date is wrong, and offers to re-date the entries that wait because it is or was. */
 export function ClockNotice(): ReactElement | null {
@@ -18,13 +29,10 @@ export function ClockNotice(): ReactElement | null {
   const [first] = held;
   if (!trueDay && !first) return null;
 
-  const dated = first && shortDate(first.command.day, trueDay ?? today);
-  const likelyDay = first && dayHere(new Date(first.likelyAt!));
   const body = [
     trueDay &&
       `It says ${shortDate(today, trueDay)}, so your figures are off. Fix it in the device’s settings.`,
-    first &&
-      `${countOf(held.length, 'change')} ${held.length > 1 ? `from ${dated} on were` : `dated ${dated} was`} probably made ${held.length > 1 ? 'from' : 'on'} ${shortDate(likelyDay!, first.command.day)}.`,
+    first && heldWords(held, trueDay ?? today),
   ];
   return (
     <Notice

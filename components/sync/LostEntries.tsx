@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
+import { confirm } from '@/components/ui/Confirm';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { compareText } from '@/core/basics/text/compareText';
@@ -10,6 +11,12 @@ import { useToday } from '@/src/store/today';
 import { SENT_LOG_DAYS } from '@/src/sync/sentLog';
 
 const SHOWN = 100;
+
+/** The list is the only record of those entries. */
+async function clear(): Promise<void> {
+  const body = 'Whatever you haven’t entered again stays missing.';
+  if (await confirm({ title: 'Clear this list?', body, yes: 'Clear it', danger: true })) await dismissLoss();
+}
 
 /** What a restored backup lacked and this device could not send again, so that the user can enter it again. */
 export function LostEntries(): ReactElement | null {
@@ -34,7 +41,7 @@ export function LostEntries(): ReactElement | null {
         title="Some changes were lost"
         body={body.filter(Boolean).join(' ')}
       >
-        <Button small label="Got it" onPress={() => void dismissLoss()} />
+        {entries.length === 0 && <Button small label="Got it" onPress={() => void dismissLoss()} />}
       </Notice>
       {entries.length > 0 && (
         <ListCard>
@@ -49,6 +56,7 @@ export function LostEntries(): ReactElement | null {
           ))}
         </ListCard>
       )}
+      {entries.length > 0 && <Button kind="secondary" label="Clear this list" onPress={() => void clear()} />}
     </>
   );
 }

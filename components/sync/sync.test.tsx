@@ -62,8 +62,9 @@ it('lists what a restored backup lost', async () => {
     return { ...answer, cursor: RESTORED, changes: changes.filter(({ table }) => table !== 'transactions') };
   };
   await act(syncNow);
-  await press('Take a look: Some changes were lost on our server');
+  await press('See what’s missing');
   expect(await screen.findByText('Record shop')).toBeOnTheScreen();
-  await press('Got it');
+  await press('Clear this list');
+  await press('Clear it');
   expect(await screen.findByText('All sent')).toBeOnTheScreen();
 });
