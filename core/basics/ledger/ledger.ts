@@ -1,5 +1,5 @@
 import type { Columns } from './columns';
-import type { Field, RowSource, TableName, Tables } from './tables';
+import type { Change, Field, RowSource, TableName, Tables } from './tables';
 
 /** One user's rows in memory, with the indexes and cached figures built on them. */
 export interface Ledger extends RowSource {
@@ -11,6 +11,8 @@ export interface Ledger extends RowSource {
   running<Table extends TableName, State>(definition: Tally<Table, State>): State;
   /** The last value for `key`, until `args` or a table that `compute` read changes. */
   cached<Value>(key: object, args: unknown[], compute: () => Value): Value;
+  /** What `ask` answers with these rows in place. They are gone again when it returns. */
+  supposing<Answer>(changes: Change[], ask: () => Answer): Answer;
 }
 
 export interface Tally<Table extends TableName, State> {

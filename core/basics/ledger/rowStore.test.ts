@@ -56,3 +56,15 @@ it('a figure is worked out again when a table that it read changes, even through
   put('goals', 'car');
   expect([total(store.ledger), runs]).toEqual([3, 3]);
 });
+
+it('keeps nothing of the rows that it only supposed, even when the question throws', () => {
+  const { ledger, put } = createRowStore();
+  const change = (id, date) => ({ table: 'transfers', row: { id, date }, deleted: false });
+  const onFirst = derive((rows) => rows.where('transfers', 'date', DATES[0]).map(({ id }) => id));
+  const supposed = [change('a', DATES[1]), change('b', DATES[0])];
+  put(change('a', DATES[0]));
+
+  expect(ledger.supposing(supposed, () => onFirst(ledger))).toEqual(['b']);
+  expect(() => ledger.supposing(supposed, () => JSON.parse(''))).toThrow();
+  expect([onFirst(ledger), ledger.peek('transfers', 'b')]).toEqual([['a'], undefined]);
+});

@@ -88,6 +88,15 @@ export function createRowStore(stored: Block[] = []): RowStore {
       return tallies.get(definition) as State;
     },
     cached: figures.cached,
+    supposing(changes, ask) {
+      const before = changes.map(({ table, row }) => ledger.peek(table, row.id));
+      changes.forEach((change) => replace(change.table, change.row.id, change));
+      try {
+        return ask();
+      } finally {
+        changes.forEach(({ table, row }, at) => replace(table, row.id, before[at]));
+      }
+    },
   };
 
   return {

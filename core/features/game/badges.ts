@@ -19,14 +19,7 @@ const earningStep = ({ measure, target }: Badge, ledger: Ledger, today: Day): St
 /** Whether the entries that a badge rested on still earn it. Those made since are left out, so none takes it away. */
 function stillStands(badge: Badge, ledger: Ledger, achievement: Achievement): boolean {
   const { provenAt, earnedOn } = achievement;
-  return (
-    provenAt === null ||
-    ledger.cached(
-      achievement,
-      [],
-      () => earningStep(badge, enteredBy(ledger, provenAt), earnedOn) !== undefined,
-    )
-  );
+  return provenAt === null || enteredBy(ledger, provenAt)((rows) => !!earningStep(badge, rows, earnedOn));
 }
 
 /** The day that a badge was earned, or null while it is locked or taken back. */

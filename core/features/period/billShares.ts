@@ -1,4 +1,3 @@
-import { type Alteration, altered } from '@/core/basics/ledger/altered';
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import { type Day, LAST_DAY } from '@/core/basics/time/day';
@@ -7,7 +6,7 @@ import type { Bill } from '@/core/features/bills/records';
 import type { SplitColumns } from '@/core/features/buckets/split';
 import type { Income } from '@/core/features/income/records';
 import type { Job } from '@/core/features/jobs/records';
-import type { TableName } from '@/core/basics/ledger/tables';
+import type { Change } from '@/core/basics/ledger/tables';
 import { billMoney } from './billMoney';
 import type { CarryAnswer } from './carryChoices';
 import { heldFor, type NewPaycheck } from './carryPreview';
@@ -64,8 +63,7 @@ export function billSharesWith(
     splitAt: LAST_DAY,
     held: heldFor(ledger, paycheck),
   };
-  const added: Partial<Record<TableName, object>> = { incomes: unlogged, jobs: newJob };
-  const rowsOf = (table: TableName): object[] | undefined =>
-    added[table] && [...ledger.all(table), added[table]];
-  return billSharesOf(altered(ledger, rowsOf as Alteration), today, before);
+  const added = [{ table: 'incomes', row: unlogged, deleted: false }] as unknown as Change[];
+  if (newJob) added.push({ table: 'jobs', row: newJob, deleted: false });
+  return ledger.supposing(added, () => billSharesOf(ledger, today, before));
 }

@@ -1,6 +1,6 @@
 import type { Id } from '@/core/basics/ids';
-import { type Alteration, altered } from '@/core/basics/ledger/altered';
 import type { Ledger } from '@/core/basics/ledger/ledger';
+import type { Change } from '@/core/basics/ledger/tables';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import { addDays, type Day, FIRST_DAY, LAST_DAY } from '@/core/basics/time/day';
 import { checkHolding } from '@/core/features/balanceCheck/checks';
@@ -62,11 +62,10 @@ export function assumedAnswer(ledger: Ledger, paycheck: NewPaycheck): AssumedAns
 }
 
 /** The very first paycheck says what usual pay is, if the user has not. */
-function withUsualPay(ledger: Ledger, { jobId, amountCents }: NewPaycheck): Ledger {
+function usualPayFrom(ledger: Ledger, { jobId, amountCents }: NewPaycheck): Change[] {
   const job = jobStandingOf(ledger, jobId)?.job;
-  if (!job || job.usualCents !== null || !amountCents) return ledger;
-  const jobs = [...ledger.all('jobs').filter(({ id }) => id !== job.id), { ...job, usualCents: amountCents }];
-  return altered(ledger, ((table) => (table === 'jobs' ? jobs : undefined)) as Alteration);
+  if (!job || job.usualCents !== null || !amountCents) return [];
+  return [{ table: 'jobs', row: { ...job, usualCents: amountCents }, deleted: false }];
 }
 
 /** The bill money that a paycheck carries over. An earlier or same-day one takes the next payday's, in case that is deleted. */
@@ -74,7 +73,8 @@ export function heldFor(ledger: Ledger, paycheck: NewPaycheck): HeldForBill[] | 
   const { starts, records } = paydays(ledger);
   const next = records[periodIndex(starts, addDays(paycheck.date, -1))];
   if (next) return next.held;
-  return heldOnEveOf(records.length > 0 ? ledger : withUsualPay(ledger, paycheck), paycheck.date);
+  const usualPay = records.length > 0 ? [] : usualPayFrom(ledger, paycheck);
+  return ledger.supposing(usualPay, () => heldOnEveOf(ledger, paycheck.date));
 }
 
 export interface CarryPreview {
