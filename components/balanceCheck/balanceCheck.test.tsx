@@ -108,6 +108,23 @@ it('does not take moves that were made and never checked off for spending', asyn
   await expectSafe('$420.00');
 });
 
+it.each([
+  ['Before that check', '$170.00'],
+  ['After it', '$70.00'],
+])('asks when a move was made that a saved check may have taken for spending: %s', async (answer, figure) => {
+  const budget = testBudget();
+  budget.earn(50_000);
+  budget.today = '2027-01-10';
+  budget.run('balance.check', { id: budget.newId(), statedCents: 32_000 });
+  budget.today = '2027-01-11';
+  await renderApp({ budget });
+  await press('move-save');
+  expect(screen.getByText(/before your Jan 10 balance check/)).toBeOnTheScreen();
+  await press(answer);
+  await expectSafe(figure);
+  expect(screen.getByTestId('move-save')).toBeChecked();
+});
+
 it('takes off what is owed on a card, and asks for it again next time', async () => {
   await renderApp({ budget: behind(), url: '/balance-check' });
   await type('amount', '240');

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
-import { importFile } from '@/core/features/statements/testing/importFile';
+import { importFile, undoImport } from '@/core/features/statements/testing/importFile';
 import { testBudget } from '@/core/testing/testBudget';
-import { isCardUnchecked, knownCardDebt, usesCard } from './cardDebt';
+import { knownCardDebt, usesCard } from './cardDebt';
 
 const CARD = [
   'Transaction Date,Post Date,Description,Category,Type,Amount,Memo',
@@ -26,19 +26,45 @@ it('counts what is owed on a card once, whether or not its statement follows', (
   expect([budget.safe().cents, usesCard(budget.ledger)]).toEqual([15_000, true]);
   budget.today = '2027-01-18';
   importFile(budget, CARD);
-  expect([budget.safe().cents, isCardUnchecked(budget.ledger)]).toEqual([15_000, false]);
+  expect(budget.safe().cents).toBe(15_000);
   expect(budget.ledger.all('transactions')).toHaveLength(2);
 });
 
-it('asks for another check when a card turns up that the last one left out', () => {
+it('takes off the debt of a card that the last check left out, until its statement is undone', () => {
   const budget = cardUser();
   budget.check();
-  expect(usesCard(budget.ledger)).toBe(false);
+  expect([budget.safe().cents, usesCard(budget.ledger)]).toEqual([25_000, false]);
   budget.today = '2027-01-18';
   importFile(budget, CARD);
-  expect([isCardUnchecked(budget.ledger), usesCard(budget.ledger)]).toEqual([true, true]);
-  budget.check({ cardCents: knownCardDebt(budget.ledger, budget.today) });
-  expect([budget.safe().cents, isCardUnchecked(budget.ledger)]).toEqual([15_000, false]);
+  expect([budget.safe().cents, usesCard(budget.ledger)]).toEqual([15_000, true]);
+  expect(budget.ledger.all('transfers')).toHaveLength(1);
+  undoImport(budget);
+  expect([budget.safe().cents, usesCard(budget.ledger)]).toEqual([25_000, false]);
+});
+
+it.each([
+  ['for these purchases', '01/12/2027,01/12/2027,Payment Thank You-Mobile,,Payment,38.20,', 21_180, 15_000],
+  ['for older ones', '01/09/2027,01/09/2027,Payment Thank You-Mobile,,Payment,70.00,', 18_000, 8_000],
+])('counts a payment %s from before that check once', (_, payment, statedCents, cents) => {
+  const budget = cardUser();
+  budget.check({ statedCents });
+  budget.today = '2027-01-18';
+  importFile(budget, `${CARD}\n${payment}`);
+  expect(budget.safe().cents).toBe(cents);
+  budget.check({ statedCents, cardCents: knownCardDebt(budget.ledger, budget.today) });
+  expect(budget.safe().cents).toBe(cents);
+});
+
+it('leaves alone a later check that was told the debt, and a leftover that was put away meanwhile', () => {
+  const budget = cardUser();
+  budget.check();
+  budget.today = '2027-01-22';
+  budget.earn(50_000, { leftoverChoice: 'save' });
+  importFile(budget, CARD);
+  expect([budget.safe().cents, budget.balances().save]).toEqual([15_000, 35_000]);
+  budget.check({ statedCents: 75_000, cardCents: 10_000 });
+  undoImport(budget);
+  expect([budget.safe().cents, budget.balances().save]).toEqual([15_000, 35_000]);
 });
 
 it('does not trust a statement that has grown old', () => {

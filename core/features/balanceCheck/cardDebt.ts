@@ -12,17 +12,14 @@ const DAYS_CURRENT = 3;
 
 const cardsOf = (ledger: Ledger): readonly BankAccount[] => ledger.where('bankAccounts', 'type', 'card');
 
-/** A card was first imported after the latest check, which took its unpaid purchases for money to spend. */
-export function isCardUnchecked(ledger: Ledger): boolean {
-  const check = latestCheck(ledger);
-  if (!check || check.alsoHolds.includes('card')) return false;
-  return cardsOf(ledger).some(({ addedAt }) => (addedAt ?? '') > check.createdAt);
-}
-
-/** Whether the next check should ask what is owed. */
+/** Whether the next check should ask what is owed: the last one did, or a card has been imported since. */
 export function usesCard(ledger: Ledger): boolean {
   const check = latestCheck(ledger);
-  return check ? check.alsoHolds.includes('card') || isCardUnchecked(ledger) : cardsOf(ledger).length > 0;
+  if (!check) return cardsOf(ledger).length > 0;
+  return (
+    check.alsoHolds.includes('card') ||
+    cardsOf(ledger).some(({ addedAt }) => (addedAt ?? '') > check.createdAt)
+  );
 }
 
 /** What the imported statements say is owed, as long as each card's reaches the last few days. */

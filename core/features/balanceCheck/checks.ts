@@ -18,6 +18,10 @@ export const standingChecks = (rows: RowSource): BalanceCheck[] =>
     ...rows.where('balanceChecks', 'standing', 'recent'),
   ].sort(oldestFirst);
 
+/** The same without starting balances. */
+export const recentChecks = (rows: RowSource): BalanceCheck[] =>
+  [...rows.where('balanceChecks', 'standing', 'recent')].sort(oldestFirst);
+
 export interface DatedEntry {
   date: Day;
   createdAt: Instant;

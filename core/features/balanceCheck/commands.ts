@@ -2,10 +2,12 @@ import { z } from 'zod';
 import { type CommandContext, command } from '@/core/basics/commands/command';
 import { amountOrZeroField, dayField, idField } from '@/core/basics/commands/fields';
 import { MAX_CENTS } from '@/core/basics/money/parseAmount';
+import { flowsFrom, noCardFlows } from '@/core/features/bank/cards';
+import { MOST_IDS } from '@/core/features/bank/records';
 import { bucketField } from '@/core/features/buckets/bucketField';
 import { BUCKETS } from '@/core/features/buckets/buckets';
 import { answerCarry } from '@/core/features/period/commands';
-import { standingChecks } from './checks';
+import { recentChecks } from './checks';
 import { setGap } from './gap';
 import type { BalanceCheck } from './records';
 
@@ -26,7 +28,8 @@ export function stateBalance(
   stated: Stated,
   { gapCents = 0, unansweredPayday }: { gapCents?: number; unansweredPayday?: string },
 ): void {
-  const check = { alsoHolds: [], explained: {}, date: context.today, createdAt: context.at, ...stated };
+  const blank = { alsoHolds: [], explained: {}, shifts: {}, cardFlows: noCardFlows(), spentUnmoved: {} };
+  const check = { ...blank, date: context.today, createdAt: context.at, ...stated };
   context.put('balanceChecks', check);
   setGap(context, check, gapCents);
   if (unansweredPayday)
@@ -50,13 +53,21 @@ export const balanceCheckCommands = {
       cardCents: amountOrZeroField.optional(),
       ...gapFields,
       gapCents: gapFields.gapCents.unwrap(),
+      // The rest of what the gap was worked out from, which later news of cards and moves builds on.
+      imported: z
+        .object({
+          cards: z.array(z.object({ id: idField, cents: z.int() })).max(MOST_IDS),
+          onTheWayCents: z.int(),
+        })
+        .default({ cards: [], onTheWayCents: 0 }),
+      spentUnmoved: z.object({ save: z.int(), invest: z.int(), goals: z.int() }).partial().default({}),
     }),
-    ({ id, statedCents, alsoHolds: buckets, cardCents, ...gap }, context) => {
+    ({ id, statedCents, alsoHolds: buckets, cardCents, imported, spentUnmoved, ...gap }, context) => {
       if (context.peek('balanceChecks', id)) return;
       const alsoHolds = cardCents === undefined ? buckets : [...buckets, 'card' as const];
-      stateBalance(context, { id, standing: 'recent', bucket: 'spend', statedCents, alsoHolds }, gap);
-      const recent = standingChecks(context).filter(({ standing }) => standing === 'recent');
-      for (const old of recent.slice(0, -RECENT_CHECKS))
+      const stated = { id, statedCents, alsoHolds, cardFlows: flowsFrom(imported), spentUnmoved };
+      stateBalance(context, { ...stated, standing: 'recent', bucket: 'spend' }, gap);
+      for (const old of recentChecks(context).slice(0, -RECENT_CHECKS))
         context.update('balanceChecks', old.id, { standing: 'old' });
     },
   ),

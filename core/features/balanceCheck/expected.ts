@@ -18,11 +18,15 @@ export interface Expected {
   cents: Cents;
 }
 
-function unmovedTo(ledger: Ledger, bucket: Bucket): Cents {
-  const unchecked = uncheckedMoves(ledger).reduce((sum, { cents }) => sum + cents[bucket], 0);
-  // Money that was spent from the bucket before it was moved has left the account too.
-  return Math.min(unchecked, Math.max(0, balances(ledger)[bucket]));
-}
+const uncheckedFor = (ledger: Ledger, bucket: Bucket): Cents =>
+  uncheckedMoves(ledger).reduce((sum, { cents }) => sum + cents[bucket], 0);
+
+/** Positive when money was spent from the bucket before it was moved there. That has left the account too. */
+export const spentUnmovedFrom = (ledger: Ledger, bucket: Bucket): Cents =>
+  uncheckedFor(ledger, bucket) - Math.max(0, balances(ledger)[bucket]);
+
+const unmovedTo = (ledger: Ledger, bucket: Bucket): Cents =>
+  uncheckedFor(ledger, bucket) - Math.max(0, spentUnmovedFrom(ledger, bucket));
 
 export function expectedBalance(
   ledger: Ledger,

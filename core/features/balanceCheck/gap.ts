@@ -1,12 +1,22 @@
 import type { CommandContext } from '@/core/basics/commands/command';
+import type { RowSource } from '@/core/basics/ledger/tables';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import { MAX_CENTS } from '@/core/basics/money/parseAmount';
+import { live } from '@/core/features/bank/nearby';
 import { newTransaction } from '@/core/features/spending/newTransaction';
 import type { BalanceCheck } from './records';
 
 /** What the entries fail to explain: negative for unlogged spending, positive for a correction. */
-export const gapOf = (context: CommandContext, { id }: BalanceCheck): Cents =>
-  (context.get('transfers', id)?.amountCents ?? 0) - (context.get('transactions', id)?.amountCents ?? 0);
+export const gapOf = (rows: RowSource, { id }: BalanceCheck): Cents =>
+  (live(rows, 'transfers', id)?.amountCents ?? 0) - (live(rows, 'transactions', id)?.amountCents ?? 0);
+
+/** A check's amounts with one more added. None is kept at zero, and adding nothing gives the same object. */
+export function added(amounts: Record<string, Cents>, key: string, cents: Cents): Record<string, Cents> {
+  if (cents === 0) return amounts;
+  const sums = { ...amounts, [key]: (amounts[key] ?? 0) + cents };
+  if (sums[key] === 0) delete sums[key];
+  return sums;
+}
 
 export function setGap(context: CommandContext, check: BalanceCheck, gapCents: Cents): void {
   const { id, bucket, date, createdAt, standing } = check;

@@ -4,9 +4,9 @@ import type { Cents } from '@/core/basics/money/formatMoney';
 import { compareText } from '@/core/basics/text/compareText';
 import type { Day } from '@/core/basics/time/day';
 import type { Bucket } from '@/core/features/buckets/buckets';
-import { unmovedCents } from '@/core/features/income/moved';
+import { movedCents, unmovedCents } from '@/core/features/income/moved';
 import type { Allocation } from '@/core/features/income/records';
-import { sweeps } from '@/core/features/period/periods';
+import { leftoverWithMove } from '@/core/features/period/leftoverWithMove';
 
 /** The moves of one day's income that are not checked off. */
 export interface UncheckedMoves {
@@ -26,22 +26,16 @@ const uncheckedShares = tally(
 /** Newest first, however old: money that was never checked off is taken to be in the account still. */
 export const uncheckedMoves = derive((ledger): UncheckedMoves[] => {
   const byDay = new Map<Day, UncheckedMoves>();
-  const paydayMoves = new Set<string>();
   for (const share of uncheckedShares(ledger).values()) {
     const { incomeId, bucket } = share;
     const income = ledger.get('incomes', incomeId);
     if (income?.status !== 'split' || income.returnedTo) continue;
-    const { date, kind } = income;
+    const { date } = income;
     const day = byDay.get(date) ?? { date, moves: [], cents: { spend: 0, save: 0, invest: 0, goals: 0 } };
     byDay.set(date, day);
     day.moves.push({ incomeId, bucket });
     day.cents[bucket] += unmovedCents(share);
-    if (kind === 'paycheck') paydayMoves.add(date + bucket);
-  }
-  // A leftover, or what Save covers, travels with its payday's move for that bucket.
-  for (const { date, fromBucket, toBucket, amountCents } of sweeps(ledger)) {
-    const [bucket, cents] = toBucket === 'spend' ? [fromBucket, -amountCents] : [toBucket, amountCents];
-    if (paydayMoves.has(date + bucket)) byDay.get(date)!.cents[bucket] += cents;
+    if (movedCents(share) === 0) day.cents[bucket] += leftoverWithMove(ledger, incomeId, bucket);
   }
   return [...byDay.values()].sort((a, b) => compareText(b.date, a.date));
 });

@@ -7,7 +7,7 @@ import { learnStatementName, payBillWith } from './debits';
 import { depositCommands } from './depositCommands';
 import { doubleOf } from './doubles';
 import { answerSubscription } from './keep';
-import { makeMove, moveMadeBy } from './madeMoves';
+import { carryLeftover, makeMove, moveMadeBy } from './madeMoves';
 import { live } from './nearby';
 import { updatePayee } from './payees';
 import { MOST_IDS, SUBSCRIPTION_STATES, TREATMENTS } from './records';
@@ -89,6 +89,7 @@ export const bankCommands = {
         const amountCents = row.amountCents - leftoverCents;
         const move =
           treatAs === 'counted' && moveMadeBy(context, { ...asTransfer(context, row), amountCents });
+        if (leftoverCents > 0) carryLeftover(context, row, leftoverCents, move || undefined);
         if (move) makeMove(context, row, move);
         else if (treatAs !== 'spending') setAside(context, row, treatAs);
         else if (row.outcome === 'transfer') {

@@ -25,7 +25,7 @@ function matchShares(context: CommandContext, incomeId: Id): void {
   BUCKETS.forEach((bucket, index) => {
     const [share, amountCents] = [before[index], shares[bucket]];
     if (share) return context.update('allocations', share.id, resized(share, amountCents, isFinished));
-    const unchecked = { moved: false, movedAt: null, movedOn: null, earlierCents: null };
+    const unchecked = { moved: false, movedAt: null, movedOn: null, earlierCents: null, leftoverCents: 0 };
     context.insert('allocations', {
       id: allocationId(incomeId, bucket),
       incomeId,

@@ -69,8 +69,11 @@ export function checksOf(context: CommandContext, incomeId: Id): (doubleId: Id) 
   );
   const fundedCents = sumCents(context.where('goalContributions', 'sourceId', incomeId));
   return (doubleId) => {
-    for (const { bucket, moved, movedOn } of shares)
-      if (moved) checkMove(context, doubleId, bucket, true, movedOn ?? undefined, fundedCents);
+    for (const { bucket, movedOn, movedAt } of shares.filter(({ moved }) => moved)) {
+      checkMove(context, doubleId, bucket, true, movedOn ?? undefined, fundedCents);
+      const double = context.need('allocations', allocationId(doubleId, bucket), 'income');
+      if (movedAt && movedAt < double.movedAt!) context.update('allocations', double.id, { movedAt });
+    }
   };
 }
 
@@ -89,5 +92,6 @@ function setMoved(context: CommandContext, share: Allocation, moved: boolean, on
   // The first check's day counts, after an uncheck too, and whichever device synced first.
   const isFirst = movedOn === null ? earlierCents === null : on < movedOn;
   if (share.moved && !isFirst) return;
-  context.update('allocations', id, { moved, movedAt: context.at, movedOn: isFirst ? on : movedOn });
+  const movedAt = share.moved && share.movedAt! < context.at ? share.movedAt : context.at;
+  context.update('allocations', id, { moved, movedAt, movedOn: isFirst ? on : movedOn });
 }

@@ -64,11 +64,14 @@ export interface Allocation {
   amountCents: Cents;
   /** The whole amount is checked off. */
   moved: boolean;
+  /** When it was checked off or, if the money left before a balance check, just before that. */
   movedAt: Instant | null;
   /** The user's own day of the first check, which the streak goes by. It outlasts an uncheck. */
   movedOn: Day | null;
   /** What had been checked off when the amount was last changed. */
   earlierCents: Cents | null;
+  /** The payday's leftover that goes with this move. Negative for an overspend that Save covers. */
+  leftoverCents: Cents;
 }
 
 export interface IncomeTables {

@@ -44,14 +44,23 @@ export const heldForBills = derive((ledger): Cents[] => {
   );
 });
 
+const shiftsOfChecks = derive((ledger) =>
+  checksInOrder(ledger).flatMap(({ date, shifts }) =>
+    Object.entries(shifts).map(([at, shiftCents]) => ({ date, at, shiftCents })),
+  ),
+);
+
 const withLateIncome = deriveAlong(
   (ledger) => paydays(ledger).records,
   keeping(({ loggedLate }: PaydayRecord) => loggedLate.length > 0),
 );
 
-/** Spend's share of income that is dated before a payday but was logged after that payday had its answer. */
+/**
+ * What reached Spend after a payday had its answer, though dated before it: the share of income that was logged late,
+ * and whatever more or less an earlier balance check turned out to hold.
+ */
 export const loggedLate = derive((ledger): Cents[] => {
-  const { starts } = paydays(ledger);
+  const { starts, records } = paydays(ledger);
   const checks = checksInOrder(ledger).filter(({ bucket }) => bucket === 'spend');
   const cents = new Array<Cents>(starts.length).fill(0);
   for (const { start, loggedLate: incomes } of withLateIncome(ledger)) {
@@ -59,6 +68,12 @@ export const loggedLate = derive((ledger): Cents[] => {
       // A balance that already held it accounts for it.
       if (checks.some((check) => check.createdAt < income.splitAt! && covers(check, income))) continue;
       cents[periodIndex(starts, start) - 1]! += sharesOf(income).spend;
+    }
+  }
+  for (const { date, at, shiftCents } of shiftsOfChecks(ledger)) {
+    for (let index = periodIndex(starts, date); index < records.length; index += 1) {
+      if ((records[index]!.answeredAt ?? records[index]!.splitAt) >= at) break;
+      cents[index]! += shiftCents;
     }
   }
   return cents;

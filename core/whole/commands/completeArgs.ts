@@ -1,13 +1,18 @@
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import type { Cents } from '@/core/basics/money/formatMoney';
+import { MAX_CENTS } from '@/core/basics/money/parseAmount';
 import { addDays, type Day, FIRST_DAY, isInRange } from '@/core/basics/time/day';
-import { expectedBalance, unansweredPayday } from '@/core/features/balanceCheck/expected';
+import { expectedBalance, spentUnmovedFrom, unansweredPayday } from '@/core/features/balanceCheck/expected';
+import { cardDebts } from '@/core/features/bank/cards';
+import type { Bucket } from '@/core/features/buckets/buckets';
+import { leftoverWithMove } from '@/core/features/period/leftoverWithMove';
 import { netChange } from '@/core/features/buckets/balances';
 import { heldAfterRedating } from '@/core/features/period/redated';
 import { KEEP } from '@/core/features/period/carryPreview';
 import { MOST_HELD } from '@/core/features/period/commands';
 import { leftoverWith } from '@/core/features/goals/leftover';
 import { goalsOverview } from '@/core/features/goals/overview';
+import { allocationId } from '@/core/features/income/moved';
 import { mayBeAnotherJob } from '@/core/features/jobs/likelyJob';
 import { depositJob, jobOfPayer } from '@/core/features/bank/depositJob';
 import { payableBillIds } from '@/core/features/bank/figures';
@@ -27,6 +32,15 @@ const isDay = (date: unknown): date is Day =>
 const goalRoom = (ledger: Ledger): { unassignedCents: Cents } => ({
   unassignedCents: Math.max(0, goalsOverview(ledger).unassignedCents),
 });
+
+function itsLeftover(
+  ledger: Ledger,
+  { incomeId, bucket }: { incomeId: string; bucket: Bucket },
+): { leftoverCents: Cents } | undefined {
+  const cents = Math.max(-MAX_CENTS, Math.min(MAX_CENTS, leftoverWithMove(ledger, incomeId, bucket)));
+  const wasCents = ledger.get('allocations', allocationId(incomeId, bucket))?.leftoverCents ?? 0;
+  return cents === wasCents ? undefined : { leftoverCents: cents };
+}
 
 const withItsBill = ({ withBill = true }: { withBill?: boolean }) => ({ withBill });
 const withItsRoommates = ({ withRoommates = true }: { withRoommates?: boolean }) => ({ withRoommates });
@@ -60,11 +74,18 @@ const COMPLETERS: { [Name in CommandName]?: Completer<Name> } = {
     return { jobId, ...termsFor(ledger, { ...args, date, jobId, amountCents }), ...aside };
   },
 
-  'move.check': ({ bucket }, ledger) => (bucket === 'goals' ? goalRoom(ledger) : undefined),
+  'move.check': (move, ledger) => ({
+    ...(move.bucket === 'goals' && goalRoom(ledger)),
+    ...itsLeftover(ledger, move),
+  }),
 
   'moves.check': ({ moves, moved }, ledger, today) => {
     const leftover = moved && leftoverWith(ledger, moves, today);
-    return { ...goalRoom(ledger), ...(leftover && { leftover }) };
+    return {
+      moves: moves.map((move) => ({ ...move, ...itsLeftover(ledger, move) })),
+      ...goalRoom(ledger),
+      ...(leftover && { leftover }),
+    };
   },
 
   'bank.answerSubscription': ({ id, state, billId }, ledger) => {
@@ -94,6 +115,12 @@ const COMPLETERS: { [Name in CommandName]?: Completer<Name> } = {
   'balance.check': ({ statedCents, alsoHolds = [], cardCents }, ledger) => ({
     gapCents: statedCents - expectedBalance(ledger, alsoHolds, cardCents).cents,
     unansweredPayday: unansweredPayday(ledger),
+    imported: cardCents === undefined ? cardDebts(ledger) : undefined,
+    spentUnmoved: {
+      save: spentUnmovedFrom(ledger, 'save'),
+      invest: spentUnmovedFrom(ledger, 'invest'),
+      goals: spentUnmovedFrom(ledger, 'goals'),
+    },
   }),
 };
 

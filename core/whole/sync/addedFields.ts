@@ -36,6 +36,7 @@ export const ADDED_FIELDS: { [Table in TableName]?: Fillers<Tables[Table]> } = {
   recurringSplits: { billId: null },
   tabItems: { isPayback: false },
   rothContributions: { fromInvest: false },
-  allocations: { earlierCents: null },
+  allocations: { earlierCents: null, leftoverCents: 0 },
+  balanceChecks: { shifts: {}, cardFlows: { netOut: {}, onTheWayCents: 0 }, spentUnmoved: {} },
   gameSettings: { billReminder: true, checkInReminder: false, flameStyle: 'classic', accent: 'aubergine' },
 };

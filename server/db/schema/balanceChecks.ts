@@ -15,6 +15,9 @@ export const balanceChecks = pgTable(
     date: date().notNull(),
     createdAt: instant().notNull(),
     explained: jsonb().$type<BalanceCheck['explained']>().notNull(),
+    shifts: jsonb().$type<BalanceCheck['shifts']>().notNull().default({}),
+    cardFlows: jsonb().$type<BalanceCheck['cardFlows']>().notNull().default({ netOut: {}, onTheWayCents: 0 }),
+    spentUnmoved: jsonb().$type<BalanceCheck['spentUnmoved']>().notNull().default({}),
   },
   (table) => [
     ...syncedKeys('balance_checks', table),

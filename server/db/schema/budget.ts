@@ -103,6 +103,7 @@ export const allocations = pgTable(
     movedAt: instant(),
     movedOn: date(),
     earlierCents: integer(),
+    leftoverCents: integer().notNull().default(0),
   },
   (table) => [
     ...syncedKeys('allocations', table),

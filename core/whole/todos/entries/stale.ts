@@ -1,11 +1,8 @@
-import { isCardUnchecked } from '@/core/features/balanceCheck/cardDebt';
 import { OLDEST_COUNTED_DAYS, staleDays } from '@/core/features/balanceCheck/freshness';
 import type { Source } from '../todo';
 
 /** After a few days with no entry the figure is likely too high, and one number puts it right. */
 export const stale: Source = (ledger, today) => {
-  if (isCardUnchecked(ledger))
-    return [{ urgency: 'today', title: 'Your last check left out your card', route: '/balance-check' }];
   const days = staleDays(ledger, today);
   if (days === null) return [];
   const age = days < OLDEST_COUNTED_DAYS ? `${days} days` : 'months';
