@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useKeepCard } from '@/components/home/keepCard';
+import { RothOffer } from '@/components/roth/RothOffer';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -41,6 +42,7 @@ export function OpenMoves(): ReactElement | null {
       <Text variant="caption" tone="muted" center>
         {NO_MONEY_MOVES}
       </Text>
+      {shown.moves.every(({ moved }) => moved) && <RothOffer incomes={shown.incomes} />}
       {others > 0 && (
         <Button
           kind="quiet"

@@ -40,3 +40,11 @@ test('the Invest move offers a Roth contribution, which comes out of Invest', as
   await press('submit');
   await waitFor(() => expect(screen.getByTestId('bucket-invest')).toHaveTextContent('$0.00'));
 });
+
+test('a finished checklist keeps the Roth offer that the goals’ toast took the place of', async () => {
+  await renderApp({ budget: payday() });
+  await press(/^Done all/);
+  await press('celebration-done');
+  await press('Invested it in a Roth IRA? Record it');
+  expect(screen.getByTestId('amount')).toHaveDisplayValue('75');
+});

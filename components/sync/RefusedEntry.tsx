@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { confirm } from '@/components/ui/Confirm';
 import { DateField } from '@/components/ui/DateField';
 import { Problem } from '@/components/ui/Field';
-import { Row } from '@/components/ui/Layout';
+import { Actions } from '@/components/ui/Notice';
 import { Heading } from '@/components/ui/Text';
 import { MoneyField, TextField } from '@/components/ui/TextField';
 import { formatForInput } from '@/core/basics/money/formatMoney';
@@ -59,10 +59,10 @@ export function RefusedEntry({ entry: { command, refusal } }: { entry: OutboxEnt
         return kind === 'money' ? <MoneyField key={name} {...field} /> : <TextField key={name} {...field} />;
       })}
       <Problem>{form.problem}</Problem>
-      <Row wrap gap="sm">
+      <Actions>
         <Button small label="Try again" busy={form.busy} onPress={retry} />
         <Button small kind="secondary" label="Discard" onPress={() => void discard()} />
-      </Row>
+      </Actions>
     </Card>
   );
 }

@@ -34,12 +34,19 @@ export function Notice({ icon, title, body, urgent, testID, children }: NoticePr
           {body !== undefined && <Text tone="muted">{body}</Text>}
         </Column>
       </Row>
-      {children && (
-        <Row wrap gap="sm">
-          {children}
-        </Row>
-      )}
+      {children && <Actions>{children}</Actions>}
     </Card>
+  );
+}
+
+/** A card's small buttons: side by side, or one under another at full width when text is large. */
+export function Actions({ children }: { children: ReactNode }): ReactElement {
+  return useIsCramped() ? (
+    <Column gap="sm">{children}</Column>
+  ) : (
+    <Row wrap gap="sm">
+      {children}
+    </Row>
   );
 }
 

@@ -5,7 +5,7 @@ import { useKeepCard } from '@/components/home/keepCard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, layout, Row } from '@/components/ui/Layout';
-import { Tag } from '@/components/ui/Notice';
+import { Actions, Tag } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { sumCents } from '@/core/basics/money/sum';
 import { countOf } from '@/core/basics/text/countOf';
@@ -65,7 +65,7 @@ export function CheckInCard(): ReactElement {
       </Column>
       <DayStrip days={days} today={today} />
       {!isDone && (
-        <Row wrap gap="sm">
+        <Actions>
           <Button
             small
             testID="check-in-answer"
@@ -78,7 +78,7 @@ export function CheckInCard(): ReactElement {
             label={spent.length > 0 ? 'Add another' : 'Add a purchase'}
             onPress={() => router.navigate('/add-expense')}
           />
-        </Row>
+        </Actions>
       )}
       {isDone && isKept && (
         <Row wrap spread gap="sm">
