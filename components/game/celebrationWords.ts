@@ -1,8 +1,8 @@
 import type { FullCelebration } from '@/core/features/game/celebrations';
-import type { Recap } from '@/core/features/game/recap';
+import type { Outcome } from '@/core/features/game/recap';
 import { nextMilestone } from '@/core/features/game/streak';
 import type { Ledger } from '@/core/basics/ledger/ledger';
-import { formatMoneyShort } from '@/core/basics/money/formatMoney';
+import { type Cents, formatMoneyShort } from '@/core/basics/money/formatMoney';
 import { countOf } from '@/core/basics/text/countOf';
 import type { MoneyFormatter } from '@/src/store/profile';
 
@@ -33,13 +33,17 @@ export function headlineOf(celebration: FullCelebration, ledger: Ledger): string
 export const isMilestone = ({ badges }: FullCelebration): boolean =>
   badges.some((code) => code.startsWith('streak_'));
 
+/** An estimate is told to the dollar. */
+export const toldOf = (cents: Cents, isRough: boolean): Cents =>
+  isRough ? Math.round(cents / 100) * 100 : cents;
+
 /** "Spent $180 and kept $70" */
-export function recapWords(
-  { spentCents, keptCents }: Pick<Recap, 'spentCents' | 'keptCents'>,
-  money: MoneyFormatter,
-): string {
-  const [spent, kept] = [spentCents, Math.abs(keptCents)].map((cents) => money(cents, formatMoneyShort));
-  return keptCents < 0 ? `Spent ${spent}, which was ${kept} over` : `Spent ${spent} and kept ${kept}`;
+export function recapWords({ spentCents, keptCents, isRough }: Outcome, money: MoneyFormatter): string {
+  const [spent, kept] = [spentCents, Math.abs(keptCents)].map((cents) =>
+    money(toldOf(cents, isRough), formatMoneyShort),
+  );
+  const start = `Spent ${isRough ? 'about ' : ''}${spent}`;
+  return keptCents < 0 ? `${start}, which was ${kept} over` : `${start} and kept ${kept}`;
 }
 
 export function toNextMilestone(run: number): string {

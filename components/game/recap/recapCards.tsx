@@ -9,7 +9,7 @@ import { flameStage } from '@/core/features/game/streak';
 import { CATEGORY_NAMES } from '@/core/features/spending/records';
 import type { MoneyFormatter } from '@/src/store/profile';
 import { Flame } from '../art/Flame';
-import { toNextMilestone } from '../celebrationWords';
+import { toldOf, toNextMilestone } from '../celebrationWords';
 import { challengeTitle, statusWords } from '../challenges/challengeWords';
 import type { RecapWords } from './RecapCard';
 
@@ -23,11 +23,12 @@ export const spanOf = (start: Day, end: Day, today: Day): string =>
 export const savedCentsOf = ({ saved }: Recap): number =>
   saved.saveCents + saved.investCents + saved.leftoverCents;
 
-const kept: Card = ({ keptCents, spentCents, keptShare, days }, money) => ({
-  overline: keptCents < 0 ? 'You went over by' : 'You kept',
-  figure: money(Math.abs(keptCents), formatMoneyShort),
-  caption:
-    keptCents < 0
+const kept: Card = ({ keptCents, spentCents, keptShare, days, isRough }, money) => ({
+  overline: (keptCents < 0 ? 'You went over by' : 'You kept') + (isRough ? ' about' : ''),
+  figure: money(toldOf(Math.abs(keptCents), isRough), formatMoneyShort),
+  caption: isRough
+    ? 'With these days’ share of what a balance check found missing.'
+    : keptCents < 0
       ? 'It happens. Now you know, and that’s what counts.'
       : keptCents > 0
         ? `Still in Spend after ${countOf(days, 'day')}.`
@@ -35,7 +36,7 @@ const kept: Card = ({ keptCents, spentCents, keptShare, days }, money) => ({
   bucket: 'spend',
   picture: 'wallet-outline',
   lines: [
-    { label: 'Spent', value: money(spentCents), share: spentCents > 0 ? 1 - keptShare : 0 },
+    { label: 'Spent', value: money(toldOf(spentCents, isRough)), share: spentCents > 0 ? 1 - keptShare : 0 },
     { label: 'A day, on average', value: money(Math.round(spentCents / days)) },
   ],
 });

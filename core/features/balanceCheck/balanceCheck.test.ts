@@ -42,6 +42,19 @@ describe('a balance check', () => {
     },
   );
 
+  it.each([
+    ['unlogged spending', 12_000, 1_920],
+    ['a correction', 32_000, 5_920],
+  ])('does not count %s as today’s', (_, stated, leftTodayCents) => {
+    const budget = behind();
+    budget.spend(600);
+    budget.check(stated);
+    expect(budget.safe().leftTodayCents).toBe(leftTodayCents);
+    if (budget.unlogged()) budget.run('expense.edit', { id: budget.id, merchant: 'Stuff', category: 'fun' });
+    budget.spend(3_000, { date: '2027-01-12' });
+    expect(budget.safe().leftTodayCents).toBe(leftTodayCents);
+  });
+
   it('lets a forgotten entry explain the gap, and leaves the figure alone', () => {
     const budget = behind();
     budget.check(12_000);

@@ -4,6 +4,7 @@ import { countBefore } from '@/core/basics/ledger/order';
 import { shareOf, sumCents } from '@/core/basics/money/sum';
 import { compareText } from '@/core/basics/text/compareText';
 import { addDays, type Day } from '@/core/basics/time/day';
+import { keptUntil } from '@/core/features/balanceCheck/unlogged';
 import { daysFrom, spentBetween } from '@/core/features/insights/spentBetween';
 import { safeToSpend } from '@/core/features/period/safeToSpend';
 import type { Transaction } from '@/core/features/spending/records';
@@ -80,9 +81,10 @@ function judgeCategory(ledger: Ledger, { startsOn, endsOn, target, category }: C
 function judgeKeep(ledger: Ledger, { startsOn, endsOn, target }: Challenge, today: Day): Judged {
   const next = periodFrom(ledger, laterOf(addDays(startsOn, 1), addDays(endsOn, 1 - DAYS_EARLY)));
   if (!next) return { value: safeToSpend(ledger, today).cents, wonOn: null, isLost: false };
-  const isLost = next.carriedCents < target;
+  const value = keptUntil(ledger, next.start!);
+  const isLost = value < target;
   const wonOn = isLost ? null : vouchedAfter(ledger, addDays(next.start!, -1));
-  return { value: next.carriedCents, wonOn, isLost };
+  return { value, wonOn, isLost };
 }
 
 const JUDGES = { no_spend: judgeNoSpend, category: judgeCategory, keep: judgeKeep };

@@ -43,3 +43,40 @@ test('pay that follows other pay by a day closes no recap, and an overspend is t
   expect(recapOf(budget.ledger, '2027-01-09', budget.today)).toBeNull();
   expect(recapOf(budget.ledger, '2027-01-22', budget.today)).toMatchObject({ days: 14, keptCents: -1_000 });
 });
+
+test('what a later balance check finds is shared among the weeks that it caught up', () => {
+  const budget = testBudget();
+  checkMoves(budget, budget.earn(50_000));
+  budget.today = '2027-02-11';
+  for (const date of ['2027-01-22', '2027-02-05'])
+    checkMoves(budget, budget.earn(50_000, { date, leftoverChoice: 'spend' }));
+  // 350 in 35 days.
+  budget.run('balance.check', { id: budget.newId(), statedCents: 40_000 });
+  const recaps = () =>
+    ['2027-01-22', '2027-02-05'].map((payday) => recapOf(budget.ledger, payday, budget.today));
+  expect(recaps()).toMatchObject([
+    { spentCents: 14_000, keptCents: 11_000, isRough: true },
+    { spentCents: 14_000, keptCents: 22_000, isRough: true },
+  ]);
+  budget.spend(35_000, { date: '2027-01-25' });
+  expect(recaps()).toMatchObject([
+    { spentCents: 0, keptCents: 25_000, isRough: false },
+    { spentCents: 35_000, keptCents: 15_000, isRough: false },
+  ]);
+  expect(budget.safe().cents).toBe(40_000);
+});
+
+test('a gap stays out of the days that a check-in vouched for, and is no category', () => {
+  const budget = testBudget();
+  checkMoves(budget, budget.earn(50_000));
+  budget.today = '2027-01-22';
+  checkMoves(budget, budget.earn(50_000, { leftoverChoice: 'save' }));
+  budget.run('checkIn.set', { answer: 'everything' });
+  budget.today = '2027-01-30';
+  budget.run('balance.check', { id: budget.newId(), statedCents: 17_000 });
+  budget.today = '2027-02-05';
+  budget.earn(50_000);
+  expect(recapOf(budget.ledger, '2027-01-22', budget.today)).toMatchObject({ spentCents: 0, isRough: false });
+  const recap = recapOf(budget.ledger, '2027-02-05', budget.today);
+  expect(recap).toMatchObject({ spentCents: 8_000, keptCents: 17_000, isRough: false, categories: [] });
+});

@@ -2,6 +2,8 @@ import { derive, type Ledger } from '@/core/basics/ledger/ledger';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import { shareOf, sumCents } from '@/core/basics/money/sum';
 import { addDays, type Day, daysBetween } from '@/core/basics/time/day';
+import { keptUntil, spentWithin, unloggedIn } from '@/core/features/balanceCheck/unlogged';
+import { isGap } from '@/core/features/bank/sides';
 import { contributionsTo } from '@/core/features/goals/progress';
 import type { Goal } from '@/core/features/goals/records';
 import { type CategoryTotal, categoryTotals, spentBetween } from '@/core/features/insights/spentBetween';
@@ -28,13 +30,15 @@ export interface Recap {
   spentCents: Cents;
   /** Negative when it ran over. */
   keptCents: Cents;
+  /** Both are estimates, as a balance check found spending that may belong to these days or to others. */
+  isRough: boolean;
   /** Of all that was spent or kept. */
   keptShare: number;
   /** Checked off for Save and Invest, and the leftover if it went to Save. */
   saved: { saveCents: Cents; investCents: Cents; leftoverCents: Cents };
   /** Of all the money that was split. */
   savedShare: number;
-  /** Bills aside, biggest first. */
+  /** Bills and unlogged spending aside, biggest first. */
   categories: (CategoryTotal & { share: number })[];
   /** Those that gained, most first. */
   goals: GoalGain[];
@@ -42,6 +46,8 @@ export interface Recap {
   checkIns: number;
   challenge: ChallengeStanding | null;
 }
+
+export type Outcome = Pick<Recap, 'spentCents' | 'keptCents' | 'isRough'>;
 
 export const recapKey = (payday: Day): string => `recap/${payday}`;
 
@@ -58,13 +64,12 @@ function goalGains(ledger: Ledger, start: Day, end: Day): GoalGain[] {
 }
 
 /** What was spent and kept alone, which is all that the payday celebration says. */
-export function outcomeOf(
-  ledger: Ledger,
-  { start, closedBy }: Round,
-): Pick<Recap, 'spentCents' | 'keptCents'> {
+export function outcomeOf(ledger: Ledger, { start, closedBy }: Round): Outcome {
+  const end = addDays(closedBy.date, -1);
   return {
-    spentCents: sumCents(spentBetween(ledger, start, addDays(closedBy.date, -1))),
-    keptCents: periodFrom(ledger, closedBy.date)?.carriedCents ?? 0,
+    spentCents: sumCents(spentWithin(ledger, start, end)),
+    keptCents: keptUntil(ledger, closedBy.date),
+    isRough: unloggedIn(ledger, start, end).some(({ expense, from }) => from < start || expense.date > end),
   };
 }
 
@@ -77,15 +82,18 @@ export const recapOf = derive((ledger, payday: Day, today: Day): Recap | null =>
   if (!round) return null;
   const [start, end] = [round.start, addDays(payday, -1)];
   const isWithin = (day: Day): boolean => day >= start && day <= end;
-  const { spentCents, keptCents } = outcomeOf(ledger, round);
+  const { spentCents, keptCents, isRough } = outcomeOf(ledger, round);
 
   const moves = checklists(ledger, today).flatMap((list) => (isWithin(list.income.date) ? list.moves : []));
   const movedTo = (to: string): Cents =>
     moves.reduce((sum, move) => sum + (move.bucket === to ? move.amountCents - move.leftCents : 0), 0);
-  const leftoverCents = periodFrom(ledger, payday)?.carriedTo === 'save' ? Math.max(0, keptCents) : 0;
+  const { carriedTo, carriedCents } = periodFrom(ledger, payday)!;
+  const leftoverCents = carriedTo === 'save' ? Math.max(0, carriedCents) : 0;
   const saved = { saveCents: movedTo('save'), investCents: movedTo('invest'), leftoverCents };
 
-  const chosen = spentBetween(ledger, start, end).filter(({ category }) => category !== 'bills');
+  const chosen = spentBetween(ledger, start, end).filter(
+    (spent) => spent.category !== 'bills' && !isGap(ledger, spent),
+  );
   const challenge = challengesInOrder(ledger).findLast(({ startsOn }) => isWithin(startsOn));
   return {
     start,
@@ -94,6 +102,7 @@ export const recapOf = derive((ledger, payday: Day, today: Day): Recap | null =>
     days: daysBetween(start, payday),
     spentCents,
     keptCents,
+    isRough,
     keptShare: shareOf(keptCents, keptCents + spentCents),
     saved,
     savedShare: shareOf(saved.saveCents + saved.investCents + leftoverCents, sumCents(moves)),

@@ -1,6 +1,7 @@
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import { type Day, daysBetween } from '@/core/basics/time/day';
+import { keptUntil } from '@/core/features/balanceCheck/unlogged';
 import { periods } from '@/core/features/period/periods';
 import { safeToSpend } from '@/core/features/period/safeToSpend';
 import { lengthOf, periodIndexOn, type Span } from './spans';
@@ -21,7 +22,7 @@ export function paceOf(ledger: Ledger, span: Span, today: Day, everydayCents: Ce
   const next = periods(ledger)[periodIndexOn(ledger, span.from) + 1];
   const safe = safeToSpend(ledger, today);
   if (!next && safe.nextPayday === null) return null;
-  const freeCents = everydayCents + (next ? next.carriedCents : safe.cents);
+  const freeCents = everydayCents + (next ? keptUntil(ledger, next.start!) : safe.cents);
   if (freeCents <= 0) return null;
   const share = Math.min(1, (daysBetween(span.from, today) + 1) / lengthOf(span));
   const evenCents = Math.floor(freeCents * share);

@@ -80,6 +80,18 @@ test('a balance check’s gap is spending, and no place or purchase', () => {
   expect([report.merchants.length, report.purchases.length]).toEqual([1, 3]);
 });
 
+test('a gap is spread over the days that it covers, so a check on payday is no splurge', () => {
+  const budget = testBudget();
+  budget.earn(50_000);
+  budget.today = '2027-01-22';
+  budget.earn(50_000, { leftoverChoice: 'spend' });
+  budget.run('balance.check', { id: budget.newId(), statedCents: 85_000 });
+  const report = reportOf(budget);
+  expect(report).toMatchObject({ cents: 1_000, everydayByDay: [1_000], beforeCents: 1_000 });
+  expect(report.before).toMatchObject({ cents: 14_000, pace: { freeCents: 25_000 } });
+  expect(report.pace).toMatchObject({ freeCents: 36_000, underCents: 1_571 });
+});
+
 test('someone who has gone long without pay sees the month', () => {
   const budget = twoPeriods();
   expect(usualSpan(budget.ledger, '2027-04-10')).toEqual({

@@ -2,6 +2,7 @@ import type { Ledger } from '@/core/basics/ledger/ledger';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import { sumCents } from '@/core/basics/money/sum';
 import { addDays, type Day } from '@/core/basics/time/day';
+import { spentWithin } from '@/core/features/balanceCheck/unlogged';
 import type { Transaction } from '@/core/features/spending/records';
 import { type MerchantTotal, merchantTotals } from './merchantTotals';
 import { type Span, spanBefore } from './spans';
@@ -25,8 +26,11 @@ export function spendingReport(ledger: Ledger, span: Span, today: Day): Spending
   const spending = spendingIn(ledger, span, today);
   const earlierSpan = spanBefore(ledger, span, today);
   const before = earlierSpan && spendingIn(ledger, earlierSpan, today);
-  const cutOff = before && !spending.isOver && addDays(before.span.from, spending.everydayByDay.length);
-  const earlier = before?.expenses.filter(({ date }) => !cutOff || date < cutOff) ?? [];
+  const days = spending.everydayByDay.length;
+  const earlier =
+    before && !spending.isOver && days < before.everydayByDay.length
+      ? spentWithin(ledger, before.span.from, addDays(before.span.from, days - 1))
+      : (before?.expenses ?? []);
 
   const compared = <Total extends { cents: Cents }>(total: Total, then?: Total): Compared<Total> => ({
     ...total,

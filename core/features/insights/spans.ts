@@ -1,6 +1,14 @@
 import { firstDayIn } from '@/core/basics/ledger/firstDayIn';
 import { derive, type Ledger } from '@/core/basics/ledger/ledger';
-import { addDays, type Day, daysBetween, lastDayOfMonth, withDayOfMonth } from '@/core/basics/time/day';
+import {
+  addDays,
+  type Day,
+  daysBetween,
+  FIRST_DAY,
+  lastDayOfMonth,
+  withDayOfMonth,
+} from '@/core/basics/time/day';
+import { unloggedIn } from '@/core/features/balanceCheck/unlogged';
 import { periods } from '@/core/features/period/periods';
 import { safeToSpend } from '@/core/features/period/safeToSpend';
 
@@ -16,7 +24,10 @@ export interface Span {
 
 export const lengthOf = ({ from, to }: Span): number => daysBetween(from, to) + 1;
 
-const firstExpenseDay = derive((ledger) => firstDayIn(ledger, 'transactions'));
+const firstExpenseDay = derive((ledger): Day | undefined => {
+  const first = firstDayIn(ledger, 'transactions');
+  return first && (unloggedIn(ledger, FIRST_DAY, first)[0]?.from ?? first);
+});
 
 /** The place in `periods` of the one that holds a day. */
 export function periodIndexOn(ledger: Ledger, day: Day): number {

@@ -4,11 +4,11 @@ import { sumCents } from '@/core/basics/money/sum';
 import type { Day } from '@/core/basics/time/day';
 import { billMoneyIn, centsByBill } from '@/core/features/bills/instalments';
 import type { OpenBills } from '@/core/features/bills/openBills';
-import { repaidByBill } from '@/core/features/bills/repaid';
 import { monthlyBillCents } from '@/core/features/bills/spreading';
 import type { BillDue } from '@/core/features/bills/unpaid';
 import type { Payday } from '@/core/features/jobs/comingPaydays';
 import { usualSpendShare } from '@/core/features/jobs/usualShare';
+import { comingRepayments } from '@/core/features/tabs/comingRepayments';
 
 /** A pay period that has not begun, at usual pay. */
 export interface PeriodAhead {
@@ -17,7 +17,10 @@ export interface PeriodAhead {
   until: Day;
   paydays: Payday[];
   shareCents: Cents;
-  /** What roommates should have paid back by its start, for the bills of the period before. */
+  /**
+   * What roommates should have paid back by its start, for the bills of the period before. The first has none, as
+   * Safe to Spend must not count on what is owed for this period's bills.
+   */
   repaidCents: Cents;
   /** What that share has to put toward bills, beyond what is held already. */
   forBillsCents: Cents;
@@ -43,8 +46,8 @@ export function playAhead(ledger: Ledger, outset: Outset, lastStart: Day, lastDa
   const ahead: PeriodAhead[] = [];
   const cushionCents = sumCents(ledger.all('bills')) + monthlyBillCents(ledger);
   let { later, setAside, until: from } = outset;
+  const repaidBefore = comingRepayments(ledger);
   let [overCents, repaidCents] = [0, 0];
-  const repaid = repaidByBill(ledger);
   for (;;) {
     const start = later[0]?.expectedOn ?? lastDay;
     const count = later.findIndex(({ expectedOn }) => expectedOn > start);
@@ -57,13 +60,14 @@ export function playAhead(ledger: Ledger, outset: Outset, lastStart: Day, lastDa
     const stretch = { until, heldBefore: centsByBill(before), paydays: { paid, later } };
     const money = billMoneyIn(outset.open(from, until), stretch);
     setAside = money.setAside;
+    const owedCents = until > from ? repaidBefore(until) - repaidBefore(from) : 0;
     if (until > from) from = until;
 
     const shareCents = paid.reduce((cents, { usualCents }) => cents + usualSpendShare(ledger, usualCents), 0);
     const forBillsCents = sumCents(money.bills) + sumCents(setAside) - sumCents(before);
     ahead.push({ start, until, paydays: paid, shareCents, repaidCents, forBillsCents });
     overCents += leftOverIn(ahead.at(-1)!);
-    repaidCents = money.bills.reduce((cents, { bill }) => cents + (repaid.get(bill.id) ?? 0), 0);
+    repaidCents = owedCents;
   }
 }
 

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { billShortfall } from '@/core/features/bills/spreading';
+import { PRESET_SPLITS } from '@/core/features/buckets/split';
 import { testBudget } from '@/core/testing/testBudget';
 import { todosOf } from '@/core/whole/todos/todos';
 import { carryPreview } from './carryPreview';
@@ -114,6 +115,42 @@ describe('rent of 1,400 that a roommate pays half of, on a Spend share of 200 a 
     const { ledger, today } = sharing();
     const repaid = whatsComing(ledger, today).filter(({ repaidCents }) => repaidCents > 0);
     expect(repaid).toMatchObject([{ start: '2027-03-05', repaidCents: 70_000 }]);
+  });
+
+  it('shows what is still owed for this period’s rent in the next, and leaves it out of the figure', () => {
+    const budget = sharing();
+    for (const today of ['2027-02-12', '2027-02-19', '2027-02-26'])
+      Object.assign(budget, { today }).earn(40_000, { leftoverChoice: 'spend' });
+    budget.earn(100_000, { kind: 'refund', returnedTo: 'spend' });
+    const [{ id }] = budget.ledger.all('recurringSplits');
+    const [person] = budget.ledger.all('people');
+    const outlook = () => [budget.safe().cents, whatsComing(budget.ledger, budget.today)[1].repaidCents];
+    // April's rent takes the next four paydays and 600 more, so the 400 that is over stays held.
+    expect(outlook()).toEqual([0, 70_000]);
+    budget.today = '2027-03-01';
+    budget.run('roommateBill.catchUp', { id });
+    budget.run('bill.pay', { billId: id, dueOn: budget.today });
+    expect(outlook()).toEqual([0, 70_000]);
+    const left = () =>
+      whatsComing(budget.ledger, budget.today).reduce((sum, each) => sum + each.leavesCents, 0);
+    const expected = left();
+    const repayment = {
+      personId: person.id,
+      date: budget.today,
+      destination: 'spend',
+      split: PRESET_SPLITS.balanced,
+    };
+    budget.run('repayment.log', { id: budget.newId(), amountCents: 30_000, ...repayment });
+    expect([outlook(), left()]).toEqual([[10_000, 40_000], expected]);
+  });
+
+  it('does not expect again what was paid ahead', () => {
+    const budget = sharing();
+    const [{ id: personId }] = budget.ledger.all('people');
+    const repayment = { personId, date: budget.today, destination: 'spend', split: PRESET_SPLITS.balanced };
+    budget.run('repayment.log', { id: budget.newId(), amountCents: 50_000, ...repayment });
+    const repaid = whatsComing(budget.ledger, budget.today).filter(({ repaidCents }) => repaidCents > 0);
+    expect(repaid).toMatchObject([{ start: '2027-03-05', repaidCents: 20_000 }]);
   });
 
   it('keeps from a repayment what the next rent will lack', () => {

@@ -7,14 +7,19 @@ import { activeJobs, isPayIrregular } from '@/core/features/jobs/standings';
 import { leftOverIn, type PeriodAhead } from './ahead';
 import { billMoney, billPlan } from './billMoney';
 
-/** The periods that start from today to `lastStart`. Each hands on to the next what a lean one will need. */
-export function periodsAhead(ledger: Ledger, today: Day, lastStart: Day): PeriodAhead[] {
+/**
+ * The periods that start from today to `lastStart`. Each hands on to the next what a lean one will need. `owedCents`
+ * is repaid by the first.
+ */
+export function periodsAhead(ledger: Ledger, today: Day, lastStart: Day, owedCents = 0): PeriodAhead[] {
   const { ahead, needed } = billPlan(ledger, today);
   let earlyCents = billMoney(ledger, today).setAside.reduce(
     (cents, held) => cents + (held.earlyCents ?? 0),
     0,
   );
+  const first = ahead.find(({ start }) => start >= today);
   return ahead
+    .map((period) => (period === first ? { ...period, repaidCents: period.repaidCents + owedCents } : period))
     .map((period, index) => {
       const before = earlyCents;
       const overCents = before + leftOverIn(period);

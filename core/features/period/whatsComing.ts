@@ -3,8 +3,9 @@ import type { Cents } from '@/core/basics/money/formatMoney';
 import { addDays, type Day } from '@/core/basics/time/day';
 import { type BillDue, unpaidBillsThrough } from '@/core/features/bills/unpaid';
 import type { Payday } from '@/core/features/jobs/comingPaydays';
+import { comingRepayments } from '@/core/features/tabs/comingRepayments';
 import { leftOverIn } from './ahead';
-import { DAYS_IN_VIEW } from './billMoney';
+import { billPlan, DAYS_IN_VIEW } from './billMoney';
 import { periodsAhead } from './outlook';
 import { safeToSpend } from './safeToSpend';
 
@@ -26,7 +27,8 @@ export interface ComingPeriod {
 /** The next five weeks of paydays and bills. */
 export const whatsComing = derive((ledger, today: Day): ComingPeriod[] => {
   const lastDay = addDays(today, DAYS_IN_VIEW);
-  const ahead = periodsAhead(ledger, today, lastDay);
+  const owedCents = comingRepayments(ledger)(billPlan(ledger, today).until);
+  const ahead = periodsAhead(ledger, today, lastDay, owedCents);
   const unpaid = unpaidBillsThrough(ledger, ahead.length > 0 ? addDays(ahead.at(-1)!.until, -1) : lastDay);
   const dueIn = (start: Day | null, until: Day | null): BillDue[] =>
     unpaid.filter(({ dueOn }) => dueOn >= (start ?? '') && (until === null || dueOn < until));

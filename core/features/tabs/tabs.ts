@@ -49,10 +49,14 @@ function stateOf(ledger: Ledger, { id }: Person, netCents: Cents): TabState {
   return nextSharedWith(ledger, id) && isRepayment(tabHistory(ledger, id)[0]!) ? 'ahead' : 'youOwe';
 }
 
+/** Items less repayments. */
+export const netOwedBy = (ledger: Ledger, personId: Id): Cents =>
+  (itemTotals(ledger).get(personId) ?? 0) - (repaidTotals(ledger).get(personId) ?? 0);
+
 export function tabOf(ledger: Ledger, person: Person): Tab {
   const itemsCents = itemTotals(ledger).get(person.id) ?? 0;
   const repaidCents = repaidTotals(ledger).get(person.id) ?? 0;
-  const netCents = itemsCents - repaidCents;
+  const netCents = netOwedBy(ledger, person.id);
   const state = stateOf(ledger, person, netCents);
   return { person, itemsCents, repaidCents, netCents, openCents: Math.abs(netCents), state };
 }
