@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
+import { AccountParts } from '@/components/statements/AccountParts';
 import { ColumnsStep } from '@/components/statements/ColumnsStep';
 import { DatesStep } from '@/components/statements/DatesStep';
 import { DoneStep } from '@/components/statements/DoneStep';
-import { IMPORT_TITLE } from '@/components/statements/importWords';
+import { IMPORT_TITLE, partNames } from '@/components/statements/importWords';
 import { PickStep } from '@/components/statements/PickStep';
 import { PreviewStep } from '@/components/statements/PreviewStep';
 import { useBatches } from '@/components/statements/useBatches';
@@ -18,7 +19,7 @@ import type { Preview } from '@/core/features/statements/previewImport';
 import { useBudget } from '@/src/store/budget';
 
 export default function Import(): ReactElement {
-  const { opened, pick, answer, close } = useStatementFile();
+  const { opened, pick, answer, showPart, finishPart, close } = useStatementFile();
   const { progress, runAll } = useBatches();
   const [isChoosingColumns, setChoosingColumns] = useState(false);
   const [done, setDone] = useState<{ name: ImportName; preview: Preview } | null>(null);
@@ -27,12 +28,13 @@ export default function Import(): ReactElement {
     // One that stops part way returns to the preview, which then offers only the rest.
     if (!(await runAll('statement.import', batches))) return;
     setDone({ name, preview });
-    close();
+    finishPart();
   }
 
   async function undo(name: ImportName): Promise<void> {
     if (!(await runAll('statement.undo', undoBatches(useBudget.getState().ledger, name)))) return;
     setDone(null);
+    close();
     showToast('Import undone');
   }
 
@@ -48,7 +50,12 @@ export default function Import(): ReactElement {
       </Screen>
     );
   }
-  if (done) return <DoneStep preview={done.preview} onUndo={() => void undo(done.name)} />;
+  if (done) {
+    const next = opened
+      ? { name: partNames(opened.reading.parts)[opened.part]!, open: () => setDone(null) }
+      : undefined;
+    return <DoneStep preview={done.preview} next={next} onUndo={() => void undo(done.name)} />;
+  }
 
   const problem = opened?.reading.problem;
   if (!opened?.reading.layout) {
@@ -76,13 +83,20 @@ export default function Import(): ReactElement {
       />
     );
   }
+  const { name, reading, part, imported } = opened;
   return (
     <PreviewStep
-      {...opened}
+      key={part}
+      name={name}
+      reading={reading.parts[part] ?? reading}
       onSwap={() => answer((said) => ({ ...said, swapped: !said.swapped }))}
       onColumns={() => setChoosingColumns(true)}
       onBack={close}
       onImport={(...started) => void bringIn(...started)}
-    />
+    >
+      {reading.parts.length > 0 && (
+        <AccountParts parts={reading.parts} shown={part} imported={imported} onShow={showPart} />
+      )}
+    </PreviewStep>
   );
 }

@@ -27,7 +27,14 @@ function summaryOf(preview: Preview): string {
   return parts.filter(Boolean).join(' ') || 'Your budget has this statement now.';
 }
 
-export function DoneStep({ preview, onUndo }: { preview: Preview; onUndo: () => void }): ReactElement {
+interface DoneStepProps {
+  preview: Preview;
+  /** Another account of the file that is still to import. */
+  next?: { name: string; open: () => void };
+  onUndo: () => void;
+}
+
+export function DoneStep({ preview, next, onUndo }: DoneStepProps): ReactElement {
   const ledger = useLedger();
   const today = useToday();
   const money = useMoney();
@@ -39,7 +46,8 @@ export function DoneStep({ preview, onUndo }: { preview: Preview; onUndo: () => 
       title={IMPORT_TITLE}
       footer={
         <>
-          <Button testID="import-done" label="Done" onPress={goBack} />
+          {next && <Button label={`Next: ${next.name}`} onPress={next.open} />}
+          <Button testID="import-done" kind={next ? 'secondary' : 'primary'} label="Done" onPress={goBack} />
           <Button kind="quiet" label="Undo this import" onPress={onUndo} />
         </>
       }
@@ -47,7 +55,7 @@ export function DoneStep({ preview, onUndo }: { preview: Preview; onUndo: () => 
       <EmptyState icon="checkmark-outline" title="Imported" body={summaryOf(preview)} />
       <HeroCard overline={cents < 0 ? 'Over by' : 'Safe to Spend now'} figure={money(Math.abs(cents))} />
       <Column gap="sm">
-        {questions > 0 && (
+        {questions > 0 && !next && (
           <MenuRow
             icon="help-circle-outline"
             title={`Answer ${countOf(questions, 'question')}`}

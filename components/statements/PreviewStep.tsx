@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ChipField } from '@/components/ui/Chips';
 import { Column } from '@/components/ui/Layout';
@@ -24,13 +24,15 @@ import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 import { Directions } from './Directions';
-import { FATE_WORDS } from './importWords';
+import { accountName, FATE_WORDS } from './importWords';
 import { LineGroup } from './LineGroup';
 import { Step } from './Step';
 
 interface PreviewStepProps {
   name: string;
   reading: Reading;
+  /** Above the preview. */
+  children: ReactNode;
   onSwap: () => void;
   onColumns: () => void;
   onBack: () => void;
@@ -40,6 +42,7 @@ interface PreviewStepProps {
 export function PreviewStep({
   name,
   reading,
+  children,
   onSwap,
   onColumns,
   onBack,
@@ -64,7 +67,7 @@ export function PreviewStep({
 
   const known = ledger.all('bankAccounts');
   const accounts = [
-    ...known.map((each) => ({ value: each.id, label: `${each.bankName} ${accountTitle(each)}`.trim() })),
+    ...known.map((each) => ({ value: each.id, label: accountName(each) })),
     ...ACCOUNT_TYPES.map((type) => {
       const label = accountTitle({ type, mask: '' });
       return { value: type, label: known.length > 0 ? `New ${label.toLowerCase()}` : label };
@@ -99,6 +102,7 @@ export function PreviewStep({
           </Text>
         )}
       </Column>
+      {children}
       {reading.lines.length > 0 && <Directions lines={reading.lines} onSwap={onSwap} />}
       <Column>
         <ListCard>

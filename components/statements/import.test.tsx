@@ -110,3 +110,20 @@ test('a PDF is told what to download, and a huge file is never read', async () =
   expect(screen.getByText(/over 20 MB/)).toBeOnTheScreen();
   expect(mockCopy.bytes).not.toHaveBeenCalled();
 });
+
+test('a file of two accounts is imported one account after the other', async () => {
+  await open();
+  await pick([
+    'Account,Date,Description,Amount',
+    'Checking 4821,01/13/2027,MOON CAFÉ #2,-10.00',
+    'Checking 4821,01/13/2027,ONLINE TRANSFER,-40.00',
+    'Savings 7730,01/13/2027,ONLINE TRANSFER,40.00',
+  ]);
+  expect(screen.getByLabelText('Checking ••4821')).toBeChecked();
+  await press('submit');
+  await press('Next: Savings ••7730');
+  expect(screen.getByLabelText(/^Transfers, .*, 1$/)).toBeOnTheScreen();
+  await press('submit');
+  expect(await screen.findByText('$222.00')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Next/)).toBeNull();
+});

@@ -1,7 +1,18 @@
 import type { IconName } from '@/components/ui/Icon';
+import { accountTitle } from '@/core/features/bank/figures';
 import type { Fate } from '@/core/features/bank/preview';
+import type { FileAccount, Reading } from '@/core/features/statements/read/reading';
 
 export const IMPORT_TITLE = 'Import a statement';
+
+export const accountName = (account: FileAccount): string =>
+  `${account.bankName} ${accountTitle(account)}`.trim();
+
+/** A name for each of a file's accounts, no two the same. */
+export function partNames(parts: Reading[]): string[] {
+  const names = parts.map(({ account }) => (account.mask ? accountTitle(account) : accountName(account)));
+  return names.map((name, at) => (names.indexOf(name) < at ? `${name} (${at + 1})` : name));
+}
 
 /** In the order that a preview lists them. */
 export const FATE_WORDS: Record<Fate, { icon: IconName; title: string; caption: string }> = {

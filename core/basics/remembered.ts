@@ -7,12 +7,19 @@ export function remembered<Input, Answer>(
   most = Infinity,
 ): (input: Input) => Answer {
   const answers = new Map<Input, Answer>();
+  // Inputs come in runs, such as the lines of one day.
+  let lastInput: unknown = answers;
+  let lastAnswer: Answer | undefined;
   return (input) => {
-    const known = answers.get(input);
-    if (known !== undefined || answers.has(input)) return known!;
-    if (answers.size >= most) answers.clear();
-    const answer = work(input);
-    answers.set(input, answer);
-    return answer;
+    if (input === lastInput) return lastAnswer!;
+    let answer = answers.get(input);
+    if (answer === undefined && !answers.has(input)) {
+      if (answers.size >= most) answers.clear();
+      answer = work(input);
+      answers.set(input, answer);
+    }
+    lastInput = input;
+    lastAnswer = answer;
+    return answer!;
   };
 }

@@ -1,12 +1,10 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import { remembered } from '@/core/basics/remembered';
-import { addDays, type Day, FIRST_DAY, isInRange } from './day';
+import { type Day, dayInMonth, dayOfMonth, isInRange } from './day';
 import { MONTH_NAMES } from './monthNames';
 
 export type DateOrder = 'mdy' | 'dmy' | 'ymd';
 
 const LONGEST = 60;
-const FIRST_TIME = Date.parse(FIRST_DAY);
 
 const WEEKDAY = '(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]* )?';
 const NTH = '(?:st|nd|rd|th)?';
@@ -20,20 +18,20 @@ const SPELLINGS = [
   '(\\d\\d?)([a-z]{3})(\\d{2,4})',
 ].map((spelling) => new RegExp(`^\\s*${WEEKDAY}${spelling}\\s*$`, 'i'));
 
-const isWord = (part: string): boolean => part > ':';
+/** Letters come after the digits. */
+const isWord = (part: string): boolean => part.charCodeAt(0) > 57;
 
 function dayFrom(year: string, month: string, date: string): Day | undefined {
-  const monthIndex = isWord(month)
+  const isNamed = isWord(month);
+  const monthIndex = isNamed
     ? MONTH_NAMES.findIndex((name) => name.toLowerCase().startsWith(month.toLowerCase()))
     : Number(month) - 1;
-  const isSound = year.length % 2 === 0 && date.length <= 2 && Number(date) > 0;
-  if (!isSound || monthIndex < 0 || monthIndex > 11 || (month.length > 2 && !isWord(month))) return undefined;
-  const fullYear = Number(year) + (year.length === 2 ? 2000 : 0);
-  const time = Date.UTC(fullYear, monthIndex, Number(date));
-  // February 30 would roll over into March.
-  if (time >= Date.UTC(fullYear, monthIndex + 1)) return undefined;
-  const day = addDays(FIRST_DAY, (time - FIRST_TIME) / millisecondsInDay);
-  return isInRange(day) ? day : undefined;
+  const nth = Number(date);
+  const isSound = year.length % 2 === 0 && date.length <= 2 && nth > 0 && nth <= 31;
+  if (!isSound || monthIndex < 0 || monthIndex > 11 || (month.length > 2 && !isNamed)) return undefined;
+  const day = dayInMonth((Number(year) + (year.length === 2 ? 2000 : 0)) * 12 + monthIndex, nth);
+  // February 30 would become February 28.
+  return isInRange(day) && (nth <= 28 || dayOfMonth(day) === nth) ? day : undefined;
 }
 
 function dayWritten(text: string, order: DateOrder): Day | undefined {

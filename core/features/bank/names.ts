@@ -5,15 +5,16 @@ import { NAMES_REMEMBERED } from './merchant';
 const SHORTEST_CUT_NAME = 6;
 const SHORTEST_NAME = 2;
 
-interface Spelling {
+export interface Spelling {
+  name: string;
   words: string[];
   /** The words run together. */
   letters: string;
 }
 
-const spellingOf = remembered((name: string): Spelling => {
+export const spellingOf = remembered((name: string): Spelling => {
   const words = foldText(name).match(/[^\s!-/:-@[-`{-~]+/g) ?? [];
-  return { words, letters: words.join('') };
+  return { name, words, letters: words.join('') };
 }, NAMES_REMEMBERED);
 
 /** Whether some words in a row spell the name, however it is spaced. */
@@ -31,13 +32,18 @@ function isIn({ letters }: Spelling, longer: Spelling): boolean {
   return at >= 0 && ((at === 0 && letters.length >= SHORTEST_CUT_NAME) || spells(longer.words, letters));
 }
 
-/** "Lunch at Chipotle" agrees with "Chipotle", "Wal-Mart" with "Walmart", and "Taco Bell" not with "Taco Loco". */
-export function namesAgree(a: string, b: string): boolean {
-  if (a === b) return a !== '';
-  const first = spellingOf(a);
-  const second = spellingOf(b);
-  return first.letters.length <= second.letters.length ? isIn(first, second) : isIn(second, first);
+function agree(a: Spelling, b: Spelling): boolean {
+  if (a.name === b.name) return a.name !== '';
+  return a.letters.length <= b.letters.length ? isIn(a, b) : isIn(b, a);
 }
+
+export function agreesWithAny(spelling: Spelling, others: readonly Spelling[]): boolean {
+  for (const other of others) if (agree(other, spelling)) return true;
+  return false;
+}
+
+/** "Lunch at Chipotle" agrees with "Chipotle", "Wal-Mart" with "Walmart", and "Taco Bell" not with "Taco Loco". */
+export const namesAgree = (a: string, b: string): boolean => agree(spellingOf(a), spellingOf(b));
 
 export function shareAWord(a: string, b: string): boolean {
   const others = spellingOf(b).words;

@@ -77,6 +77,20 @@ function uncross<Each extends Link>(pairs: Pairs<Each>, links: Each[], linksOf: 
   }
 }
 
+/** The links that share a side with another. Any other is a pair as it stands. */
+export function rivalsAmong<Each extends Link>(links: readonly Each[]): Set<Each> {
+  const first: Pairs<Each> = { ofLeft: new Map(), ofRight: new Map() };
+  const rivals = new Set<Each>();
+  for (const link of links) {
+    const onLeft = first.ofLeft.get(link.left);
+    const onRight = first.ofRight.get(link.right);
+    if (onLeft) rivals.add(onLeft).add(link);
+    if (onRight) rivals.add(onRight).add(link);
+    make(first, link);
+  }
+  return rivals;
+}
+
 /** Pairs one to one: the best rank first, then the nearest day, and as many as can be. The order given is of no account. */
 export function pairUp<Each extends Link>(links: readonly Each[]): Each[] {
   const pairs: Pairs<Each> = { ofLeft: new Map(), ofRight: new Map() };

@@ -3,12 +3,13 @@ import type { Id } from '@/core/basics/ids';
 import type { RowSource } from '@/core/basics/ledger/tables';
 import { remembered } from '@/core/basics/remembered';
 import { compareText } from '@/core/basics/text/compareText';
-import { addDays, FIRST_DAY, LAST_DAY } from '@/core/basics/time/day';
+import { addDays, type Day, FIRST_DAY, LAST_DAY } from '@/core/basics/time/day';
 import { type Candidate, candidatesIn } from './candidates';
-import { type Link, pairUp, spareRights } from './pairUp';
+import { type Link, pairUp, rivalsAmong, spareRights } from './pairUp';
 import type { BankRow } from './records';
 import { bestFirst, RANKS } from './sameMoney';
 import { type Entry, paymentBy } from './sides';
+import { type Surroundings, surroundingsIn, type Typed } from './surroundings';
 
 /** Pairs further than this from what is new are settled, which keeps the cost the same however long the history. */
 const REACH_DAYS = 14;
@@ -41,54 +42,69 @@ function rankOf({ row, verdict, rank, isTypedLater }: Candidate): number | undef
 
 const isMade = ({ entry, row }: Candidate): boolean => row.outcome === 'joined' && row.entryId === entry.id;
 
+/** The days in which pairs can be rearranged. */
+function reachOf(arrived: readonly { date: Day }[]): { from: Day; to: Day } {
+  let [first, last] = [LAST_DAY, FIRST_DAY];
+  for (const { date } of arrived) {
+    if (date < first) first = date;
+    if (date > last) last = date;
+  }
+  return { from: addDays(first, -REACH_DAYS), to: addDays(last, REACH_DAYS) };
+}
+
 /** Every pair that what has arrived could make, and those that it could push aside. */
 function candidatesAround(
   source: RowSource,
   { entries = [], rows = [], unsaved = [], bills = [] }: Arrivals,
+  around: Surroundings,
 ): Candidate[] {
-  const toVisit: (Entry | BankRow)[] = [...entries, ...rows];
-  let [first, last] = [LAST_DAY, FIRST_DAY];
-  for (const { date } of toVisit.concat(unsaved)) {
-    if (date < first) first = date;
-    if (date > last) last = date;
-  }
-  const [firstDay, lastDay] = [addDays(first, -REACH_DAYS), addDays(last, REACH_DAYS)];
-  const candidates = candidatesIn(source, bills);
+  const toVisit: (Typed | BankRow)[] = [...entries.flatMap((entry) => around.typedOf(entry) ?? []), ...rows];
+  const candidates = candidatesIn(source, around, bills);
   const ofRow = remembered(candidates.ofRow);
+  let reach: ReturnType<typeof reachOf> | undefined;
 
   /** Not joined to an entry that the user confirmed or edited, or that pays a bill. */
   function isAvailable(row: BankRow | undefined): boolean {
     if (row?.outcome !== 'joined') return true;
-    if (row.date < firstDay || row.date > lastDay) return false;
+    reach ??= reachOf([...entries, ...rows, ...unsaved]);
+    if (row.date < reach.from || row.date > reach.to) return false;
     const own = ofRow(row).find(isMade);
     return own?.verdict === 'same' && !paymentBy(source, own.entry);
   }
 
-  const found = new Map<string, Candidate>();
   function take(candidate: Candidate): boolean {
-    const { entry, row } = candidate;
-    if (!isAvailable(row) || !isAvailable(candidates.joinedRow(entry))) return false;
-    found.set(entry.id + row.id, candidate);
-    toVisit.push(entry);
+    if (!isAvailable(candidate.row) || !isAvailable(candidate.typed.joined)) return false;
+    toVisit.push(candidate.typed);
     return true;
   }
-  for (const row of unsaved) candidates.ofRow(row).forEach(take);
+  const ofUnsaved: Candidate[] = [];
+  const keep = (candidate: Candidate): unknown => take(candidate) && ofUnsaved.push(candidate);
+  unsaved.forEach((row) => candidates.ofRow(row).forEach(keep));
 
+  // A stored line's pair is met from both of its sides.
+  const ofStored = new Map<string, Candidate>();
   const seen = new Set<Id>();
   for (const next of toVisit) {
-    if (seen.has(next.id)) continue;
-    seen.add(next.id);
+    const { id } = 'outcome' in next ? next : next.entry;
+    if (seen.has(id)) continue;
+    seen.add(id);
     for (const candidate of 'outcome' in next ? ofRow(next) : candidates.ofEntry(next)) {
-      const { row } = candidate;
-      if (take(candidate) && (rankOf(candidate) !== undefined || row.outcome === 'joined')) toVisit.push(row);
+      if (!take(candidate)) continue;
+      const { entry, row } = candidate;
+      ofStored.set(entry.id + row.id, candidate);
+      if (rankOf(candidate) !== undefined || row.outcome === 'joined') toVisit.push(row);
     }
   }
-  return [...found.values()];
+  return [...ofUnsaved, ...ofStored.values()];
 }
 
 /** Works out who joins whom around what has arrived, so that the order of arrival makes no difference. */
-export function planMatches(source: RowSource, arrivals: Arrivals): MatchPlan {
-  const found = candidatesAround(source, arrivals);
+export function planMatches(
+  source: RowSource,
+  arrivals: Arrivals,
+  around = surroundingsIn(source),
+): MatchPlan {
+  const found = candidatesAround(source, arrivals, around);
   const links: (Link & { candidate: Candidate })[] = [];
   for (const candidate of found) {
     const { entry, row, isTypedLater } = candidate;
@@ -100,12 +116,14 @@ export function planMatches(source: RowSource, arrivals: Arrivals): MatchPlan {
     const isFixed = row.outcome === 'history';
     links.push({ left: entry.id, right: row.id, rank, daysApart, made, isFixed, candidate });
   }
-  const pairs = pairUp(links);
-  const kept = new Set(pairs);
-  const parts = links.filter((link) => link.made && !kept.has(link));
+  const rivals = rivalsAmong(links);
+  const winners = new Set(pairUp([...rivals]));
+  const stands = (link: (typeof links)[number]): boolean => !rivals.has(link) || winners.has(link);
+  const pairs = links.filter(stands);
+  const parts = links.filter((link) => link.made && !stands(link));
   const paired = new Set<Id>();
   for (const { left, right } of pairs) paired.add(left).add(right);
-  const spare = spareRights(links, pairs);
+  const spare = spareRights([...rivals], [...winners]);
   const byIds = (a: Candidate, b: Candidate): number =>
     compareText(a.row.id, b.row.id) || compareText(a.entry.id, b.entry.id);
 

@@ -1,10 +1,12 @@
 import type { Id } from '@/core/basics/ids';
 import type { RowSource } from '@/core/basics/ledger/tables';
+import { remembered } from '@/core/basics/remembered';
 import { billClaimOf, billsOf } from './billMatch';
 import { planMatches } from './planMatches';
 import type { BankRow } from './records';
 import { findRepeats } from './repeats';
 import { newRow, type Statement } from './statement';
+import type { Surroundings } from './surroundings';
 import { historyKeptFrom } from './takeIn';
 import { isTransfer } from './transfers';
 
@@ -12,11 +14,11 @@ import { isTransfer } from './transfers';
 export type Fate = 'new' | 'deposit' | 'history' | 'repeat' | 'joined' | 'asked' | 'bill' | 'transfer';
 
 /** What `takeInLines` would make of each line of a file, by the same rules. It writes nothing. */
-export function previewLines(source: RowSource, statement: Statement): Fate[] {
+export function previewLines(source: RowSource, statement: Statement, around: Surroundings): Fate[] {
   // A line's id is its place in the file.
   const rows = statement.lines.map((line, index) => newRow(statement, line, String(index)));
   const bills = billsOf(source, statement.billIds);
-  const repeats = findRepeats(source, statement, rows);
+  const repeats = findRepeats(source, statement, rows, [], around);
   const keptFrom = historyKeptFrom(statement);
   const unsaved: BankRow[] = [];
   /** Stored lines of history that the file makes count, which are then among the unsaved ones. */
@@ -36,11 +38,11 @@ export function previewLines(source: RowSource, statement: Statement): Fate[] {
   }
   const fates = rows.map(fateAlone);
 
-  const rest: RowSource = {
-    peek: source.peek,
-    where: (table, field, value) => source.where(table, field, value).filter(({ id }) => !counted.has(id)),
+  const rest: Surroundings = {
+    ...around,
+    rowsNear: remembered((day) => around.rowsNear(day).filter(({ id }) => !counted.has(id))),
   };
-  const { joins, asks } = planMatches(counted.size > 0 ? rest : source, { unsaved, bills });
+  const { joins, asks } = planMatches(source, { unsaved, bills }, counted.size > 0 ? rest : around);
   for (const [pairs, fate] of [
     [asks, 'asked'],
     [joins, 'joined'],

@@ -5,12 +5,13 @@ import { remembered } from '@/core/basics/remembered';
 import { compareText } from '@/core/basics/text/compareText';
 import { type Day, daysBetween } from '@/core/basics/time/day';
 import { namesAgree, shareAWord } from './names';
-import { live, nearEachDay } from './nearby';
+import { live } from './nearby';
 import { type Link, pairUp } from './pairUp';
 import { type BankAccount, type BankRow, stands } from './records';
 import { haveOneNumber } from './sameAccount';
 import { hasTip, isCommonPrice, JOIN_DAYS, RANKS } from './sameMoney';
 import type { Statement } from './statement';
+import { surroundingsIn } from './surroundings';
 import { TRANSFER_DAYS } from './transfers';
 
 /** A wallet's payment shows again at the bank that funded it, as "VENMO". A line that is a transfer funds no other. */
@@ -26,12 +27,10 @@ export function findRepeats(
   rows: RowSource,
   { account, feed, covers }: Statement,
   fresh: readonly BankRow[],
-  recognised: readonly Id[] = [],
+  recognised: readonly Id[],
+  { rowsNear } = surroundingsIn(rows),
 ): Map<Id, BankRow> {
   const accountOf = remembered((id: Id) => live(rows, 'bankAccounts', id));
-  const storedNear = nearEachDay(TRANSFER_DAYS, (day) =>
-    rows.where('bankRows', 'date', day).filter((row) => stands(row) && !row.feeds.includes(feed)),
-  );
 
   function rankOf(row: BankRow, stored: BankRow, daysApart: number): number | undefined {
     const itsAccount = accountOf(stored.accountId);
@@ -53,13 +52,14 @@ export function findRepeats(
 
   const links: (Link & { stored: BankRow })[] = [];
   for (const row of fresh) {
-    for (const stored of storedNear(row.date)) {
+    for (const stored of rowsNear(row.date)) {
       const isClose =
         stored.amountCents === row.amountCents ||
         (stored.pending && hasTip(stored.amountCents, row.amountCents));
-      if (!isClose || stored.direction !== row.direction) continue;
+      if (!isClose || stored.direction !== row.direction || !stands(stored) || stored.feeds.includes(feed))
+        continue;
       const daysApart = Math.abs(daysBetween(stored.date, row.date));
-      const rank = rankOf(row, stored, daysApart);
+      const rank = daysApart > TRANSFER_DAYS ? undefined : rankOf(row, stored, daysApart);
       if (rank !== undefined) links.push({ left: row.id, right: stored.id, rank, daysApart, stored });
     }
   }

@@ -64,6 +64,8 @@ const isTipped = (typed: Money, real: Money): boolean =>
 export interface Reach {
   leastCents: Cents;
   mostCents: Cents;
+  /** How far off the amount can be when the names differ. */
+  unnamedCents: Cents;
   days: number;
 }
 
@@ -75,6 +77,7 @@ export function reachOf({ kind, amountCents }: Money): Reach {
   return {
     leastCents: Math.min(amountCents - rounding, isLoose ? amountCents >> 1 : amountCents),
     mostCents: Math.max(amountCents + rounding, isLoose ? 2 * amountCents : withTip(amountCents)),
+    unnamedCents: kind === 'paycheck' ? amountCents : rounding,
     days: kind === 'bill' ? MOST_DAYS_LATE : kind === 'paycheck' ? PAY_DAYS_LATE : JOIN_DAYS,
   };
 }
@@ -129,23 +132,21 @@ function findingFor(typed: Money, real: Money, isNamed: boolean, daysApart: numb
     : undefined;
 }
 
-function shareAName(typed: Money, real: Money): boolean {
-  for (const name of typed.names) for (const other of real.names) if (namesAgree(name, other)) return true;
-  return false;
-}
-
-/** The one rule for whether what the user entered is the same money as `real`, which goes the same way. */
-export function compareMoney(typed: Money, real: Money): Likeness | undefined {
-  const { leastCents, mostCents, days } = reachOf(typed);
-  if (real.amountCents > mostCents || mostCentsOf(real) < leastCents) return undefined;
-  const isNamed = shareAName(typed, real);
-  // With no name to go by, only a paycheck can be a dollar off.
-  if (!isNamed && typed.kind !== 'paycheck' && Math.abs(typed.amountCents - real.amountCents) >= 100)
-    return undefined;
+/** `compareMoney`, for one who knows whether the two share a name. */
+export function compareNamed(typed: Money, real: Money, isNamed: boolean): Likeness | undefined {
   const daysFrom = (day: Day): number => Math.abs(daysBetween(day, real.date));
   const daysApart = Math.min(daysFrom(typed.date), typed.dueOn ? daysFrom(typed.dueOn) : Infinity);
-  const found = daysApart <= days ? findingFor(typed, real, isNamed, daysApart) : undefined;
+  const { leastCents, mostCents, days } = reachOf(typed);
+  if (real.amountCents > mostCents || mostCentsOf(real) < leastCents || daysApart > days) return undefined;
+  const found = findingFor(typed, real, isNamed, daysApart);
   return found && { verdict: found[0], rank: found[1], daysApart };
 }
+
+const shareAName = (typed: Money, real: Money): boolean =>
+  typed.names.some((name) => real.names.some((other) => namesAgree(name, other)));
+
+/** The one rule for whether what the user entered is the same money as `real`, which goes the same way. */
+export const compareMoney = (typed: Money, real: Money): Likeness | undefined =>
+  compareNamed(typed, real, shareAName(typed, real));
 
 export const bestFirst = (a: Likeness, b: Likeness): number => a.rank - b.rank || a.daysApart - b.daysApart;

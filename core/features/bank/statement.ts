@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { dayField } from '@/core/basics/commands/fields';
 import type { Id } from '@/core/basics/ids';
 import { MAX_CENTS } from '@/core/basics/money/parseAmount';
+import { remembered } from '@/core/basics/remembered';
 import { CATEGORIES } from '@/core/features/spending/records';
 import { cleanText } from '@/core/basics/text/cleanText';
 import type { Day } from '@/core/basics/time/day';
@@ -62,6 +63,10 @@ export interface Statement {
   billIds: readonly Id[];
 }
 
+// Rows are never changed in place, so a file's thousands can share these.
+const NO_IDS: Id[] = [];
+const shownOnlyBy = remembered((feed: string) => [feed], 1);
+
 /** Counted, but not yet given an entry. */
 export function newRow({ account, feed }: Statement, line: Line, id: Id): BankRow {
   return {
@@ -76,13 +81,13 @@ export function newRow({ account, feed }: Statement, line: Line, id: Id): BankRo
     category: line.category,
     purpose: line.purpose,
     pending: line.pending,
-    feeds: [feed],
+    feeds: shownOnlyBy(feed),
     shownOn: null,
     outcome: line.direction === 'debit' ? 'imported' : 'waiting',
     entryId: null,
     typedCents: null,
     typedOn: null,
-    apartFrom: [],
+    apartFrom: NO_IDS,
     partnerId: null,
     move: null,
     question: null,

@@ -22,5 +22,7 @@ export function accountFor(ledger: Ledger, file: FileAccount, { lines }: Prepare
   const busy = new Set(
     days.flatMap((day) => ledger.where('bankRows', 'date', day).map((row) => row.accountId)),
   );
-  return possible.find(({ id, type, status }) => status === 'file' && type === file.type && !busy.has(id));
+  return possible
+    .filter(({ bankName }) => !bankName || !file.bankName || bankName === file.bankName)
+    .find(({ id, type, status }) => status === 'file' && type === file.type && !busy.has(id));
 }

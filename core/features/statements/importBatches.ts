@@ -36,8 +36,8 @@ export function importBatches(
   const usefulFrom = addMonths(today, -HISTORY.months);
   const history = old.filter(({ date }) => date >= usefulFrom).slice(-HISTORY.lines);
 
-  const lines = [...history, ...recent].map((fileLine, index) => {
-    const { date, direction, amountCents, merchant, merchantKey, purpose } = lineOf(fileLine, index);
+  const lines = [...history, ...recent].map((fileLine) => {
+    const { date, direction, amountCents, merchant, merchantKey, purpose } = lineOf(fileLine);
     const category = chosenBefore(merchant) ?? guess(fileLine.category) ?? guess(merchant) ?? 'other';
     const formerKey = formerKeyOf(fileLine.descriptor).slice(0, NAME_LIMIT);
     const line = { date, direction, amountCents, merchant, category, purpose };

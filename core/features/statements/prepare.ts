@@ -19,18 +19,14 @@ export interface Prepared extends Required<Pick<Statement, 'covers' | 'countsFro
   future: FileLine[];
 }
 
-/** Gives lines as the bank rules take them, with no category yet. */
-export function lineReader(
-  ledger: Ledger,
-  reading: Reading,
-  today: Day,
-): (line: FileLine, index: number) => Line {
+/** Gives lines as the bank rules take them, with no id or category yet. */
+export function lineReader(ledger: Ledger, reading: Reading, today: Day): (line: FileLine) => Line {
   const masks = [reading.account, ...ledger.all('bankAccounts')].map(({ mask }) => mask).filter(Boolean);
   const wordingOf = wordingReader();
-  return (line, index) => {
+  return (line) => {
     const { name, key, purposeOf } = wordingOf(line.descriptor);
     return {
-      bankTxnId: String(index),
+      bankTxnId: '',
       replacesTxnId: null,
       direction: line.amountCents < 0 ? 'debit' : 'credit',
       amountCents: Math.abs(line.amountCents),
@@ -56,7 +52,7 @@ export function prepare(ledger: Ledger, reading: Reading, today: Day): Prepared 
   const future: FileLine[] = [];
   for (const day of days) {
     const part = day < keptFrom ? old : day <= lastDay ? recent : future;
-    for (const line of byDay.get(day)!) part.push(line);
+    byDay.get(day)!.forEach((line) => part.push(line));
   }
   const lines = recent.map(lineReader(ledger, reading, today));
   const from = days[0] && days[0] < today ? days[0] : today;

@@ -3,6 +3,7 @@ import type { Day } from '@/core/basics/time/day';
 import { payableBillIds } from '@/core/features/bank/figures';
 import { type Fate, previewLines } from '@/core/features/bank/preview';
 import type { BankAccount } from '@/core/features/bank/records';
+import { budgetSurroundings } from './budgetSurroundings';
 import type { Prepared } from './prepare';
 import type { FileLine } from './read/reading';
 
@@ -12,7 +13,8 @@ export type Preview = Record<Fate, FileLine[]>;
 export function previewImport(ledger: Ledger, prepared: Prepared, account: BankAccount, today: Day): Preview {
   const { covers, countsFrom, lines, recent, old } = prepared;
   const billIds = payableBillIds(ledger, today);
-  const fates = previewLines(ledger, { account, feed: 'preview', covers, countsFrom, lines, billIds });
+  const statement = { account, feed: 'preview', covers, countsFrom, lines, billIds };
+  const fates = previewLines(ledger, statement, budgetSurroundings(ledger, today));
   const preview: Preview = {
     new: [],
     deposit: [],

@@ -201,3 +201,17 @@ test.each([
     { date: '2027-01-14', amountCents: -1250 },
   ]);
 });
+
+test('a spreadsheet’s day numbers are dates under a heading that says so, and nowhere else', () => {
+  const rows = ['46400,46032,A,-1.00', '46401.75,46033,B,-46032', '01/15/2027,46034,C,-3.00'];
+  expect(read(['Posting Date,Check,Payee,Amount', ...rows]).lines).toMatchObject([
+    { date: '2027-01-13' },
+    { date: '2027-01-14', amountCents: -4603200 },
+    { date: '2027-01-15' },
+  ]);
+  const unnamed = ['A,B,Payee,Amount', ...rows.slice(0, 2)];
+  const { problem, layout } = read(unnamed);
+  expect(problem.message).toMatch(/a full date/);
+  const columns = { date: 1, description: 2, amount: 3 };
+  expect(read(unnamed, { [layout.key]: { columns } }).lines[0].date).toBe('2026-01-10');
+});

@@ -1,25 +1,17 @@
 import { type DateOrder, dayReader, parseDay } from '@/core/basics/time/parseDay';
+import { accountReading } from './read/accountReading';
+import { byAccount, toldApart, typeIn } from './read/accounts';
 import { cellAt, type Columns, findColumns, isComplete, sampleOf, spreadOf } from './read/columns';
 import { csvTable } from './read/csvTable';
 import { isDay, possibleOrders } from './read/days';
 import { waysOf } from './read/direction';
-import { accountOf, fileLine, paysCard } from './read/fileLine';
 import { FILE_MESSAGES, refusalOf, textOf } from './read/fileText';
 import { plainHeading } from './read/headings';
 import { isOfx, ofxTable } from './read/ofxTable';
-import {
-  type Answers,
-  type FileLine,
-  type Layout,
-  type Problem,
-  type Reading,
-  type Skipped,
-  type Table,
-  unread,
-} from './read/reading';
-import { type Settled, settledRows, skippedForDirection } from './read/settled';
+import { type Answers, type Layout, type Problem, type Reading, type Table, unread } from './read/reading';
+import { datedColumns, spellSerials } from './read/serials';
+import { type Settled, settledRows, type SortedRows } from './read/settled';
 import { widthsOf } from './read/shifted';
-import { partialTopUps } from './read/topUps';
 
 const fileProblem = (message: string): Reading => unread({ kind: 'file', message });
 
@@ -58,9 +50,11 @@ function datesProblem(cells: string[], orders: DateOrder[]): Problem {
 const DATES_TRIED = 60;
 
 function readTable(table: Table, known: Record<string, Answers>): Reading {
+  spellSerials(table, datedColumns(table));
   const sample = sampleOf(table.rows);
   const key = table.headings.map((heading, at) => plainHeading(heading) || isDay(sample[0]?.[at])).join();
   const answers = known[key] ?? {};
+  if (answers.columns?.date !== undefined) spellSerials(table, [answers.columns.date]);
   const columns = findColumns(table, sample, answers.columns);
   const layout = layoutOf(key, table, sample, columns);
   if (!isComplete(columns)) return unread(columnsProblem(columns), layout);
@@ -71,34 +65,24 @@ function readTable(table: Table, known: Record<string, Answers>): Reading {
   const order = orders.length > 1 ? orders.find((each) => each === answers.dateOrder) : orders[0];
   if (!order) return unread(datesProblem(dates, orders), layout);
 
-  const { settled, skipped, topUps } = settledRows(
-    table.rows,
-    widthsOf(table.headings, sample),
-    columns,
-    dayReader(order),
-  );
-  const rows: Settled[] = [];
-  const lines: FileLine[] = [];
-  const unclear: Skipped[] = [];
-  waysOf(settled, columns).forEach((way, at) => {
-    const row = settled[at]!;
-    if (!way) return void unclear.push(skippedForDirection(row));
-    rows.push(row);
-    lines.push(fileLine(row, answers.swapped ? -way : way, columns));
+  const accounts = byAccount(settledRows(table, widthsOf(table.headings, sample), columns, dayReader(order)));
+  const isCard = ({ settled }: SortedRows): boolean => typeIn(settled[0]?.account ?? '') === 'card';
+  // An account with few lines has too little to go by, but a card may have signs of its own.
+  const ofBanks = ([] as Settled[]).concat(...accounts.map((rows) => (isCard(rows) ? [] : rows.settled)));
+  const parts = accounts.map((rows): Reading => {
+    const ways = waysOf(rows.settled, isCard(rows) ? rows.settled : ofBanks, columns);
+    const reading = accountReading(rows, answers.swapped ? ways.map((way) => -way) : ways, columns);
+    const named = { ...reading.account, bankName: table.bankName };
+    const account = accounts.length > 1 ? toldApart(named, rows.settled[0]!.account) : named;
+    return { ...reading, account, parts: [], layout, problem: null };
   });
-  const account = { ...accountOf(lines, rows, columns), ...table.account };
-  if (account.type === 'card') {
-    lines.forEach((line, at) => (line.isOwnTransfer ||= paysCard(line, rows[at]!)));
-  }
-  const partial = account.type === 'wallet' ? partialTopUps(topUps, lines) : [];
-  const taken = new Set(partial.map(({ asSkipped }) => asSkipped));
+  if (parts.length === 1) return parts[0]!;
   return {
-    lines,
-    topUps: partial.map((row) => ({ ...fileLine(row, 1, columns), isOwnTransfer: true })),
-    skipped: skipped.filter((each) => !taken.has(each)).concat(unclear),
-    account,
-    layout,
-    problem: null,
+    ...parts[0]!,
+    lines: parts.flatMap(({ lines }) => lines),
+    topUps: parts.flatMap(({ topUps }) => topUps),
+    skipped: parts.flatMap(({ skipped }) => skipped),
+    parts,
   };
 }
 

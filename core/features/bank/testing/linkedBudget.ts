@@ -7,6 +7,7 @@ import { importPage } from '../importPage';
 import { previewLines } from '../preview';
 import { openQuestions } from '../questions';
 import { readLine } from '../statement';
+import { surroundingsIn } from '../surroundings';
 import { takeBackLines } from '../takeBack';
 import { takeInLines } from '../takeIn';
 
@@ -93,7 +94,7 @@ export function linkedBudget(options = {}) {
         billIds: all('bills').map((bill) => bill.id),
         ...fields,
       };
-      const fates = previewLines(budget.ledger, { ...statement, lines });
+      const fates = previewLines(budget.ledger, { ...statement, lines }, surroundingsIn(budget.ledger));
       const inBatches = (take) => {
         for (let at = 0; at < lines.length; at += batch)
           budget.change((rows) => take(rows, { ...statement, lines: lines.slice(at, at + batch) }));

@@ -20,6 +20,8 @@ export interface Columns extends MainColumns {
   currency?: number;
   category?: number;
   account?: number;
+  /** Those that say which account a row is of. */
+  accountLabels: number[];
   isWallet: boolean;
 }
 
@@ -161,6 +163,8 @@ export function findColumns(table: Table, sample: string[][], chosen?: MainColum
     currency: named('currency')[0],
     category: named('category')[0],
     account: named('account')[0],
+    // A card numbers each of its holders, and sends them one bill.
+    accountLabels: named('holder').length > 0 ? [] : named('accountLabel'),
     isWallet: named('wallet').length > 0 || (from !== undefined && to !== undefined),
     ...(isNamed ? money : unnamedMoney(table, sample, contents)),
   };

@@ -12,6 +12,8 @@ const TOP_ROWS = 40;
 const TOP_CHARACTERS = 20_000;
 const LONGEST_CELL = 1000;
 const MOST_REPAIRS = 3;
+/** `="0042"`, quoted or not, which a bank writes to stop a spreadsheet from changing a value. */
+const SHIELDED_CELL = /(^|[,;\t])(?:"=""([^"\n]{0,200})"""|="([^"\n]{0,200})")/gm;
 
 const parse = (text: string, delimiter: string, preview: number): Papa.ParseResult<string[]> =>
   Papa.parse<string[]>(text, { delimiter, preview, newline: '\n' });
@@ -67,7 +69,7 @@ function headingRowOf(rows: string[][]): number {
 
 /** Undefined when the file has too many rows. */
 export function csvTable(fileText: string): Table | undefined {
-  const text = fileText
+  const text = (fileText.includes('="') ? fileText.replace(SHIELDED_CELL, '$1"$2$3"') : fileText)
     .replace(/\r(?!\n)/g, '\n')
     .replace(/([,;|]) "/g, '$1"')
     .trimEnd();
@@ -79,5 +81,5 @@ export function csvTable(fileText: string): Table | undefined {
   const at = headingRowOf(rows);
   const width = Math.max(0, ...rows.slice(0, TOP_ROWS).map((row) => row.length));
   const headings = rows[at]?.map((cell) => cell.trim()) ?? new Array<string>(width).fill('');
-  return { headings, rows: rows.slice(at + 1) };
+  return { headings, rows: rows.slice(at + 1), titles: rows.slice(0, Math.max(0, at)), bankName: '' };
 }

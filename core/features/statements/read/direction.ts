@@ -31,9 +31,10 @@ function balanceWays(rows: Settled[], { balance }: Columns): Way[] {
 }
 
 /** For amounts without signs: a label, a plus, the balance, and last the row's own words. */
-function unsignedWays(rows: Settled[], columns: Columns): Way[] {
-  const isMarked = ({ cells }: Settled): boolean => /^\s*\+|cr?\s*$/i.test(cells[columns.amount!]!);
-  if (rows.some(isMarked)) return rows.map((row) => (isMarked(row) ? 1 : -1));
+function unsignedWays(rows: Settled[], alike: Settled[], columns: Columns): Way[] {
+  // As in `+12.50` and `12.50 CR`.
+  const isMarked = ({ cells }: Settled): boolean => /[+c]/i.test(cells[columns.amount!]!);
+  if (alike.some(isMarked)) return rows.map((row) => (isMarked(row) ? 1 : -1));
   const labels = rows.map((row) => row.labels.way);
   if (labels.every(Boolean)) return labels;
   const isCard = !rows.some((row) => row.labels.isBanks);
@@ -57,19 +58,22 @@ function arePurchasesPositive(rows: Settled[], columns: Columns): boolean {
   return sum(rows.map((row) => way(row) * Math.sign(row.cents))) < 0;
 }
 
-/** Which way the money went in each row. The sign alone does not say, and banks disagree. */
-export function waysOf(rows: Settled[], columns: Columns): Way[] {
+/**
+ * Which way the money went in each row. The sign alone does not say, and banks disagree. `alike` holds these rows and
+ * any others that the file writes in the same way.
+ */
+export function waysOf(rows: Settled[], alike: Settled[], columns: Columns): Way[] {
   if (columns.amount === undefined) {
     // Some banks sign a whole column. An amount against its column's habit is a reversal.
-    const [out, into] = ['out', 'in'].map((side) => usualSign(rows.filter((row) => row.side === side)) || 1);
+    const [out, into] = ['out', 'in'].map((side) => usualSign(alike.filter((row) => row.side === side)) || 1);
     return rows.map(({ side, cents }) => Math.sign(cents) * (side === 'out' ? -out! : into!));
   }
-  const voters = rows.slice(0, VOTING_ROWS);
+  const voters = alike.slice(0, VOTING_ROWS);
   const labelled = (way: Way): Settled[] => voters.filter((row) => row.labels.way === way);
   const hasSigns =
-    rows.some(({ cents }) => cents < 0) && !(usualSign(labelled(1)) > 0 && usualSign(labelled(-1)) > 0);
+    alike.some(({ cents }) => cents < 0) && !(usualSign(labelled(1)) > 0 && usualSign(labelled(-1)) > 0);
   if (!hasSigns && !(columns.isWallet && labelled(-1).length === 0)) {
-    return unsignedWays(rows, columns).map((way, at) => way * Math.sign(rows[at]!.cents));
+    return unsignedWays(rows, alike, columns).map((way, at) => way * Math.sign(rows[at]!.cents));
   }
   const sign = arePurchasesPositive(voters, columns) ? -1 : 1;
   return rows.map(({ cents }) => sign * Math.sign(cents));

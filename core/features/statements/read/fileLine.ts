@@ -1,6 +1,6 @@
 import { unwrap } from '@/core/features/bank/merchants/wrappers';
 import { cellAt, type Columns } from './columns';
-import type { FileAccount, FileLine } from './reading';
+import type { FileLine } from './reading';
 import { unescaped } from './unescaped';
 import type { Settled } from './settled';
 
@@ -38,17 +38,3 @@ export function fileLine(row: Settled, way: number, columns: Columns): FileLine 
 /** On a card, money in that is called a payment came from the user's own account. */
 export const paysCard = (line: FileLine, { labels }: Settled): boolean =>
   line.amountCents > 0 && CARD_PAYMENT.test(`${line.descriptor} ${labels.kind} ${line.category}`);
-
-const THANKED =
-  /thank you|^(autopay|payment)( received)?$|\b(mobile|online|autopay|internet) (pymt|payment)$/i;
-
-/** A card counts purchases as positive, or thanks its holder for paying. */
-export function accountOf(lines: FileLine[], rows: Settled[], columns: Columns): FileAccount {
-  const isCard = lines.some(
-    (line, at) =>
-      line.amountCents > 0 &&
-      ((columns.amount !== undefined && rows[at]!.cents < 0) || THANKED.test(line.descriptor)),
-  );
-  const mask = /(\d{4})\D*$/.exec(cellAt(rows[0]?.cells ?? [], columns.account).slice(-20))?.[1] ?? '';
-  return { type: columns.isWallet ? 'wallet' : isCard ? 'card' : 'checking', mask, bankName: '' };
-}

@@ -30,13 +30,12 @@ export function refusalOf(bytes: Uint8Array): string | undefined {
 
 /** Digits, and the signs that go with them. A full-width comma is left, so that it parts no cells. */
 const WIDE_FIGURES = /[\uff04\uff0d-\uff19]/g;
-/** `="0042"`, quoted or not, which a bank writes to stop a spreadsheet from changing a value. */
-const SHIELDED_CELL = /(^|[,;\t])(?:"=""([^"\n]{0,200})"""|="([^"\n]{0,200})")/gm;
 
 /** Banks that do not write UTF-8 write Windows-1252. A byte order mark overrules both. */
 export function textOf(bytes: Uint8Array): string {
   const text = legacyHookDecode(bytes);
-  return (text.includes('\ufffd') ? legacyHookDecode(bytes, 'windows-1252') : text)
-    .replace(WIDE_FIGURES, (wide) => wide.normalize('NFKC'))
-    .replace(SHIELDED_CELL, '$1"$2$3"');
+  return (text.includes('\ufffd') ? legacyHookDecode(bytes, 'windows-1252') : text).replace(
+    WIDE_FIGURES,
+    (wide) => wide.normalize('NFKC'),
+  );
 }

@@ -37,6 +37,9 @@ const MEANINGS = {
   currency: [/^(billing )?(currency|ccy)( code)?$/],
   category: [/^(category|classification)$/, /\bcategory\b(?! code)/],
   account: [/^(account|acct|card)( (number|num|no))?$/],
+  /** Two cards can be of one account, so a card's number is not among these. */
+  accountLabel: [/^((bank |source )?account|acct)( (name|nickname|type|number|num|no|id|suffix))?$/],
+  holder: [/^card ?(member|holder)/],
   wallet: [/funding source|\bsender\b|^time ?zone$|^from email/],
 } as const;
 

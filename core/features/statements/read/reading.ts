@@ -29,6 +29,8 @@ export interface Skipped {
   reason: SkipReason;
   /** The row as the file has it. */
   text: string;
+  /** The label of its account. */
+  account: string;
 }
 
 export interface FileAccount {
@@ -66,6 +68,8 @@ export interface Reading {
   topUps: FileLine[];
   skipped: Skipped[];
   account: FileAccount;
+  /** When the file holds several accounts, a reading of each. They are imported one at a time. */
+  parts: Reading[];
   /** Null when the file holds no table at all. */
   layout: Layout | null;
   problem: Problem | null;
@@ -78,6 +82,7 @@ export const unread = (problem: Problem, layout: Layout | null = null): Reading 
   topUps: [],
   skipped: [],
   account: UNKNOWN_ACCOUNT,
+  parts: [],
   layout,
   problem,
 });
@@ -86,6 +91,7 @@ export const unread = (problem: Problem, layout: Layout | null = null): Reading 
 export interface Table {
   headings: string[];
   rows: string[][];
-  /** What the file says outside its rows. */
-  account?: Partial<FileAccount>;
+  /** The rows above the headings. */
+  titles: string[][];
+  bankName: string;
 }

@@ -10,10 +10,11 @@ import { bytesOf } from './layouts';
 let imports = 0;
 
 /** Does what the screen does with a file, keeping its choices. Answers how many lines the preview gave each fate. */
-export function importFile(budget, text) {
+export function importFile(budget, text, part = 0) {
   const { ledger, today } = budget;
   const startedAt = new Date(Date.parse(today) + (imports += 1)).toISOString();
-  const reading = readStatement(bytesOf(text));
+  const whole = readStatement(bytesOf(text));
+  const reading = whole.parts[part] ?? whole;
   const prepared = prepare(ledger, reading, today);
   const account =
     accountFor(ledger, reading.account, prepared) ??
