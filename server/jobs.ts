@@ -1,3 +1,4 @@
+import { and, type Column, gte, lt, type SQL } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import PgBoss from 'pg-boss';
 import type { Connection } from './db/database';
@@ -7,6 +8,18 @@ export interface Part {
   index: number;
   count: number;
 }
+
+/** User ids are random, so equal ranges of them hold about equal numbers of users. */
+function firstIdOf(index: number, count: number): string {
+  const prefix = Math.floor((index / count) * 2 ** 32).toString(16);
+  return `${prefix.padStart(8, '0')}-0000-0000-0000-000000000000`;
+}
+
+export const isInPart = (userId: Column, { index, count }: Part): SQL | undefined =>
+  and(
+    gte(userId, firstIdOf(index, count)),
+    index + 1 < count ? lt(userId, firstIdOf(index + 1, count)) : undefined,
+  );
 
 interface PartedJob {
   countParts(): Promise<number>;

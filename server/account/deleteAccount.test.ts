@@ -16,6 +16,7 @@ const EXEMPT = {
   deleted_sessions: 'hashes of its tokens, which name no one, so that its devices can be told',
   review_sign_ins: 'the operator’s sign-in for store review, which outlasts its sample account',
   sign_in_codes: 'kept by a hash of the address, and deleted with the account by that hash',
+  store_checks: 'how far each store’s records have been read, the same for everyone',
   store_subscriptions: 'a store’s report under a hashed key, so that a refund or a used trial is remembered',
   test_store_shoppers: 'the test store’s own books, which it keeps as a real store would (local mode only)',
   test_store_signers: 'the test store’s signing key (local mode only)',

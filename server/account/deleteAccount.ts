@@ -15,7 +15,11 @@ export async function deleteAccount(services: Services, userId: Id): Promise<voi
     await leaveAllFamilies(tx, userId, services.now());
     const deletedAt = sql`${services.now().toISOString()}::timestamptz`.as('deleted_at');
     const tokens = tx
-      .select({ tokenHash: sessions.tokenHash, deletedAt })
+      .select({
+        tokenHash: sessions.tokenHash,
+        deletedAt,
+        isAccountDeleted: sql`true`.as('is_account_deleted'),
+      })
       .from(sessions)
       .where(eq(sessions.userId, userId));
     await tx.insert(deletedSessions).select(tokens).onConflictDoNothing();

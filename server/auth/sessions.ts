@@ -4,6 +4,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { eq, type SQL, sql } from 'drizzle-orm';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { ACCOUNT_DELETED } from '@/core/features/auth/accountDeleted';
+import { timeZoneField } from '@/core/features/bank/schemas';
 import { cleanText } from '@/core/basics/text/cleanText';
 import type { Database } from '../db/database';
 import { deletedSessions, sessions, type User, users } from '../db/schema/accounts';
@@ -32,7 +33,14 @@ declare module 'fastify' {
 function tokenFinder(db: Database) {
   const { tokenHash, userId, lastUsedAt, deviceName } = sessions;
   const query = db
-    .select({ tokenHash, userId, lastUsedAt, deviceName, syncVersion: users.syncVersion })
+    .select({
+      tokenHash,
+      userId,
+      lastUsedAt,
+      deviceName,
+      syncVersion: users.syncVersion,
+      timeZone: users.timeZone,
+    })
     .from(sessions)
     .innerJoin(users, eq(users.id, userId))
     // Given the list itself, PostgreSQL would plan each run anew for its length.
@@ -109,6 +117,9 @@ export async function requireUser(request: FastifyRequest): Promise<void> {
   // Use is noted once a day, so that a poll stays a read.
   if (idleMs >= millisecondsInDay || deviceName !== session.deviceName)
     await services.db.update(sessions).set({ lastUsedAt: now, deviceName }).where(isOwnSession(request));
+  const givenZone = request.headers['x-time-zone'];
+  const timeZone = givenZone && givenZone !== session.timeZone && timeZoneField.safeParse(givenZone).data;
+  if (timeZone) await services.db.update(users).set({ timeZone }).where(eq(users.id, session.userId));
   request.userId = session.userId;
   request.syncVersion = session.syncVersion;
 }

@@ -1,10 +1,10 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { and, countDistinct, eq, exists, gte, lt, or } from 'drizzle-orm';
+import { and, countDistinct, eq, exists, gte, or } from 'drizzle-orm';
 import type { Id } from '@/core/basics/ids';
 import { addDays } from '@/core/basics/time/day';
 import { dayIn } from '@/core/features/bank/dayIn';
 import { bankCursors, bankUsers } from '../db/schema/bank';
-import type { Part } from '../jobs';
+import { isInPart, type Part } from '../jobs';
 import { hasPremium } from '../plans/access';
 import type { Services } from '../services';
 import { type ErrorLog, syncBank } from './syncBank';
@@ -15,24 +15,17 @@ const LINKING_DAYS = 2;
 /** Half of the day after which the app calls an account's figures old. */
 const NOTE_SYNC_AFTER_MS = 12 * millisecondsInHour;
 
-/** User ids are random, so equal ranges of them hold about equal numbers of users. */
-function firstIdOf({ index, count }: Part): Id {
-  const prefix = Math.floor((index / count) * 2 ** 32).toString(16);
-  return `${prefix.padStart(8, '0')}-0000-0000-0000-000000000000`;
-}
-
 /** One user's failure stops no other. */
-export async function syncPart(services: Services, { index, count }: Part, log: ErrorLog): Promise<void> {
+export async function syncPart(services: Services, part: Part, log: ErrorLog): Promise<void> {
   const { db, now } = services;
   const { userId: id, linkingSince } = bankUsers;
-  const isBeforeNext = index + 1 < count ? lt(id, firstIdOf({ index: index + 1, count })) : undefined;
   const isLinked = exists(db.select().from(bankCursors).where(eq(bankCursors.userId, id)));
   // The app may have lost the network on its way back from the bank's page.
   const isLinking = gte(linkingSince, addDays(dayIn('UTC', now()), -LINKING_DAYS));
   const waiting = await db
     .select({ userId: id })
     .from(bankUsers)
-    .where(and(gte(id, firstIdOf({ index, count })), isBeforeNext, or(isLinked, isLinking)));
+    .where(and(isInPart(id, part), or(isLinked, isLinking)));
 
   async function syncOne(userId: Id): Promise<void> {
     if (await hasPremium(services.db, userId, services.now()))

@@ -14,6 +14,7 @@ export interface Member {
   name: string;
   isNamed: boolean;
   email: string | null;
+  timeZone: string | null;
   linkId: Id;
   linkedAt: Date | null;
   askedToPayAt: Date | null;
@@ -39,6 +40,7 @@ function membersOn(
       name: sql<string>`coalesce(${name}, ${`Your ${side}`})`,
       isNamed: sql<boolean>`${name} is not null`,
       email: users.email,
+      timeZone: users.timeZone,
       linkId: familyLinks.id,
       linkedAt: familyLinks.linkedAt,
       askedToPayAt: familyLinks.askedToPayAt,

@@ -10,7 +10,7 @@ import { changeBudget } from '../sync/changeBudget';
 
 const HOURS_BEHIND_UTC = 12;
 
-/** The teen's time zone is unknown here. By the last day still running anywhere, no deadline passes early. */
+/** For a user whose time zone is unknown. By the last day still running anywhere, no deadline passes early. */
 export function latestRunningDay(now: Date): Day {
   return subHours(now, HOURS_BEHIND_UTC).toISOString().slice(0, 10);
 }

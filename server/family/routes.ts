@@ -7,6 +7,7 @@ import { acceptInvite, createInvite, openInvitesOf } from './invites';
 import { activeParentsOf, activeTeensOf, linkParams, type Member, noSuchLink, sidesOf } from './links';
 import { notifyMember } from './memberRows';
 import { parentRoutes } from './parentRoutes';
+import { prepareSummaries, scheduleSummaries } from './past';
 import { summaryOf } from './summary';
 import { revokeLink } from './unlink';
 
@@ -19,6 +20,7 @@ export const familyRoutes: Routes = async (app, { services }) => {
   const { db, now } = services;
   app.addHook('onRequest', requireUser);
   await app.register(parentRoutes, { services });
+  scheduleSummaries(services);
 
   app.get(
     '/api/family',
@@ -60,6 +62,7 @@ export const familyRoutes: Routes = async (app, { services }) => {
         acceptInvite(tx, request.userId, request.body.code, now()),
       );
       for (const key of [account, network]) await refundAttempt(services, key);
+      await prepareSummaries(services, teenId);
       if (isNew) await notifyMember(services, teenId, 'A parent joined');
       return { linkId };
     },

@@ -16,7 +16,7 @@ import { activeParentsOf } from '../family/links';
 /** One trial for each account, and one for each store subscription. */
 export function isRepeatTrial(
   { report: { term }, firstTrialAt }: typeof storeSubscriptions.$inferSelect,
-  { trialCounts }: typeof subscriptionOwners.$inferSelect,
+  { trialCounts }: { trialCounts: boolean },
 ): boolean {
   return term.isTrial && (!trialCounts || term.startedAt !== firstTrialAt);
 }

@@ -16,8 +16,8 @@ export type TestClient = Record<'get' | 'post' | 'put' | 'patch' | 'delete', Sen
 export type TestUser = TestClient & { userId: string; token: string; email: string };
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
-function clientFor(app: FastifyInstance, token?: string): TestClient {
-  const headers = token ? { authorization: `Bearer ${token}` } : {};
+function clientFor(app: FastifyInstance, token?: string, others = {}): TestClient {
+  const headers = { ...(token && { authorization: `Bearer ${token}` }), ...others };
   const send =
     (method: InjectOptions['method']): Send =>
     (url, payload) =>
@@ -69,7 +69,7 @@ export async function startTestServer({
     /** Sign-in codes, oldest first, unless SMTP_URL is set. */
     sentCodes,
     anonymous: clientFor(app),
-    withToken: (token: string) => clientFor(app, token),
+    withToken: (token: string, headers?: object) => clientFor(app, token, headers),
     async signIn(email = `${randomUUID()}@example.com`): Promise<TestUser> {
       const { id: userId } = await findOrCreateUserByEmail(services, email);
       const token = await createSession(services, userId);

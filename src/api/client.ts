@@ -1,6 +1,7 @@
 import type { AxiosError, AxiosRequestConfig, AxiosResponse } from 'axios';
 import { Refused } from '@/core/basics/commands/command';
 import { ACCOUNT_DELETED } from '@/core/features/auth/accountDeleted';
+import { deviceTimeZone } from '@/src/platform/localTime';
 import { deviceName } from './deviceName';
 import { Offline } from './offline';
 
@@ -19,6 +20,7 @@ async function request<Data>(config: AxiosRequestConfig): Promise<AxiosResponse<
   const headers = {
     Authorization: signedIn && `Bearer ${signedIn.token}`,
     'X-Device-Name': deviceName,
+    'X-Time-Zone': deviceTimeZone(),
     ...config.headers,
   };
   // Home opens from the device's own rows, so it does not wait for axios to load.

@@ -5,8 +5,9 @@ import { refuse } from '@/core/basics/commands/command';
 import type { Id } from '@/core/basics/ids';
 import { apiUrl } from '@/src/api/apiUrl';
 import { api } from '@/src/api/client';
+import { deviceTimeZone } from '@/src/platform/localTime';
 import { syncNow } from '@/src/store/budget';
-import { deviceTimeZone, finishLinking, setLinking } from './syncBank';
+import { finishLinking, setLinking } from './syncBank';
 
 /** Opens the bank's own page, to link it or to reconnect `accountId`. Throws `Refused`. */
 export async function linkBank(accountId?: Id): ReturnType<typeof finishLinking> {

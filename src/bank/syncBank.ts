@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { api } from '@/src/api/client';
+import { deviceTimeZone } from '@/src/platform/localTime';
 import { syncNow } from '@/src/store/budget';
 import { deviceValue } from '@/src/store/deviceValue';
 
@@ -17,8 +18,6 @@ export const linking = deviceValue('bankLinking', z.object({ isOpen: z.boolean()
 export async function setLinking(isOpen: boolean): Promise<void> {
   if ((await linking.load())?.isOpen !== isOpen) await linking.change({ isOpen });
 }
-
-export const deviceTimeZone = (): string => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 /** Has the server read the bank, then fetches what it imported. Throws `Refused`. */
 export async function syncBank(): Promise<SyncOutcome> {

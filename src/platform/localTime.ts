@@ -3,6 +3,8 @@ import { driftAt } from './zoneDrift';
 
 const onDeviceClock = (moment: Date): Date => new Date(moment.getTime() + driftAt(moment));
 
+export const deviceTimeZone = (): string => Intl.DateTimeFormat().resolvedOptions().timeZone;
+
 /** The day on the device's calendar, also after travel. */
 export const dayHere = (moment: Date): Day => dayOf(onDeviceClock(moment));
 

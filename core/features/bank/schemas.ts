@@ -14,15 +14,15 @@ function isTimeZone(name: string): boolean {
   }
 }
 
-const timeZone = z
+export const timeZoneField = z
   .string()
   .max(64, { error: 'That time zone’s name is too long.', abort: true })
   .refine(isTimeZone, 'This device’s time zone isn’t one we know. Check its date settings.');
 
-export const syncRequestSchema = z.object({ timeZone });
+export const syncRequestSchema = z.object({ timeZone: timeZoneField });
 
 export const linkRequestSchema = z.object({
-  timeZone,
+  timeZone: timeZoneField,
   returnTo: z.enum(['app', 'web']),
   /** Set to sign in again to the bank of an account that is already linked. */
   accountId: z.uuid().optional(),

@@ -1,7 +1,7 @@
 import { nameId } from '@/core/basics/ids';
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import { addDays, type Day } from '@/core/basics/time/day';
-import { nextMilestone, streakOf } from '@/core/features/game/streak';
+import { nextMilestone, type Streak } from '@/core/features/game/streak';
 import { goalProgress } from '@/core/features/goals/progress';
 import type { Goal } from '@/core/features/goals/records';
 import type { Milestone } from './api';
@@ -15,8 +15,7 @@ const GOAL_MARKS = [
   { percent: 25, title: 'A quarter of the way to', cheer: 'Great start! A quarter of the way to' },
 ];
 
-function streakMilestone(ledger: Ledger, today: Day): Milestone[] {
-  const { current, lastPaydayCompleted } = streakOf(ledger, today);
+function streakMilestone({ current, lastPaydayCompleted }: Streak): Milestone[] {
   const id = nameId('streak milestone', current, lastPaydayCompleted ?? '');
   if (current === 1) return [{ id, title: 'Started a streak', cheer: 'You started a streak. Nice work! 🔥' }];
   if (nextMilestone(current - 1) !== current) return [];
@@ -35,6 +34,6 @@ function goalMilestone(ledger: Ledger, goal: Goal, today: Day): Milestone[] {
 }
 
 /** The streak's latest milestone until the next payday, and each goal's latest quarter. */
-export function milestonesOf(ledger: Ledger, goals: Goal[], today: Day): Milestone[] {
-  return [...streakMilestone(ledger, today), ...goals.flatMap((goal) => goalMilestone(ledger, goal, today))];
+export function milestonesOf(ledger: Ledger, streak: Streak, goals: Goal[], today: Day): Milestone[] {
+  return [...streakMilestone(streak), ...goals.flatMap((goal) => goalMilestone(ledger, goal, today))];
 }

@@ -29,10 +29,8 @@ export function sumOfShares(shares: PerBucket<Cents>[]): PerBucket<Cents> {
   return perBucket((bucket) => shares.reduce((total, share) => total + share[bucket], 0));
 }
 
-export function sharedTotals(ledger: Ledger, extras: SharedExtras): PerBucket<Cents> {
-  const paychecks = Object.fromEntries(
-    sharedPaychecks(ledger).map((income) => [income.id, sharesOf(income)]),
-  );
+export function sharedTotals(paychecks: Income[], extras: SharedExtras): PerBucket<Cents> {
+  const shares = Object.fromEntries(paychecks.map((income) => [income.id, sharesOf(income)]));
   // By id, so that a gift which is corrected to a paycheck counts once.
-  return sumOfShares(Object.values({ ...extras, ...paychecks }));
+  return sumOfShares(Object.values({ ...extras, ...shares }));
 }

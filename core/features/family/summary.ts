@@ -1,5 +1,6 @@
 import { PRESET_SPLITS, splitOf } from '@/core/features/buckets/split';
-import { streakOf } from '@/core/features/game/streak';
+import { paydayChecklists } from '@/core/features/game/moves';
+import { countPayday } from '@/core/features/game/streak';
 import { contributionsTo, goalProgress } from '@/core/features/goals/progress';
 import type { Goal } from '@/core/features/goals/records';
 import type { Id } from '@/core/basics/ids';
@@ -13,7 +14,8 @@ import { GOAL_STEP_PERCENT, NOTES_A_DAY, type TeenSummary } from './api';
 import { milestonesOf } from './milestones';
 import { encouragementsOf } from './notes';
 import { noteId } from './parentChanges';
-import { extrasToShare, type SharedExtras, sharedPaychecks, sharedTotals, sumOfShares } from './sharedTotals';
+import { noPast, type Past } from './past';
+import { extrasToShare, sharedPaychecks, sharedTotals, sumOfShares } from './sharedTotals';
 
 /** The server loads nothing else, so a summary cannot depend on spending or on the bank. */
 export const SUMMARY_TABLES = [
@@ -54,25 +56,28 @@ function whoSetSplit(ledger: Ledger, parentId: Id): TeenSummary['splitSet'] {
   return { by, at: setting.updatedAt, replacedYours: hadSetOne && by !== 'you' };
 }
 
+/** `ledger` holds the rows that `past` does not stand for. */
 export function summaryFor(
   ledger: Ledger,
   parentId: Id,
   today: Day,
-  extras: SharedExtras = extrasToShare(ledger, today),
+  past: Past = noPast(extrasToShare(ledger, today)),
 ): Omit<TeenSummary, 'name'> {
   const setting = settingOf(ledger);
   const goals = ledger
     .all('goals')
     .filter(({ status }) => status !== 'archived')
     .sort((a, b) => compareText(b.createdAt, a.createdAt));
+  const { run, best, lastPaydayCompleted } = paydayChecklists(ledger, today).reduce(countPayday, past.streak);
+  const streak = { current: run, best, lastPaydayCompleted };
   return {
     split: setting ? splitOf(setting) : PRESET_SPLITS.balanced,
     splitSet: whoSetSplit(ledger, parentId),
-    allocatedCents: sharedTotals(ledger, extras),
-    streak: streakOf(ledger, today),
+    allocatedCents: sumOfShares([past.allocatedCents, sharedTotals(sharedPaychecks(ledger), past.extras)]),
+    streak,
     week: lastWeek(ledger, goals, today),
     goals: goals.map((goal) => roughProgress(ledger, goal)),
-    milestones: milestonesOf(ledger, goals, today).filter(
+    milestones: milestonesOf(ledger, streak, goals, today).filter(
       ({ id }) => !ledger.get('encouragements', noteId(parentId, id)),
     ),
     sent: encouragementsOf(ledger)

@@ -18,19 +18,23 @@ export interface Payday extends Omit<Streak, 'current'> {
   doneCount: number;
 }
 
-/** Oldest first. A payday that is still open, or is history, leaves the run as it was. */
-export const streakHistory = deriveAlong(paydayChecklists, (history: Payday[], checklist) => {
-  const before = history[history.length - 1];
+/** A payday that is still open, or is history, leaves the run as it was. */
+export function countPayday(before: Omit<Payday, 'checklist'> | undefined, checklist: Checklist): Payday {
   const isDone = checklist.status === 'done';
   const run = checklist.status === 'missed' ? 0 : (before?.run ?? 0) + Number(isDone);
-  history.push({
+  return {
     checklist,
     run,
     best: Math.max(before?.best ?? 0, run),
     doneCount: (before?.doneCount ?? 0) + Number(isDone),
     lastPaydayCompleted: isDone ? checklist.income.date : (before?.lastPaydayCompleted ?? null),
-  });
-});
+  };
+}
+
+/** Oldest first. */
+export const streakHistory = deriveAlong(paydayChecklists, (history: Payday[], checklist) =>
+  history.push(countPayday(history[history.length - 1], checklist)),
+);
 
 export const streakOf = derive((ledger, today: Day): Streak => {
   const { run = 0, best = 0, lastPaydayCompleted = null } = streakHistory(ledger, today).at(-1) ?? {};

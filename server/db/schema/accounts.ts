@@ -16,6 +16,8 @@ export const users = pgTable(
     rowCount: integer().notNull().default(0),
     /** The time of the newest command whose outcome was pruned. */
     forgottenUpTo: timestamp({ withTimezone: true }),
+    /** That of the device which last called. */
+    timeZone: text(),
     createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
   },
   (table) => [
@@ -46,10 +48,11 @@ export const sessions = pgTable(
   (table) => [index().on(table.userId)],
 );
 
-/** The tokens of deleted accounts, so that their devices can be told. They name no one. */
+/** The tokens that were ended from elsewhere, so that their devices can be told why. They name no one. */
 export const deletedSessions = pgTable('deleted_sessions', {
   tokenHash: text().primaryKey(),
   deletedAt: timestamp({ withTimezone: true }).notNull(),
+  isAccountDeleted: boolean().notNull().default(true),
 });
 
 // Codes and counters exist before an account does, so they cannot cascade. They hold only hashes, and expire.

@@ -13,6 +13,7 @@ import {
   varchar,
 } from 'drizzle-orm/pg-core';
 import { INVITE_LENGTH, MESSAGE_LIMIT } from '@/core/features/family/api';
+import type { Past } from '@/core/features/family/past';
 import { FAMILY_NEWS_KINDS, type FamilyNews, REACTIONS } from '@/core/features/family/records';
 import type { SharedExtras } from '@/core/features/family/sharedTotals';
 import { users } from './accounts';
@@ -60,6 +61,8 @@ export const sharedExtras = pgTable('shared_extras', {
     .references(() => users.id, { onDelete: 'cascade' }),
   month: text().notNull(),
   extras: jsonb().$type<SharedExtras>().notNull(),
+  /** The teen's older history in sum, and their version when it was read. */
+  past: jsonb().$type<Past & { version: number }>(),
 });
 
 const fromFamilyColumns = () => ({
@@ -73,7 +76,10 @@ const fromFamilyColumns = () => ({
 export const encouragements = pgTable(
   'encouragements',
   { ...fromFamilyColumns(), message: varchar({ length: MESSAGE_LIMIT }).notNull(), reaction: reaction() },
-  (table) => [...syncedKeys('encouragements', table), lookUpBy('encouragements_from', table, table.fromId)],
+  (table) => [
+    ...syncedKeys('encouragements', table),
+    index('encouragements_from_index').on(table.userId, table.fromId, table.sentAt),
+  ],
 );
 
 export const familyNews = pgTable(

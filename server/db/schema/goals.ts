@@ -44,6 +44,7 @@ export const goalContributions = pgTable(
     ...syncedKeys('goal_contributions', table),
     ...childOf('goal_contributions_goal', table, table.goalId, goals),
     lookUpBy('goal_contributions_source', table, table.sourceId),
+    lookUpBy('goal_contributions_date', table, table.date),
     validAmount('goal_contributions', table.amountCents, -MAX_CENTS),
   ],
 );

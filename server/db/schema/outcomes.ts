@@ -1,4 +1,5 @@
-import { bigint, index, jsonb, pgTable, primaryKey, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { bigint, index, jsonb, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import type { Refusal } from '@/core/basics/commands/command';
 import { users } from './accounts';
 
@@ -27,6 +28,14 @@ export const syncPoints = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     version: bigint({ mode: 'number' }).notNull(),
     madeAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
+    /** The commands that led to it, for the sent logs of the user's devices. JSON as text, which can hold any string. */
+    commands: text(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.version] }), index().on(table.madeAt)],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.version] }),
+    index().on(table.madeAt),
+    index('sync_points_with_commands_index')
+      .on(table.madeAt)
+      .where(sql`commands is not null`),
+  ],
 );

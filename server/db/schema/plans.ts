@@ -1,4 +1,4 @@
-import { boolean, index, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgEnum, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import {
   type Cover,
   type LinkedTeen,
@@ -50,9 +50,17 @@ export const subscriptionOwners = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     /** False when the account had used its trial before this subscription came. */
     trialCounts: boolean().notNull(),
+    /** Google Play's token, to read the subscription again when it falls due. */
+    playToken: text(),
   },
   (table) => [index().on(table.userId)],
 );
+
+/** How far each store's own records have been read, for news that no notification brought. */
+export const storeChecks = pgTable('store_checks', {
+  name: text().primaryKey(),
+  checkedUpTo: timestamp({ withTimezone: true }).notNull(),
+});
 
 /** Who last used an App Store download, which is all that names a child when a parent withdraws consent. */
 export const storeDownloads = pgTable(
