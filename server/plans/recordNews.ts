@@ -98,7 +98,8 @@ export function recordNews(services: Services, news: StoreNews, claimantId?: Id)
     const sameTrial = known.firstTrialAt ? earlier : undefined;
     const carriedOver = replaced?.userId === ownerId ? replaced : undefined;
     const trialCounts = (sameTrial ?? carriedOver)?.trialCounts ?? !(await trialUsedBy(tx, ownerId));
-    const ownership = { key: saved.key, userId: ownerId, trialCounts };
+    const playToken = news.store === 'play' ? news.storeId : null;
+    const ownership = { key: saved.key, userId: ownerId, trialCounts, playToken };
     await tx
       .insert(subscriptionOwners)
       .values(ownership)

@@ -16,11 +16,13 @@ import { HttpError } from '../http/errors';
 import { OK, okSchema, type Routes } from '../http/routes';
 import { providerFor } from '../bank/providerFor';
 import { askRoutes } from './askRoutes';
+import { checkHourly } from './checkHourly';
 import { refreshCoverage } from './coverage';
-import { type Issuer, readReceipt } from './appStore/receipts';
+import { checkNotifications } from './appStore/notifications';
+import { readReceipt } from './appStore/receipts';
 import { appStoreRoutes } from './appStore/routes';
-import { notGenuine } from './appStore/signedData';
-import { createPlay, PLAY_NOTIFICATIONS_PATH } from './play/play';
+import { createIssuer, type Issuer, notGenuine } from './appStore/signedData';
+import { createPlay, PLAY_NOTIFICATIONS_PATH, PLAY_REACH_DAYS } from './play/play';
 import { type Recorded, recordNews } from './recordNews';
 import { noteRequest } from './requests';
 import { planSettings } from './settings';
@@ -43,12 +45,18 @@ function outcomeFor(userId: Id, { ownerId, verdict }: Recorded): ReceiptOutcome 
 export const planRoutes: Routes = async (app, { services }) => {
   const settings = planSettings(services.config.env);
   const play = settings.PLAY_SERVICE_ACCOUNT && createPlay(services, settings.PLAY_SERVICE_ACCOUNT, settings);
-  const appStore: Issuer | undefined = settings.APP_STORE_ROOT_CERT && {
-    store: 'app_store',
-    root: settings.APP_STORE_ROOT_CERT,
-    bundleId: settings.APP_STORE_BUNDLE_ID,
-    environments: settings.APP_STORE_SANDBOX ? ['Production', 'Sandbox'] : ['Production'],
-  };
+  const appStore =
+    settings.APP_STORE_ROOT_CERT &&
+    createIssuer({
+      store: 'app_store',
+      root: settings.APP_STORE_ROOT_CERT.raw,
+      bundleId: settings.APP_STORE_BUNDLE_ID,
+      appId: settings.APP_STORE_APP_ID,
+      environments: settings.APP_STORE_SANDBOX ? ['Production', 'Sandbox'] : ['Production'],
+      checksOnline: true,
+    });
+  if (appStore) checkNotifications(services, settings, appStore, app.log);
+  if (play) checkHourly(services, 'check-play', PLAY_REACH_DAYS, play.check);
   const testStore = services.config.mode === 'local' ? createTestStore(services) : undefined;
   if (testStore) await app.register(testStoreRoutes, { services, store: testStore });
   else await forgetTestPlans(services);

@@ -23,10 +23,18 @@ const serviceAccountSchema = z.object({
   token_uri: z.url(),
 });
 
+const NEEDED_FOR_APP_STORE = [
+  'APP_STORE_APP_ID',
+  'APP_STORE_PURCHASE_KEY',
+  'APP_STORE_KEY_ID',
+  'APP_STORE_ISSUER_ID',
+] as const;
+
 const settingsSchema = z
   .object({
     APP_STORE_ROOT_CERT: fileWith('a certificate', (bytes) => new X509Certificate(bytes)).optional(),
     APP_STORE_BUNDLE_ID: z.string().default(APP_ID),
+    APP_STORE_APP_ID: z.coerce.number().int().positive().optional(),
     APP_STORE_SANDBOX: z.stringbool().default(false),
     APP_STORE_PURCHASE_KEY: fileWith('an In-App Purchase key', (bytes) => createPrivateKey(bytes)).optional(),
     APP_STORE_KEY_ID: z.string().optional(),
@@ -40,11 +48,12 @@ const settingsSchema = z
     PLAY_API_URL: z.url().default('https://androidpublisher.googleapis.com'),
     PLAY_PUSH_KEYS_URL: z.url().default('https://www.googleapis.com/oauth2/v3/certs'),
   })
-  .refine(
-    (settings) =>
-      !settings.APP_STORE_PURCHASE_KEY || (settings.APP_STORE_KEY_ID && settings.APP_STORE_ISSUER_ID),
-    { path: ['APP_STORE_PURCHASE_KEY'], message: 'needs APP_STORE_KEY_ID and APP_STORE_ISSUER_ID' },
-  )
+  .superRefine((settings, context) => {
+    const message = 'needed with APP_STORE_ROOT_CERT, to verify notifications and to find lost ones';
+    for (const name of NEEDED_FOR_APP_STORE)
+      if (settings.APP_STORE_ROOT_CERT && !settings[name])
+        context.addIssue({ code: 'custom', path: [name], message });
+  })
   .refine((settings) => !settings.PLAY_SERVICE_ACCOUNT || settings.PLAY_PUSH_ACCOUNT, {
     path: ['PLAY_PUSH_ACCOUNT'],
     message: 'needed with PLAY_SERVICE_ACCOUNT, or renewals and refunds would go unheard',

@@ -1,5 +1,4 @@
-import { generateKeyPairSync } from 'node:crypto';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { jwtVerify } from 'jose';
@@ -16,9 +15,9 @@ import {
 } from 'vitest';
 import { ledgerOf } from '@/core/basics/ledger/rowStore';
 import { yearlySaving } from '@/core/features/plans/choices';
+import { startAppleServer } from '@/server/plans/testing/appleServer';
 import { planOf } from '@/server/plans/testing/planOf';
 import { startPlayServer } from '@/server/plans/testing/playServer';
-import { createSigner } from '@/server/plans/testStore/signer';
 import { liveRows } from '@/server/sync/readChanges';
 import { startTestServer } from '@/server/testing';
 import { createBilling } from './createBilling';
@@ -44,23 +43,14 @@ vi.mock('@/src/platform/deviceStorage', () => ({
 
 const DAY = 86_400_000;
 const folder = mkdtempSync(join(tmpdir(), 'billing-'));
-const purchaseKey = generateKeyPairSync('ec', { namedCurve: 'P-256' });
 let server, apple, play, user, stopWatching;
 
 beforeAll(async () => {
-  [apple, play] = await Promise.all([createSigner(), startPlayServer(folder)]);
-  const file = (name, bytes) => (writeFileSync(join(folder, name), bytes), join(folder, name));
-  const env = {
-    ...play.env,
-    APP_STORE_ROOT_CERT: file('root.cer', Buffer.from(apple.chain[2], 'base64')),
-    APP_STORE_PURCHASE_KEY: file('key.p8', purchaseKey.privateKey.export({ type: 'pkcs8', format: 'pem' })),
-    APP_STORE_KEY_ID: 'KEY',
-    APP_STORE_ISSUER_ID: 'issuer',
-  };
-  server = await startTestServer({ env, now: new Date() });
+  [apple, play] = await Promise.all([startAppleServer(folder), startPlayServer(folder)]);
+  server = await startTestServer({ env: { ...play.env, ...apple.env }, now: new Date() });
 });
 afterAll(async () => {
-  await Promise.all([server.close(), play.close()]);
+  await Promise.all([server.close(), play.close(), apple.close()]);
   rmSync(folder, { recursive: true });
 });
 beforeEach(async () => {
@@ -111,7 +101,7 @@ const STORES = {
     return store;
   },
   'the App Store'() {
-    const store = scriptedAppStore(apple, server.clock);
+    const store = scriptedAppStore(apple.signer, server.clock);
     return Object.assign(store, { storefront: () => appStorefront(store.bridge()) });
   },
   'Google Play'() {
@@ -246,7 +236,7 @@ test('an account that has had its trial pays from the first day on a new Apple A
   const store = STORES['the App Store']();
   expect(await (await launch(store.storefront())).purchase('solo')).toBe('purchased');
   expect((await plan()).state).toBe('active');
-  const { payload } = await jwtVerify(store.orders[0].noTrialSignature, purchaseKey.publicKey, {
+  const { payload } = await jwtVerify(store.orders[0].noTrialSignature, apple.purchaseKey, {
     audience: 'introductory-offer-eligibility',
     issuer: 'issuer',
   });

@@ -1,32 +1,33 @@
-import { randomUUID, X509Certificate } from 'node:crypto';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { eq } from 'drizzle-orm';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { z } from 'zod';
 import { users } from '../../db/schema/accounts';
 import { member } from '../../family/testing/family';
 import { startTestServer } from '../../testing';
 import { liveRows } from '../../sync/readChanges';
+import { planSettings } from '../settings';
+import { startAppleServer } from '../testing/appleServer';
 import { planOf } from '../testing/planOf';
 import { createSigner, sign } from '../testStore/signer';
-import { openSigned } from './signedData';
+import { createIssuer, openSigned } from './signedData';
 
 const day = (count) => Date.UTC(2027, 0, 1 + count);
-const APP = { bundleId: 'app.teenbudgetplanner', environment: 'Production' };
+const APP = { bundleId: 'app.teenbudgetplanner', environment: 'Production', appAppleId: 1234 };
 const TRIAL = { offerType: 1, offerDiscountType: 'FREE_TRIAL' };
 const folder = mkdtempSync(join(tmpdir(), 'app-store-'));
-let apple, server, user, originalTransactionId;
+let store, apple, server, user, originalTransactionId;
 
 beforeAll(async () => {
-  apple = await createSigner();
-  const rootFile = join(folder, 'root.cer');
-  writeFileSync(rootFile, Buffer.from(apple.chain[2], 'base64'));
-  server = await startTestServer({ env: { APP_STORE_ROOT_CERT: rootFile } });
+  store = await startAppleServer(folder);
+  apple = store.signer;
+  server = await startTestServer({ env: { ...store.env, LOG_LEVEL: 'silent' } });
 });
 afterAll(async () => {
-  await server.close();
+  await Promise.all([server.close(), store.close()]);
   rmSync(folder, { recursive: true });
 });
 beforeEach(async () => {
@@ -103,7 +104,7 @@ describe('grants nothing for', () => {
     ['a short chain', () => sale({}, { ...apple, chain: apple.chain.slice(0, 2) })],
     ['another app', () => sale({ bundleId: 'com.example.other' })],
     ['the sandbox', () => sale({ environment: 'Sandbox' })],
-    ['the test store’s environment', () => sale({ environment: 'LocalTesting' })],
+    ['an environment that Apple does not sign', () => sale({ environment: 'LocalTesting' })],
     ['another product', () => sale({ productId: 'coins' })],
   ])('%s', async (_, make) => {
     expect((await redeem(make())).statusCode).toBe(400);
@@ -125,8 +126,15 @@ describe('grants nothing for', () => {
     { notAfter: new Date(day(-1)) },
   ])('a chain to a trusted root with %j', async (fault) => {
     const signer = await createSigner(fault);
-    const root = new X509Certificate(Buffer.from(signer.chain[2], 'base64'));
-    await expect(openSigned(await sale({}, signer), [{ root }], z.object({}))).rejects.toThrow(
+    const root = Buffer.from(signer.chain[2], 'base64');
+    const issuer = createIssuer({
+      ...APP,
+      root,
+      appId: 1234,
+      environments: ['Production'],
+      checksOnline: false,
+    });
+    await expect(openSigned('Transaction', await sale({}, signer), [issuer], z.object({}))).rejects.toThrow(
       'couldn’t confirm',
     );
   });
@@ -153,6 +161,42 @@ describe('grants nothing for', () => {
     await user.post('/sync', { cursor: 0, commands: [command] });
     expect(await plan()).toMatchObject({ state: 'pending', premium: false });
   });
+});
+
+test.each([
+  ['the signer’s certificate is revoked', { revoked: 2 }, 400],
+  ['its authority’s is', { revoked: 1 }, 400],
+  ['Apple cannot be asked', { isDown: true }, 503],
+])('a receipt grants nothing when %s', async (_, fault, status) => {
+  // The verifier remembers a good chain for 15 minutes.
+  const fresh = await startTestServer({ env: { ...store.env, LOG_LEVEL: 'silent' } });
+  onTestFinished(() => (Object.assign(store, { revoked: null, isDown: false }), fresh.close()));
+  user = await fresh.signIn();
+  Object.assign(store, fault);
+  expect((await redeem(sale())).statusCode).toBe(status);
+  expect((await planOf(fresh, user)).premium).toBe(false);
+  Object.assign(store, { revoked: null, isDown: false });
+  expect((await redeem(sale())).json()).toEqual({ outcome: 'active' });
+});
+
+test('a refund whose notification was lost is found within the hour, also after an outage', async () => {
+  await redeem(sale());
+  await server.runJob('check-app-store');
+  travel(3);
+  for (const fields of [{ productId: 'coins' }, { revocationDate: day(3) }])
+    store.history.push({ at: day(3), signedPayload: await notification('REFUND', fields) });
+  travel(4);
+  store.isDown = true;
+  await expect(server.runJob('check-app-store')).rejects.toThrow();
+  store.isDown = false;
+  expect((await plan()).premium).toBe(true);
+  travel(6);
+  await server.runJob('check-app-store');
+  expect(await plan()).toMatchObject({ state: 'refunded', premium: false });
+});
+
+test.each(['APP_STORE_APP_ID', 'APP_STORE_PURCHASE_KEY'])('the server does not start without %s', (name) => {
+  expect(() => planSettings({ ...store.env, [name]: '' })).toThrow(`${name}: needed`);
 });
 
 test('notifications carry a plan through its life, and hearing them again backwards changes nothing', async () => {

@@ -1,29 +1,19 @@
-import type { X509Certificate } from 'node:crypto';
 import { z } from 'zod';
 import { productWithId, renewingAs } from '@/core/features/plans/products';
-import type { Store } from '@/core/features/plans/records';
 import type { StoreReport } from '@/core/features/plans/reports';
 import { HttpError } from '../../http/errors';
 import type { StoreNews } from '../recordNews';
-import { milliseconds, notGenuine, openSigned } from './signedData';
+import { type Issuer, notGenuine, openSigned } from './signedData';
 
-/** A store that signs in the App Store's format, and what its receipts must say. */
-export interface Issuer {
-  store: Store;
-  root: X509Certificate;
-  bundleId: string;
-  environments: string[];
-}
+const milliseconds = z.number().min(0).max(Date.UTC(9000, 0));
 
 const downloadSchema = z.object({
-  bundleId: z.string(),
   receiptType: z.string(),
   appTransactionId: z.string(),
 });
 
 const transactionSchema = z.object({
   originalTransactionId: z.string(),
-  bundleId: z.string(),
   environment: z.string(),
   productId: z.string(),
   purchaseDate: milliseconds,
@@ -51,8 +41,6 @@ const notificationSchema = z.object({
   appData: z.object({ signedAppTransactionInfo: z.string() }).optional(),
   data: z
     .object({
-      bundleId: z.string(),
-      environment: z.string(),
       signedTransactionInfo: z.string().optional(),
       signedRenewalInfo: z.string().optional(),
     })
@@ -61,22 +49,17 @@ const notificationSchema = z.object({
 
 const instantOf = (time: number): string => new Date(time).toISOString();
 
-function checkApp(
-  issuer: Issuer,
-  { bundleId, environment }: { bundleId: string; environment: string },
-): void {
-  if (bundleId !== issuer.bundleId) throw new HttpError(400, 'That purchase was made in a different app.');
-  if (!issuer.environments.includes(environment))
-    throw new HttpError(400, 'That is a test purchase, and this server doesn’t take those.');
-}
-
 export async function readReceipt(
   issuers: Issuer[],
   signedTransaction: string,
   signedRenewalInfo?: string,
 ): Promise<StoreNews> {
-  const { issuer, payload: sale } = await openSigned(signedTransaction, issuers, transactionSchema);
-  checkApp(issuer, sale);
+  const { issuer, payload: sale } = await openSigned(
+    'Transaction',
+    signedTransaction,
+    issuers,
+    transactionSchema,
+  );
   const product = productWithId(sale.productId);
   if (!product) throw new HttpError(400, 'That purchase isn’t one of our plans.');
 
@@ -95,7 +78,7 @@ export async function readReceipt(
 
   let renewal: StoreReport['renewal'] = null;
   if (signedRenewalInfo) {
-    const { payload: next } = await openSigned(signedRenewalInfo, [issuer], renewalSchema);
+    const { payload: next } = await openSigned('RenewalInfo', signedRenewalInfo, [issuer], renewalSchema);
     if (next.originalTransactionId !== sale.originalTransactionId || next.environment !== sale.environment)
       throw notGenuine();
     renewal = {
@@ -107,7 +90,7 @@ export async function readReceipt(
   }
   return {
     store: issuer.store,
-    storeId: `${sale.environment}:${sale.originalTransactionId}`,
+    storeId: `${issuer.idPrefix ?? sale.environment}:${sale.originalTransactionId}`,
     buyerId: sale.appAccountToken,
     report: { term, renewal },
   };
@@ -120,8 +103,7 @@ export interface Download {
 }
 
 export async function readDownload(issuers: Issuer[], signedDownload: string): Promise<Download> {
-  const { issuer, payload } = await openSigned(signedDownload, issuers, downloadSchema);
-  checkApp(issuer, { ...payload, environment: payload.receiptType });
+  const { payload } = await openSigned('AppTransaction', signedDownload, issuers, downloadSchema);
   return { environment: payload.receiptType, id: payload.appTransactionId };
 }
 
@@ -133,14 +115,12 @@ export interface Notification {
 
 /** A notification about a purchase carries its whole state, so its type is not read. */
 export async function readNotification(issuers: Issuer[], signedPayload: string): Promise<Notification> {
-  const { issuer, payload } = await openSigned(signedPayload, issuers, notificationSchema);
+  const { issuer, payload } = await openSigned('Notification', signedPayload, issuers, notificationSchema);
   if (payload.notificationType === 'RESCIND_CONSENT' && payload.appData) {
     const download = await readDownload([issuer], payload.appData.signedAppTransactionInfo);
     return { withdrawn: { download, at: new Date(payload.signedDate) } };
   }
-  if (!payload.data) return {};
-  checkApp(issuer, payload.data);
-  const { signedTransactionInfo, signedRenewalInfo } = payload.data;
+  const { signedTransactionInfo, signedRenewalInfo } = payload.data ?? {};
   return signedTransactionInfo
     ? { news: await readReceipt([issuer], signedTransactionInfo, signedRenewalInfo) }
     : {};

@@ -4,11 +4,12 @@ import { periodField, planField, signedField } from '@/core/features/plans/proto
 import { requireUser } from '../../auth';
 import { OK, okSchema } from '../../http/routes';
 import type { Services } from '../../services';
-import { noteDownload, withdrawConsent } from '../consent';
-import { recordNews } from '../recordNews';
+import { noteDownload } from '../consent';
 import type { PlanSettings } from '../settings';
 import { signNoTrial } from './noTrial';
-import { type Issuer, readDownload, readNotification } from './receipts';
+import { hearNotification } from './notifications';
+import { readDownload } from './receipts';
+import type { Issuer } from './signedData';
 
 export const appStoreRoutes: FastifyPluginAsyncZod<{
   services: Services;
@@ -58,9 +59,7 @@ export const appStoreRoutes: FastifyPluginAsyncZod<{
       },
     },
     async ({ body }) => {
-      const { news, withdrawn } = await readNotification(await issuers(), body.signedPayload);
-      if (news) await recordNews(services, news);
-      if (withdrawn) await withdrawConsent(services, withdrawn.download, withdrawn.at);
+      await hearNotification(services, await issuers(), body.signedPayload);
       return OK;
     },
   );

@@ -1,65 +1,75 @@
-import { X509Certificate } from 'node:crypto';
-import { compactVerify, decodeProtectedHeader } from 'jose';
-import { z } from 'zod';
+import type { Environment, SignedDataVerifier } from '@apple/app-store-server-library';
+import type { z } from 'zod';
+import type { Store } from '@/core/features/plans/records';
 import { HttpError } from '../../http/errors';
 
-/** Apple's root signs many kinds of certificate. These extensions mark the ones that sign receipts. */
-export const RECEIPT_SIGNER_OID = '1.2.840.113635.100.6.11.1';
-export const RECEIPT_AUTHORITY_OID = '1.2.840.113635.100.6.2.1';
+/** Loaded late, as it would add to every start of the server. */
+export const appleLibrary = () => import('@apple/app-store-server-library');
 
-export const milliseconds = z.number().min(0).max(Date.UTC(9000, 0));
+/** A store that signs in the App Store's format, and what its receipts must say. */
+interface Terms {
+  store: Store;
+  /** The trusted root, in DER. */
+  root: Buffer;
+  bundleId: string;
+  appId?: number;
+  environments: ('Production' | 'Sandbox')[];
+  /** Whether to ask the certificates' issuers if they are revoked. */
+  checksOnline: boolean;
+  /** Sets its subscriptions' ids apart. The App Store's environment does so by default. */
+  idPrefix?: string;
+}
 
-const chainSchema = z.tuple([z.string(), z.string(), z.string()]);
-/** A signed download names its moment of signing differently. */
-const signedAtSchema = z.union([
-  z.object({ signedDate: milliseconds }).transform(({ signedDate }) => signedDate),
-  z.object({ receiptCreationDate: milliseconds }).transform(({ receiptCreationDate }) => receiptCreationDate),
-]);
+export interface Issuer extends Terms {
+  /** One for each environment. */
+  verifiers(): Promise<SignedDataVerifier[]>;
+}
+
+export function createIssuer(terms: Terms): Issuer {
+  const { root, checksOnline, environments, bundleId, appId } = terms;
+  let verifiers: SignedDataVerifier[] | undefined;
+  return {
+    ...terms,
+    async verifiers() {
+      const apple = await appleLibrary();
+      return (verifiers ??= environments.map(
+        (environment) =>
+          new apple.SignedDataVerifier([root], checksOnline, environment as Environment, bundleId, appId),
+      ));
+    },
+  };
+}
 
 export const notGenuine = (): HttpError =>
   new HttpError(400, 'The store couldn’t confirm that purchase. Your plan hasn’t changed.');
 
-const isSignedBy = (certificate: X509Certificate, issuer: X509Certificate): boolean =>
-  issuer.ca && certificate.issuer === issuer.subject && certificate.verify(issuer.publicKey);
-
-const isValidAt = (certificate: X509Certificate, time: number): boolean =>
-  Date.parse(certificate.validFrom) <= time && time <= Date.parse(certificate.validTo);
-
-async function hasExtension(certificate: X509Certificate, oid: string): Promise<boolean> {
-  // Loaded late, as it would add to every start of the server.
-  const x509 = await import('@peculiar/x509');
-  return new x509.X509Certificate(certificate.toString()).getExtension(oid) !== null;
+async function refusalFor(statuses: unknown[]): Promise<HttpError> {
+  const { VerificationStatus } = await appleLibrary();
+  if (statuses.includes(VerificationStatus.RETRYABLE_VERIFICATION_FAILURE))
+    return new HttpError(503, 'The App Store didn’t answer. Try Restore purchases in a moment.');
+  if (statuses.includes(VerificationStatus.INVALID_ENVIRONMENT))
+    return new HttpError(400, 'That is a test purchase, and this server doesn’t take those.');
+  if (statuses.includes(VerificationStatus.INVALID_APP_IDENTIFIER))
+    return new HttpError(400, 'That purchase was made in a different app.');
+  return notGenuine();
 }
 
-async function verify<Issuer extends { root: X509Certificate }>(jws: string, issuers: Issuer[]) {
-  const [leafText, authorityText] = chainSchema.parse(decodeProtectedHeader(jws).x5c);
-  const leaf = new X509Certificate(Buffer.from(leafText, 'base64'));
-  const authority = new X509Certificate(Buffer.from(authorityText, 'base64'));
-  // The root that comes in the header is the sender's claim, so only our own copy is used.
-  const issuer = issuers.find(({ root }) => isSignedBy(authority, root));
-  if (!issuer || !isSignedBy(leaf, authority)) throw notGenuine();
-
-  const { payload: bytes } = await compactVerify(jws, leaf.publicKey, { algorithms: ['ES256'] });
-  const payload: unknown = JSON.parse(Buffer.from(bytes).toString());
-  const signedAt = signedAtSchema.parse(payload);
-  const isFit =
-    [leaf, authority, issuer.root].every((certificate) => isValidAt(certificate, signedAt)) &&
-    (await hasExtension(leaf, RECEIPT_SIGNER_OID)) &&
-    (await hasExtension(authority, RECEIPT_AUTHORITY_OID));
-  if (!isFit) throw notGenuine();
-  return { issuer, payload };
-}
-
-/** The payload of an App Store JWS, and which of `issuers` its certificates lead to. */
-export async function openSigned<Issuer extends { root: X509Certificate }, Schema extends z.ZodType>(
+/** The payload of an App Store JWS, and which of `issuers` signed it. */
+export async function openSigned<Schema extends z.ZodType>(
+  kind: 'Transaction' | 'RenewalInfo' | 'AppTransaction' | 'Notification',
   jws: string,
   issuers: Issuer[],
   schema: Schema,
 ): Promise<{ issuer: Issuer; payload: z.output<Schema> }> {
-  try {
-    const { issuer, payload } = await verify(jws, issuers);
-    return { issuer, payload: schema.parse(payload) };
-  } catch {
-    throw notGenuine();
+  const statuses: unknown[] = [];
+  for (const issuer of issuers) {
+    for (const verifier of await issuer.verifiers()) {
+      try {
+        return { issuer, payload: schema.parse(await verifier[`verifyAndDecode${kind}`](jws)) };
+      } catch (error) {
+        statuses.push((error as { status?: unknown }).status);
+      }
+    }
   }
+  throw await refusalFor(statuses);
 }

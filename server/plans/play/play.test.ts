@@ -198,6 +198,35 @@ test.each([
   expect((await plan()).premium).toBe(false);
 });
 
+test('refunds and a renewal whose notifications were lost are found within the hour, also after an outage', async () => {
+  const buyers = [];
+  for (let count = 0; count < 3; count += 1) {
+    [user, token] = [await server.signIn(), randomUUID()];
+    buyers.push([user, token]);
+    sell('ACTIVE');
+    await redeem();
+  }
+  await server.runJob('check-play');
+  for ([user, token] of buyers.slice(0, 2)) {
+    sell('EXPIRED', { expiryTime: day(5) });
+    play.voided.push({ token, at: Date.parse(day(5)) });
+  }
+  server.clock.set(day(6));
+  play.failing = 'voidedpurchases';
+  await expect(server.runJob('check-play')).rejects.toThrow();
+  play.failing = null;
+  server.clock.set(day(8));
+  await server.runJob('check-play');
+  for ([user] of buyers.slice(0, 2))
+    expect(await plan()).toMatchObject({ state: 'refunded', premium: false });
+
+  [user, token] = buyers[2];
+  sell('ACTIVE', { expiryTime: day(60) });
+  server.clock.set(day(30.04));
+  await server.runJob('check-play');
+  expect(await plan()).toMatchObject({ state: 'active', premium: true });
+});
+
 test('half-made store settings stop the server, and are named', () => {
   expect(() => planSettings({ ...play.env, PLAY_PUSH_ACCOUNT: '' })).toThrow(/PLAY_PUSH_ACCOUNT: needed/);
   expect(() => planSettings({ APP_STORE_ROOT_CERT: play.env.PLAY_SERVICE_ACCOUNT })).toThrow(

@@ -7,10 +7,14 @@ import type { Services } from '../../services';
 import { type Recorded, recordNews } from '../recordNews';
 import { noteDeclined, noteRequest } from '../requests';
 import type { PlanSettings, ServiceAccount } from '../settings';
+import { dueTokens } from './dueTokens';
 import { createPlayApi } from './playApi';
 import { buyerOf, playState, purchaseNews } from './purchaseNews';
 
 export const PLAY_NOTIFICATIONS_PATH = '/api/plans/notifications/play';
+
+/** Google lists voided purchases for 30 days. */
+export const PLAY_REACH_DAYS = 29;
 
 const SUBSCRIPTION_REVOKED = 12;
 
@@ -26,6 +30,8 @@ export interface Play {
   /** Refuses a call that is not from this app's Pub/Sub subscription. */
   checkSender(authorization: string | undefined): Promise<void>;
   hear(base64Data: string): Promise<void>;
+  /** Reads again the purchases that were voided or fell due between two times, in case no notification came. */
+  check(from: Date, to: Date): Promise<void>;
 }
 
 function decode(base64Data: string): z.output<typeof notificationSchema> {
@@ -64,6 +70,11 @@ export function createPlay(services: Services, account: ServiceAccount, settings
 
   return {
     redeem,
+
+    async check(from, to) {
+      for await (const token of api.voided(from, to)) await redeem(token, undefined, true);
+      for (const token of await dueTokens(services.db, from, to)) await redeem(token);
+    },
 
     async checkSender(authorization) {
       const sender = await jwtVerify(authorization?.replace(/^Bearer +/i, '') ?? '', googleKeys, {

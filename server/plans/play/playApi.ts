@@ -36,12 +36,19 @@ const purchaseSchema = z.object({
 });
 export type PlayPurchase = z.output<typeof purchaseSchema>;
 
+const voidedSchema = z.object({
+  voidedPurchases: z.array(z.object({ purchaseToken: z.string() })).default([]),
+  tokenPagination: z.object({ nextPageToken: z.string().optional() }).optional(),
+});
+
 const grantSchema = z.object({ access_token: z.string(), expires_in: z.number() });
 
 export interface PlayApi {
   /** Null when Google knows no such purchase in this app. */
   read(token: string): Promise<PlayPurchase | null>;
   acknowledge(token: string, productId: string): Promise<void>;
+  /** The tokens of purchases that Google saw refunded, charged back or revoked between two times. */
+  voided(from: Date, to: Date): AsyncIterable<string>;
 }
 
 async function call(url: string, request: RequestInit, refusals: number[] = []): Promise<Response> {
@@ -86,6 +93,17 @@ export function createPlayApi(account: ServiceAccount, settings: PlanSettings, n
     async acknowledge(token, productId) {
       const url = `${purchases}/subscriptions/${productId}/tokens/${encodeURIComponent(token)}:acknowledge`;
       await call(url, { method: 'POST', headers: await signedIn(), body: '{}' });
+    },
+    async *voided(from, to) {
+      // Type 1 takes in subscriptions.
+      const query = new URLSearchParams({ type: '1', startTime: `${+from}`, endTime: `${+to}` });
+      for (;;) {
+        const response = await call(`${purchases}/voidedpurchases?${query}`, { headers: await signedIn() });
+        const { voidedPurchases, tokenPagination } = voidedSchema.parse(await response.json());
+        yield* voidedPurchases.map(({ purchaseToken }) => purchaseToken);
+        if (!tokenPagination?.nextPageToken) return;
+        query.set('token', tokenPagination.nextPageToken);
+      }
     },
   };
 }

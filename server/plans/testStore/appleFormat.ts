@@ -6,7 +6,8 @@ import type { Instant } from '@/core/basics/time/day';
 import { APP_ID } from '../settings';
 import { sign, type Signer } from './signer';
 
-export const TEST_ENVIRONMENT = 'LocalTesting';
+/** Apple's verifier skips the signature in its two local environments. */
+export const TEST_ENVIRONMENT = 'Sandbox';
 
 export type SignedReceipt = Required<Extract<Receipt, { store: 'app_store' }>>;
 

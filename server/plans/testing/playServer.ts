@@ -10,7 +10,7 @@ const PURCHASES = '/androidpublisher/v3/applications/app.teenbudgetplanner/purch
 /** A stand-in for Google's token, key and purchase endpoints, written from their documentation. */
 export async function startPlayServer(folder: string) {
   const [account, google] = [0, 1].map(() => generateKeyPairSync('rsa', { modulusLength: 2048 }));
-  const play = { purchases: new Map(), acknowledged: [], failing: null };
+  const play = { purchases: new Map(), acknowledged: [], voided: [], failing: null };
   const app = Fastify({ forceCloseConnections: true });
 
   app.addContentTypeParser(
@@ -35,6 +35,12 @@ export async function startPlayServer(folder: string) {
   });
   app.get(`${PURCHASES}/subscriptionsv2/tokens/:token`, async ({ params }, reply) => {
     return play.purchases.get(params.token) ?? reply.code(400).send({});
+  });
+  app.get(`${PURCHASES}/voidedpurchases`, async ({ query: { type, startTime, endTime, token = 0 } }) => {
+    const all = play.voided.filter(({ at }) => type === '1' && at >= +startTime && at <= +endTime);
+    if (all.length === 0) return {};
+    const tokenPagination = all[+token + 1] && { nextPageToken: `${+token + 1}` };
+    return { voidedPurchases: [{ purchaseToken: all[token].token }], tokenPagination };
   });
   app.post(`${PURCHASES}/subscriptions/:product/tokens/:call`, async ({ params }, reply) => {
     const token = params.call.replace(/:acknowledge$/, '');

@@ -79,7 +79,12 @@ export function scriptedAppStore(signer, clock) {
     () => ({ status: 'pending' }),
   );
   const { bridge } = store;
-  const download = { bundleId: APP.bundleId, receiptType: APP.environment, appTransactionId };
+  const download = {
+    bundleId: APP.bundleId,
+    receiptType: APP.environment,
+    appAppleId: 1234,
+    appTransactionId,
+  };
   return Object.assign(store, {
     bridge: () =>
       bridge({
