@@ -1,7 +1,15 @@
 import { countBefore } from '@/core/basics/ledger/order';
+import { sharedLength } from '@/core/basics/ledger/walk';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import type { Day } from '@/core/basics/time/day';
 import { perBucket, type PerBucket } from './buckets';
+
+export interface PeriodSums {
+  /** Changed in place, so do not hold it. */
+  sums: readonly Cents[];
+  /** How many of them are as they were at the last asking. */
+  unchanged: number;
+}
 
 /** Money added up by day. */
 export interface DailyTotal {
@@ -9,8 +17,8 @@ export interface DailyTotal {
   add(day: Day, cents: Cents): void;
   /** Both days included. */
   between(from: Day, to: Day): Cents;
-  /** The sum before the first of the sorted `starts`, then from each start to the next. Do not hold it. */
-  perPeriod(starts: readonly Day[]): readonly Cents[];
+  /** The sum before the first of the sorted `starts`, then from each start to the next. */
+  perPeriod(starts: readonly Day[]): PeriodSums;
 }
 
 /** How many of the sorted `starts` are on or before `day`, which is the index of its period. */
@@ -24,7 +32,8 @@ function noDailyTotal(): DailyTotal {
   const unfiled = new Map<Day, Cents>();
   // The periods last asked for are kept current, so an entry touches one and a new payday two.
   let starts: readonly Day[] | undefined;
-  let sums: Cents[] = [];
+  const sums: Cents[] = [];
+  let unchanged = 0;
 
   function sumOf(from: number, until: number): Cents {
     let sum = 0;
@@ -57,6 +66,20 @@ function noDailyTotal(): DailyTotal {
     unfiled.clear();
   }
 
+  function divideAt(wanted: readonly Day[]): void {
+    file();
+    let index = sharedLength(starts ?? [], wanted);
+    sums.length = index;
+    unchanged = Math.min(unchanged, index);
+    for (let at = index && daysBefore(wanted[index - 1]!); index <= wanted.length; index += 1) {
+      const next = wanted[index];
+      let sum = 0;
+      for (; at < days.length && (!next || days[at]! < next); at += 1) sum += amounts[at]!;
+      sums.push(sum);
+    }
+    starts = wanted;
+  }
+
   return {
     total: 0,
     add(day, cents) {
@@ -68,7 +91,10 @@ function noDailyTotal(): DailyTotal {
         days.push(day);
         amounts.push(cents);
       } else addEarlier(day, cents);
-      if (starts) sums[periodIndex(starts, day)]! += cents;
+      if (!starts) return;
+      const index = periodIndex(starts, day);
+      sums[index]! += cents;
+      unchanged = Math.min(unchanged, index);
     },
     between(from, to) {
       file();
@@ -78,19 +104,10 @@ function noDailyTotal(): DailyTotal {
       return isMost ? this.total - sumOf(0, first) - sumOf(until, days.length) : sumOf(first, until);
     },
     perPeriod(wanted) {
-      if (wanted === starts) return sums;
-      file();
-      let index = 0;
-      while (index < wanted.length && wanted[index] === starts?.[index]) index += 1;
-      sums = sums.slice(0, index);
-      for (let at = index && daysBefore(wanted[index - 1]!); index <= wanted.length; index += 1) {
-        const next = wanted[index];
-        let sum = 0;
-        for (; at < days.length && (!next || days[at]! < next); at += 1) sum += amounts[at]!;
-        sums.push(sum);
-      }
-      starts = wanted;
-      return sums;
+      if (wanted !== starts) divideAt(wanted);
+      const answer = { sums, unchanged };
+      unchanged = sums.length;
+      return answer;
     },
   };
 }

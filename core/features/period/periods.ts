@@ -2,7 +2,7 @@ import type { Bucket } from '@/core/features/buckets/buckets';
 import { transferredByDay } from '@/core/features/buckets/transferred';
 import { allocatedByDay } from '@/core/features/income/allocated';
 import { derive, type Ledger } from '@/core/basics/ledger/ledger';
-import { createWalk, deriveAlong, sharedLength, type Step } from '@/core/basics/ledger/walk';
+import { createWalk, deriveAlong, sharedLength } from '@/core/basics/ledger/walk';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import { spentByDay } from '@/core/features/spending/spent';
 import type { Day } from '@/core/basics/time/day';
@@ -34,25 +34,21 @@ export interface Period {
 export const availableIn = (period: Period): Cents =>
   period.keptCents + period.allocatedCents + period.transferredCents;
 
-/** What the periods are made from. The first three have an entry for each period, and the rest one for each payday. */
-const columnsOf = (ledger: Ledger, starts: readonly Day[]) =>
-  [
-    allocatedByDay(ledger).spend.perPeriod(starts).slice(),
-    transferredByDay(ledger).spend.perPeriod(starts).slice(),
-    spentByDay(ledger).spend.perPeriod(starts).slice(),
-    heldForBills(ledger),
-    loggedLate(ledger),
-    behindStatedBalances(ledger),
-    movedByHand(ledger),
-  ] as const;
+/** What each payday's answer must leave alone. */
+const asidesOf = (ledger: Ledger) =>
+  [heldForBills(ledger), loggedLate(ledger), behindStatedBalances(ledger), movedByHand(ledger)] as const;
 
 /** Every period, oldest first. Carries are derived, never stored, so they follow back-dated edits. */
 export const periods = derive((ledger): Period[] => {
   const { starts, records } = paydays(ledger);
-  const columns = columnsOf(ledger, starts);
-  const [allocated, transferred, spent, forBills, late, stated, byHand] = columns;
+  const allocated = allocatedByDay(ledger).spend.perPeriod(starts);
+  const transferred = transferredByDay(ledger).spend.perPeriod(starts);
+  const spent = spentByDay(ledger).spend.perPeriod(starts);
+  const asides = asidesOf(ledger);
+  const [forBills, late, stated, byHand] = asides;
 
-  const step: Step<PaydayRecord | undefined, Period> = (made, payday, index) => {
+  function addPeriod(made: Period[], payday?: PaydayRecord): Period[] {
+    const index = made.length;
     const closingCents = made[index - 1]?.closingCents ?? 0;
     const spendCents = closingCents - (stated[index - 1] ?? 0);
     const billsCents = forBills[index - 1] ?? 0;
@@ -61,9 +57,9 @@ export const periods = derive((ledger): Period[] => {
       : 0;
     const carriedTo = chosenFor(carriedCents, payday);
     const keptCents = closingCents - (carriedTo === 'spend' ? 0 : carriedCents);
-    const allocatedCents = allocated[index]!;
-    const transferredCents = transferred[index]!;
-    const spentCents = spent[index]!;
+    const allocatedCents = allocated.sums[index]!;
+    const transferredCents = transferred.sums[index]!;
+    const spentCents = spent.sums[index]!;
     made.push({
       start: payday?.start ?? null,
       carriedCents,
@@ -75,15 +71,22 @@ export const periods = derive((ledger): Period[] => {
       spentCents,
       closingCents: (carriedTo ? keptCents : closingCents) + allocatedCents + transferredCents - spentCents,
     });
-  };
+    return made;
+  }
 
-  const last = ledger.cached(columnsOf, [], () => ({
-    columns,
-    walk: createWalk<PaydayRecord | undefined, Period>(),
-  }));
-  const firstChanged = Math.min(...columns.map((column, at) => sharedLength(column, last.columns[at]!)));
-  last.columns = columns;
-  return last.walk([undefined as PaydayRecord | undefined].concat(records), step, firstChanged);
+  const last = ledger.cached(asidesOf, [], () => ({ asides, walk: createWalk<PaydayRecord, Period>() }));
+  // The first payday's step also makes the period before it.
+  const firstChanged = Math.min(
+    Math.max(0, Math.min(allocated.unchanged, transferred.unchanged, spent.unchanged) - 1),
+    ...asides.map((aside, at) => sharedLength(aside, last.asides[at]!)),
+  );
+  last.asides = asides;
+  const walked = last.walk(
+    records,
+    (made, payday) => addPeriod(made[0] ? made : addPeriod(made), payday),
+    firstChanged,
+  );
+  return records.length > 0 ? walked : addPeriod([]);
 });
 
 /** A leftover leaving Spend on a payday, or Save covering an overspend. */
