@@ -18,6 +18,7 @@ const SOURCES: Bucket[] = ['save', 'goals', 'invest'];
 export function ShortfallNotice({ billsCents, shareCents }: Shortfall): ReactElement {
   const money = useMoney();
   const held = balances(useLedger());
+  const source = SOURCES.find((bucket) => held[bucket] > 0);
   const [from, setFrom] = useState<Bucket | null>(null);
   return (
     <>
@@ -27,12 +28,7 @@ export function ShortfallNotice({ billsCents, shareCents }: Shortfall): ReactEle
         body={`They come to ${money(billsCents, formatMoneyShort)} a month, and Spend gets about ${money(shareCents, formatMoneyShort)}.`}
       >
         <Button small label="Change split" onPress={() => router.navigate('/split')} />
-        <Button
-          small
-          kind="secondary"
-          label="Move money"
-          onPress={() => setFrom(SOURCES.find((bucket) => held[bucket] > 0) ?? 'save')}
-        />
+        {source && <Button small kind="secondary" label="Move money" onPress={() => setFrom(source)} />}
       </Notice>
       {from && <MoveMoneySheet from={from} onClose={() => setFrom(null)} />}
     </>

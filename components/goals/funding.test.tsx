@@ -39,6 +39,7 @@ test('the Invest move offers a Roth contribution, which comes out of Invest', as
   await press('Record it');
   await press('submit');
   await waitFor(() => expect(screen.getByTestId('bucket-invest')).toHaveTextContent('$0.00'));
+  expect(screen.getByText('Nothing logged today. Spend anything?')).toBeOnTheScreen();
 });
 
 test('a finished checklist keeps the Roth offer that the goals’ toast took the place of', async () => {

@@ -31,7 +31,9 @@ export function CheckInCard(): ReactElement {
   const { isKept, keep } = useKeepCard();
   const days = checkInStrip(ledger, today);
   const isDone = days.some(({ day, state }) => day === today && state === 'checked');
-  const spent = ledger.where('transactions', 'date', today);
+  const spent = ledger
+    .where('transactions', 'date', today)
+    .filter(({ id }) => !ledger.get('rothContributions', id));
 
   function answer(given: CheckIn['answer'] | null): void {
     keep();
