@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { BeforeCheckSwitch } from '@/components/balanceCheck/BeforeCheckSwitch';
 import { GapNote } from '@/components/balanceCheck/GapNote';
 import { BankMatch } from '@/components/bank/BankMatch';
 import { PaysBillSwitch } from '@/components/bills/PaysBillSwitch';
@@ -18,11 +19,14 @@ import { DateField } from '@/components/ui/DateField';
 import { Column, Row } from '@/components/ui/Layout';
 import { goBack } from '@/components/ui/Screen';
 import { MoneyField, TextField } from '@/components/ui/TextField';
+import { checkHolding } from '@/core/features/balanceCheck/checks';
+import { sameDayGap } from '@/core/features/balanceCheck/madeBefore';
 import { billNamedBy } from '@/core/features/bills/billNamedBy';
 import type { Bucket } from '@/core/features/buckets/buckets';
 import { purchaseId } from '@/core/features/goals/purchase';
 import type { Id } from '@/core/basics/ids';
 import { formatForInput } from '@/core/basics/money/formatMoney';
+import { LAST_DAY } from '@/core/basics/time/day';
 import { safeToSpend } from '@/core/features/period/safeToSpend';
 import { goalForExpense } from '@/core/features/spending/loggedAlready';
 import { rememberedCategory, suggestMerchants } from '@/core/features/spending/merchants';
@@ -80,14 +84,23 @@ export function ExpenseForm({
   const buys = savedFor && (saidPays[savedFor.goal.id] ?? savedFor.isLikely) ? savedFor.goal : undefined;
   const paidFrom = buys ? 'goals' : values.bucket;
 
+  const [saidBefore, setSaidBefore] = useState(false);
+  const sameDayCheck = expense || paidFrom !== 'spend' ? undefined : sameDayGap(ledger, date);
+  const beforeCheckId = saidBefore ? sameDayCheck?.id : undefined;
+
   const category =
     values.category ?? (pays ? 'bills' : rememberedCategory(ledger, values.merchant)) ?? 'other';
   const suggestions = expense && !changed.merchant ? [] : suggestMerchants(ledger, values.merchant, 2);
   const leavesNote = useLeavesNote(
-    expense || buys || form.isSubmitted() ? undefined : { ...typed, id, category },
+    expense || buys || form.isSubmitted()
+      ? undefined
+      : { ...typed, id, category, isInBalance: !!beforeCheckId },
     pays,
   );
-  const isBeforePayday = paidFrom === 'spend' && date < (safeToSpend(ledger, today).period.start ?? '');
+  const isBeforePayday =
+    paidFrom === 'spend' &&
+    date < (safeToSpend(ledger, today).period.start ?? '') &&
+    !checkHolding(ledger, { date, createdAt: LAST_DAY });
   const isOtherBucket = paidFrom !== 'spend' && !form.isSubmitted();
   const overdraft = useOverdraftNote(isOtherBucket ? paidFrom : null, typed.amountCents, expense);
 
@@ -101,7 +114,8 @@ export function ExpenseForm({
     const amountCents = readAmount(values.amountCents);
     const due = pays && { billId: pays.bill.id, dueOn: pays.dueOn };
     if (buys) await run('goal.buy', { id: buys.id, amountCents, date });
-    else if (!expense) await run('expense.add', { ...values, id, amountCents, category, date, pays: due });
+    else if (!expense)
+      await run('expense.add', { ...values, id, amountCents, category, date, pays: due, beforeCheckId });
     else if (form.dirty) await run(editCommand, { id, ...onlyChanged(form, { ...values, amountCents }) });
   }
   const save = form.submit(() => write().then(goBack));
@@ -172,6 +186,7 @@ export function ExpenseForm({
             onChange={(said) => setSaidPays({ [named.bill.id]: said })}
           />
         )}
+        {sameDayCheck && <BeforeCheckSwitch value={saidBefore} onChange={setSaidBefore} />}
         {savedFor && (
           <BuysGoalSwitch
             goal={savedFor.goal}

@@ -7,7 +7,9 @@ import { useLedger } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
 
-type Typed = Pick<Transaction, 'id' | 'amountCents' | 'merchant' | 'date' | 'bucket' | 'category'>;
+type Typed = Pick<Transaction, 'id' | 'amountCents' | 'merchant' | 'date' | 'bucket' | 'category'> & {
+  isInBalance: boolean;
+};
 
 const UNSAVED = { origin: 'manual', bankTxnId: null, bankAccountId: null, createdAt: '' } as const;
 

@@ -21,6 +21,7 @@ it('says how old the figure is, and catches up in two taps and a number', async 
   await press('submit');
   await expectSafe('$120.00');
   expect(screen.queryByText(/days old/)).toBeNull();
+  expect(screen.getByText(/\$24\.00 left today/)).toBeOnTheScreen();
   await press('Undo');
   await expectSafe('$200.00');
 });
@@ -123,6 +124,19 @@ it.each([
   await press(answer);
   await expectSafe(figure);
   expect(screen.getByTestId('move-save')).toBeChecked();
+});
+
+it('counts once a purchase from earlier on the day of a check', async () => {
+  const budget = Object.assign(behind(), { today: '2027-01-17' });
+  budget.run('balance.check', { id: budget.newId(), statedCents: 12_000 });
+  await renderApp({ budget });
+  await press('add-expense');
+  await type('amount', '60');
+  expect(screen.getByText('That leaves $60.00 safe to spend.')).toBeOnTheScreen();
+  await press('Before my balance check');
+  expect(screen.getByText('That leaves $120.00 safe to spend.')).toBeOnTheScreen();
+  await press('submit');
+  await expectSafe('$120.00');
 });
 
 it('takes off what is owed on a card, and asks for it again next time', async () => {

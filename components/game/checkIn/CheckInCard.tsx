@@ -33,7 +33,7 @@ export function CheckInCard(): ReactElement {
   const isDone = days.some(({ day, state }) => day === today && state === 'checked');
   const spent = ledger
     .where('transactions', 'date', today)
-    .filter(({ id }) => !ledger.get('rothContributions', id));
+    .filter(({ id }) => !ledger.get('rothContributions', id) && !ledger.peek('balanceChecks', id));
 
   function answer(given: CheckIn['answer'] | null): void {
     keep();

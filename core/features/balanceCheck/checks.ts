@@ -22,6 +22,9 @@ export const standingChecks = (rows: RowSource): BalanceCheck[] =>
 export const recentChecks = (rows: RowSource): BalanceCheck[] =>
   [...rows.where('balanceChecks', 'standing', 'recent')].sort(oldestFirst);
 
+export const justBefore = ({ createdAt }: BalanceCheck): Instant =>
+  new Date(Date.parse(createdAt) - 1).toISOString();
+
 export interface DatedEntry {
   date: Day;
   createdAt: Instant;

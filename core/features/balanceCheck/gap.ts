@@ -4,6 +4,7 @@ import type { Cents } from '@/core/basics/money/formatMoney';
 import { MAX_CENTS } from '@/core/basics/money/parseAmount';
 import { live } from '@/core/features/bank/nearby';
 import { newTransaction } from '@/core/features/spending/newTransaction';
+import { recentChecks } from './checks';
 import type { BalanceCheck } from './records';
 
 /** What the entries fail to explain: negative for unlogged spending, positive for a correction. */
@@ -33,4 +34,12 @@ export function setGap(context: CommandContext, check: BalanceCheck, gapCents: C
   if (gapCents > 0) {
     context.put('transfers', { id, fromBucket: null, toBucket: bucket, amountCents, date, createdAt });
   } else context.remove('transfers', id);
+}
+
+/** Takes back what news of earlier income would have added to the account. The device measures that. */
+export function undoDrift(context: CommandContext, driftCents = 0): void {
+  const check = driftCents !== 0 && recentChecks(context).at(-1);
+  if (!check) return;
+  setGap(context, check, gapOf(context, check) - driftCents);
+  context.update('balanceChecks', check.id, { shifts: added(check.shifts, context.at, -driftCents) });
 }

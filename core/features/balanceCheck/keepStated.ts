@@ -3,23 +3,15 @@ import { groupBy } from '@/core/basics/groupBy';
 import type { Change, RowSource, TableName } from '@/core/basics/ledger/tables';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import { owedOn } from '@/core/features/bank/cards';
+import { freedBy } from './billsBehind';
 import { cardFlowsBehind } from './cardsBehind';
 import { covers, standingChecks } from './checks';
 import { type Effect, effectsOf, isEntry, on } from './effects';
+import { followGaps } from './followGaps';
 import { added, gapOf, setGap } from './gap';
 import { moveChangesOf, movedBehind } from './movesBehind';
 import type { BalanceCheck } from './records';
-
-/** Deleting a check's gap takes the check back, or it would go on hiding the entries that replace the gap. */
-function followGaps(context: CommandContext, before: RowSource, changes: readonly Change[]): void {
-  for (const { table, row, deleted } of changes) {
-    if (table !== 'transactions' && table !== 'transfers') continue;
-    if (before.peek(table, row.id)?.deleted !== !deleted) continue;
-    if (before.peek('balanceChecks', row.id)?.row.standing !== 'recent') continue;
-    if (deleted) context.remove('balanceChecks', row.id);
-    else context.restore('balanceChecks', row.id);
-  }
-}
+import { takeInSameDay } from './sameDay';
 
 const holds = (check: BalanceCheck, effect: Effect): boolean =>
   covers(check, effect) && (effect.account === check.bucket || check.alsoHolds.includes(effect.account));
@@ -46,38 +38,44 @@ export function keepStatedBalances(
   const of = <Table extends TableName>(table: Table): Change<Table>[] =>
     changes.filter((change) => change.table === table) as Change<Table>[];
   const [entries, shares, lines] = [changes.filter(isEntry), of('allocations'), of('bankRows')];
-  followGaps(context, before, entries);
-  if (entries.length + shares.length + lines.length === 0) return;
+  const [payments, handedOn] = [of('billPayments'), followGaps(context, before, changes)];
+  if ([entries, shares, lines, payments, handedOn].every(({ length }) => length === 0)) return;
   // One that this very change states has counted it already.
   const checks = standingChecks(before);
   if (checks.length === 0) return;
 
-  const moved = shares.map((share) => moveChangesOf(before, context, share));
-  const moves = moved.flatMap((each) => each.moves);
+  const moves = shares.flatMap((share) => moveChangesOf(before, context, share));
   const effects = entries
     .flatMap((entry) => {
       // A check's gap keeps to that check, whatever date it is given, so only a later balance holds it.
       const own = checks.find(({ id }) => id === entry.row.id);
       return effectsOf(before, entry).map((effect) => (own ? { ...effect, date: own.date } : effect));
     })
-    .concat(moved.flatMap((each) => each.effects));
-  const unexplained = new Set(effects);
+    .concat(handedOn, ...payments.map((payment) => freedBy(before, context, payment, checks.at(-1)!.date)));
+  const settled = new Set<Effect>();
   let shiftedCents = 0;
 
-  for (const check of checks.filter(({ id }) => context.get('balanceChecks', id))) {
-    const held = effects.filter((effect) => holds(check, effect));
+  for (const check of checks.flatMap(({ id }) => context.get('balanceChecks', id) ?? [])) {
     const { cents: movedCents, spentUnmoved } = movedBehind(check, moves);
     const cardFlows = cardFlowsBehind(check, before, context, lines);
     const owedCents = cardFlows === check.cardFlows ? 0 : owedOn(cardFlows) - owedOn(check.cardFlows);
-    const resizedCents = held.reduce((sum, effect) => sum - centsIn(check, effect), movedCents - owedCents);
+    const heldNow = (): Effect[] => effects.filter((effect) => holds(check, effect));
+    const resized = (): Cents =>
+      heldNow().reduce((sum, effect) => sum - centsIn(check, effect), movedCents - owedCents);
+    if (resized() !== 0 || lines.some(({ row }) => row.date === check.date))
+      effects.push(...takeInSameDay(context, check, -gapOf(context, check) - resized()));
+
+    const [held, resizedCents] = [heldNow(), resized()];
     if (resizedCents !== 0) {
       setGap(context, check, gapOf(context, check) + resizedCents);
-      effects.push({ ...on(check.bucket, resizedCents, check), isInBalance: true });
+      const resizing = { ...on(check.bucket, resizedCents, check), isInBalance: true };
+      effects.push(resizing);
+      settled.add(resizing);
     }
     if (check.bucket !== 'spend') continue;
 
     let { explained } = check;
-    const news = held.filter((effect) => unexplained.delete(effect));
+    const news = held.filter((effect) => !settled.has(effect) && settled.add(effect));
     groupBy(news, ({ date }) => date).forEach(
       (ofDay, day) => (explained = added(explained, day, spendOf(ofDay))),
     );

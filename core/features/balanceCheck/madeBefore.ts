@@ -1,22 +1,26 @@
 import type { CommandContext } from '@/core/basics/commands/command';
 import type { Id } from '@/core/basics/ids';
 import type { Ledger } from '@/core/basics/ledger/ledger';
+import type { Day } from '@/core/basics/time/day';
 import { movedCents, unmovedCents } from '@/core/features/income/moved';
 import type { Allocation } from '@/core/features/income/records';
-import { covers, recentChecks } from './checks';
+import { covers, justBefore, recentChecks } from './checks';
 import { gapOf } from './gap';
 import type { BalanceCheck } from './records';
 
-// A check takes a move that was made, and not checked off, for spending. So it matters which came first.
+// A check takes a purchase that was not logged, or a move that was not checked off, for unlogged spending. So it
+// matters which came first.
 
 /** Dates a checked move just before a balance check. The streak still goes by the day of its box. */
 export function madeBefore(context: CommandContext, shareId: Id, check: BalanceCheck | undefined): void {
   const movedAt = context.get('allocations', shareId)?.movedAt;
   if (!check || !movedAt || movedAt < check.createdAt) return;
-  context.update('allocations', shareId, {
-    movedAt: new Date(Date.parse(check.createdAt) - 1).toISOString(),
-  });
+  context.update('allocations', shareId, { movedAt: justBefore(check) });
 }
+
+/** A check that found a difference on the day of an expense, which may or may not have been part of that. */
+export const sameDayGap = (ledger: Ledger, date: Day): BalanceCheck | undefined =>
+  recentChecks(ledger).findLast((check) => check.date === date && gapOf(ledger, check) !== 0);
 
 export interface MoveDoubt {
   /** The check to ask about. */

@@ -3,10 +3,8 @@ import type { Cents } from '@/core/basics/money/formatMoney';
 import type { Instant } from '@/core/basics/time/day';
 import { live } from '@/core/features/bank/nearby';
 import type { Bucket } from '@/core/features/buckets/buckets';
-import { isPaycheck } from '@/core/features/income/incomes';
 import { movedCents } from '@/core/features/income/moved';
 import type { Allocation } from '@/core/features/income/records';
-import { type Effect, on } from './effects';
 import type { BalanceCheck } from './records';
 
 /** More of a share, or less, turns out to have left the account at some time. */
@@ -24,43 +22,28 @@ function madeIn(rows: RowSource, { id, incomeId }: Allocation): Allocation | und
   return live(rows, 'incomes', incomeId)?.returnedTo ? undefined : share;
 }
 
-/** What a change to a share says of the money that was moved. `effects` has the leftover of a payday that goes or returns. */
+/** What a change to a share says of the money that was moved, its leftover included. */
 export function moveChangesOf(
   before: RowSource,
   after: RowSource,
   { row, deleted }: Change<'allocations'>,
-): { moves: MoveChange[]; effects: Effect[] } {
+): MoveChange[] {
   const [was, is] = [madeIn(before, row), madeIn(after, row)];
-  if (!was && !is) return { moves: [], effects: [] };
+  if (!was && !is) return [];
   const stored = before.peek('allocations', row.id);
   const isTick = stored?.deleted === deleted && stored.row.amountCents === row.amountCents;
-  const income =
-    row.leftoverCents && stored?.deleted === !deleted && after.peek('incomes', row.incomeId)?.row;
-  // The day's other paycheck keeps the payday, and so its leftover.
-  const isPaydayKept =
-    income &&
-    after.where('incomes', 'date', income.date).some((each) => isPaycheck(each) && each.id !== income.id);
-
-  const [wasShare, isShare] = [was ? movedCents(was) : 0, is ? movedCents(is) : 0];
-  const wasCents = wasShare + (was && !isPaydayKept ? was.leftoverCents : 0);
-  const isCents = isShare + (is && !isPaydayKept ? is.leftoverCents : 0);
   const change = ({ movedAt, movedOn }: Allocation, cents: Cents): MoveChange => ({
     bucket: row.bucket,
     cents,
     at: movedAt ?? movedOn ?? '',
     isTick,
   });
-  return {
-    // What was moved before a raise keeps its own time.
-    moves:
-      wasShare === isShare
-        ? [change(was!, -wasCents), change(is!, isCents)]
-        : [change(wasShare > isShare ? was! : is!, isCents - wasCents)],
-    effects:
-      income && !isPaydayKept
-        ? [{ ...on('spend', deleted ? row.leftoverCents : -row.leftoverCents, income), cents: 0 }]
-        : [],
-  };
+  const [wasShare, isShare] = [was ? movedCents(was) : 0, is ? movedCents(is) : 0];
+  const [wasCents, isCents] = [wasShare + (was?.leftoverCents ?? 0), isShare + (is?.leftoverCents ?? 0)];
+  // What was moved before a raise keeps its own time.
+  return wasShare === isShare
+    ? [change(was!, -wasCents), change(is!, isCents)]
+    : [change(wasShare > isShare ? was! : is!, isCents - wasCents)];
 }
 
 /** What more a check turns out to have seen leave its account. A starting balance never held the other shares. */

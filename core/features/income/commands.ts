@@ -10,8 +10,10 @@ import {
   optionalTextField,
   refuseFuture,
 } from '@/core/basics/commands/fields';
+import { MAX_CENTS } from '@/core/basics/money/parseAmount';
 import { followIncome } from '@/core/features/tabs/repayments';
 import { checkHolding } from '@/core/features/balanceCheck/checks';
+import { undoDrift } from '@/core/features/balanceCheck/gap';
 import { answerCarry } from '@/core/features/period/commands';
 import { matchEntry } from '@/core/features/bank/settle';
 import { paydayRows, termsFor } from '@/core/features/period/paydayTerms';
@@ -31,11 +33,14 @@ const details = z.object({
   ...paycheckTerms.omit({ newJob: true }).shape,
 });
 
+/** `driftCents` is filled in by the device, for income from before a balance check. */
+const byId = z.object({ id: idField, driftCents: z.int().min(-MAX_CENTS).max(MAX_CENTS).optional() });
+
 export const incomeCommands = {
   'income.log': command(
     'Income',
     details.extend({
-      id: idField,
+      ...byId.shape,
       split: splitSchema,
       newJob: paycheckTerms.shape.newJob,
       isInBalance: z.boolean().optional(),
@@ -57,6 +62,7 @@ export const incomeCommands = {
         returnedTo: (kind === 'refund' && args.returnedTo) || (isHistory ? 'spend' : null),
       });
       if (!added) return;
+      undoDrift(context, args.driftCents);
       addNewJob(context, kind, args);
       rememberTerms(context, kind, terms);
       matchEntry(context, id);
@@ -65,10 +71,11 @@ export const incomeCommands = {
 
   'income.edit': command(
     'Edit income',
-    details.partial().extend({ id: idField }),
-    ({ id, leftoverChoice, overspendChoice, justThisOnce, ...fields }, context) => {
+    details.partial().extend(byId.shape),
+    ({ id, driftCents, leftoverChoice, overspendChoice, justThisOnce, ...fields }, context) => {
       const income = context.need('incomes', id, 'income');
       refuseFuture(fields.date, context);
+      undoDrift(context, driftCents);
       const { kind = income.kind, date = income.date } = fields;
       // Only a refund picks its bucket. Other income went whole to Spend if a stated balance held it.
       const returnedTo = kind === 'refund' ? fields.returnedTo : income.kind === 'refund' ? null : undefined;
@@ -87,27 +94,32 @@ export const incomeCommands = {
 
   'income.delete': command(
     'Delete income',
-    z.object({
-      id: idField,
+    byId.extend({
       /** The same income, logged twice. That one takes over the checked moves. */ doubleOf:
         idField.optional(),
     }),
-    ({ id, doubleOf }, context) => {
+    ({ id, doubleOf, driftCents }, context) => {
       // Two devices that each answer must not delete one each.
       if (doubleOf && !context.get('incomes', doubleOf)) return;
       const giveChecks = doubleOf && checksOf(context, id);
       const income = context.get('incomes', id);
-      if (income) tradeTermsWithTwin(context, income);
+      if (income) {
+        tradeTermsWithTwin(context, income);
+        undoDrift(context, driftCents);
+      }
       setIncomeDeleted(context, id, true);
       followIncome(context, id);
       if (giveChecks) giveChecks(doubleOf);
     },
   ),
 
-  'income.restore': command('Bring back income', z.object({ id: idField }), ({ id }, context) => {
+  'income.restore': command('Bring back income', byId, ({ id, driftCents }, context) => {
     const wasDeleted = context.peek('incomes', id)?.deleted;
     setIncomeDeleted(context, id, false);
-    if (wasDeleted) tradeTermsWithTwin(context, context.need('incomes', id, 'income'));
+    if (wasDeleted) {
+      tradeTermsWithTwin(context, context.need('incomes', id, 'income'));
+      undoDrift(context, driftCents);
+    }
     followIncome(context, id);
   }),
 };

@@ -12,13 +12,13 @@ import { safeToSpend } from './safeToSpend';
 export function safeAfterSpending(
   ledger: Ledger,
   today: Day,
-  expense: Pick<Transaction, 'amountCents' | 'bucket' | 'date'>,
+  expense: Pick<Transaction, 'amountCents' | 'bucket' | 'date'> & { isInBalance?: boolean },
   pays?: BillDue,
 ): Cents | null {
   const figure = safeToSpend(ledger, today);
   const { cents, period, hasEntries } = figure;
   const counts = hasEntries && expense.bucket === 'spend' && expense.date >= (period.start ?? '');
-  const isInBalance = checkHolding(ledger, { date: expense.date, createdAt: LAST_DAY }) !== undefined;
+  const isInBalance = checkHolding(ledger, { ...expense, createdAt: LAST_DAY }) !== undefined;
   const setAside = allHeld(figure).filter(
     ({ bill, dueOn }) => bill.id === pays?.bill.id && dueOn === pays.dueOn,
   );

@@ -2,14 +2,25 @@ import type { Ledger } from '@/core/basics/ledger/ledger';
 import type { Cents } from '@/core/basics/money/formatMoney';
 import { sumCents } from '@/core/basics/money/sum';
 import type { Day } from '@/core/basics/time/day';
+import { billQuestions } from '@/core/features/bank/billQuestions';
 import { paysABill } from '@/core/features/bills/payments';
+import type { Transaction } from '@/core/features/spending/records';
 
-/** A day's spending from Spend. Bills had their own money, and a balance check's gap was spent on earlier days. */
-export const spentFreelyOn = (ledger: Ledger, day: Day): Cents =>
-  sumCents(
+/**
+ * A day's spending from Spend. Bills had their own money, also while a changed price is in question, and a balance
+ * check's gap was spent on earlier days.
+ */
+export function spentFreelyOn(ledger: Ledger, day: Day): Cents {
+  const isBill = ({ id, bankTxnId }: Transaction): boolean =>
+    paysABill(ledger, id) ||
+    (bankTxnId !== null &&
+      billQuestions(ledger, day).some(({ isNamed, row }) => isNamed && row.entryId === id));
+  return sumCents(
     ledger
       .where('transactions', 'date', day)
       .filter(
-        ({ id, bucket }) => bucket === 'spend' && !paysABill(ledger, id) && !ledger.peek('balanceChecks', id),
+        (expense) =>
+          expense.bucket === 'spend' && !isBill(expense) && !ledger.peek('balanceChecks', expense.id),
       ),
   );
+}

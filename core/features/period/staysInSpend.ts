@@ -7,7 +7,7 @@ import { isDueByWeek } from '@/core/features/bills/dueDates';
 import { settlementOf } from '@/core/features/bills/unpaid';
 import { periodIndex } from '@/core/features/buckets/dailyTotals';
 import { sharesOf } from '@/core/features/income/allocate';
-import type { Day } from '@/core/basics/time/day';
+import { addDays, type Day } from '@/core/basics/time/day';
 import type { Transfer } from '@/core/features/buckets/records';
 import type { HeldForBill } from '@/core/features/income/records';
 import { type PaydayRecord, paydays } from './paydays';
@@ -44,9 +44,15 @@ export const heldForBills = derive((ledger): Cents[] => {
   );
 });
 
+/** No payday after `lastDay` can have had its answer by `at`, in any time zone. */
 const shiftsOfChecks = derive((ledger) =>
   checksInOrder(ledger).flatMap(({ date, shifts }) =>
-    Object.entries(shifts).map(([at, shiftCents]) => ({ date, at, shiftCents })),
+    Object.entries(shifts).map(([at, shiftCents]) => ({
+      date,
+      at,
+      shiftCents,
+      lastDay: addDays(at.slice(0, 10), 1),
+    })),
   ),
 );
 
@@ -70,10 +76,14 @@ export const loggedLate = derive((ledger): Cents[] => {
       cents[periodIndex(starts, start) - 1]! += sharesOf(income).spend;
     }
   }
-  for (const { date, at, shiftCents } of shiftsOfChecks(ledger)) {
-    for (let index = periodIndex(starts, date); index < records.length; index += 1) {
-      if ((records[index]!.answeredAt ?? records[index]!.splitAt) >= at) break;
-      cents[index]! += shiftCents;
+  for (const { date, at, lastDay, shiftCents } of shiftsOfChecks(ledger)) {
+    for (
+      let index = periodIndex(starts, date);
+      index < starts.length && starts[index]! <= lastDay;
+      index += 1
+    ) {
+      const { answeredAt, splitAt } = records[index]!;
+      if ((answeredAt ?? splitAt) < at) cents[index]! += shiftCents;
     }
   }
   return cents;

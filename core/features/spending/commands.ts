@@ -9,6 +9,7 @@ import {
   optionalTextField,
   refuseFuture,
 } from '@/core/basics/commands/fields';
+import { justBefore } from '@/core/features/balanceCheck/checks';
 import { matchEntry } from '@/core/features/bank/settle';
 import { dueDate, payWithExpense } from '@/core/features/bills/commands';
 import { newTransaction } from './newTransaction';
@@ -23,13 +24,15 @@ const details = z.object({
 });
 
 export const spendingCommands = {
-  /** `pays` is the due date of a bill that it settles. */
+  /** `pays` is the due date of a bill that it settles, and `beforeCheckId` a balance check made later that day. */
   'expense.add': command(
     'Expense',
-    details.extend({ id: idField, pays: dueDate.optional() }),
-    ({ pays, ...expense }, context) => {
+    details.extend({ id: idField, pays: dueDate.optional(), beforeCheckId: idField.optional() }),
+    ({ pays, beforeCheckId, ...expense }, context) => {
       refuseFuture(expense.date, context);
-      if (!context.insert('transactions', newTransaction(context, expense))) return;
+      const check = beforeCheckId && context.get('balanceChecks', beforeCheckId);
+      const createdAt = check ? justBefore(check) : context.at;
+      if (!context.insert('transactions', newTransaction(context, { ...expense, createdAt }))) return;
       // A bill that another device has deleted does not lose the expense.
       if (pays && context.get('bills', pays.billId)) payWithExpense(context, pays, expense.id);
       matchEntry(context, expense.id);

@@ -18,6 +18,7 @@ import { depositJob, jobOfPayer } from '@/core/features/bank/depositJob';
 import { payableBillIds } from '@/core/features/bank/figures';
 import { billTypedFor } from '@/core/features/bank/keep';
 import { termsFor } from '@/core/features/period/paydayTerms';
+import { driftOf } from './driftOf';
 import type { CommandArgs, CommandName } from './registry';
 
 type Completer<Name extends CommandName> = (
@@ -42,26 +43,37 @@ function itsLeftover(
   return cents === wasCents ? undefined : { leftoverCents: cents };
 }
 
+const editedTerms: Completer<'income.edit'> = (args, ledger, today) => {
+  const { id, date, kind } = args;
+  const income = ledger.get('incomes', id);
+  if (
+    !income ||
+    (kind ?? income.kind) !== 'paycheck' ||
+    (date !== undefined && !(isDay(date) && date <= today))
+  )
+    return;
+  if (income.kind !== 'paycheck') return termsFor(ledger, { ...args, date: date ?? income.date });
+  const held = date && heldAfterRedating(ledger, income, date);
+  return held ? { held: held.slice(0, MOST_HELD) } : undefined;
+};
+
 const withItsBill = ({ withBill = true }: { withBill?: boolean }) => ({ withBill });
 const withItsRoommates = ({ withRoommates = true }: { withRoommates?: boolean }) => ({ withRoommates });
 
 const COMPLETERS: { [Name in CommandName]?: Completer<Name> } = {
-  'income.log': (args, ledger, today) =>
-    args.kind === 'paycheck' && isDay(args.date) && args.date <= today ? termsFor(ledger, args) : undefined,
+  'income.log': (args, ledger, today) => {
+    if (!isDay(args.date) || args.date > today) return;
+    const terms = args.kind === 'paycheck' ? termsFor(ledger, args) : undefined;
+    return { ...terms, ...driftOf('income.log', { ...args, ...terms }, ledger, today) };
+  },
 
   'income.edit': (args, ledger, today) => {
-    const { id, date, kind } = args;
-    const income = ledger.get('incomes', id);
-    if (
-      !income ||
-      (kind ?? income.kind) !== 'paycheck' ||
-      (date !== undefined && !(isDay(date) && date <= today))
-    )
-      return;
-    if (income.kind !== 'paycheck') return termsFor(ledger, { ...args, date: date ?? income.date });
-    const held = date && heldAfterRedating(ledger, income, date);
-    return held ? { held: held.slice(0, MOST_HELD) } : undefined;
+    const terms = editedTerms(args, ledger, today);
+    return { ...terms, ...driftOf('income.edit', { ...args, ...terms }, ledger, today) };
   },
+
+  'income.delete': (args, ledger, today) => driftOf('income.delete', args, ledger, today),
+  'income.restore': (args, ledger, today) => driftOf('income.restore', args, ledger, today),
 
   'bank.placeDeposit': (args, ledger) => {
     const deposit = ledger.get('bankRows', args.id);
