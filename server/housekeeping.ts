@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { and, eq, lte, sql } from 'drizzle-orm';
-import { SESSION_IDLE_MS } from './auth/sessions';
+import { revokeSessions, SESSION_IDLE_MS } from './auth/sessions';
 import { attemptCounters, deletedSessions, sessions, signInCodes, users } from './db/schema/accounts';
 import type { Services } from './services';
 import { endReviewSignIn } from './storeReview/reviewSignIn';
@@ -16,7 +16,7 @@ export function scheduleHousekeeping(services: Services): void {
     const oldestSession = new Date(now.getTime() - SESSION_IDLE_MS);
     await db.delete(signInCodes).where(lte(signInCodes.expiresAt, now));
     await db.delete(attemptCounters).where(lte(attemptCounters.expiresAt, now));
-    await db.delete(sessions).where(lte(sessions.lastUsedAt, oldestSession));
+    await revokeSessions(db, lte(sessions.lastUsedAt, oldestSession), now);
     await db.delete(deletedSessions).where(lte(deletedSessions.deletedAt, oldestSession));
     await endReviewSignIn(services, now);
     await db.delete(users).where(and(eq(users.isSample, true), lte(users.createdAt, oldestSample)));

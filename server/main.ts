@@ -1,5 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
+import { repeatEndings } from './account/endings';
 import { buildApp } from './app';
 import { type Env, httpAddress, loadConfig } from './config';
 import { openServices, type ServiceOverrides } from './openServices';
@@ -40,6 +41,7 @@ export async function serve({
 
   try {
     app = await buildApp(services);
+    await repeatEndings(services, app.log);
     await services.jobs.start(app.log);
     await app.listen({ host: config.host, port: config.port });
   } catch (error) {

@@ -1,3 +1,4 @@
+import { endingsIn } from './account/endings';
 import type { Config } from './config';
 import { openDatabase } from './db/database';
 import { createJobs } from './jobs';
@@ -12,7 +13,14 @@ export async function openServices(
 ): Promise<{ services: Services; close(): Promise<void> }> {
   const connection = await openDatabase(config);
   return {
-    services: { config, db: connection.db, now, jobs: createJobs(connection), mailer },
+    services: {
+      config,
+      db: connection.db,
+      now,
+      jobs: createJobs(connection),
+      mailer,
+      endings: endingsIn(config.dataDir, now),
+    },
     close: connection.close,
   };
 }

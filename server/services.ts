@@ -1,3 +1,4 @@
+import type { Endings } from './account/endings';
 import type { Config } from './config';
 import type { Database } from './db/database';
 import type { Jobs } from './jobs';
@@ -10,4 +11,5 @@ export interface Services {
   now: () => Date;
   jobs: Jobs;
   mailer: Mailer;
+  endings: Endings;
 }

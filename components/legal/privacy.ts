@@ -9,6 +9,8 @@ export const PRIVACY: LegalText = {
       'Your email address, the name you choose and your settings. If you sign in with Apple or Google, the id they give us, and a token that ends your Apple sign-in if you delete your account.',
       'What you log: income, spending, buckets, bills, goals, Roth IRA entries and tabs, with the names and payment handles you add.',
       'The kind of each device that’s signed in, and about when it was last used, so that you can sign it out.',
+      'Your time zone, so that a linked parent sees the same day as you.',
+      'The changes you made in the last 30 days, so that your devices can put them back if our server loses them.',
       'It’s stored on the app’s server, with a copy on each device you sign in to so that it works offline.',
     ],
     'If you link a bank': [

@@ -12,10 +12,10 @@ import type { OutboxEntry } from '@/src/sync/outbox';
 import { heldEntries } from './ownEntries';
 
 function heldWords(held: OutboxEntry[], today: Day): string {
-  const { command, likelyAt } = held[0]!;
+  const { command, likelyAt, otherAt } = held[0]!;
   const dated = shortDate(command.day, today);
   const likely = shortDate(dayHere(new Date(likelyAt!)), command.day);
-  const mistake = `dated ${dated}, but was probably made on ${likely}.`;
+  const mistake = `dated ${dated}, but ${otherAt ? 'may have been' : 'was probably'} made on ${likely}.`;
   return held.length > 1
     ? `${held.length} changes are waiting. The first is ${mistake}`
     : `1 change is ${mistake}`;
@@ -39,7 +39,7 @@ export function ClockNotice(): ReactElement | null {
       urgent
       testID="wrong-clock"
       icon="time-outline"
-      title={trueDay ? 'This device’s date is wrong' : 'This device’s date was wrong'}
+      title={`This device’s date ${trueDay ? 'is wrong' : first?.otherAt ? 'went back' : 'was wrong'}`}
       body={body.filter(Boolean).join(' ')}
     >
       {first && (

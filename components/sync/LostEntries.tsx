@@ -3,12 +3,12 @@ import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Confirm';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
+import { SENT_LOG_DAYS } from '@/core/basics/sync/limits';
 import { compareText } from '@/core/basics/text/compareText';
 import { friendlyDate } from '@/core/basics/time/dayLabels';
 import { dismissLoss, useBudget } from '@/src/store/budget';
 import { useMoney } from '@/src/store/profile';
 import { useToday } from '@/src/store/today';
-import { SENT_LOG_DAYS } from '@/src/sync/sentLog';
 
 const SHOWN = 100;
 

@@ -1,8 +1,9 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Id } from '@/core/basics/ids';
 import { sha256 } from '../auth/hash';
+import { revokeSessions } from '../auth/sessions';
 import { unlinkAllBanks } from '../bank/unlink';
-import { deletedSessions, sessions, signInCodes, users } from '../db/schema/accounts';
+import { sessions, signInCodes, users } from '../db/schema/accounts';
 import { leaveAllFamilies } from '../family/unlink';
 import type { Services } from '../services';
 import { readAppleGrants } from '../storeSignIn/appleGrants';
@@ -13,16 +14,7 @@ export async function deleteAccount(services: Services, userId: Id): Promise<voi
   await readAppleGrants(services)?.revoke(userId);
   await services.db.transaction(async (tx) => {
     await leaveAllFamilies(tx, userId, services.now());
-    const deletedAt = sql`${services.now().toISOString()}::timestamptz`.as('deleted_at');
-    const tokens = tx
-      .select({
-        tokenHash: sessions.tokenHash,
-        deletedAt,
-        isAccountDeleted: sql`true`.as('is_account_deleted'),
-      })
-      .from(sessions)
-      .where(eq(sessions.userId, userId));
-    await tx.insert(deletedSessions).select(tokens).onConflictDoNothing();
+    await revokeSessions(tx, eq(sessions.userId, userId), services.now(), true);
     const [user] = await tx.delete(users).where(eq(users.id, userId)).returning();
     if (user?.email) await tx.delete(signInCodes).where(eq(signInCodes.emailHash, sha256(user.email)));
   });

@@ -5,7 +5,7 @@ import { accountSchema } from '@/core/features/auth/account';
 import { emailSchema, signInCodeSchema } from '@/core/features/auth/schemas';
 import { requireUser } from '../auth';
 import { noteConfirmed, requireConfirmed } from '../auth/confirmation';
-import { isOwnSession, ownSession } from '../auth/sessions';
+import { isOwnSession, signOutDevices, ownSession } from '../auth/sessions';
 import { redeemSignInCode } from '../auth/signInCodes';
 import { sessions } from '../db/schema/accounts';
 import { HttpError } from '../http/errors';
@@ -29,7 +29,7 @@ export const accountRoutes: Routes = async (app, { services }) => {
     '/api/account/devices/:id',
     { schema: { summary: 'Sign one device out', params: z.object({ id: idField }), response } },
     async ({ userId, params }) => {
-      await services.db.delete(sessions).where(and(eq(sessions.userId, userId), eq(sessions.id, params.id)));
+      await signOutDevices(services, and(eq(sessions.userId, userId), eq(sessions.id, params.id)));
       return OK;
     },
   );
@@ -38,9 +38,8 @@ export const accountRoutes: Routes = async (app, { services }) => {
     '/api/account/devices',
     { schema: { summary: 'Sign every other device out', response } },
     async (request) => {
-      await services.db
-        .delete(sessions)
-        .where(and(eq(sessions.userId, request.userId), not(isOwnSession(request))));
+      const others = and(eq(sessions.userId, request.userId), not(isOwnSession(request)));
+      await signOutDevices(services, others);
       return OK;
     },
   );
@@ -90,6 +89,7 @@ export const accountRoutes: Routes = async (app, { services }) => {
     },
     async ({ userId }) => {
       await deleteAccount(services, userId);
+      await services.endings.note(['account', userId]);
       return OK;
     },
   );

@@ -3,7 +3,7 @@ import DataLoader from 'dataloader';
 import { millisecondsInDay } from 'date-fns/constants';
 import { eq, type SQL, sql } from 'drizzle-orm';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { ACCOUNT_DELETED } from '@/core/features/auth/accountDeleted';
+import { ACCOUNT_DELETED, TOKEN_UNKNOWN } from '@/core/features/auth/signOutReasons';
 import { timeZoneField } from '@/core/features/bank/schemas';
 import { cleanText } from '@/core/basics/text/cleanText';
 import type { Database } from '../db/database';
@@ -85,12 +85,47 @@ export function refuseSignedOut(): never {
   throw new HttpError(401, 'Sign in to keep going.');
 }
 
-/** Turns a 401 into news of the account's deletion, when that is its cause. Any other error passes through. */
+/** Gives a 401 the reason that its device must act on, if it has one. Any other error passes through. */
 export async function explainSignOut(error: Error, request: FastifyRequest): Promise<Error> {
-  if (!(error instanceof HttpError) || error.status !== 401) return error;
-  const isDeleted = eq(deletedSessions.tokenHash, bearerTokenHash(request));
-  const count = await request.server.services.db.$count(deletedSessions, isDeleted);
-  return count > 0 ? new HttpError(401, 'This account was deleted.', undefined, ACCOUNT_DELETED) : error;
+  if (!(error instanceof HttpError) || error.status !== 401 || !request.headers.authorization) return error;
+  const { db } = request.server.services;
+  const isThis = eq(deletedSessions.tokenHash, bearerTokenHash(request));
+  const [ended] = await db.select().from(deletedSessions).where(isThis);
+  if (ended?.isAccountDeleted)
+    return new HttpError(401, 'This account was deleted.', undefined, ACCOUNT_DELETED);
+  const isKnown = ended || (await db.$count(sessions, isOwnSession(request))) > 0;
+  return isKnown ? error : new HttpError(401, error.message, undefined, TOKEN_UNKNOWN);
+}
+
+/** Ends sessions, and notes that they were ended. Answers their tokens' hashes. */
+export async function revokeSessions(
+  db: Database,
+  which: SQL | undefined,
+  now: Date,
+  isAccountDeleted = false,
+): Promise<string[]> {
+  const gone = db
+    .$with('gone')
+    .as(db.delete(sessions).where(which).returning({ tokenHash: sessions.tokenHash }));
+  const notes = db
+    .select({
+      tokenHash: gone.tokenHash,
+      deletedAt: sql`${now.toISOString()}::timestamptz`.as('deleted_at'),
+      isAccountDeleted: sql`${isAccountDeleted}::boolean`.as('is_account_deleted'),
+    })
+    .from(gone);
+  const noted = await db
+    .with(gone)
+    .insert(deletedSessions)
+    .select(notes)
+    .onConflictDoUpdate({ target: deletedSessions.tokenHash, set: { isAccountDeleted } })
+    .returning();
+  return noted.map(({ tokenHash }) => tokenHash);
+}
+
+/** Signs out devices other than the caller's, which keep their tokens. */
+export async function signOutDevices({ db, now, endings }: Services, which: SQL | undefined): Promise<void> {
+  for (const hash of await revokeSessions(db, which, now())) await endings.note(['token', hash]);
 }
 
 /** The caller's session and account as they are now, or a 401. */
@@ -124,6 +159,6 @@ export async function requireUser(request: FastifyRequest): Promise<void> {
   request.syncVersion = session.syncVersion;
 }
 
-export async function endSession({ db }: Services, request: FastifyRequest): Promise<void> {
-  await db.delete(sessions).where(isOwnSession(request));
+export async function endSession({ db, now }: Services, request: FastifyRequest): Promise<void> {
+  await revokeSessions(db, isOwnSession(request), now());
 }

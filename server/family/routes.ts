@@ -91,6 +91,7 @@ export const familyRoutes: Routes = async (app, { services }) => {
     },
     async ({ userId, params }) => {
       const told = await db.transaction((tx) => revokeLink(tx, userId, params.linkId, now()));
+      await services.endings.note(['link', params.linkId, userId]);
       if (told) await notifyMember(services, told, 'A family link has ended');
       return OK;
     },

@@ -1,13 +1,13 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { ACCOUNT_DELETED } from '@/core/features/auth/accountDeleted';
+import { SIGN_OUT_REASONS } from '@/core/features/auth/signOutReasons';
 import { isDatabaseUnavailable } from '../db/unavailable';
 
 export const errorBodySchema = z.object({
   message: z.string(),
   field: z.string().optional(),
-  reason: z.literal(ACCOUNT_DELETED).optional(),
+  reason: z.enum(SIGN_OUT_REASONS).optional(),
 });
 
 /** A refusal whose message is written for the user, to be shown beside `field` when there is one. */
@@ -17,7 +17,7 @@ export class HttpError extends Error {
     message: string,
     readonly field?: string,
     /** For the app to act on. */
-    readonly reason?: typeof ACCOUNT_DELETED,
+    readonly reason?: (typeof SIGN_OUT_REASONS)[number],
   ) {
     super(message);
   }

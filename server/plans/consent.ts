@@ -1,5 +1,6 @@
 import { and, eq, lte, ne } from 'drizzle-orm';
 import type { Id } from '@/core/basics/ids';
+import { signOutDevices } from '../auth/sessions';
 import { unlinkAllBanks } from '../bank/unlink';
 import { sessions } from '../db/schema/accounts';
 import { profiles } from '../db/schema/budget';
@@ -37,7 +38,7 @@ export async function withdrawConsent(services: Services, download: Download, at
   );
   const [known] = await db.select().from(storeDownloads).where(isThis);
   if (!known) return;
-  await db.delete(sessions).where(eq(sessions.userId, known.userId));
+  await signOutDevices(services, eq(sessions.userId, known.userId));
   await unlinkAllBanks(services, known.userId);
   await db.delete(storeDownloads).where(isThis);
 }

@@ -16,6 +16,6 @@ export async function changeBudget<Result>(
 ): Promise<Result> {
   const user = await lockUser(tx, occasion.userId);
   const { changes, result } = await withLookUps(tx, user.userId, (rows) => applyRules(rows, occasion, rules));
-  await writeChanges(tx, user, { changes, outcomes: [], now: occasion.at });
+  await writeChanges(tx, user, { changes, outcomes: [], accepted: [], now: occasion.at });
   return result;
 }

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { WRONG_DATE } from '@/core/basics/sync/believableDate';
 import { addDays, dateOf } from '@/core/basics/time/day';
 import { PRESET_SPLITS } from '@/core/features/buckets/split';
 import { safeToSpend } from '@/core/features/period/safeToSpend';
+import { mayKeepDate } from '@/src/sync/misdated';
 import { startTestServer } from '../testing';
 import { expense, paycheck, testDevice } from './testing/testDevice';
 
@@ -143,4 +144,64 @@ it('a re-dated paycheck gives the figures of one logged at the true time', async
   await phone.settleDates('redate');
   expect(misdated.args.held).not.toEqual(honest.args.held);
   expect(phone.state.unsent[0].command.args).toEqual({ ...honest.args, id: misdated.args.id });
+});
+
+describe('a clock that steps back with no server to ask', () => {
+  const spendOn = (day, cents) => ((deviceDay = day), phone.spend(cents, { date: day }));
+
+  /** The app is opened with no connection. */
+  async function openOn(day) {
+    deviceDay = day;
+    const offline = await testDevice(user, {
+      stored: phone.stored,
+      now: () => dateOf(deviceDay),
+      send: () => Promise.reject(),
+    });
+    await offline.sync().catch(() => {});
+    phone = await phone.restarted();
+  }
+
+  async function backOnline(day, ...answers) {
+    setBoth(day);
+    phone = await phone.restarted();
+    for (const answer of answers) {
+      await phone.sync();
+      expect(phone.state.unsent.filter(({ likelyAt }) => likelyAt).map(mayKeepDate)).toEqual([true]);
+      await phone.settleDates(answer);
+    }
+    await phone.sync();
+    expect(phone.state).toMatchObject({ unsent: [], refused: [] });
+    return datesOn(await otherDevice()).sort();
+  }
+
+  it('was ahead, and its date has come by the next sync', async () => {
+    await spendOn('2027-01-15', 1);
+    await openOn('2027-01-10');
+    await spendOn('2027-01-11', 2);
+    expect(await backOnline('2027-01-20', 'redate')).toEqual(['2027-01-10', '2027-01-11']);
+  });
+
+  it('was then behind, though not behind the last sync, and is right by the next', async () => {
+    await spendOn('2027-01-15', 1);
+    await openOn('2027-01-10');
+    await spendOn('2027-01-10', 2);
+    expect(await backOnline('2027-01-20', 'keep', 'redate')).toEqual(['2027-01-15', '2027-01-15']);
+  });
+
+  it('is noticed even when nothing was entered before it', async () => {
+    await openOn('2027-01-15');
+    await spendOn('2027-01-10', 1);
+    expect(await backOnline('2027-01-20', 'redate')).toEqual(['2027-01-15']);
+  });
+
+  it('asks nothing when the server’s time shows that the later entries are right', async () => {
+    await openOn('2027-01-15');
+    await spendOn('2027-01-10', 1);
+    expect(await backOnline('2027-01-11')).toEqual(['2027-01-10']);
+  });
+
+  it('loses nothing when the app never ran on both sides of it', async () => {
+    await spendOn('2027-01-15', 1);
+    expect(await backOnline('2027-01-20')).toEqual(['2027-01-15']);
+  });
 });

@@ -1,5 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 import { type SQL, sql } from 'drizzle-orm';
+import { SENT_LOG_DAYS } from '@/core/basics/sync/limits';
 import type { Services } from '../services';
 
 /** A device that was away longer pulls everything again. */
@@ -13,6 +14,14 @@ const pruneSyncPoints = (before: string): SQL => sql`
   with gone as (
     delete from sync_points where ctid = any (array(
       select ctid from sync_points where made_at < ${before} limit ${ROWS_AT_ONCE}
+    )) returning 1
+  )
+  select count(*)::int from gone`;
+
+const pruneCommands = (before: string): SQL => sql`
+  with gone as (
+    update sync_points set commands = null where ctid = any (array(
+      select ctid from sync_points where commands is not null and made_at < ${before} limit ${ROWS_AT_ONCE}
     )) returning 1
   )
   select count(*)::int from gone`;
@@ -36,6 +45,7 @@ export function schedulePruning({ db, jobs, now }: Services): void {
   }
   jobs.every('prune-sync', '20 * * * *', async () => {
     await repeat(pruneSyncPoints(subDays(now(), SYNC_POINT_DAYS).toISOString()));
+    await repeat(pruneCommands(subDays(now(), SENT_LOG_DAYS).toISOString()));
     await repeat(pruneOutcomes(subDays(now(), OUTCOME_DAYS).toISOString()));
   });
 }

@@ -59,8 +59,8 @@ async function runRound(
     },
     Math.floor(ROWS_READ_PER_COMMAND / sharers),
   );
-  const { answers, changes, outcomes, faults } = ran;
-  const version = await writeChanges(tx, user, { changes, outcomes, now: now.toISOString() });
+  const { answers, changes, outcomes, accepted, faults } = ran;
+  const version = await writeChanges(tx, user, { changes, outcomes, accepted, now: now.toISOString() });
   return { outcomes: answers, changes, versionBefore: user.version, version, faults };
 }
 

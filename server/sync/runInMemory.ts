@@ -8,6 +8,7 @@ import type { Command, Outcome } from '@/core/basics/sync/protocol';
 import { type CommandResult, tryCommand } from '@/core/whole/commands/runCommand';
 import type { LockedUser } from './lockUser';
 import type { Stored } from './lookUps';
+import { keptForm } from './recentCommands';
 import type { Write } from './writeChanges';
 
 /** A round ends with the command that passes this many rows looked at or written, so that none is long. */
@@ -46,6 +47,7 @@ export function runInMemory({ user, commands, now, sharers, refusal }: Pass, sto
   const outcomes = new Map<Id, Write['outcomes'][number]>();
   const faults: unknown[] = [];
   const answers: Outcome[] = [];
+  const accepted: string[] = [];
   let rowsHandled = 0;
 
   const counted: RowSource = {
@@ -76,6 +78,7 @@ export function runInMemory({ user, commands, now, sharers, refusal }: Pass, sto
     if (result.ok) {
       result.changes.forEach(draft.write);
       rowsHandled += result.changes.length;
+      accepted.push(...keptForm(command, result.changes.length));
     }
     return outcome;
   }
@@ -87,6 +90,7 @@ export function runInMemory({ user, commands, now, sharers, refusal }: Pass, sto
   }
   return {
     answers,
+    accepted,
     rowsHandled,
     faults,
     outcomes: [...outcomes.values()],

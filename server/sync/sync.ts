@@ -2,6 +2,7 @@ import type { SyncRequest, SyncResponse } from '@/core/basics/sync/protocol';
 import type { Database } from '../db/database';
 import { UNPACED } from './pace';
 import { isKnownCursor, type Page, pull } from './pull';
+import { commandsBetween } from './recentCommands';
 import { type Batch, runCommands } from './runCommands';
 import { withUpdateNote } from './updateNote';
 
@@ -19,14 +20,17 @@ export async function answerSync(db: Database, asker: Asker, request: SyncReques
   const commands = isKnown || request.format === 1 ? request.commands : [];
   const { outcomes, only } = await runCommands(db, { ...asker, commands });
 
-  async function lacking(): Promise<Page> {
+  async function lacking(): Promise<Page & Pick<SyncResponse, 'ran'>> {
     if (only?.versionBefore === since)
       return { since, changes: only.changes, cursor: only.version, more: false };
     if (commands.length === 0 && since === version) return { since, changes: [], cursor: since, more: false };
     await pace.rest();
     const page = await pull(db, userId, since, now);
     pace.charge(page.changes.length);
-    return page;
+    if (page.more || !isKnown || request.ranAfter === undefined) return page;
+    const ran = await commandsBetween(db, userId, request.ranAfter, page.cursor);
+    pace.charge(ran.length);
+    return { ...page, ran };
   }
 
   const page = await lacking();

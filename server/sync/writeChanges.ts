@@ -18,6 +18,8 @@ const VERSIONS_PER_ROW = 2 ** 20;
 export interface Write {
   changes: Change[];
   outcomes: (Outcome & { at: Instant })[];
+  /** The accepted commands, each as JSON. */
+  accepted: string[];
   now: Instant;
 }
 
@@ -36,7 +38,8 @@ function moveVersion(tables: TableName[]): string {
     from asked where id = "userId" and id = any (array(select "userId" from asked))`;
 }
 
-const NOTE_VERSION = `insert into sync_points (user_id, version, made_at) select "userId", version, now from asked`;
+const NOTE_VERSION = `insert into sync_points (user_id, version, made_at, commands)
+  select "userId", version, now, commands from asked`;
 
 const SAVE_OUTCOMES = `insert into command_outcomes (user_id, ran_at, id, refusal, made_at)
   select "userId", now, outcome.*
@@ -48,7 +51,7 @@ function saveTo(tables: TableName[], movesOn: boolean, db: Database, asks: SQL) 
   if (movesOn) steps.set('move_version', moveVersion(tables)).set('note_version', NOTE_VERSION);
   steps.set('save_outcomes', SAVE_OUTCOMES);
   const lists = sql.raw(['outcomes', ...tables].map((list) => `"${list}" json`).join());
-  const asked = sql`select * from json_to_recordset(${asks}) as asked("userId" uuid, version bigint, now timestamptz, ${lists})`;
+  const asked = sql`select * from json_to_recordset(${asks}) as asked("userId" uuid, version bigint, now timestamptz, commands text, ${lists})`;
   return db
     .with(
       db.$with('asked', {}).as(asked),
@@ -62,7 +65,7 @@ function saveTo(tables: TableName[], movesOn: boolean, db: Database, asks: SQL) 
 export async function writeChanges(
   tx: DatabaseTransaction,
   { userId, version }: LockedUser,
-  { changes, outcomes, now }: Write,
+  { changes, outcomes, accepted, now }: Write,
 ): Promise<number> {
   // A command that changed nothing counts too, or its device would not notice a restore that forgot it.
   const movesOn = changes.length > 0 || outcomes.some(({ refusal }) => !refusal);
@@ -72,7 +75,8 @@ export async function writeChanges(
   const rows: { [Table in TableName]?: object[] } = {};
   for (const change of changes) (rows[change.table] ??= []).push(toStored(change, userId, version));
   const tables = Object.keys(rows).sort() as TableName[];
-  const ask = { userId, version, now, outcomes, ...rows };
+  const commands = accepted.length > 0 ? `[${accepted.join()}]` : null;
+  const ask = { userId, version, now, commands, outcomes, ...rows };
   await runFor(tx, `save ${movesOn} ${tables.join()}`, (db, asks) => saveTo(tables, movesOn, db, asks), ask);
   return version;
 }

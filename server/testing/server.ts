@@ -59,6 +59,7 @@ export async function startTestServer({
     now: clock.now,
     jobs: createJobs(connection),
     mailer,
+    endings: { note: async () => {}, open: async () => [] },
   };
   const app = await buildApp(services, logStream);
 

@@ -1,6 +1,6 @@
 import type { AxiosError, AxiosRequestConfig, AxiosResponse } from 'axios';
 import { Refused } from '@/core/basics/commands/command';
-import { ACCOUNT_DELETED } from '@/core/features/auth/accountDeleted';
+import { ACCOUNT_DELETED, TOKEN_UNKNOWN } from '@/core/features/auth/signOutReasons';
 import { deviceTimeZone } from '@/src/platform/localTime';
 import { deviceName } from './deviceName';
 import { Offline } from './offline';
@@ -8,7 +8,9 @@ import { Offline } from './offline';
 export { Offline, OFFLINE_MESSAGE } from './offline';
 
 /** Why the server no longer takes a token. */
-export type Ending = 'expired' | 'deleted';
+export type Ending = 'expired' | 'unknown' | 'deleted';
+
+const ENDINGS: Record<string, Ending> = { [ACCOUNT_DELETED]: 'deleted', [TOKEN_UNKNOWN]: 'unknown' };
 
 let signedIn: { token: string; onEnded(ending: Ending): void } | null = null;
 
@@ -32,7 +34,7 @@ async function request<Data>(config: AxiosRequestConfig): Promise<AxiosResponse<
       if (!response?.data?.message) throw new Offline();
       // A late answer to an earlier session says nothing about this one.
       if (response.status === 401 && headers.Authorization === `Bearer ${signedIn?.token}`)
-        signedIn?.onEnded(response.data.reason === ACCOUNT_DELETED ? 'deleted' : 'expired');
+        signedIn?.onEnded(ENDINGS[response.data.reason ?? ''] ?? 'expired');
       throw new Refused({ field: response.data.field ?? null, message: response.data.message });
     });
 }

@@ -11,7 +11,7 @@ import { loadLater } from '@/src/platform/loadLater';
 import { newId } from '@/src/platform/newId';
 import { tabChannel } from '@/src/platform/tabChannel';
 import { openEngine } from '@/src/sync/engine';
-import type { Engine, EngineState } from '@/src/sync/engineTypes';
+import type { Closing, Engine, EngineState } from '@/src/sync/engineTypes';
 import { userPrefix } from '@/src/sync/keys';
 import { refreshToday } from './today';
 
@@ -64,9 +64,9 @@ export async function openBudget(userId: Id, token: string): Promise<void> {
   await opening;
 }
 
-export function closeBudget(): Promise<void> {
+export function closeBudget(how?: Closing): Promise<void> {
   if (current) {
-    lastClosing = current.then((engine) => engine.close());
+    lastClosing = current.then((engine) => engine.close(how));
     current = null;
     useBudget.setState(closedState());
   }

@@ -140,6 +140,35 @@ test('a device that hears its account was deleted keeps nothing of it', async ()
   expect([useSession.getState().ending, await deviceStorage.entries('user/')]).toEqual(['deleted', []]);
 });
 
+test.each([
+  ['token_unknown', 'maya', 'the same', ['Maya']],
+  ['token_unknown', 'maya', 'a new', ['Maya']],
+  ['token_unknown', 'sam', 'a new', []],
+  [undefined, 'maya', 'the same', []],
+])('after a 401 for %s, %s signs in to %s account, and is sent %j', async (reason, name, account, sent) => {
+  await signIn('maya');
+  await setUp('Maya');
+  await syncNow();
+  const { user } = useSession.getState().session;
+  const sync = server.routes['POST /sync'];
+  server.routes['POST /sync'] = () => new Failure(401, { message: 'Sign in to keep going.', reason });
+  await syncNow();
+  await waitFor(async () => expect(await secrets.read('session')).toBeNull());
+  expect([useSession.getState().ending, names()]).toEqual(['expired', []]);
+
+  const id = account === 'the same' ? user.id : '7c1d5e0a-3b52-4f0e-9d47-1f6a2c8b9e00';
+  server.routes['POST /auth/verify'] = () => ({
+    token: name,
+    user: { ...user, id, email: `${name}@example.com` },
+  });
+  // A server that has lost what it ran.
+  server.routes['POST /sync'] = (request) => ({ ...sync(request), changes: [] });
+  syncs.length = 0;
+  await signIn(name);
+  await syncNow();
+  expect(syncs.flatMap((line) => line.split(' sends ').slice(1))).toEqual(sent);
+});
+
 test('a Wi-Fi sign-in page is not a session', async () => {
   server.routes['POST /auth/verify'] = () => '<html>Welcome</html>';
   await expect(signIn('maya')).rejects.toThrow('Offline');

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import type { Session } from '@/core/features/auth/schemas';
+import { noteLostSession, takeOverLostAccount } from '@/src/account/lostSession';
 import { queueSignOut, sendSignOuts } from '@/src/account/pendingSignOuts';
 import { api, authorize, type Ending, Offline } from '@/src/api/client';
 import { deviceStorage } from '@/src/platform/deviceStorage';
@@ -18,7 +19,7 @@ interface SessionState {
   isOpening: boolean;
   session: Session | null;
   /** The server ended the last session, so Welcome says why it is back. */
-  ending: Ending | null;
+  ending: Exclude<Ending, 'unknown'> | null;
 }
 
 export const useSession = create<SessionState>(() => ({
@@ -51,10 +52,11 @@ async function enter(session: Session): Promise<void> {
 }
 
 function exit(ending: Ending | null): Promise<void> {
+  const isLost = ending === 'unknown';
   active = null;
   authorize(null);
-  useSession.setState({ loaded: true, isOpening: false, session: null, ending });
-  return closeBudget();
+  useSession.setState({ loaded: true, isOpening: false, session: null, ending: isLost ? 'expired' : ending });
+  return closeBudget({ keepsSentLog: isLost });
 }
 
 async function eraseAllOf({ user }: Session): Promise<void> {
@@ -73,6 +75,8 @@ export async function leave(ending: Ending | null = null): Promise<void> {
   // Before the session goes, so that an app that is closed half-way hears the news again and finishes.
   if (session && (ending === 'deleted' || session.user.isSample))
     await closing.then(() => eraseAllOf(session)).catch(() => undefined);
+  if (session && ending === 'unknown' && !session.user.isSample)
+    await noteLostSession(session).catch(() => undefined);
   // Another tab may have signed in since, and its session is not this one's to end.
   const stored = await storedSession();
   if (!session || !stored || stored.token === session.token)
@@ -92,6 +96,7 @@ export async function restoreSession(): Promise<void> {
 export async function signInWith(path: string, body: object): Promise<void> {
   const session = asSession((await api.post(path, body)).data);
   if (!session) throw new Offline();
+  await takeOverLostAccount(session).catch(() => undefined);
   // Where it cannot be stored, the session lasts until the app closes.
   await secrets.write(SESSION_KEY, JSON.stringify(session)).catch(() => undefined);
   tabs.tell({ session, hasEnded: false, ending: null });

@@ -6,9 +6,10 @@ import type { Command, SyncResponse } from '@/core/basics/sync/protocol';
 import { inTurn, shared } from '@/core/basics/sync/turns';
 import { dayHere } from '@/src/platform/localTime';
 import { createClock } from './clock';
+import type { StepWatch } from './clockSteps';
 import type { Engine, EngineOptions, LaterParts } from './engineTypes';
 import type { Ask } from './exchange';
-import { lossKey, outboxPrefix, rowsPrefix, sentPrefix, serverTimeKey } from './keys';
+import { deviceTimeKey, lossKey, outboxPrefix, rowsPrefix, sentPrefix, serverTimeKey } from './keys';
 import { lostEntries, NO_LOSS, stillLost, withLoss } from './loss';
 import { bytesOf, createOutbox } from './outbox';
 import { createReplica, type Replica } from './replica';
@@ -34,6 +35,9 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
   const waiting = createWaiting(outbox, (news) => tabs?.tell(news));
   const sentLog = createSentLog(storage, sentPrefix(userId), (stored) => parts.readBatch(stored));
   const clock = createClock(storage, serverTimeKey(userId));
+  let watch: StepWatch | undefined;
+  const steppedBackFrom: StepWatch = (ms) =>
+    (watch ??= parts.watchSteps(storage, deviceTimeKey(userId), clock))(ms);
   const onDevice = inTurn();
   let replica = replicaOf();
   let cursor: number | null = null;
@@ -106,11 +110,9 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
     replay(answer.changes);
 
     try {
+      await sentLog.add(answer, accepted).catch(ignore);
       if (isNews || !isCaching) await store(answer, replaced);
-      if (accepted.length > 0) {
-        await sentLog.add(accepted, answer).catch(ignore);
-        await outbox.remove(accepted.map(({ id }) => id));
-      }
+      if (accepted.length > 0) await outbox.remove(accepted.map(({ id }) => id));
       for (const entry of refused) await outbox.save(entry);
     } catch {
       // They stay stored as unsent. The next start sends them again and gets the same outcomes.
@@ -118,9 +120,13 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
   }
 
   /** Replaces every row, and notes what that loses. */
-  async function replaceRows({ answer, isBeyondLog, refused }: SentAgain, replaced: string[]): Promise<void> {
+  async function replaceRows(
+    { answer, isBeyondLog, returned }: SentAgain,
+    replaced: string[],
+  ): Promise<void> {
     if (closed) return;
-    for (const entry of refused) await waiting.save(entry).catch(() => waiting.keep(entry));
+    for (const entry of returned) await waiting.hold(entry);
+    for (const entry of parts.awaitingRows(waiting.unsent(), answer, userId)) await waiting.hold(entry);
     const lost = lostEntries(replica, answer.changes);
     if (isBeyondLog || lost.length > 0) {
       loss = withLoss(loss, { entries: lost, isBeyondLog });
@@ -130,10 +136,10 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
     await commit({ ...answer, outcomes: [] }, replaced);
   }
 
-  const ask: Ask = async (since, commands) => {
+  const ask: Ask = async (...request) => {
     refuseIfClosed();
     const askedMs = now().getTime();
-    const page = await parts.askServer(options.send, since, commands);
+    const page = await parts.askServer(options.send, ...request);
     refuseIfClosed();
     await clock.hear({ serverMs: Date.parse(page.now), deviceMs: now().getTime() }, askedMs);
     if (cursor === null && page.more) {
@@ -149,19 +155,21 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
     const replaced = await cache.keys().catch(() => ((isCaching = false), []));
     const everything = await parts.exchange(ask, 0, []);
     const sent = await sentLog.load(Date.parse(everything.now)).catch(() => ({ older: [], recent: [] }));
-    const sentAgain = await parts.sendAgain(ask, everything, sent);
+    const sentAgain = await parts.sendAgain(ask, everything, sent, userId);
     await onDevice(() => replaceRows(sentAgain, replaced));
   }
 
   /** Nothing is sent until the server's time is known. */
   async function checkedBatch(): Promise<Command[]> {
-    const reading = clock.read(now().getTime());
+    if (closed) return [];
+    const deviceMs = now().getTime();
+    const reading = clock.read(deviceMs);
     const isClockWrong = correction() !== undefined;
-    const hasChanged =
-      reading &&
-      !closed &&
-      (await waiting.revise((entry) => parts.withDateReviewed(entry, reading, !isClockWrong)));
-    if (hasChanged || isClockWrong !== wasClockWrong) replay();
+    if (await steppedBackFrom(deviceMs))
+      await waiting.revise((entry) => parts.withStepNoted(entry, deviceMs));
+    const hasReleased = await parts.releaseAwaiting(waiting, replica);
+    const hasChanged = reading && (await waiting.revise(parts.dateReviewer(reading, !isClockWrong)));
+    if (hasReleased || hasChanged || isClockWrong !== wasClockWrong) replay();
     return reading ? waiting.nextBatch() : [];
   }
 
@@ -217,7 +225,8 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
         if (!result.ok) throw new Refused(result.refusal);
         if (bytesOf(command) > BYTES_PER_COMMAND) refuse(null, TOO_MANY_BYTES);
         const trueMs = correction();
-        await waiting.add(command, trueMs ? new Date(trueMs).toISOString() : undefined);
+        const entry = waiting.next(command, trueMs ? new Date(trueMs).toISOString() : undefined);
+        await waiting.save(parts.withOtherTime(entry, await steppedBackFrom(moment.getTime())));
         lastRun = command;
         replica.overlay(result.changes);
         publish();
@@ -258,12 +267,17 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
         publish();
       }),
 
-    close() {
+    close(how) {
       closed = true;
       stopListening?.();
-      const notes = [lossKey(userId), serverTimeKey(userId)];
+      const notes = [lossKey(userId), serverTimeKey(userId), deviceTimeKey(userId)];
       return onDevice(
-        async () => void (await Promise.allSettled([cache.clear(), sentLog.clear(), storage.remove(notes)])),
+        async () =>
+          void (await Promise.allSettled([
+            cache.clear(),
+            how?.keepsSentLog || sentLog.clear(),
+            storage.remove(notes),
+          ])),
       );
     },
   };

@@ -41,6 +41,11 @@ export interface EngineOptions {
   tabs?: TabChannel<TabNews>;
 }
 
+export interface Closing {
+  /** For a session that the server has lost, perhaps along with what was sent in it. */
+  keepsSentLog: boolean;
+}
+
 export interface Engine {
   /** Resolves once the command is stored on the device, and throws `Refused` otherwise. */
   run<Name extends CommandName>(name: Name, args: CommandArgs<Name>): Promise<void>;
@@ -51,5 +56,5 @@ export interface Engine {
   settleDates(choice: 'redate' | 'keep'): Promise<void>;
   dismissLoss(): Promise<void>;
   /** Stops all work and removes everything but the outbox, which stays for this user's next sign-in. */
-  close(): Promise<void>;
+  close(how?: Closing): Promise<void>;
 }

@@ -6,11 +6,14 @@ import { responseSchema } from './schemas';
 export type Send = (request: SyncRequest) => Promise<unknown>;
 
 /** One request and its answer. */
-export type Ask = (cursor: number, commands: Command[]) => Promise<SyncResponse>;
+export type Ask = (cursor: number, commands: Command[], ranAfter?: number) => Promise<SyncResponse>;
 
 /** Anything but an answer to this very request came from something in between, such as a Wi-Fi sign-in page. */
-export async function askServer(send: Send, cursor: number, commands: Command[]): Promise<SyncResponse> {
-  const answer = await send({ format: ROW_FORMAT, cursor, commands });
+export async function askServer(
+  send: Send,
+  ...[cursor, commands, ranAfter]: Parameters<Ask>
+): Promise<SyncResponse> {
+  const answer = await send({ format: ROW_FORMAT, cursor, ranAfter, commands });
   const page = responseSchema.safeParse(answer).data;
   const answered = new Set(page?.outcomes.map(({ id }) => id));
   const fits =
@@ -30,6 +33,7 @@ export function joined(first: SyncResponse, next: SyncResponse): SyncResponse {
     since: first.since,
     outcomes: first.outcomes.concat(next.outcomes),
     changes: first.changes.concat(next.changes),
+    ran: (first.ran ?? []).concat(next.ran ?? []),
   };
 }
 
@@ -38,7 +42,7 @@ export function joined(first: SyncResponse, next: SyncResponse): SyncResponse {
  * When the server does not know the cursor, it has run nothing, and the answer's `since` is 0.
  */
 export async function exchange(ask: Ask, cursor: number, commands: Command[]): Promise<SyncResponse> {
-  let whole = await ask(cursor, commands);
-  while (whole.more && whole.since === cursor) whole = joined(whole, await ask(whole.cursor, []));
+  let whole = await ask(cursor, commands, cursor);
+  while (whole.more && whole.since === cursor) whole = joined(whole, await ask(whole.cursor, [], cursor));
   return whole;
 }

@@ -2,7 +2,9 @@
 // The engine asks for them when it first reads an entry, runs a command or syncs.
 export { completeArgs } from '@/core/whole/commands/completeArgs';
 export { tryCommand } from '@/core/whole/commands/runCommand';
+export { awaitingRows, releaseAwaiting } from './awaiting';
+export { watchSteps, withOtherTime, withStepNoted } from './clockSteps';
 export { askServer, exchange } from './exchange';
-export { redated, withDateReviewed, withDatesSettled } from './misdated';
+export { dateReviewer, redated, withDatesSettled } from './misdated';
 export { readBatch, readEntry, readLoss } from './schemas';
 export { sendAgain } from './sendAgain';

@@ -6,6 +6,7 @@ import type { CommandName } from '@/core/whole/commands/registry';
 import { redate } from '@/core/whole/sync/redate';
 import { dayHere } from '@/src/platform/localTime';
 import { type Reading, TOLERATED_ERROR_MS } from './clock';
+import { stepJudge } from './clockSteps';
 import type { OutboxEntry } from './outbox';
 import type { Replica } from './replica';
 
@@ -49,15 +50,18 @@ export function redated({ likelyAt, ...entry }: OutboxEntry): OutboxEntry {
   };
 }
 
-/** As `withDateChecked`, but the user is not asked about what they never entered. */
-export function withDateReviewed(entry: OutboxEntry, reading: Reading, isClockRight: boolean): OutboxEntry {
-  const checked = withDateChecked(entry, reading);
-  return checked.likelyAt && isClockRight && isAutomatic(entry.command) ? redated(checked) : checked;
+/** Checks entries in their order. The user is not asked about what they never entered. */
+export function dateReviewer(reading: Reading, isClockRight: boolean): (entry: OutboxEntry) => OutboxEntry {
+  const withStepJudged = stepJudge(reading, isClockRight);
+  return (entry) => {
+    const checked = withDateChecked(withStepJudged(entry), reading);
+    return checked.likelyAt && isClockRight && isAutomatic(entry.command) ? redated(checked) : checked;
+  };
 }
 
 /** An earlier date can be true: the entry may be older than the clock's mistake. */
-export const mayKeepDate = ({ command, likelyAt }: OutboxEntry): boolean =>
-  command.at < likelyAt! && hasBelievableDate(command, Date.parse(likelyAt!));
+export const mayKeepDate = ({ command, likelyAt, otherAt }: OutboxEntry): boolean =>
+  otherAt !== undefined || (command.at < likelyAt! && hasBelievableDate(command, Date.parse(likelyAt!)));
 
 /**
  * Answers those of `unsent` that were in doubt, with their dates settled. The figures that a re-dated command keeps are
@@ -83,7 +87,9 @@ export function withDatesSettled(
 
   replica.rebase([], []);
   return unsent.flatMap((entry) => {
-    const settled = entry.likelyAt ? settle(entry) : undefined;
+    // Once the entries before a step back are re-dated, those after it were right.
+    const cleared = choice === 'redate' && entry.otherAt ? { ...entry, otherAt: undefined } : undefined;
+    const settled = entry.likelyAt ? settle(entry) : cleared;
     replica.play((settled ?? entry).command);
     return settled ?? [];
   });

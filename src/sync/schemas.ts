@@ -16,7 +16,11 @@ const entrySchema = z.object({
   refusal: refusalSchema.optional(),
   /** When it was probably made, if the device's clock was wrong. It waits until the user settles its date. */
   likelyAt: z.iso.datetime().optional(),
+  /** The time on the other side of a step back of the clock, while either may be the true one. */
+  otherAt: z.iso.datetime().optional(),
   isDateSettled: z.boolean().optional(),
+  /** Ids that it names and a restored server lacks. It is not sent until one of them is back. */
+  awaits: z.array(z.string()).optional(),
 });
 export type OutboxEntry = z.infer<typeof entrySchema>;
 
@@ -68,6 +72,7 @@ export const responseSchema = z.object({
   outcomes: z.array(z.object({ id: z.string(), refusal: refusalSchema.nullable() })),
   since: z.int(),
   changes: z.custom<Change[]>((changes) => Array.isArray(changes) && changes.every(isChange)),
+  ran: batchSchema.optional(),
   cursor: z.int(),
   more: z.boolean(),
   newest: z.int(),

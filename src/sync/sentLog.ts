@@ -1,8 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { SENT_LOG_DAYS } from '@/core/basics/sync/limits';
 import type { Command, SyncResponse } from '@/core/basics/sync/protocol';
 import { parseStored, removeAll, type Storage } from './storage';
-
-export const SENT_LOG_DAYS = 30;
 
 /** Oldest first. */
 export interface Sent {
@@ -13,11 +12,17 @@ export interface Sent {
 
 export interface SentLog {
   load(serverMs: number): Promise<Sent>;
-  add(commands: Command[], answer: Pick<SyncResponse, 'now' | 'cursor'>): Promise<void>;
+  /** Notes the commands that an answer says were run, and the device's own that it accepted. */
+  add(answer: Pick<SyncResponse, 'now' | 'cursor' | 'ran'>, accepted: Command[]): Promise<void>;
   clear(): Promise<void>;
 }
 
-/** The commands that the server accepted lately, kept in case it is restored from a backup that lacks them. */
+/** Each in its first place. */
+const eachOnce = (commands: Command[]): Command[] => [
+  ...new Map(commands.map((each) => [each.id, each])).values(),
+];
+
+/** The commands that the server accepted lately from any of the user's devices, kept in case it is restored from a backup that lacks them. */
 export function createSentLog(
   storage: Storage,
   prefix: string,
@@ -32,7 +37,7 @@ export function createSentLog(
   }
 
   const commandsIn = (entries: [string, string][]): Command[] =>
-    entries.flatMap(([, text]) => readBatch(parseStored(text)));
+    eachOnce(entries.flatMap(([, text]) => readBatch(parseStored(text))));
 
   return {
     async load(serverMs) {
@@ -40,7 +45,9 @@ export function createSentLog(
       return { older: commandsIn(old), recent: commandsIn(recent) };
     },
 
-    async add(commands, { now, cursor }) {
+    async add({ now, cursor, ran = [] }, accepted) {
+      const commands = eachOnce([...ran, ...accepted]);
+      if (commands.length === 0) return;
       const key = `${prefix}${now}/${String(cursor).padStart(16, '0')}/${commands[0]!.id}`;
       await storage.set(key, JSON.stringify(commands));
       const serverMs = Date.parse(now);

@@ -15,11 +15,16 @@ export interface Waiting {
   read(): Promise<void>;
   unsent(): OutboxEntry[];
   refused(): OutboxEntry[];
+  /** Those that wait for a row to come back after a restore. */
+  awaiting(): OutboxEntry[];
   /** In memory only. */
   keep(entry: OutboxEntry): void;
-  add(command: Command, likelyAt?: string): Promise<void>;
+  /** A new last entry, not yet stored. */
+  next(command: Command, likelyAt?: string): OutboxEntry;
   /** Stores a new or changed entry, and tells the other tabs. */
   save(entry: OutboxEntry): Promise<void>;
+  /** The same, or in memory only if storage fails. */
+  hold(entry: OutboxEntry): Promise<void>;
   /** Stores each unsent entry that `change` answers anew. Answers whether there were any. */
   revise(change: (entry: OutboxEntry) => OutboxEntry): Promise<boolean>;
   /** What can be sent now: it ends before the first entry whose date is in doubt. */
@@ -31,7 +36,8 @@ export function createWaiting(outbox: Outbox, tell: (news: TabNews) => void): Wa
   let lastOrder = 0;
   let isRead = false;
 
-  const unsent = (): OutboxEntry[] => inOrder(entries.values()).filter(({ refusal }) => !refusal);
+  const unsent = (): OutboxEntry[] =>
+    inOrder(entries.values()).filter(({ refusal, awaits }) => !refusal && !awaits);
 
   function keep(entry: OutboxEntry): void {
     entries.set(entry.command.id, entry);
@@ -44,8 +50,11 @@ export function createWaiting(outbox: Outbox, tell: (news: TabNews) => void): Wa
     tell({ saved: entry });
   }
 
+  const hold = (entry: OutboxEntry): Promise<void> => save(entry).catch(() => keep(entry));
+
   return {
     entries,
+    hold,
     unsent,
     keep,
     save,
@@ -55,7 +64,8 @@ export function createWaiting(outbox: Outbox, tell: (news: TabNews) => void): Wa
       isRead = true;
     },
     refused: () => inOrder([...entries.values()].filter(({ refusal }) => refusal)),
-    add: (command, likelyAt) => save({ order: lastOrder + 1, command, ...(likelyAt && { likelyAt }) }),
+    awaiting: () => inOrder([...entries.values()].filter(({ awaits }) => awaits)),
+    next: (command, likelyAt) => ({ order: lastOrder + 1, command, ...(likelyAt && { likelyAt }) }),
 
     async revise(change) {
       let hasChanged = false;
@@ -63,7 +73,7 @@ export function createWaiting(outbox: Outbox, tell: (news: TabNews) => void): Wa
         const revised = change(entry);
         if (revised === entry) continue;
         hasChanged = true;
-        await save(revised).catch(() => keep(revised));
+        await hold(revised);
       }
       return hasChanged;
     },

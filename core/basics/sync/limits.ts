@@ -19,3 +19,6 @@ export const ROWS_PER_USER = 500_000;
 
 /** As a refusal writes a limit: 30,000. */
 export const stated = (limit: number): string => groupThousands(limit);
+
+/** How long devices and the server keep the commands that were accepted. */
+export const SENT_LOG_DAYS = 30;

@@ -23,6 +23,8 @@ export const syncRequestSchema = z.object({
   format: z.int().min(1).default(1),
   /** The newest change this device holds; 0 when it holds none. */
   cursor: z.int().min(0),
+  /** Asks for the commands that were accepted after this cursor. */
+  ranAfter: z.int().min(0).optional(),
   commands: z.array(commandSchema).max(COMMANDS_PER_SYNC, TOO_MANY_COMMANDS),
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
@@ -37,6 +39,8 @@ export interface SyncResponse {
   /** The cursor that `changes` follow. It is 0, whatever was asked, when the device must start over. */
   since: number;
   changes: Change[];
+  /** On the last page, the commands that `ranAfter` asked for, unless the request's own are all of them. */
+  ran?: Command[];
   cursor: number;
   more: boolean;
   /** The cursor that the last page will reach, for showing progress. */

@@ -21,6 +21,8 @@ const EXPORTS: Exports<TableName> = {
   ...accountLines,
 };
 
+export const TABLE_NAMES = Object.keys(EXPORTS) as TableName[];
+
 /** About a frame's work on a phone. */
 const LINES_PER_PART = 100;
 
@@ -53,6 +55,6 @@ function* partsOf<Table extends TableName>(ledger: Ledger, table: Table): Genera
 /** All of a user's data as one spreadsheet, in parts that are each quick to make. Join them for the file. */
 export function* csvParts(ledger: Ledger, email: string | null = null): Generator<string> {
   yield HEADER;
-  for (const table of Object.keys(EXPORTS) as TableName[]) yield* partsOf(ledger, table);
+  for (const table of TABLE_NAMES) yield* partsOf(ledger, table);
   if (email) yield writeLines([{ record: 'Email', name: email }]);
 }

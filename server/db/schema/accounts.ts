@@ -48,7 +48,7 @@ export const sessions = pgTable(
   (table) => [index().on(table.userId)],
 );
 
-/** The tokens that were ended from elsewhere, so that their devices can be told why. They name no one. */
+/** The tokens that were ended, so that their devices can be told why. They name no one. */
 export const deletedSessions = pgTable('deleted_sessions', {
   tokenHash: text().primaryKey(),
   deletedAt: timestamp({ withTimezone: true }).notNull(),

@@ -1,18 +1,24 @@
 import assert from 'node:assert/strict';
 import { millisecondsInDay } from 'date-fns/constants';
+import { SENT_LOG_DAYS } from '@/core/basics/sync/limits';
 import { balances } from '@/core/features/buckets/balances';
 import { totalOf } from '@/core/features/buckets/buckets';
 import { safeToSpend } from '@/core/features/period/safeToSpend';
-import { SENT_LOG_DAYS } from '@/src/sync/sentLog';
 import { tableNames } from '../tables';
 
 const centsIn = (rows) => rows.reduce((sum, { amountCents }) => sum + amountCents, 0);
+
+/** Such a command is in no list that the app shows, as it has nothing to act on. */
+const awaitsRow = ({ stored }, id) =>
+  [...stored].some(([key, text]) => key.endsWith(`/outbox/${id}`) && JSON.parse(text).awaits);
 
 /** Straight after a start, with no network: what the user saved is still waiting, or its rows are shown. */
 export function assertNothingLost(device, account) {
   for (const { state } of device.tabs()) {
     const kept = new Set([...state.unsent, ...state.refused].map(({ command }) => command.id));
-    for (const { id, name } of device.acknowledged.filter(({ id }) => !kept.has(id))) {
+    for (const { id, name } of device.acknowledged.filter(
+      ({ id }) => !kept.has(id) && !awaitsRow(device, id),
+    )) {
       const result = account.results.get(id);
       assert.ok(result?.ok, `${name} left the outbox without being accepted`);
       for (const { table, row } of state.ready ? result.changes : []) {
@@ -26,7 +32,10 @@ export function assertNothingLost(device, account) {
 export function assertSentAgain(device, account, time) {
   for (const [{ id, name }, ranAt] of device.owed) {
     const isExcused = ranAt <= device.forgotAt || ranAt < time - SENT_LOG_DAYS * millisecondsInDay;
-    assert.ok(isExcused || account.results.has(id), `${name} was not sent again after a restore`);
+    assert.ok(
+      isExcused || account.results.has(id) || awaitsRow(device, id),
+      `${name} was not sent again after a restore`,
+    );
   }
 }
 

@@ -60,8 +60,9 @@ export function simulatedDevice({ userId, random, now, send, tabCount }) {
     },
     /** What the app does on a 401, and then the same user signs in again. */
     async signInAgain() {
-      device.forgotAt = now();
-      for (const { engine } of life.tabs) void engine.close();
+      const keepsSentLog = random.chance(0.5);
+      if (!keepsSentLog) device.forgotAt = now();
+      for (const { engine } of life.tabs) void engine.close({ keepsSentLog });
       await settle();
       await device.restart();
     },

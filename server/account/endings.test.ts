@@ -1,0 +1,66 @@
+import { appendFileSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { eq } from 'drizzle-orm';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { sessions, users } from '../db/schema/accounts';
+import { familyLinks } from '../db/schema/family';
+import { link, member } from '../family/testing/family';
+import { startTestServer } from '../testing';
+import { endingsIn, repeatEndings } from './endings';
+
+const dataDir = mkdtempSync(join(tmpdir(), 'endings-'));
+let server;
+beforeAll(async () => {
+  server = await startTestServer();
+  server.services.endings = endingsIn(dataDir, server.clock.now);
+});
+afterAll(() => server.close().then(() => rmSync(dataDir, { recursive: true })));
+
+const start = () => repeatEndings(server.services, server.app.log);
+
+/** A stand-in for a backup of these tables. Answers the function that puts their rows back. */
+async function backUp() {
+  const { db } = server.services;
+  const tables = [users, sessions, familyLinks];
+  const saved = await Promise.all(tables.map((table) => db.select().from(table)));
+  return async () => {
+    await db.delete(familyLinks);
+    for (const [index, table] of tables.entries())
+      await db.insert(table).values(saved[index]).onConflictDoNothing();
+  };
+}
+
+test('a restore brings back no deleted account, ended link or device that was signed out', async () => {
+  const [teen, parent, other] = await Promise.all(
+    ['teen', 'parent', 'parent'].map((role) => member(server, role)),
+  );
+  const [ended, kept] = [await link(teen, parent), await link(teen, other)];
+  const [stolen, leaver] = [await server.signIn(teen.email), await server.signIn()];
+  const restore = await backUp();
+
+  await teen.delete(ended);
+  appendFileSync(join(dataDir, 'endings', '2027-01'), '\naccount cut-sh');
+  await teen.delete('/api/account/devices');
+  await leaver.delete('/api/account');
+  await restore();
+  const answers = async () =>
+    (
+      await Promise.all([
+        parent.get(`${ended}/summary`),
+        stolen.get('/api/account'),
+        leaver.get('/api/account'),
+        other.get(`${kept}/summary`),
+        teen.get('/api/account'),
+      ])
+    ).map(({ statusCode }) => statusCode);
+  expect(await answers()).toEqual([200, 200, 200, 200, 200]);
+
+  await start().then(start);
+  expect(await answers()).toEqual([404, 401, 401, 200, 200]);
+  expect(await server.services.db.$count(users, eq(users.id, leaver.userId))).toBe(0);
+
+  server.clock.set('2028-03-01T00:00:00Z');
+  await start();
+  expect(readdirSync(join(dataDir, 'endings'))).toEqual([]);
+});
