@@ -4,7 +4,8 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/Toast';
 import { leftoverIn } from '@/core/features/bank/leftoverMove';
-import { type BankRow, MOST_IDS, type Treatment } from '@/core/features/bank/records';
+import { type BankRow, type MadeMove, MOST_IDS, type Treatment } from '@/core/features/bank/records';
+import { moveLike } from '@/core/features/bank/unclearMoves';
 import { sumCents } from '@/core/basics/money/sum';
 import { shortDate } from '@/core/basics/time/dayLabels';
 import { useLedger } from '@/src/store/budget';
@@ -18,7 +19,20 @@ const DONE: Record<Treatment, string> = {
   invest: 'Moved from Spend to Invest.',
 };
 
-function answersFor({ purpose }: BankRow, hasLeftover: boolean): [Treatment, string][] {
+const ASKS = {
+  like: 'That’s the amount of a payday move, and moves aren’t spending.',
+  card: 'Do you log or import what you buy with it?',
+  other: 'It isn’t one of your payday moves. What was it?',
+};
+
+function answersFor({ purpose }: BankRow, hasLeftover: boolean, like?: MadeMove): [Treatment, string][] {
+  if (like) {
+    // The payee's later transfers are then moves, or come out of Spend.
+    return [
+      [like.buckets.join() === 'invest' ? 'invest' : 'save', 'Yes, it was my move'],
+      ['spending', 'No, it was spending'],
+    ];
+  }
   if (purpose === 'card') {
     return [
       ['counted', 'Yes, don’t count it'],
@@ -47,27 +61,35 @@ export function TransferNotice({ rows }: { rows: BankRow[] }): ReactElement {
     : rows.slice(0, MOST_IDS).filter((row) => !leftoverIn(ledger, row));
   const latest = asked[0]!;
   const isCard = latest.purpose === 'card';
+  const isUnclear = latest.purpose === 'unclear';
+  const like = isUnclear && !leftoverCents ? moveLike(ledger, latest) : undefined;
   const amount = money(sumCents(asked));
   const when = asked.length === 1 ? shortDate(latest.date, today) : `${asked.length} times`;
 
   const question = leftoverCents
     ? `That matches ${leftoverCents < latest.amountCents ? 'your payday move plus ' : ''}the ${money(leftoverCents)} you had left at payday.`
-    : `${isCard ? 'Do you log or import what you buy with it?' : 'It isn’t one of your payday moves. What was it?'} We’ll remember for next time.`;
+    : `${like ? ASKS.like : isCard ? ASKS.card : ASKS.other} We’ll remember for next time.`;
 
   const say = async (treatAs: Treatment): Promise<void> => {
     const answer = { treatAs, leftoverCents: treatAs === 'counted' ? leftoverCents : undefined };
     if (await act('bank.answerTransfer', { rowIds: asked.map(({ id }) => id), ...answer }))
-      showToast(DONE[treatAs]);
+      showToast(DONE[like && treatAs !== 'spending' ? 'counted' : treatAs]);
   };
 
   return (
     <Notice
       testID="transfer-question"
       icon={isCard ? 'card-outline' : 'swap-horizontal-outline'}
-      title={isCard ? `You paid ${amount} to a card` : `You moved ${amount}`}
+      title={
+        isCard
+          ? `You paid ${amount} to a card`
+          : isUnclear
+            ? `Did you move ${amount}?`
+            : `You moved ${amount}`
+      }
       body={`${latest.merchant}, ${when}. ${question}`}
     >
-      {answersFor(latest, !!leftoverCents).map(([treatAs, label], index) => (
+      {answersFor(latest, !!leftoverCents, like).map(([treatAs, label], index) => (
         <Button
           key={treatAs}
           small

@@ -1,5 +1,5 @@
 import { paidBudget } from '@/core/features/bank/testing/paidBudget';
-import { expectSafe, press, renderApp, screen, waitFor } from '@/src/testing/renderApp';
+import { expectSafe, openLink, press, renderApp, screen, waitFor } from '@/src/testing/renderApp';
 
 /** Opens the app on a budget with these bank rows, which only the server can write. */
 function open(url, arrange) {
@@ -44,7 +44,7 @@ test('several questions are one entry on Home, and one list', async () => {
 });
 
 test('an imported expense can be called a transfer', async () => {
-  await open('/', (bank) => bank.charge(3000, 'RIVERBEND FCU'));
+  await open('/', (bank) => bank.charge(3000, 'RIVERBEND'));
   await press(/^Riverbend/);
   await press('It was a transfer, not spending');
   await press('Don’t count it');
@@ -74,4 +74,14 @@ test('a dismissed subscription can be brought back, and Keep asks about a bill t
   await waitFor(() =>
     expect(server.ledger().all('bills')).toMatchObject([{ name: 'Music', matchMerchant: 'Tunebox' }]),
   );
+});
+
+test('a debit in unknown words with the amount of a payday move is asked about', async () => {
+  await open('/', (bank) => bank.charge(10000, 'NESTLY'));
+  await expectSafe('$150.00');
+  await openLink('/questions');
+  await press('Yes, it was my move');
+  await screen.findByText('Nothing to check');
+  await openLink('/');
+  await expectSafe('$250.00');
 });

@@ -88,7 +88,7 @@ export const bankCommands = {
         context.update('bankRows', id, { question: null, partnerId: row.partnerId });
         const amountCents = row.amountCents - leftoverCents;
         const move =
-          treatAs === 'counted' && moveMadeBy(context, { ...asTransfer(context, row), amountCents });
+          treatAs !== 'spending' && moveMadeBy(context, { ...asTransfer(context, row), amountCents });
         if (leftoverCents > 0) carryLeftover(context, row, leftoverCents, move || undefined);
         if (move) makeMove(context, row, move);
         else if (treatAs !== 'spending') setAside(context, row, treatAs);

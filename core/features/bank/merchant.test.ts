@@ -23,6 +23,8 @@ test.each([
   ['FOREVER 21 #118', 'Forever 21'],
   ['SHELL57444120', 'Shell'],
   ['CVS 0881', 'CVS'],
+  ['SQ *BOBA BARN Austin, TX, US', 'Boba Barn'],
+  ['Deposit - ACH Paid From Sunny Scoops Payroll', 'Sunny Scoops'],
   ['POSTMATES', 'Postmates'],
   ['ZELLE FROM JORDAN LEE ON 01/04 REF # PP0A1', 'Jordan Lee'],
   ['  Café\u0000 Olé  ', 'Café Olé'],

@@ -49,7 +49,7 @@ export function addSighting(context: CommandContext, line: Named & Sighting): vo
 
 /** Money moved to savings or paid to a card is no subscription. */
 export function sight(context: CommandContext, row: BankRow): void {
-  if (['ordinary', 'wallet', 'transfer'].includes(row.purpose))
+  if (['ordinary', 'unclear', 'wallet', 'transfer'].includes(row.purpose))
     addSighting(context, { ...row, feed: row.feeds.at(-1) });
 }
 

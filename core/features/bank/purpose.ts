@@ -1,25 +1,28 @@
 import type { Cents } from '@/core/basics/money/formatMoney';
-import type { Purpose } from './records';
+import { isState } from './merchants/places';
+import { type Purpose, PURPOSES } from './records';
+import {
+  AT_A_TILL,
+  BANK,
+  BROKER,
+  BY_ACH,
+  CARD,
+  CASH_OR_CHECK,
+  LABELS,
+  NOT_A_DEPOSIT,
+  PAYMENT,
+  SAVINGS,
+  SAVINGS_PLACE,
+  SHOP,
+  THANKS,
+  TO_A_PERSON,
+  TO_AN_ACCOUNT,
+  TO_SAVINGS,
+  TRANSFER,
+  WALLET,
+} from './transferWords';
 
 const TEXT_READ = 200;
-
-const TRANSFER = /\b(TRANSFER(RED)?|XFER|TRNSFR|TFR|P2P)\b/i;
-const TO_A_PERSON = /\b(ZELLE|APPLE CASH|WESTERN UNION|REMITLY|MONEYGRAM)\b/i;
-const WALLET = /\b(VENMO|PAYPAL|CASH ?APP|SQUARE CASH)\b|\bPP ?\*/i;
-/** A card was used at a till, so "Fidelity Pizza" is a shop. */
-const AT_A_TILL = /\b(POS|CHECK ?CARD|CHKCARD|PURCHASE|PUR|DEBIT CARD|AUTHORIZED ON)\b|\b(SQ|TST) ?\*/i;
-const PAYMENT = /\b(E-?)?(PAYMENTS?|PAYMNT|PYMTS?|PMTS?|AUTO ?PAY|PAY)\b/i;
-const CARD =
-  /\b((CREDIT|CR|BANK) ?(CARD|CRD)|CRCARD\w*|CARDMEMBER|CARD (ENDING|SERVICES|SRVC|ONLINE)|APPLE ?CARD|TO (\w+ ){0,3}(CARD|CRD|VISA|MASTERCARD)|AMEX|AMERICAN EXPRESS|DISCOVER|BARCLAYCARD|SYNCHRONY|COMENITY|CITI|CAPITAL ONE)\b/i;
-const THANKS = /\bTHANK ?YOU\b/i;
-const SAVINGS = /\b(SAVINGS?|SAV|SVGS?|SV|MONEY MARKET|HYSA)\b/i;
-/** "Savings" as the account that money went to, and not as a word in a shop's name. */
-const TO_SAVINGS = /\b(TO|ACH|DEPOSIT|BANK|ONLINE|ACCOUNT|ACCT)\b|\bSAVINGS\W*$/i;
-/** Banks that people open for their savings. */
-const SAVINGS_BANK = /\b(ALLY BANK|MARCUS|GOLDMAN SACHS BA\w*|SYNCHRONY BANK|CIT BANK)\b/i;
-const BROKER =
-  /\b(BROKERAGE|INVESTMENTS?|INVEST|SECURITIES|ROTH|FIDELITY|FID BKG|VANGUARD|SCHWAB|ROBINHOOD|E\*? ?TRADE|AMERITRADE|WEBULL|ACORNS|STASH|BETTERMENT|WEALTHFRONT|M1 FINANCE|MERRILL|EDWARD JONES)\b/i;
-const NOT_A_DEPOSIT = /\b(FEES?|INTEREST|DIVIDEND|PAYROLL|LOAN|INSURANCE)\b/i;
 
 interface Described {
   descriptor: string;
@@ -27,34 +30,56 @@ interface Described {
   isOwnTransfer: boolean;
 }
 
-function purposeIn(text: string, isIn: boolean, isOwn: boolean): Purpose {
-  const isTransfer = TRANSFER.test(text);
+type Labelled = (typeof LABELS)[number][0];
+
+/** What a file's own type and category for a line say of it. */
+export const labelledAs = (kind: string, category: string): Labelled | undefined =>
+  LABELS.find(([, words]) => words.test(`${kind}\n${category}`))?.[0];
+
+const isShops = (text: string): boolean =>
+  !BY_ACH.test(text) && (SHOP.test(text) || isState(/\s([A-Z]{2})[\s\d/]*$/i.exec(text)?.[1] ?? ''));
+
+function purposeIn(text: string, isIn: boolean, isOwn: boolean, labelled?: Labelled): Purpose {
+  const isWorded = TRANSFER.test(text) || (!isIn && TO_AN_ACCOUNT.test(text));
+  const isTransfer = isWorded || (!!labelled && labelled !== 'ordinary');
   if (!isOwn) {
     if (WALLET.test(text)) return 'wallet';
-    if (TO_A_PERSON.test(text) || AT_A_TILL.test(text) || NOT_A_DEPOSIT.test(text)) return 'ordinary';
+    if (NOT_A_DEPOSIT.test(text) || (CASH_OR_CHECK.test(text) && !isWorded)) return 'ordinary';
+    // People send money to themselves by Zelle, and pay in to a broker by card.
+    if (TO_A_PERSON.test(text)) return isIn ? 'ordinary' : 'unclear';
+    if (AT_A_TILL.test(text))
+      return !isIn && [BROKER, SAVINGS_PLACE, BANK].some((words) => words.test(text))
+        ? 'unclear'
+        : 'ordinary';
   }
   if (isIn) {
     const isFromOwn = isTransfer ? SAVINGS.test(text) : PAYMENT.test(text) && THANKS.test(text);
     return isOwn || isFromOwn ? 'own' : isTransfer ? 'transfer' : 'ordinary';
   }
   if (BROKER.test(text)) return 'broker';
-  const isSaving = SAVINGS.test(text) && (isOwn || isTransfer || TO_SAVINGS.test(text));
-  if (isSaving || SAVINGS_BANK.test(text)) return 'savings';
+  if (SAVINGS.test(text) && (isOwn || isTransfer || TO_SAVINGS.test(text))) return 'savings';
   if (CARD.test(text) && (PAYMENT.test(text) || /CRCARD|\b(CARD|CRD)\b/i.test(text))) return 'card';
-  return isOwn ? 'own' : isTransfer ? 'transfer' : 'ordinary';
+  if (SAVINGS_PLACE.test(text)) return 'savings';
+  if (labelled === 'card' || labelled === 'savings' || labelled === 'broker') return labelled;
+  if (isOwn || isTransfer) return isOwn ? 'own' : 'transfer';
+  if (labelled === 'ordinary' || isShops(text)) return BANK.test(text) ? 'unclear' : 'ordinary';
+  return BANK.test(text) && !PAYMENT.test(text) ? 'transfer' : 'unclear';
 }
 
 /** `purposeOf` for lines whose text is this one, but for its numbers. */
-export function purposeReader(descriptor: string): (line: Described, ownMasks: readonly string[]) => Purpose {
+export function purposeReader(
+  descriptor: string,
+): (line: Described, ownMasks: readonly string[], labelled?: Labelled) => Purpose {
   const text = descriptor.slice(0, TEXT_READ);
   const isTransfer = TRANSFER.test(text);
   const known: Purpose[] = [];
-  return (line, ownMasks) => {
+  return (line, ownMasks, labelled) => {
     const isIn = line.amountCents > 0;
     // "TRANSFER TO SAV ...7730", where 7730 ends one of the user's accounts.
     const numbers = isTransfer && line.descriptor.slice(0, TEXT_READ).match(/\d+/g);
     const isOwn = line.isOwnTransfer || (!!numbers && numbers.some((digits) => ownMasks.includes(digits)));
-    return (known[(isIn ? 1 : 0) + (isOwn ? 2 : 0)] ??= purposeIn(text, isIn, isOwn));
+    const label = labelled ? PURPOSES.indexOf(labelled) + 1 : 0;
+    return (known[(isIn ? 1 : 0) + (isOwn ? 2 : 0) + 4 * label] ??= purposeIn(text, isIn, isOwn, labelled));
   };
 }
 

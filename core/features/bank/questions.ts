@@ -6,11 +6,15 @@ import type { Day } from '@/core/basics/time/day';
 import { type BillQuestion, billQuestions } from './billQuestions';
 import { type Double, unsettledPairs } from './doubles';
 import { waitingDeposits } from './figures';
+import { leftoverIn } from './leftoverMove';
 import { datedNear } from './nearby';
 import { type BankRow, isFoundPaycheck } from './records';
+import { isUnexplained, moveLike } from './unclearMoves';
 
 /** Entries this recent are looked at afresh, as editing a bill or a person can raise a question too. */
 const RECENT_DAYS = 35;
+/** No command knows a leftover's amount, so the lines of a quarter are searched for one here. */
+const LEFTOVER_DAYS = 100;
 
 export type Question = { key: string } & (
   | { kind: 'deposit'; row: BankRow }
@@ -36,9 +40,21 @@ const doubles = derive((ledger, today: Day): Double[] => {
   return [...byEntry.values()].sort((a, b) => newestFirst(a.typed, b.typed));
 });
 
-const transfers = derive((ledger): BankRow[][] => {
+const unclearLines = derive((ledger, today: Day): BankRow[] =>
+  datedNear(ledger, 'bankRows', today, LEFTOVER_DAYS, 0).filter(
+    ({ purpose, question }) => purpose === 'unclear' && !question,
+  ),
+);
+
+/** An unclear line is asked about only while its amount is telling: a real transfer may have made the move since. */
+const isWorthAsking = (ledger: Ledger, row: BankRow): boolean =>
+  row.purpose !== 'unclear' ||
+  (isUnexplained(ledger, row) && !!(leftoverIn(ledger, row) || (row.question && moveLike(ledger, row))));
+
+const transfers = derive((ledger, today: Day): BankRow[][] => {
   const byPayee = new Map<string, BankRow[]>();
-  const unsorted = [...ledger.where('bankRows', 'question', 'transfer')]
+  const unsorted = [...ledger.where('bankRows', 'question', 'transfer'), ...unclearLines(ledger, today)]
+    .filter((row) => isWorthAsking(ledger, row))
     .filter(({ entryId }) => !entryId || ledger.get('transactions', entryId))
     .sort((a, b) => compareText(b.date + b.id, a.date + a.id));
   for (const row of unsorted) byPayee.set(row.merchantKey, [...(byPayee.get(row.merchantKey) ?? []), row]);
@@ -56,7 +72,11 @@ export const openQuestions = derive((ledger, today: Day): Question[] => {
       ...double,
     })),
     ...billQuestions(ledger, today).map((asked): Question => ({ kind: 'bill', key: asked.row.id, ...asked })),
-    ...transfers(ledger).map((rows): Question => ({ kind: 'transfer', key: rows[0]!.merchantKey, rows })),
+    ...transfers(ledger, today).map((rows): Question => ({
+      kind: 'transfer',
+      key: rows[0]!.merchantKey,
+      rows,
+    })),
   ];
 });
 

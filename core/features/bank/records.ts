@@ -55,9 +55,23 @@ export const ROW_OUTCOMES = [
   'transfer',
 ] as const;
 
-/** What a line's text says of its other side. `own` is surely the user's account, and `transfer` may be. */
-export const PURPOSES = ['ordinary', 'wallet', 'card', 'savings', 'broker', 'own', 'transfer'] as const;
+/**
+ * What a line's text says of its other side. `own` is surely the user's account, and `transfer` may be. `unclear` is
+ * money out with no sign of either a transfer or a shop.
+ */
+export const PURPOSES = [
+  'ordinary',
+  'wallet',
+  'card',
+  'savings',
+  'broker',
+  'own',
+  'transfer',
+  'unclear',
+] as const;
 export type Purpose = (typeof PURPOSES)[number];
+
+export const namesNoAccount = (purpose: Purpose): boolean => purpose === 'ordinary' || purpose === 'unclear';
 
 /** What a payee's transfers are: spending, money that was counted already, or a move from Spend to a bucket. */
 export const TREATMENTS = ['spending', 'counted', 'save', 'invest'] as const;

@@ -10,6 +10,7 @@ import { live } from './nearby';
 import { type Arrivals, planMatches } from './planMatches';
 import type { BankRow } from './records';
 import { isExpense, rowBehind } from './sides';
+import { askIfMove } from './unclearMoves';
 
 const rowNow = (context: CommandContext, id: Id): BankRow => context.need('bankRows', id, 'bank entry');
 
@@ -50,6 +51,7 @@ function settle(context: CommandContext, arrivals: Arrivals): void {
 /** Joins stored lines to what the user entered, gives the others entries of their own, and checks off bills. */
 export function matchRows(context: CommandContext, ids: readonly Id[], bills: readonly Bill[] = []): void {
   settle(context, { rows: ids.map((id) => rowNow(context, id)), bills });
+  for (const id of ids) askIfMove(context, context.get('bankRows', id));
 }
 
 /** Call it after writing an expense or income of the user's, so that money from a statement counts once. */
@@ -57,7 +59,7 @@ export function matchEntry(context: CommandContext, id: Id): void {
   const entry = context.get('transactions', id) ?? context.get('incomes', id);
   if (!entry) return;
   if (entry.bankTxnId === null) settle(context, { entries: [entry] });
-  if (!isExpense(entry)) checkOffMovesOf(context, entry);
+  if (!isExpense(entry)) for (const row of checkOffMovesOf(context, entry)) askIfMove(context, row);
 }
 
 /** Gives a joined line an entry of its own, or another match, and the user's entry back as they made it. */

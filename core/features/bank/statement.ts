@@ -3,6 +3,7 @@ import { dayField } from '@/core/basics/commands/fields';
 import type { Id } from '@/core/basics/ids';
 import { MAX_CENTS } from '@/core/basics/money/parseAmount';
 import { remembered } from '@/core/basics/remembered';
+import { guessCategory } from '@/core/features/spending/guessCategory';
 import { CATEGORIES } from '@/core/features/spending/records';
 import { cleanText } from '@/core/basics/text/cleanText';
 import type { Day } from '@/core/basics/time/day';
@@ -111,7 +112,7 @@ export function readLine(sent: BankTransaction, today: Day, ownMasks: readonly s
     merchant: name,
     merchantKey: key,
     formerKey: formerKeyOf(data.descriptor),
-    category: data.category ?? 'other',
+    category: data.category ?? guessCategory(name) ?? 'other',
     purpose: purposeOf(data, ownMasks),
     pending: data.pending,
   };

@@ -143,9 +143,9 @@ test('a wallet’s cash-out is neither spending nor income', () => {
 
 test('a transfer in unknown words can be called one, which holds for the next', () => {
   const bank = paidBudget();
-  bank.charge(10000, 'RIVERBEND FCU');
+  bank.charge(10000, 'NESTLY');
   bank.run('bank.answerTransfer', { rowIds: [bank.all('bankRows')[0].id], treatAs: 'counted' });
-  bank.charge(7500, 'RIVERBEND FCU');
+  bank.charge(7500, 'NESTLY');
   expect([bank.safe().cents, bank.moved(), bank.questions()]).toEqual([25000, ['goals', 'save'], []]);
 });
 

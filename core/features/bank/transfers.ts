@@ -9,7 +9,7 @@ import { billClaimOf } from './billMatch';
 import { makeMove, moveMadeBy, unmakeMove } from './madeMoves';
 import { datedNear, live } from './nearby';
 import { payeeOf } from './payees';
-import type { BankRow, Treatment } from './records';
+import { type BankRow, namesNoAccount, type Treatment } from './records';
 import { JOIN_DAYS } from './sameMoney';
 import { release } from './settle';
 import { isGap } from './sides';
@@ -24,7 +24,7 @@ const DAYS_TO_PUT_AWAY = 7;
 function leadsTo(rows: RowSource, { purpose }: BankRow, other: BankRow): boolean {
   if (purpose === 'wallet' || purpose === 'card')
     return live(rows, 'bankAccounts', other.accountId)?.type === purpose;
-  return purpose !== 'ordinary';
+  return !namesNoAccount(purpose);
 }
 
 /** A bank's line that a wallet's file shows too stands for a whole payment, and not for a top-up. */
@@ -65,7 +65,7 @@ function arePurchasesLogged(rows: RowSource, payment: BankRow): boolean {
 export function isTransfer(rows: RowSource, row: BankRow, bills: readonly Bill[]): boolean {
   const { purpose } = row;
   const { treatAs } = payeeOf(rows, row);
-  if (treatAs === 'spending' || (purpose === 'ordinary' && !treatAs) || billClaimOf(rows, row, bills))
+  if (treatAs === 'spending' || (namesNoAccount(purpose) && !treatAs) || billClaimOf(rows, row, bills))
     return false;
   if (treatAs || purpose === 'own' || purpose === 'savings' || purpose === 'broker') return true;
   if (partnerOf(rows, row)) return true;
@@ -120,7 +120,7 @@ const followsLeftover = (rows: RowSource, { date }: BankRow): boolean =>
 
 /** The user can call a line a transfer though its text does not. */
 export function asTransfer(context: CommandContext, row: BankRow): BankRow {
-  if (row.purpose !== 'ordinary') return row;
+  if (!namesNoAccount(row.purpose)) return row;
   context.update('bankRows', row.id, { purpose: 'transfer' });
   return { ...row, purpose: 'transfer' };
 }

@@ -5,10 +5,10 @@ import { cleanText, NAME_LIMIT } from '@/core/basics/text/cleanText';
 import { addMonths, type Day } from '@/core/basics/time/day';
 import { payableBillIds } from '@/core/features/bank/figures';
 import { formerKeyOf } from '@/core/features/bank/merchants/formerKey';
+import { guessCategory } from '@/core/features/spending/guessCategory';
 import { rememberedCategory } from '@/core/features/spending/merchants';
 import type { ImportArgs } from './commands';
 import { type ImportName, inBatches, LINES_PER_COMMAND, MOST_BILLS } from './feed';
-import { guessCategory } from './guessCategory';
 import { lineReader, type Prepared } from './prepare';
 import type { Reading } from './read/reading';
 

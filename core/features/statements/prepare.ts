@@ -1,6 +1,8 @@
 import { groupBy } from '@/core/basics/groupBy';
 import type { Ledger } from '@/core/basics/ledger/ledger';
+import { remembered } from '@/core/basics/remembered';
 import { addDays, type Day } from '@/core/basics/time/day';
+import { labelledAs } from '@/core/features/bank/purpose';
 import { JOIN_DAYS } from '@/core/features/bank/sameMoney';
 import type { Line, Statement } from '@/core/features/bank/statement';
 import { historyKeptFrom } from '@/core/features/bank/takeIn';
@@ -23,6 +25,7 @@ export interface Prepared extends Required<Pick<Statement, 'covers' | 'countsFro
 export function lineReader(ledger: Ledger, reading: Reading, today: Day): (line: FileLine) => Line {
   const masks = [reading.account, ...ledger.all('bankAccounts')].map(({ mask }) => mask).filter(Boolean);
   const wordingOf = wordingReader();
+  const labelOf = remembered((kind: string) => remembered((category: string) => labelledAs(kind, category)));
   return (line) => {
     const { name, key, purposeOf } = wordingOf(line.descriptor);
     return {
@@ -36,7 +39,7 @@ export function lineReader(ledger: Ledger, reading: Reading, today: Day): (line:
       merchantKey: key,
       formerKey: key,
       category: 'other',
-      purpose: purposeOf(line, masks),
+      purpose: purposeOf(line, masks, labelOf(line.kind)(line.category)),
       pending: false,
     };
   };

@@ -86,8 +86,12 @@ test('a payment to a card is a transfer, and its refund is not', () => {
     '12/13/2026,BOBA BARN #2,6.45',
     '12/14/2026,BOBA BARN REFUND,-6.45',
     '12/15/2026,PAYMENT - THANK YOU,-60.00',
+    '12/16/2026,CASHBACK BONUS REDEMPTION PYMT,-5.00',
   ]);
-  expect([account.type, lines.map((line) => line.isOwnTransfer)]).toEqual(['card', [false, false, true]]);
+  expect([account.type, lines.map((line) => line.isOwnTransfer)]).toEqual([
+    'card',
+    [false, false, true, false],
+  ]);
 });
 
 test('unknown columns are asked about once, and the answer serves the bank’s next file', () => {

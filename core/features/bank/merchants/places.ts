@@ -22,6 +22,7 @@ export const isState = (word: string): boolean => STATES.has(bare(word));
 /** The words of a name, without the town and state that end them. */
 export function withoutPlace(words: string[]): string[] {
   const state = bare(words.at(-1));
+  if (/^USA?$/.test(state) && isState(words.at(-2) ?? '')) return withoutPlace(words.slice(0, -1));
   if (words.length < 3 || !STATES.has(state)) return words;
   if (words.length === 3 && WORD_STATES.has(state)) return words.slice(0, -1);
   let town = words.length - 2;

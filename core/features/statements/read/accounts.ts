@@ -13,7 +13,7 @@ const LONGEST_TITLE = 80;
 const TYPES: [FileAccount['type'], RegExp][] = [
   ['wallet', /venmo|paypal|cash ?app/i],
   ['checking', /\b(checking|chk|share draft|spending|debit)\b/i],
-  ['savings', /savings?\b|\b(sav|money ?(market|mrkt)|(regular|primary|prime) share)/i],
+  ['savings', /savings?\b|\b(sav|ira|money ?(market|mrkt)|(regular|primary|prime) share)/i],
   ['card', /card\b|\b(visa|amex)\b|\bcredit\b(?! union)/i],
 ];
 

@@ -8,6 +8,7 @@ const DESCRIPTOR_LIMIT = 200;
 const NO_NAME = /^(no\sdescription|n\/a|none|null|-*)$/i;
 const WALLET_TRANSFER = /^(add cash|cash (in|out))$/i;
 const CARD_PAYMENT = /\b(payment|pymt|pmt|autopay)\b/i;
+const REWARD = /cash ?back|reward|redemption/i;
 
 /** "POS Debit" alone names nobody, and the shop is then in another column. */
 const isName = (cell: string): boolean => !NO_NAME.test(cell) && (cell.length > 30 || unwrap(cell) !== '');
@@ -30,6 +31,8 @@ export function fileLine(row: Settled, way: number, columns: Columns): FileLine 
     date: row.date,
     descriptor,
     amountCents: way * Math.abs(row.cents),
+    // A wallet calls its payments transfers.
+    kind: columns.isWallet ? '' : row.labels.kind,
     category: cellAt(row.cells, columns.category),
     isOwnTransfer: row.labels.isOwnTransfer || (columns.isWallet && WALLET_TRANSFER.test(descriptor)),
   };
@@ -37,4 +40,6 @@ export function fileLine(row: Settled, way: number, columns: Columns): FileLine 
 
 /** On a card, money in that is called a payment came from the user's own account. */
 export const paysCard = (line: FileLine, { labels }: Settled): boolean =>
-  line.amountCents > 0 && CARD_PAYMENT.test(`${line.descriptor} ${labels.kind} ${line.category}`);
+  line.amountCents > 0 &&
+  !REWARD.test(line.descriptor) &&
+  CARD_PAYMENT.test(`${line.descriptor} ${labels.kind} ${line.category}`);

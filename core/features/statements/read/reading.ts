@@ -7,7 +7,8 @@ export interface FileLine {
   descriptor: string;
   /** Negative for money out. */
   amountCents: Cents;
-  /** The file's own word for it, if any. */
+  /** The file's own words for it, if any. */
+  kind: string;
   category: string;
   /** The file says that the other side is the same person's account. */
   isOwnTransfer: boolean;
