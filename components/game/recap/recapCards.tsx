@@ -27,7 +27,7 @@ const kept: Card = ({ keptCents, spentCents, keptShare, days, isRough }, money) 
   overline: (keptCents < 0 ? 'You went over by' : 'You kept') + (isRough ? ' about' : ''),
   figure: money(toldOf(Math.abs(keptCents), isRough), formatMoneyShort),
   caption: isRough
-    ? 'With these days’ share of what a balance check found missing.'
+    ? 'It’s an estimate, since a balance check caught these days up.'
     : keptCents < 0
       ? 'It happens. Now you know, and that’s what counts.'
       : keptCents > 0

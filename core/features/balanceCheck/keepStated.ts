@@ -2,7 +2,7 @@ import type { CommandContext } from '@/core/basics/commands/command';
 import { groupBy } from '@/core/basics/groupBy';
 import type { Change, RowSource, TableName } from '@/core/basics/ledger/tables';
 import type { Cents } from '@/core/basics/money/formatMoney';
-import { owedOn } from '@/core/features/bank/cards';
+import { type CardFlows, owedOn } from '@/core/features/bank/cards';
 import { freedBy } from './billsBehind';
 import { cardFlowsBehind } from './cardsBehind';
 import { covers, standingChecks } from './checks';
@@ -11,7 +11,7 @@ import { followGaps } from './followGaps';
 import { added, gapOf, setGap } from './gap';
 import { moveChangesOf, movedBehind } from './movesBehind';
 import type { BalanceCheck } from './records';
-import { takeInSameDay } from './sameDay';
+import { type News, takeInSameDay } from './sameDay';
 
 const holds = (check: BalanceCheck, effect: Effect): boolean =>
   covers(check, effect) && (effect.account === check.bucket || check.alsoHolds.includes(effect.account));
@@ -24,6 +24,25 @@ const centsIn = (
 
 const spendOf = (effects: readonly Effect[]): Cents =>
   effects.reduce((sum, { spendCents }) => sum + spendCents, 0);
+
+interface Resizing extends Pick<BalanceCheck, 'cardFlows' | 'spentUnmoved'> {
+  held: Effect[];
+  /** What to add to the gap. */
+  resizedCents: Cents;
+}
+
+function resizingOf(
+  check: BalanceCheck,
+  { effects, moves, cardPaidCents }: News,
+  shown: CardFlows,
+): Resizing {
+  const held = effects.filter((effect) => holds(check, effect));
+  const { cents: movedCents, spentUnmoved } = movedBehind(check, moves);
+  const cardFlows = cardPaidCents ? { ...shown, onTheWayCents: shown.onTheWayCents + cardPaidCents } : shown;
+  const owedCents = cardFlows === check.cardFlows ? 0 : owedOn(cardFlows) - owedOn(check.cardFlows);
+  const resizedCents = held.reduce((sum, effect) => sum - centsIn(check, effect), movedCents - owedCents);
+  return { held, resizedCents, cardFlows, spentUnmoved };
+}
 
 /**
  * A stated balance already holds everything before it, so news of an earlier entry, move or card purchase only
@@ -56,27 +75,26 @@ export function keepStatedBalances(
   let shiftedCents = 0;
 
   for (const check of checks.flatMap(({ id }) => context.get('balanceChecks', id) ?? [])) {
-    const { cents: movedCents, spentUnmoved } = movedBehind(check, moves);
-    const cardFlows = cardFlowsBehind(check, before, context, lines);
-    const owedCents = cardFlows === check.cardFlows ? 0 : owedOn(cardFlows) - owedOn(check.cardFlows);
-    const heldNow = (): Effect[] => effects.filter((effect) => holds(check, effect));
-    const resized = (): Cents =>
-      heldNow().reduce((sum, effect) => sum - centsIn(check, effect), movedCents - owedCents);
-    if (resized() !== 0 || lines.some(({ row }) => row.date === check.date))
-      effects.push(...takeInSameDay(context, check, -gapOf(context, check) - resized()));
-
-    const [held, resizedCents] = [heldNow(), resized()];
+    const news = { effects, moves, cardPaidCents: 0 };
+    const shown = cardFlowsBehind(check, before, context, lines);
+    let resizing = resizingOf(check, news, shown);
+    if (resizing.resizedCents !== 0 || lines.some(({ row }) => row.date === check.date)) {
+      const missingCents = -gapOf(context, check) - resizing.resizedCents;
+      takeInSameDay(context, check, { missingCents, owedCents: owedOn(shown) }, news);
+      resizing = resizingOf(check, news, shown);
+    }
+    const { held, resizedCents, cardFlows, spentUnmoved } = resizing;
     if (resizedCents !== 0) {
       setGap(context, check, gapOf(context, check) + resizedCents);
-      const resizing = { ...on(check.bucket, resizedCents, check), isInBalance: true };
-      effects.push(resizing);
-      settled.add(resizing);
+      const resized = { ...on(check.bucket, resizedCents, check), isInBalance: true };
+      effects.push(resized);
+      settled.add(resized);
     }
     if (check.bucket !== 'spend') continue;
 
     let { explained } = check;
-    const news = held.filter((effect) => !settled.has(effect) && settled.add(effect));
-    groupBy(news, ({ date }) => date).forEach(
+    const fresh = held.filter((effect) => !settled.has(effect) && settled.add(effect));
+    groupBy(fresh, ({ date }) => date).forEach(
       (ofDay, day) => (explained = added(explained, day, spendOf(ofDay))),
     );
     const shiftCents = spendOf(held) + resizedCents - shiftedCents;

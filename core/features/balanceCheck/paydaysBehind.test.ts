@@ -68,6 +68,26 @@ it('takes a statement’s lines of a check’s own day as before it only when th
   expect([budget.safe().cents, budget.spent().sort()]).toEqual([20_731, [3_370, 899]]);
 });
 
+it('does the same with that day’s transfer to savings, and its payment to a card', () => {
+  const budget = paidBudget();
+  budget.wait(5);
+  budget.run('balance.check', { id: budget.newId(), statedCents: 33_820 });
+  const card = [
+    budget.debit(6_180, { daysAgo: 3 }),
+    budget.credit(6_180, { descriptor: 'Payment Thank You-Mobile' }),
+  ];
+  const bank = [
+    budget.debit(10_000, { descriptor: 'ONLINE TRANSFER TO SAVINGS' }),
+    budget.debit(6_180, { descriptor: 'CHASE CREDIT CRD AUTOPAY' }),
+  ];
+  budget.importFile(card, { type: 'card' });
+  const { undo } = budget.importFile(bank);
+  expect([budget.safe().cents, budget.spent()]).toEqual([18_820, [6_180]]);
+  undo();
+  budget.importFile(bank);
+  expect([budget.safe().cents, budget.spent()]).toEqual([18_820, [6_180]]);
+});
+
 it('does not count a bill’s charge at a new price as today’s spending', () => {
   const budget = paidBudget();
   budget.run('bill.add', {

@@ -88,6 +88,8 @@ export interface MadeMove {
   others?: Pick<MadeMove, 'incomeId' | 'checked'>[];
 }
 
+export const partsOf = (move: MadeMove): NonNullable<MadeMove['others']> => [move, ...(move.others ?? [])];
+
 /** One line of the bank's statement and what became of it. It outlives its entry, so nothing comes in twice. */
 export interface BankRow {
   id: Id;
