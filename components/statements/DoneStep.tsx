@@ -53,7 +53,10 @@ export function DoneStep({ preview, next, onUndo }: DoneStepProps): ReactElement
       }
     >
       <EmptyState icon="checkmark-outline" title="Imported" body={summaryOf(preview)} />
-      <HeroCard overline={cents < 0 ? 'Over by' : 'Safe to Spend now'} figure={money(Math.abs(cents))} />
+      {/* The next account may show some of this one's lines to be transfers. */}
+      {!next && (
+        <HeroCard overline={cents < 0 ? 'Over by' : 'Safe to Spend now'} figure={money(Math.abs(cents))} />
+      )}
       <Column gap="sm">
         {questions > 0 && !next && (
           <MenuRow
