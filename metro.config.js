@@ -2,7 +2,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// These run for each line of a statement, where looking a module up at every call takes a sixth of the time.
+// These run for each line of a statement, where looking a module up at every call takes a tenth of the time.
 const PER_LINE = [
   ...['accountReading', 'amounts', 'direction', 'fileLine', 'labels', 'settled'].map(
     (name) => `statements/read/${name}`,
