@@ -1,4 +1,4 @@
-import { appendFileSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { appendFileSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { eq } from 'drizzle-orm';
@@ -63,4 +63,27 @@ test('a restore brings back no deleted account, ended link or device that was si
   server.clock.set('2028-03-01T00:00:00Z');
   await start();
   expect(readdirSync(join(dataDir, 'endings'))).toEqual([]);
+});
+
+test('a restore gives an account back to none of its earlier addresses', async () => {
+  const { db } = server.services;
+  const user = await server.signIn('school@example.com');
+  const isUser = eq(users.id, user.userId);
+  const emailAfterStart = () =>
+    start().then(async () => (await db.select().from(users).where(isUser))[0].email);
+  async function changeTo(email) {
+    server.clock.advance(1_000);
+    await server.anonymous.post('/auth/code', { email });
+    expect(
+      (await user.put('/api/account/email', { email, code: server.sentCodes.at(-1).code })).statusCode,
+    ).toBe(200);
+  }
+  const [backup] = await db.select().from(users).where(isUser);
+  for (const email of ['home@example.com', 'work@example.com']) await changeTo(email);
+  await db.update(users).set(backup).where(isUser);
+  expect(await emailAfterStart()).toBe('work@example.com');
+  expect(readFileSync(join(dataDir, 'endings', '2028-03'), 'utf8')).not.toContain('example');
+
+  await changeTo('school@example.com');
+  expect(await emailAfterStart()).toBe('school@example.com');
 });

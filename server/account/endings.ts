@@ -1,4 +1,4 @@
-// A restored backup would bring back every account, family link and session that was ended after it. So each ending is
+// A restored backup would bring back every account, family link, session and address that was ended after it. So each ending is
 // also noted outside the database, and made again at the next start.
 import { appendFile, mkdir, readdir, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -6,17 +6,25 @@ import { subMonths } from 'date-fns/subMonths';
 import { type Column, sql } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Id } from '@/core/basics/ids';
+import type { Instant } from '@/core/basics/time/day';
 import { revokeSessions } from '../auth/sessions';
 import { sessions, users } from '../db/schema/accounts';
 import { familyLinks } from '../db/schema/family';
 import { revokeLink } from '../family/unlink';
 import type { Services } from '../services';
+import { repeatAddressChange } from './address';
 import { deleteAccount } from './deleteAccount';
 
 const MONTHS_KEPT = 13;
 
-/** Random ids and hashes, which name no one. A link's is followed by that of whoever ended it. */
-export type Ending = ['account', Id] | ['link', Id, Id] | ['token', string];
+/** None names anyone. */
+export type Ending =
+  | ['account', Id]
+  | ['link', Id, endedBy: Id]
+  | ['token', hash: string]
+  | ['address', Id, at: Instant, sealed: string];
+
+const WHOLE_LINE = /^((account|link [\w-]{36}) [\w-]{36}|token \S+|address [\w-]{36} \S+ \S+)$/gm;
 
 export interface Endings {
   /** Call it once the database has it. It never fails: the ending itself has happened. */
@@ -40,12 +48,11 @@ export function endingsIn(dataDir: string, now: () => Date): Endings {
     async open(log) {
       errorLog = log;
       const texts: string[] = [];
-      for (const month of await readdir(folder).catch(() => [])) {
+      for (const month of (await readdir(folder).catch(() => [])).sort()) {
         if (month < monthOf(subMonths(now(), MONTHS_KEPT))) await rm(join(folder, month), { force: true });
         else texts.push(await readFile(join(folder, month), 'utf8'));
       }
-      const lines = texts.join('').match(/^(account [\w-]{36}|link [\w-]{36} [\w-]{36}|token \S+)$/gm) ?? [];
-      return lines.map((line) => line.split(' ') as Ending);
+      return (texts.join('').match(WHOLE_LINE) ?? []).map((line) => line.split(' ') as Ending);
     },
   };
 }
@@ -68,4 +75,11 @@ export async function repeatEndings(services: Services, log: FastifyBaseLogger):
   }
   for (const { id } of await db.select({ id: users.id }).from(users).where(isEnded(users.id, 'account')))
     await deleteAccount(services, id);
+
+  const movers = await db.select().from(users).where(isEnded(users.id, 'address'));
+  const changedAt = new Map(
+    movers.map(({ id, emailChangedAt }) => [id, emailChangedAt?.toISOString() ?? '']),
+  );
+  for (const [id, at, sealed] of ofKind('address') as [Id, Instant, string][])
+    if (at > (changedAt.get(id) ?? at)) await repeatAddressChange(db, id, new Date(at), sealed);
 }

@@ -8,6 +8,7 @@ export const users = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     email: text().unique(),
+    emailChangedAt: timestamp({ withTimezone: true }),
     plan: plan().notNull().default('free'),
     planExpiresAt: timestamp({ withTimezone: true }),
     isSample: boolean().notNull().default(false),
