@@ -1,4 +1,4 @@
-import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import glyphs from '@/core/basics/look/glyphs.json';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { type Tone, useInks } from '@/src/theme/inks';

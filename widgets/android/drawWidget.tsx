@@ -1,7 +1,7 @@
 // The library calls these as plain functions, outside React.
 'use no memo';
 
-import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import glyphs from '@/core/basics/look/glyphs.json';
 import type { ReactElement } from 'react';
 import { FlexWidget, TextWidget } from 'react-native-android-widget';
 import { ICONS } from '../view/icons';

@@ -1,4 +1,4 @@
-import type glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import type glyphs from '@/core/basics/look/glyphs.json';
 import type { SFSymbol } from 'sf-symbols-typescript';
 import type { WidgetIcon } from '@/core/whole/widgets/face';
 
