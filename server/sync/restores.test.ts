@@ -5,6 +5,7 @@ import { addDays, dateOf } from '@/core/basics/time/day';
 import { seededRandom } from '@/core/testing/seededRandom';
 import { sessions } from '../db/schema/accounts';
 import { bankCursors } from '../db/schema/bank';
+import { link, member } from '../family/testing/family';
 import { grantPlan } from '../plans/testing/grantPlan';
 import { startTestServer } from '../testing';
 import { backUpUser } from './testing/backUpUser';
@@ -246,4 +247,21 @@ it('signing out leaves only the outbox on the device', async () => {
   await phone.close();
   expect([...phone.stored.keys()]).toEqual(phone.keysIn('outbox'));
   expect(phone.stored.size).toBe(1);
+});
+
+it('a teen is shown the link, split and notes that a restore lost', async () => {
+  user = await member(server, 'teen', 'Sam');
+  const [mom, device] = [await member(server, 'parent', 'Mom'), await newDevice()];
+  restore = await backUpUser(server.services.db, user.userId);
+  const url = await link(user, mom);
+  await mom.put(`${url}/split`, { split: { spend: 40, save: 30, invest: 15, goals: 15 } });
+  await mom.post(`${url}/encouragements`, { id: randomUUID(), message: 'Nice!' });
+  await device.sync();
+  await restore();
+  await device.sync();
+  expect((await device.restarted()).state.loss.entries.map(({ title }) => title).sort()).toEqual([
+    'Mom set your split to 40/30/15/15',
+    'Mom wrote “Nice!”',
+    'Your link with Mom',
+  ]);
 });

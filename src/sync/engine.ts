@@ -10,7 +10,7 @@ import type { StepWatch } from './clockSteps';
 import type { Engine, EngineOptions, LaterParts } from './engineTypes';
 import type { Ask } from './exchange';
 import { deviceTimeKey, lossKey, outboxPrefix, rowsPrefix, sentPrefix, serverTimeKey } from './keys';
-import { lostEntries, NO_LOSS, stillLost, withLoss } from './loss';
+import { NO_LOSS, stillLost, withLoss } from './loss';
 import { bytesOf, createOutbox } from './outbox';
 import { createReplica, type Replica } from './replica';
 import { createRowCache, type Span } from './rowCache';
@@ -127,7 +127,7 @@ export async function openEngine(options: EngineOptions): Promise<Engine> {
     if (closed) return;
     for (const entry of returned) await waiting.hold(entry);
     for (const entry of parts.awaitingRows(waiting.unsent(), answer, userId)) await waiting.hold(entry);
-    const lost = lostEntries(replica, answer.changes);
+    const lost = parts.lostEntries(replica, answer.changes);
     if (isBeyondLog || lost.length > 0) {
       loss = withLoss(loss, { entries: lost, isBeyondLog });
       await storage.set(lossKey(userId), JSON.stringify(loss)).catch(ignore);

@@ -5,6 +5,7 @@ export { tryCommand } from '@/core/whole/commands/runCommand';
 export { awaitingRows, releaseAwaiting } from './awaiting';
 export { watchSteps, withOtherTime, withStepNoted } from './clockSteps';
 export { askServer, exchange } from './exchange';
+export { lostEntries } from './lostEntries';
 export { dateReviewer, redated, withDatesSettled } from './misdated';
 export { readBatch, readEntry, readLoss } from './schemas';
 export { sendAgain } from './sendAgain';

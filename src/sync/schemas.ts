@@ -4,7 +4,8 @@ import type { Id } from '@/core/basics/ids';
 import type { Change, TableName } from '@/core/basics/ledger/tables';
 import { type Command, commandSchema } from '@/core/basics/sync/protocol';
 import { FIRST_DAY } from '@/core/basics/time/day';
-import { NO_LOSS, NOUNS } from './loss';
+import { NO_LOSS } from './loss';
+import { NOUNS } from './lostEntries';
 
 const refusalSchema = z.object({ field: z.string().nullable(), message: z.string() });
 
