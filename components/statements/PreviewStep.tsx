@@ -26,6 +26,7 @@ import { useToday } from '@/src/store/today';
 import { Directions } from './Directions';
 import { accountName, FATE_WORDS } from './importWords';
 import { LineGroup } from './LineGroup';
+import { surroundingsOf } from './readAhead';
 import { Step } from './Step';
 
 interface PreviewStepProps {
@@ -62,7 +63,11 @@ export function PreviewStep({
     const account =
       ledger.get('bankAccounts', choice) ??
       fileAccount({ ...reading.account, id: fresh.id, type }, { at: fresh.at, today });
-    return { account, choice, preview: previewImport(ledger, prepared, account, today) };
+    return {
+      account,
+      choice,
+      preview: previewImport(ledger, prepared, account, today, surroundingsOf(ledger)),
+    };
   }, [ledger, reading, prepared, picked, fresh, today]);
 
   const known = ledger.all('bankAccounts');

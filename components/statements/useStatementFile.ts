@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { Day } from '@/core/basics/time/day';
-import { budgetSurroundings } from '@/core/features/statements/budgetSurroundings';
 import { FILE_MESSAGES, MAX_FILE_BYTES } from '@/core/features/statements/read/fileText';
 import { type Answers, type Reading, unread } from '@/core/features/statements/read/reading';
 import { readStatement } from '@/core/features/statements/readStatement';
@@ -8,6 +7,7 @@ import { pickFile } from '@/src/platform/pickFile';
 import { useBudget } from '@/src/store/budget';
 import { useToday } from '@/src/store/today';
 import { keepLayout, knownLayouts } from './knownLayouts';
+import { readAhead } from './readAhead';
 
 const UNOPENED = 'That file couldn’t be opened. Save it to this device, then pick it again.';
 
@@ -45,8 +45,7 @@ const refused = (name: string, message: string): Opened => ({
 async function open(today: Day): Promise<Opened | null> {
   const picking = Promise.all([pickFile(MAX_FILE_BYTES).catch(() => undefined), knownLayouts()]);
   // While the user looks for the file.
-  budgetSurroundings(useBudget.getState().ledger, today);
-  const [picked, known] = await picking;
+  const [picked, known] = await picking.finally(readAhead(useBudget.getState().ledger, today));
   if (picked === undefined) return refused('', UNOPENED);
   if (!picked?.bytes) return picked && refused(picked.name, FILE_MESSAGES.tooLarge);
   return { ...picked, ...FIRST_PART, known, reading: readStatement(picked.bytes, known) };
