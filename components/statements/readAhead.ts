@@ -15,12 +15,13 @@ export const surroundingsOf = (ledger: Ledger): Surroundings =>
 /** Works out what a file's lines will be compared with, newest days first and a few at a time. Answers how to stop. */
 export function readAhead(ledger: Ledger, today: Day): () => void {
   const { expensesNear, incomesNear, rowsNear } = surroundingsOf(ledger);
+  const first = budgetStart(ledger, today);
   let last = today;
   const timer = setInterval(() => {
     for (const day of daysAround(last, DAYS_AT_ONCE - 1, 0))
       [expensesNear, incomesNear, rowsNear].forEach((near) => near(day));
     last = addDays(last, -DAYS_AT_ONCE);
-    if (last < budgetStart(ledger, today)) clearInterval(timer);
+    if (last < first) clearInterval(timer);
   });
   return () => clearInterval(timer);
 }
