@@ -1,4 +1,14 @@
-import { addExpense, button, openSample, openTab, signIn, signUp, submit } from './support/actions';
+import {
+  addExpense,
+  button,
+  expectSafeToSpend,
+  logPaycheck,
+  openSample,
+  openTab,
+  signIn,
+  signUp,
+  submit,
+} from './support/actions';
 import { audit, auditDialog, LOOKS, nameOf } from './support/audit';
 import { linkSampleBank } from './support/bank';
 import { celebrationDone, checkMoves } from './support/game';
@@ -41,6 +51,23 @@ for (const look of LOOKS) {
       await signIn(phone, server, email);
       await expect(button(phone, 'Try again')).toBeVisible();
       await audit(phone, 'first sync');
+    });
+
+    test('what is asked after a balance check', async ({ page, server }) => {
+      await signUp(page, server);
+      await logPaycheck(page, '500');
+      await page.goto('/balance-check');
+      await page.getByTestId('amount').fill('420');
+      await submit(page);
+      await expectSafeToSpend(page, '$170.00');
+      await page.getByTestId('move-invest').click();
+      await expect(page.getByRole('dialog', { name: 'When did you move it?' })).toBeVisible();
+      await audit(page, 'when a move was made');
+      await button(page, 'Before that check').click();
+      await expectSafeToSpend(page, '$245.00');
+      await page.goto('/add-expense');
+      await expect(page.getByRole('switch', { name: /balance check/ })).toBeVisible();
+      await audit(page, 'an expense on the day of a check');
     });
 
     test('sheets, and forms that refuse', async ({ page }) => {
