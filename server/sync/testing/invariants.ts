@@ -32,8 +32,12 @@ export function assertNothingLost(device, account) {
 export function assertSentAgain(device, account, time) {
   for (const [{ id, name }, ranAt] of device.owed) {
     const isExcused = ranAt <= device.forgotAt || ranAt < time - SENT_LOG_DAYS * millisecondsInDay;
+    // A second restore can take the refusal off the server, and the device still shows it.
+    const isRefused = device
+      .tabs()
+      .every(({ state }) => state.refused.some(({ command }) => command.id === id));
     assert.ok(
-      isExcused || account.results.has(id) || awaitsRow(device, id),
+      isExcused || isRefused || account.results.has(id) || awaitsRow(device, id),
       `${name} was not sent again after a restore`,
     );
   }
