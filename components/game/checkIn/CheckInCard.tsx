@@ -9,6 +9,7 @@ import { Actions, Tag } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { sumCents } from '@/core/basics/money/sum';
 import { countOf } from '@/core/basics/text/countOf';
+import { isGap } from '@/core/features/bank/sides';
 import { checkInStrip } from '@/core/features/game/checkIns';
 import { levelOf, POINTS } from '@/core/features/game/levels';
 import type { CheckIn } from '@/core/features/game/records';
@@ -33,7 +34,7 @@ export function CheckInCard(): ReactElement {
   const isDone = days.some(({ day, state }) => day === today && state === 'checked');
   const spent = ledger
     .where('transactions', 'date', today)
-    .filter(({ id }) => !ledger.get('rothContributions', id) && !ledger.peek('balanceChecks', id));
+    .filter((expense) => !ledger.get('rothContributions', expense.id) && !isGap(ledger, expense));
 
   function answer(given: CheckIn['answer'] | null): void {
     keep();

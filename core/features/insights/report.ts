@@ -1,5 +1,6 @@
 import type { Ledger } from '@/core/basics/ledger/ledger';
 import type { Cents } from '@/core/basics/money/formatMoney';
+import { isGap } from '@/core/features/bank/sides';
 import { sumCents } from '@/core/basics/money/sum';
 import { addDays, type Day } from '@/core/basics/time/day';
 import { spentWithin } from '@/core/features/balanceCheck/unlogged';
@@ -41,7 +42,7 @@ export function spendingReport(ledger: Ledger, span: Span, today: Day): Spending
     .filter(({ category }) => !categories.some((total) => total.category === category))
     .map(({ category }) => ({ category, cents: 0, count: 0 }));
   const earlierMerchants = new Map(merchantTotals(earlier).map((total) => [total.key, total]));
-  const purchases = spending.everyday.filter(({ id }) => !ledger.peek('balanceChecks', id));
+  const purchases = spending.everyday.filter((expense) => !isGap(ledger, expense));
 
   return {
     ...spending,

@@ -3,6 +3,7 @@ import type { Cents } from '@/core/basics/money/formatMoney';
 import { sumCents } from '@/core/basics/money/sum';
 import type { Day } from '@/core/basics/time/day';
 import { billQuestions } from '@/core/features/bank/billQuestions';
+import { isGap } from '@/core/features/bank/sides';
 import { paysABill } from '@/core/features/bills/payments';
 import type { Transaction } from '@/core/features/spending/records';
 
@@ -18,9 +19,6 @@ export function spentFreelyOn(ledger: Ledger, day: Day): Cents {
   return sumCents(
     ledger
       .where('transactions', 'date', day)
-      .filter(
-        (expense) =>
-          expense.bucket === 'spend' && !isBill(expense) && !ledger.peek('balanceChecks', expense.id),
-      ),
+      .filter((expense) => expense.bucket === 'spend' && !isBill(expense) && !isGap(ledger, expense)),
   );
 }
